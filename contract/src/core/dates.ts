@@ -1,0 +1,61 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { z } from 'zod';
+
+/** `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
+export type CalendarDate = string;
+
+export const calendarDateSchema = z.iso
+  .date({ error: 'Enter a date as YYYY-MM-DD.', abort: true })
+  .refine((date) => date >= '2000' && date < '2200', {
+    error: 'Check the year of this date.',
+    abort: true,
+  });
+
+/** ISO 8601 in UTC. */
+export const instantSchema = z.iso.datetime();
+
+function formatUtcDate(date: Date): CalendarDate {
+  return date.toISOString().slice(0, 10);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return formatUtcDate(addDays(new UTCDate(date), dayCount));
+}
+
+/** Clamps to the month's last day: Jan 31 plus one month is Feb 28. */
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return formatUtcDate(addMonths(new UTCDate(date), monthCount));
+}
+
+export function countDaysBetween(earlierDate: CalendarDate, laterDate: CalendarDate): number {
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
+}
+
+export function getDateInZone(instant: Date, timeZone: string): CalendarDate {
+  return formatUtcDate(addMinutes(instant, tzOffset(timeZone, instant)));
+}
+
+/** The first instant of `date` in `timeZone`. */
+export function getStartOfDateInZone(date: CalendarDate, timeZone: string): Date {
+  const utcDate = new UTCDate(date);
+  const start = new TZDate(utcDate.getFullYear(), utcDate.getMonth(), utcDate.getDate(), timeZone);
+  return new Date(start.getTime());
+}
+
+/** "May 15, 2027", or the given date-fns `pattern`. */
+export function formatCalendarDate(date: CalendarDate, pattern = 'MMM d, yyyy'): string {
+  return format(new UTCDate(date), pattern);
+}
+
+/** "May 15 – Aug 20, 2027" */
+export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const start = isSameYear ? formatCalendarDate(startDate, 'MMM d') : formatCalendarDate(startDate);
+  return `${start} – ${formatCalendarDate(endDate)}`;
+}

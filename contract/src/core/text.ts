@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+// PostgreSQL stores neither NUL nor an unpaired surrogate.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+interface TextRules {
+  /** Maximum length in Unicode code points, as PostgreSQL's char_length counts. */
+  maxLength: number;
+  /** When set, empty text is refused with this message. */
+  requiredMessage?: string;
+}
+
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** The base schema of every string that a user types. It trims outer whitespace. */
+export function createTextSchema({ maxLength, requiredMessage }: TextRules): z.ZodString {
+  return z
+    .string(requiredMessage ?? 'Enter text here.')
+    .trim()
+    .min(requiredMessage ? 1 : 0, requiredMessage)
+    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`)
+    .refine(
+      (text) => !UNSTORABLE_CHARACTER.test(text),
+      'This holds a NUL or broken character that cannot be saved. Type it again.',
+    )
+    .meta({ maxLength });
+}

@@ -1,0 +1,23 @@
+import { accountEndpoints } from '../accounts';
+import { bookingEndpoints } from '../bookings';
+import { chatEndpoints } from '../chat';
+import type { Endpoint } from '../core';
+import { discoveryEndpoints } from '../discovery';
+import { listingEndpoints } from '../listings';
+import { operationsEndpoints } from '../operations';
+import { reviewEndpoints } from '../reviews';
+import { safetyEndpoints } from '../safety';
+import { teamEndpoints } from '../teams';
+
+/** Every REST route, by feature and operation name. */
+export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
+  accounts: accountEndpoints,
+  listings: listingEndpoints,
+  discovery: discoveryEndpoints,
+  chat: chatEndpoints,
+  bookings: bookingEndpoints,
+  teams: teamEndpoints,
+  reviews: reviewEndpoints,
+  safety: safetyEndpoints,
+  operations: operationsEndpoints,
+};

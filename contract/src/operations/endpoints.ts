@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../core';
+
+export const operationsEndpoints = {
+  getHealth: defineEndpoint({
+    method: 'get',
+    path: '/health',
+    summary: 'Answers 200 once the server is ready to serve',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
+  getServerInfo: defineEndpoint({
+    method: 'get',
+    path: '/server-info',
+    summary: "The server's time, and which optional services it has",
+    access: 'public',
+    response: z.object({
+      now: z.iso.datetime(),
+      supportEmail: z.string(),
+      paymentMode: z.enum(['live', 'test', 'not_set_up']),
+      hasIdentityChecks: z.boolean(),
+      hasSms: z.boolean(),
+    }),
+  }),
+};
