@@ -1,0 +1,33 @@
+import type { Database } from '../../server/src/database/database';
+
+/** The stand-ins keep their state here, so it survives a restart and all processes share it. */
+export async function createStandInSchema(database: Database): Promise<void> {
+  await database.pool.query(`
+    SELECT pg_advisory_xact_lock(hashtext('stand_ins'));
+    CREATE SCHEMA IF NOT EXISTS stand_ins;
+    CREATE TABLE IF NOT EXISTS stand_ins.clock AS SELECT 0::bigint AS offset_ms;
+    CREATE TABLE IF NOT EXISTS stand_ins.messages (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      recipient text NOT NULL,
+      subject text,
+      text text NOT NULL
+    );
+    CREATE TABLE IF NOT EXISTS stand_ins.payments (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      idempotency_key text NOT NULL UNIQUE,
+      kind text NOT NULL,
+      booking_id uuid NOT NULL,
+      user_id uuid NOT NULL,
+      amount_cents bigint NOT NULL,
+      has_succeeded boolean NOT NULL
+    );
+    CREATE TABLE IF NOT EXISTS stand_ins.planned_failures (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      kind text NOT NULL
+    );
+    CREATE TABLE IF NOT EXISTS stand_ins.identity_checks (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      outcome text NOT NULL
+    );
+  `);
+}

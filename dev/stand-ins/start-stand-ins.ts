@@ -1,0 +1,51 @@
+import { createDatabase, createPool, type Database } from '../../server/src/database/database';
+import { NotificationListener } from '../../server/src/database/notification-listener';
+import { createLogger } from '../../server/src/logger';
+import type { Services } from '../../server/src/ports/services';
+import { AdjustableClock } from './adjustable-clock';
+import { createLocalIdentityVerifier } from './local-identity-verifier';
+import { createLocalPaymentProcessor } from './local-payment-processor';
+import { createLocalSmsSender, storeMessage } from './message-store';
+import { createStandInSchema } from './schema';
+import { startSmtpReceiver } from './smtp-receiver';
+
+const POOL_SIZE = 3;
+
+export interface StandIns {
+  database: Database;
+  clock: AdjustableClock;
+  smtpUrl: string;
+  services: Required<
+    Pick<Services, 'clock' | 'smsSender' | 'paymentProcessor' | 'identityVerifier'>
+  >;
+  stop(): Promise<void>;
+}
+
+/** The stand-ins have connections of their own, as outside services would. */
+export async function startStandIns(databaseUrl: string): Promise<StandIns> {
+  const logger = createLogger('error');
+  const database = createDatabase(createPool(databaseUrl, POOL_SIZE, logger));
+  await createStandInSchema(database);
+
+  const listener = new NotificationListener(databaseUrl, logger);
+  const clock = new AdjustableClock(database, listener);
+  await listener.connect();
+  await clock.loadOffset();
+  const smtpReceiver = await startSmtpReceiver((message) => storeMessage(database, message));
+
+  return {
+    database,
+    clock,
+    smtpUrl: smtpReceiver.url,
+    services: {
+      clock,
+      smsSender: createLocalSmsSender(database),
+      paymentProcessor: createLocalPaymentProcessor(database),
+      identityVerifier: createLocalIdentityVerifier(database),
+    },
+    async stop() {
+      await Promise.all([smtpReceiver.stop(), listener.close()]);
+      await database.pool.end();
+    },
+  };
+}

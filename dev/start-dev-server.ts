@@ -1,0 +1,47 @@
+import { createBaseServices } from '../server/src/adapters/create-base-services';
+import type { Services } from '../server/src/ports/services';
+import { parseSettings } from '../server/src/settings';
+import { startServer, type RunningServer } from '../server/src/start-server';
+import { startStandIns, type StandIns } from './stand-ins/start-stand-ins';
+
+export interface DevServer extends RunningServer {
+  standIns: StandIns;
+}
+
+export interface DevServerOptions {
+  environment: Record<string, string | undefined> & {
+    DATABASE_URL: string;
+    PORT: string;
+    MEDIA_DIR: string;
+  };
+  /** Lets a test wrap or remove services. */
+  overrideServices?: (services: Services) => Services;
+}
+
+/** Starts the real server with the stand-ins passed in. */
+export async function startDevServer({
+  environment,
+  overrideServices = (services) => services,
+}: DevServerOptions): Promise<DevServer> {
+  const standIns = await startStandIns(environment.DATABASE_URL);
+  const settings = parseSettings({
+    PUBLIC_URL: `http://127.0.0.1:${environment.PORT}`,
+    MAIL_FROM: 'Semestay <support@semestay.example>',
+    APP_SECRET: 'development-secret-not-for-production',
+    LOG_LEVEL: 'warn',
+    ...environment,
+    SMTP_URL: standIns.smtpUrl,
+  });
+  const server = await startServer(
+    settings,
+    overrideServices({ ...createBaseServices(settings), ...standIns.services }),
+  );
+  return {
+    ...server,
+    standIns,
+    async stop() {
+      await server.stop();
+      await standIns.stop();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { Logger } from 'pino';
+import { createDatabase, createPool, type Database } from './database/database';
+import { NotificationListener } from './database/notification-listener';
+import { createLogger } from './logger';
+import type { Services } from './ports/services';
+import type { Settings } from './settings';
+import { SessionCache } from './workflows/sessions/session-cache';
+
+/** Everything a workflow may use. Each workflow takes it as its first argument. */
+export interface Context extends Services {
+  settings: Settings;
+  logger: Logger;
+  database: Database;
+  notificationListener: NotificationListener;
+  sessionCache: SessionCache;
+}
+
+export function createContext(settings: Settings, services: Services): Context {
+  const logger = createLogger(settings.LOG_LEVEL);
+  const database = createDatabase(
+    createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger),
+  );
+  const notificationListener = new NotificationListener(settings.DATABASE_URL, logger);
+  return {
+    ...services,
+    settings,
+    logger,
+    database,
+    notificationListener,
+    sessionCache: new SessionCache(notificationListener),
+  };
+}

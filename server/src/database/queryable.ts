@@ -1,0 +1,68 @@
+import type pg from 'pg';
+
+/**
+ * Runs SQL as a prepared statement and returns rows with camelCase keys.
+ * `text` must come from a fixed set of strings: each distinct one stays prepared.
+ */
+export interface Queryable {
+  queryRows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  queryOptionalRow<Row>(text: string, values?: unknown[]): Promise<Row | undefined>;
+  /** Throws when the statement returns no row. */
+  queryRow<Row>(text: string, values?: unknown[]): Promise<Row>;
+  /** Returns the number of affected rows. */
+  execute(text: string, values?: unknown[]): Promise<number>;
+}
+
+interface Statement {
+  name: string;
+  rowKeys?: string[];
+}
+
+const statementsByText = new Map<string, Statement>();
+
+function getStatement(text: string): Statement {
+  let statement = statementsByText.get(text);
+  if (!statement) {
+    statement = { name: `statement_${statementsByText.size}` };
+    statementsByText.set(text, statement);
+  }
+  return statement;
+}
+
+function toCamelCase(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
+}
+
+function buildRow<Row>(keys: string[], columns: unknown[]): Row {
+  const row: Record<string, unknown> = {};
+  keys.forEach((key, index) => {
+    row[key] = columns[index];
+  });
+  return row as Row;
+}
+
+export function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  async function queryRows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+    const statement = getStatement(text);
+    const result = await client.query({ name: statement.name, text, values, rowMode: 'array' });
+    const keys = (statement.rowKeys ??= result.fields.map((field) => toCamelCase(field.name)));
+    return result.rows.map((columns) => buildRow<Row>(keys, columns));
+  }
+
+  return {
+    queryRows,
+    async queryOptionalRow<Row>(text: string, values?: unknown[]) {
+      const [row] = await queryRows<Row>(text, values);
+      return row;
+    },
+    async queryRow<Row>(text: string, values?: unknown[]) {
+      const [row] = await queryRows<Row>(text, values);
+      if (row === undefined) throw new Error(`Expected one row, got none from: ${text}`);
+      return row;
+    },
+    async execute(text, values) {
+      const result = await client.query({ name: getStatement(text).name, text, values });
+      return result.rowCount ?? 0;
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { coreRefusals } from '@semestay/contract/core';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import type { Context } from '../context';
+import { RefusalError } from '../refusal-error';
+import { handleError } from './handle-error';
+import { mountRoutes } from './mount-routes';
+import { createRequestLogger } from './request-logger';
+import { routes } from './routes';
+import { createSecurityHeaders } from './security-headers';
+import { createWebAppRouter } from './web-app';
+
+export function createApp(context: Context): Express {
+  const app = express();
+  app.disable('etag');
+  app.disable('x-powered-by');
+  app.set('trust proxy', 'loopback');
+  app.use(createRequestLogger(context.logger));
+  app.use(createSecurityHeaders(context.settings.PUBLIC_URL));
+  // Any origin may call: requests carry a bearer token and no cookie.
+  app.use(cors({ maxAge: 7200 }));
+
+  mountRoutes(app, context, routes);
+  app.use('/app', createWebAppRouter(context.settings.WEB_DIR));
+  app.get('/', (_request, response) => response.redirect('/app'));
+
+  app.use(() => {
+    throw new RefusalError(coreRefusals.notFound);
+  });
+  app.use(handleError);
+  return app;
+}

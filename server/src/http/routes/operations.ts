@@ -1,0 +1,9 @@
+import { operationsEndpoints } from '@semestay/contract/operations';
+import { checkHealth } from '../../workflows/operations/check-health';
+import { getServerInfo } from '../../workflows/operations/get-server-info';
+import { defineRoute, type Route } from '../route';
+
+export const operationsRoutes: Route[] = [
+  defineRoute(operationsEndpoints.getHealth, checkHealth),
+  defineRoute(operationsEndpoints.getServerInfo, getServerInfo),
+];

@@ -1,0 +1,45 @@
+import type { Context } from '../context';
+import { sweeps } from './registry';
+
+const SWEEP_INTERVAL_MS = 2_000;
+
+export interface Sweeper {
+  /** Runs every sweep once more, after the pass in progress. */
+  runSweeps(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function startSweeper(context: Context): Sweeper {
+  let latestPass = Promise.resolve();
+  let timer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  async function runPass(): Promise<void> {
+    for (const sweep of sweeps) {
+      if (isStopped) return;
+      await sweep(context).catch((error: unknown) => {
+        context.logger.error({ err: error, sweep: sweep.name }, 'Sweep failed');
+      });
+    }
+  }
+
+  function runSweeps(): Promise<void> {
+    latestPass = latestPass.then(runPass);
+    return latestPass;
+  }
+
+  async function runPeriodically(): Promise<void> {
+    await runSweeps();
+    if (!isStopped) timer = setTimeout(runPeriodically, SWEEP_INTERVAL_MS);
+  }
+
+  void runPeriodically();
+  return {
+    runSweeps,
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      return latestPass;
+    },
+  };
+}

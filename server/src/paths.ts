@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+// This module runs from server/src in development and from server/dist once compiled.
+export const migrationsDirectory = path.join(import.meta.dirname, '../migrations');

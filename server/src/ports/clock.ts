@@ -1,0 +1,4 @@
+/** The time that every product rule reads. */
+export interface Clock {
+  now(): Date;
+}

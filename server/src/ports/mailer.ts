@@ -1,0 +1,12 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Mail is plain text only, so user input can never become markup. */
+  text: string;
+  unsubscribeUrl?: string;
+}
+
+export interface Mailer {
+  /** Rejects when the mail was not accepted; the job queue then retries. */
+  sendMail(mail: Mail): Promise<void>;
+}

@@ -1,0 +1,50 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import type pg from 'pg';
+import { getDevDatabaseUrl, replaceDatabaseName, withClient } from '../../dev/postgres';
+import { migrateDatabase } from '../../server/src/database/migrate';
+import { createLogger } from '../../server/src/logger';
+import { migrationsDirectory } from '../../server/src/paths';
+
+const TEMPLATE_PREFIX = 'semestay_test_template_';
+
+const getDatabaseUrl = (name: string) => replaceDatabaseName(getDevDatabaseUrl(), name);
+
+function hashMigrations() {
+  const hash = createHash('sha256');
+  for (const fileName of readdirSync(migrationsDirectory)) {
+    hash.update(readFileSync(path.join(migrationsDirectory, fileName)));
+  }
+  return hash.digest('hex').slice(0, 12);
+}
+
+/** Migrating loads the place data, which takes seconds, so it is done once into a template. */
+async function ensureTemplate(client: pg.Client) {
+  const templateName = TEMPLATE_PREFIX + hashMigrations();
+  await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
+  const existing = await client.query('SELECT FROM pg_database WHERE datname = $1', [templateName]);
+  if (existing.rowCount === 0) {
+    const partialName = `${templateName}_partial`;
+    await client.query(`DROP DATABASE IF EXISTS ${partialName} WITH (FORCE)`);
+    await client.query(`CREATE DATABASE ${partialName} TEMPLATE template0 ENCODING 'UTF8'`);
+    await migrateDatabase(getDatabaseUrl(partialName), createLogger('warn'));
+    await client.query(`ALTER DATABASE ${partialName} RENAME TO ${templateName}`);
+  }
+  await client.query('SELECT pg_advisory_unlock_all()');
+  return templateName;
+}
+
+/** A migrated throw-away database on the server that DATABASE_URL names. */
+export async function createTestDatabase() {
+  const name = `semestay_test_${randomBytes(6).toString('hex')}`;
+  const adminUrl = getDatabaseUrl('postgres');
+  await withClient(adminUrl, async (client) => {
+    await client.query(`CREATE DATABASE ${name} TEMPLATE ${await ensureTemplate(client)}`);
+  });
+  return {
+    url: getDatabaseUrl(name),
+    drop: () =>
+      withClient(adminUrl, (client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`)),
+  };
+}
