@@ -1,1 +1,4 @@
-export const accountEndpoints = {};
+import { authEndpoints } from './auth-endpoints';
+import { meEndpoints } from './me-endpoints';
+
+export const accountEndpoints = { ...authEndpoints, ...meEndpoints };

@@ -1,0 +1,74 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import { z } from 'zod';
+
+const MAX_EMAIL_LENGTH = 254;
+
+/** Pasted text can hold full-width characters and invisible direction marks. */
+export function normalizePastedText(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
+
+export const emailSchema = z
+  .string('Enter an email address.')
+  .overwrite(normalizePastedText)
+  .toLowerCase()
+  .min(1, { error: 'Enter an email address.', abort: true })
+  .max(MAX_EMAIL_LENGTH, { error: 'That email address is too long.', abort: true })
+  .check(z.email('Enter a full email address, such as sam@example.com.'));
+
+/** Parses a typed number to E.164. Without `defaultCountry` it must start with a calling code. */
+export function createPhoneSchema(defaultCountry?: CountryCode): z.ZodType<string, string> {
+  return z
+    .string('Enter a phone number.')
+    .overwrite(normalizePastedText)
+    .min(1, { error: 'Enter a phone number.', abort: true })
+    .regex(/^[\d\s+()./\u2010-\u2015\u2212-]+$/, {
+      error: 'A phone number has digits only, no letters.',
+      abort: true,
+    })
+    .refine(
+      (typed) => defaultCountry !== undefined || typed.includes('+'),
+      'Start with + and the country code, such as +1 202 555 0142.',
+    )
+    .transform((typed, context) => {
+      const phoneNumber = parsePhoneNumberFromString(typed.replace(/[^\d+]/g, ''), {
+        defaultCountry,
+        extract: false,
+      });
+      if (phoneNumber?.isPossible()) return phoneNumber.number;
+      context.addIssue({
+        code: 'custom',
+        message: 'That number is too short or too long for its country. Check the digits.',
+      });
+      return z.NEVER;
+    });
+}
+
+export const contactSchema = z
+  .object({ email: emailSchema.optional(), phone: createPhoneSchema().optional() })
+  .refine(({ email, phone }) => (email === undefined) !== (phone === undefined), {
+    path: ['email'],
+    error: 'Enter either an email address or a phone number.',
+  });
+export type ContactFields = z.infer<typeof contactSchema>;
+export type ContactKind = keyof ContactFields;
+
+/** The email address or E.164 number of `fields`, which `contactSchema` has validated. */
+export function getContact(fields: ContactFields): string {
+  const contact = fields.email ?? fields.phone;
+  if (contact === undefined) throw new Error('Expected fields.email or fields.phone.');
+  return contact;
+}
+
+export function getContactKind(contact: string): ContactKind {
+  return contact.includes('@') ? 'email' : 'phone';
+}
+
+/** "+12025550142" → "+1 202 555 0142". An email address is returned unchanged. */
+export function formatContact(contact: string): string {
+  if (getContactKind(contact) === 'email') return contact;
+  return parsePhoneNumberFromString(contact)?.formatInternational() ?? contact;
+}

@@ -1,0 +1,65 @@
+import type { RefusalDefinitions } from '../core';
+
+export const accountRefusals = {
+  wrongCredentials: {
+    status: 400,
+    reason: 'wrong_credentials',
+    message: 'Those details don’t match. Check them, or reset your password.',
+  },
+  wrongPassword: { status: 400, reason: 'wrong_password', message: 'That is not your password.' },
+  commonPassword: {
+    status: 400,
+    reason: 'common_password',
+    message: 'That password is too common. A few unrelated words work well.',
+  },
+  wrongCode: {
+    status: 400,
+    reason: 'wrong_code',
+    message: 'That code is not right. Check it and try again.',
+  },
+  codeExpired: {
+    status: 400,
+    reason: 'code_expired',
+    message: 'That code has expired or was already used. Ask for a new one.',
+  },
+  codeAttemptsExhausted: {
+    status: 400,
+    reason: 'code_attempts_exhausted',
+    message: 'Too many wrong tries for this code. Ask for a new one.',
+  },
+  challengeClosed: {
+    status: 400,
+    reason: 'challenge_closed',
+    message: 'This request is no longer open. Go back and start again.',
+  },
+  contactUnchanged: {
+    status: 400,
+    reason: 'contact_unchanged',
+    message: 'That is already on your account.',
+  },
+  unknownSchool: {
+    status: 400,
+    reason: 'unknown_school',
+    message: 'We don’t recognize that as a school address. Use the one your school gave you.',
+  },
+  accountSuspended: {
+    status: 403,
+    reason: 'account_suspended',
+    message: 'This account is suspended.',
+  },
+  contactInUse: {
+    status: 409,
+    reason: 'contact_in_use',
+    message: 'That is already confirmed on another Semestay account.',
+  },
+  activeBookings: {
+    status: 409,
+    reason: 'active_bookings',
+    message: 'You can’t delete your account while a booking is active.',
+  },
+  resendTooSoon: {
+    status: 429,
+    reason: 'resend_too_soon',
+    message: 'A code was requested a moment ago.',
+  },
+} as const satisfies RefusalDefinitions;

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  centsSchema,
+  createTextSchema,
+  instantSchema,
+  photoUrlSchema,
+  userSummarySchema,
+} from '../core';
+import { quizSchema } from './quiz';
+
+export const idStatusSchema = z.enum(['none', 'pending', 'verified', 'failed']);
+export type IdStatus = z.infer<typeof idStatusSchema>;
+
+/** An account as its owner sees it. Other users get a `UserSummary`. */
+export const userSchema = userSummarySchema.extend({
+  /** The id that sessions refer to. Sign-in is our own, so it equals `id`. */
+  authSubject: z.uuid(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  school: z.string().nullable(),
+  schoolEmail: z.string().nullable(),
+  bio: z.string(),
+  quiz: quizSchema,
+  lookingForRoommates: z.boolean(),
+  roommateCity: z.string().nullable(),
+  roommateFrom: calendarDateSchema.nullable(),
+  roommateTo: calendarDateSchema.nullable(),
+  roommateBudgetCents: z.int().nullable(),
+  idStatus: idStatusSchema,
+  payoutAccountId: z.string().nullable(),
+  pushId: z.string().nullable(),
+  onboardedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const profileLimits = { name: 80, school: 120, bio: 500 } as const;
+
+export const profileSchema = z.object({
+  name: createTextSchema({
+    maxLength: profileLimits.name,
+    requiredMessage: 'Enter your name.',
+  })
+    .refine((name) => /[^\s\p{Default_Ignorable_Code_Point}]/u.test(name), 'Enter your name.')
+    .refine((name) => !/\p{Cc}/u.test(name), 'Write your name on one line.'),
+  school: createTextSchema({ maxLength: profileLimits.school }).nullable(),
+  bio: createTextSchema({ maxLength: profileLimits.bio }),
+  photoUrl: photoUrlSchema.nullable(),
+  quiz: quizSchema,
+  lookingForRoommates: z.boolean('lookingForRoommates must be true or false.'),
+  roommateCity: createTextSchema({ maxLength: 200 }).nullable(),
+  roommateFrom: calendarDateSchema.nullable(),
+  roommateTo: calendarDateSchema.nullable(),
+  roommateBudgetCents: centsSchema.nullable(),
+});
+
+/** An omitted field keeps its value; null clears it. */
+export const profilePatchSchema = profileSchema.partial();
+export type ProfilePatch = z.infer<typeof profilePatchSchema>;
