@@ -1,0 +1,3 @@
+import { runServerEntry } from './run-server-entry';
+
+await runServerEntry();
