@@ -1,0 +1,75 @@
+const path = require('node:path');
+const { version } = require('./package.json');
+const palette = require('./src/theme/palette.json');
+
+const APPLICATION_ID = 'com.semestay.app';
+
+/** @param {import('expo/config').ConfigContext} context */
+module.exports = ({ projectRoot }) => {
+  // Expo resolves asset paths from projectRoot, which differs for a project that extends this one.
+  const getAssetPath = (fileName) =>
+    path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+
+  return {
+    name: 'Semestay',
+    slug: 'semestay',
+    scheme: 'semestay',
+    description: 'A place for the semester, and people to share it with.',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: getAssetPath('icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        monochromeImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: palette.light.accent,
+      },
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    },
+    web: { output: 'single', favicon: getAssetPath('splash-icon.png') },
+    experiments: { baseUrl: '/app' },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: getAssetPath('splash-icon.png'),
+          imageWidth: 120,
+          backgroundColor: palette.light.page,
+          dark: { backgroundColor: palette.dark.page },
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission:
+            'Semestay uses the photos you choose for your profile, listings, chats and stays.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Semestay uses your location to show how far away places are, and to place your listing.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: getAssetPath('notification-icon.png'), color: palette.light.accent },
+      ],
+    ],
+  };
+};

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useOpenPendingLink } from '@/lib/pending-link';
+
+export default function MainLayout(): ReactElement {
+  useOpenPendingLink();
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
+  );
+}

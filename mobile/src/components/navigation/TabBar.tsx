@@ -1,0 +1,92 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, CountBadge, Icon, SpringPressable, type IconName } from '@/components/ui';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/ui/bottom-inset';
+import { mergeClasses } from '@/theme/merge-classes';
+import { floatingShadow } from '@/theme/tokens';
+
+const tabIcons: Record<string, { selected: IconName; unselected: IconName }> = {
+  index: { selected: 'albums', unselected: 'albums-outline' },
+  people: { selected: 'people', unselected: 'people-outline' },
+  inbox: { selected: 'chatbubble', unselected: 'chatbubble-outline' },
+  'my-listings': { selected: 'home', unselected: 'home-outline' },
+  profile: { selected: 'person-circle', unselected: 'person-circle-outline' },
+};
+
+interface TabButtonProps {
+  routeName: string;
+  label: string;
+  badgeCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({
+  routeName,
+  label,
+  badgeCount,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactElement {
+  const color = isSelected ? 'accent' : 'muted';
+  const icon = tabIcons[routeName]?.[isSelected ? 'selected' : 'unselected'];
+  return (
+    <SpringPressable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      onPress={onPress}
+      className={mergeClasses(
+        'min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1.5',
+        isSelected ? 'bg-accent-wash' : 'bg-page',
+      )}
+    >
+      <View>
+        {icon && <Icon name={icon} size={22} color={color} />}
+        <CountBadge count={badgeCount} className="absolute -top-1.5 left-3.5" />
+      </View>
+      <AppText variant="caption" color={color} isFixedSize numberOfLines={1}>
+        {label}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+/** The floating capsule. A tab's badge is its `tabBarBadge` option. */
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const bottom = useTabBarOffset();
+
+  function selectTab(route: { key: string; name: string }): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="navigation"
+      className="absolute w-full max-w-content self-center px-3"
+      style={{ bottom }}
+    >
+      <View
+        role="tablist"
+        className="flex-row rounded-full border border-hairline bg-page p-1"
+        style={{ height: TAB_BAR_HEIGHT, ...floatingShadow }}
+      >
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          return (
+            <TabButton
+              key={route.key}
+              routeName={route.name}
+              label={options?.title ?? route.name}
+              badgeCount={Number(options?.tabBarBadge ?? 0)}
+              isSelected={index === state.index}
+              onPress={() => selectTab(route)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}

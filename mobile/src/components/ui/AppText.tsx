@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { mergeClasses } from '@/theme/merge-classes';
+import { maxFontScale, typeScale, type ColorName, type TextVariant } from '@/theme/tokens';
+
+const variantClasses: Record<TextVariant, string> = {
+  display: 'text-display font-black tracking-[-0.8px]',
+  heading: 'text-heading font-black tracking-[-0.6px]',
+  price: 'text-price font-black tracking-[-0.4px]',
+  title: 'text-title font-extrabold tracking-[-0.3px]',
+  body: 'text-body font-regular',
+  label: 'text-label font-bold',
+  caption: 'text-caption font-medium',
+};
+
+interface AppTextProps extends TextProps {
+  /** Change the weight with a class: font-regular, font-medium, font-bold or font-extrabold. */
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Gives digits equal widths, so that amounts line up. */
+  isTabular?: boolean;
+  /** Ignores the text-size setting. Only for text inside a fixed shape, such as a count badge. */
+  isFixedSize?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'foreground',
+  isTabular = variant === 'price',
+  isFixedSize = false,
+  className,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={isFixedSize ? 1 : maxFontScale}
+      className={mergeClasses('max-w-full', variantClasses[variant], `text-${color}`, className)}
+      style={[
+        isFixedSize && typeScale[variant],
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

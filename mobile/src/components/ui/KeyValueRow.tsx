@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '@/theme/tokens';
+import { AppText } from './AppText';
+
+interface KeyValueRowProps {
+  label: string;
+  value: string;
+  description?: string;
+  valueColor?: ColorName;
+  /** Sets the row as the sum of those above it. */
+  isTotal?: boolean;
+}
+
+export function KeyValueRow({
+  label,
+  value,
+  description,
+  valueColor,
+  isTotal = false,
+}: KeyValueRowProps): ReactElement {
+  return (
+    <View accessible className="gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+        <AppText color={isTotal ? 'foreground' : 'muted'} className={isTotal ? 'font-bold' : ''}>
+          {label}
+        </AppText>
+        <AppText
+          variant={isTotal ? 'price' : 'body'}
+          color={valueColor}
+          className={isTotal ? '' : 'font-bold'}
+        >
+          {value}
+        </AppText>
+      </View>
+      {description ? (
+        <AppText variant="caption" color="muted">
+          {description}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/lib/announce';
+import { useIsOnline } from '@/lib/connectivity';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function OfflineBanner(): ReactElement {
+  const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? undefined : 'Offline');
+
+  return (
+    <View aria-live="polite">
+      {!isOnline && (
+        <View className="flex-row items-center justify-center gap-2 bg-caution-wash px-4 py-1.5">
+          <Icon name="cloud-offline" size={16} color="caution" />
+          <AppText variant="label" color="caution">
+            Offline
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { PagedQuery } from '@/lib/api/paged-query';
+import { scrollRegionProps } from '@/lib/browser';
+import { gutter } from '@/theme/tokens';
+import { useBottomInset } from './bottom-inset';
+import { Button } from './Button';
+import { QueryState } from './QueryState';
+import { ScrollBody } from './ScreenBody';
+import { Spinner } from './Spinner';
+import { useRefreshControl } from './useRefreshControl';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  getKey: (item: Item) => string;
+  /** An EmptyState. */
+  empty: ReactElement;
+  skeleton?: ReactElement;
+  /** Scrolls with the list, and also shows above `empty`. */
+  header?: ReactElement;
+  /** The space between items, in points. */
+  gap?: number;
+}
+
+/** A screen body: an endless list with gutters, pull to refresh and every query state. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  getKey,
+  empty,
+  skeleton,
+  header,
+  gap = 12,
+}: PagedListProps<Item>): ReactElement {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage();
+  }
+
+  const footer = (
+    <View>
+      {query.isFetchingNextPage && <Spinner />}
+      {query.isFetchNextPageError && !query.isFetching && (
+        <Button label="Retry loading more" variant="soft" size="small" onPress={loadNextPage} />
+      )}
+    </View>
+  );
+
+  return (
+    <QueryState query={query} skeleton={skeleton}>
+      {(items) =>
+        items.length === 0 ? (
+          <ScrollBody onRefresh={query.refetch}>
+            {header}
+            {empty}
+          </ScrollBody>
+        ) : (
+          <View className="flex-1">
+            <FlashList
+              {...scrollRegionProps}
+              data={items}
+              keyExtractor={getKey}
+              renderItem={({ item, index }) => (
+                <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+              )}
+              ListHeaderComponent={header && <View className="gap-4 pb-4">{header}</View>}
+              ListFooterComponent={footer}
+              onEndReached={loadNextPage}
+              refreshControl={refreshControl}
+              keyboardShouldPersistTaps="handled"
+              // New items arrive at the top and must come into view.
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={{ padding: gutter, paddingBottom: bottomInset + gutter }}
+            />
+          </View>
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,61 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDocumentTitle } from '@/lib/browser';
+import { mergeClasses } from '@/theme/merge-classes';
+import { AppText } from './AppText';
+import { HasTabBarContext } from './bottom-inset';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+
+interface ScreenProps extends HeaderProps {
+  /** Replaces the default header; null shows none. */
+  header?: ReactNode;
+  /** A ScrollBody, a FixedBody or a PagedList, directly or inside a QueryState. */
+  children: ReactNode;
+}
+
+/** The frame of every route: safe areas, Offline banner, header, width limit and page title. */
+export function Screen({ header, children, ...headerProps }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useDocumentTitle(headerProps.title);
+
+  return (
+    <View
+      role="main"
+      // A browser would otherwise let the keyboard reach the controls of a covered tab.
+      className={mergeClasses('flex-1 overflow-hidden bg-page', !isFocused && 'web:invisible')}
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {isFocused && <OfflineBanner />}
+      <View className="w-full max-w-content flex-1 self-center">
+        {header === undefined ? <Header {...headerProps} /> : header}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+type TabScreenProps = Pick<ScreenProps, 'title' | 'header' | 'headerRight' | 'children'>;
+
+/** A Screen with a large title, whose body stays clear of the floating tab bar. */
+export function TabScreen({ title, header, headerRight, children }: TabScreenProps): ReactElement {
+  const largeTitle = (
+    <View className="min-h-16 flex-row items-center gap-2 px-4 pb-1 pt-3">
+      <AppText role="heading" variant="heading" className="flex-1">
+        {title}
+      </AppText>
+      {headerRight}
+    </View>
+  );
+
+  return (
+    <HasTabBarContext value>
+      <Screen title={title} header={header === undefined ? largeTitle : header}>
+        {children}
+      </Screen>
+    </HasTabBarContext>
+  );
+}

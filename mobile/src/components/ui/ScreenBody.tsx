@@ -1,0 +1,81 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { scrollRegionProps } from '@/lib/browser';
+import { mergeClasses } from '@/theme/merge-classes';
+import { gutter } from '@/theme/tokens';
+import { useBottomInset } from './bottom-inset';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Keeps the error line under a focused field visible above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+export function ActionBar(props: Pick<ViewProps, 'children' | 'style' | 'onLayout'>): ReactElement {
+  return <View className="gap-2 border-t border-hairline bg-page px-4 py-3" {...props} />;
+}
+
+interface BodyProps {
+  children: ReactNode;
+  className?: string;
+}
+
+interface ScrollBodyProps extends BodyProps {
+  /** Pinned in an action bar above the safe area and the keyboard. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** Scrolling content with gutters and a 16-point gap. It keeps the focused field in view. */
+export function ScrollBody({
+  children,
+  className,
+  footer,
+  onRefresh,
+}: ScrollBodyProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View className="flex-1">
+      <KeyboardAwareScrollView
+        {...scrollRegionProps}
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset + gutter }}
+      >
+        <View className={mergeClasses('grow gap-4 p-4', className)}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={{ paddingBottom: bottomInset }}>
+          <ActionBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ActionBar>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** Content that fills the screen without scrolling or gutters, and shrinks for the keyboard. */
+export function FixedBody({ children, className }: BodyProps): ReactElement {
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1 }}
+    >
+      <View className={mergeClasses('flex-1', className)} style={{ marginBottom: bottomInset }}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  refusalSchema,
+  type Endpoint,
+  type EndpointBodyInput,
+  type EndpointParams,
+  type EndpointQueryInput,
+  type EndpointResponse,
+} from '@semestay/contract/core';
+import { onlineManager } from '@tanstack/react-query';
+import axios, { type AxiosError } from 'axios';
+import { endSession, useSessionStore } from '@/store/session';
+import { recheckConnectivity } from '../connectivity';
+import { ApiError, unreachableRefusal } from './errors';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/** Sends the bearer token and rejects with an ApiError. JSON routes go through callEndpoint. */
+export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+
+function getAuthorizationHeader(): string | null {
+  const { token } = useSessionStore.getState();
+  return token && `Bearer ${token}`;
+}
+
+async function throwApiError(error: AxiosError): Promise<never> {
+  const { code, config, response } = error;
+  if (code === 'ERR_CANCELED') throw error;
+
+  const refusal = refusalSchema.safeParse(response?.data);
+  if (!response || !refusal.success) {
+    if (onlineManager.isOnline()) recheckConnectivity();
+    throw new ApiError(unreachableRefusal, null);
+  }
+  // A late 401 for an earlier token must not end the current session.
+  const isCurrentToken = config?.headers.Authorization === getAuthorizationHeader();
+  if (response.status === 401 && isCurrentToken) await endSession();
+  throw new ApiError(refusal.data, response.status);
+}
+
+httpClient.interceptors.request.use(
+  (config) => {
+    config.headers.Authorization = getAuthorizationHeader();
+    return config;
+  },
+  null,
+  // Reads the token in the caller's tick, so a request never leaves as a later account.
+  { synchronous: true },
+);
+httpClient.interceptors.response.use(null, throwApiError);
+
+interface EndpointRequest<E extends Endpoint> {
+  params?: EndpointParams<E>;
+  query?: EndpointQueryInput<E>;
+  body?: EndpointBodyInput<E>;
+  signal?: AbortSignal;
+}
+
+function buildPath(template: string, params: Record<string, string> = {}): string {
+  return template.replace(/:(\w+)/g, (_match, name: string) => {
+    const value = params[name];
+    if (value === undefined) throw new Error(`params.${name} is required for ${template}.`);
+    return encodeURIComponent(value);
+  });
+}
+
+export async function callEndpoint<E extends Endpoint>(
+  endpoint: E,
+  { params, query, body, signal }: EndpointRequest<E> = {},
+): Promise<EndpointResponse<E>> {
+  const response = await httpClient.request<EndpointResponse<E>>({
+    method: endpoint.method,
+    url: buildPath(endpoint.path, params),
+    params: query,
+    data: body,
+    signal,
+  });
+  return response.data;
+}

@@ -1,0 +1,40 @@
+import type { Page } from '@semestay/contract/core';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+type Cursor = string | undefined;
+
+/** `data` holds the items of every loaded page. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+/** What the cache holds for a paged query, for `setQueryData`. */
+export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
+
+interface PagedQueryOptions<Item> extends Omit<
+  UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>,
+  'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
+> {
+  fetchPage: (cursor: Cursor) => Promise<Page<Item>>;
+}
+
+function flattenPages<Item>(data: PagedData<Item>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<Item>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: flattenPages<Item>,
+  });
+}

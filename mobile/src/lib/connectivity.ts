@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+import { operationsEndpoints } from '@semestay/contract/operations';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+/** Feeds server reachability and the foreground state to TanStack Query's managers. */
+export function monitorConnectivity(apiUrl: string): void {
+  NetInfo.configure({
+    reachabilityUrl: apiUrl + operationsEndpoints.getHealth.path,
+    reachabilityTest: async (response) => response.ok,
+    useNativeReachability: false,
+  });
+  onlineManager.setEventListener((setOnline) =>
+    // Both values are null until known, which counts as online.
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      setOnline(isConnected !== false && isInternetReachable !== false),
+    ),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
+
+/** Checks reachability now, ahead of the next scheduled check. */
+export function recheckConnectivity(): void {
+  void NetInfo.refresh();
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

@@ -1,0 +1,38 @@
+import * as Linking from 'expo-linking';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { selectSessionStatus, useSessionStore } from '@/store/session';
+
+const WEB_BASE_PATH = /^\/app(?=\/|$)/;
+const ENTRY_SEGMENTS = ['', 'onboarding', 'sign-in', 'sign-up', 'verify', 'reset', 'profile-setup'];
+
+function getRoutePath(url: string): string {
+  const { scheme, hostname, path } = Linking.parse(url);
+  // In semestay://listing/1 the first path segment parses as the host.
+  const segments = scheme === 'semestay' ? [hostname, path] : [path];
+  return `/${segments.filter(Boolean).join('/')}`.replace(WEB_BASE_PATH, '');
+}
+
+function rememberLink(url: string | null): void {
+  if (!url || selectSessionStatus(useSessionStore.getState()) === 'signedIn') return;
+  const routePath = getRoutePath(url);
+  const [, firstSegment = ''] = routePath.split('/');
+  if (ENTRY_SEGMENTS.includes(firstSegment)) return;
+  useSessionStore.setState({ pendingHref: routePath + new URL(url).search });
+}
+
+/** Stores each link that arrives before sign-in, which the route guards would otherwise drop. */
+export async function trackIncomingLinks(): Promise<void> {
+  Linking.addEventListener('url', ({ url }) => rememberLink(url));
+  rememberLink(await Linking.getInitialURL());
+}
+
+/** Opens the stored link once the signed-in navigator has mounted. */
+export function useOpenPendingLink(): void {
+  useEffect(() => {
+    const { pendingHref } = useSessionStore.getState();
+    if (!pendingHref) return;
+    useSessionStore.setState({ pendingHref: null });
+    router.navigate(pendingHref);
+  }, []);
+}

@@ -1,0 +1,45 @@
+import { createContext, use } from 'react';
+
+export type ChargeStatus = 'succeeded' | 'failed';
+
+export interface PaymentService {
+  createCharge(bookingId: string): Promise<ChargeStatus>;
+  confirmRelease(bookingId: string): Promise<void>;
+}
+
+export type IdentityStatus = 'none' | 'pending' | 'verified' | 'failed';
+
+export interface IdentityService {
+  start(): Promise<IdentityStatus>;
+  status(): Promise<IdentityStatus>;
+}
+
+export interface PushAlert {
+  id: string;
+  title: string;
+  body: string;
+  /** The app route that the alert opens. */
+  path: string;
+}
+
+export interface PushService {
+  /** Resolves to this device's push id, or to null when permission is denied. */
+  register(): Promise<string | null>;
+  /** Returns a function that removes `listener`. */
+  onReceive(listener: (alert: PushAlert) => void): () => void;
+}
+
+export interface AppServices {
+  apiUrl: string;
+  paymentService: PaymentService;
+  identityService: IdentityService;
+  pushService?: PushService;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider.');
+  return services;
+}

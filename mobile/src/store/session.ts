@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { clearQueryCache, restoreQueryCache } from '@/lib/api/query-client';
+import { deleteToken, readToken, writeToken } from '@/lib/token-storage';
+
+type SessionStatus = 'loading' | 'onboarding' | 'signedOut' | 'needsProfile' | 'signedIn';
+
+interface SessionState {
+  isRestored: boolean;
+  token: string | null;
+  userId: string | null;
+  hasProfile: boolean;
+  onboardedAt: string | null;
+  /** A link that was opened before sign-in. */
+  pendingHref: string | null;
+}
+
+interface Credentials {
+  token: string;
+  user: { id: string; name: string };
+}
+
+const signedOutState = { token: null, userId: null, hasProfile: false };
+const signOutListeners = new Set<() => void>();
+
+export const useSessionStore = create<SessionState>()(
+  persist(
+    (): SessionState => ({
+      ...signedOutState,
+      isRestored: false,
+      onboardedAt: null,
+      pendingHref: null,
+    }),
+    {
+      name: 'semestay.session',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ token, isRestored, ...persistedState }) => persistedState,
+      skipHydration: true,
+    },
+  ),
+);
+
+export function selectSessionStatus(state: SessionState): SessionStatus {
+  if (!state.isRestored) return 'loading';
+  if (state.token) return state.hasProfile ? 'signedIn' : 'needsProfile';
+  return state.onboardedAt ? 'signedOut' : 'onboarding';
+}
+
+/** The signed-in account's id; null while a screen unmounts after sign-out. */
+export function useUserId(): string | null {
+  return useSessionStore((state) => state.userId);
+}
+
+/** Loads the session and its cached data from the device, with no network request. */
+export async function restoreSession(): Promise<void> {
+  try {
+    await useSessionStore.persist.rehydrate();
+    const { userId } = useSessionStore.getState();
+    // The iOS keychain outlives an uninstall: a token with no userId is from an earlier install.
+    if (!userId) await deleteToken();
+    const token = await readToken();
+    if (userId && token) {
+      await restoreQueryCache(userId);
+      useSessionStore.setState({ token });
+    } else if (userId) {
+      await endSession();
+    }
+  } finally {
+    useSessionStore.setState({ isRestored: true });
+  }
+}
+
+export function finishOnboarding(): void {
+  useSessionStore.setState({ onboardedAt: new Date().toISOString() });
+}
+
+export async function startSession({ token, user }: Credentials): Promise<void> {
+  await writeToken(token);
+  await restoreQueryCache(user.id);
+  useSessionStore.setState({ token, userId: user.id, hasProfile: user.name !== '' });
+}
+
+export function finishProfileSetup(): void {
+  useSessionStore.setState({ hasProfile: true });
+}
+
+/** Removes the session and the account's cached data from this device. */
+export async function endSession(): Promise<void> {
+  useSessionStore.setState(signedOutState);
+  signOutListeners.forEach((listener) => listener());
+  await Promise.all([deleteToken(), clearQueryCache()]);
+}
+
+/** Registers `listener` for the life of the app; a store that holds account data resets in it. */
+export function addSignOutListener(listener: () => void): void {
+  signOutListeners.add(listener);
+}

@@ -1,0 +1,54 @@
+const path = require('node:path');
+const defaultTheme = require('tailwindcss/defaultTheme');
+const { contentMaxWidth, fontFamilies, palettes, radii, typeScale } = require('./src/theme/tokens');
+
+const PIXELS_PER_REM = 16;
+
+function mapValues(object, convert) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, convert(value, key)]),
+  );
+}
+
+function toCssVariables(palette) {
+  return Object.fromEntries(
+    Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]),
+  );
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // AppText builds its colour class from a prop.
+  safelist: Object.keys(palettes.light).map((name) => `text-${name}`),
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(palettes.light, (_color, name) => `var(--color-${name})`),
+    },
+    // Each weight is its own font file, so `font-bold` selects a family.
+    fontWeight: {},
+    fontFamily: mapValues(fontFamilies, (family) => [family, 'sans-serif']),
+    // Type is in rem and spacing in px: a larger text setting grows the text alone.
+    fontSize: mapValues(typeScale, ({ fontSize, lineHeight }) => [
+      `${fontSize / PIXELS_PER_REM}rem`,
+      `${lineHeight / PIXELS_PER_REM}rem`,
+    ]),
+    spacing: mapValues(defaultTheme.spacing, (length) =>
+      length.endsWith('rem') ? `${parseFloat(length) * PIXELS_PER_REM}px` : length,
+    ),
+    extend: {
+      borderRadius: mapValues(radii, (radius) => `${radius}px`),
+      maxWidth: { content: `${contentMaxWidth}px` },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': toCssVariables(palettes.light),
+        '.dark:root': toCssVariables(palettes.dark),
+      }),
+  ],
+};
