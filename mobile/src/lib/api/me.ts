@@ -1,0 +1,26 @@
+import { accountEndpoints, type ProfilePatch, type User } from '@semestay/contract/accounts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useUserId } from '@/store/session';
+import { callEndpoint } from './client';
+import { queryClient } from './query-client';
+
+export const meKey = ['me'] as const;
+
+export function useMe(): UseQueryResult<User> {
+  const isSignedIn = useUserId() !== null;
+  return useQuery({
+    queryKey: meKey,
+    queryFn: ({ signal }) => callEndpoint(accountEndpoints.getMe, { signal }),
+    enabled: isSignedIn,
+  });
+}
+
+/** Stores a changed account. Scores, badges and names in other cached records depend on it. */
+export function cacheChangedUser(user: User): void {
+  queryClient.setQueryData(meKey, user);
+  void queryClient.invalidateQueries();
+}
+
+export async function updateProfile(patch: ProfilePatch): Promise<void> {
+  cacheChangedUser(await callEndpoint(accountEndpoints.updateMe, { body: patch }));
+}
