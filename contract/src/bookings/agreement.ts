@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { createTextSchema } from '../core';
+import { DISPUTE_WINDOW_HOURS } from './transitions';
+
+/** Shown at Checkout and written into every agreement. */
+export const ESCROW_PROMISE = `The first month and the deposit are held in escrow until the tenant confirms move-in. The tenant can report a problem within ${DISPUTE_WINDOW_HOURS} hours of the start of move-in day. ${DISPUTE_WINDOW_HOURS} hours of silence counts as confirmation.`;
+
+export const SIGNATURE_DISCLOSURE =
+  'I agree to sign electronically. My typed name is my signature and binds me as one on paper would. I can save a copy as a PDF, or cancel for free before paying.';
+
+export const agreementTermsSchema = z.object({
+  listingTitle: z.string(),
+  tenantName: z.string(),
+  providerName: z.string(),
+  address: z.string(),
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  rentCents: z.int(),
+  depositCents: z.int(),
+});
+export type AgreementTerms = z.infer<typeof agreementTermsSchema>;
+
+export const agreementSchema = z.object({
+  id: z.uuid(),
+  bookingId: z.uuid(),
+  tenantId: z.uuid(),
+  providerId: z.uuid(),
+  /** The key terms, frozen with the text. */
+  terms: agreementTermsSchema,
+  /** Blocks separated by a blank line. The first line of each block is its heading. */
+  bodyText: z.string(),
+  /** SHA-256 of `bodyText` in hex. Each signature covers it. */
+  bodySha256: z.string(),
+  tenantSignedName: z.string().nullable(),
+  tenantSignedAt: z.iso.datetime().nullable(),
+  providerSignedName: z.string().nullable(),
+  providerSignedAt: z.iso.datetime().nullable(),
+  locked: z.boolean(),
+});
+export type Agreement = z.infer<typeof agreementSchema>;
+
+export const signatureInputSchema = z.object({
+  typedName: createTextSchema({ maxLength: 200, requiredMessage: 'Type your full name.' }),
+  consent: z
+    .boolean('Tick the box to sign electronically.')
+    .refine((isTicked) => isTicked, 'Tick the box to sign electronically.'),
+});
+export type SignatureInput = z.infer<typeof signatureInputSchema>;
+
+function normalizeName(name: string): string {
+  return (
+    name
+      .replace(/[‘’‛ʼʻ`´′]/g, "'")
+      .normalize('NFKD')
+      // Both conversions together fold case fully: ß, ẞ and SS are equal, as are σ and ς.
+      .toLowerCase()
+      .toUpperCase()
+      // The Turkish dotted capital İ is the upper case of i.
+      .replace(/I\u0307/g, 'I')
+      .replace(/[\s\p{Cf}]/gu, '')
+      .normalize('NFKC')
+  );
+}
+
+/** Ignores case, spacing, apostrophe style and Unicode form. Accents are differences. */
+export function matchesProfileName(typedName: string, profileName: string): boolean {
+  const expectedName = normalizeName(profileName);
+  return expectedName !== '' && normalizeName(typedName) === expectedName;
+}
+
+export function describeNameMismatch(profileName: string): string {
+  return profileName === ''
+    ? 'Add your full name to your profile, then sign with it.'
+    : `Type your name as it is on your profile: ${profileName}`;
+}

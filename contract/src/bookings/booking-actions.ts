@@ -1,0 +1,154 @@
+import { countDaysBetween } from '../core';
+import { getDueRent, hasSigned, isStayRunning, type BookingView } from './booking-facts';
+import { canTransition, getOtherRole, type BookingRole, type BookingState } from './transitions';
+
+/** Photos of the room can be added this many days after move-in, and before move-out. */
+export const CONDITION_PHOTO_DAYS = 7;
+
+interface ActionRule {
+  label: string;
+  /** The only party that may take the action. Unset when both may. */
+  role?: BookingRole;
+  /** The booking waits for this action, so it can be a screen's main action. */
+  isAwaited?: true;
+  isAvailable(view: BookingView): boolean;
+}
+
+function canMoveTo({ booking, role }: BookingView, state: BookingState): boolean {
+  return canTransition(booking.state, state, role);
+}
+
+function hasStarted({ booking, today }: BookingView): boolean {
+  return today >= booking.startDate;
+}
+
+function canCancel(view: BookingView): boolean {
+  const { state } = view.booking;
+  // A running stay is cancelled only when both agree: see `propose_end`.
+  if (state === 'released') return false;
+  if (state === 'paid_escrow' && view.role === 'tenant') return !hasStarted(view);
+  return canMoveTo(view, 'cancelled');
+}
+
+// In order of priority: the first awaited action that is available is the main one.
+const actionRules = {
+  accept: {
+    label: 'Accept',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: (view) => canMoveTo(view, 'accepted') && view.today <= view.booking.startDate,
+  },
+  decline: {
+    label: 'Decline',
+    role: 'provider',
+    isAvailable: (view) => canMoveTo(view, 'declined'),
+  },
+  send_agreement: {
+    label: 'Send agreement',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: (view) => canMoveTo(view, 'signed') && !view.booking.hasAgreement,
+  },
+  sign: {
+    label: 'Review and sign',
+    isAwaited: true,
+    isAvailable: (view) =>
+      canMoveTo(view, 'signed') && view.booking.hasAgreement && !hasSigned(view.booking, view.role),
+  },
+  pay: {
+    label: 'Pay now',
+    role: 'tenant',
+    isAwaited: true,
+    isAvailable: (view) => canMoveTo(view, 'paid_escrow') || getDueRent(view) !== null,
+  },
+  confirm_move_in: {
+    label: 'Confirm move-in',
+    role: 'tenant',
+    isAwaited: true,
+    isAvailable: (view) => canMoveTo(view, 'moved_in') && hasStarted(view),
+  },
+  dispute: {
+    label: 'Report a problem',
+    role: 'tenant',
+    isAvailable: (view) => canMoveTo(view, 'disputed') && hasStarted(view),
+  },
+  reply_to_dispute: {
+    label: 'Reply to the report',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: ({ booking }) => booking.state === 'disputed' && !booking.hasDisputeReply,
+  },
+  agree_to_end: {
+    label: 'Agree to end the stay',
+    isAwaited: true,
+    isAvailable: ({ booking, role }) =>
+      isStayRunning(booking) && booking.endProposedBy === getOtherRole(role),
+  },
+  dismiss_end: {
+    label: 'Keep the stay',
+    isAvailable: ({ booking }) => isStayRunning(booking) && booking.endProposedBy !== null,
+  },
+  return_deposit: {
+    label: 'Return the deposit',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: ({ booking }) => booking.depositStatus === 'due',
+  },
+  pay_deposit: {
+    label: 'Try again',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: ({ booking }) => booking.hasDepositChargeFailed,
+  },
+  review_deductions: {
+    label: 'Review deductions',
+    role: 'tenant',
+    isAwaited: true,
+    isAvailable: ({ booking }) => booking.depositStatus === 'deductions_proposed',
+  },
+  verify_identity: {
+    label: 'Verify identity',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: ({ booking }) => booking.hasHeldPayout,
+  },
+  add_move_in_photos: {
+    label: 'Add move-in photos',
+    isAvailable: (view) =>
+      ['paid_escrow', 'disputed', 'released'].includes(view.booking.state) &&
+      hasStarted(view) &&
+      countDaysBetween(view.booking.startDate, view.today) <= CONDITION_PHOTO_DAYS,
+  },
+  add_move_out_photos: {
+    label: 'Add move-out photos',
+    isAvailable: ({ booking, today }) =>
+      isStayRunning(booking)
+        ? countDaysBetween(today, booking.endDate) <= CONDITION_PHOTO_DAYS
+        : booking.depositStatus !== null && booking.depositStatus !== 'settled',
+  },
+  set_auto_pay: {
+    label: 'Pay rent automatically',
+    role: 'tenant',
+    isAvailable: ({ booking }) =>
+      ['paid_escrow', 'disputed'].includes(booking.state) || booking.nextRent !== null,
+  },
+  propose_end: {
+    label: 'End the stay early',
+    isAvailable: ({ booking }) => isStayRunning(booking) && booking.endProposedBy === null,
+  },
+  cancel: { label: 'Cancel booking', isAvailable: canCancel },
+} satisfies Record<string, ActionRule>;
+
+export type BookingAction = keyof typeof actionRules;
+export const bookingActionRules: Record<BookingAction, ActionRule> = actionRules;
+export const bookingActions = Object.keys(actionRules) as BookingAction[];
+
+export function isActionForRole(action: BookingAction, role: BookingRole): boolean {
+  return (bookingActionRules[action].role ?? role) === role;
+}
+
+export function listAllowedActions(view: BookingView): BookingAction[] {
+  return bookingActions.filter(
+    (action) => isActionForRole(action, view.role) && bookingActionRules[action].isAvailable(view),
+  );
+}

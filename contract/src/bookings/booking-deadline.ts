@@ -1,0 +1,41 @@
+import { addHours } from 'date-fns/addHours';
+import { addCalendarDays, getStartOfDateInZone } from '../core';
+import type { BookingFacts } from './booking-facts';
+import { getTimedTransition, type BookingState } from './transitions';
+
+export const DEPOSIT_RETURN_DAYS = 14;
+export const DEDUCTION_REVIEW_DAYS = 14;
+
+export interface BookingDeadline {
+  at: string;
+  /** Reads as a sentence when the time follows it: "Pay by" + " May 3, 9:00 AM". */
+  label: string;
+}
+
+const deadlineLabels: Partial<Record<BookingState, string>> = {
+  requested: 'Answer due by',
+  accepted: 'Both signatures due by',
+  signed: 'Payment due by',
+  paid_escrow: 'Escrow is released automatically on',
+};
+
+/** When the booking moves on by itself if nobody acts. */
+export function getBookingDeadline(booking: BookingFacts): BookingDeadline | null {
+  const { state, endDate, timeZone, depositStatus, deductionsProposedAt } = booking;
+  if (depositStatus === 'due') {
+    const returnDate = addCalendarDays(endDate, DEPOSIT_RETURN_DAYS);
+    return {
+      at: getStartOfDateInZone(returnDate, timeZone).toISOString(),
+      label: 'The whole deposit is returned automatically on',
+    };
+  }
+  if (depositStatus === 'deductions_proposed' && deductionsProposedAt) {
+    return {
+      at: addHours(deductionsProposedAt, DEDUCTION_REVIEW_DAYS * 24).toISOString(),
+      label: 'Deductions can be contested until',
+    };
+  }
+  const transition = getTimedTransition(booking);
+  const label = deadlineLabels[state];
+  return transition && label ? { at: transition.dueAt.toISOString(), label } : null;
+}

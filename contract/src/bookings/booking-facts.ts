@@ -1,0 +1,48 @@
+import type { CalendarDate } from '../core';
+import type { RentInstallment } from './rent-schedule';
+import type { BookingRole, BookingTiming } from './transitions';
+
+export const depositStatuses = ['due', 'deductions_proposed', 'contested', 'settled'] as const;
+export type DepositStatus = (typeof depositStatuses)[number];
+
+/** What the status wording, the allowed actions and the deadline depend on. */
+export interface BookingFacts extends BookingTiming {
+  endDate: CalendarDate;
+  rentCents: number;
+  depositCents: number;
+  hasAgreement: boolean;
+  hasTenantSigned: boolean;
+  hasProviderSigned: boolean;
+  /** The oldest unpaid installment after the first, which may not be due yet. */
+  nextRent: RentInstallment | null;
+  /** A charge for the oldest unpaid amount has failed. */
+  hasChargeFailed: boolean;
+  autoPay: boolean;
+  hasDisputeReply: boolean;
+  hasHeldPayout: boolean;
+  endProposedBy: BookingRole | null;
+  /** Set once a stay that began has ended, on time or early. */
+  stayEndedAt: string | null;
+  depositStatus: DepositStatus | null;
+  deductionsProposedAt: string | null;
+  hasDepositChargeFailed: boolean;
+}
+
+/** A booking as one party sees it on one day in the listing's zone. */
+export interface BookingView {
+  booking: BookingFacts;
+  role: BookingRole;
+  today: CalendarDate;
+}
+
+export function isStayRunning(booking: BookingFacts): boolean {
+  return booking.state === 'released' && booking.stayEndedAt === null;
+}
+
+export function hasSigned(booking: BookingFacts, role: BookingRole): boolean {
+  return role === 'tenant' ? booking.hasTenantSigned : booking.hasProviderSigned;
+}
+
+export function getDueRent({ booking, today }: BookingView): RentInstallment | null {
+  return booking.nextRent && booking.nextRent.dueDate <= today ? booking.nextRent : null;
+}

@@ -1,0 +1,197 @@
+import { z } from 'zod';
+import { formatCalendarDate, formatMoney } from '../core';
+import { getDueRent, hasSigned, type BookingView } from './booking-facts';
+import { getFirstPaymentCents } from './rent-schedule';
+import type { BookingState } from './transitions';
+
+export const bookingStatusSchema = z.object({
+  /** Two or three words, for a chip. */
+  label: z.string(),
+  tone: z.enum(['neutral', 'note', 'good', 'caution', 'bad']),
+  sentence: z.string(),
+});
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+/** `providerSentence` is omitted where both parties read the same sentence. */
+type Wording = [
+  label: string,
+  tone: BookingStatus['tone'],
+  tenantSentence: string,
+  providerSentence?: string,
+];
+
+function describeRequest({ booking, today }: BookingView): Wording {
+  if (today > booking.startDate) {
+    return [
+      'Start date passed',
+      'neutral',
+      'The start date has passed, so this request can no longer be accepted.',
+    ];
+  }
+  return [
+    'Awaiting answer',
+    'note',
+    'Your request is with the provider. You pay nothing yet.',
+    'This request is waiting for your answer.',
+  ];
+}
+
+function describeSigning({ booking, role }: BookingView): Wording {
+  if (!booking.hasAgreement) {
+    return [
+      'Spot reserved',
+      'note',
+      'Your spot is reserved. The provider sends the agreement next.',
+      'The spot is reserved. Send the agreement so you can both sign.',
+    ];
+  }
+  if (!hasSigned(booking, role))
+    return ['Ready to sign', 'caution', 'The agreement is ready for your signature.'];
+  return [
+    'Awaiting signature',
+    'note',
+    'You have signed. The provider signs next.',
+    'You have signed. The tenant signs next.',
+  ];
+}
+
+function describeFirstPayment({ booking, role }: BookingView): Wording {
+  const amount = formatMoney(getFirstPaymentCents(booking));
+  if (booking.hasChargeFailed && role === 'tenant') {
+    return [
+      'Payment failed',
+      'bad',
+      `Your payment of ${amount} did not go through, and nothing was charged.`,
+    ];
+  }
+  return [
+    'Payment due',
+    'caution',
+    `You have both signed. Pay ${amount} into escrow to secure your spot.`,
+    `You have both signed. The tenant pays ${amount} into escrow next.`,
+  ];
+}
+
+function describeEscrow({ booking, today }: BookingView): Wording {
+  const amount = formatMoney(getFirstPaymentCents(booking));
+  const from = today < booking.startDate ? `, from ${formatCalendarDate(booking.startDate)}` : '';
+  return [
+    'Held in escrow',
+    'good',
+    `Your ${amount} is held in escrow until you confirm move-in${from}.`,
+    `${amount} is held in escrow until the tenant confirms move-in${from}.`,
+  ];
+}
+
+function describeDispute({ booking }: BookingView): Wording {
+  const escrow = `${formatMoney(getFirstPaymentCents(booking))} stays in escrow until support decides.`;
+  return [
+    'Under review',
+    'caution',
+    `You reported a problem. ${escrow}`,
+    `The tenant reported a problem. ${escrow}`,
+  ];
+}
+
+function describeEndedStay({ booking, today }: BookingView): Wording {
+  const deposit = formatMoney(booking.depositCents);
+  const ending = `The stay ${today > booking.endDate ? 'ended' : 'ends'} on ${formatCalendarDate(booking.endDate)}.`;
+  if (booking.hasDepositChargeFailed) {
+    return [
+      'Deposit delayed',
+      'bad',
+      'We could not collect your deposit from the provider. Support is following up.',
+      'The charge to return the deposit did not go through.',
+    ];
+  }
+  switch (booking.depositStatus) {
+    case 'due':
+      return [
+        'Deposit due',
+        'caution',
+        `${ending} The provider returns your ${deposit} deposit next.`,
+        `${ending} Return the ${deposit} deposit, less any deductions.`,
+      ];
+    case 'deductions_proposed':
+      return [
+        'Deductions listed',
+        'caution',
+        'The provider listed deductions from your deposit. Accept or contest them.',
+        'The tenant is reviewing your deductions.',
+      ];
+    case 'contested':
+      return ['Under review', 'caution', 'Support is reviewing the deductions from the deposit.'];
+    default:
+      return [booking.state === 'cancelled' ? 'Ended early' : 'Stay complete', 'neutral', ending];
+  }
+}
+
+function describeStay(view: BookingView): Wording {
+  const { booking, role } = view;
+  const dueRent = getDueRent(view);
+  if (dueRent) {
+    const rent = `${formatMoney(dueRent.amountCents)} rent for ${formatCalendarDate(dueRent.dueDate)}`;
+    return booking.hasChargeFailed
+      ? ['Payment failed', 'bad', `The ${rent} did not go through.`]
+      : ['Rent due', 'caution', `The ${rent} is due.`];
+  }
+  if (booking.stayEndedAt) return describeEndedStay(view);
+  if (booking.endProposedBy === role) {
+    return [
+      'End proposed',
+      'note',
+      'You asked to end the stay early. It continues unless you both agree.',
+    ];
+  }
+  if (booking.endProposedBy) {
+    return [
+      'End proposed',
+      'caution',
+      'The provider asks to end the stay early.',
+      'The tenant asks to end the stay early.',
+    ];
+  }
+  if (booking.hasHeldPayout && role === 'provider') {
+    return ['Payout held', 'caution', 'Your payout is held until you verify your identity.'];
+  }
+  const next = booking.nextRent
+    ? `The next rent is ${formatMoney(booking.nextRent.amountCents)} on ${formatCalendarDate(booking.nextRent.dueDate)}.`
+    : `Rent is paid through ${formatCalendarDate(booking.endDate)}.`;
+  return [
+    'Stay in progress',
+    'good',
+    `You have moved in. ${next}`,
+    `The tenant has moved in. ${next}`,
+  ];
+}
+
+const describersByState: Record<BookingState, (view: BookingView) => Wording> = {
+  requested: describeRequest,
+  accepted: describeSigning,
+  signed: describeFirstPayment,
+  paid_escrow: describeEscrow,
+  moved_in: describeStay,
+  disputed: describeDispute,
+  released: describeStay,
+  refunded: () => [
+    'Full refund',
+    'neutral',
+    'Support decided that you get a full refund.',
+    'Support decided that the tenant gets a full refund.',
+  ],
+  declined: () => [
+    'Not accepted',
+    'neutral',
+    'This request was not accepted. Nothing was charged.',
+  ],
+  cancelled: (view) =>
+    view.booking.stayEndedAt
+      ? describeEndedStay(view)
+      : ['Booking cancelled', 'neutral', 'This booking was cancelled at no cost.'],
+};
+
+export function getBookingStatus(view: BookingView): BookingStatus {
+  const [label, tone, tenantSentence, providerSentence = tenantSentence] =
+    describersByState[view.booking.state](view);
+  return { label, tone, sentence: view.role === 'tenant' ? tenantSentence : providerSentence };
+}

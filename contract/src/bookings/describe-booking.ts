@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { getDateInZone } from '../core';
+import { bookingActionRules, bookingActions, listAllowedActions } from './booking-actions';
+import { getBookingDeadline } from './booking-deadline';
+import { getDueRent, type BookingFacts, type BookingView } from './booking-facts';
+import { bookingStatusSchema, getBookingStatus } from './booking-status';
+import { getFirstPaymentCents } from './rent-schedule';
+import type { BookingRole } from './transitions';
+
+const amountDueSchema = z.object({
+  dueDate: z.iso.date(),
+  rentCents: z.int(),
+  /** Zero except in the first payment. */
+  depositCents: z.int(),
+  amountCents: z.int(),
+  hasFailed: z.boolean(),
+});
+export type AmountDue = z.infer<typeof amountDueSchema>;
+
+export const bookingDescriptionSchema = z.object({
+  /** By the server's clock, in the listing's zone. */
+  today: z.iso.date(),
+  status: bookingStatusSchema,
+  actions: z.array(z.enum(bookingActions)),
+  /** The action that the booking awaits from this party. */
+  mainAction: z.enum(bookingActions).nullable(),
+  deadline: z.object({ at: z.iso.datetime(), label: z.string() }).nullable(),
+  /** What `POST /bookings/:id/charge` would take. */
+  amountDue: amountDueSchema.nullable(),
+  /** What cancelling now would refund. Null when this party cannot cancel. */
+  cancellationRefundCents: z.int().nullable(),
+});
+export type BookingDescription = z.infer<typeof bookingDescriptionSchema>;
+
+function getAmountDue(view: BookingView): AmountDue | null {
+  const { state, startDate, rentCents, depositCents, hasChargeFailed: hasFailed } = view.booking;
+  if (state === 'signed') {
+    const amountCents = getFirstPaymentCents(view.booking);
+    return { dueDate: startDate, rentCents, depositCents, amountCents, hasFailed };
+  }
+  const dueRent = getDueRent(view);
+  return dueRent && { ...dueRent, rentCents: dueRent.amountCents, depositCents: 0, hasFailed };
+}
+
+/** The one source of status wording and allowed actions. The server enforces what it returns. */
+export function describeBooking(
+  booking: BookingFacts,
+  role: BookingRole,
+  now: Date,
+): BookingDescription {
+  const view = { booking, role, today: getDateInZone(now, booking.timeZone) };
+  const actions = listAllowedActions(view);
+  const refundCents = booking.state === 'paid_escrow' ? getFirstPaymentCents(booking) : 0;
+  return {
+    today: view.today,
+    status: getBookingStatus(view),
+    actions,
+    mainAction: actions.find((action) => bookingActionRules[action].isAwaited) ?? null,
+    deadline: getBookingDeadline(booking),
+    amountDue: getAmountDue(view),
+    cancellationRefundCents: actions.includes('cancel') ? refundCents : null,
+  };
+}

@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  centsSchema,
+  createTextSchema,
+  formatCalendarDate,
+  idSchema,
+  pageQuerySchema,
+  photoUrlSchema,
+} from '../core';
+import { getEarliestEndDate, meetsMinimumStay } from './rent-schedule';
+import { bookingRoles } from './transitions';
+
+export const bookingLimits = {
+  noteLength: 500,
+  detailsLength: 2000,
+  photoCount: 12,
+  deductionCount: 20,
+} as const;
+
+export const bookingRequestSchema = z
+  .object({
+    listingId: idSchema,
+    startDate: calendarDateSchema,
+    endDate: calendarDateSchema,
+    note: createTextSchema({ maxLength: bookingLimits.noteLength }).default(''),
+    /** Requests a second spot for the caller's partner in this team. */
+    teamId: idSchema.optional(),
+  })
+  .superRefine(({ startDate, endDate }, context) => {
+    if (meetsMinimumStay(startDate, endDate)) return;
+    const earliestEndDate = formatCalendarDate(getEarliestEndDate(startDate));
+    context.addIssue({
+      code: 'custom',
+      path: ['endDate'],
+      message: `The minimum stay is one month. End on ${earliestEndDate} or later.`,
+    });
+  });
+export type BookingRequest = z.infer<typeof bookingRequestSchema>;
+
+/** `requests` await an answer, `past` are over with nothing owed, and `active` are the rest. */
+export const bookingGroups = ['requests', 'active', 'past'] as const;
+export type BookingGroup = (typeof bookingGroups)[number];
+
+export const bookingScopeSchema = z.object({
+  role: z.enum(bookingRoles).optional(),
+  listingId: idSchema.optional(),
+});
+export type BookingScope = z.infer<typeof bookingScopeSchema>;
+
+export const bookingListQuerySchema = pageQuerySchema.extend({
+  ...bookingScopeSchema.shape,
+  group: z.enum(bookingGroups).optional(),
+  threadId: idSchema.optional(),
+});
+export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
+
+export const disputeReasons = [
+  'no_access',
+  'not_as_described',
+  'unsafe',
+  'occupied',
+  'other',
+] as const;
+export type DisputeReason = (typeof disputeReasons)[number];
+export const disputeReasonLabels: Record<DisputeReason, string> = {
+  no_access: 'Could not get in',
+  not_as_described: 'Not as described',
+  unsafe: 'Unsafe or unclean',
+  occupied: 'Someone else has the spot',
+  other: 'Something else',
+};
+
+const photoUrlsSchema = z
+  .array(photoUrlSchema, 'Add photos that you uploaded.')
+  .max(bookingLimits.photoCount, `Add up to ${bookingLimits.photoCount} photos.`);
+
+export const statementInputSchema = z.object({
+  details: createTextSchema({
+    maxLength: bookingLimits.detailsLength,
+    requiredMessage: 'Tell us what happened.',
+  }),
+});
+
+export const disputeReplyInputSchema = statementInputSchema.extend({
+  photos: photoUrlsSchema.default([]),
+});
+export type DisputeReplyInput = z.infer<typeof disputeReplyInputSchema>;
+
+export const disputeInputSchema = disputeReplyInputSchema.extend({
+  reason: z.enum(disputeReasons, 'Choose a reason.').default('other'),
+});
+export type DisputeInput = z.infer<typeof disputeInputSchema>;
+
+export const conditionPhases = ['move_in', 'move_out'] as const;
+export type ConditionPhase = (typeof conditionPhases)[number];
+
+export const conditionPhotosInputSchema = z.object({
+  phase: z.enum(conditionPhases),
+  photos: photoUrlsSchema.min(1, 'Add at least one photo.'),
+});
+export type ConditionPhotosInput = z.infer<typeof conditionPhotosInputSchema>;
+
+export const deductionSchema = z.object({
+  description: createTextSchema({ maxLength: 200, requiredMessage: 'Say what this is for.' }),
+  amountCents: centsSchema.min(1, 'Enter an amount above zero.'),
+});
+export type Deduction = z.infer<typeof deductionSchema>;
+
+export const depositReturnInputSchema = z.object({
+  deductions: z
+    .array(deductionSchema)
+    .max(bookingLimits.deductionCount, `List up to ${bookingLimits.deductionCount} deductions.`)
+    .default([]),
+});

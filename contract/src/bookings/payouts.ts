@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { instantSchema, pageQuerySchema } from '../core';
+
+export const identityResultSchema = z.object({
+  status: z.enum(['none', 'pending', 'verified', 'failed']),
+});
+export type IdentityResult = z.infer<typeof identityResultSchema>;
+export type IdentityStatus = IdentityResult['status'];
+
+export const payoutSchema = z.object({
+  id: z.uuid(),
+  bookingId: z.uuid(),
+  providerId: z.uuid(),
+  /** `rentCents + depositCents - withheldCents` */
+  amountCents: z.int(),
+  rentCents: z.int(),
+  depositCents: z.int(),
+  /** Taken from this payout while it was held, to return the deposit. */
+  withheldCents: z.int(),
+  dueDate: z.iso.date(),
+  state: z.enum(['scheduled', 'held', 'paid', 'failed']),
+  transferId: z.string().nullable(),
+  paidAt: instantSchema.nullable(),
+  /** False until the tenant's rent for this payout has been charged. */
+  isFunded: z.boolean(),
+  listingTitle: z.string(),
+  tenantName: z.string(),
+});
+export type Payout = z.infer<typeof payoutSchema>;
+export type PayoutState = Payout['state'];
+
+export const payoutListQuerySchema = pageQuerySchema.extend({
+  /** `history` is the paid ones, newest first. Otherwise the order is by due date. */
+  group: z.enum(['upcoming', 'history']).optional(),
+});
+export type PayoutListQuery = z.infer<typeof payoutListQuerySchema>;
+
+export const payoutSummarySchema = z.object({
+  idStatus: identityResultSchema.shape.status,
+  escrowCents: z.int(),
+  /** Charged and not yet paid out. It includes `heldCents`. */
+  owedCents: z.int(),
+  heldCents: z.int(),
+  paidOutCents: z.int(),
+  nextPayout: z.object({ dueDate: z.iso.date(), amountCents: z.int() }).nullable(),
+  /** Months (`YYYY-MM`) that have payouts, within half a year of today. */
+  months: z.array(z.object({ month: z.string(), paidCents: z.int(), upcomingCents: z.int() })),
+});
+export type PayoutSummary = z.infer<typeof payoutSummarySchema>;

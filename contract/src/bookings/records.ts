@@ -1,0 +1,152 @@
+import { z } from 'zod';
+import { instantSchema, userSummarySchema } from '../core';
+import { depositStatuses } from './booking-facts';
+import { bookingDescriptionSchema } from './describe-booking';
+import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
+import { rentInstallmentSchema } from './rent-schedule';
+import { bookingRoles, bookingStates } from './transitions';
+
+const roleSchema = z.enum(bookingRoles);
+
+/** Ledger balances. `chargedCents` equals the sum of the other five. */
+const bookingMoneySchema = z.object({
+  /** Charged to the tenant, and to the provider for a deposit's return. */
+  chargedCents: z.int(),
+  escrowCents: z.int(),
+  owedToProviderCents: z.int(),
+  owedToTenantCents: z.int(),
+  paidOutCents: z.int(),
+  refundedCents: z.int(),
+});
+export type BookingMoney = z.infer<typeof bookingMoneySchema>;
+
+/** A row of a list, described for the caller. */
+export const bookingSummarySchema = bookingDescriptionSchema.extend({
+  id: z.uuid(),
+  listingId: z.uuid(),
+  tenantId: z.uuid(),
+  providerId: z.uuid(),
+  threadId: z.uuid(),
+  startDate: z.iso.date(),
+  /** Moves to the last paid day when a stay ends early. */
+  endDate: z.iso.date(),
+  timeZone: z.string(),
+  rentCents: z.int(),
+  depositCents: z.int(),
+  totalRentCents: z.int(),
+  state: z.enum(bookingStates),
+  paymentIntentId: z.string().nullable(),
+  moveInConfirmedAt: instantSchema.nullable(),
+  stayEndedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  note: z.string(),
+  role: roleSchema,
+  counterpart: userSummarySchema,
+  /** Between tenant and provider. Null when a quiz is incomplete. */
+  compatibility: z.int().nullable(),
+  listing: z.object({
+    id: z.uuid(),
+    title: z.string(),
+    city: z.string(),
+    photoUrl: z.string().nullable(),
+  }),
+  /** The other half of a request for two spots. */
+  pair: z
+    .object({ bookingId: z.uuid(), partner: userSummarySchema, hasDroppedOut: z.boolean() })
+    .nullable(),
+  hasAgreement: z.boolean(),
+});
+export type BookingSummary = z.infer<typeof bookingSummarySchema>;
+
+const timelineEntrySchema = z.object({
+  id: z.int(),
+  title: z.string(),
+  text: z.string(),
+  at: instantSchema,
+});
+export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
+
+export const paymentKinds = ['charge', 'transfer', 'refund'] as const;
+export type PaymentKind = (typeof paymentKinds)[number];
+
+const receiptSchema = z.object({
+  id: z.uuid(),
+  kind: z.enum(paymentKinds),
+  title: z.string(),
+  amountCents: z.int(),
+  lines: z.array(z.object({ label: z.string(), amountCents: z.int() })),
+  /** The processor's reference. */
+  reference: z.string(),
+  at: instantSchema,
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+const disputeSchema = z.object({
+  reason: z.enum(disputeReasons),
+  details: z.string(),
+  photos: z.array(z.string()),
+  openedAt: instantSchema,
+  reply: z
+    .object({ details: z.string(), photos: z.array(z.string()), at: instantSchema })
+    .nullable(),
+  ruling: z
+    .object({
+      outcome: z.enum(['released', 'refunded']),
+      note: z.string().nullable(),
+      at: instantSchema,
+    })
+    .nullable(),
+});
+export type Dispute = z.infer<typeof disputeSchema>;
+
+const depositReturnSchema = z.object({
+  status: z.enum(depositStatuses),
+  deductions: z.array(deductionSchema),
+  /** What the tenant gets back in all. Zero while the status is `due`. */
+  returnCents: z.int(),
+  contestDetails: z.string().nullable(),
+  rulingNote: z.string().nullable(),
+  hasChargeFailed: z.boolean(),
+});
+export type DepositReturn = z.infer<typeof depositReturnSchema>;
+
+const conditionPhotoSchema = z.object({
+  id: z.int(),
+  phase: z.enum(conditionPhases),
+  addedBy: roleSchema,
+  url: z.string(),
+  at: instantSchema,
+});
+export type ConditionPhoto = z.infer<typeof conditionPhotoSchema>;
+
+export const bookingSchema = bookingSummarySchema.extend({
+  schedule: z.array(rentInstallmentSchema),
+  /** The `dueDate` of each installment that is paid. */
+  paidDueDates: z.array(z.iso.date()),
+  /** The last day of the latest paid period: the stay's last day if it ended early now. */
+  paidThroughDate: z.iso.date().nullable(),
+  autoPay: z.boolean(),
+  endProposedBy: roleSchema.nullable(),
+  /** The street address, once both have signed. */
+  address: z.string().nullable(),
+  money: bookingMoneySchema,
+  /** Oldest first. */
+  timeline: z.array(timelineEntrySchema),
+  /** The caller's own completed payments, oldest first. */
+  receipts: z.array(receiptSchema),
+  dispute: disputeSchema.nullable(),
+  depositReturn: depositReturnSchema.nullable(),
+  conditionPhotos: z.array(conditionPhotoSchema),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const bookingCountsSchema = z.object({
+  requests: z.int(),
+  active: z.int(),
+  past: z.int(),
+  needsMe: z.int(),
+});
+export type BookingCounts = z.infer<typeof bookingCountsSchema>;
+
+export const chargeResultSchema = z.object({ status: z.enum(['succeeded', 'failed']) });
+export type ChargeResult = z.infer<typeof chargeResultSchema>;

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countDaysBetween,
+  formatCalendarDate,
+  formatDateRange,
+  type CalendarDate,
+} from '../core';
+
+/** A failed automatic charge is tried again this many days after its due date. */
+export const RENT_RETRY_DAYS = [1, 3, 5];
+export const PAYOUT_DELAY_DAYS = 2;
+
+const MIN_SUMMARIZED_RUN_LENGTH = 4;
+
+export const rentInstallmentSchema = z.object({ dueDate: z.iso.date(), amountCents: z.int() });
+export type RentInstallment = z.infer<typeof rentInstallmentSchema>;
+
+export interface StayTerms {
+  startDate: CalendarDate;
+  /** The last day of the stay, included. */
+  endDate: CalendarDate;
+  rentCents: number;
+}
+
+/** The last day of a rent period. Periods always count from `startDate`, so clamping never drifts. */
+export function getPeriodEndDate(startDate: CalendarDate, periodIndex: number): CalendarDate {
+  return addCalendarDays(addCalendarMonths(startDate, periodIndex + 1), -1);
+}
+
+/** The minimum stay is one whole rent period. */
+export function getEarliestEndDate(startDate: CalendarDate): CalendarDate {
+  return getPeriodEndDate(startDate, 0);
+}
+
+export function meetsMinimumStay(startDate: CalendarDate, endDate: CalendarDate): boolean {
+  return endDate >= getEarliestEndDate(startDate);
+}
+
+/** Rent only, first month included. A last part-period is prorated by days and rounded down. */
+export function buildRentSchedule({ startDate, endDate, rentCents }: StayTerms): RentInstallment[] {
+  const schedule: RentInstallment[] = [];
+  let dueDate = startDate;
+  while (dueDate <= endDate) {
+    const nextDueDate = addCalendarMonths(startDate, schedule.length + 1);
+    const periodDayCount = countDaysBetween(dueDate, nextDueDate);
+    const stayedDayCount = Math.min(periodDayCount, countDaysBetween(dueDate, endDate) + 1);
+    schedule.push({
+      dueDate,
+      amountCents: Math.floor((rentCents * stayedDayCount) / periodDayCount),
+    });
+    dueDate = nextDueDate;
+  }
+  return schedule;
+}
+
+export function sumAmounts(items: readonly { amountCents: number }[]): number {
+  return items.reduce((total, item) => total + item.amountCents, 0);
+}
+
+export interface RentScheduleLine {
+  /** "May 15, 2027", or "Monthly, May 15 – Dec 15, 2027" for a run. */
+  label: string;
+  /** The amount of each payment. */
+  amountCents: number;
+  paymentCount: number;
+}
+
+/** One line a payment, except that a long run of equal months becomes one line. */
+export function summarizeRentSchedule(schedule: RentInstallment[]): RentScheduleLine[] {
+  const lines = schedule.map(({ dueDate, amountCents }) => ({
+    label: formatCalendarDate(dueDate),
+    amountCents,
+    paymentCount: 1,
+  }));
+  // Only the last installment can differ, so a schedule has at most one run.
+  const [first] = schedule;
+  const run = schedule.filter(({ amountCents }) => amountCents === first?.amountCents);
+  const last = run[run.length - 1];
+  if (!first || !last || run.length < MIN_SUMMARIZED_RUN_LENGTH) return lines;
+
+  const label = `Monthly, ${formatDateRange(first.dueDate, last.dueDate)}`;
+  return [
+    { label, amountCents: first.amountCents, paymentCount: run.length },
+    ...lines.slice(run.length),
+  ];
+}
+
+/** The payment that goes into escrow: the first month plus the deposit. */
+export function getFirstPaymentCents(booking: { rentCents: number; depositCents: number }): number {
+  return booking.rentCents + booking.depositCents;
+}

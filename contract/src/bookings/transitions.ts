@@ -1,0 +1,113 @@
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
+import { addCalendarDays, getStartOfDateInZone, type CalendarDate } from '../core';
+
+export const bookingStates = [
+  'requested',
+  'accepted',
+  'signed',
+  'paid_escrow',
+  'moved_in',
+  'disputed',
+  'released',
+  'refunded',
+  'declined',
+  'cancelled',
+] as const;
+export type BookingState = (typeof bookingStates)[number];
+
+export const bookingRoles = ['tenant', 'provider'] as const;
+export type BookingRole = (typeof bookingRoles)[number];
+export type BookingActor = BookingRole | 'timer' | 'support';
+
+export interface BookingTransition {
+  from: BookingState;
+  to: BookingState;
+  actors: BookingActor[];
+  /** When the `timer` actor makes this transition. */
+  deadline?: {
+    hours: number;
+    after: 'state_change' | 'start_date';
+    notAfterStartDate?: true;
+  };
+}
+
+export const REQUEST_TIMEOUT_DAYS = 7;
+export const LAPSE_HOURS = 72;
+export const DISPUTE_WINDOW_HOURS = 72;
+
+const requestDeadline = { hours: REQUEST_TIMEOUT_DAYS * 24, after: 'state_change' } as const;
+const lapseDeadline = {
+  hours: LAPSE_HOURS,
+  after: 'state_change',
+  notAfterStartDate: true,
+} as const;
+const disputeDeadline = { hours: DISPUTE_WINDOW_HOURS, after: 'start_date' } as const;
+
+/** Every permitted change of state. The table `booking_transitions` must list the same pairs. */
+export const bookingTransitions: BookingTransition[] = [
+  { from: 'requested', to: 'accepted', actors: ['provider'] },
+  { from: 'requested', to: 'declined', actors: ['provider', 'timer'], deadline: requestDeadline },
+  { from: 'requested', to: 'cancelled', actors: ['tenant', 'provider'] },
+  { from: 'accepted', to: 'signed', actors: ['tenant', 'provider'] },
+  {
+    from: 'accepted',
+    to: 'cancelled',
+    actors: ['tenant', 'provider', 'timer'],
+    deadline: lapseDeadline,
+  },
+  { from: 'signed', to: 'paid_escrow', actors: ['tenant'] },
+  {
+    from: 'signed',
+    to: 'cancelled',
+    actors: ['tenant', 'provider', 'timer'],
+    deadline: lapseDeadline,
+  },
+  { from: 'paid_escrow', to: 'moved_in', actors: ['tenant'] },
+  { from: 'paid_escrow', to: 'disputed', actors: ['tenant'] },
+  { from: 'paid_escrow', to: 'released', actors: ['timer'], deadline: disputeDeadline },
+  { from: 'paid_escrow', to: 'cancelled', actors: ['tenant', 'provider'] },
+  { from: 'moved_in', to: 'released', actors: ['tenant'] },
+  { from: 'disputed', to: 'released', actors: ['support'] },
+  { from: 'disputed', to: 'refunded', actors: ['support'] },
+  { from: 'released', to: 'cancelled', actors: ['tenant', 'provider', 'support'] },
+];
+
+export function canTransition(from: BookingState, to: BookingState, actor: BookingActor): boolean {
+  return bookingTransitions.some(
+    (transition) =>
+      transition.from === from && transition.to === to && transition.actors.includes(actor),
+  );
+}
+
+/** A closed booking has no transition left. */
+export function isClosedState(state: BookingState): boolean {
+  return !bookingTransitions.some((transition) => transition.from === state);
+}
+
+export function getOtherRole(role: BookingRole): BookingRole {
+  return role === 'tenant' ? 'provider' : 'tenant';
+}
+
+export interface BookingTiming {
+  state: BookingState;
+  stateChangedAt: string;
+  startDate: CalendarDate;
+  timeZone: string;
+}
+
+/** The transition that the timer will make from the booking's state, if it has one. */
+export function getTimedTransition(
+  booking: BookingTiming,
+): { to: BookingState; dueAt: Date } | undefined {
+  const { state, stateChangedAt, startDate, timeZone } = booking;
+  const transition = bookingTransitions.find(({ from, deadline }) => from === state && deadline);
+  if (!transition?.deadline) return undefined;
+
+  const { hours, after, notAfterStartDate } = transition.deadline;
+  const origin =
+    after === 'start_date' ? getStartOfDateInZone(startDate, timeZone) : stateChangedAt;
+  const limits = [addHours(origin, hours)];
+  if (notAfterStartDate) limits.push(getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone));
+  return { to: transition.to, dueAt: min(limits) };
+}
