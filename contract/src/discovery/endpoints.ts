@@ -1,1 +1,3 @@
-export const discoveryEndpoints = {};
+import { swipeEndpoints } from './swipe-endpoints';
+
+export const discoveryEndpoints = { ...swipeEndpoints };

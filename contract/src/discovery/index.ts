@@ -1,1 +1,4 @@
+export * from './compatibility';
 export * from './endpoints';
+export * from './refusals';
+export * from './swipes';

@@ -1,0 +1,21 @@
+import type { RefusalDefinitions } from '../core';
+
+export const MAX_SAVED_SEARCHES = 20;
+
+export const discoveryRefusals = {
+  ownTarget: {
+    status: 403,
+    reason: 'own_target',
+    message: 'You cannot swipe on yourself or on your own place.',
+  },
+  alreadyMatched: {
+    status: 409,
+    reason: 'already_matched',
+    message: 'You two already matched, so that like stays.',
+  },
+  tooManySavedSearches: {
+    status: 400,
+    reason: 'too_many_saved_searches',
+    message: `You can keep ${MAX_SAVED_SEARCHES} saved searches. Delete one to save another.`,
+  },
+} as const satisfies RefusalDefinitions;

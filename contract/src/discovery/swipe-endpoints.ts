@@ -1,0 +1,27 @@
+import { createPageSchema, defineEndpoint, pageQuerySchema } from '../core';
+import { matchSchema, swipeRequestSchema, swipeSchema } from './swipes';
+
+export const swipeEndpoints = {
+  createSwipe: defineEndpoint({
+    method: 'post',
+    path: '/swipes',
+    summary: 'Likes or passes a listing or a person, once for each clientId',
+    access: 'user',
+    body: swipeRequestSchema,
+    response: swipeSchema,
+  }),
+  undoSwipe: defineEndpoint({
+    method: 'delete',
+    path: '/swipes/:targetId',
+    summary: "Takes back the caller's swipe on a listing or a person",
+    access: 'user',
+  }),
+  listMatches: defineEndpoint({
+    method: 'get',
+    path: '/matches',
+    summary: "The caller's matches, newest first",
+    access: 'user',
+    query: pageQuerySchema,
+    response: createPageSchema(matchSchema),
+  }),
+};
