@@ -1,10 +1,15 @@
 import { createBaseServices } from './adapters/create-base-services';
+import { exitWithStartupError } from './lifecycle/startup-error';
+import { stopOnSignal } from './lifecycle/stop-on-signal';
 import { parseSettings } from './settings';
 import { startServer } from './start-server';
 
-const settings = parseSettings(process.env);
-const server = await startServer(settings, createBaseServices(settings));
-server.context.logger.info({ port: settings.PORT }, 'Server is listening');
+async function startProductionServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  // Payment, identity, SMS and push adapters are added here. See docs/adapters.md.
+  const services = createBaseServices(settings);
+  const server = await startServer(settings, services);
+  stopOnSignal(server.stop);
+}
 
-process.once('SIGTERM', server.stop);
-process.once('SIGINT', server.stop);
+await startProductionServer().catch(exitWithStartupError);

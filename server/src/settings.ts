@@ -1,24 +1,47 @@
 import { z } from 'zod';
+import { StartupError } from './lifecycle/startup-error';
 
-const portSchema = z.coerce.number('expected a port number').int().min(0).max(65535);
+const portMessage = 'expected a port number from 0 to 65535';
+const portSchema = z
+  .string()
+  .regex(/^\d+$/, portMessage)
+  .transform(Number)
+  .pipe(z.number().max(65535, portMessage));
+const proxyAddressSchema = z.union(
+  [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected loopback, uniquelocal, IP addresses or subnets, separated by commas',
+);
+
+function isPostgresUrl(url: string): boolean {
+  // The URL of a Unix socket may have a role and no host, which pg accepts and URL does not.
+  return /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  DATABASE_URL: z.string().refine(isPostgresUrl, 'expected a postgres:// URL'),
   PORT: portSchema,
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
-  MEDIA_DIR: z.string().min(1),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
-  APP_SECRET: z.string().min(16),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+    .transform((url) => url.replace(/\/$/, '')),
+  MEDIA_DIR: z.string().min(1, 'expected a directory path'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'expected an email address'),
+  APP_SECRET: z.string().min(16, 'expected at least 16 characters'),
   SUPPORT_EMAIL: z.email().optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  HOST: z.string().optional(),
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  TRUSTED_PROXIES: z
+    .string()
+    .default('loopback')
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxyAddressSchema)),
   WEB_DIR: z.string().default('dist/web'),
 });
 
 export type Settings = z.infer<typeof environmentSchema>;
-
-export class SettingsError extends Error {}
 
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const result = environmentSchema.safeParse(environment);
@@ -27,7 +50,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
       const name = String(path[0]);
       return environment[name] === undefined ? `${name} is not set.` : `${name}: ${message}.`;
     });
-    throw new SettingsError(problems.join('\n'));
+    throw new StartupError(problems.join('\n'));
   }
   return result.data;
 }

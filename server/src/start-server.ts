@@ -1,12 +1,19 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createContext, type Context } from './context';
 import { migrateDatabase } from './database/migrate';
 import { createApp } from './http/create-app';
 import { startJobWorker } from './jobs/start-job-worker';
 import { startSweeper } from './jobs/start-sweeper';
+import { drainHttpServer } from './lifecycle/drain-http-server';
+import { explainDatabaseErrors } from './lifecycle/explain-database-errors';
+import { listenOnPort } from './lifecycle/listen-on-port';
+import { prepareMediaDirectory } from './lifecycle/prepare-media-directory';
+import { startMetricsServer } from './metrics';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
+
+/** Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface RunningServer {
   context: Context;
@@ -17,21 +24,29 @@ export interface RunningServer {
 /** Migrates the database, then serves HTTP and runs background work with the given services. */
 export async function startServer(settings: Settings, services: Services): Promise<RunningServer> {
   const context = createContext(settings, services);
-  await migrateDatabase(settings.DATABASE_URL, context.logger);
+  await prepareMediaDirectory(settings.MEDIA_DIR);
+  await explainDatabaseErrors(settings.DATABASE_URL, () =>
+    migrateDatabase(settings.DATABASE_URL, context.logger),
+  );
 
-  const httpServer = createServer(createApp(context));
+  const metricsServer = settings.METRICS_PORT ? await startMetricsServer(context) : undefined;
+  const app = createApp(context, metricsServer?.recordRequest);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await context.notificationListener.connect();
   const jobWorker = await startJobWorker(context);
   const sweeper = startSweeper(context);
-  await once(httpServer.listen(settings.PORT), 'listening');
+  await listenOnPort(httpServer, 'PORT', { port: settings.PORT, host: settings.HOST });
+  context.logger.info({ port: settings.PORT }, 'Server is listening');
 
   return {
     context,
     runSweeps: sweeper.runSweeps,
     async stop() {
-      await Promise.all([once(httpServer.close(), 'close'), sweeper.stop(), jobWorker.stop()]);
+      await Promise.all([drainHttpServer(httpServer), sweeper.stop(), jobWorker.stop()]);
+      await metricsServer?.stop();
       await context.notificationListener.close();
       await context.database.pool.end();
+      context.logger.info('Server has stopped');
     },
   };
 }

@@ -9,6 +9,13 @@ export const operationsEndpoints = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  getOpenApiDocument: defineEndpoint({
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'This API as an OpenAPI 3.1 document',
+    access: 'public',
+    response: z.object({ openapi: z.string() }),
+  }),
   getServerInfo: defineEndpoint({
     method: 'get',
     path: '/server-info',

@@ -1,20 +1,22 @@
 import { coreRefusals } from '@semestay/contract/core';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from '../context';
 import { RefusalError } from '../refusal-error';
 import { handleError } from './handle-error';
+import { mapDatabaseOutage } from './map-database-outage';
 import { mountRoutes } from './mount-routes';
 import { createRequestLogger } from './request-logger';
 import { routes } from './routes';
 import { createSecurityHeaders } from './security-headers';
 import { createWebAppRouter } from './web-app';
 
-export function createApp(context: Context): Express {
+export function createApp(context: Context, recordRequest?: RequestHandler): Express {
   const app = express();
   app.disable('etag');
   app.disable('x-powered-by');
-  app.set('trust proxy', 'loopback');
+  app.set('trust proxy', context.settings.TRUSTED_PROXIES);
+  if (recordRequest) app.use(recordRequest);
   app.use(createRequestLogger(context.logger));
   app.use(createSecurityHeaders(context.settings.PUBLIC_URL));
   // Any origin may call: requests carry a bearer token and no cookie.
@@ -27,6 +29,6 @@ export function createApp(context: Context): Express {
   app.use(() => {
     throw new RefusalError(coreRefusals.notFound);
   });
-  app.use(handleError);
+  app.use(mapDatabaseOutage, handleError);
   return app;
 }

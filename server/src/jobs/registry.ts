@@ -1,7 +1,9 @@
+import { chatJobs } from './chat';
+import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
 import { deliveryJobs } from './delivery';
 import type { Job, Sweep } from './job';
 
-export const jobs: Job[] = [...deliveryJobs];
+export const jobs: Job[] = [...deliveryJobs, ...chatJobs];
 
 /** Run in this order. */
-export const sweeps: Sweep[] = [];
+export const sweeps: Sweep[] = [unlockAbandonedJobs];
