@@ -12,6 +12,11 @@ export async function createStandInSchema(database: Database): Promise<void> {
       subject text,
       text text NOT NULL
     );
+    CREATE TABLE IF NOT EXISTS stand_ins.pushes (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      push_id text NOT NULL,
+      alert json NOT NULL
+    );
     CREATE TABLE IF NOT EXISTS stand_ins.payments (
       id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
       idempotency_key text NOT NULL UNIQUE,

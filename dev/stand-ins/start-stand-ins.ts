@@ -5,6 +5,7 @@ import type { Services } from '../../server/src/ports/services';
 import { AdjustableClock } from './adjustable-clock';
 import { createLocalIdentityVerifier } from './local-identity-verifier';
 import { createLocalPaymentProcessor } from './local-payment-processor';
+import { createLocalPushSender } from './local-push-sender';
 import { createLocalSmsSender, storeMessage } from './message-store';
 import { createStandInSchema } from './schema';
 import { startSmtpReceiver } from './smtp-receiver';
@@ -15,9 +16,7 @@ export interface StandIns {
   database: Database;
   clock: AdjustableClock;
   smtpUrl: string;
-  services: Required<
-    Pick<Services, 'clock' | 'smsSender' | 'paymentProcessor' | 'identityVerifier'>
-  >;
+  services: Required<Omit<Services, 'mailer' | 'fileStore'>>;
   stop(): Promise<void>;
 }
 
@@ -40,6 +39,7 @@ export async function startStandIns(databaseUrl: string): Promise<StandIns> {
     services: {
       clock,
       smsSender: createLocalSmsSender(database),
+      pushSender: createLocalPushSender(database),
       paymentProcessor: createLocalPaymentProcessor(database),
       identityVerifier: createLocalIdentityVerifier(database),
     },

@@ -1,0 +1,131 @@
+import { formatMoney } from '@semestay/contract/core';
+import escapeHtml from 'escape-html';
+import palette from '../../mobile/src/theme/palette.json';
+import type { ProcessorRecord } from '../stand-ins/local-payment-processor';
+import type { ReceivedMessage } from '../stand-ins/message-store';
+import { failureKinds } from '../stand-ins/planned-failures';
+
+const MAX_ROW_COUNT = 40;
+const HOURS_BY_CLOCK_STEP = {
+  '1 hour': 1,
+  '1 day': 24,
+  '3 days': 72,
+  '1 week': 168,
+  '4 weeks': 672,
+};
+
+export interface TestLogin {
+  contact: string;
+  password: string;
+  description: string;
+}
+
+export interface ConsoleLinks {
+  appUrl: string;
+  testLogins: readonly TestLogin[];
+}
+
+interface ConsoleState extends ConsoleLinks {
+  now: Date;
+  messages: ReceivedMessage[];
+  payments: ProcessorRecord[];
+}
+
+function renderColorVariables(colors: object): string {
+  const declarations = Object.entries(colors).map(([role, color]) => `--${role}: ${color};`);
+  return `:root { ${declarations.join(' ')} }`;
+}
+
+function renderList(rows: string[], emptyText: string): string {
+  if (rows.length === 0) return `<p class="hint">${emptyText}</p>`;
+  return `<ul>${rows.slice(0, MAX_ROW_COUNT).join('')}</ul>`;
+}
+
+function renderLogin({ contact, password, description }: TestLogin): string {
+  return `<li>
+    <div class="row"><code>${escapeHtml(contact)}</code><code>${escapeHtml(password)}</code></div>
+    <p class="hint">${escapeHtml(description)}</p>
+  </li>`;
+}
+
+function renderMessage({ to, subject, text }: ReceivedMessage): string {
+  return `<li>
+    <div class="row">
+      <strong>${escapeHtml(subject ?? 'Text message')}</strong>
+      <span class="badge">${escapeHtml(to)}</span>
+    </div>
+    <p class="message">${escapeHtml(text.trim()).replace(/(?<!\S)\d{6}\b/, '<mark>$&</mark>')}</p>
+  </li>`;
+}
+
+function renderPayment({ kind, bookingId, amountCents }: ProcessorRecord): string {
+  return `<li class="row">
+    <span><span class="badge">${kind}</span> <span class="hint">booking ${bookingId.slice(0, 8)}</span></span>
+    <strong>${formatMoney(amountCents)}</strong>
+  </li>`;
+}
+
+function renderClockSection(now: Date): string {
+  const buttons = Object.entries(HOURS_BY_CLOCK_STEP).map(
+    ([label, hours]) => `<button data-hours="${hours}">+ ${label}</button>`,
+  );
+  return `<section>
+    <h2>Clock</h2>
+    <p id="clock" data-refresh><time datetime="${now.toISOString()}">${now.toUTCString()}</time></p>
+    <div class="buttons">${buttons.join('')}<button id="real-time">Real time</button></div>
+    <p class="hint">Moving the clock runs every deadline, charge and payout due by then.</p>
+  </section>`;
+}
+
+function renderPaymentSection(payments: ProcessorRecord[]): string {
+  const buttons = failureKinds.map((kind) => `<button data-kind="${kind}">${kind}</button>`);
+  return `<section>
+    <h2>Payments</h2>
+    <p class="hint">A charge fails when its cents end in 13. Or fail the next call once:</p>
+    <div class="buttons">${buttons.join('')}</div>
+    <div id="payments" data-refresh>
+      ${renderList(payments.toReversed().map(renderPayment), 'No money has moved yet.')}
+    </div>
+  </section>`;
+}
+
+export function renderConsolePage(state: ConsoleState): string {
+  return `<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>Semestay dev console</title>
+  <style>
+    ${renderColorVariables(palette.light)}
+    @media (prefers-color-scheme: dark) { ${renderColorVariables(palette.dark)} }
+  </style>
+  <link rel="icon" href="data:,">
+  <link rel="stylesheet" href="/console.css">
+  <script type="module" src="/console.js"></script>
+</head>
+<body>
+  <header class="row">
+    <h1>Semestay <span>dev console</span></h1>
+    <a href="${escapeHtml(state.appUrl)}" target="_blank">Open the app</a>
+  </header>
+  <main>
+    <div>
+      <section>
+        <h2>Test logins</h2>
+        ${renderList(state.testLogins.map(renderLogin), 'There is no demo data. Sign up in the app.')}
+      </section>
+      ${renderClockSection(state.now)}
+      ${renderPaymentSection(state.payments)}
+    </div>
+    <section>
+      <h2>Mail and texts</h2>
+      <div id="messages" data-refresh>
+        ${renderList(state.messages.map(renderMessage), 'Nothing yet. Sign-up codes arrive here.')}
+      </div>
+    </section>
+  </main>
+  <p id="status" role="status"></p>
+</body>
+</html>`;
+}
