@@ -8,6 +8,7 @@ CREATE TABLE users (
   name text NOT NULL DEFAULT '',
   photo_id uuid,
   school text,
+  school_email text UNIQUE,
   confirmed_school text,
   bio text NOT NULL DEFAULT '',
   -- Eight answers from 1 to 5; NULL marks an unanswered question.
@@ -23,7 +24,8 @@ CREATE TABLE users (
   onboarded_at timestamptz,
   suspended_at timestamptz,
   deleted_at timestamptz,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  CONSTRAINT roommate_dates_in_order CHECK (roommate_to >= roommate_from)
 );
 
 -- What any answer may say about another user.
@@ -48,7 +50,8 @@ CREATE TABLE sessions (
   created_at timestamptz NOT NULL,
   last_used_at timestamptz NOT NULL
 );
-CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (user_id, created_at DESC, id DESC);
+CREATE INDEX ON sessions (last_used_at);
 
 -- Tells every server process to evict the cached session and close its sockets.
 CREATE FUNCTION notify_session_ended() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -56,6 +56,8 @@ export const contactSchema = z
 export type ContactFields = z.infer<typeof contactSchema>;
 export type ContactKind = keyof ContactFields;
 
+export const contactLabels: Record<ContactKind, string> = { email: 'Email', phone: 'Phone number' };
+
 /** The email address or E.164 number of `fields`, which `contactSchema` has validated. */
 export function getContact(fields: ContactFields): string {
   const contact = fields.email ?? fields.phone;

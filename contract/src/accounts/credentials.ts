@@ -14,6 +14,7 @@ export const codeRules = {
 /** A password that is compared with a stored one. It is never trimmed. */
 export const existingPasswordSchema = z
   .string('Enter your password.')
+  .normalize('NFC')
   .min(1, 'Enter your password.');
 
 export const newPasswordSchema = z

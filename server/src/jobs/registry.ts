@@ -1,3 +1,4 @@
+import { purgeExpiredAuthRecords } from '../workflows/auth/purge-expired-records';
 import { chatJobs } from './chat';
 import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
 import { deliveryJobs } from './delivery';

@@ -1,3 +1,5 @@
+import type { DeviceSession } from '@semestay/contract/accounts';
+import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 
 export interface Session {
@@ -31,4 +33,42 @@ export function touchSession(
      RETURNING id, user_id, token_hash, last_used_at`,
     [tokenHash, now, idleCutoff],
   );
+}
+
+export type DeviceSessionRow = Omit<DeviceSession, 'isCurrent'>;
+
+export function listSessionRows(
+  database: Queryable,
+  userId: string,
+  page: { beforeKey: TimeAndIdKey; rowLimit: number },
+): Promise<DeviceSessionRow[]> {
+  return database.queryRows(
+    `SELECT id, device_name, created_at, last_used_at FROM sessions
+     WHERE user_id = $1 AND (created_at, id) < ($2, $3)
+     ORDER BY created_at DESC, id DESC LIMIT $4`,
+    [userId, ...page.beforeKey, page.rowLimit],
+  );
+}
+
+/** Selects all of a user's sessions unless one of the optional ids narrows it. */
+export interface SessionFilter {
+  userId: string;
+  onlySessionId?: string;
+  exceptSessionId?: string;
+}
+
+export function deleteSessions(
+  database: Queryable,
+  filter: SessionFilter,
+): Promise<{ tokenHash: string }[]> {
+  return database.queryRows(
+    `DELETE FROM sessions
+     WHERE user_id = $1 AND ($2::uuid IS NULL OR id = $2) AND id IS DISTINCT FROM $3
+     RETURNING token_hash`,
+    [filter.userId, filter.onlySessionId, filter.exceptSessionId],
+  );
+}
+
+export async function deleteIdleSessions(database: Queryable, idleCutoff: Date): Promise<void> {
+  await database.execute('DELETE FROM sessions WHERE last_used_at <= $1', [idleCutoff]);
 }

@@ -1,12 +1,11 @@
 import { coreRefusals } from '@semestay/contract/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { touchSession, type Session } from '../../queries/sessions';
 import { RefusalError } from '../../refusal-error';
+import { getIdleCutoff } from './get-idle-cutoff';
 import { hashToken } from './hash-token';
 
-const IDLE_TIMEOUT_HOURS = 30 * 24;
 const TOUCH_INTERVAL_MS = 10 * millisecondsInMinute;
 
 /** Returns the session of `token`, or throws a 401 refusal. */
@@ -24,7 +23,7 @@ export async function authenticateToken(
   }
 
   const session = await context.sessionCache.load(() =>
-    touchSession(context.database, tokenHash, now, subHours(now, IDLE_TIMEOUT_HOURS)),
+    touchSession(context.database, tokenHash, now, getIdleCutoff(now)),
   );
   if (!session) throw new RefusalError(coreRefusals.unauthorized);
   return session;

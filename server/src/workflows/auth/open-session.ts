@@ -1,0 +1,35 @@
+import {
+  accountRefusals,
+  type DeviceDetails,
+  type SignInResult,
+} from '@semestay/contract/accounts';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import type { Credentials } from '../../queries/credentials';
+import { recordOnboarding } from '../../queries/users';
+import { RefusalError } from '../../refusal-error';
+import { getUser } from '../account/get-user';
+import { getServerInfo } from '../operations/get-server-info';
+import { createSession } from '../sessions/create-session';
+
+/** The last step of every sign-in. Only a caller who has proved ownership learns of a suspension. */
+export async function openSession(
+  context: Context,
+  transaction: Transaction,
+  { userId, isSuspended }: Pick<Credentials, 'userId' | 'isSuspended'>,
+  { deviceName, onboardedAt }: DeviceDetails,
+): Promise<SignInResult> {
+  if (isSuspended) {
+    const { accountSuspended } = accountRefusals;
+    throw new RefusalError(accountSuspended, {
+      message: `${accountSuspended.message} Write to ${getServerInfo(context).supportEmail} for help.`,
+    });
+  }
+  if (onboardedAt) await recordOnboarding(transaction, userId, onboardedAt);
+  const token = await createSession(transaction, {
+    userId,
+    deviceName: deviceName || null,
+    now: context.clock.now(),
+  });
+  return { token, user: await getUser(context, transaction, userId) };
+}

@@ -1,0 +1,56 @@
+import {
+  getContact,
+  type Challenge,
+  type CodeAnswer,
+  type ContactFields,
+  type DeviceDetails,
+  type SignInResult,
+} from '@semestay/contract/accounts';
+import type { Context } from '../../context';
+import { revokeCodes } from '../../queries/challenges';
+import { updatePasswordHash } from '../../queries/credentials';
+import { lockAccount } from '../account/lock-account';
+import { openSession } from '../auth/open-session';
+import { checkCode, redeemChallenge } from '../challenges/check-code';
+import { issueChallenge } from '../challenges/issue-challenge';
+import { getPasswordCheckLimit, getSignInLimits } from '../rate-limits/attempt-limits';
+import { clearAttempts } from '../rate-limits/attempts';
+import { endSessions } from '../sessions/end-sessions';
+import { hashNewPassword } from './password-hashing';
+
+export function requestPasswordReset(
+  context: Context,
+  request: ContactFields,
+  ipAddress: string,
+): Promise<Challenge> {
+  return issueChallenge(
+    context,
+    { purpose: 'password_reset', contact: getContact(request) },
+    ipAddress,
+  );
+}
+
+export async function confirmPasswordReset(
+  context: Context,
+  request: CodeAnswer & DeviceDetails & { password: string },
+  ipAddress: string,
+): Promise<SignInResult> {
+  // Hashed first, so that a refused password costs no attempt at the code.
+  const passwordHash = await hashNewPassword(request.password);
+  const { id, userId, contact } = await checkCode(context, 'password_reset', request);
+  if (userId === null) throw new Error(`Reset challenge ${id} has a code but no user_id.`);
+
+  const signInResult = await context.database.runTransaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId);
+    await redeemChallenge(transaction, id);
+    await updatePasswordHash(transaction, userId, passwordHash);
+    await revokeCodes(transaction, userId);
+    await endSessions(context, transaction, { userId });
+    return openSession(context, transaction, account, request);
+  });
+  await clearAttempts(context, [
+    ...getSignInLimits(contact, ipAddress),
+    getPasswordCheckLimit(userId),
+  ]);
+  return signInResult;
+}
