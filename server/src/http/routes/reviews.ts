@@ -1,3 +1,17 @@
-import type { Route } from '../route';
+import { reviewEndpoints } from '@semestay/contract/reviews';
+import { getBookingReviews } from '../../workflows/reviews/get-booking-reviews';
+import { listUserReviews } from '../../workflows/reviews/list-user-reviews';
+import { writeReview } from '../../workflows/reviews/write-review';
+import { defineRoute, type Route } from '../route';
 
-export const reviewRoutes: Route[] = [];
+export const reviewRoutes: Route[] = [
+  defineRoute(reviewEndpoints.getBookingReviews, (context, { userId, params }) =>
+    getBookingReviews(context, userId, params.id),
+  ),
+  defineRoute(reviewEndpoints.writeReview, (context, { userId, params, body }) =>
+    writeReview(context, userId, params.id, body),
+  ),
+  defineRoute(reviewEndpoints.listUserReviews, (context, { userId, params, query }) =>
+    listUserReviews(context, userId, params.id, query),
+  ),
+];

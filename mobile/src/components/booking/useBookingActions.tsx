@@ -1,0 +1,64 @@
+import type { BookingAction, BookingSummary } from '@semestay/contract/bookings';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ConfirmSheet } from '@/components/ui';
+import { useServices } from '@/lib/services';
+import { confirmationBuilders, type Confirmation } from './booking-confirmations';
+
+type ConfirmedAction = keyof typeof confirmationBuilders;
+type RoutedAction = Exclude<BookingAction, ConfirmedAction>;
+
+function isConfirmedAction(action: BookingAction): action is ConfirmedAction {
+  return action in confirmationBuilders;
+}
+
+function getActionPath(action: RoutedAction, bookingId: string): string {
+  const bookingPath = `/booking/${bookingId}`;
+  const paths: Record<RoutedAction, string> = {
+    sign: `${bookingPath}/agreement`,
+    pay: `${bookingPath}/checkout`,
+    set_auto_pay: bookingPath,
+    dispute: `${bookingPath}/report`,
+    reply_to_dispute: `${bookingPath}/reply`,
+    propose_end: `${bookingPath}/end`,
+    agree_to_end: `${bookingPath}/end`,
+    dismiss_end: `${bookingPath}/end`,
+    add_move_in_photos: `${bookingPath}/photos`,
+    add_move_out_photos: `${bookingPath}/photos`,
+    return_deposit: `${bookingPath}/deposit`,
+    pay_deposit: `${bookingPath}/deposit`,
+    review_deductions: `${bookingPath}/deposit`,
+    verify_identity: '/payouts',
+  };
+  return paths[action];
+}
+
+interface BookingActions {
+  /** Opens the action's screen or its confirmation. */
+  startAction: (action: BookingAction) => void;
+  /** The caller must render this. */
+  confirmSheet: ReactNode;
+}
+
+export function useBookingActions(booking: BookingSummary): BookingActions {
+  const { paymentService } = useServices();
+  // The content outlives `isOpen`, so that the sheet keeps its text while it slides away.
+  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function startAction(action: BookingAction): void {
+    if (isConfirmedAction(action)) {
+      setConfirmation(confirmationBuilders[action](booking, paymentService));
+      setIsOpen(true);
+    } else {
+      router.navigate(getActionPath(action, booking.id));
+    }
+  }
+
+  return {
+    startAction,
+    confirmSheet: confirmation && (
+      <ConfirmSheet {...confirmation} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    ),
+  };
+}

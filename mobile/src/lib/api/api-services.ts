@@ -1,0 +1,26 @@
+import { bookingEndpoints } from '@semestay/contract/bookings';
+import type { IdentityService, PaymentService } from '../services';
+import { callEndpoint } from './client';
+
+export const apiPaymentService: PaymentService = {
+  async createCharge(bookingId) {
+    const result = await callEndpoint(bookingEndpoints.chargeBooking, {
+      params: { id: bookingId },
+    });
+    return result.status;
+  },
+  async confirmRelease(bookingId) {
+    await callEndpoint(bookingEndpoints.confirmMoveIn, { params: { id: bookingId } });
+  },
+};
+
+export const apiIdentityService: IdentityService = {
+  async start() {
+    const result = await callEndpoint(bookingEndpoints.startIdentityCheck);
+    return result.status;
+  },
+  async status() {
+    const result = await callEndpoint(bookingEndpoints.getIdentityStatus);
+    return result.status;
+  },
+};

@@ -1,0 +1,94 @@
+import {
+  bookingEndpoints,
+  type Booking,
+  type BookingCounts,
+  type BookingListQuery,
+  type BookingRequest,
+  type BookingScope,
+  type BookingSummary,
+} from '@semestay/contract/bookings';
+import type {
+  Endpoint,
+  EndpointBodyInput,
+  EndpointParams,
+  EndpointResponse,
+} from '@semestay/contract/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callEndpoint } from './client';
+import { usePagedQuery, type PagedQuery } from './paged-query';
+import { payoutKeys } from './payouts';
+import { queryClient } from './query-client';
+
+type BookingFilter = Omit<BookingListQuery, 'cursor' | 'limit'>;
+
+export const bookingKeys = {
+  all: ['bookings'] as const,
+  tasks: ['bookings', 'tasks'] as const,
+  list: (filter: BookingFilter) => ['bookings', 'list', filter] as const,
+  counts: (scope: BookingScope) => ['bookings', 'counts', scope] as const,
+  detail: (bookingId: string) => ['bookings', 'detail', bookingId] as const,
+  agreement: (bookingId: string) => ['bookings', 'agreement', bookingId] as const,
+  reviews: (bookingId: string) => ['bookings', 'reviews', bookingId] as const,
+};
+
+export function useBooking(bookingId: string): UseQueryResult<Booking> {
+  return useQuery({
+    queryKey: bookingKeys.detail(bookingId),
+    queryFn: () => callEndpoint(bookingEndpoints.getBooking, { params: { id: bookingId } }),
+  });
+}
+
+export function useBookings(filter: BookingFilter): PagedQuery<BookingSummary> {
+  return usePagedQuery({
+    queryKey: bookingKeys.list(filter),
+    fetchPage: (cursor) =>
+      callEndpoint(bookingEndpoints.listBookings, { query: { ...filter, cursor } }),
+  });
+}
+
+export function useBookingCounts(scope: BookingScope): UseQueryResult<BookingCounts> {
+  return useQuery({
+    queryKey: bookingKeys.counts(scope),
+    queryFn: () => callEndpoint(bookingEndpoints.countBookings, { query: scope }),
+  });
+}
+
+/** The bookings that await an action by this user. */
+export function useBookingTasks(): PagedQuery<BookingSummary> {
+  return usePagedQuery({
+    queryKey: bookingKeys.tasks,
+    fetchPage: (cursor) =>
+      callEndpoint(bookingEndpoints.listBookingsNeedingMe, { query: { cursor } }),
+  });
+}
+
+export async function refreshBookingQueries(): Promise<void> {
+  const affectedKeys = [bookingKeys.all, payoutKeys.all];
+  await Promise.all(affectedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** Resolves as `change` does, once the open screens show its effect. */
+export async function applyBookingChange<Result>(change: Promise<Result>): Promise<Result> {
+  try {
+    const result = await change;
+    await refreshBookingQueries();
+    return result;
+  } catch (error) {
+    // A refusal often means that the booking has changed since it was loaded.
+    void refreshBookingQueries();
+    throw error;
+  }
+}
+
+/** Calls a `/bookings/:id/…` route that changes the booking. */
+export function sendBookingCommand<E extends Endpoint>(
+  endpoint: E,
+  params: EndpointParams<E>,
+  body?: EndpointBodyInput<E>,
+): Promise<EndpointResponse<E>> {
+  return applyBookingChange(callEndpoint(endpoint, { params, body }));
+}
+
+export function requestBooking(request: BookingRequest): Promise<Booking> {
+  return applyBookingChange(callEndpoint(bookingEndpoints.requestBooking, { body: request }));
+}

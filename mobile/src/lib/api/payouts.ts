@@ -1,0 +1,32 @@
+import {
+  bookingEndpoints,
+  type Payout,
+  type PayoutListQuery,
+  type PayoutSummary,
+} from '@semestay/contract/bookings';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callEndpoint } from './client';
+import { usePagedQuery, type PagedQuery } from './paged-query';
+
+export type PayoutGroup = NonNullable<PayoutListQuery['group']>;
+
+export const payoutKeys = {
+  all: ['payouts'] as const,
+  summary: ['payouts', 'summary'] as const,
+  list: (group: PayoutGroup) => ['payouts', 'list', group] as const,
+};
+
+export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
+  return useQuery({
+    queryKey: payoutKeys.summary,
+    queryFn: () => callEndpoint(bookingEndpoints.getPayoutSummary),
+  });
+}
+
+export function usePayouts(group: PayoutGroup): PagedQuery<Payout> {
+  return usePagedQuery({
+    queryKey: payoutKeys.list(group),
+    fetchPage: (cursor) => callEndpoint(bookingEndpoints.listPayouts, { query: { group, cursor } }),
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,52 @@
+import {
+  reviewEndpoints,
+  type BookingReviews,
+  type ReviewInput,
+  type ReviewPage,
+} from '@semestay/contract/reviews';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { bookingKeys } from './bookings';
+import { callEndpoint } from './client';
+import { queryClient } from './query-client';
+
+const REVIEW_PAGE_SIZE = 3;
+
+const reviewKeys = {
+  all: ['reviews'] as const,
+  list: (userId: string) => ['reviews', userId] as const,
+};
+
+export function useUserReviews(userId: string): UseInfiniteQueryResult<InfiniteData<ReviewPage>> {
+  return useInfiniteQuery({
+    queryKey: reviewKeys.list(userId),
+    queryFn: ({ pageParam }) =>
+      callEndpoint(reviewEndpoints.listUserReviews, {
+        params: { id: userId },
+        query: { cursor: pageParam, limit: REVIEW_PAGE_SIZE },
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
+}
+
+export function useBookingReviews(bookingId: string): UseQueryResult<BookingReviews> {
+  return useQuery({
+    queryKey: bookingKeys.reviews(bookingId),
+    queryFn: () => callEndpoint(reviewEndpoints.getBookingReviews, { params: { id: bookingId } }),
+  });
+}
+
+export async function writeReview(bookingId: string, review: ReviewInput): Promise<void> {
+  const reviews = await callEndpoint(reviewEndpoints.writeReview, {
+    params: { id: bookingId },
+    body: review,
+  });
+  queryClient.setQueryData(bookingKeys.reviews(bookingId), reviews);
+  void queryClient.invalidateQueries({ queryKey: reviewKeys.all });
+}

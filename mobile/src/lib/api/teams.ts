@@ -1,0 +1,68 @@
+import {
+  teamEndpoints,
+  type Team,
+  type TeamListing,
+  type TeamLookup,
+} from '@semestay/contract/teams';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callEndpoint } from './client';
+import { usePagedQuery, type PagedQuery } from './paged-query';
+import { queryClient } from './query-client';
+
+export const teamKeys = {
+  all: ['teams'] as const,
+  list: ['teams', 'list'] as const,
+  detail: (teamId: string) => ['teams', 'detail', teamId] as const,
+  listings: (teamId: string) => ['teams', 'listings', teamId] as const,
+  lookup: (userId: string) => ['teams', 'lookup', userId] as const,
+};
+
+export function useTeams(): PagedQuery<Team> {
+  return usePagedQuery({
+    queryKey: teamKeys.list,
+    fetchPage: (cursor) => callEndpoint(teamEndpoints.listTeams, { query: { cursor } }),
+  });
+}
+
+export function useTeam(teamId: string): UseQueryResult<Team> {
+  return useQuery({
+    queryKey: teamKeys.detail(teamId),
+    queryFn: () => callEndpoint(teamEndpoints.getTeam, { params: { id: teamId } }),
+  });
+}
+
+export function useTeamListings(teamId: string): PagedQuery<TeamListing> {
+  return usePagedQuery({
+    queryKey: teamKeys.listings(teamId),
+    fetchPage: (cursor) =>
+      callEndpoint(teamEndpoints.listTeamListings, { params: { id: teamId }, query: { cursor } }),
+  });
+}
+
+export function useTeamLookup(userId: string): UseQueryResult<TeamLookup> {
+  return useQuery({
+    queryKey: teamKeys.lookup(userId),
+    queryFn: () => callEndpoint(teamEndpoints.lookUpTeam, { params: { id: userId } }),
+  });
+}
+
+function refreshTeamQueries(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: teamKeys.all });
+}
+
+export async function inviteTeammate(userId: string): Promise<void> {
+  await callEndpoint(teamEndpoints.inviteTeammate, { body: { userId } });
+  await refreshTeamQueries();
+}
+
+export async function acceptTeamInvitation(teamId: string): Promise<void> {
+  await callEndpoint(teamEndpoints.acceptTeamInvitation, { params: { id: teamId } });
+  await refreshTeamQueries();
+}
+
+export async function leaveTeam(teamId: string): Promise<void> {
+  await callEndpoint(teamEndpoints.leaveTeam, { params: { id: teamId } });
+  queryClient.removeQueries({ queryKey: teamKeys.detail(teamId) });
+  queryClient.removeQueries({ queryKey: teamKeys.listings(teamId) });
+  void refreshTeamQueries();
+}

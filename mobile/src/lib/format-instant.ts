@@ -1,0 +1,12 @@
+/** "May 18, 2027, 12:00 AM EDT" */
+export function formatInstantInZone(instant: string, timeZone: string): string {
+  return new Date(instant).toLocaleString('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+}

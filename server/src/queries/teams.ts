@@ -1,0 +1,118 @@
+import type { Team } from '@semestay/contract/teams';
+import type { TimeAndIdKey } from '../database/paging';
+import type { Queryable } from '../database/queryable';
+import type { UserSummaryRow } from './user-summary-row';
+
+export interface TeamRow extends Omit<Team, 'teammate'> {
+  teammate: UserSummaryRow;
+  /** The name of the member from whose side the row was read. */
+  memberName: string;
+}
+
+const SELECT_TEAMS_OF_MEMBER = `
+  SELECT membership.id, membership.status, membership.created_at,
+         user_summary(teammate) AS teammate, member.name AS member_name
+  FROM team_memberships membership
+  JOIN users teammate ON teammate.id = membership.teammate_id
+  JOIN users member ON member.id = membership.user_id
+  WHERE membership.user_id = $1`;
+
+export function findTeam(
+  database: Queryable,
+  teamId: string,
+  userId: string,
+): Promise<TeamRow | undefined> {
+  return database.queryOptionalRow(`${SELECT_TEAMS_OF_MEMBER} AND membership.id = $2`, [
+    userId,
+    teamId,
+  ]);
+}
+
+export function findTeamByTeammate(
+  database: Queryable,
+  userId: string,
+  teammateId: string,
+): Promise<TeamRow | undefined> {
+  return database.queryOptionalRow(`${SELECT_TEAMS_OF_MEMBER} AND membership.teammate_id = $2`, [
+    userId,
+    teammateId,
+  ]);
+}
+
+export function selectTeams(
+  database: Queryable,
+  userId: string,
+  beforeKey: TimeAndIdKey,
+  rowCount: number,
+): Promise<TeamRow[]> {
+  return database.queryRows(
+    `${SELECT_TEAMS_OF_MEMBER} AND (membership.created_at, membership.id) < ($2, $3)
+     ORDER BY membership.created_at DESC, membership.id DESC
+     LIMIT $4`,
+    [userId, ...beforeKey, rowCount],
+  );
+}
+
+/** Locks the team, so that neither member can leave it before the transaction ends. */
+export async function findActiveTeammateId(
+  database: Queryable,
+  teamId: string,
+  userId: string,
+): Promise<string | undefined> {
+  const membership = await database.queryOptionalRow<{ teammateId: string }>(
+    `SELECT membership.teammate_id
+     FROM teams JOIN team_memberships membership USING (id)
+     WHERE id = $1 AND membership.user_id = $2 AND membership.status = 'active'
+     FOR SHARE OF teams`,
+    [teamId, userId],
+  );
+  return membership?.teammateId;
+}
+
+/** Stores an invitation, or accepts the opposite one. Returns whether a row changed. */
+export async function upsertTeamInvitation(
+  database: Queryable,
+  inviterId: string,
+  inviteeId: string,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await database.execute(
+    `INSERT INTO teams (inviter_id, invitee_id, created_at) VALUES ($1, $2, $3)
+     ON CONFLICT (least(inviter_id, invitee_id), greatest(inviter_id, invitee_id))
+     DO UPDATE SET accepted_at = $3 WHERE teams.invitee_id = $1 AND teams.accepted_at IS NULL`,
+    [inviterId, inviteeId, now],
+  );
+  return rowCount > 0;
+}
+
+/** Returns whether an open invitation to `inviteeId` was accepted. */
+export async function markTeamAccepted(
+  database: Queryable,
+  teamId: string,
+  inviteeId: string,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await database.execute(
+    'UPDATE teams SET accepted_at = $3 WHERE id = $1 AND invitee_id = $2 AND accepted_at IS NULL',
+    [teamId, inviteeId, now],
+  );
+  return rowCount > 0;
+}
+
+export async function deleteTeam(database: Queryable, teamId: string): Promise<void> {
+  await database.execute('DELETE FROM teams WHERE id = $1', [teamId]);
+}
+
+export async function hasMatch(
+  database: Queryable,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const match = await database.queryOptionalRow(
+    `SELECT id FROM matches
+     WHERE user_a = least($1::uuid, $2::uuid) AND user_b = greatest($1::uuid, $2::uuid)
+       AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = $2)`,
+    [userId, otherUserId],
+  );
+  return match !== undefined;
+}
