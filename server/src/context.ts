@@ -4,6 +4,7 @@ import { NotificationListener } from './database/notification-listener';
 import { createLogger } from './logger';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
+import { UserEventBus } from './workflows/events/user-event-bus';
 import { SessionCache } from './workflows/sessions/session-cache';
 
 /** Everything a workflow may use. Each workflow takes it as its first argument. */
@@ -13,6 +14,7 @@ export interface Context extends Services {
   database: Database;
   notificationListener: NotificationListener;
   sessionCache: SessionCache;
+  userEventBus: UserEventBus;
 }
 
 export function createContext(settings: Settings, services: Services): Context {
@@ -28,5 +30,6 @@ export function createContext(settings: Settings, services: Services): Context {
     database,
     notificationListener,
     sessionCache: new SessionCache(notificationListener),
+    userEventBus: new UserEventBus(notificationListener, settings.APP_SECRET, logger),
   };
 }

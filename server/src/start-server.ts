@@ -11,6 +11,7 @@ import { prepareMediaDirectory } from './lifecycle/prepare-media-directory';
 import { startMetricsServer } from './metrics';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
+import { attachSocketServer } from './socket/attach-socket-server';
 
 /** Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
@@ -32,6 +33,7 @@ export async function startServer(settings: Settings, services: Services): Promi
   const metricsServer = settings.METRICS_PORT ? await startMetricsServer(context) : undefined;
   const app = createApp(context, metricsServer?.recordRequest);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const socketServer = attachSocketServer(context, httpServer);
   await context.notificationListener.connect();
   const jobWorker = await startJobWorker(context);
   const sweeper = startSweeper(context);
@@ -42,7 +44,12 @@ export async function startServer(settings: Settings, services: Services): Promi
     context,
     runSweeps: sweeper.runSweeps,
     async stop() {
-      await Promise.all([drainHttpServer(httpServer), sweeper.stop(), jobWorker.stop()]);
+      await Promise.all([
+        drainHttpServer(httpServer),
+        socketServer.stop(),
+        sweeper.stop(),
+        jobWorker.stop(),
+      ]);
       await metricsServer?.stop();
       await context.notificationListener.close();
       await context.database.pool.end();

@@ -1,1 +1,6 @@
+export * from './alerts';
 export * from './endpoints';
+export * from './messages';
+export * from './refusals';
+export * from './socket';
+export * from './threads';

@@ -3,8 +3,9 @@ import { chatJobs } from './chat';
 import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
 import { deliveryJobs } from './delivery';
 import type { Job, Sweep } from './job';
+import { listingJobs, listingSweeps } from './listings';
 
-export const jobs: Job[] = [...deliveryJobs, ...chatJobs];
+export const jobs: Job[] = [...deliveryJobs, ...listingJobs, ...chatJobs];
 
 /** Run in this order. */
-export const sweeps: Sweep[] = [unlockAbandonedJobs];
+export const sweeps: Sweep[] = [unlockAbandonedJobs, purgeExpiredAuthRecords, ...listingSweeps];

@@ -1,3 +1,47 @@
-import type { Route } from '../route';
+import { chatEndpoints } from '@semestay/contract/chat';
+import { getUnreadCounts } from '../../workflows/alerts/get-unread-counts';
+import { listActivity } from '../../workflows/alerts/list-activity';
+import { markActivityRead } from '../../workflows/alerts/mark-activity-read';
+import {
+  getNotificationSettings,
+  updateNotificationSettings,
+} from '../../workflows/alerts/notification-settings';
+import { registerPush } from '../../workflows/alerts/register-push';
+import { getThread } from '../../workflows/chat/get-thread';
+import { listMessages } from '../../workflows/chat/list-messages';
+import { listThreads } from '../../workflows/chat/list-threads';
+import { openThread } from '../../workflows/chat/open-thread';
+import { defineRoute, type Route } from '../route';
 
-export const chatRoutes: Route[] = [];
+export const chatRoutes: Route[] = [
+  defineRoute(chatEndpoints.listThreads, (context, { userId, query }) =>
+    listThreads(context, userId, query),
+  ),
+  defineRoute(chatEndpoints.listMessages, (context, { userId, params, query }) =>
+    listMessages(context, userId, params.id, query),
+  ),
+  defineRoute(chatEndpoints.getThread, (context, { userId, params }) =>
+    getThread(context, userId, params.id),
+  ),
+  defineRoute(chatEndpoints.openThread, (context, { userId, body }) =>
+    openThread(context, userId, body.listingId),
+  ),
+  defineRoute(chatEndpoints.getUnreadCounts, (context, { userId }) =>
+    getUnreadCounts(context, userId),
+  ),
+  defineRoute(chatEndpoints.listActivity, (context, { userId, query }) =>
+    listActivity(context, userId, query),
+  ),
+  defineRoute(chatEndpoints.markActivityRead, (context, { userId, params }) =>
+    markActivityRead(context, userId, params.id),
+  ),
+  defineRoute(chatEndpoints.getNotificationSettings, (context, { userId }) =>
+    getNotificationSettings(context, userId),
+  ),
+  defineRoute(chatEndpoints.updateNotificationSettings, (context, { userId, body }) =>
+    updateNotificationSettings(context, userId, body),
+  ),
+  defineRoute(chatEndpoints.registerPush, (context, { userId, sessionId, body }) =>
+    registerPush(context, { userId, sessionId, pushId: body.pushId }),
+  ),
+];

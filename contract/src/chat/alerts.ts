@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { instantSchema } from '../core';
+import { getMessagePreview, type Message } from './messages';
+
+/** Whether each category raises banners and pushes. Mail and texts are not affected. */
+export const notificationSettingsSchema = z.object({
+  message: z.boolean(),
+  match: z.boolean(),
+  booking: z.boolean(),
+  money: z.boolean(),
+  search: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+export type AlertCategory = keyof NotificationSettings;
+
+export const alertSchema = z.object({
+  id: z.uuid(),
+  category: notificationSettingsSchema.keyof(),
+  title: z.string(),
+  body: z.string(),
+  /** The app route that the alert opens, such as `/booking/<id>`. */
+  path: z.string(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const activityItemSchema = alertSchema.extend({
+  isRead: z.boolean(),
+  createdAt: instantSchema,
+});
+export type ActivityItem = z.infer<typeof activityItemSchema>;
+
+export const unreadCountsSchema = z.object({
+  messageCount: z.int(),
+  alertCount: z.int(),
+  /** Booking requests that await the caller's answer as a provider. */
+  requestCount: z.int(),
+});
+export type UnreadCounts = z.infer<typeof unreadCountsSchema>;
+
+/** The alert takes the message's id, so that its push and its socket event show one banner. */
+export function buildMessageAlert(
+  message: Pick<Message, 'id' | 'threadId' | 'kind' | 'body'>,
+  senderName: string,
+): Alert {
+  return {
+    id: message.id,
+    category: 'message',
+    title: senderName || 'New message',
+    body: getMessagePreview(message),
+    path: `/chat/${message.threadId}`,
+  };
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { idSchema, photoUrlSchema } from '../core';
+import type { Alert } from './alerts';
+import { messageBodySchema, type Message } from './messages';
+
+export const SOCKET_PATH = '/socket';
+/** The first subprotocol. The second is the session token. */
+export const SOCKET_PROTOCOL = 'bearer';
+
+export const socketCloseCodes = {
+  internalError: 1011,
+  serverRestart: 1012,
+  sessionEnded: 4401,
+} as const;
+
+/** The `data` schema of every event that a client may send. */
+export const inboundEventSchemas = {
+  'message:send': z
+    .object({
+      clientId: idSchema,
+      threadId: idSchema,
+      body: messageBodySchema.default(''),
+      photoUrl: photoUrlSchema.nullish(),
+      listingId: idSchema.nullish(),
+    })
+    .refine(({ body, photoUrl, listingId }) => body || photoUrl || listingId, {
+      error: 'Write a message or add a photo.',
+      path: ['body'],
+    })
+    .refine(({ photoUrl, listingId }) => !(photoUrl && listingId), {
+      error: 'Send a photo and a place as separate messages.',
+      path: ['listingId'],
+    }),
+  'message:read': z.object({ threadId: idSchema, messageId: idSchema }),
+  'connection:ping': z.object({}).optional(),
+};
+
+export type InboundEventName = keyof typeof inboundEventSchemas;
+export type InboundEventInput<Name extends InboundEventName> = z.input<
+  (typeof inboundEventSchemas)[Name]
+>;
+export type InboundEventData<Name extends InboundEventName> = z.output<
+  (typeof inboundEventSchemas)[Name]
+>;
+
+/** `userId` has read every message of the thread up to and including `sequence`. */
+export interface ReadMark {
+  threadId: string;
+  messageId: string;
+  sequence: number;
+  userId: string;
+}
+
+export interface FrameRefusal {
+  /** Null when the refused frame had none. */
+  clientId: string | null;
+  reason: string;
+  message: string;
+}
+
+export type OutboundFrame =
+  | { event: 'message:new'; data: Message }
+  | { event: 'message:read'; data: ReadMark }
+  | { event: 'message:refused'; data: FrameRefusal }
+  | { event: 'alert:new'; data: Alert }
+  | { event: 'connection:pong'; data: Record<string, never> }
+  /** The server may have missed events, so the client must refetch as after a reconnect. */
+  | { event: 'connection:resync'; data: Record<string, never> };

@@ -1,0 +1,78 @@
+import type { ActivityItem, Alert, UnreadCounts } from '@semestay/contract/chat';
+import type { Queryable } from '../database/queryable';
+
+export interface NewAlertRow extends Omit<Alert, 'id'> {
+  userId: string;
+  /** A second alert with the same `userId` and `key` is dropped. */
+  key: string;
+}
+
+export interface InsertedAlert {
+  id: string;
+  email: string | null;
+  phone: string | null;
+}
+
+/** Returns undefined for a repeated key or a deleted account. */
+export function insertAlert(
+  database: Queryable,
+  alert: NewAlertRow,
+  now: Date,
+): Promise<InsertedAlert | undefined> {
+  return database.queryOptionalRow(
+    `WITH recipient AS (
+       SELECT id, email, phone FROM users WHERE id = $1 AND deleted_at IS NULL
+     ), inserted AS (
+       INSERT INTO alerts (user_id, deduplication_key, category, title, body, path, created_at)
+       SELECT id, $2, $3, $4, $5, $6, $7 FROM recipient
+       ON CONFLICT (user_id, deduplication_key) DO NOTHING
+       RETURNING id
+     )
+     SELECT inserted.id, recipient.email, recipient.phone FROM inserted, recipient`,
+    [alert.userId, alert.key, alert.category, alert.title, alert.body, alert.path, now],
+  );
+}
+
+export function selectActivity(
+  database: Queryable,
+  userId: string,
+  beforeSequence: number,
+  rowLimit: number,
+): Promise<(ActivityItem & { sequence: number })[]> {
+  return database.queryRows(
+    `SELECT id, sequence, category, title, body, path, is_read, created_at
+     FROM alerts WHERE user_id = $1 AND sequence < $2
+     ORDER BY sequence DESC LIMIT $3`,
+    [userId, beforeSequence, rowLimit],
+  );
+}
+
+/** Returns undefined when `alertId` is not one of the user's alerts. */
+export function updateAlertsAsRead(
+  database: Queryable,
+  userId: string,
+  alertId: string,
+): Promise<{ sequence: number } | undefined> {
+  return database.queryOptionalRow(
+    `WITH newest AS (
+       SELECT sequence FROM alerts WHERE id = $2 AND user_id = $1
+     ), updated AS (
+       UPDATE alerts SET is_read = true
+       WHERE user_id = $1 AND NOT is_read AND sequence <= (SELECT sequence FROM newest)
+     )
+     SELECT sequence FROM newest`,
+    [userId, alertId],
+  );
+}
+
+export function selectUnreadCounts(database: Queryable, userId: string): Promise<UnreadCounts> {
+  return database.queryRow(
+    `SELECT
+       (SELECT coalesce(sum(unread_count), 0) FROM thread_members
+        WHERE user_id = $1 AND unread_count > 0) AS message_count,
+       (SELECT count(*) FROM alerts WHERE user_id = $1 AND NOT is_read) AS alert_count,
+       (SELECT count(*) FROM bookings
+        WHERE provider_id = $1 AND state = 'requested') AS request_count`,
+    [userId],
+  );
+}

@@ -1,0 +1,107 @@
+import type { MessageKind, SafetyNotice } from '@semestay/contract/chat';
+import type { Queryable } from '../database/queryable';
+
+export interface MessageRow {
+  id: string;
+  threadId: string;
+  sequence: number;
+  kind: MessageKind;
+  senderId: string | null;
+  clientId: string | null;
+  body: string;
+  photoId?: string | null;
+  listingId?: string | null;
+  bookingId?: string | null;
+  safetyNotice?: SafetyNotice | null;
+  sentAt: string;
+}
+
+/** How far the viewing member and the counterpart have read. */
+export interface ReadPositions {
+  counterpartId: string;
+  readSequence: number;
+  counterpartReadSequence: number;
+}
+
+export type ViewedMessageRow = MessageRow & ReadPositions;
+
+const VIEWED_MESSAGE_COLUMNS = `
+  messages.id, messages.thread_id, sequence, kind, messages.sender_id, messages.client_id, body,
+  photo_id, messages.listing_id, booking_id, safety_notice, sent_at,
+  counterpart_id, read_sequence, counterpart_read_sequence`;
+
+/** The caller holds the row lock of each thread and has assigned the next sequences. */
+export async function insertMessages(transaction: Queryable, rows: MessageRow[]): Promise<void> {
+  await transaction.execute(
+    `WITH inserted AS (
+       INSERT INTO messages (id, thread_id, sequence, kind, sender_id, client_id, body,
+                             photo_id, listing_id, booking_id, safety_notice, sent_at)
+       SELECT * FROM json_to_recordset($1) AS message (
+         id uuid, "threadId" uuid, sequence integer, kind text, "senderId" uuid, "clientId" uuid,
+         body text, "photoId" uuid, "listingId" uuid, "bookingId" uuid, "safetyNotice" text,
+         "sentAt" timestamptz
+       )
+       RETURNING thread_id, sequence, sender_id, sent_at
+     )
+     UPDATE threads SET
+       last_sequence = added.last_sequence,
+       last_message_at = added.last_message_at,
+       unread_count_a = unread_count_a + cardinality(array_remove(sender_ids, user_a)),
+       unread_count_b = unread_count_b + cardinality(array_remove(sender_ids, user_b))
+     FROM (
+       SELECT thread_id, max(sequence) AS last_sequence, max(sent_at) AS last_message_at,
+              array_agg(sender_id) AS sender_ids
+       FROM inserted GROUP BY thread_id
+     ) AS added
+     WHERE threads.id = added.thread_id`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** The stored messages that have one of the given sender and client id pairs. */
+export function selectMessagesByClientId(
+  database: Queryable,
+  keys: { senderId: string; clientId: string }[],
+): Promise<ViewedMessageRow[]> {
+  return database.queryRows(
+    `SELECT stored.*
+     FROM unnest($1::uuid[], $2::uuid[]) AS key (sender_id, client_id), LATERAL (
+       SELECT ${VIEWED_MESSAGE_COLUMNS}
+       FROM messages JOIN thread_members USING (thread_id)
+       WHERE messages.sender_id = key.sender_id AND messages.client_id = key.client_id
+         AND user_id = key.sender_id
+       LIMIT 1
+     ) AS stored`,
+    [keys.map((key) => key.senderId), keys.map((key) => key.clientId)],
+  );
+}
+
+/** Newest first. Empty also when `userId` is not a member. */
+export function selectMessagePage(
+  database: Queryable,
+  page: { threadId: string; userId: string; beforeSequence: number; rowLimit: number },
+): Promise<ViewedMessageRow[]> {
+  // Sequences have no gaps, so a page is a closed range of them.
+  return database.queryRows(
+    `SELECT ${VIEWED_MESSAGE_COLUMNS}
+     FROM thread_members, LATERAL (
+       SELECT * FROM messages
+       WHERE thread_id = $1 AND sequence < $3 AND sequence >= least($3, last_sequence + 1) - $4
+       ORDER BY sequence DESC LIMIT $4
+     ) AS messages
+     WHERE thread_members.thread_id = $1 AND user_id = $2
+     ORDER BY sequence DESC`,
+    [page.threadId, page.userId, page.beforeSequence, page.rowLimit],
+  );
+}
+
+export function selectMemberMessage(
+  database: Queryable,
+  { threadId, messageId, userId }: { threadId: string; messageId: string; userId: string },
+): Promise<{ sequence: number; counterpartId: string } | undefined> {
+  return database.queryOptionalRow(
+    `SELECT sequence, counterpart_id FROM messages JOIN thread_members USING (thread_id)
+     WHERE thread_id = $1 AND messages.id = $2 AND user_id = $3`,
+    [threadId, messageId, userId],
+  );
+}

@@ -1,0 +1,102 @@
+import type { MessageKind } from '@semestay/contract/chat';
+import type { TimeAndIdKey } from '../database/paging';
+import type { Queryable } from '../database/queryable';
+import type { UserSummaryRow } from './user-summary-row';
+
+export interface InboxRow {
+  id: string;
+  counterpartId: string;
+  counterpartName: string;
+  counterpartPhotoId: string | null;
+  listingId: string | null;
+  listingTitle: string | null;
+  lastMessageAt: string;
+  unreadCount: number;
+  /** Null in a thread without messages, as are the three columns after it. */
+  messageId: string | null;
+  kind: MessageKind;
+  senderId: string | null;
+  body: string;
+}
+
+export interface ThreadRow {
+  id: string;
+  listingId: string | null;
+  lastMessageAt: string;
+  counterpart: UserSummaryRow;
+  listing: {
+    id: string;
+    title: string;
+    priceCents: number;
+    coverId: string | null;
+    isPublished: boolean;
+  } | null;
+  bookingId: string | null;
+  canSend: boolean;
+}
+
+interface ListingContact {
+  providerId: string;
+  isPublished: boolean;
+  wasPublished: boolean;
+}
+
+export function selectInbox(
+  database: Queryable,
+  userId: string,
+  beforeKey: TimeAndIdKey,
+  rowLimit: number,
+): Promise<InboxRow[]> {
+  return database.queryRows(
+    `SELECT page.thread_id AS id, counterpart_id, users.name AS counterpart_name,
+            users.photo_id AS counterpart_photo_id, page.listing_id,
+            (SELECT title FROM listings WHERE id = page.listing_id AND taken_down_at IS NULL)
+              AS listing_title,
+            last_message_at, unread_count, messages.id AS message_id, kind, sender_id, body
+     FROM (
+       SELECT * FROM thread_members
+       WHERE user_id = $1 AND (last_message_at, thread_id) < ($2, $3)
+       ORDER BY last_message_at DESC, thread_id DESC LIMIT $4
+     ) AS page
+     JOIN users ON users.id = counterpart_id
+     LEFT JOIN messages ON messages.thread_id = page.thread_id AND sequence = last_sequence
+     ORDER BY last_message_at DESC, page.thread_id DESC`,
+    [userId, ...beforeKey, rowLimit],
+  );
+}
+
+export function selectThread(
+  database: Queryable,
+  userId: string,
+  threadId: string,
+): Promise<ThreadRow | undefined> {
+  return database.queryOptionalRow(
+    `SELECT thread_id AS id, member.listing_id, last_message_at,
+            user_summary(users) AS counterpart,
+            (SELECT json_build_object(
+                      'id', id, 'title', title, 'priceCents', price_cents, 'coverId', photo_ids[1],
+                      'isPublished', status IN ('active', 'filled'))
+             FROM listings WHERE id = member.listing_id AND taken_down_at IS NULL) AS listing,
+            (SELECT id FROM bookings
+             WHERE listing_id = member.listing_id AND tenant_id IN (user_id, counterpart_id)
+             ORDER BY created_at DESC LIMIT 1) AS booking_id,
+            users.deleted_at IS NULL AND users.suspended_at IS NULL AND NOT EXISTS (
+              SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = counterpart_id
+            ) AS can_send
+     FROM thread_members AS member JOIN users ON users.id = counterpart_id
+     WHERE thread_id = $2 AND user_id = $1`,
+    [userId, threadId],
+  );
+}
+
+export function selectListingContact(
+  database: Queryable,
+  listingId: string,
+): Promise<ListingContact | undefined> {
+  return database.queryOptionalRow(
+    `SELECT provider_id, published_at IS NOT NULL AS was_published,
+            status IN ('active', 'filled') AND taken_down_at IS NULL AS is_published
+     FROM listings WHERE id = $1`,
+    [listingId],
+  );
+}

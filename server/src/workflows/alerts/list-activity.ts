@@ -1,0 +1,23 @@
+import type { ActivityItem } from '@semestay/contract/chat';
+import type { Page, PageQuery } from '@semestay/contract/core';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { buildPage, decodeCursor } from '../../database/paging';
+import { selectActivity } from '../../queries/alerts';
+
+const sequenceSchema = z.int().positive();
+
+export async function listActivity(
+  context: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ActivityItem>> {
+  const beforeSequence = decodeCursor(cursor, sequenceSchema) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await selectActivity(context.database, userId, beforeSequence, limit + 1);
+  return buildPage(
+    rows,
+    limit,
+    (row) => row.sequence,
+    ({ sequence, ...item }) => item,
+  );
+}

@@ -1,0 +1,44 @@
+import type { Alert } from '@semestay/contract/chat';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import { insertAlert, type InsertedAlert, type NewAlertRow } from '../../queries/alerts';
+import { queueMail, queueSms } from '../delivery/queue-delivery';
+import { queuePushes } from './queue-pushes';
+
+export interface NewAlert extends NewAlertRow {
+  /** Also sends the alert by mail, or by SMS to an account without an email address. */
+  hasDeadlineOrMoney?: boolean;
+}
+
+/** Adds an alert to the user's activity list and delivers it once `transaction` commits. */
+export async function notifyUser(
+  context: Context,
+  transaction: Transaction,
+  newAlert: NewAlert,
+): Promise<void> {
+  const inserted = await insertAlert(transaction, newAlert, context.clock.now());
+  if (!inserted) return;
+
+  const { userId, category, title, body, path } = newAlert;
+  const alert: Alert = { id: inserted.id, category, title, body, path };
+  await context.userEventBus.publishEvents(transaction, [
+    { userIds: [userId], frame: { event: 'alert:new', data: alert } },
+  ]);
+  await queuePushes(context, transaction, [{ userId, alert }]);
+  if (newAlert.hasDeadlineOrMoney) await queueMailOrSms(context, transaction, inserted, alert);
+}
+
+async function queueMailOrSms(
+  context: Context,
+  transaction: Transaction,
+  { email, phone }: InsertedAlert,
+  { title, body, path }: Alert,
+): Promise<void> {
+  const url = `${context.settings.PUBLIC_URL}/app${path}`;
+  if (email) {
+    const text = `${body}\n\nOpen in Semestay: ${url}\n`;
+    await queueMail(transaction, { to: email, subject: title, text });
+  } else if (phone) {
+    await queueSms(transaction, { to: phone, text: `Semestay: ${title}\n${body}\n${url}` });
+  }
+}

@@ -1,0 +1,28 @@
+import { chatRefusals, type Thread } from '@semestay/contract/chat';
+import { coreRefusals } from '@semestay/contract/core';
+import type { Context } from '../../context';
+import { selectThreadId, type ThreadKey } from '../../queries/thread-writes';
+import { selectListingContact } from '../../queries/threads';
+import { RefusalError, requireFound } from '../../refusal-error';
+import { assertNotBlocked } from '../safety/assert-not-blocked';
+import { ensureThread } from './ensure-thread';
+import { getThread } from './get-thread';
+
+export async function openThread(
+  context: Context,
+  userId: string,
+  listingId: string,
+): Promise<Thread> {
+  const { database } = context;
+  const listing = requireFound(await selectListingContact(database, listingId));
+  if (listing.providerId === userId) throw new RefusalError(chatRefusals.ownListing);
+
+  // An existing thread stays reachable after a block or an archive: it may hold a live booking.
+  const key: ThreadKey = { memberIds: [userId, listing.providerId], listingId };
+  const existingThread = await selectThreadId(database, key);
+  if (existingThread) return getThread(context, userId, existingThread.id);
+
+  if (!listing.isPublished) throw new RefusalError(coreRefusals.notFound);
+  await assertNotBlocked(database, userId, listing.providerId);
+  return getThread(context, userId, await ensureThread(context, database, key));
+}

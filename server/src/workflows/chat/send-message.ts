@@ -1,0 +1,39 @@
+import { chatRefusals, type InboundEventData, type Message } from '@semestay/contract/chat';
+import type { Context } from '../../context';
+import { selectListingContact } from '../../queries/threads';
+import { RefusalError } from '../../refusal-error';
+import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
+import type { MessageBatcher } from './message-batcher';
+
+/**
+ * Stores a message, which both members then receive as an event.
+ * A repeated `clientId` stores nothing and returns the earlier message instead.
+ */
+export async function sendMessage(
+  context: Context,
+  batcher: MessageBatcher,
+  senderId: string,
+  { clientId, threadId, body, photoUrl, listingId }: InboundEventData<'message:send'>,
+): Promise<Message | undefined> {
+  const [photoId] = photoUrl
+    ? await resolveOwnPhotoIds(context.database, senderId, [photoUrl], 'photoUrl')
+    : [];
+  if (listingId) await assertShareable(context, listingId);
+
+  const outcome = await batcher.storeDraft({
+    senderId,
+    clientId,
+    threadId,
+    body,
+    photoId,
+    listingId: listingId ?? undefined,
+  });
+  if (outcome.status === 'refused') throw new RefusalError(outcome.refusal);
+  return outcome.status === 'duplicate' ? outcome.message : undefined;
+}
+
+/** A message holds only the listing's id, so its recipient learns nothing that is not public. */
+async function assertShareable(context: Context, listingId: string): Promise<void> {
+  const listing = await selectListingContact(context.database, listingId);
+  if (!listing?.wasPublished) throw new RefusalError(chatRefusals.listingNotShareable);
+}
