@@ -2,7 +2,7 @@ import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-op
 import { refusalSchema, type Endpoint } from '@semestay/contract/core';
 import { endpointsByFeature } from '@semestay/contract/endpoints';
 import { z } from 'zod';
-import packageManifest from '../../package.json';
+import packageManifest from '../../package.json' with { type: 'json' };
 
 type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;
 

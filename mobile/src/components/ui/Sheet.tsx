@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useReducer, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { isBrowser, scrollRegionProps } from '@/lib/browser';
@@ -39,6 +39,9 @@ export function Sheet({
     isOpen,
     onClose,
   );
+  // ActionSheet repositions only when its own height changes, so a window resize toggles one point
+  // of padding. The backdrop's layout follows the window.
+  const [paddingTop, togglePadding] = useReducer((padding: number) => 1 - padding, 0);
 
   return (
     <ActionSheet
@@ -53,11 +56,12 @@ export function Sheet({
       overdrawEnabled={false}
       overlayColor={colors['scrim-solid']}
       defaultOverlayOpacity={0.6}
-      backdropProps={{ accessible: false, tabIndex: -1 }}
+      backdropProps={{ accessible: false, tabIndex: -1, onLayout: togglePadding }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 8, backgroundColor: colors.outline }}
       containerStyle={{
         height: isTall ? '92%' : undefined,
         maxWidth: contentMaxWidth,
+        paddingTop,
         backgroundColor: colors.page,
         borderTopLeftRadius: radii.card,
         borderTopRightRadius: radii.card,

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import 'expo-router/testing-library';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-secure-store', () => require('./secure-store'));
+
+// FlashList renders no item without native layout measurements.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// The router's testing library installs Reanimated's mock, whose shared values lack the listeners
+// that sheets use. The real module runs under Jest.
+jest.dontMock('react-native-reanimated');
+
+jest.doMock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `semestay://${path}`,
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  getInitialURL: jest.fn(async () => null),
+  openSettings: jest.fn(async () => undefined),
+  openURL: jest.fn(async () => true),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  require('./secure-store').secureStoreItems.clear();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,127 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page, Route } from '@playwright/test';
+import { coreRefusals } from '@semestay/contract/core';
+import { isApiUrl } from '../journeys/app-actions';
+import {
+  expect,
+  test as journeyTest,
+  startWebServer,
+  type OpenApp,
+  type SignedInUser,
+} from '../journeys/fixtures';
+import type { TestServer } from '../support/test-server';
+import { applyVariant, selectedVariantNames, waitForStableLayout } from './variants';
+
+const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const outputDirectory = process.env.SCREENS_DIR ?? 'test-results/screens';
+
+interface ScreenLocation {
+  user: SignedInUser | null;
+  path: string;
+  isFreshInstall?: boolean;
+}
+
+export interface ScreenDefinition {
+  /** Names the files: 'inbox', 'inbox-empty', 'swipe-filter-sheet'. */
+  name: string;
+  setup: (server: TestServer) => ScreenLocation | Promise<ScreenLocation>;
+  /** Brings the loaded screen to the state to show, such as an open sheet. */
+  steps?: (page: Page, server: TestServer) => Promise<unknown>;
+  /** Also captures the route with its API requests held, and with them failing. */
+  hasQueryStates?: boolean;
+}
+
+let fileServer: TestServer;
+
+const test = journeyTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
+  server: ({}, use) => use(fileServer),
+});
+
+async function waitUntilLoaded(page: Page) {
+  await page.locator('[role=main]').first().waitFor({ state: 'attached' });
+  await waitForStableLayout(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+}
+
+async function openScreen(screen: ScreenDefinition, openApp: OpenApp) {
+  const { user, path: routePath, isFreshInstall } = await screen.setup(fileServer);
+  const page = await openApp(user, routePath, { isFreshInstall, reducedMotion: 'reduce' });
+  await waitUntilLoaded(page);
+  if (screen.steps) {
+    await screen.steps(page, fileServer);
+    await waitUntilLoaded(page);
+  }
+  return page;
+}
+
+async function captureVariants(page: Page, name: string) {
+  for (const variantName of selectedVariantNames) {
+    await applyVariant(page, variantName);
+    await page.screenshot({
+      path: path.join(outputDirectory, `${name}.${variantName}.png`),
+      animations: 'disabled',
+    });
+  }
+}
+
+async function reloadWithoutCache(page: Page, handleApiRequest: (route: Route) => unknown) {
+  await page.addInitScript(() => localStorage.removeItem('semestay.query-cache'));
+  await page.route(isApiUrl, handleApiRequest);
+  await page.reload();
+  await page.getByRole('main').waitFor();
+}
+
+async function captureQueryStates(page: Page, name: string) {
+  await reloadWithoutCache(page, () => undefined);
+  await captureVariants(page, `${name}-loading`);
+
+  const { status, ...json } = coreRefusals.internalError;
+  await reloadWithoutCache(page, (route) => route.fulfill({ status, json }));
+  await waitUntilLoaded(page);
+  await captureVariants(page, `${name}-error`);
+}
+
+async function listViolations(page: Page) {
+  // Legacy mode skips the extra blank page that axe needs only for cross-origin frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_22_AA_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary}\n${html}`),
+  );
+}
+
+/**
+ * Registers an axe test and a screenshot run for each screen. The screens of one file run in order
+ * on one server, so list a screen that needs an empty database first.
+ */
+export function defineScreens(screens: ScreenDefinition[]) {
+  test.beforeAll(async () => {
+    fileServer = await startWebServer();
+  });
+  test.afterAll(() => fileServer.stop());
+  test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
+
+  for (const screen of screens) {
+    test(
+      `${screen.name} meets WCAG 2.2 AA in both themes`,
+      { tag: '@axe' },
+      async ({ openApp }) => {
+        const page = await openScreen(screen, openApp);
+        for (const theme of ['light', 'dark'] as const) {
+          await applyVariant(page, theme);
+          expect.soft(await listViolations(page), `${theme} theme`).toEqual([]);
+        }
+      },
+    );
+
+    test(`${screen.name} is captured`, { tag: '@capture' }, async ({ openApp }) => {
+      const page = await openScreen(screen, openApp);
+      await captureVariants(page, screen.name);
+      if (screen.hasQueryStates) await captureQueryStates(page, screen.name);
+    });
+  }
+}
