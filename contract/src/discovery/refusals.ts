@@ -8,6 +8,11 @@ export const discoveryRefusals = {
     reason: 'own_target',
     message: 'You cannot swipe on yourself or on your own place.',
   },
+  clientIdReused: {
+    status: 409,
+    reason: 'client_id_reused',
+    message: 'This clientId belongs to a swipe on something else.',
+  },
   alreadyMatched: {
     status: 409,
     reason: 'already_matched',

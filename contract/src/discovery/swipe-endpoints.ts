@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createPageSchema, defineEndpoint, pageQuerySchema } from '../core';
 import { matchSchema, swipeRequestSchema, swipeSchema } from './swipes';
 
@@ -9,6 +10,13 @@ export const swipeEndpoints = {
     access: 'user',
     body: swipeRequestSchema,
     response: swipeSchema,
+  }),
+  getLikeStatus: defineEndpoint({
+    method: 'get',
+    path: '/swipes/:targetId',
+    summary: 'Whether the caller likes a listing or a person',
+    access: 'user',
+    response: z.object({ isLiked: z.boolean() }),
   }),
   undoSwipe: defineEndpoint({
     method: 'delete',

@@ -9,6 +9,7 @@ import {
 } from '@semestay/contract/core';
 import type { Request, Response } from 'express';
 import type { Context } from '../context';
+import type { JsonText } from '../json-text';
 import { parseInput, RefusalError } from '../refusal-error';
 
 export interface Caller {
@@ -51,7 +52,7 @@ export function defineRoute<E extends Endpoint>(
   handleInput: (
     context: Context,
     input: RouteInput<E>,
-  ) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
+  ) => EndpointResponse<E> | Promise<EndpointResponse<E> | JsonText<EndpointResponse<E>>>,
 ): Route {
   return {
     endpoint,

@@ -1,11 +1,19 @@
 import { purgeExpiredAuthRecords } from '../workflows/auth/purge-expired-records';
+import { bookingSweeps } from './bookings';
 import { chatJobs } from './chat';
 import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
 import { deliveryJobs } from './delivery';
+import { discoveryJobs, discoverySweeps } from './discovery';
 import type { Job, Sweep } from './job';
 import { listingJobs, listingSweeps } from './listings';
 
-export const jobs: Job[] = [...deliveryJobs, ...listingJobs, ...chatJobs];
+export const jobs: Job[] = [...deliveryJobs, ...listingJobs, ...chatJobs, ...discoveryJobs];
 
 /** Run in this order. */
-export const sweeps: Sweep[] = [unlockAbandonedJobs, purgeExpiredAuthRecords, ...listingSweeps];
+export const sweeps: Sweep[] = [
+  unlockAbandonedJobs,
+  purgeExpiredAuthRecords,
+  ...bookingSweeps,
+  ...listingSweeps,
+  ...discoverySweeps,
+];

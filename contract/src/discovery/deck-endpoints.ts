@@ -1,0 +1,75 @@
+import { createPageSchema, defineEndpoint } from '../core';
+import { listingFiltersSchema, originSchema } from './filters';
+import {
+  deckCountSchema,
+  deckQuerySchema,
+  deckSuggestionsSchema,
+  listingCardSchema,
+  savedListingSchema,
+  savedListingsQuerySchema,
+} from './listing-cards';
+import { peopleQuerySchema, personCardSchema, publicProfileSchema } from './people';
+
+export const deckEndpoints = {
+  listDeck: defineEndpoint({
+    method: 'get',
+    path: '/listings',
+    summary: 'The deck: nearest first, or newest first without a city or an origin',
+    access: 'user',
+    query: deckQuerySchema,
+    response: createPageSchema(listingCardSchema),
+  }),
+  countDeck: defineEndpoint({
+    method: 'get',
+    path: '/deck/count',
+    summary: 'How many listings the deck holds with these filters',
+    access: 'user',
+    query: listingFiltersSchema,
+    response: deckCountSchema,
+  }),
+  getDeckSuggestions: defineEndpoint({
+    method: 'get',
+    path: '/deck/suggestions',
+    summary: 'Ways to widen these filters, each with the size of its deck',
+    access: 'user',
+    query: listingFiltersSchema,
+    response: deckSuggestionsSchema,
+  }),
+  restorePassedListings: defineEndpoint({
+    method: 'delete',
+    path: '/deck/passes',
+    summary: 'Returns every listing that the caller passed to the deck',
+    access: 'user',
+  }),
+  listSavedListings: defineEndpoint({
+    method: 'get',
+    path: '/me/saved-listings',
+    summary: 'The listings that the caller liked, latest first',
+    access: 'user',
+    query: savedListingsQuerySchema,
+    response: createPageSchema(savedListingSchema),
+  }),
+  getSavedListing: defineEndpoint({
+    method: 'get',
+    path: '/me/saved-listings/:id',
+    summary: 'One listing that the caller liked',
+    access: 'user',
+    query: originSchema,
+    response: savedListingSchema,
+  }),
+  listPeople: defineEndpoint({
+    method: 'get',
+    path: '/people',
+    summary: 'People who look for roommates, best score first',
+    access: 'user',
+    query: peopleQuerySchema,
+    response: createPageSchema(personCardSchema),
+  }),
+  getPublicProfile: defineEndpoint({
+    method: 'get',
+    path: '/people/:id',
+    summary: "A person's public profile",
+    access: 'user',
+    response: publicProfileSchema,
+  }),
+};

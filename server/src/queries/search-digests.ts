@@ -1,0 +1,124 @@
+import type { ListingCard, SearchDigestSettings } from '@semestay/contract/discovery';
+import type { Transaction } from '../database/database';
+import type { Queryable } from '../database/queryable';
+
+const MAX_LISTINGS_PER_DIGEST = 20;
+
+export type AnnouncedListing = Pick<
+  ListingCard,
+  'id' | 'title' | 'city' | 'countryCode' | 'priceCents' | 'availableFrom' | 'availableTo'
+>;
+
+export interface DueDigest {
+  userId: string;
+  /** Null for an account that has no email address or is suspended. */
+  email: string | null;
+  unsubscribeToken: string;
+  /** The unsent matches that the user may still see, newest first. */
+  listings: AnnouncedListing[];
+}
+
+export async function selectAnnouncedListing(
+  database: Queryable,
+  listingId: string,
+): Promise<AnnouncedListing | undefined> {
+  const row = await database.queryOptionalRow<{ listing: AnnouncedListing }>(
+    'SELECT card_json::json AS listing FROM listing_cards WHERE listing_id = $1',
+    [listingId],
+  );
+  return row?.listing;
+}
+
+/** Creates the user's row if it is missing, and locks it until `transaction` ends. */
+export async function lockSearchDigest(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO search_digests (user_id) VALUES ($1)
+     ON CONFLICT (user_id) DO UPDATE SET is_enabled = search_digests.is_enabled`,
+    [userId],
+  );
+}
+
+export function selectDigestSettings(
+  database: Queryable,
+  userId: string,
+): Promise<SearchDigestSettings> {
+  return database.queryRow(
+    'SELECT coalesce((SELECT is_enabled FROM search_digests WHERE user_id = $1), true) AS is_enabled',
+    [userId],
+  );
+}
+
+export function upsertDigestSettings(
+  database: Queryable,
+  userId: string,
+  { isEnabled }: SearchDigestSettings,
+): Promise<SearchDigestSettings> {
+  return database.queryRow(
+    `INSERT INTO search_digests AS digest (user_id, is_enabled) VALUES ($1, $2)
+     ON CONFLICT (user_id) DO UPDATE
+     SET is_enabled = $2, unsent_listing_ids = CASE WHEN $2 THEN digest.unsent_listing_ids ELSE '{}' END
+     RETURNING is_enabled`,
+    [userId, isEnabled],
+  );
+}
+
+export function selectDigestByToken(
+  database: Queryable,
+  unsubscribeToken: string,
+): Promise<{ userId: string } | undefined> {
+  return database.queryOptionalRow(
+    'SELECT user_id FROM search_digests WHERE unsubscribe_token = $1',
+    [unsubscribeToken],
+  );
+}
+
+export async function addListingToDigests(
+  database: Queryable,
+  listingId: string,
+  userIds: string[],
+): Promise<void> {
+  await database.execute(
+    `UPDATE search_digests SET unsent_listing_ids = ($1::uuid || unsent_listing_ids)[:$3]
+     WHERE user_id = ANY ($2) AND is_enabled`,
+    [listingId, userIds, MAX_LISTINGS_PER_DIGEST],
+  );
+}
+
+/** Locks digests that have matches and were last sent by `sentBefore`, and takes their matches. */
+export function claimDueDigests(
+  transaction: Transaction,
+  now: Date,
+  sentBefore: Date,
+  rowLimit: number,
+): Promise<DueDigest[]> {
+  return transaction.queryRows(
+    `WITH due AS (
+       SELECT user_id, unsent_listing_ids FROM search_digests
+       WHERE unsent_listing_ids <> '{}' AND last_sent_at <= $2
+       ORDER BY last_sent_at
+       LIMIT $3
+       FOR UPDATE SKIP LOCKED
+     )
+     UPDATE search_digests digest SET unsent_listing_ids = '{}'
+     FROM due WHERE digest.user_id = due.user_id
+     RETURNING digest.user_id, digest.unsubscribe_token,
+       (SELECT email FROM users WHERE id = due.user_id AND suspended_at IS NULL) AS email,
+       to_json(ARRAY(
+         SELECT card_json::json FROM list_matching_cards(due.user_id, NULL, $1)
+         WHERE listing_id = ANY (due.unsent_listing_ids)
+         ORDER BY sort_key DESC
+       )) AS listings`,
+    [now, sentBefore, rowLimit],
+  );
+}
+
+export async function markDigestSent(
+  database: Queryable,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await database.execute('UPDATE search_digests SET last_sent_at = $2 WHERE user_id = $1', [
+    userId,
+    now,
+  ]);
+}

@@ -1,0 +1,80 @@
+import type { Swipe, SwipeRequest } from '@semestay/contract/discovery';
+import type { Transaction } from '../database/database';
+import type { Queryable } from '../database/queryable';
+
+const SWIPE_COLUMNS = 'id, user_id, client_id, target_type, target_id, direction, created_at';
+
+/** Serializes the swipes between two ids, in both directions, until `transaction` ends. */
+export async function lockSwipePair(
+  transaction: Transaction,
+  userId: string,
+  targetId: string,
+): Promise<void> {
+  await transaction.execute('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    `swipe:${[userId, targetId].toSorted().join(':')}`,
+  ]);
+}
+
+export function selectSwipeByClientId(
+  database: Queryable,
+  userId: string,
+  clientId: string,
+): Promise<Swipe | undefined> {
+  return database.queryOptionalRow(
+    `SELECT ${SWIPE_COLUMNS} FROM (TABLE swipes UNION ALL TABLE retracted_swipes) swipe
+     WHERE user_id = $1 AND client_id = $2`,
+    [userId, clientId],
+  );
+}
+
+/** Returns undefined when a concurrent request stored the same `clientId`. */
+export function insertSwipe(
+  database: Queryable,
+  swipe: SwipeRequest & { userId: string; priceCents: number | null; now: Date },
+): Promise<Swipe | undefined> {
+  const { userId, clientId, targetType, targetId, direction, priceCents, now } = swipe;
+  return database.queryOptionalRow(
+    `INSERT INTO swipes
+       (user_id, client_id, target_type, target_id, direction, price_cents, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT DO NOTHING
+     RETURNING ${SWIPE_COLUMNS}`,
+    [userId, clientId, targetType, targetId, direction, priceCents, now],
+  );
+}
+
+export async function retractSwipe(
+  database: Queryable,
+  userId: string,
+  targetId: string,
+): Promise<void> {
+  await database.execute(
+    `WITH retracted AS (DELETE FROM swipes WHERE user_id = $1 AND target_id = $2 RETURNING *)
+     INSERT INTO retracted_swipes TABLE retracted`,
+    [userId, targetId],
+  );
+}
+
+export async function retractListingPasses(database: Queryable, userId: string): Promise<void> {
+  await database.execute(
+    `WITH retracted AS (
+       DELETE FROM swipes
+       WHERE user_id = $1 AND target_type = 'listing' AND direction = 'pass'
+       RETURNING *
+     )
+     INSERT INTO retracted_swipes TABLE retracted`,
+    [userId],
+  );
+}
+
+export async function hasLiked(
+  database: Queryable,
+  userId: string,
+  targetId: string,
+): Promise<boolean> {
+  const rowCount = await database.execute(
+    `SELECT FROM swipes WHERE user_id = $1 AND target_id = $2 AND direction = 'like'`,
+    [userId, targetId],
+  );
+  return rowCount > 0;
+}

@@ -1,0 +1,33 @@
+import { idSchema, type Page } from '@semestay/contract/core';
+import type { DeckQuery, ListingCard } from '@semestay/contract/discovery';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { buildPage, decodeCursor } from '../../database/paging';
+import { serializePage, type JsonText } from '../../json-text';
+import { selectDeckPage } from '../../queries/deck';
+import { resolveListingSearch } from './resolve-listing-search';
+import { serializeListingCard } from './serialize-listing-card';
+
+const sortKeySchema = z.tuple([z.number().nullable(), idSchema]);
+
+export async function listDeck(
+  context: Context,
+  userId: string,
+  { cursor, limit, ...filters }: DeckQuery,
+): Promise<JsonText<Page<ListingCard>>> {
+  const rows = await selectDeckPage(
+    context.database,
+    { userId, now: context.clock.now() },
+    await resolveListingSearch(context, filters),
+    decodeCursor(cursor, sortKeySchema),
+    limit + 1,
+  );
+  return serializePage(
+    buildPage(
+      rows,
+      limit,
+      (row) => [row.distance, row.sortKey],
+      (row) => serializeListingCard(context, userId, row),
+    ),
+  );
+}

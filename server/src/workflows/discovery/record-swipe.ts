@@ -1,0 +1,82 @@
+import { bookingRefusals } from '@semestay/contract/bookings';
+import { coreRefusals } from '@semestay/contract/core';
+import { discoveryRefusals, type Swipe, type SwipeRequest } from '@semestay/contract/discovery';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import { selectVisibleListing } from '../../queries/listing-cards';
+import { selectMatch } from '../../queries/matches';
+import { selectVisiblePerson } from '../../queries/people';
+import {
+  hasLiked,
+  insertSwipe,
+  lockSwipePair,
+  retractSwipe,
+  selectSwipeByClientId,
+} from '../../queries/swipes';
+import { RefusalError, requireFound } from '../../refusal-error';
+import { createMatch } from './create-match';
+import { toMatch } from './to-match';
+
+/** Throws a refusal unless the user may swipe the target. Returns its price if it is a listing. */
+async function checkTarget(
+  transaction: Transaction,
+  userId: string,
+  { targetType, targetId, direction }: SwipeRequest,
+): Promise<{ priceCents: number | null }> {
+  if (targetType === 'user') {
+    if (targetId === userId) throw new RefusalError(discoveryRefusals.ownTarget);
+    requireFound(await selectVisiblePerson(transaction, userId, targetId));
+    return { priceCents: null };
+  }
+
+  const listing = requireFound(await selectVisibleListing(transaction, userId, targetId));
+  if (listing.providerId === userId) throw new RefusalError(discoveryRefusals.ownTarget);
+  if (listing.status === 'archived') throw new RefusalError(coreRefusals.notFound);
+  if (listing.status === 'filled' && direction === 'like') {
+    throw new RefusalError(bookingRefusals.listingFull, { message: 'That place just filled up.' });
+  }
+  return { priceCents: listing.priceCents };
+}
+
+async function storeSwipe(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  request: SwipeRequest,
+): Promise<Swipe> {
+  const { priceCents } = await checkTarget(transaction, userId, request);
+  await retractSwipe(transaction, userId, request.targetId);
+  const now = context.clock.now();
+  const swipe = await insertSwipe(transaction, { ...request, userId, priceCents, now });
+  if (!swipe) throw new RefusalError(discoveryRefusals.clientIdReused);
+
+  if (isLikeOfPerson(swipe) && (await hasLiked(transaction, swipe.targetId, userId))) {
+    await createMatch(context, transaction, userId, swipe.targetId);
+  }
+  return swipe;
+}
+
+function isLikeOfPerson({ targetType, direction }: Swipe): boolean {
+  return targetType === 'user' && direction === 'like';
+}
+
+/** Stores a swipe once for each `clientId`. A new swipe on the same target replaces the old one. */
+export function recordSwipe(
+  context: Context,
+  userId: string,
+  request: SwipeRequest,
+): Promise<Swipe> {
+  return context.database.runTransaction(async (transaction) => {
+    // Without the lock, two simultaneous likes would each miss the other and make no match.
+    await lockSwipePair(transaction, userId, request.targetId);
+    const swipe =
+      (await selectSwipeByClientId(transaction, userId, request.clientId)) ??
+      (await storeSwipe(context, transaction, userId, request));
+    if (swipe.targetId !== request.targetId) {
+      throw new RefusalError(discoveryRefusals.clientIdReused);
+    }
+
+    const match = isLikeOfPerson(swipe) && (await selectMatch(transaction, userId, swipe.targetId));
+    return match ? { ...swipe, match: toMatch(context, match) } : swipe;
+  });
+}
