@@ -1,5 +1,8 @@
 import { useAppearanceStore } from '@/store/appearance';
-import { restoreSession } from '@/store/session';
+import { useDeckFiltersStore } from '@/store/deck-filters';
+import { switchOutboxAccount } from '@/store/outbox';
+import { restoreSession, useSessionStore } from '@/store/session';
+import { useSwipesStore } from '@/store/swipes';
 import { httpClient } from './api/client';
 import { monitorConnectivity } from './connectivity';
 import { trackIncomingLinks } from './pending-link';
@@ -8,7 +11,10 @@ import { trackIncomingLinks } from './pending-link';
 export async function initializeApp(apiUrl: string): Promise<void> {
   httpClient.defaults.baseURL = apiUrl;
   monitorConnectivity(apiUrl);
+  useSessionStore.subscribe(switchOutboxAccount);
   await useAppearanceStore.persist.rehydrate();
+  await useDeckFiltersStore.persist.rehydrate();
+  await useSwipesStore.persist.rehydrate();
   await restoreSession();
   await trackIncomingLinks();
 }

@@ -1,0 +1,95 @@
+import type { SwipeDirection } from '@semestay/contract/discovery';
+import { router } from 'expo-router';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { DeckItem } from '@/lib/api/deck-query';
+import { motion, radii } from '@/theme/tokens';
+import type { DeckDefinition } from './deck-definition';
+import { SwipeStamp } from './SwipeStamp';
+import { useCardDrag } from './useCardDrag';
+
+const EXIT_DURATION_MS = 260;
+const TILT_DEGREES_PER_POINT = 0.04;
+const BEHIND_SCALE_REDUCTION = 0.06;
+const BEHIND_OFFSET_Y = 10;
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute', width: '100%', height: '100%', transformOrigin: 'bottom' },
+  inactive: { pointerEvents: 'none' },
+  surface: { flex: 1, overflow: 'hidden', borderRadius: radii.deck },
+});
+
+interface SwipeCardProps<Card> {
+  definition: DeckDefinition<Card>;
+  card: Card;
+  /** A direction means that the card was swiped and is leaving that way. */
+  position: 'top' | 'behind' | SwipeDirection;
+  onSwipe: (card: Card, direction: SwipeDirection) => void;
+  onExitEnd: (cardId: string) => void;
+}
+
+export function SwipeCard<Card extends DeckItem>({
+  definition: { CardFace, likeLabel, getHref },
+  card,
+  position,
+  onSwipe,
+  onExitEnd,
+}: SwipeCardProps<Card>): ReactElement {
+  const isTop = position === 'top';
+  const isBehind = position === 'behind';
+  const cardId = card.id;
+  const exitDistance = useWindowDimensions().width * 1.2;
+  const { gesture, offsetX, hasDragged } = useCardDrag(
+    useCallback((direction) => onSwipe(card, direction), [card, onSwipe]),
+  );
+
+  useEffect(() => {
+    if (position !== 'like' && position !== 'pass') return;
+    const exitX = position === 'like' ? exitDistance : -exitDistance;
+    offsetX.set(
+      withTiming(exitX, { duration: EXIT_DURATION_MS }, () => scheduleOnRN(onExitEnd, cardId)),
+    );
+    // An undo during the exit brings the card back.
+    return () => offsetX.set(0);
+  }, [position, cardId, exitDistance, offsetX, onExitEnd]);
+
+  const depth = useDerivedValue(() => withSpring(isBehind ? 1 : 0, motion.spring));
+  const transformStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: depth.get() * BEHIND_OFFSET_Y },
+      { rotate: `${offsetX.get() * TILT_DEGREES_PER_POINT}deg` },
+      { scale: 1 - depth.get() * BEHIND_SCALE_REDUCTION },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        aria-hidden={!isTop}
+        style={[styles.card, !isTop && styles.inactive, transformStyle]}
+      >
+        <Pressable
+          role="button"
+          testID={isTop ? 'top-card' : undefined}
+          disabled={!isTop}
+          onPressIn={() => hasDragged.set(false)}
+          onPress={() => !hasDragged.get() && router.push(getHref(card))}
+          style={styles.surface}
+        >
+          <CardFace card={card} />
+          <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
+          <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
+        </Pressable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,56 @@
+import { discoveryEndpoints, type Origin, type SavedListing } from '@semestay/contract/discovery';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useListingFilters } from '@/store/deck-filters';
+import { callEndpoint } from './client';
+import { isUnavailableError } from './errors';
+import { usePagedQuery, type PagedData, type PagedQuery } from './paged-query';
+import { queryClient } from './query-client';
+
+export const savedKeys = {
+  all: ['saved'],
+  lists: ['saved', 'list'],
+  comparisons: ['saved', 'comparison'],
+} as const;
+
+export function useSavedListings(): PagedQuery<SavedListing> {
+  const { lat, lng } = useListingFilters();
+  return usePagedQuery({
+    queryKey: [...savedKeys.lists, { lat, lng }],
+    fetchPage: (cursor) =>
+      callEndpoint(discoveryEndpoints.listSavedListings, { query: { lat, lng, cursor } }),
+  });
+}
+
+async function fetchSavedListing(id: string, query: Origin): Promise<SavedListing | null> {
+  try {
+    return await callEndpoint(discoveryEndpoints.getSavedListing, { params: { id }, query });
+  } catch (error) {
+    if (isUnavailableError(error)) return null;
+    throw error;
+  }
+}
+
+/** Those of `listingIds` that are still saved. */
+export function useComparedListings(listingIds: string[]): UseQueryResult<SavedListing[]> {
+  const { lat, lng } = useListingFilters();
+  return useQuery({
+    queryKey: [...savedKeys.comparisons, listingIds, { lat, lng }],
+    async queryFn() {
+      const listings = await Promise.all(
+        listingIds.map((id) => fetchSavedListing(id, { lat, lng })),
+      );
+      return listings.filter((listing) => listing !== null);
+    },
+  });
+}
+
+export function removeCachedSavedListing(listingId: string): void {
+  queryClient.setQueriesData<PagedData<SavedListing>>({ queryKey: savedKeys.lists }, (data) => {
+    if (!data) return undefined;
+    const pages = data.pages.map((page) => ({
+      ...page,
+      items: page.items.filter(({ id }) => id !== listingId),
+    }));
+    return { ...data, pages };
+  });
+}

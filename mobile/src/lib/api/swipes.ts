@@ -1,0 +1,27 @@
+import { discoveryEndpoints } from '@semestay/contract/discovery';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useOutboxStore } from '@/store/outbox';
+import { findQueuedLikeStatus } from '@/store/swipes';
+import { callEndpoint } from './client';
+import { queryClient } from './query-client';
+
+function getLikeStatusKey(targetId: string): QueryKey {
+  return ['like-status', targetId];
+}
+
+/** Whether the user likes a listing or a person, counting swipes that are still queued. */
+export function useIsLiked(targetId: string): boolean {
+  const queuedStatus = useOutboxStore((state) => findQueuedLikeStatus(state.items, targetId));
+  const { data } = useQuery({
+    queryKey: getLikeStatusKey(targetId),
+    queryFn: () => callEndpoint(discoveryEndpoints.getLikeStatus, { params: { targetId } }),
+  });
+  return queuedStatus ?? data?.isLiked ?? false;
+}
+
+/** Records the result of a sent swipe, if a screen has asked about its target. */
+export function cacheLikeStatus(targetId: string, isLiked: boolean): void {
+  const filter = { queryKey: getLikeStatusKey(targetId) };
+  void queryClient.cancelQueries(filter);
+  queryClient.setQueriesData(filter, { isLiked });
+}

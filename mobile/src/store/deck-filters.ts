@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ListingFilters, PeopleFilters } from '@semestay/contract/discovery';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { addSignOutListener } from './session';
+
+export interface DeckFilters extends ListingFilters {
+  /** The name of the campus, ZIP or location at `lat` and `lng`. */
+  originLabel?: string;
+}
+
+interface DeckFiltersState {
+  listingFilters: DeckFilters;
+  peopleFilters: PeopleFilters;
+}
+
+const initialState: DeckFiltersState = { listingFilters: {}, peopleFilters: {} };
+
+export const useDeckFiltersStore = create<DeckFiltersState>()(
+  persist(() => initialState, {
+    name: 'semestay.deck-filters',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+addSignOutListener(() => useDeckFiltersStore.setState(initialState));
+
+export function useListingFilters(): DeckFilters {
+  return useDeckFiltersStore((state) => state.listingFilters);
+}
+
+export function setListingFilters(listingFilters: DeckFilters): void {
+  useDeckFiltersStore.setState({ listingFilters });
+}
+
+export function usePeopleFilters(): PeopleFilters {
+  return useDeckFiltersStore((state) => state.peopleFilters);
+}
+
+export function setPeopleFilters(peopleFilters: PeopleFilters): void {
+  useDeckFiltersStore.setState({ peopleFilters });
+}

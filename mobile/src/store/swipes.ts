@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { SwipeRequest } from '@semestay/contract/discovery';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { enqueueAction, useOutboxStore, type OutboxItem } from './outbox';
+import { addSignOutListener } from './session';
+
+/** Several times the number of cards that the cached decks can hold. */
+const MAX_SWIPED_IDS = 300;
+
+interface SwipesState {
+  /** Recently swiped listings and people. Decks hide them, as a cached page may still hold them. */
+  swipedIds: string[];
+}
+
+export const useSwipesStore = create<SwipesState>()(
+  persist((): SwipesState => ({ swipedIds: [] }), {
+    name: 'semestay.swipes',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+addSignOutListener(() => useSwipesStore.setState({ swipedIds: [] }));
+
+export function queueSwipe(swipe: Omit<SwipeRequest, 'clientId'>): void {
+  enqueueAction({ kind: 'swipe', swipe: { ...swipe, clientId: randomUUID() } });
+  useSwipesStore.setState(({ swipedIds }) => ({
+    swipedIds: [...swipedIds, swipe.targetId].slice(-MAX_SWIPED_IDS),
+  }));
+}
+
+export function removeSwipedIds(targetIds: string[]): void {
+  useSwipesStore.setState(({ swipedIds }) => ({
+    swipedIds: swipedIds.filter((id) => !targetIds.includes(id)),
+  }));
+}
+
+export function queueSwipeUndo(targetId: string): void {
+  enqueueAction({ kind: 'undoSwipe', targetId });
+  removeSwipedIds([targetId]);
+}
+
+/** The listing or person of a swipe or an undo; undefined for any other item. */
+export function getSwipeTargetId(item: OutboxItem): string | undefined {
+  if (item.kind === 'swipe') return item.swipe.targetId;
+  return item.kind === 'undoSwipe' ? item.targetId : undefined;
+}
+
+export function isLikeItem(item: OutboxItem): boolean {
+  return item.kind === 'swipe' && item.swipe.direction === 'like';
+}
+
+/** The swiped ids that the server has already answered for. */
+export function listSettledSwipeIds(): string[] {
+  const { isLoaded, items } = useOutboxStore.getState();
+  if (!isLoaded) return [];
+  const queuedIds = items.map(getSwipeTargetId);
+  return useSwipesStore.getState().swipedIds.filter((id) => !queuedIds.includes(id));
+}
+
+export function useHasQueuedSwipes(): boolean {
+  return useOutboxStore((state) => state.items.some(getSwipeTargetId));
+}
+
+/** Whether the last of `items` for `targetId` is a like; undefined when there is none. */
+export function findQueuedLikeStatus(items: OutboxItem[], targetId: string): boolean | undefined {
+  const lastItem = items.filter((item) => getSwipeTargetId(item) === targetId).at(-1);
+  return lastItem && isLikeItem(lastItem);
+}
