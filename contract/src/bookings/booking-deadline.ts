@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { addCalendarDays, getStartOfDateInZone } from '../core';
+import { addCalendarDays, getDateInZone, getStartOfDateInZone } from '../core';
 import type { BookingFacts } from './booking-facts';
 import { getTimedTransition, type BookingState } from './transitions';
 
@@ -19,13 +19,19 @@ const deadlineLabels: Partial<Record<BookingState, string>> = {
   paid_escrow: 'Escrow is released automatically on',
 };
 
+function getDepositDeadline({ endDate, timeZone }: BookingFacts, stayEndedAt: string): Date {
+  // An early end with rent in arrears puts endDate in the past. The provider keeps all the days.
+  const dayBeforeEnd = addCalendarDays(getDateInZone(new Date(stayEndedAt), timeZone), -1);
+  const lastDate = dayBeforeEnd > endDate ? dayBeforeEnd : endDate;
+  return getStartOfDateInZone(addCalendarDays(lastDate, DEPOSIT_RETURN_DAYS), timeZone);
+}
+
 /** When the booking moves on by itself if nobody acts. */
 export function getBookingDeadline(booking: BookingFacts): BookingDeadline | null {
-  const { state, endDate, timeZone, depositStatus, deductionsProposedAt } = booking;
-  if (depositStatus === 'due') {
-    const returnDate = addCalendarDays(endDate, DEPOSIT_RETURN_DAYS);
+  const { state, stayEndedAt, depositStatus, deductionsProposedAt } = booking;
+  if (depositStatus === 'due' && stayEndedAt) {
     return {
-      at: getStartOfDateInZone(returnDate, timeZone).toISOString(),
+      at: getDepositDeadline(booking, stayEndedAt).toISOString(),
       label: 'The whole deposit is returned automatically on',
     };
   }

@@ -25,8 +25,17 @@ export interface StayTerms {
 }
 
 /** The last day of a rent period. Periods always count from `startDate`, so clamping never drifts. */
-export function getPeriodEndDate(startDate: CalendarDate, periodIndex: number): CalendarDate {
+function getPeriodEndDate(startDate: CalendarDate, periodIndex: number): CalendarDate {
   return addCalendarDays(addCalendarMonths(startDate, periodIndex + 1), -1);
+}
+
+/** The last day of the stay that is covered once the period `periodIndex` is paid. */
+export function getPaidThroughDate(
+  { startDate, endDate }: StayTerms,
+  periodIndex: number,
+): CalendarDate {
+  const periodEndDate = getPeriodEndDate(startDate, periodIndex);
+  return periodEndDate < endDate ? periodEndDate : endDate;
 }
 
 /** The minimum stay is one whole rent period. */

@@ -1,3 +1,105 @@
-import type { Route } from '../route';
+import { bookingEndpoints as endpoints, type bookingSchema } from '@semestay/contract/bookings';
+import type { Endpoint } from '@semestay/contract/core';
+import type { z } from 'zod';
+import type { Context } from '../../context';
+import { getAgreement } from '../../workflows/agreements/get-agreement';
+import { sendAgreement } from '../../workflows/agreements/send-agreement';
+import { signAgreement } from '../../workflows/agreements/sign-agreement';
+import type { BookingKey } from '../../workflows/booking-steps/perform-action';
+import { acceptBooking, declineBooking } from '../../workflows/bookings/answer-request';
+import { addConditionPhotos } from '../../workflows/bookings/attach-photos';
+import { cancelBooking } from '../../workflows/bookings/cancel-booking';
+import { confirmMoveIn } from '../../workflows/bookings/confirm-move-in';
+import { openDispute, replyToDispute } from '../../workflows/bookings/dispute-booking';
+import { getBooking } from '../../workflows/bookings/get-booking';
+import { countBookings, listBookings } from '../../workflows/bookings/list-bookings';
+import { agreeToEnd, dismissEnd, proposeEnd } from '../../workflows/bookings/negotiate-end';
+import { requestBooking } from '../../workflows/bookings/request-booking';
+import { retryDepositCharge, returnDeposit } from '../../workflows/deposits/return-deposit';
+import { acceptDeductions, contestDeductions } from '../../workflows/deposits/review-deductions';
+import { getIdentityStatus, startIdentityCheck } from '../../workflows/identity/verify-identity';
+import { chargeBooking } from '../../workflows/payments/charge-booking';
+import { getPayoutSummary, listPayouts } from '../../workflows/payments/read-payouts';
+import { setAutoPay } from '../../workflows/payments/set-auto-pay';
+import { defineRoute, type Route } from '../route';
 
-export const bookingRoutes: Route[] = [];
+interface CommandEndpoint<Body> extends Endpoint {
+  path: `/bookings/:id/${string}`;
+  access: 'user';
+  body?: z.ZodType<Body>;
+  response: typeof bookingSchema;
+}
+
+function toBookingKey({ userId, params }: { userId: string; params: { id: string } }): BookingKey {
+  return { userId, bookingId: params.id };
+}
+
+/** A route that changes one booking and answers with that booking. */
+function defineCommandRoute<Body>(
+  endpoint: CommandEndpoint<Body>,
+  runCommand: (context: Context, key: BookingKey, body: Body) => Promise<void>,
+): Route {
+  return defineRoute(endpoint, async (context, input) => {
+    const key = toBookingKey(input);
+    await runCommand(context, key, input.body as Body);
+    return getBooking(context, key);
+  });
+}
+
+export const bookingRoutes: Route[] = [
+  defineRoute(endpoints.requestBooking, (context, { userId, body }) =>
+    requestBooking(context, userId, body),
+  ),
+  defineRoute(endpoints.listBookings, (context, { userId, query }) =>
+    listBookings(context, userId, query),
+  ),
+  defineRoute(endpoints.countBookings, (context, { userId, query }) =>
+    countBookings(context, userId, query),
+  ),
+  defineRoute(endpoints.listBookingsNeedingMe, (context, { userId, query }) =>
+    listBookings(context, userId, { ...query, isAwaited: true }),
+  ),
+  defineRoute(endpoints.getBooking, (context, input) => getBooking(context, toBookingKey(input))),
+
+  defineCommandRoute(endpoints.acceptBooking, acceptBooking),
+  defineCommandRoute(endpoints.declineBooking, declineBooking),
+  defineCommandRoute(endpoints.cancelBooking, cancelBooking),
+  defineCommandRoute(endpoints.setAutoPay, setAutoPay),
+  defineCommandRoute(endpoints.confirmMoveIn, confirmMoveIn),
+  defineCommandRoute(endpoints.openDispute, openDispute),
+  defineCommandRoute(endpoints.replyToDispute, replyToDispute),
+  defineCommandRoute(endpoints.proposeEnd, proposeEnd),
+  defineCommandRoute(endpoints.agreeToEnd, agreeToEnd),
+  defineCommandRoute(endpoints.dismissEnd, dismissEnd),
+  defineCommandRoute(endpoints.addConditionPhotos, addConditionPhotos),
+  defineCommandRoute(endpoints.returnDeposit, returnDeposit),
+  defineCommandRoute(endpoints.payDeposit, retryDepositCharge),
+  defineCommandRoute(endpoints.acceptDeductions, acceptDeductions),
+  defineCommandRoute(endpoints.contestDeductions, contestDeductions),
+
+  defineRoute(endpoints.sendAgreement, (context, input) =>
+    sendAgreement(context, toBookingKey(input)),
+  ),
+  defineRoute(endpoints.getAgreement, (context, input) =>
+    getAgreement(context, toBookingKey(input)),
+  ),
+  defineRoute(endpoints.signAgreement, (context, input) =>
+    signAgreement(context, toBookingKey(input), input.body),
+  ),
+  defineRoute(endpoints.chargeBooking, (context, input) =>
+    chargeBooking(context, toBookingKey(input)),
+  ),
+
+  defineRoute(endpoints.listPayouts, (context, { userId, query }) =>
+    listPayouts(context, userId, query),
+  ),
+  defineRoute(endpoints.getPayoutSummary, (context, { userId }) =>
+    getPayoutSummary(context, userId),
+  ),
+  defineRoute(endpoints.startIdentityCheck, (context, { userId }) =>
+    startIdentityCheck(context, userId),
+  ),
+  defineRoute(endpoints.getIdentityStatus, (context, { userId }) =>
+    getIdentityStatus(context, userId),
+  ),
+];

@@ -1,0 +1,80 @@
+import type {
+  BookingMoney,
+  BookingRole,
+  DepositReturn,
+  Dispute,
+  TimelineEntry,
+} from '@semestay/contract/bookings';
+import type { Queryable } from '../database/queryable';
+import { MONEY_COLUMN } from './booking-facts';
+import type { PhotoPurpose } from './booking-photos';
+import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
+import type { PendingPayment } from './payments';
+
+export interface SucceededPayment extends PendingPayment {
+  reference: string;
+  at: string;
+}
+
+export interface BookingPhotoRow {
+  id: number;
+  purpose: PhotoPurpose;
+  addedBy: BookingRole;
+  mediaId: string;
+  at: string;
+}
+
+export interface DisputeRow extends Omit<Dispute, 'photos' | 'reply'> {
+  reply: { details: string; at: string } | null;
+}
+
+export interface BookingDetailRow extends BookingSummaryRow {
+  address: string | null;
+  money: BookingMoney;
+  timeline: TimelineEntry[];
+  payments: SucceededPayment[];
+  photos: BookingPhotoRow[];
+  dispute: DisputeRow | null;
+  depositReturn: DepositReturn | null;
+}
+
+export function findBookingDetail(
+  database: Queryable,
+  userId: string,
+  bookingId: string,
+): Promise<BookingDetailRow | undefined> {
+  return database.queryOptionalRow(
+    `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN},
+       CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'title', title, 'text', text, 'at', format_instant(created_at)) ORDER BY id), '[]')
+        FROM booking_events
+        WHERE booking_id = booking.id
+          AND (audience IS NULL OR (audience = 'tenant') = (booking.tenant_id = $1))) AS timeline,
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
+          'userId', user_id, 'amountCents', amount_cents, 'reference', reference,
+          'at', format_instant(created_at)) ORDER BY sequence), '[]')
+        FROM payments WHERE booking_id = booking.id AND status = 'succeeded') AS payments,
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', photo.id, 'purpose', purpose, 'addedBy', added_by, 'mediaId', media_id,
+          'at', format_instant(photo.created_at)) ORDER BY photo.id), '[]')
+        FROM booking_photos photo JOIN media ON media.id = photo.media_id
+        WHERE booking_id = booking.id) AS photos,
+       (SELECT json_build_object(
+          'reason', reason, 'details', details, 'openedAt', format_instant(opened_at),
+          'reply', CASE WHEN reply IS NOT NULL THEN json_build_object(
+            'details', reply, 'at', format_instant(replied_at)) END,
+          'ruling', CASE WHEN outcome IS NOT NULL THEN json_build_object(
+            'outcome', outcome, 'note', ruling_note, 'at', format_instant(ruled_at)) END)
+        FROM disputes WHERE booking_id = booking.id) AS dispute,
+       CASE WHEN deposit.status IS NOT NULL THEN json_build_object(
+         'status', deposit.status, 'deductions', deposit.deductions,
+         'returnCents', deposit.return_cents, 'contestDetails', deposit.contest_details,
+         'rulingNote', deposit.ruling_note, 'hasChargeFailed', deposit.has_charge_failed)
+       END AS deposit_return
+     FROM bookings booking ${SUMMARY_JOINS}
+     WHERE booking.id = $2 AND $1 IN (booking.tenant_id, booking.provider_id)`,
+    [userId, bookingId],
+  );
+}

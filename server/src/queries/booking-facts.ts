@@ -1,0 +1,43 @@
+import type { BookingFacts } from '@semestay/contract/bookings';
+
+export interface BookingFactsRow extends BookingFacts {
+  id: string;
+  listingId: string;
+  tenantId: string;
+  providerId: string;
+}
+
+/** The columns of `BookingFactsRow`. They need `bookings booking` and `FACT_JOINS`. */
+export const FACT_COLUMNS = `
+  booking.id, booking.listing_id, booking.tenant_id, booking.provider_id, booking.state,
+  booking.state_changed_at, booking.start_date, booking.end_date, booking.time_zone,
+  booking.rent_cents, booking.deposit_cents, booking.auto_pay, booking.end_proposed_by,
+  booking.stay_ended_at,
+  agreement.id IS NOT NULL AS has_agreement,
+  agreement.tenant_signed_at IS NOT NULL AS has_tenant_signed,
+  agreement.provider_signed_at IS NOT NULL AS has_provider_signed,
+  next_rent.installment AS next_rent,
+  coalesce(next_rent.has_failed, booking.has_first_charge_failed) AS has_charge_failed,
+  (SELECT reply FROM disputes WHERE booking_id = booking.id) IS NOT NULL AS has_dispute_reply,
+  (SELECT id FROM payouts WHERE booking_id = booking.id AND state = 'held' LIMIT 1) IS NOT NULL
+    AS has_held_payout,
+  deposit.status AS deposit_status, deposit.deductions_proposed_at,
+  coalesce(deposit.has_charge_failed, false) AS has_deposit_charge_failed`;
+
+export const FACT_JOINS = `
+  LEFT JOIN agreements agreement ON agreement.booking_id = booking.id
+  LEFT JOIN deposit_returns deposit ON deposit.booking_id = booking.id
+  LEFT JOIN LATERAL (
+    SELECT json_build_object('dueDate', rent_due_date, 'amountCents', rent_cents) AS installment,
+           charge_failed_at IS NOT NULL AS has_failed
+    FROM payouts WHERE booking_id = booking.id AND payable_at IS NULL
+    ORDER BY period_index LIMIT 1
+  ) next_rent ON true`;
+
+/** The ledger balances of `booking`, as `BookingMoney`. */
+export const MONEY_COLUMN = `
+  (SELECT json_build_object(
+     'chargedCents', charged_cents, 'escrowCents', escrow_cents,
+     'owedToProviderCents', owed_to_provider_cents, 'owedToTenantCents', owed_to_tenant_cents,
+     'paidOutCents', paid_out_cents, 'refundedCents', refunded_cents)
+   FROM get_ledger_balances(booking.id)) AS money`;

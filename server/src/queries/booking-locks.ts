@@ -1,0 +1,72 @@
+import type { BookingMoney } from '@semestay/contract/bookings';
+import type { Queryable } from '../database/queryable';
+import { FACT_COLUMNS, FACT_JOINS, MONEY_COLUMN, type BookingFactsRow } from './booking-facts';
+import type { PendingPayment } from './payments';
+import type { UnpaidPayout } from './payouts';
+import type { SupportRuling } from './support-rulings';
+
+/** Everything that decides a booking's next step. Valid while its row lock is held. */
+export interface LockedBooking extends BookingFactsRow {
+  partnerBookingId: string | null;
+  processedAt: string;
+  remindedAt: string | null;
+  listingTitle: string;
+  isProviderVerified: boolean;
+  uncollectedDepositCents: number;
+  failedRefundCount: number;
+  refundFailedAt: string | null;
+  money: BookingMoney;
+  /** In period order. */
+  unpaidPayouts: UnpaidPayout[];
+  pendingPayment: PendingPayment | null;
+  pendingRuling: SupportRuling | null;
+}
+
+/** Locks the booking and its partner in id order, so that the halves of a pair never deadlock. */
+export async function lockBookingRows(transaction: Queryable, bookingId: string): Promise<void> {
+  await transaction.execute(
+    `SELECT FROM bookings
+     WHERE id IN ($1, (SELECT partner_booking_id FROM bookings WHERE id = $1))
+     ORDER BY id FOR NO KEY UPDATE`,
+    [bookingId],
+  );
+}
+
+/** A statement of its own after the lock, so that it sees what the previous lock holder wrote. */
+export function selectLockedBooking(
+  transaction: Queryable,
+  bookingId: string,
+): Promise<LockedBooking> {
+  return transaction.queryRow(
+    `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN},
+       booking.partner_booking_id, booking.processed_at, booking.reminded_at,
+       (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
+       (SELECT id_status = 'verified' FROM users WHERE id = booking.provider_id)
+         AS is_provider_verified,
+       coalesce(deposit.return_cents - deposit.collected_cents, 0) AS uncollected_deposit_cents,
+       failed_refunds.count AS failed_refund_count, failed_refunds.max AS refund_failed_at,
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'periodIndex', period_index, 'state', state, 'amountCents', amount_cents,
+          'depositCents', deposit_cents, 'rentDueDate', rent_due_date,
+          'chargeFailedAt', format_instant(charge_failed_at),
+          'payableAt', format_instant(payable_at), 'escalateAt', format_instant(escalate_at),
+          'failureCount', failure_count) ORDER BY period_index), '[]')
+        FROM payouts WHERE booking_id = booking.id AND state <> 'paid') AS unpaid_payouts,
+       (SELECT json_build_object(
+          'id', id, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
+          'userId', user_id, 'amountCents', amount_cents)
+        FROM payments WHERE booking_id = booking.id AND status = 'pending') AS pending_payment,
+       (SELECT json_build_object(
+          'id', id, 'kind', kind, 'periodIndex', period_index, 'amountCents', amount_cents,
+          'note', note)
+        FROM support_rulings WHERE booking_id = booking.id AND applied_at IS NULL
+        ORDER BY id LIMIT 1) AS pending_ruling
+     FROM bookings booking ${FACT_JOINS}
+     CROSS JOIN LATERAL (
+       SELECT count(*), max(created_at) FROM payments
+       WHERE booking_id = booking.id AND kind = 'refund' AND status = 'failed'
+     ) failed_refunds
+     WHERE booking.id = $1`,
+    [bookingId],
+  );
+}

@@ -1,0 +1,143 @@
+import type {
+  BookingCounts,
+  BookingListQuery,
+  BookingRole,
+  BookingScope,
+} from '@semestay/contract/bookings';
+import type { CalendarDate } from '@semestay/contract/core';
+import type { ListingStatus } from '@semestay/contract/listings';
+import type { TimeAndIdKey } from '../database/paging';
+import type { Queryable } from '../database/queryable';
+import { FACT_COLUMNS, FACT_JOINS, type BookingFactsRow } from './booking-facts';
+import type { UserSummaryRow } from './user-summary-row';
+
+export interface BookingSummaryRow extends BookingFactsRow {
+  threadId: string;
+  note: string;
+  paymentIntentId: string | null;
+  moveInConfirmedAt: string | null;
+  createdAt: string;
+  role: BookingRole;
+  counterpart: UserSummaryRow;
+  counterpartQuiz: (number | null)[];
+  ownQuiz: (number | null)[];
+  listing: { title: string; city: string; coverId: string | null; status: ListingStatus };
+  pair: { bookingId: string; partner: UserSummaryRow; hasDroppedOut: boolean } | null;
+}
+
+/** The columns of `BookingSummaryRow` for the user `$1`. They need `SUMMARY_JOINS`. */
+export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
+  booking.thread_id, booking.note, booking.payment_intent_id, booking.move_in_confirmed_at,
+  booking.created_at,
+  CASE booking.tenant_id WHEN $1 THEN 'tenant' ELSE 'provider' END AS role,
+  user_summary(counterpart) AS counterpart, counterpart.quiz AS counterpart_quiz,
+  (SELECT quiz FROM users WHERE id = $1) AS own_quiz,
+  (SELECT json_build_object(
+     'title', title, 'coverId', photo_ids[1], 'status', status,
+     'city', (SELECT label FROM cities WHERE id = city_id))
+   FROM listings WHERE id = booking.listing_id) AS listing,
+  (SELECT json_build_object(
+     'bookingId', partner.id,
+     'partner', (SELECT user_summary(users) FROM users WHERE id = partner.tenant_id),
+     'hasDroppedOut', partner.state = 'cancelled' AND partner.stay_ended_at IS NULL)
+   FROM bookings partner WHERE partner.id = booking.partner_booking_id) AS pair`;
+
+export const SUMMARY_JOINS = `${FACT_JOINS}
+  JOIN users counterpart ON counterpart.id =
+    CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END`;
+
+const FROM_PARTIES_IN_SCOPE = `
+  FROM booking_parties
+  WHERE user_id = $1
+    AND ($2::booking_role IS NULL OR role = $2)
+    AND ($3::uuid IS NULL OR listing_id = $3)`;
+
+const BOOKING_GROUP = `CASE WHEN state = 'requested' THEN 'requests' WHEN is_active THEN 'active' ELSE 'past' END`;
+
+export interface BookingFilter extends Omit<BookingListQuery, 'cursor' | 'limit'> {
+  /** Keeps only bookings that await an action by the user. */
+  isAwaited?: boolean;
+}
+
+export function selectBookings(
+  database: Queryable,
+  userId: string,
+  { role, listingId, threadId, group, isAwaited = false }: BookingFilter,
+  beforeKey: TimeAndIdKey,
+  rowCount: number,
+): Promise<BookingSummaryRow[]> {
+  return database.queryRows(
+    `SELECT ${SUMMARY_COLUMNS}
+     FROM (
+       SELECT booking_id ${FROM_PARTIES_IN_SCOPE}
+         AND ($4::uuid IS NULL OR thread_id = $4)
+         AND ($5::text IS NULL OR ${BOOKING_GROUP} = $5)
+         AND (is_awaited OR NOT $6)
+         AND (created_at, booking_id) < ($7, $8)
+       ORDER BY created_at DESC, booking_id DESC LIMIT $9
+     ) page
+     JOIN bookings booking ON booking.id = page.booking_id ${SUMMARY_JOINS}
+     ORDER BY booking.created_at DESC, booking.id DESC`,
+    [userId, role, listingId, threadId, group, isAwaited, ...beforeKey, rowCount],
+  );
+}
+
+export function selectBookingCounts(
+  database: Queryable,
+  userId: string,
+  { role, listingId }: BookingScope,
+): Promise<BookingCounts> {
+  return database.queryRow(
+    `SELECT count(*) FILTER (WHERE ${BOOKING_GROUP} = 'requests') AS requests,
+            count(*) FILTER (WHERE ${BOOKING_GROUP} = 'active') AS active,
+            count(*) FILTER (WHERE ${BOOKING_GROUP} = 'past') AS past,
+            count(*) FILTER (WHERE is_awaited) AS needs_me
+     ${FROM_PARTIES_IN_SCOPE}`,
+    [userId, role, listingId],
+  );
+}
+
+export async function findBookingRole(
+  database: Queryable,
+  bookingId: string,
+  userId: string,
+): Promise<BookingRole | undefined> {
+  const party = await database.queryOptionalRow<{ role: BookingRole }>(
+    'SELECT role FROM booking_parties WHERE booking_id = $1 AND user_id = $2',
+    [bookingId, userId],
+  );
+  return party?.role;
+}
+
+export interface ActiveBooking {
+  id: string;
+  listingTitle: string;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export function selectActiveBookings(
+  database: Queryable,
+  userId: string,
+): Promise<ActiveBooking[]> {
+  return database.queryRows(
+    `SELECT booking.id, listing.title AS listing_title, booking.start_date, booking.end_date
+     FROM bookings booking JOIN listings listing ON listing.id = booking.listing_id
+     WHERE (booking.tenant_id = $1 OR booking.provider_id = $1) AND booking.is_active
+     ORDER BY booking.start_date, booking.id`,
+    [userId],
+  );
+}
+
+/** The provider's active bookings that have been paid for, oldest first. */
+export function selectPaidBookings(
+  database: Queryable,
+  providerId: string,
+): Promise<{ id: string }[]> {
+  return database.queryRows(
+    `SELECT id FROM bookings
+     WHERE provider_id = $1 AND is_active AND payment_intent_id IS NOT NULL
+     ORDER BY created_at`,
+    [providerId],
+  );
+}

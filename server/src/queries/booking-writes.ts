@@ -1,0 +1,101 @@
+import type { BookingRole, BookingState } from '@semestay/contract/bookings';
+import type { CalendarDate } from '@semestay/contract/core';
+import type { Queryable } from '../database/queryable';
+
+export interface NewBooking {
+  id: string;
+  listingId: string;
+  tenantId: string;
+  threadId: string;
+  partnerBookingId: string | null;
+  note: string;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+/** Copies the provider, rent, deposit and time zone from the listing. */
+export async function insertBooking(
+  transaction: Queryable,
+  booking: NewBooking,
+  now: Date,
+): Promise<void> {
+  const { id, listingId, tenantId, threadId, partnerBookingId, note, startDate, endDate } = booking;
+  await transaction.execute(
+    `INSERT INTO bookings (
+       id, listing_id, tenant_id, thread_id, partner_booking_id, note, start_date, end_date,
+       provider_id, rent_cents, deposit_cents, time_zone,
+       state, state_changed_at, created_at, processed_at)
+     SELECT $1, listing.id, $3, $4, $5, $6, $7, $8,
+            listing.provider_id, listing.price_cents, listing.deposit_cents, city.time_zone,
+            'requested', $9, $9, $9
+     FROM listings listing JOIN cities city ON city.id = listing.city_id
+     WHERE listing.id = $2`,
+    [id, listingId, tenantId, threadId, partnerBookingId, note, startDate, endDate, now],
+  );
+}
+
+/** Triggers check the transition and update the listing's spots. */
+export async function updateBookingState(
+  transaction: Queryable,
+  bookingId: string,
+  state: BookingState,
+  changedAt: Date,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE bookings
+     SET state = $2, state_changed_at = $3,
+         move_in_confirmed_at = CASE WHEN $2 = 'moved_in'::booking_state
+                                     THEN $3 ELSE move_in_confirmed_at END
+     WHERE id = $1`,
+    [bookingId, state, changedAt],
+  );
+}
+
+/** `reference` is the processor's, or null when the charge failed. */
+export async function saveFirstChargeResult(
+  transaction: Queryable,
+  bookingId: string,
+  reference: string | null,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE bookings SET payment_intent_id = $2, has_first_charge_failed = $2::text IS NULL
+     WHERE id = $1`,
+    [bookingId, reference],
+  );
+}
+
+export async function updateAutoPay(
+  transaction: Queryable,
+  bookingId: string,
+  autoPay: boolean,
+): Promise<void> {
+  await transaction.execute('UPDATE bookings SET auto_pay = $2 WHERE id = $1', [
+    bookingId,
+    autoPay,
+  ]);
+}
+
+export async function updateEndProposal(
+  transaction: Queryable,
+  bookingId: string,
+  proposedBy: BookingRole | null,
+): Promise<void> {
+  await transaction.execute('UPDATE bookings SET end_proposed_by = $2 WHERE id = $1', [
+    bookingId,
+    proposedBy,
+  ]);
+}
+
+export async function markStayEnded(
+  transaction: Queryable,
+  bookingId: string,
+  endDate: CalendarDate,
+  endedAt: Date,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE bookings
+     SET end_date = $2, stay_ended_at = coalesce(stay_ended_at, $3), end_proposed_by = NULL
+     WHERE id = $1`,
+    [bookingId, endDate, endedAt],
+  );
+}

@@ -1,0 +1,56 @@
+import { bookingRefusals } from '@semestay/contract/bookings';
+import type { Context } from '../../context';
+import { isConstraintViolation } from '../../database/constraint-violation';
+import { RefusalError } from '../../refusal-error';
+import { changeState, type ApplyChange, type BookingChange } from '../booking-steps/booking-change';
+import { performAction, type BookingKey } from '../booking-steps/perform-action';
+import { describeDeadline, recordEvent } from '../booking-steps/record-event';
+import { completeChange } from '../booking-steps/run-due-steps';
+import { findPartnerChange } from './pair-partner';
+
+/** A pair is answered in one transaction, so both halves get the answer or neither does. */
+export async function answerWholeRequest(
+  change: BookingChange,
+  applyAnswer: ApplyChange,
+): Promise<void> {
+  await applyAnswer(change);
+  const partnerChange = await findPartnerChange(change);
+  if (partnerChange?.booking.state !== 'requested') return;
+  await applyAnswer(partnerChange);
+  await completeChange(partnerChange);
+}
+
+async function reserveSpot(change: BookingChange): Promise<void> {
+  const accepted = await changeState(change, 'accepted');
+  await recordEvent(change, {
+    title: 'Request accepted',
+    text: `The spot is reserved, and the agreement comes next. ${describeDeadline(accepted.booking)}`,
+    topic: 'deadline',
+  });
+}
+
+async function declineSpot(change: BookingChange): Promise<void> {
+  await changeState(change, 'declined');
+  await recordEvent(change, {
+    title: 'Request declined',
+    text: 'The provider did not accept this request. Nothing was charged.',
+    topic: 'deadline',
+  });
+}
+
+export async function acceptBooking(context: Context, key: BookingKey): Promise<void> {
+  try {
+    await performAction(context, key, 'accept', (change) =>
+      answerWholeRequest(change, reserveSpot),
+    );
+  } catch (error) {
+    if (!isConstraintViolation(error, 'spots_within_total')) throw error;
+    throw new RefusalError(bookingRefusals.listingFull);
+  }
+}
+
+export function declineBooking(context: Context, key: BookingKey): Promise<void> {
+  return performAction(context, key, 'decline', (change) =>
+    answerWholeRequest(change, declineSpot),
+  );
+}

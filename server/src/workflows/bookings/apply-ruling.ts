@@ -1,0 +1,99 @@
+import { formatMoney } from '@semestay/contract/core';
+import { markDepositRefunded, settleDeposit } from '../../queries/deposit-returns';
+import { saveDisputeRuling } from '../../queries/disputes';
+import { markPayoutHeld, type UnpaidPayout } from '../../queries/payouts';
+import { markRulingApplied, type SupportRuling } from '../../queries/support-rulings';
+import type { BookingChange } from '../booking-steps/booking-change';
+import { recordEvent } from '../booking-steps/record-event';
+import { releaseEscrow, returnEscrow } from '../payments/escrow';
+import { findUnpaidPayout } from '../payments/find-payout';
+import { getEscalationTime, recordPayoutEvent } from '../payments/payout-steps';
+import { redirectPayoutToTenant } from '../payments/refund-steps';
+import { finishStayEarly } from './finish-stay';
+
+function explainRuling(decision: string, { note }: SupportRuling): string {
+  return note ? `${decision} Support wrote: “${note}”` : decision;
+}
+
+function announceRuling(
+  change: BookingChange,
+  ruling: SupportRuling,
+  decision: string,
+): Promise<void> {
+  return recordEvent(change, {
+    title: 'Support decided',
+    text: explainRuling(decision, ruling),
+    topic: 'money',
+  });
+}
+
+/** Support's statement has already changed the state, so only the money remains. */
+async function resolveDispute(change: BookingChange, ruling: SupportRuling): Promise<void> {
+  const { transaction, booking, at } = change;
+  const amount = formatMoney(booking.money.escrowCents);
+  await saveDisputeRuling(
+    transaction,
+    booking.id,
+    { outcome: booking.state, note: ruling.note },
+    at,
+  );
+  if (booking.state === 'released') {
+    await releaseEscrow(change);
+    await announceRuling(change, ruling, `${amount} is released to the provider.`);
+  } else {
+    await returnEscrow(change);
+    await announceRuling(change, ruling, `${amount} is refunded to the tenant.`);
+  }
+}
+
+async function refundHeldPayout(
+  change: BookingChange,
+  ruling: SupportRuling,
+  payout: UnpaidPayout,
+): Promise<void> {
+  await redirectPayoutToTenant(change, payout, payout.amountCents);
+  if (payout.depositCents > 0)
+    await markDepositRefunded(change.transaction, change.booking.id, payout.depositCents);
+  await announceRuling(
+    change,
+    ruling,
+    `A held payout of ${formatMoney(payout.amountCents)} is refunded to the tenant.`,
+  );
+}
+
+async function extendHold(
+  change: BookingChange,
+  ruling: SupportRuling,
+  payout: UnpaidPayout,
+): Promise<void> {
+  await markPayoutHeld(change.transaction, payout.id, getEscalationTime(change.at));
+  const decision = `${formatMoney(payout.amountCents)} stays held until you verify your identity.`;
+  await recordPayoutEvent(change, 'Support decided', explainRuling(decision, ruling));
+}
+
+/** A ruling that an earlier ruling or payment has made obsolete changes nothing. */
+export async function applyRuling(change: BookingChange, ruling: SupportRuling): Promise<void> {
+  const { transaction, booking, at } = change;
+  await markRulingApplied(transaction, ruling.id, at);
+  switch (ruling.kind) {
+    case 'dispute':
+      return resolveDispute(change, ruling);
+    case 'end_stay':
+      if (booking.state !== 'released') return;
+      return finishStayEarly(change, explainRuling('Support ended the stay.', ruling));
+    case 'deposit':
+      await settleDeposit(transaction, booking.id, ruling.amountCents, ruling.note);
+      return announceRuling(
+        change,
+        ruling,
+        `The tenant gets ${formatMoney(ruling.amountCents)} of the deposit back in all.`,
+      );
+    case 'refund_payout':
+    case 'keep_holding': {
+      const payout = findUnpaidPayout(booking, ruling.periodIndex);
+      if (payout?.state !== 'held') return;
+      const applyToPayout = ruling.kind === 'refund_payout' ? refundHeldPayout : extendHold;
+      return applyToPayout(change, ruling, payout);
+    }
+  }
+}

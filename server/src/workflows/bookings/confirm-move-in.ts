@@ -1,0 +1,19 @@
+import { formatMoney } from '@semestay/contract/core';
+import type { Context } from '../../context';
+import { changeState } from '../booking-steps/booking-change';
+import { performAction, type BookingKey } from '../booking-steps/perform-action';
+import { recordEvent } from '../booking-steps/record-event';
+import { releaseEscrow } from '../payments/escrow';
+
+export function confirmMoveIn(context: Context, key: BookingKey): Promise<void> {
+  return performAction(context, key, 'confirm_move_in', async (change) => {
+    const movedIn = await changeState(change, 'moved_in');
+    await changeState(movedIn, 'released');
+    await releaseEscrow(change);
+    await recordEvent(change, {
+      title: 'Move-in confirmed',
+      text: `The tenant moved in, so ${formatMoney(change.booking.money.escrowCents)} is released to the provider.`,
+      topic: 'money',
+    });
+  });
+}

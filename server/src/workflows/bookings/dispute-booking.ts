@@ -1,0 +1,46 @@
+import {
+  disputeReasonLabels,
+  type DisputeInput,
+  type DisputeReplyInput,
+} from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import type { Context } from '../../context';
+import { insertDispute, saveDisputeReply } from '../../queries/disputes';
+import { changeState } from '../booking-steps/booking-change';
+import { performAction, type BookingKey } from '../booking-steps/perform-action';
+import { recordEvent } from '../booking-steps/record-event';
+import { attachPhotos } from './attach-photos';
+
+export function openDispute(
+  context: Context,
+  key: BookingKey,
+  dispute: DisputeInput,
+): Promise<void> {
+  return performAction(context, key, 'dispute', async (change) => {
+    const { transaction, booking, at } = change;
+    await changeState(change, 'disputed');
+    await insertDispute(transaction, booking.id, dispute, at);
+    await attachPhotos(change, 'dispute', dispute.photos);
+    await recordEvent(change, {
+      title: 'Problem reported',
+      text: `${disputeReasonLabels[dispute.reason]}. The provider can reply, and ${formatMoney(booking.money.escrowCents)} stays in escrow until support decides.`,
+      topic: 'money',
+    });
+  });
+}
+
+export function replyToDispute(
+  context: Context,
+  key: BookingKey,
+  reply: DisputeReplyInput,
+): Promise<void> {
+  return performAction(context, key, 'reply_to_dispute', async (change) => {
+    await saveDisputeReply(change.transaction, change.booking.id, reply.details, change.at);
+    await attachPhotos(change, 'dispute', reply.photos);
+    await recordEvent(change, {
+      title: 'The provider replied',
+      text: 'Support has both sides now and will decide.',
+      topic: 'update',
+    });
+  });
+}

@@ -1,0 +1,65 @@
+import {
+  buildRentSchedule,
+  getPaidThroughDate,
+  type Booking,
+  type BookingRole,
+  type ConditionPhoto,
+  type Dispute,
+} from '@semestay/contract/bookings';
+import type { Context } from '../../context';
+import { findBookingDetail, type BookingDetailRow } from '../../queries/booking-details';
+import { requireFound } from '../../refusal-error';
+import type { BookingKey } from '../booking-steps/perform-action';
+import { buildSignedPhotoUrl } from '../media/photo-urls';
+import { toReceipt } from '../payments/to-receipt';
+import { toBookingSummary } from './to-booking-summary';
+
+function toDispute(context: Context, { dispute, photos }: BookingDetailRow): Dispute | null {
+  if (!dispute) return null;
+  const listPhotoUrls = (role: BookingRole): string[] =>
+    photos
+      .filter(({ purpose, addedBy }) => purpose === 'dispute' && addedBy === role)
+      .map(({ mediaId }) => buildSignedPhotoUrl(context, mediaId));
+  return {
+    ...dispute,
+    photos: listPhotoUrls('tenant'),
+    reply: dispute.reply && { ...dispute.reply, photos: listPhotoUrls('provider') },
+  };
+}
+
+function listConditionPhotos(context: Context, { photos }: BookingDetailRow): ConditionPhoto[] {
+  return photos.flatMap(({ id, purpose, addedBy, mediaId, at }) =>
+    purpose === 'dispute'
+      ? []
+      : { id, phase: purpose, addedBy, at, url: buildSignedPhotoUrl(context, mediaId) },
+  );
+}
+
+export async function getBooking(
+  context: Context,
+  { userId, bookingId }: BookingKey,
+): Promise<Booking> {
+  const row = requireFound(await findBookingDetail(context.database, userId, bookingId));
+  const schedule = buildRentSchedule(row);
+  const paidPeriodIndexes = row.payments
+    .filter((payment) => payment.kind === 'charge')
+    .flatMap((payment) => payment.periodIndex ?? []);
+  return {
+    ...toBookingSummary(context, row),
+    schedule,
+    paidDueDates: paidPeriodIndexes.flatMap((periodIndex) => schedule[periodIndex]?.dueDate ?? []),
+    paidThroughDate:
+      paidPeriodIndexes.length > 0 ? getPaidThroughDate(row, Math.max(...paidPeriodIndexes)) : null,
+    autoPay: row.autoPay,
+    endProposedBy: row.endProposedBy,
+    address: row.address,
+    money: row.money,
+    timeline: row.timeline,
+    receipts: row.payments
+      .filter((payment) => payment.userId === userId)
+      .map((payment) => toReceipt(payment, schedule, row.depositCents)),
+    dispute: toDispute(context, row),
+    depositReturn: row.depositReturn,
+    conditionPhotos: listConditionPhotos(context, row),
+  };
+}

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { bookingRefusals, type Booking, type BookingRequest } from '@semestay/contract/bookings';
+import {
+  formatCalendarDate,
+  formatDateRange,
+  formatMoney,
+  getDateInZone,
+} from '@semestay/contract/core';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import {
+  findListingProviderId,
+  hasLiveBooking,
+  lockBookableListing,
+  type BookableListing,
+} from '../../queries/bookable-listings';
+import { selectLockedBooking } from '../../queries/booking-locks';
+import { insertBooking, type NewBooking } from '../../queries/booking-writes';
+import { findActiveTeammateId } from '../../queries/teams';
+import { createFieldRefusal, RefusalError, requireFound } from '../../refusal-error';
+import { preventAccountDeletion } from '../account/lock-account';
+import { alertParty, describeDeadline, recordEvent } from '../booking-steps/record-event';
+import { completeChange } from '../booking-steps/run-due-steps';
+import { ensureThread } from '../chat/ensure-thread';
+import { assertNotBlocked } from '../safety/assert-not-blocked';
+import { getBooking } from './get-booking';
+
+interface SpotRequest extends Omit<NewBooking, 'threadId'> {
+  providerId: string;
+  requesterId: string;
+}
+
+function assertDatesFit(
+  listing: BookableListing,
+  { startDate, endDate }: BookingRequest,
+  now: Date,
+): void {
+  const { invalidDates } = bookingRefusals;
+  if (startDate < getDateInZone(now, listing.timeZone)) {
+    throw createFieldRefusal(invalidDates, 'startDate', 'A stay cannot start in the past.');
+  }
+  if (startDate < listing.availableFrom) {
+    const message = `This place is available from ${formatCalendarDate(listing.availableFrom)}.`;
+    throw createFieldRefusal(invalidDates, 'startDate', message);
+  }
+  if (endDate > listing.availableTo) {
+    const message = `This place is available until ${formatCalendarDate(listing.availableTo)}.`;
+    throw createFieldRefusal(invalidDates, 'endDate', message);
+  }
+}
+
+/** Locks the listing, checks that `tenantIds` may request it, and returns its provider's id. */
+async function admitRequest(
+  context: Context,
+  transaction: Transaction,
+  request: BookingRequest,
+  tenantIds: string[],
+): Promise<string> {
+  const providerId = requireFound(await findListingProviderId(transaction, request.listingId));
+  await preventAccountDeletion(transaction, [providerId, ...tenantIds]);
+  const listing = requireFound(await lockBookableListing(transaction, request.listingId));
+
+  if (tenantIds.includes(providerId)) throw new RefusalError(bookingRefusals.ownListing);
+  for (const tenantId of tenantIds) await assertNotBlocked(transaction, tenantId, providerId);
+  if (listing.status === 'archived') throw new RefusalError(bookingRefusals.listingUnavailable);
+  if (listing.unfilledSpotCount < tenantIds.length)
+    throw new RefusalError(bookingRefusals.listingFull);
+  assertDatesFit(listing, request, context.clock.now());
+
+  if (await hasLiveBooking(transaction, request.listingId, tenantIds)) {
+    const pairMessage = 'You or your teammate already have a request or booking for this place.';
+    throw new RefusalError(bookingRefusals.alreadyBooked, {
+      message: tenantIds.length > 1 ? pairMessage : undefined,
+    });
+  }
+  return providerId;
+}
+
+async function requestSpot(
+  context: Context,
+  transaction: Transaction,
+  spot: SpotRequest,
+  at: Date,
+): Promise<void> {
+  const { listingId, tenantId, providerId } = spot;
+  const threadId = await ensureThread(context, transaction, {
+    memberIds: [tenantId, providerId],
+    listingId,
+  });
+  await insertBooking(transaction, { ...spot, threadId }, at);
+
+  const booking = await selectLockedBooking(transaction, spot.id);
+  const change = { context, transaction, booking, actor: 'tenant', at } as const;
+  const terms = `${formatDateRange(booking.startDate, booking.endDate)} at ${formatMoney(booking.rentCents)} a month.`;
+  await recordEvent(change, {
+    title: spot.partnerBookingId ? 'Request to book together' : 'Booking request',
+    text: `${terms} ${describeDeadline(booking)}`,
+    topic: 'deadline',
+  });
+  if (tenantId !== spot.requesterId) {
+    await alertParty(change, 'tenant', 'requested-by-teammate', {
+      title: 'Your teammate requested two spots',
+      text: `${terms} You sign and pay for your own spot, and can cancel for free until then.`,
+      topic: 'deadline',
+    });
+  }
+  await completeChange(change);
+}
+
+/** With `teamId`, also requests a spot for the teammate: two bookings that name each other. */
+export async function requestBooking(
+  context: Context,
+  userId: string,
+  request: BookingRequest,
+): Promise<Booking> {
+  const bookingId = randomUUID();
+  await context.database.runTransaction(async (transaction) => {
+    const teammateId =
+      request.teamId &&
+      requireFound(await findActiveTeammateId(transaction, request.teamId, userId));
+    const tenantIds = teammateId ? [userId, teammateId] : [userId];
+    const providerId = await admitRequest(context, transaction, request, tenantIds);
+
+    const teammateBookingId = randomUUID();
+    const spots = teammateId
+      ? [
+          { id: bookingId, tenantId: userId, partnerBookingId: teammateBookingId },
+          { id: teammateBookingId, tenantId: teammateId, partnerBookingId: bookingId },
+        ]
+      : [{ id: bookingId, tenantId: userId, partnerBookingId: null }];
+    const now = context.clock.now();
+    for (const spot of spots) {
+      await requestSpot(
+        context,
+        transaction,
+        { ...request, ...spot, providerId, requesterId: userId },
+        now,
+      );
+    }
+  });
+  return getBooking(context, { userId, bookingId });
+}

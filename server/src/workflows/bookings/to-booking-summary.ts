@@ -1,0 +1,46 @@
+import {
+  buildRentSchedule,
+  describeBooking,
+  sumAmounts,
+  type BookingSummary,
+} from '@semestay/contract/bookings';
+import { computeCompatibility } from '@semestay/contract/discovery';
+import type { Context } from '../../context';
+import type { BookingSummaryRow } from '../../queries/booking-reads';
+import { buildCoverPhotoUrl } from '../media/photo-urls';
+import { toUserSummary } from '../users/to-user-summary';
+
+export function toBookingSummary(context: Context, row: BookingSummaryRow): BookingSummary {
+  const { title, city, coverId, status } = row.listing;
+  return {
+    id: row.id,
+    listingId: row.listingId,
+    tenantId: row.tenantId,
+    providerId: row.providerId,
+    threadId: row.threadId,
+    startDate: row.startDate,
+    endDate: row.endDate,
+    timeZone: row.timeZone,
+    rentCents: row.rentCents,
+    depositCents: row.depositCents,
+    totalRentCents: sumAmounts(buildRentSchedule(row)),
+    state: row.state,
+    paymentIntentId: row.paymentIntentId,
+    moveInConfirmedAt: row.moveInConfirmedAt,
+    stayEndedAt: row.stayEndedAt,
+    createdAt: row.createdAt,
+    note: row.note,
+    role: row.role,
+    counterpart: toUserSummary(context, row.counterpart),
+    compatibility: computeCompatibility(row.ownQuiz, row.counterpartQuiz),
+    listing: {
+      id: row.listingId,
+      title,
+      city,
+      photoUrl: buildCoverPhotoUrl(context, coverId, status),
+    },
+    pair: row.pair && { ...row.pair, partner: toUserSummary(context, row.pair.partner) },
+    hasAgreement: row.hasAgreement,
+    ...describeBooking(row, row.role, context.clock.now()),
+  };
+}

@@ -1,0 +1,106 @@
+import type { BookingState } from '@semestay/contract/bookings';
+import { addCalendarDays, getDateInZone } from '@semestay/contract/core';
+import { createListing } from './listings';
+import type { TestServer } from './test-server';
+import { createUser, type TestUser } from './users';
+
+const ANN_ARBOR_ZONE = 'America/Detroit';
+
+export type BookingFixture = Awaited<ReturnType<typeof createBooking>>;
+type TargetState = Exclude<BookingState, 'moved_in'> | 'agreement_sent';
+
+interface BookingOptions {
+  state?: TargetState;
+  tenant?: TestUser;
+  /** By default a new provider, verified unless `isProviderVerified` is false. */
+  provider?: TestUser;
+  isProviderVerified?: boolean;
+  /** An existing listing of `provider`. By default a new one, with `listingOverrides`. */
+  listing?: { id: string };
+  listingOverrides?: Record<string, unknown>;
+  startDate?: string;
+  endDate?: string;
+}
+
+const previousStates: Partial<Record<TargetState, TargetState>> = {
+  declined: 'requested',
+  cancelled: 'requested',
+  accepted: 'requested',
+  agreement_sent: 'accepted',
+  signed: 'agreement_sent',
+  paid_escrow: 'signed',
+  released: 'paid_escrow',
+  disputed: 'paid_escrow',
+  refunded: 'disputed',
+};
+
+/** Moves the clock to around noon on `date` in Ann Arbor, and runs the work due by then. */
+export function setClockToDate(server: TestServer, date: string) {
+  return server.setClock(`${date}T16:00:00Z`);
+}
+
+export function signAgreement(user: TestUser, bookingId: string) {
+  return user.post(`/bookings/${bookingId}/agreement/sign`, {
+    typedName: user.name,
+    consent: true,
+  });
+}
+
+/**
+ * Takes a new booking to `state` through the API. At the test start time the stay is May 15 to
+ * Aug 20, except that a state after move-in starts today. The clock moves only when such a state
+ * is combined with a later `startDate`.
+ */
+export async function createBooking(server: TestServer, options: BookingOptions = {}) {
+  const { state = 'requested', isProviderVerified = true } = options;
+  const today = getDateInZone(server.context.clock.now(), ANN_ARBOR_ZONE);
+  const hasStarted = ['released', 'disputed', 'refunded'].includes(state);
+  const startDate = options.startDate ?? addCalendarDays(today, hasStarted ? 0 : 44);
+  const endDate = options.endDate ?? addCalendarDays(startDate, 97);
+
+  const tenant = options.tenant ?? (await createUser(server, { name: "Robin O'Test" }));
+  const idStatus = isProviderVerified ? 'verified' : 'none';
+  const provider = options.provider ?? (await createUser(server, { name: 'Maya Chen', idStatus }));
+  const listing =
+    options.listing ??
+    (await createListing(provider, {
+      availableFrom: startDate,
+      availableTo: addCalendarDays(endDate, 120),
+      ...options.listingOverrides,
+    }));
+
+  const { id } = await tenant.post('/bookings', { listingId: listing.id, startDate, endDate });
+  const path = `/bookings/${id}`;
+
+  async function reachState(target: TargetState): Promise<unknown> {
+    const previousState = previousStates[target];
+    if (previousState) await reachState(previousState);
+    if (previousState === 'paid_escrow' && startDate > today)
+      await setClockToDate(server, startDate);
+    switch (target) {
+      case 'declined':
+        return provider.post(`${path}/decline`);
+      case 'cancelled':
+        return tenant.post(`${path}/cancel`);
+      case 'accepted':
+        return provider.post(`${path}/accept`);
+      case 'agreement_sent':
+        return provider.post(`${path}/agreement`);
+      case 'signed':
+        await signAgreement(provider, id);
+        return signAgreement(tenant, id);
+      case 'paid_escrow':
+        return tenant.post(`${path}/charge`);
+      case 'released':
+        return tenant.post(`${path}/confirm-move-in`);
+      case 'disputed':
+        return tenant.post(`${path}/dispute`, { details: 'The room has no window.' });
+      case 'refunded':
+        await server.database.execute("UPDATE bookings SET state = 'refunded' WHERE id = $1", [id]);
+        return server.runDueWork();
+    }
+  }
+
+  await reachState(state);
+  return { id: id as string, path, booking: await tenant.get(path), tenant, provider, listing };
+}
