@@ -11,6 +11,7 @@ export { CountBadge } from './CountBadge';
 export { describeDateSelection, type DateRange, type PartialDateRange } from './date-range';
 export { DateRangeCalendar } from './DateRangeCalendar';
 export { DateRangeField } from './DateRangeField';
+export { DiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
