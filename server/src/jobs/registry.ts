@@ -6,8 +6,15 @@ import { deliveryJobs } from './delivery';
 import { discoveryJobs, discoverySweeps } from './discovery';
 import type { Job, Sweep } from './job';
 import { listingJobs, listingSweeps } from './listings';
+import { safetyJobs } from './safety';
 
-export const jobs: Job[] = [...deliveryJobs, ...listingJobs, ...chatJobs, ...discoveryJobs];
+export const jobs: Job[] = [
+  ...deliveryJobs,
+  ...safetyJobs,
+  ...listingJobs,
+  ...chatJobs,
+  ...discoveryJobs,
+];
 
 /** Run in this order. */
 export const sweeps: Sweep[] = [
