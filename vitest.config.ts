@@ -5,7 +5,7 @@ export default defineConfig({
     include: [
       '{contract,server,mobile}/src/**/*.test.ts',
       'dev/**/*.test.ts',
-      'test/{api,faults}/**/*.test.ts',
+      'test/{adapters,api,faults}/**/*.test.ts',
     ],
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,6 +1,6 @@
 import { formatMoney } from '@semestay/contract/core';
 import escapeHtml from 'escape-html';
-import palette from '../../mobile/src/theme/palette.json';
+import palette from '../../mobile/src/theme/palette.json' with { type: 'json' };
 import type { ProcessorRecord } from '../stand-ins/local-payment-processor';
 import type { ReceivedMessage } from '../stand-ins/message-store';
 import { failureKinds } from '../stand-ins/planned-failures';

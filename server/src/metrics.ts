@@ -30,7 +30,10 @@ function registerStateGauge(
 }
 
 /** Serves GET /metrics in the Prometheus format, on a port of its own. */
-export async function startMetricsServer({ database, settings }: Context): Promise<MetricsServer> {
+export async function startMetricsServer(
+  { database, settings }: Context,
+  countSockets: () => number,
+): Promise<MetricsServer> {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   registerStateGauge(
@@ -47,6 +50,14 @@ export async function startMetricsServer({ database, settings }: Context): Promi
     // The other metrics stay readable during a PostgreSQL outage.
     () => countJobsByState(database).catch(() => ({})),
   );
+  new Gauge({
+    name: 'semestay_open_sockets',
+    help: 'Open WebSocket connections',
+    registers: [registry],
+    collect() {
+      this.set(countSockets());
+    },
+  });
   const requestDuration = new Histogram({
     name: 'semestay_http_request_duration_seconds',
     help: 'Time to answer an HTTP request',

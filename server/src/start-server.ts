@@ -30,10 +30,12 @@ export async function startServer(settings: Settings, services: Services): Promi
     migrateDatabase(settings.DATABASE_URL, context.logger),
   );
 
-  const metricsServer = settings.METRICS_PORT ? await startMetricsServer(context) : undefined;
-  const app = createApp(context, metricsServer?.recordRequest);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const socketServer = attachSocketServer(context, httpServer);
+  const metricsServer = settings.METRICS_PORT
+    ? await startMetricsServer(context, socketServer.countConnections)
+    : undefined;
+  httpServer.on('request', createApp(context, metricsServer?.recordRequest));
   await context.notificationListener.connect();
   const jobWorker = await startJobWorker(context);
   const sweeper = startSweeper(context);

@@ -11,6 +11,10 @@ const TEMPLATE_PREFIX = 'semestay_test_template_';
 
 const getDatabaseUrl = (name: string) => replaceDatabaseName(getDevDatabaseUrl(), name);
 
+function withAdminClient<Result>(work: (client: pg.Client) => Promise<Result>) {
+  return withClient(getDatabaseUrl('postgres'), work);
+}
+
 function hashMigrations() {
   const hash = createHash('sha256');
   for (const fileName of readdirSync(migrationsDirectory)) {
@@ -35,16 +39,32 @@ async function ensureTemplate(client: pg.Client) {
   return templateName;
 }
 
-/** A migrated throw-away database on the server that DATABASE_URL names. */
-export async function createTestDatabase() {
+/** The name and URL of a throw-away database that does not exist yet. */
+export function reserveTestDatabase() {
   const name = `semestay_test_${randomBytes(6).toString('hex')}`;
-  const adminUrl = getDatabaseUrl('postgres');
-  await withClient(adminUrl, async (client) => {
-    await client.query(`CREATE DATABASE ${name} TEMPLATE ${await ensureTemplate(client)}`);
-  });
   return {
+    name,
     url: getDatabaseUrl(name),
     drop: () =>
-      withClient(adminUrl, (client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`)),
+      withAdminClient((client) => client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`)),
   };
+}
+
+/** A migrated throw-away database on the server that DATABASE_URL names. */
+export async function createTestDatabase() {
+  const database = reserveTestDatabase();
+  await withAdminClient(async (client) => {
+    await client.query(`CREATE DATABASE ${database.name} TEMPLATE ${await ensureTemplate(client)}`);
+  });
+  return database;
+}
+
+export function dropTemplates() {
+  return withAdminClient(async (client) => {
+    const { rows } = await client.query(
+      'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+      [TEMPLATE_PREFIX],
+    );
+    for (const { datname } of rows) await client.query(`DROP DATABASE ${datname} WITH (FORCE)`);
+  });
 }

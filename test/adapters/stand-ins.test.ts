@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll } from 'vitest';
+import { createLocalIdentityVerifier } from '../../dev/stand-ins/local-identity-verifier';
+import { listProcessorRecords } from '../../dev/stand-ins/local-payment-processor';
+import { listPushes } from '../../dev/stand-ins/local-push-sender';
+import { listMessages } from '../../dev/stand-ins/message-store';
+import { planFailure } from '../../dev/stand-ins/planned-failures';
+import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
+import { createTestDatabase } from '../support/test-database';
+import { describeIdentityVerifier } from './identity-verifier-suite';
+import { describePaymentProcessor } from './payment-processor-suite';
+import { describePushSender } from './push-sender-suite';
+import { describeSmsSender } from './sms-sender-suite';
+
+const testDatabase = await createTestDatabase();
+const { database, services, stop } = await startStandIns(testDatabase.url);
+const stoppedStandIns = await startStandIns(testDatabase.url);
+await stoppedStandIns.stop();
+
+afterAll(async () => {
+  await stop();
+  await testDatabase.drop();
+});
+
+describePaymentProcessor('payment stand-in', {
+  processor: services.paymentProcessor,
+  userId: randomUUID(),
+  declinedCharge: { amountCents: 950_13 },
+  listMovements: async (bookingId) =>
+    (await listProcessorRecords(database)).filter((record) => record.bookingId === bookingId),
+});
+
+describeIdentityVerifier('identity stand-in', {
+  verifier: services.identityVerifier,
+  otherVerifier: createLocalIdentityVerifier(database),
+  async startCheckWithOutcome(outcome) {
+    if (outcome === 'failed') await planFailure(database, 'identity');
+    return services.identityVerifier.startCheck({ userId: randomUUID(), name: 'Sam Rivera' });
+  },
+});
+
+describeSmsSender('SMS stand-in', {
+  sender: services.smsSender,
+  disconnectedSender: stoppedStandIns.services.smsSender,
+  phone: '+12025550142',
+  listDeliveredTexts: async (phone) =>
+    (await listMessages(database, phone)).map(({ text }) => text),
+});
+
+describePushSender('push stand-in', {
+  sender: services.pushSender,
+  disconnectedSender: stoppedStandIns.services.pushSender,
+  pushId: 'test-device',
+  listDeliveredMessages: (pushId) => listPushes(database, pushId),
+});

@@ -1,0 +1,86 @@
+import pg from 'pg';
+import { afterAll, expect, test, vi } from 'vitest';
+import { isUrlServing } from '../../dev/managed-process';
+import { getDevDatabaseUrl } from '../../dev/postgres';
+import { queueSms } from '../../server/src/workflows/delivery/queue-delivery';
+import { createListing } from '../support/listings';
+import { startServerProcess } from '../support/server-process';
+import { connectSocket, sendMessage } from '../support/socket-client';
+import { startTcpProxy } from '../support/tcp-proxy';
+import { startTestServer } from '../support/test-server';
+import { createUser } from '../support/users';
+
+const { host, port } = new pg.Client(getDevDatabaseUrl());
+const proxy = await startTcpProxy(
+  host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
+);
+const proxyUrl = new URL(getDevDatabaseUrl());
+proxyUrl.searchParams.set('host', '127.0.0.1');
+proxyUrl.searchParams.set('port', String(proxy.port));
+vi.stubEnv('DATABASE_URL', proxyUrl.href);
+
+const sendSms = vi.fn();
+const server = await startTestServer({
+  environment: { LOG_LEVEL: 'silent' },
+  overrideServices: (services) => ({ ...services, smsSender: { sendSms } }),
+});
+
+afterAll(async () => {
+  await server.stop();
+  await proxy.stop();
+});
+
+function waitUntilReady({ url }) {
+  return vi.waitUntil(() => isUrlServing(`${url}/health`), 30_000);
+}
+
+async function runDuringOutage(work) {
+  await proxy.stop();
+  const result = await work();
+  await proxy.start();
+  await waitUntilReady(server);
+  return result;
+}
+
+test.each([
+  ['GET', '/health', undefined],
+  ['GET', '/me', undefined],
+  ['PATCH', '/me', { bio: 'Hello' }],
+])('%s %s answers 503 during a PostgreSQL outage', async (method, path, body) => {
+  const user = await createUser(server);
+  const response = await runDuringOutage(() => user.request(method, path, body));
+  expect(response).toMatchObject({ status: 503, body: { reason: 'database_unavailable' } });
+});
+
+test('jobs resume when one ended during the outage', async () => {
+  let finishJob;
+  sendSms.mockReturnValueOnce(new Promise((resolve) => (finishJob = resolve)));
+  const logWarning = vi.spyOn(server.context.logger, 'warn');
+  await queueSms(server.database, { to: '+12025550142', text: 'Before' });
+  await expect.poll(() => sendSms).toHaveBeenCalledOnce();
+
+  await runDuringOutage(async () => {
+    finishJob();
+    await expect.poll(() => logWarning).toHaveBeenCalledWith('Restarting the job runner');
+  });
+
+  const laterSms = { to: '+12025550142', text: 'After' };
+  await queueSms(server.database, laterSms);
+  await expect.poll(() => sendSms).toHaveBeenCalledWith(laterSms);
+});
+
+test('chat fan-out between processes resumes on a socket that stayed open', async ({
+  onTestFinished,
+}) => {
+  const otherProcess = await startServerProcess(server);
+  onTestFinished(otherProcess.stop);
+  const [provider, seeker] = await Promise.all([createUser(server), createUser(server)]);
+  const thread = await seeker.post('/threads', { listingId: (await createListing(provider)).id });
+  const providerSocket = await connectSocket(otherProcess.connectUser(provider));
+
+  await runDuringOutage(() => otherProcess.api.request('GET', '/health'));
+  await waitUntilReady(otherProcess);
+
+  await sendMessage(seeker, thread.id, 'Still there?');
+  expect(await providerSocket.waitForEvent('message:new')).toMatchObject({ body: 'Still there?' });
+});
