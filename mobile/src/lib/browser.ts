@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type KeyboardEvent } from 'react';
+import { useCallback, useLayoutEffect, type KeyboardEvent } from 'react';
 import { Platform, type Role } from 'react-native';
 
 export const isBrowser = Platform.OS === 'web';
@@ -27,4 +27,19 @@ export function useDocumentTitle(title: string): void {
       if (isBrowser) document.title = `${title} · Semestay`;
     }, [title]),
   );
+}
+
+/**
+ * Render inside a modal. react-native-web leaves the modal beneath it exposed to assistive
+ * technology, with `aria-modal` and no role; this makes that one inert while mounted.
+ */
+export function InertCoveredModals(): null {
+  useLayoutEffect(() => {
+    if (!isBrowser) return;
+    const modals = document.querySelectorAll('[aria-modal]:not([inert])');
+    const coveredModals = Array.from(modals).slice(0, -1);
+    coveredModals.forEach((modal) => modal.toggleAttribute('inert', true));
+    return () => coveredModals.forEach((modal) => modal.toggleAttribute('inert', false));
+  }, []);
+  return null;
 }

@@ -1,7 +1,7 @@
 import { useReducer, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
-import { isBrowser, scrollRegionProps } from '@/lib/browser';
+import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
 import { contentMaxWidth, radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -69,6 +69,7 @@ export function Sheet({
         borderColor: colors.hairline,
       }}
     >
+      <InertCoveredModals />
       <HasTabBarContext value={false}>
         <View onAccessibilityEscape={onClose} className={mergeClasses('shrink', isTall && 'grow')}>
           <View className="flex-row items-center gap-3 px-4 pb-1">
