@@ -1,13 +1,17 @@
 import { accountEndpoints as endpoints } from '@semestay/contract/accounts';
 import type { Request } from 'express';
 import { confirmContactChange, requestContactChange } from '../../workflows/account/change-contact';
+import { deleteAccount } from '../../workflows/account/delete-account';
+import { exportAccountData } from '../../workflows/account/export-account-data';
 import { getUser } from '../../workflows/account/get-user';
+import { updateProfile } from '../../workflows/account/update-profile';
 import {
   confirmSchoolEmail,
   requestSchoolEmail,
 } from '../../workflows/account/verify-school-email';
 import { signIn } from '../../workflows/auth/sign-in';
 import { confirmSignUp, requestSignUp } from '../../workflows/auth/sign-up';
+import { listActiveBookings } from '../../workflows/bookings/list-active-bookings';
 import { resendCode } from '../../workflows/challenges/resend-code';
 import { changePassword } from '../../workflows/passwords/change-password';
 import {
@@ -45,6 +49,17 @@ export const accountRoutes: Route[] = [
   ),
 
   defineRoute(endpoints.getMe, (context, { userId }) => getUser(context, context.database, userId)),
+  defineRoute(endpoints.updateMe, (context, { userId, body }) =>
+    updateProfile(context, userId, body),
+  ),
+  defineRoute(endpoints.deleteMe, (context, { userId, body }) =>
+    deleteAccount(context, userId, body.password),
+  ),
+  defineRoute(endpoints.listDeletionBlockers, async (context, { userId }) => ({
+    items: await listActiveBookings(context.database, userId),
+    nextCursor: null,
+  })),
+  defineRoute(endpoints.exportMyData, (context, { userId }) => exportAccountData(context, userId)),
   defineRoute(endpoints.changePassword, (context, { userId, sessionId, body }) =>
     changePassword(context, { userId, sessionId }, body),
   ),

@@ -1,0 +1,67 @@
+import type { Queryable } from '../database/queryable';
+
+const IS_OWN_BOOKING = 'booking_id IN (SELECT booking_id FROM booking_parties WHERE user_id = $1)';
+
+/**
+ * One statement per section; $1 is the user's id. What others decided about the user stays out:
+ * their swipes, blocks, reports and reviews.
+ */
+const statementsBySection = {
+  devices: 'SELECT device_name, created_at, last_used_at FROM sessions WHERE user_id = $1',
+  photos: 'SELECT id, created_at FROM media WHERE owner_id = $1',
+  listings: `
+    SELECT listings.id, status, title, description, address_line, unit, zip, cities.label AS city,
+           listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from,
+           available_to, spots_total, photo_ids, furnished, utilities_included, pets_allowed,
+           provider_lives_here, amenities, house_rules, landlord_consent, built_before_1978,
+           created_at
+    FROM listings JOIN cities ON cities.id = city_id WHERE provider_id = $1`,
+  swipes: 'SELECT target_type, target_id, direction, created_at FROM swipes WHERE user_id = $1',
+  undoneSwipes: `
+    SELECT target_type, target_id, direction, created_at FROM retracted_swipes WHERE user_id = $1`,
+  savedSearches: 'SELECT filters, created_at FROM saved_searches WHERE user_id = $1',
+  searchEmailSettings: 'SELECT is_enabled FROM search_digests WHERE user_id = $1',
+  matches: 'SELECT user_a, user_b, created_at FROM matches WHERE $1 IN (user_a, user_b)',
+  teams: `
+    SELECT inviter_id, invitee_id, accepted_at, created_at FROM teams
+    WHERE $1 IN (inviter_id, invitee_id)`,
+  alerts: 'SELECT title, body, is_read, created_at FROM alerts WHERE user_id = $1',
+  notificationSettings: 'SELECT categories FROM notification_settings WHERE user_id = $1',
+  bookings: `
+    SELECT id, listing_id, tenant_id, provider_id, note, start_date, end_date, rent_cents,
+           deposit_cents, state, move_in_confirmed_at, created_at
+    FROM bookings WHERE $1 IN (tenant_id, provider_id)`,
+  agreements: `
+    SELECT booking_id, body_text, body_sha256, tenant_signed_name, tenant_signed_at,
+           provider_signed_name, provider_signed_at
+    FROM agreements WHERE locked AND ${IS_OWN_BOOKING}`,
+  disputes: `
+    SELECT booking_id, reason, details, opened_at, reply, outcome, ruling_note
+    FROM disputes WHERE ${IS_OWN_BOOKING}`,
+  depositReturns: `
+    SELECT booking_id, status, deductions, return_cents, contest_details, ruling_note
+    FROM deposit_returns WHERE ${IS_OWN_BOOKING}`,
+  payments: `
+    SELECT booking_id, purpose, amount_cents, status, created_at FROM payments
+    WHERE user_id = $1 AND ${IS_OWN_BOOKING}`,
+  payouts: `
+    SELECT booking_id, amount_cents, due_date, state, paid_at FROM payouts WHERE provider_id = $1`,
+  identityChecks: 'SELECT checked_name FROM identity_checks WHERE user_id = $1',
+  reviews: 'SELECT subject_id, rating, body, created_at FROM reviews WHERE author_id = $1',
+  blocks: 'SELECT blocked_id, created_at FROM blocks WHERE blocker_id = $1',
+  reports: `
+    SELECT target_type, target_id, reason, details, created_at FROM reports WHERE reporter_id = $1`,
+};
+
+type AccountRecords = Record<string, Record<string, unknown>[]>;
+
+export async function selectAccountRecords(
+  database: Queryable,
+  userId: string,
+): Promise<AccountRecords> {
+  const records: AccountRecords = {};
+  for (const [section, statement] of Object.entries(statementsBySection)) {
+    records[section] = await database.queryRows(statement, [userId]);
+  }
+  return records;
+}

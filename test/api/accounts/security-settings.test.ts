@@ -1,0 +1,218 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import {
+  advanceClock,
+  createUserWithPassword,
+  generateEmail,
+  generatePhone,
+  NEW_PASSWORD,
+  requestCode,
+  signInDevice,
+  TEST_PASSWORD,
+} from '../../support/accounts';
+import { startTestServer } from '../../support/test-server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+const getSignInStatus = async (contact, password = TEST_PASSWORD) =>
+  (await server.api.request('POST', '/auth/login', { ...contact, password })).status;
+const getMeStatus = async (client) => (await client.request('GET', '/me')).status;
+
+describe('changing the password', () => {
+  const passwords = { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD };
+
+  test('makes the new password sign in', async () => {
+    const user = await createUserWithPassword(server);
+    await user.post('/me/password', passwords);
+    expect(await getSignInStatus({ email: user.email }, NEW_PASSWORD)).toBe(200);
+  });
+
+  test('ends every session but the calling one', async () => {
+    const user = await createUserWithPassword(server);
+    const otherDevice = await signInDevice(server, user.email);
+    await otherDevice.get('/me');
+    await user.post('/me/password', passwords);
+    expect([await getMeStatus(otherDevice), await getMeStatus(user)]).toEqual([401, 200]);
+  });
+
+  test('notifies the owner', async () => {
+    const user = await createUserWithPassword(server);
+    await user.post('/me/password', passwords);
+    expect(await server.listMessages(user.email)).toMatchObject([
+      { subject: 'Your Semestay password was changed' },
+    ]);
+  });
+
+  test('refuses a wrong current password beside its field', async () => {
+    const user = await createUserWithPassword(server);
+    const response = await user.request('POST', '/me/password', {
+      ...passwords,
+      currentPassword: 'wrong',
+    });
+    expect(response).toMatchObject({
+      status: 400,
+      body: { fields: { currentPassword: 'That is not your password.' } },
+    });
+  });
+
+  test('checks only ten guesses of the current password', async () => {
+    const user = await createUserWithPassword(server);
+    const responses = await Promise.all(
+      Array.from({ length: 13 }, () =>
+        user.request('POST', '/me/password', { ...passwords, currentPassword: 'wrong' }),
+      ),
+    );
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(3);
+  });
+});
+
+describe('changing a contact', () => {
+  const requestChange = (user, contact) =>
+    requestCode(server, '/me/contact', { ...contact, password: TEST_PASSWORD }, user);
+  const changeContact = async (user, contact) =>
+    user.post('/me/contact/verify', await requestChange(user, contact));
+
+  test('adds a phone number beside the email address', async () => {
+    const user = await createUserWithPassword(server);
+    const phone = generatePhone();
+    expect(await changeContact(user, { phone })).toMatchObject({ email: user.email, phone });
+  });
+
+  test('moves sign-in to the new email address', async () => {
+    const user = await createUserWithPassword(server);
+    const email = generateEmail();
+    await changeContact(user, { email });
+    expect(await getSignInStatus({ email })).toBe(200);
+    expect(await getSignInStatus({ email: user.email })).toBe(400);
+  });
+
+  test('changes nothing before the code is confirmed', async () => {
+    const user = await createUserWithPassword(server);
+    await requestChange(user, { email: generateEmail() });
+    expect((await user.get('/me')).email).toBe(user.email);
+  });
+
+  test('requires the password', async () => {
+    const user = await createUserWithPassword(server);
+    const response = await user.request('POST', '/me/contact', {
+      email: generateEmail(),
+      password: 'wrong',
+    });
+    expect(response.body.reason).toBe('wrong_password');
+  });
+
+  test('notifies the replaced address', async () => {
+    const user = await createUserWithPassword(server);
+    await changeContact(user, { email: generateEmail() });
+    expect(await server.listMessages(user.email)).toMatchObject([
+      { subject: 'Your Semestay account has a new email' },
+    ]);
+  });
+
+  test('revokes a reset code that went to the replaced address', async () => {
+    const user = await createUserWithPassword(server);
+    const answer = await requestCode(server, '/auth/reset/request', { email: user.email });
+    await changeContact(user, { email: generateEmail() });
+    const response = await server.api.request('POST', '/auth/reset/confirm', {
+      ...answer,
+      password: NEW_PASSWORD,
+    });
+    expect(response.status).toBe(400);
+  });
+
+  test("answers with a challenge for another account's contact too", async () => {
+    const user = await createUserWithPassword(server);
+    const { email } = await createUserWithPassword(server);
+    expect(await user.post('/me/contact', { email, password: TEST_PASSWORD })).toEqual({
+      challengeId: expect.any(String),
+    });
+  });
+
+  test('answers 409 when the contact was registered while the code was outstanding', async () => {
+    const user = await createUserWithPassword(server);
+    const email = generateEmail();
+    const answer = await requestChange(user, { email });
+    await createUserWithPassword(server, { email });
+    expect((await user.request('POST', '/me/contact/verify', answer)).status).toBe(409);
+  });
+
+  test("refuses another account's challenge, even with its code", async () => {
+    const answer = await requestChange(await createUserWithPassword(server), {
+      email: generateEmail(),
+    });
+    const stranger = await createUserWithPassword(server);
+    expect((await stranger.request('POST', '/me/contact/verify', answer)).status).toBe(400);
+  });
+});
+
+describe('the school email', () => {
+  const confirmSchoolEmail = async (user, email) =>
+    user.request(
+      'POST',
+      '/me/school-email/verify',
+      await requestCode(server, '/me/school-email', { email }, user),
+    );
+
+  test('earns a badge that names its school, whatever school was typed', async () => {
+    const user = await createUserWithPassword(server);
+    await user.patch('/me', { school: 'Harvard' });
+    const { body } = await confirmSchoolEmail(user, generateEmail('umich.edu'));
+    expect(body.badges.confirmedSchool).toBe('University of Michigan');
+  });
+
+  test("is refused beside its field when the domain is no school's", async () => {
+    const user = await createUserWithPassword(server);
+    const response = await user.request('POST', '/me/school-email', { email: generateEmail() });
+    expect(response.body).toMatchObject({
+      reason: 'unknown_school',
+      fields: { email: expect.any(String) },
+    });
+  });
+
+  test('earns only one account a badge, also under a plus tag', async () => {
+    await confirmSchoolEmail(await createUserWithPassword(server), 'robin@example.edu');
+    const response = await confirmSchoolEmail(
+      await createUserWithPassword(server),
+      'robin+2@example.edu',
+    );
+    expect(response.body.reason).toBe('contact_in_use');
+  });
+});
+
+describe('devices', () => {
+  async function createUserWithTwoDevices() {
+    const user = await createUserWithPassword(server);
+    await advanceClock(server, 1);
+    const otherDevice = await signInDevice(server, user.email, 'Pixel 9 · Android');
+    const { items } = await otherDevice.get('/me/sessions');
+    return { user, otherDevice, otherSessionId: items[0].id };
+  }
+
+  test('are paged newest first, with the calling one marked', async () => {
+    const { user } = await createUserWithTwoDevices();
+    const firstPage = await user.get('/me/sessions?limit=1');
+    const secondPage = await user.get(`/me/sessions?limit=1&cursor=${firstPage.nextCursor}`);
+    expect([firstPage, secondPage]).toMatchObject([
+      { items: [{ deviceName: 'Pixel 9 · Android', isCurrent: false }] },
+      { items: [{ isCurrent: true }], nextCursor: null },
+    ]);
+  });
+
+  test('can be signed out one at a time', async () => {
+    const { user, otherDevice, otherSessionId } = await createUserWithTwoDevices();
+    await user.delete(`/me/sessions/${otherSessionId}`);
+    expect([await getMeStatus(otherDevice), await getMeStatus(user)]).toEqual([401, 200]);
+  });
+
+  test('can be signed out together, except the calling one', async () => {
+    const { user, otherDevice } = await createUserWithTwoDevices();
+    await user.delete('/me/sessions');
+    expect([await getMeStatus(otherDevice), await getMeStatus(user)]).toEqual([401, 200]);
+  });
+
+  test('of another account are not found', async () => {
+    const { otherSessionId } = await createUserWithTwoDevices();
+    const stranger = await createUserWithPassword(server);
+    expect((await stranger.request('DELETE', `/me/sessions/${otherSessionId}`)).status).toBe(404);
+  });
+});

@@ -1,0 +1,123 @@
+import { afterAll, expect, test } from 'vitest';
+import {
+  advanceClock,
+  createUserWithPassword,
+  getWrongCode,
+  NEW_PASSWORD,
+  requestCode,
+  TEST_PASSWORD,
+} from '../support/accounts';
+import { startServerProcess } from '../support/server-process';
+import { startTestServer } from '../support/test-server';
+
+const server = await startTestServer();
+const secondServer = await startServerProcess(server);
+afterAll(async () => {
+  await secondServer.stop();
+  await server.stop();
+});
+
+// Documentation addresses, sent only as the header that the reverse proxy sets.
+const OWNER_ADDRESS = '192.0.2.1';
+const OTHER_ADDRESS = '198.51.100.1';
+
+async function postFrom(ipAddress, path, body, url = server.url) {
+  const response = await fetch(url + path, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': ipAddress },
+    body: JSON.stringify(body),
+  });
+  return (await response.json()).reason ?? 'accepted';
+}
+
+/** Sends `count` requests at once, alternating between the processes, and counts each outcome. */
+async function countOutcomes(count, path, body, getAddress = (_index) => OTHER_ADDRESS) {
+  const outcomes = await Promise.all(
+    Array.from({ length: count }, (_, index) =>
+      postFrom(getAddress(index), path, body, index % 2 ? server.url : secondServer.url),
+    ),
+  );
+  const counts = {};
+  for (const outcome of outcomes) counts[outcome] = (counts[outcome] ?? 0) + 1;
+  return counts;
+}
+
+const guessPasswords = (email, count, getAddress?) =>
+  countOutcomes(count, '/auth/login', { email, password: 'wrong' }, getAddress);
+const getDistinctAddress = (index) => `203.0.113.${index}`;
+const signInAsOwner = (email, password = TEST_PASSWORD) =>
+  postFrom(OWNER_ADDRESS, '/auth/login', { email, password });
+
+test('two processes check five of 30 simultaneous codes', async () => {
+  const { email } = await createUserWithPassword(server);
+  const { challengeId, code } = await requestCode(server, '/auth/reset/request', { email });
+  const body = { challengeId, code: getWrongCode(code), password: NEW_PASSWORD };
+  expect(await countOutcomes(30, '/auth/reset/confirm', body)).toEqual({
+    wrong_code: 5,
+    code_attempts_exhausted: 25,
+  });
+});
+
+test('two processes check ten of 30 simultaneous passwords from one address', async () => {
+  const { email } = await createUserWithPassword(server);
+  expect(await guessPasswords(email, 30)).toEqual({ wrong_credentials: 10, rate_limited: 20 });
+});
+
+test('two processes check 25 of 30 simultaneous passwords from 30 addresses', async () => {
+  const { email } = await createUserWithPassword(server);
+  expect(await guessPasswords(email, 30, getDistinctAddress)).toEqual({
+    wrong_credentials: 25,
+    rate_limited: 5,
+  });
+});
+
+test('a limited address is refused with the right password too', async () => {
+  const { email } = await createUserWithPassword(server);
+  await guessPasswords(email, 10, () => OWNER_ADDRESS);
+  expect(await signInAsOwner(email)).toBe('rate_limited');
+});
+
+test("guesses from one address do not block the owner's sign-in from another", async () => {
+  const { email } = await createUserWithPassword(server);
+  await guessPasswords(email, 40);
+  expect(await signInAsOwner(email)).toBe('accepted');
+});
+
+test('the limit ends with its window', async () => {
+  const { email } = await createUserWithPassword(server);
+  await guessPasswords(email, 25, getDistinctAddress);
+  await server.database.execute('UPDATE rate_limits SET expire = expire - 15 * 60 * 1000');
+  expect(await signInAsOwner(email)).toBe('accepted');
+});
+
+test('a password reset ends the limit at once', async () => {
+  const { email } = await createUserWithPassword(server);
+  await guessPasswords(email, 25, getDistinctAddress);
+  const answer = await requestCode(server, '/auth/reset/request', { email });
+  await server.api.post('/auth/reset/confirm', { ...answer, password: NEW_PASSWORD });
+  expect(await signInAsOwner(email, NEW_PASSWORD)).toBe('accepted');
+});
+
+test('successful sign-ins do not count', async () => {
+  const { email } = await createUserWithPassword(server);
+  for (let index = 0; index < 10; index += 1) await signInAsOwner(email);
+  expect(await signInAsOwner(email)).toBe('accepted');
+});
+
+test("one address cannot use up the owner's reset requests", async () => {
+  const { email } = await createUserWithPassword(server);
+  const outcomes = [];
+  for (const ipAddress of [...Array(6).fill(OTHER_ADDRESS), OWNER_ADDRESS]) {
+    outcomes.push(await postFrom(ipAddress, '/auth/reset/request', { email }));
+    await advanceClock(server, 60);
+  }
+  expect(outcomes.slice(4)).toEqual(['accepted', 'rate_limited', 'accepted']);
+});
+
+test('a sign-out on one process ends the cached session on the other', async () => {
+  const user = await createUserWithPassword(server);
+  const secondClient = secondServer.connectUser(user);
+  await secondClient.get('/me');
+  await user.post('/auth/logout');
+  await expect.poll(async () => (await secondClient.request('GET', '/me')).status).toBe(401);
+});

@@ -1,0 +1,57 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { hashNewPassword } from '../../server/src/workflows/passwords/password-hashing';
+import { updatePasswordHash } from '../../server/src/queries/credentials';
+import { createApiClient } from './api-client';
+import type { TestServer } from './test-server';
+import { createUser } from './users';
+
+export const TEST_PASSWORD = 'maple harbor lantern';
+export const NEW_PASSWORD = 'velvet canyon bicycle';
+
+export const generateEmail = (domain = 'example.com') => `${randomUUID().slice(0, 8)}@${domain}`;
+export const generatePhone = () => `+1${randomInt(201, 990)}55501${randomInt(10, 100)}`;
+
+/** A user as from `createUser`, who can also sign in with TEST_PASSWORD. */
+export async function createUserWithPassword(...parameters: Parameters<typeof createUser>) {
+  const [server] = parameters;
+  const user = await createUser(...parameters);
+  await updatePasswordHash(server.database, user.id, await hashNewPassword(TEST_PASSWORD));
+  return user;
+}
+
+/** An API client for one more session of the account. */
+export async function signInDevice(server: TestServer, email: string | null, deviceName?: string) {
+  const { token } = await server.api.post('/auth/login', {
+    email,
+    password: TEST_PASSWORD,
+    deviceName,
+  });
+  return { token, ...createApiClient(server.url, token) };
+}
+
+/** The code in the newest mail or SMS for `contact`. */
+export async function readCode(server: TestServer, contact: string | null) {
+  const [message] = await server.listMessages(String(contact));
+  const code = message?.text.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Error(`No code in the newest message for ${contact}: ${message?.text}`);
+  return code;
+}
+
+export const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
+
+type Contact = { email?: string | null; phone?: string | null; password?: string };
+
+/** Posts to a route that issues a challenge, and returns the body that answers it. */
+export async function requestCode(
+  server: TestServer,
+  path: string,
+  body: Contact,
+  client = server.api,
+) {
+  const { challengeId } = await client.post(path, body);
+  return { challengeId, code: await readCode(server, body.email ?? body.phone ?? null) };
+}
+
+export function advanceClock(server: TestServer, seconds: number) {
+  return server.setClock(new Date(server.context.clock.now().getTime() + seconds * 1000));
+}
