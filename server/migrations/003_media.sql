@@ -1,8 +1,13 @@
 CREATE TABLE media (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users,
-  -- 64-bit difference hash: resized or recompressed copies differ in few bits.
+  -- 64-bit DCT hash: resized or recompressed copies differ in few bits. NULL for a blank photo.
   perceptual_hash bit(64),
+  -- A base64 ThumbHash, shown until the photo has loaded.
+  placeholder text,
+  -- Set once any record uses the photo. Uploads that never get there are erased.
+  is_attached boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON media (owner_id);
+CREATE INDEX ON media (created_at) WHERE NOT is_attached;

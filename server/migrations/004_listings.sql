@@ -1,8 +1,11 @@
 CREATE TABLE cities (
+  -- The GeoNames id.
   id integer PRIMARY KEY,
   name text NOT NULL,
   label text NOT NULL,
   country_code text NOT NULL,
+  region_code text,
+  population integer NOT NULL DEFAULT 0,
   time_zone text NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL
@@ -14,6 +17,8 @@ CREATE TYPE listing_status AS ENUM ('draft', 'active', 'filled', 'archived');
 CREATE TABLE listings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   provider_id uuid NOT NULL REFERENCES users,
+  -- The idempotency key of the request that created the listing.
+  client_id uuid,
   status listing_status NOT NULL,
   title text NOT NULL,
   description text NOT NULL,
@@ -37,6 +42,7 @@ CREATE TABLE listings (
   spots_reserved smallint NOT NULL DEFAULT 0 CHECK (spots_reserved >= 0),
   spots_filled smallint NOT NULL DEFAULT 0 CHECK (spots_filled >= 0),
   photo_ids uuid[] NOT NULL DEFAULT '{}' CHECK (cardinality(photo_ids) <= 12),
+  cover_placeholder text,
   furnished boolean NOT NULL DEFAULT false,
   utilities_included boolean NOT NULL DEFAULT false,
   pets_allowed boolean NOT NULL DEFAULT false,
@@ -54,3 +60,24 @@ CREATE TABLE listings (
   CONSTRAINT spots_within_total CHECK (spots_reserved + spots_filled <= spots_total)
 );
 CREATE INDEX ON listings (provider_id, created_at DESC, id DESC);
+CREATE UNIQUE INDEX ON listings (provider_id, client_id) WHERE client_id IS NOT NULL;
+
+CREATE FUNCTION derive_filled_status() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.status := CASE WHEN NEW.spots_filled = NEW.spots_total THEN 'filled' ELSE 'active' END;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER derive_filled_status
+  BEFORE INSERT OR UPDATE OF status, spots_filled, spots_total ON listings
+  FOR EACH ROW WHEN (NEW.status IN ('active', 'filled')) EXECUTE FUNCTION derive_filled_status();
+
+-- The copy spares every read of a card a join to media.
+CREATE FUNCTION copy_cover_placeholder() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.cover_placeholder := (SELECT placeholder FROM media WHERE id = NEW.photo_ids[1]);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER copy_cover_placeholder BEFORE INSERT OR UPDATE OF photo_ids ON listings
+  FOR EACH ROW EXECUTE FUNCTION copy_cover_placeholder();

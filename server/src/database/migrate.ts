@@ -3,6 +3,7 @@ import { runner as runSqlMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { migrationsDirectory } from '../paths';
+import { loadPlaceData } from './place-data/load-place-data';
 
 const MIGRATION_LOCK_ID = 7_240_001;
 
@@ -21,6 +22,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       singleTransaction: true,
       log: (message) => logger.debug(message),
     });
+    await loadPlaceData(client);
   } finally {
     await client.end();
   }

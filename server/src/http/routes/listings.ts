@@ -1,3 +1,51 @@
-import type { Route } from '../route';
+import { listingEndpoints } from '@semestay/contract/listings';
+import { createListing } from '../../workflows/listings/create-listing';
+import { findSharedListing } from '../../workflows/listings/find-shared-listing';
+import { getListing } from '../../workflows/listings/get-listing';
+import { countOwnListings, listOwnListings } from '../../workflows/listings/list-own-listings';
+import { updateListing } from '../../workflows/listings/update-listing';
+import { getOwnPhotoUrl } from '../../workflows/media/get-own-photo-url';
+import { getPhotoPath } from '../../workflows/media/get-photo-path';
+import { storePhoto } from '../../workflows/media/store-photo';
+import { getNearestCity } from '../../workflows/places/get-nearest-city';
+import { searchPlaces } from '../../workflows/places/search-places';
+import { receivePhotoFile, sendPhotoFile } from '../photo-transfer';
+import { defineRoute, type Route } from '../route';
+import { renderSharePage, renderUnavailablePage } from '../share-page/render-share-page';
 
-export const listingRoutes: Route[] = [];
+export const listingRoutes: Route[] = [
+  defineRoute(listingEndpoints.getPhoto, async (context, { params, query, response }) =>
+    sendPhotoFile(response, await getPhotoPath(context, params.id, query)),
+  ),
+  defineRoute(listingEndpoints.uploadPhoto, (context, { userId, request, response }) =>
+    receivePhotoFile(request, response, (filePath) => storePhoto(context, userId, filePath)),
+  ),
+  defineRoute(listingEndpoints.getOwnPhotoUrl, (context, { userId, params }) =>
+    getOwnPhotoUrl(context, userId, params.id),
+  ),
+  defineRoute(listingEndpoints.searchPlaces, (context, { query }) => searchPlaces(context, query)),
+  defineRoute(listingEndpoints.getNearestCity, (context, { query }) =>
+    getNearestCity(context, query),
+  ),
+  defineRoute(listingEndpoints.createListing, (context, { userId, body }) =>
+    createListing(context, userId, body),
+  ),
+  defineRoute(listingEndpoints.getListing, (context, { userId, params }) =>
+    getListing(context, userId, params.id),
+  ),
+  defineRoute(listingEndpoints.updateListing, (context, { userId, params, body }) =>
+    updateListing(context, userId, params.id, body),
+  ),
+  defineRoute(listingEndpoints.listOwnListings, (context, { userId, query }) =>
+    listOwnListings(context, userId, query),
+  ),
+  defineRoute(listingEndpoints.countOwnListings, (context, { userId }) =>
+    countOwnListings(context, userId),
+  ),
+  defineRoute(listingEndpoints.getSharePage, async (context, { params, response }) => {
+    const listing = await findSharedListing(context, params.id);
+    response.setHeader('Cache-Control', 'no-store');
+    if (listing) response.send(renderSharePage(listing));
+    else response.status(404).send(renderUnavailablePage());
+  }),
+];

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  centsSchema,
+  createTextSchema,
+  idSchema,
+  photoUrlSchema,
+} from '../core';
+import { amenitySchema, landlordConsentSchema, roomTypeSchema } from './options';
+import { positionSchema, typedCitySchema } from './places';
+
+export const listingLimits = {
+  titleLength: 80,
+  descriptionLength: 2000,
+  houseRulesLength: 1000,
+  photoCount: 12,
+  spotCount: 10,
+} as const;
+
+const spotsMessage = `Offer from 1 to ${listingLimits.spotCount} spots.`;
+const zipMessage = 'Enter a five-digit ZIP code.';
+const flagSchema = z.boolean('Answer yes or no.');
+
+/** ZIP+4 is cut to five digits, because the last four identify a building. */
+const zipSchema = z
+  .string(zipMessage)
+  .trim()
+  .regex(/^(\d{5}([- ]?\d{4})?)?$/, zipMessage)
+  .transform((zip) => zip.slice(0, 5) || null);
+
+/** Everything that a provider enters. */
+export const listingFieldsSchema = z.object({
+  title: createTextSchema({
+    maxLength: listingLimits.titleLength,
+    requiredMessage: 'Give your place a title.',
+  }),
+  description: createTextSchema({ maxLength: listingLimits.descriptionLength }),
+  addressLine: createTextSchema({ maxLength: 200, requiredMessage: 'Enter the street address.' }),
+  unit: createTextSchema({ maxLength: 30 })
+    .transform((unit) => unit || null)
+    .nullable(),
+  city: typedCitySchema,
+  zip: zipSchema.nullable(),
+  /** Sent when the provider says that they are at the place. Null removes a stored position. */
+  devicePosition: positionSchema.nullable(),
+  roomType: roomTypeSchema,
+  priceCents: centsSchema.min(1, 'Enter a price above zero.'),
+  depositCents: centsSchema,
+  availableFrom: calendarDateSchema,
+  availableTo: calendarDateSchema,
+  spotsTotal: z.int(spotsMessage).min(1, spotsMessage).max(listingLimits.spotCount, spotsMessage),
+  photos: z
+    .array(photoUrlSchema, 'Send photos as a list of URLs.')
+    .max(listingLimits.photoCount, `Add at most ${listingLimits.photoCount} photos.`),
+  furnished: flagSchema,
+  utilitiesIncluded: flagSchema,
+  petsAllowed: flagSchema,
+  providerLivesHere: flagSchema,
+  amenities: z
+    .array(amenitySchema, 'Send amenities as a list.')
+    .transform((amenities) => [...new Set(amenities)]),
+  houseRules: createTextSchema({ maxLength: listingLimits.houseRulesLength }),
+  landlordConsent: landlordConsentSchema,
+  /** Null when the provider does not know. */
+  builtBefore1978: flagSchema.nullable(),
+  /** `filled` is not an input: it follows the spot counts. */
+  status: z.enum(['draft', 'active', 'archived'], 'Set the status to draft, active or archived.'),
+});
+
+export const updateListingSchema = listingFieldsSchema.partial();
+export type ListingChanges = z.infer<typeof updateListingSchema>;
+
+export const createListingSchema = updateListingSchema.extend({
+  ...listingFieldsSchema.pick({
+    title: true,
+    addressLine: true,
+    city: true,
+    roomType: true,
+    priceCents: true,
+    availableFrom: true,
+    availableTo: true,
+  }).shape,
+  /** Requests that repeat a `clientId` write to the same listing. */
+  clientId: idSchema.optional(),
+});
+export type NewListing = z.infer<typeof createListingSchema>;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { calendarDateSchema, instantSchema, pageQuerySchema, userSummarySchema } from '../core';
+import {
+  amenitySchema,
+  landlordConsentSchema,
+  listingStatusSchema,
+  roomTypeSchema,
+} from './options';
+
+export const listingSchema = z.object({
+  id: z.uuid(),
+  providerId: z.uuid(),
+  provider: userSummarySchema,
+  status: listingStatusSchema,
+  /** Support took the listing down, so it cannot be published again. */
+  isTakenDown: z.boolean(),
+  title: z.string(),
+  description: z.string(),
+  /** These four are null except for the provider and a tenant with a fully signed agreement. */
+  addressLine: z.string().nullable(),
+  unit: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  city: z.string(),
+  zip: z.string().nullable(),
+  countryCode: z.string(),
+  timeZone: z.string(),
+  positionSource: z.enum(['device', 'zip', 'city']),
+  roomType: roomTypeSchema,
+  priceCents: z.int(),
+  depositCents: z.int(),
+  availableFrom: calendarDateSchema,
+  availableTo: calendarDateSchema,
+  /** At least the minimum stay is left to book, by the server's clock. */
+  hasBookableDates: z.boolean(),
+  spotsTotal: z.int(),
+  spotsFilled: z.int(),
+  /** Spots that are neither filled nor reserved by an accepted booking. */
+  spotsOpen: z.int(),
+  photos: z.array(z.string()),
+  /** The ThumbHash of the first photo. */
+  coverPlaceholder: z.string().nullable(),
+  furnished: z.boolean(),
+  utilitiesIncluded: z.boolean(),
+  petsAllowed: z.boolean(),
+  providerLivesHere: z.boolean(),
+  amenities: z.array(amenitySchema),
+  houseRules: z.string(),
+  landlordConsent: landlordConsentSchema,
+  builtBefore1978: z.boolean().nullable(),
+  /** The caller's live booking as a tenant of this listing. */
+  myBookingId: z.uuid().nullable(),
+  shareUrl: z.string(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Listing = z.infer<typeof listingSchema>;
+
+export const ownListingSchema = listingSchema.extend({
+  /** Requests that await the provider's answer. */
+  requestCount: z.int(),
+  liveBookingCount: z.int(),
+});
+export type OwnListing = z.infer<typeof ownListingSchema>;
+
+/** `published` holds the `active` and `filled` listings. */
+export const listingGroupSchema = z.enum(['published', 'draft', 'archived']);
+export type ListingGroup = z.infer<typeof listingGroupSchema>;
+
+export const listingCountsSchema = z.record(listingGroupSchema, z.int());
+export type ListingCounts = z.infer<typeof listingCountsSchema>;
+
+export const ownListingQuerySchema = pageQuerySchema.extend({
+  group: listingGroupSchema.optional(),
+});
+export type OwnListingQuery = z.infer<typeof ownListingQuerySchema>;

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+export const roomTypeSchema = z.enum(['private', 'shared', 'entire'], 'Choose a room type.');
+export type RoomType = z.infer<typeof roomTypeSchema>;
+
+export const roomTypeLabels: Record<RoomType, string> = {
+  private: 'Private room',
+  shared: 'Shared room',
+  entire: 'Entire place',
+};
+
+export const listingStatusSchema = z.enum(['draft', 'active', 'filled', 'archived']);
+export type ListingStatus = z.infer<typeof listingStatusSchema>;
+
+export function isPublishedStatus(status: ListingStatus): boolean {
+  return status === 'active' || status === 'filled';
+}
+
+export const amenitySchema = z.enum(
+  [
+    'wifi',
+    'laundry',
+    'air_conditioning',
+    'heating',
+    'dishwasher',
+    'desk',
+    'private_bathroom',
+    'parking',
+    'bike_storage',
+    'gym',
+    'outdoor_space',
+    'step_free_access',
+  ],
+  'Choose amenities from the list.',
+);
+export type Amenity = z.infer<typeof amenitySchema>;
+
+export const amenityLabels: Record<Amenity, string> = {
+  wifi: 'Wi-Fi',
+  laundry: 'Laundry',
+  air_conditioning: 'Air conditioning',
+  heating: 'Heating',
+  dishwasher: 'Dishwasher',
+  desk: 'Desk',
+  private_bathroom: 'Private bathroom',
+  parking: 'Parking',
+  bike_storage: 'Bike storage',
+  gym: 'Gym',
+  outdoor_space: 'Outdoor space',
+  step_free_access: 'Step-free access',
+};
+
+export const landlordConsentSchema = z.enum(
+  ['owner', 'granted', 'pending', 'not_required', 'not_stated'],
+  'Choose one of the answers on landlord consent.',
+);
+export type LandlordConsent = z.infer<typeof landlordConsentSchema>;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const photoSizeSchema = z.enum(['full', 'card'], 'size must be full or card.');
+export type PhotoSize = z.infer<typeof photoSizeSchema>;
+
+export const photoQuerySchema = z.object({
+  size: photoSizeSchema.default('full'),
+  expires: z.string().max(20).optional(),
+  signature: z.string().max(100).optional(),
+});
+export type PhotoQuery = z.infer<typeof photoQuerySchema>;
+
+export const uploadedPhotoSchema = z.object({ id: z.uuid(), url: z.string() });
+export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
+
+/** The URL of the card-size variant (under 100 kB) of a public or signed photo URL. */
+export function toCardPhotoUrl(url: string): string {
+  if (url.endsWith('size=card')) return url;
+  return `${url}${url.includes('?') ? '&' : '?'}size=card`;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { createTextSchema, pageQuerySchema } from '../core';
+
+const latitudeMessage = 'A latitude is a number from -90 to 90.';
+const longitudeMessage = 'A longitude is a number from -180 to 180.';
+
+export const positionSchema = z.object({
+  lat: z.number(latitudeMessage).min(-90, latitudeMessage).max(90, latitudeMessage),
+  lng: z.number(longitudeMessage).min(-180, longitudeMessage).max(180, longitudeMessage),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+export const positionQuerySchema = z.object({
+  lat: z.coerce.number<number>(latitudeMessage).pipe(positionSchema.shape.lat),
+  lng: z.coerce.number<number>(longitudeMessage).pipe(positionSchema.shape.lng),
+});
+
+/** A city as a person types it, such as "ann arbor" or "Berlin, Germany". */
+export const typedCitySchema = createTextSchema({
+  maxLength: 150,
+  requiredMessage: 'Choose a city.',
+});
+
+export const placeKindSchema = z.enum(['city', 'zip', 'campus']);
+export type PlaceKind = z.infer<typeof placeKindSchema>;
+
+export const placeSchema = z.object({
+  kind: placeKindSchema,
+  label: z.string(),
+  /** The label of the city that the place is in. */
+  city: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const placeQuerySchema = pageQuerySchema.extend({
+  q: createTextSchema({ maxLength: 150 }).default(''),
+  kind: placeKindSchema.optional(),
+});
+export type PlaceQuery = z.infer<typeof placeQuerySchema>;
+
+const CITY_RADIUS_KM = 50;
+const KM_PER_DEGREE = 111.195;
+
+/** Whether `position` is within 50 km of `cityCenter`. Planar distance is exact enough for that. */
+export function isWithinCity(position: Position, cityCenter: Position): boolean {
+  const longitudeScale = Math.cos((cityCenter.lat * Math.PI) / 180);
+  const distanceDegrees = Math.hypot(
+    position.lat - cityCenter.lat,
+    (position.lng - cityCenter.lng) * longitudeScale,
+  );
+  return distanceDegrees * KM_PER_DEGREE <= CITY_RADIUS_KM;
+}

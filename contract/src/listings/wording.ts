@@ -1,0 +1,28 @@
+import { formatMoney } from '../core';
+import type { Listing } from './listing';
+import { amenityLabels } from './options';
+
+/** "$950.00", or "$950.00 USD" for a listing outside the US. */
+export function formatListingAmount(cents: number, countryCode: string): string {
+  return countryCode === 'US' ? formatMoney(cents) : `${formatMoney(cents)} USD`;
+}
+
+export function formatOpenSpots({
+  spotsOpen,
+  spotsTotal,
+}: Pick<Listing, 'spotsOpen' | 'spotsTotal'>): string {
+  if (spotsOpen === 0) return 'No open spots';
+  if (spotsOpen < spotsTotal) return `${spotsOpen} of ${spotsTotal} spots open`;
+  return spotsOpen === 1 ? '1 spot open' : `${spotsOpen} spots open`;
+}
+
+export function listFeatureLabels(
+  listing: Pick<Listing, 'furnished' | 'utilitiesIncluded' | 'petsAllowed' | 'amenities'>,
+): string[] {
+  return [
+    ...(listing.furnished ? ['Furnished'] : []),
+    ...(listing.utilitiesIncluded ? ['Utilities included'] : []),
+    ...(listing.petsAllowed ? ['Pets allowed'] : []),
+    ...listing.amenities.map((amenity) => amenityLabels[amenity]),
+  ];
+}

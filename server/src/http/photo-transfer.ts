@@ -1,0 +1,54 @@
+import { rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { limits } from '@semestay/contract/core';
+import { listingRefusals } from '@semestay/contract/listings';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import { RefusalError } from '../refusal-error';
+
+/** `private`: a shared cache would keep serving a photo after its listing is unpublished. */
+const PHOTO_CACHE_CONTROL = 'private, max-age=86400, immutable';
+
+// Uploads stream to temporary files, so simultaneous ones do not add up in memory.
+const parseUpload = promisify(
+  multer({
+    storage: multer.diskStorage({}),
+    limits: { fileSize: limits.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
+  }).single('file'),
+);
+
+/** Passes the path of the uploaded file to `handleFile`, and removes the file afterwards. */
+export async function receivePhotoFile<Result>(
+  request: Request,
+  response: Response,
+  handleFile: (filePath: string) => Promise<Result>,
+): Promise<Result> {
+  try {
+    await parseUpload(request, response);
+  } catch (error) {
+    const isDiskError = error instanceof Error && 'syscall' in error;
+    if (isDiskError) throw error;
+    const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
+    throw new RefusalError(
+      isTooLarge ? listingRefusals.photoTooLarge : listingRefusals.photoMissing,
+    );
+  }
+  if (!request.file) throw new RefusalError(listingRefusals.photoMissing);
+  try {
+    return await handleFile(request.file.path);
+  } finally {
+    await rm(request.file.path, { force: true });
+  }
+}
+
+export function sendPhotoFile(response: Response, filePath: string): Promise<void> {
+  const options = { dotfiles: 'allow', headers: { 'Cache-Control': PHOTO_CACHE_CONTROL } } as const;
+  return new Promise((resolve, reject) => {
+    response.sendFile(filePath, options, (error?: NodeJS.ErrnoException) => {
+      // A client that cancels its download is not a failure.
+      const isCancelled = error?.code === 'ECONNABORTED' || error?.syscall === 'write';
+      if (error && !isCancelled) reject(error);
+      else resolve();
+    });
+  });
+}

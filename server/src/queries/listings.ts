@@ -1,0 +1,155 @@
+import type {
+  Amenity,
+  LandlordConsent,
+  Listing,
+  ListingCounts,
+  ListingStatus,
+  RoomType,
+} from '@semestay/contract/listings';
+import type { TimeAndIdKey } from '../database/paging';
+import type { Queryable } from '../database/queryable';
+import type { UserSummaryRow } from './user-summary-row';
+
+export interface ListingPosition {
+  positionSource: Listing['positionSource'];
+  lat: number;
+  lng: number;
+}
+
+/** The columns that a provider's input determines. */
+export interface ListingValues extends ListingPosition {
+  status: ListingStatus;
+  title: string;
+  description: string;
+  addressLine: string;
+  unit: string | null;
+  zip: string | null;
+  cityId: number;
+  roomType: RoomType;
+  priceCents: number;
+  depositCents: number;
+  availableFrom: string;
+  availableTo: string;
+  spotsTotal: number;
+  photoIds: string[];
+  furnished: boolean;
+  utilitiesIncluded: boolean;
+  petsAllowed: boolean;
+  providerLivesHere: boolean;
+  amenities: Amenity[];
+  houseRules: string;
+  landlordConsent: LandlordConsent;
+  builtBefore1978: boolean | null;
+}
+
+export interface ListingRow extends ListingValues {
+  id: string;
+  provider: UserSummaryRow;
+  city: string;
+  countryCode: string;
+  timeZone: string;
+  spotsFilled: number;
+  spotsReserved: number;
+  coverPlaceholder: string | null;
+  isTakenDown: boolean;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** How the reader of a listing is related to it. */
+export interface ListingViewer {
+  liveBookingId: string | null;
+  hasSignedLiveBooking: boolean;
+  hasStayed: boolean;
+  isBlocked: boolean;
+}
+
+export interface OwnListingRow extends ListingRow {
+  requestCount: number;
+  liveBookingCount: number;
+}
+
+const LISTING_COLUMNS = `
+  listings.id, status, title, description, address_line, unit, zip, city_id, position_source,
+  listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from, available_to,
+  spots_total, spots_filled, spots_reserved, photo_ids, cover_placeholder, furnished,
+  utilities_included, pets_allowed, provider_lives_here, amenities, house_rules, landlord_consent,
+  built_before_1978, taken_down_at IS NOT NULL AS is_taken_down, listings.created_at,
+  listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone,
+  user_summary(users) AS provider`;
+
+const LISTING_TABLES = `
+  listings JOIN cities ON cities.id = city_id JOIN users ON users.id = provider_id`;
+
+export function findListing(
+  database: Queryable,
+  listingId: string,
+): Promise<ListingRow | undefined> {
+  return database.queryOptionalRow(
+    `SELECT ${LISTING_COLUMNS} FROM ${LISTING_TABLES} WHERE listings.id = $1`,
+    [listingId],
+  );
+}
+
+export function findListingForViewer(
+  database: Queryable,
+  listingId: string,
+  viewerId: string,
+): Promise<(ListingRow & ListingViewer) | undefined> {
+  return database.queryOptionalRow(
+    `SELECT ${LISTING_COLUMNS}, viewer.*,
+            EXISTS (SELECT FROM blocked_pairs WHERE user_id = $2 AND other_user_id = provider_id)
+              AS is_blocked
+     FROM ${LISTING_TABLES}
+     CROSS JOIN (
+       SELECT min(id::text) FILTER (WHERE is_live) AS live_booking_id,
+              count(*) FILTER (WHERE is_live AND state NOT IN ('requested', 'accepted')) > 0
+                AS has_signed_live_booking,
+              count(stay_ended_at) > 0 AS has_stayed
+       FROM bookings WHERE listing_id = $1 AND tenant_id = $2
+     ) AS viewer
+     WHERE listings.id = $1 AND users.deleted_at IS NULL`,
+    [listingId, viewerId],
+  );
+}
+
+export function listProviderListings(
+  database: Queryable,
+  providerId: string,
+  { statuses, before, limit }: { statuses: ListingStatus[]; before: TimeAndIdKey; limit: number },
+): Promise<OwnListingRow[]> {
+  return database.queryRows(
+    `SELECT ${LISTING_COLUMNS}, booking_counts.*
+     FROM ${LISTING_TABLES}
+     CROSS JOIN LATERAL (
+       SELECT count(*) FILTER (WHERE state = 'requested') AS request_count,
+              count(*) AS live_booking_count
+       FROM bookings WHERE listing_id = listings.id AND is_live
+     ) AS booking_counts
+     WHERE provider_id = $1 AND status = ANY ($2) AND (listings.created_at, listings.id) < ($3, $4)
+     ORDER BY listings.created_at DESC, listings.id DESC
+     LIMIT $5`,
+    [providerId, statuses, ...before, limit],
+  );
+}
+
+export function countProviderListings(
+  database: Queryable,
+  providerId: string,
+): Promise<ListingCounts> {
+  return database.queryRow(
+    `SELECT count(*) FILTER (WHERE status IN ('active', 'filled')) AS published,
+            count(*) FILTER (WHERE status = 'draft') AS draft,
+            count(*) FILTER (WHERE status = 'archived') AS archived
+     FROM listings WHERE provider_id = $1`,
+    [providerId],
+  );
+}
+
+export async function hasLiveBookings(database: Queryable, listingId: string): Promise<boolean> {
+  const rowCount = await database.execute(
+    'SELECT FROM bookings WHERE listing_id = $1 AND is_live LIMIT 1',
+    [listingId],
+  );
+  return rowCount > 0;
+}

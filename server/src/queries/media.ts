@@ -1,0 +1,105 @@
+import type { Queryable } from '../database/queryable';
+
+interface NewMedia {
+  ownerId: string;
+  perceptualHash: string | null;
+  placeholder: string;
+  now: Date;
+}
+
+const toIds = (rows: { id: string }[]): string[] => rows.map((row) => row.id);
+
+export async function insertMedia(database: Queryable, media: NewMedia): Promise<string> {
+  const { id } = await database.queryRow<{ id: string }>(
+    `INSERT INTO media (owner_id, perceptual_hash, placeholder, created_at)
+     VALUES ($1, $2, $3, $4)
+     RETURNING id`,
+    [media.ownerId, media.perceptualHash, media.placeholder, media.now],
+  );
+  return id;
+}
+
+export function findOwnMedia(
+  database: Queryable,
+  ownerId: string,
+  mediaId: string,
+): Promise<{ id: string } | undefined> {
+  return database.queryOptionalRow('SELECT id FROM media WHERE id = $2 AND owner_id = $1', [
+    ownerId,
+    mediaId,
+  ]);
+}
+
+/** Returns how many of `mediaIds` belong to `ownerId`. */
+export function markMediaAttached(
+  database: Queryable,
+  ownerId: string,
+  mediaIds: string[],
+): Promise<number> {
+  return database.execute(
+    'UPDATE media SET is_attached = true WHERE id = ANY ($2) AND owner_id = $1',
+    [ownerId, mediaIds],
+  );
+}
+
+/** Derived on each read, so that no way of changing a listing's status can leave it stale. */
+export async function isMediaPublic(database: Queryable, mediaId: string): Promise<boolean> {
+  const rowCount = await database.execute(
+    `SELECT FROM media
+     WHERE id = $1 AND (
+       EXISTS (SELECT FROM listings
+               WHERE provider_id = media.owner_id AND status IN ('active', 'filled')
+                 AND media.id = ANY (photo_ids))
+       OR id = (SELECT photo_id FROM users WHERE users.id = media.owner_id))`,
+    [mediaId],
+  );
+  return rowCount > 0;
+}
+
+export function deleteOwnerMedia(database: Queryable, ownerId: string): Promise<string[]> {
+  return database
+    .queryRows<{ id: string }>('DELETE FROM media WHERE owner_id = $1 RETURNING id', [ownerId])
+    .then(toIds);
+}
+
+export function deleteUnattachedMedia(database: Queryable, cutoff: Date): Promise<string[]> {
+  return database
+    .queryRows<{ id: string }>(
+      `DELETE FROM media
+       WHERE id IN (SELECT id FROM media WHERE NOT is_attached AND created_at < $1
+                    LIMIT 1000 FOR UPDATE SKIP LOCKED)
+       RETURNING id`,
+      [cutoff],
+    )
+    .then(toIds);
+}
+
+/** Flags each photo of the listing that resembles an earlier one on another provider's listing. */
+export async function insertPhotoReuseFlags(
+  database: Queryable,
+  listingId: string,
+  maxDifferingBits: number,
+  now: Date,
+): Promise<void> {
+  await database.execute(
+    `WITH photos AS MATERIALIZED (
+       SELECT media.*, get_hash_probes(perceptual_hash) AS probes
+       FROM listings JOIN media ON media.id = ANY (photo_ids)
+       WHERE listings.id = $1 AND perceptual_hash IS NOT NULL
+     ), matches AS MATERIALIZED (
+       SELECT photos.id AS photo_id, original.id AS original_photo_id, original.owner_id,
+              bit_count(photos.perceptual_hash # original.perceptual_hash) AS differing_bits
+       FROM photos
+       JOIN media AS original ON get_hash_bands(original.perceptual_hash) && probes
+       WHERE original.owner_id <> photos.owner_id AND original.created_at <= photos.created_at
+     )
+     INSERT INTO photo_reuse_flags (listing_id, photo_id, original_listing_id, original_photo_id,
+                                    differing_bits, flagged_at)
+     SELECT $1, photo_id, listings.id, original_photo_id, differing_bits, $3
+     FROM matches
+     JOIN listings ON provider_id = owner_id AND original_photo_id = ANY (photo_ids)
+     WHERE differing_bits <= $2
+     ON CONFLICT DO NOTHING`,
+    [listingId, maxDifferingBits, now],
+  );
+}

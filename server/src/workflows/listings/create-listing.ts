@@ -1,0 +1,63 @@
+import type { Listing, NewListing } from '@semestay/contract/listings';
+import type { Context } from '../../context';
+import { enqueueJob } from '../../database/job-queue';
+import { getListingByClientId, insertListing } from '../../queries/listing-writes';
+import type { ListingValues } from '../../queries/listings';
+import { preventAccountDeletion } from '../account/lock-account';
+import { flagReusedPhotosJob } from '../media/flag-reused-photos';
+import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
+import { resolveCity } from '../places/resolve-city';
+import { assertValidDates } from './assert-valid-dates';
+import { getListing } from './get-listing';
+import { resolvePosition } from './resolve-position';
+import { updateListing } from './update-listing';
+
+const DEFAULT_VALUES = {
+  status: 'draft',
+  description: '',
+  unit: null,
+  zip: null,
+  depositCents: 0,
+  spotsTotal: 1,
+  furnished: false,
+  utilitiesIncluded: false,
+  petsAllowed: false,
+  providerLivesHere: false,
+  amenities: [],
+  houseRules: '',
+  landlordConsent: 'not_stated',
+  builtBefore1978: null,
+} satisfies Partial<ListingValues>;
+
+export async function createListing(
+  context: Context,
+  userId: string,
+  { clientId, ...input }: NewListing,
+): Promise<Listing> {
+  const now = context.clock.now();
+  const { photos = [], zip = null, devicePosition = null } = input;
+
+  const inserted = await context.database.runTransaction(async (transaction) => {
+    await preventAccountDeletion(transaction, [userId]);
+    const city = await resolveCity(transaction, input.city);
+    const values: ListingValues = {
+      ...DEFAULT_VALUES,
+      ...input,
+      ...(await resolvePosition(transaction, city, zip, devicePosition)),
+      cityId: city.id,
+      photoIds: await resolveOwnPhotoIds(transaction, userId, photos),
+    };
+    assertValidDates(values, now, city.timeZone);
+
+    const row = await insertListing(transaction, values, { providerId: userId, clientId, now });
+    if (row && photos.length > 0) {
+      await enqueueJob(transaction, flagReusedPhotosJob, { listingId: row.id });
+    }
+    return row;
+  });
+  if (inserted) return getListing(context, userId, inserted.id);
+
+  // A retry can carry edits that were made after the first response was lost.
+  const existing = await getListingByClientId(context.database, userId, clientId);
+  return updateListing(context, userId, existing.id, input);
+}

@@ -1,0 +1,32 @@
+import { coreRefusals } from '@semestay/contract/core';
+import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
+import type { Context } from '../../context';
+import type { Queryable } from '../../database/queryable';
+import { findListingForViewer, type ListingRow, type ListingViewer } from '../../queries/listings';
+import { RefusalError, requireFound } from '../../refusal-error';
+import { toListing } from './to-listing';
+
+/** The provider and tenants always see a listing; others only while it is published. */
+export async function getVisibleListingRow(
+  database: Queryable,
+  userId: string,
+  listingId: string,
+): Promise<ListingRow & ListingViewer> {
+  const row = requireFound(await findListingForViewer(database, listingId, userId));
+  const isParty = row.provider.id === userId || row.liveBookingId !== null || row.hasStayed;
+  const isVisible = isParty || (isPublishedStatus(row.status) && !row.isBlocked);
+  if (!isVisible) throw new RefusalError(coreRefusals.notFound);
+  return row;
+}
+
+export async function getListing(
+  context: Context,
+  userId: string,
+  listingId: string,
+): Promise<Listing> {
+  const row = await getVisibleListingRow(context.database, userId, listingId);
+  return toListing(context, row, {
+    maySeeAddress: row.provider.id === userId || row.hasSignedLiveBooking,
+    liveBookingId: row.liveBookingId,
+  });
+}

@@ -1,0 +1,59 @@
+import { getDateInZone } from '@semestay/contract/core';
+import { hasBookableDates, type Listing } from '@semestay/contract/listings';
+import type { Context } from '../../context';
+import type { ListingRow } from '../../queries/listings';
+import { buildListingPhotoUrl } from '../media/photo-urls';
+import { toUserSummary } from '../users/to-user-summary';
+
+interface ViewerAccess {
+  maySeeAddress: boolean;
+  liveBookingId?: string | null;
+}
+
+export function toListing(
+  context: Context,
+  row: ListingRow,
+  { maySeeAddress, liveBookingId = null }: ViewerAccess,
+): Listing {
+  return {
+    id: row.id,
+    providerId: row.provider.id,
+    provider: toUserSummary(context, row.provider),
+    status: row.status,
+    isTakenDown: row.isTakenDown,
+    title: row.title,
+    description: row.description,
+    addressLine: maySeeAddress ? row.addressLine : null,
+    unit: maySeeAddress ? row.unit : null,
+    lat: maySeeAddress ? row.lat : null,
+    lng: maySeeAddress ? row.lng : null,
+    city: row.city,
+    zip: row.zip,
+    countryCode: row.countryCode,
+    timeZone: row.timeZone,
+    positionSource: row.positionSource,
+    roomType: row.roomType,
+    priceCents: row.priceCents,
+    depositCents: row.depositCents,
+    availableFrom: row.availableFrom,
+    availableTo: row.availableTo,
+    hasBookableDates: hasBookableDates(row, getDateInZone(context.clock.now(), row.timeZone)),
+    spotsTotal: row.spotsTotal,
+    spotsFilled: row.spotsFilled,
+    spotsOpen: row.spotsTotal - row.spotsFilled - row.spotsReserved,
+    photos: row.photoIds.map((photoId) => buildListingPhotoUrl(context, photoId, row.status)),
+    coverPlaceholder: row.coverPlaceholder,
+    furnished: row.furnished,
+    utilitiesIncluded: row.utilitiesIncluded,
+    petsAllowed: row.petsAllowed,
+    providerLivesHere: row.providerLivesHere,
+    amenities: row.amenities,
+    houseRules: row.houseRules,
+    landlordConsent: row.landlordConsent,
+    builtBefore1978: row.builtBefore1978,
+    myBookingId: liveBookingId,
+    shareUrl: `${context.settings.PUBLIC_URL}/l/${row.id}`,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+  };
+}

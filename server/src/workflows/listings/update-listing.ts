@@ -1,0 +1,91 @@
+import { isDeepStrictEqual } from 'node:util';
+import { coreRefusals } from '@semestay/contract/core';
+import {
+  isPublishedStatus,
+  listingRefusals,
+  type Listing,
+  type ListingChanges,
+} from '@semestay/contract/listings';
+import type { Context } from '../../context';
+import { enqueueJob } from '../../database/job-queue';
+import type { Queryable } from '../../database/queryable';
+import { getCity, type City } from '../../queries/cities';
+import { lockOwnListing, updateListingValues } from '../../queries/listing-writes';
+import { hasLiveBookings, type ListingRow, type ListingValues } from '../../queries/listings';
+import { createFieldRefusal, RefusalError } from '../../refusal-error';
+import { flagReusedPhotosJob } from '../media/flag-reused-photos';
+import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
+import { resolveCity } from '../places/resolve-city';
+import { assertValidDates } from './assert-valid-dates';
+import { getListing, getVisibleListingRow } from './get-listing';
+import { resolvePosition } from './resolve-position';
+
+function findChangedAddressField(stored: ListingRow, edited: ListingValues): string | undefined {
+  if (edited.cityId !== stored.cityId) return 'city';
+  return (['addressLine', 'unit', 'zip'] as const).find((field) => edited[field] !== stored[field]);
+}
+
+async function applyChanges(
+  transaction: Queryable,
+  stored: ListingRow,
+  { photos, devicePosition, ...fields }: ListingChanges,
+  city: City,
+): Promise<ListingValues> {
+  const photoIds = photos
+    ? await resolveOwnPhotoIds(transaction, stored.provider.id, photos)
+    : stored.photoIds;
+  const edited = { ...stored, ...fields, photoIds, cityId: city.id };
+
+  // A stored device position belongs to the street address at which it was taken.
+  const isSameStreetAddress =
+    edited.cityId === stored.cityId && edited.addressLine === stored.addressLine;
+  const storedPosition = stored.positionSource === 'device' && isSameStreetAddress ? stored : null;
+  const position = devicePosition === undefined ? storedPosition : devicePosition;
+  return { ...edited, ...(await resolvePosition(transaction, city, edited.zip, position)) };
+}
+
+async function assertEditAllowed(
+  transaction: Queryable,
+  stored: ListingRow,
+  edited: ListingValues,
+): Promise<void> {
+  if (stored.isTakenDown && isPublishedStatus(edited.status)) {
+    throw new RefusalError(listingRefusals.listingTakenDown);
+  }
+  const takenSpotCount = stored.spotsFilled + stored.spotsReserved;
+  if (edited.spotsTotal < takenSpotCount) {
+    const message = `${takenSpotCount} spots are already taken, so offer at least ${takenSpotCount}.`;
+    throw createFieldRefusal(listingRefusals.spotsBelowTaken, 'spotsTotal', message);
+  }
+  const changedField = findChangedAddressField(stored, edited);
+  if (changedField && (await hasLiveBookings(transaction, stored.id))) {
+    throw createFieldRefusal(listingRefusals.addressLocked, changedField);
+  }
+}
+
+export async function updateListing(
+  context: Context,
+  userId: string,
+  listingId: string,
+  changes: ListingChanges,
+): Promise<Listing> {
+  const now = context.clock.now();
+  await context.database.runTransaction(async (transaction) => {
+    await lockOwnListing(transaction, userId, listingId);
+    const stored = await getVisibleListingRow(transaction, userId, listingId);
+    if (stored.provider.id !== userId) throw new RefusalError(coreRefusals.wrongParty);
+
+    const city = await (changes.city === undefined
+      ? getCity(transaction, stored.cityId)
+      : resolveCity(transaction, changes.city));
+    const edited = await applyChanges(transaction, stored, changes, city);
+    assertValidDates(edited, now, city.timeZone);
+    await assertEditAllowed(transaction, stored, edited);
+
+    await updateListingValues(transaction, listingId, edited, now);
+    if (!isDeepStrictEqual(edited.photoIds, stored.photoIds)) {
+      await enqueueJob(transaction, flagReusedPhotosJob, { listingId });
+    }
+  });
+  return getListing(context, userId, listingId);
+}

@@ -1,0 +1,61 @@
+import type { PhotoSize } from '@semestay/contract/listings';
+import type { Sharp } from 'sharp';
+import computePhash from 'sharp-phash';
+import { rgbaToThumbHash } from 'thumbhash';
+
+const FULL_JPEG_QUALITY = 82;
+const CARD_WEBP_QUALITY = 68;
+const CARD_EDGE_PIXELS = 1080;
+const CARD_MAX_BYTES = 100_000;
+const CARD_SHRINK_FACTOR = 0.75;
+const THUMBNAIL_EDGE_PIXELS = 64;
+
+export interface EncodedPhoto {
+  files: Record<PhotoSize, Buffer>;
+  placeholder: string;
+  perceptualHash: string | null;
+}
+
+function scaleDown(image: Sharp, edgePixels: number): Sharp {
+  return image.clone().resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
+}
+
+/** Shrinks the photo until it is under `CARD_MAX_BYTES`. */
+async function encodeCard(image: Sharp, edgePixels = CARD_EDGE_PIXELS): Promise<Buffer> {
+  const content = await scaleDown(image, edgePixels)
+    .webp({ quality: CARD_WEBP_QUALITY, effort: 2 })
+    .toBuffer();
+  if (content.length < CARD_MAX_BYTES) return content;
+  return encodeCard(image, Math.round(edgePixels * CARD_SHRINK_FACTOR));
+}
+
+async function computePlaceholder(image: Sharp): Promise<string> {
+  const { data, info } = await scaleDown(image, THUMBNAIL_EDGE_PIXELS)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}
+
+/** Null for a blank photo, which would match every other blank photo. */
+async function computePerceptualHash(image: Sharp): Promise<string | null> {
+  const { data, info } = await image
+    .clone()
+    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, { fit: 'fill' })
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const isBlank = new Set(data).size < 4;
+  return isBlank ? null : computePhash(data, { raw: info });
+}
+
+export async function encodePhoto(image: Sharp): Promise<EncodedPhoto> {
+  return {
+    files: {
+      full: await image.clone().jpeg({ quality: FULL_JPEG_QUALITY }).toBuffer(),
+      card: await encodeCard(image),
+    },
+    placeholder: await computePlaceholder(image),
+    perceptualHash: await computePerceptualHash(image),
+  };
+}

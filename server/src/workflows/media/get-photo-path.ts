@@ -1,0 +1,19 @@
+import { coreRefusals } from '@semestay/contract/core';
+import type { PhotoQuery } from '@semestay/contract/listings';
+import type { Context } from '../../context';
+import { isMediaPublic } from '../../queries/media';
+import { RefusalError } from '../../refusal-error';
+import { getPhotoFileKey } from './photo-files';
+import { hasValidSignature } from './photo-urls';
+
+/** The file to serve for a photo URL. A private photo without a valid signature is not found. */
+export async function getPhotoPath(
+  context: Context,
+  mediaId: string,
+  query: PhotoQuery,
+): Promise<string> {
+  const isAllowed =
+    hasValidSignature(context, mediaId, query) || (await isMediaPublic(context.database, mediaId));
+  if (!isAllowed) throw new RefusalError(coreRefusals.notFound);
+  return context.fileStore.getFilePath(getPhotoFileKey(mediaId, query.size));
+}

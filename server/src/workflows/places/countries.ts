@@ -1,0 +1,25 @@
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+const ALIASES_BY_COUNTRY: Record<string, string[]> = {
+  AE: ['UAE'],
+  BR: ['Brasil'],
+  CZ: ['Czech Republic'],
+  DE: ['Deutschland'],
+  ES: ['España'],
+  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  HK: ['Hong Kong'],
+  IT: ['Italia'],
+  KR: ['Korea'],
+  NL: ['The Netherlands', 'Holland'],
+  TR: ['Turkey', 'Türkiye'],
+  US: ['USA', 'United States of America'],
+};
+
+export function getCountryName(countryCode: string): string {
+  return countryNames.of(countryCode) ?? countryCode;
+}
+
+/** The ways to write a country: "US", "United States" and "USA". */
+export function listCountryNames(countryCode: string): string[] {
+  return [countryCode, getCountryName(countryCode), ...(ALIASES_BY_COUNTRY[countryCode] ?? [])];
+}

@@ -1,0 +1,106 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import { resolveCity } from '../../../server/src/workflows/places/resolve-city';
+import { createListing, listingInput } from '../../support/listings';
+import { startTestServer } from '../../support/test-server';
+import { createUser } from '../../support/users';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const user = await createUser(server);
+
+const postListingIn = (city) => user.request('POST', '/listings', { ...listingInput, city });
+
+async function searchPlaces(q, parameters = {}) {
+  const { items } = await user.get(`/places?${new URLSearchParams({ q, ...parameters })}`);
+  return items;
+}
+
+describe('a typed city', () => {
+  test.each([
+    ['ann arbor', 'Ann Arbor, MI'],
+    ['Ann Arbor, MI', 'Ann Arbor, MI'],
+    ['Ann Arbor, Michigan', 'Ann Arbor, MI'],
+    [' ANN  ARBOR mi ', 'Ann Arbor, MI'],
+    ['Ann Arbor, MI 48104, USA', 'Ann Arbor, MI'],
+    ['Sao Paulo, Brazil', 'São Paulo, Brazil'],
+    ['St Paul, MN', 'Saint Paul, MN'],
+    ['Saint Louis, Missouri', 'St. Louis, MO'],
+    ['New York', 'New York City, NY'],
+    ['New York, NY', 'New York City, NY'],
+    ['Washington, D.C.', 'Washington, DC'],
+    ['Winston Salem, NC', 'Winston-Salem, NC'],
+    ['München, Bavaria, Germany', 'Munich, Germany'],
+    ['Cologne', 'Köln, Germany'],
+    ['Lodz', 'Łódź, Poland'],
+    ['Cambridge, UK', 'Cambridge, United Kingdom'],
+    ['London, Ontario', 'London, ON, Canada'],
+    ['Berlin', 'Berlin, Germany'],
+  ])('%j is %s', async (city, expectedLabel) => {
+    expect((await createListing(user, { city })).city).toBe(expectedLabel);
+  });
+
+  test('that several cities share is refused with the choices', async () => {
+    const { body } = await postListingIn('Cambridge');
+    expect(body.reason).toBe('city_ambiguous');
+    expect(body.fields.city).toMatch(/Cambridge, United Kingdom.*Cambridge, MA/);
+  });
+
+  test.each(['Nowhereville', 'Ann Arbor, OH', '%', ', ,'])('%j is unknown', async (city) => {
+    expect((await postListingIn(city)).body.reason).toBe('city_unknown');
+  });
+
+  test("that is a city's label resolves to that city", async () => {
+    const sample = await server.database.queryRows('SELECT * FROM cities WHERE id % 150 = 0');
+    for (const { id, label } of sample) {
+      expect(await resolveCity(server.database, label)).toMatchObject({ id, label });
+    }
+  });
+});
+
+describe('place search', () => {
+  test.each([
+    ['ann ar', 'Ann Arbor, MI'],
+    ['sao p', 'São Paulo, Brazil'],
+    ['st. lou', 'St. Louis, MO'],
+    ['nyc', 'New York City, NY'],
+    ['cambridge, mass', 'Cambridge, MA'],
+    ['portland me', 'Portland, ME'],
+    ['s', 'Shanghai, China'],
+  ])('for %j ranks %s first', async (q, label) => {
+    expect((await searchPlaces(q))[0]).toMatchObject({ kind: 'city', label });
+  });
+
+  test('offers each of the Cambridges', async () => {
+    const labels = (await searchPlaces('Cambridge')).map((place) => place.label);
+    expect(labels).toEqual(expect.arrayContaining(['Cambridge, MA', 'Cambridge, United Kingdom']));
+  });
+
+  test('finds a ZIP code with its city', async () => {
+    expect(await searchPlaces('48104')).toEqual([
+      {
+        kind: 'zip',
+        label: 'Ann Arbor, MI 48104',
+        city: 'Ann Arbor, MI',
+        lat: 42.2694,
+        lng: -83.7282,
+      },
+    ]);
+  });
+
+  test('keeps to the requested kind', async () => {
+    expect(await searchPlaces('48104', { kind: 'city' })).toEqual([]);
+  });
+
+  test('keeps to the limit', async () => {
+    expect(await searchPlaces('san', { limit: 3 })).toHaveLength(3);
+  });
+
+  test.each(['', '%', '_', "'", '🏠'])('for %j finds nothing', async (q) => {
+    expect(await searchPlaces(q)).toEqual([]);
+  });
+});
+
+test('a position belongs to the nearest city', async () => {
+  const city = await user.get('/places/nearest?lat=42.29&lng=-83.71');
+  expect(city.label).toBe('Ann Arbor, MI');
+});
