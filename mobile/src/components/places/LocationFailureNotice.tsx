@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { PermissionNotice } from '@/components/permissions/PermissionNotice';
+import { Notice } from '@/components/ui';
+import type { LocationFailure } from '@/lib/location';
+
+export function LocationFailureNotice({ failure }: { failure: LocationFailure }): ReactElement {
+  if (failure === 'denied') return <PermissionNotice permission="location" />;
+  return (
+    <Notice
+      tone="caution"
+      message="We couldn’t find your location. Check that location services are on, then try again."
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import {
+  listingEndpoints,
+  type Place,
+  type PlaceKind,
+  type Position,
+} from '@semestay/contract/listings';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callEndpoint } from './client';
+
+const SUGGESTION_COUNT = 10;
+const SUGGESTION_CACHE_MS = 60_000;
+
+export function usePlaceSearch(q: string, kind?: PlaceKind): UseQueryResult<Place[]> {
+  return useQuery({
+    queryKey: ['places', kind, q],
+    async queryFn() {
+      const query = { q, kind, limit: SUGGESTION_COUNT };
+      return (await callEndpoint(listingEndpoints.searchPlaces, { query })).items;
+    },
+    placeholderData: keepPreviousData,
+    staleTime: SUGGESTION_CACHE_MS,
+    gcTime: SUGGESTION_CACHE_MS,
+    meta: { persist: false },
+  });
+}
+
+export function fetchNearestCity(position: Position): Promise<Place> {
+  return callEndpoint(listingEndpoints.getNearestCity, { query: position });
+}

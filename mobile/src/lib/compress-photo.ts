@@ -1,0 +1,35 @@
+import { isRunningInExpoGo } from 'expo';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Image, Platform } from 'react-native';
+
+const MAX_EDGE_PIXELS = 1600;
+const JPEG_QUALITY = 0.8;
+
+async function compressWithManipulator(uri: string): Promise<string> {
+  const { width, height } = await new Promise<{ width: number; height: number }>(
+    (resolve, reject) => Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
+  );
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return result.uri;
+}
+
+/** A scaled-down JPEG copy of any photo that the device can decode, HEIC included. */
+export async function compressPhoto(uri: string): Promise<string> {
+  if (Platform.OS !== 'web' && !isRunningInExpoGo()) {
+    // The import throws where the native module is missing.
+    const compressor = await import('react-native-compressor');
+    return compressor.Image.compress(uri, {
+      compressionMethod: 'manual',
+      maxWidth: MAX_EDGE_PIXELS,
+      maxHeight: MAX_EDGE_PIXELS,
+      quality: JPEG_QUALITY,
+      output: 'jpg',
+    });
+  }
+  return compressWithManipulator(uri);
+}
