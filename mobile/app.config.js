@@ -31,7 +31,10 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: palette.light.accent,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: [
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
     },
     web: { output: 'single', favicon: getAssetPath('splash-icon.png') },
     experiments: { baseUrl: '/app' },

@@ -26,6 +26,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with gray.400.
+      gray: { 400: 'var(--color-muted)' },
       ...mapValues(palettes.light, (_color, name) => `var(--color-${name})`),
     },
     // Each weight is its own font file, so `font-bold` selects a family.

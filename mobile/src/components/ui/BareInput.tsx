@@ -18,7 +18,7 @@ export function BareInput({ className, ...inputProps }: BareInputProps): ReactEl
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={maxFontScale}
       className={mergeClasses(
-        'min-w-0 flex-1 py-3 font-regular text-body text-foreground web:placeholder:text-muted',
+        'min-w-0 flex-1 py-3 font-regular text-body text-foreground',
         className,
       )}
       {...inputProps}

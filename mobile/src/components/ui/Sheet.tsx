@@ -1,5 +1,5 @@
-import { useReducer, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -26,6 +26,25 @@ interface SheetProps extends SheetControlProps {
   children: ReactNode;
 }
 
+/**
+ * ActionSheet repositions only when its own height changes. The backdrop follows the window, so a
+ * change in its height (a rotation or a resize) toggles one point of padding.
+ */
+function useResizePadding(): {
+  paddingTop: number;
+  handleBackdropLayout: (event: LayoutChangeEvent) => void;
+} {
+  const [paddingTop, setPaddingTop] = useState(0);
+  const backdropHeight = useRef(0);
+
+  function handleBackdropLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height !== backdropHeight.current) setPaddingTop((padding) => 1 - padding);
+    backdropHeight.current = layout.height;
+  }
+
+  return { paddingTop, handleBackdropLayout };
+}
+
 export function Sheet({
   isOpen,
   onClose,
@@ -39,9 +58,7 @@ export function Sheet({
     isOpen,
     onClose,
   );
-  // ActionSheet repositions only when its own height changes, so a window resize toggles one point
-  // of padding. The backdrop's layout follows the window.
-  const [paddingTop, togglePadding] = useReducer((padding: number) => 1 - padding, 0);
+  const { paddingTop, handleBackdropLayout } = useResizePadding();
 
   return (
     <ActionSheet
@@ -56,7 +73,7 @@ export function Sheet({
       overdrawEnabled={false}
       overlayColor={colors['scrim-solid']}
       defaultOverlayOpacity={0.6}
-      backdropProps={{ accessible: false, tabIndex: -1, onLayout: togglePadding }}
+      backdropProps={{ accessible: false, tabIndex: -1, onLayout: handleBackdropLayout }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 8, backgroundColor: colors.outline }}
       containerStyle={{
         height: isTall ? '92%' : undefined,
