@@ -53,6 +53,7 @@ export async function startServer(settings: Settings, services: Services): Promi
         jobWorker.stop(),
       ]);
       await metricsServer?.stop();
+      context.mailer.close();
       await context.notificationListener.close();
       await context.database.pool.end();
       context.logger.info('Server has stopped');

@@ -6,6 +6,7 @@ const SMTP_TIMEOUT_MS = 15_000;
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    pool: true,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -20,5 +21,6 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
       });
     },
+    close: () => transport.close(),
   };
 }

@@ -9,4 +9,6 @@ export interface Mail {
 export interface Mailer {
   /** Rejects when the mail was not accepted; the job queue then retries. */
   sendMail(mail: Mail): Promise<void>;
+  /** Releases open connections when the server stops. */
+  close(): void;
 }
