@@ -1,0 +1,31 @@
+import { addCalendarDays, getDateInZone, type CalendarDate } from '@semestay/contract/core';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Context } from '../../server/src/context';
+
+/** Every demo booking is in Ann Arbor. */
+const DEMO_TIME_ZONE = 'America/Detroit';
+
+/** Finds a record's id by the start of its name or title. */
+export class IdIndex extends Map<string, string> {
+  getId(prefix: string): string {
+    const entry = [...this].find(([label]) => label.startsWith(prefix));
+    if (!entry) throw new Error(`No demo record starts with "${prefix}"`);
+    return entry[1];
+  }
+}
+
+export interface DemoState {
+  context: Context;
+  users: IdIndex;
+  listings: IdIndex;
+}
+
+/** A context whose clock runs `dayOffset` days from now, for writing history. */
+export function shiftContext(context: Context, dayOffset: number): Context {
+  const now = (): Date => new Date(context.clock.now().getTime() + dayOffset * millisecondsInDay);
+  return { ...context, clock: { now } };
+}
+
+export function getRelativeDate(context: Context, dayOffset: number): CalendarDate {
+  return addCalendarDays(getDateInZone(context.clock.now(), DEMO_TIME_ZONE), dayOffset);
+}

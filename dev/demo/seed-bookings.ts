@@ -1,0 +1,144 @@
+import type { Context } from '../../server/src/context';
+import { getUser } from '../../server/src/workflows/account/get-user';
+import { sendAgreement } from '../../server/src/workflows/agreements/send-agreement';
+import { signAgreement } from '../../server/src/workflows/agreements/sign-agreement';
+import { sweepBookings } from '../../server/src/workflows/booking-steps/sweep-bookings';
+import { acceptBooking } from '../../server/src/workflows/bookings/answer-request';
+import { confirmMoveIn } from '../../server/src/workflows/bookings/confirm-move-in';
+import { requestBooking } from '../../server/src/workflows/bookings/request-booking';
+import { returnDeposit } from '../../server/src/workflows/deposits/return-deposit';
+import { chargeBooking } from '../../server/src/workflows/payments/charge-booking';
+import { writeReview } from '../../server/src/workflows/reviews/write-review';
+import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
+
+interface BookingKey {
+  userId: string;
+  bookingId: string;
+}
+
+interface Parties {
+  tenant: BookingKey;
+  provider: BookingKey;
+}
+
+/** Days count from today. */
+interface BookingPlan {
+  tenantName: string;
+  listingTitle: string;
+  requestDay: number;
+  startDay: number;
+  endDay: number;
+  note?: string;
+}
+
+async function seedRequest(
+  { context, users, listings }: DemoState,
+  plan: BookingPlan,
+): Promise<Parties> {
+  const booking = await requestBooking(
+    shiftContext(context, plan.requestDay),
+    users.getId(plan.tenantName),
+    {
+      listingId: listings.getId(plan.listingTitle),
+      startDate: getRelativeDate(context, plan.startDay),
+      endDate: getRelativeDate(context, plan.endDay),
+      note: plan.note ?? '',
+    },
+  );
+  return {
+    tenant: { userId: booking.tenantId, bookingId: booking.id },
+    provider: { userId: booking.providerId, bookingId: booking.id },
+  };
+}
+
+async function signWithProfileName(context: Context, party: BookingKey): Promise<void> {
+  const { name } = await getUser(context, context.database, party.userId);
+  await signAgreement(context, party, { typedName: name, consent: true });
+}
+
+async function seedSentAgreement(state: DemoState, plan: BookingPlan): Promise<Parties> {
+  const parties = await seedRequest(state, plan);
+  const context = shiftContext(state.context, plan.requestDay + 0.1);
+  await acceptBooking(context, parties.provider);
+  await sendAgreement(context, parties.provider);
+  await signWithProfileName(context, parties.provider);
+  return parties;
+}
+
+async function seedPaidBooking(state: DemoState, plan: BookingPlan): Promise<Parties> {
+  const parties = await seedSentAgreement(state, plan);
+  const context = shiftContext(state.context, plan.requestDay + 0.3);
+  await signWithProfileName(context, parties.tenant);
+  await chargeBooking(context, parties.tenant);
+  return parties;
+}
+
+async function seedReviewedStay(state: DemoState): Promise<void> {
+  const plan = {
+    tenantName: 'Zainab',
+    listingTitle: 'Garden studio',
+    requestDay: -135,
+    startDay: -125,
+    endDay: -65,
+  };
+  const { tenant, provider } = await seedPaidBooking(state, plan);
+  await confirmMoveIn(shiftContext(state.context, plan.startDay + 1), tenant);
+
+  const context = shiftContext(state.context, plan.endDay + 3);
+  await sweepBookings(context);
+  await returnDeposit(context, provider, { deductions: [] });
+  await writeReview(context, tenant.userId, tenant.bookingId, {
+    rating: 5,
+    body: 'Exactly as pictured. Marcus fixed the heater the same day, and my deposit came back in three.',
+  });
+  await writeReview(context, provider.userId, provider.bookingId, {
+    rating: 5,
+    body: 'Zainab left the studio cleaner than she found it.',
+  });
+}
+
+/** One booking in each stage, oldest first. */
+export async function seedBookings(state: DemoState): Promise<void> {
+  await seedReviewedStay(state);
+
+  const runningStay = await seedPaidBooking(state, {
+    tenantName: 'Jamal',
+    listingTitle: 'Two rooms',
+    requestDay: -52,
+    startDay: -40,
+    endDay: 100,
+  });
+  await confirmMoveIn(shiftContext(state.context, -39), runningStay.tenant);
+
+  await seedPaidBooking(state, {
+    tenantName: 'Kenji',
+    listingTitle: 'Room in a friendly',
+    requestDay: -8,
+    startDay: 0,
+    endDay: 97,
+  });
+  await seedSentAgreement(state, {
+    tenantName: 'Ana',
+    listingTitle: 'Attic room',
+    requestDay: -0.3,
+    startDay: 21,
+    endDay: 130,
+  });
+  await seedRequest(state, {
+    tenantName: 'Lucía',
+    listingTitle: 'Two rooms',
+    requestDay: -1.2,
+    startDay: 20,
+    endDay: 140,
+    note: 'I land two days before term. Happy to have a video call first.',
+  });
+  await seedRequest(state, {
+    tenantName: 'Dev',
+    listingTitle: 'Garden studio',
+    requestDay: -0.5,
+    startDay: 12,
+    endDay: 102,
+    note: 'I work from home, quietly, and would love the garden view.',
+  });
+  await sweepBookings(state.context);
+}

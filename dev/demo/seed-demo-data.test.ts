@@ -1,0 +1,50 @@
+import { afterAll, expect, test } from 'vitest';
+import { createApiClient } from '../../test/support/api-client';
+import { startTestServer } from '../../test/support/test-server';
+import { seedDemoData } from './seed-demo-data';
+import { testLogins } from './test-logins';
+
+const server = await startTestServer();
+afterAll(server.stop);
+await seedDemoData(server.context.settings, server.context);
+await server.runDueWork();
+
+const [ana, marcus, kenji] = await Promise.all(
+  testLogins.map(async ({ contact, password }) => {
+    const contactField = contact.includes('@') ? 'email' : 'phone';
+    const { token } = await server.api.post('/auth/login', { [contactField]: contact, password });
+    return createApiClient(server.url, token);
+  }),
+);
+
+test('adds nothing on a second run', async () => {
+  await seedDemoData(server.context.settings, server.context);
+  const counts = await server.database.queryRow(
+    'SELECT (SELECT count(*) FROM users) AS users, (SELECT count(*) FROM listings) AS listings',
+  );
+  expect(counts).toEqual({ users: 30, listings: 40 });
+});
+
+test('gives the seeker an agreement to sign', async () => {
+  const { items } = await ana.get('/bookings');
+  expect(items[0].actions).toContain('sign');
+});
+
+test('gives the seeker a saved-search alert', async () => {
+  const { items } = await ana.get('/activity');
+  expect(items.map((item) => item.category)).toContain('search');
+});
+
+test('gives the provider paid and scheduled payouts', async () => {
+  const { items } = await marcus.get('/payouts');
+  expect(new Set(items.map((payout) => payout.state))).toEqual(new Set(['paid', 'scheduled']));
+});
+
+test('gives the phone account a move-in to confirm', async () => {
+  const { items } = await kenji.get('/bookings');
+  expect(items[0].actions).toContain('confirm_move_in');
+});
+
+test('leaves the books balanced', async () => {
+  expect(await server.database.queryRows('SELECT * FROM support.reconciliation')).toEqual([]);
+});

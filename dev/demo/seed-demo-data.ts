@@ -1,0 +1,46 @@
+import { createContext, type Context } from '../../server/src/context';
+import { migrateDatabase } from '../../server/src/database/migrate';
+import type { Services } from '../../server/src/ports/services';
+import type { Settings } from '../../server/src/settings';
+import { createLocalPaymentProcessor } from '../stand-ins/local-payment-processor';
+import { bindToTransaction } from './bind-to-transaction';
+import { seedBookings } from './seed-bookings';
+import { seedConversations } from './seed-conversations';
+import { seedListings } from './seed-listings';
+import { seedPeople } from './seed-people';
+import { seedSavedListings } from './seed-saved-listings';
+
+async function seedIfEmpty(context: Context): Promise<void> {
+  const { database } = context;
+  await database.execute("SELECT pg_advisory_xact_lock(hashtext('demo_data'))");
+  const userCount = await database.execute('SELECT FROM users LIMIT 1');
+  if (userCount > 0) return;
+
+  console.log('Creating the demo data. This happens once.');
+  const users = await seedPeople(context);
+  const state = { context, users, listings: await seedListings(context, users) };
+  await seedSavedListings(state);
+  await seedConversations(state);
+  await seedBookings(state);
+}
+
+/**
+ * Fills a database that has no accounts, through the server's own workflows. It is one transaction,
+ * so an interrupted run leaves nothing and no sweep sees a half-written history.
+ */
+export async function seedDemoData(settings: Settings, services: Services): Promise<void> {
+  const context = createContext(settings, services);
+  try {
+    await migrateDatabase(settings.DATABASE_URL, context.logger);
+    await context.database.runTransaction((transaction) => {
+      const database = bindToTransaction(context.database, transaction);
+      return seedIfEmpty({
+        ...context,
+        database,
+        paymentProcessor: createLocalPaymentProcessor(database),
+      });
+    });
+  } finally {
+    await context.database.pool.end();
+  }
+}

@@ -1,0 +1,65 @@
+import type { Context } from '../../server/src/context';
+import { updateProfile } from '../../server/src/workflows/account/update-profile';
+import { storePhoto } from '../../server/src/workflows/media/store-photo';
+import { hashNewPassword } from '../../server/src/workflows/passwords/password-hashing';
+import { getRelativeDate, IdIndex, shiftContext } from './demo-state';
+import { renderPortrait } from './illustrations/portraits';
+import { readPersonRows, type PersonRow } from './read-demo-csv';
+import { DEMO_PASSWORD, DEMO_PHONE } from './test-logins';
+
+async function insertAccount(
+  context: Context,
+  person: PersonRow,
+  passwordHash: string,
+): Promise<string> {
+  const mailbox = person.name
+    .normalize('NFD')
+    .replace(/\p{M}| .*/gu, '')
+    .toLowerCase();
+  const isPhoneOnly = mailbox === 'kenji';
+  const { id } = await context.database.queryRow<{ id: string }>(
+    `INSERT INTO users
+       (name, email, phone, password_hash, confirmed_school, id_status, onboarded_at, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $7)
+     RETURNING id`,
+    [
+      person.name,
+      isPhoneOnly ? null : `${mailbox}@semestay.example`,
+      isPhoneOnly ? DEMO_PHONE : null,
+      passwordHash,
+      person.badges.includes('school') ? person.town.school : null,
+      person.badges.includes('id') ? 'verified' : 'none',
+      context.clock.now(),
+    ],
+  );
+  return id;
+}
+
+export async function seedPeople(context: Context): Promise<IdIndex> {
+  const passwordHash = await hashNewPassword(DEMO_PASSWORD);
+  const entries = readPersonRows().map(async (person, index): Promise<[string, string]> => {
+    const userId = await insertAccount(
+      shiftContext(context, -150 - index * 9),
+      person,
+      passwordHash,
+    );
+    const portrait = await storePhoto(
+      context,
+      userId,
+      await renderPortrait(person.hairStyle, index),
+    );
+    await updateProfile(context, userId, {
+      photoUrl: portrait.url,
+      bio: person.bio,
+      quiz: person.quiz,
+      school: person.badges.includes('school') ? person.town.school : null,
+      lookingForRoommates: person.budget !== null,
+      roommateCity: person.town.city,
+      roommateBudgetCents: person.budget,
+      roommateFrom: getRelativeDate(context, 14 + index),
+      roommateTo: getRelativeDate(context, 140 + index * 3),
+    });
+    return [person.name, userId];
+  });
+  return new IdIndex(await Promise.all(entries));
+}

@@ -1,0 +1,32 @@
+import { updateListing } from '../../server/src/workflows/listings/update-listing';
+import { saveSearch } from '../../server/src/workflows/saved-searches/save-search';
+import { shiftContext, type DemoState } from './demo-state';
+import { likeTarget } from './seed-conversations';
+import { towns } from './towns';
+
+const savedTitlesByName = {
+  Ana: ['Two rooms', 'North Campus', 'Attic room', 'Water Hill'],
+  Priya: ['Two rooms', 'North Campus', 'Sunny Kerrytown'],
+};
+
+export async function seedSavedListings({ context, users, listings }: DemoState): Promise<void> {
+  for (const [name, titles] of Object.entries(savedTitlesByName)) {
+    for (const title of titles) {
+      await likeTarget(
+        shiftContext(context, -2),
+        users.getId(name),
+        'listing',
+        listings.getId(title),
+      );
+    }
+  }
+  // Saved marks this price drop.
+  await updateListing(context, users.getId('Sofia'), listings.getId('Water Hill'), {
+    priceCents: 835_00,
+  });
+  await saveSearch(shiftContext(context, -30), users.getId('Ana'), {
+    city: towns.annArbor.city,
+    roomType: 'entire',
+    maxPrice: 1050_00,
+  });
+}

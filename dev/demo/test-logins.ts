@@ -1,0 +1,17 @@
+export const DEMO_PASSWORD = 'semester-abroad';
+export const DEMO_PHONE = '+12025550188';
+
+export const testLogins = [
+  {
+    contact: 'ana@semestay.example',
+    description: 'Ana looks for a room: saved places, matches, an agreement to sign',
+  },
+  {
+    contact: 'marcus@semestay.example',
+    description: 'Marcus lets rooms: applicants, a running stay, payouts',
+  },
+  {
+    contact: DEMO_PHONE,
+    description: 'Kenji has paid into escrow and moves in on the day of seeding',
+  },
+].map((login) => ({ ...login, password: DEMO_PASSWORD }));
