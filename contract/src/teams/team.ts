@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { calendarDateSchema, instantSchema, userSummarySchema } from '../core';
+import { instantSchema, userSummarySchema } from '../core';
+import { listingSchema } from '../listings';
 
 export const TEAM_SIZE = 2;
 
@@ -20,14 +21,17 @@ export const teamLookupSchema = z.object({
 export type TeamLookup = z.infer<typeof teamLookupSchema>;
 
 /** A listing that both members saved. */
-export const teamListingSchema = z.object({
-  id: z.uuid(),
-  title: z.string(),
-  city: z.string(),
-  photoUrl: z.string().nullable(),
-  priceCents: z.int(),
-  availableFrom: calendarDateSchema,
-  availableTo: calendarDateSchema,
-  openSpotCount: z.int(),
-});
+export const teamListingSchema = listingSchema
+  .pick({
+    id: true,
+    title: true,
+    city: true,
+    countryCode: true,
+    priceCents: true,
+    availableFrom: true,
+    availableTo: true,
+    spotsOpen: true,
+    myBookingId: true,
+  })
+  .extend({ photoUrl: z.string().nullable() });
 export type TeamListing = z.infer<typeof teamListingSchema>;

@@ -17,8 +17,10 @@ export function selectTeamListings(
 ): Promise<TeamListingRow[]> {
   return database.queryRows(
     `SELECT listings.id, listings.title, cities.label AS city, listings.price_cents,
-            listings.available_from, listings.available_to,
-            listings.spots_total - listings.spots_reserved - listings.spots_filled AS open_spot_count,
+            cities.country_code, listings.available_from, listings.available_to,
+            listings.spots_total - listings.spots_reserved - listings.spots_filled AS spots_open,
+            (SELECT id FROM bookings
+             WHERE listing_id = listings.id AND tenant_id = $2 AND is_live) AS my_booking_id,
             listings.photo_ids[1] AS cover_photo_id, own_swipe.created_at AS saved_at
      FROM team_memberships membership
      JOIN swipes own_swipe ON own_swipe.user_id = membership.user_id

@@ -101,11 +101,21 @@ function buildCancelConfirmation(booking: BookingSummary): Confirmation {
   };
 }
 
+function buildDepositRetryConfirmation(booking: BookingSummary): Confirmation {
+  return {
+    title: 'Try the charge again?',
+    message: `You are charged what is still owed of the ${formatMoney(booking.depositCents)} deposit, and ${getCounterpartName(booking)} is refunded once it goes through.`,
+    confirmLabel: 'Charge me now',
+    onConfirm: () => sendBookingCommand(bookingEndpoints.payDeposit, { id: booking.id }),
+  };
+}
+
 /** The booking actions that ask one question and need no screen of their own. */
 export const confirmationBuilders = {
   accept: buildAcceptConfirmation,
   decline: buildDeclineConfirmation,
   send_agreement: buildAgreementConfirmation,
   confirm_move_in: buildMoveInConfirmation,
+  pay_deposit: buildDepositRetryConfirmation,
   cancel: buildCancelConfirmation,
 };

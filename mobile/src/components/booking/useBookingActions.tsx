@@ -26,7 +26,6 @@ function getActionPath(action: RoutedAction, bookingId: string): string {
     add_move_in_photos: `${bookingPath}/photos`,
     add_move_out_photos: `${bookingPath}/photos`,
     return_deposit: `${bookingPath}/deposit`,
-    pay_deposit: `${bookingPath}/deposit`,
     review_deductions: `${bookingPath}/deposit`,
     verify_identity: '/payouts',
   };

@@ -15,6 +15,7 @@ import type {
 } from '@semestay/contract/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
+import { listingKeys } from './listings';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { payoutKeys } from './payouts';
 import { queryClient } from './query-client';
@@ -63,7 +64,7 @@ export function useBookingTasks(): PagedQuery<BookingSummary> {
 }
 
 export async function refreshBookingQueries(): Promise<void> {
-  const affectedKeys = [bookingKeys.all, payoutKeys.all];
+  const affectedKeys = [bookingKeys.all, payoutKeys.all, listingKeys.all];
   await Promise.all(affectedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { TeamCard } from '@/components/teams/TeamCard';
+import { EmptyState, PagedList, Screen, SkeletonRows } from '@/components/ui';
+import { useTeams } from '@/lib/api/teams';
+
+export default function TeamsScreen(): ReactElement {
+  const query = useTeams();
+  return (
+    <Screen title="Teams" backHref="/profile">
+      <PagedList
+        query={query}
+        skeleton={<SkeletonRows count={3} />}
+        getKey={(team) => team.id}
+        renderItem={(team) => (
+          <TeamCard team={team} onPress={() => router.push(`/team/${team.id}`)} />
+        )}
+        empty={
+          <EmptyState
+            illustration="people"
+            title="Book with a friend"
+            message="Match with someone in People, then tap Team up on their profile to request two spots together."
+            action={{ label: 'Find people', onPress: () => router.dismissTo('/people') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

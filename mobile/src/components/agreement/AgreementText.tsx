@@ -1,0 +1,44 @@
+import type { AgreementTerms } from '@semestay/contract/bookings';
+import { formatDateRange, formatMoney } from '@semestay/contract/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
+import { parseAgreementText } from '@/lib/documents/agreement-document';
+
+export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
+  return (
+    <Card variant="raised">
+      <View className="gap-1">
+        <AppText role="heading" variant="title">
+          Key terms
+        </AppText>
+        <AppText color="muted">{terms.address}</AppText>
+      </View>
+      <Divider />
+      <KeyValueRow label="Tenant" value={terms.tenantName} />
+      <KeyValueRow label="Provider" value={terms.providerName} />
+      <KeyValueRow label="Dates" value={formatDateRange(terms.startDate, terms.endDate)} />
+      <KeyValueRow label="Rent a month" value={`${formatMoney(terms.rentCents)} USD`} />
+      <KeyValueRow label="Deposit" value={`${formatMoney(terms.depositCents)} USD`} />
+    </Card>
+  );
+}
+
+export function AgreementText({ bodyText }: { bodyText: string }): ReactElement {
+  return (
+    <Card className="gap-5 p-5">
+      {parseAgreementText(bodyText).map(({ heading, text }, index) => (
+        <View key={index} className="gap-1.5">
+          <AppText
+            role="heading"
+            variant={index === 0 ? 'title' : 'body'}
+            className="font-extrabold"
+          >
+            {heading}
+          </AppText>
+          {text ? <AppText selectable>{text}</AppText> : null}
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  bookingEndpoints,
+  SIGNATURE_DISCLOSURE,
+  signatureInputSchema,
+} from '@semestay/contract/bookings';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
+import { Button, Card, Checkbox, ErrorNotice, FormField } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { useMe } from '@/lib/api/me';
+import { useIsOnline } from '@/lib/connectivity';
+import { playSuccessHaptic } from '@/lib/haptics';
+
+export function SignatureForm({ bookingId }: { bookingId: string }): ReactElement {
+  const profileName = useMe().data?.name;
+  const isOnline = useIsOnline();
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: signatureInputSchema,
+    defaultValues: { typedName: '', consent: false },
+    onSubmit: async (signature) => {
+      await sendBookingCommand(bookingEndpoints.signAgreement, { id: bookingId }, signature);
+      playSuccessHaptic();
+    },
+  });
+  const consent = useController({ control: form.control, name: 'consent' });
+
+  return (
+    <Card className="border-[1.5px] border-accent">
+      <FormField
+        control={form.control}
+        name="typedName"
+        label="Your full name"
+        icon="create-outline"
+        hint={profileName && `Type it as on your profile: ${profileName}`}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Checkbox
+        label="I agree to these terms"
+        description={SIGNATURE_DISCLOSURE}
+        value={consent.field.value}
+        onChange={consent.field.onChange}
+        error={consent.fieldState.error?.message}
+      />
+      <ConnectionNotice activity="Signing" />
+      <ErrorNotice error={submitError} onRetry={submit} />
+      <Button
+        label="Sign agreement"
+        isLoading={isSubmitting}
+        isDisabled={!isOnline}
+        onPress={submit}
+      />
+    </Card>
+  );
+}

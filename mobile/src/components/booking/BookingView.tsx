@@ -1,0 +1,100 @@
+import { getOtherRole, isClosedState, type Booking } from '@semestay/contract/bookings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DepositSection } from '@/components/deposit/DepositSection';
+import { DisputeSection } from '@/components/dispute/DisputeSection';
+import { StayReviews } from '@/components/reviews/StayReviews';
+import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
+import { refreshBookingQueries } from '@/lib/api/bookings';
+import { BookingActionButtons } from './BookingActionButtons';
+import { BookingMenu } from './BookingMenu';
+import { BookingPlaceRow } from './BookingPlaceRow';
+import { BookingStatusBadge } from './BookingStatusBadge';
+import { Deadline } from './Deadline';
+import { EscrowProgress } from './EscrowProgress';
+import { MoneySection } from './MoneySection';
+import { PairNotice } from './PairNotice';
+import { PersonRow } from './PersonRow';
+import { RentSection } from './RentSection';
+import { Timeline } from './Timeline';
+import { useBookingActions } from './useBookingActions';
+
+function StatusSummary({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <View role="group" aria-label="Booking status" className="gap-4 pb-1">
+      <View aria-live="polite" className="gap-2">
+        <BookingStatusBadge status={booking.status} />
+        <AppText variant="title">{booking.status.sentence}</AppText>
+      </View>
+      <EscrowProgress booking={booking} />
+      <Deadline booking={booking} />
+    </View>
+  );
+}
+
+function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
+  const { counterpart, address, note, state } = booking;
+  return (
+    <Card>
+      <BookingPlaceRow
+        booking={booking}
+        onPress={() => router.push(`/listing/${booking.listingId}`)}
+      />
+      {address && (
+        <View className="flex-row gap-2">
+          <Icon name="location" size={18} color="accent" />
+          <AppText selectable variant="label" className="flex-1 font-medium">
+            {address}
+          </AppText>
+        </View>
+      )}
+      <Divider />
+      <PersonRow
+        person={counterpart}
+        description={`Your ${getOtherRole(booking.role)}`}
+        onPress={() => router.push(`/person/${counterpart.id}`)}
+      />
+      {state === 'requested' && note ? (
+        <AppText color="muted">Note with the request: “{note}”</AppText>
+      ) : null}
+      <Button
+        label="Message"
+        icon="chatbubble"
+        variant="soft"
+        size="small"
+        onPress={() => router.push(`/chat/${booking.threadId}`)}
+      />
+    </Card>
+  );
+}
+
+export function BookingView({ booking }: { booking: Booking }): ReactElement {
+  const { startAction, confirmSheet } = useBookingActions(booking);
+  const hasRent = !isClosedState(booking.state) || booking.stayEndedAt !== null;
+
+  return (
+    <>
+      <ScrollBody
+        onRefresh={refreshBookingQueries}
+        footer={
+          booking.mainAction && (
+            <BookingActionButtons booking={booking} size="regular" onAction={startAction} />
+          )
+        }
+      >
+        <StatusSummary booking={booking} />
+        <PairNotice booking={booking} />
+        <DisputeSection booking={booking} />
+        <DepositSection booking={booking} />
+        {booking.stayEndedAt && <StayReviews booking={booking} />}
+        <PlaceAndPerson booking={booking} />
+        <MoneySection booking={booking} />
+        {hasRent && <RentSection booking={booking} />}
+        <Timeline booking={booking} />
+        <BookingMenu booking={booking} onAction={startAction} />
+      </ScrollBody>
+      {confirmSheet}
+    </>
+  );
+}

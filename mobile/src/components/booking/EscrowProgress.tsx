@@ -1,0 +1,47 @@
+import type { BookingState, BookingSummary } from '@semestay/contract/bookings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui';
+
+const stepLabels = ['Accepted', 'Signed', 'In escrow', 'Released'];
+
+const reachedStepCounts: Partial<Record<BookingState, number>> = {
+  requested: 0,
+  accepted: 1,
+  signed: 2,
+  paid_escrow: 3,
+  disputed: 3,
+  moved_in: 4,
+  released: 4,
+};
+
+/** The way from a request to the release of the first payment. Hidden once a booking is over. */
+export function EscrowProgress({ booking }: { booking: BookingSummary }): ReactElement | null {
+  const reachedStepCount = reachedStepCounts[booking.state];
+  if (reachedStepCount === undefined || booking.stayEndedAt) return null;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${reachedStepCount} of ${stepLabels.length} steps reached: ${stepLabels.join(', ')}`}
+      className="flex-row flex-wrap gap-x-1 gap-y-2"
+    >
+      {stepLabels.map((label, index) => {
+        const isReached = index < reachedStepCount;
+        return (
+          <View key={label} className="min-w-[23%] grow gap-1.5">
+            <View className={`h-1.5 rounded-full ${isReached ? 'bg-good' : 'bg-hairline'}`} />
+            <AppText
+              variant="caption"
+              color={isReached ? 'good' : 'muted'}
+              className={isReached ? 'font-bold' : ''}
+            >
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

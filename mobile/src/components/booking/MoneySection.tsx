@@ -1,0 +1,63 @@
+import { getFirstPaymentCents, type Booking } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, KeyValueRow, Section } from '@/components/ui';
+import { tones, type Tone } from '@/theme/tones';
+
+interface Balance {
+  label: string;
+  cents: number;
+  tone: Tone;
+}
+
+function listBalances({ money, role }: Booking): Balance[] {
+  const provider = role === 'provider' ? 'you' : 'the provider';
+  const tenant = role === 'tenant' ? 'you' : 'the tenant';
+  const balances: Balance[] = [
+    { label: 'In escrow', cents: money.escrowCents, tone: 'good' },
+    { label: `Owed to ${provider}`, cents: money.owedToProviderCents, tone: 'caution' },
+    { label: `Paid out to ${provider}`, cents: money.paidOutCents, tone: 'neutral' },
+    { label: `On its way to ${tenant}`, cents: money.owedToTenantCents, tone: 'accent' },
+    { label: `Refunded to ${tenant}`, cents: money.refundedCents, tone: 'note' },
+  ];
+  return balances.filter(({ cents }) => cents > 0);
+}
+
+function describeUnpaidBooking(booking: Booking): string {
+  if (!booking.actions.includes('cancel')) return 'Nothing was paid.';
+  const amount = formatMoney(getFirstPaymentCents(booking));
+  return `Nothing has been paid yet. Once you have both signed, the first month and the deposit, ${amount} in all, go into escrow.`;
+}
+
+/** The booking's ledger balances. */
+export function MoneySection({ booking }: { booking: Booking }): ReactElement {
+  const balances = listBalances(booking);
+  if (balances.length === 0) {
+    return (
+      <Section title="Where the money is">
+        <AppText color="muted">{describeUnpaidBooking(booking)}</AppText>
+      </Section>
+    );
+  }
+
+  return (
+    <Section title="Where the money is">
+      <Card role="group" aria-label="Where the money is">
+        <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
+          {balances.map(({ label, cents, tone }) => (
+            <View key={label} className={tones[tone].solidClass} style={{ flexGrow: cents }} />
+          ))}
+        </View>
+        {balances.map(({ label, cents, tone }) => (
+          <View key={label} className="flex-row items-center gap-2">
+            <View className={`h-2.5 w-2.5 rounded-full ${tones[tone].solidClass}`} />
+            <View className="flex-1">
+              <KeyValueRow label={label} value={formatMoney(cents)} />
+            </View>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import { bookingActionRules, bookingEndpoints, type Booking } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Card,
+  Divider,
+  KeyValueRow,
+  Section,
+  showErrorToast,
+  SwitchRow,
+} from '@/components/ui';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { RentScheduleRows } from './RentScheduleRows';
+
+const installmentGroups = [
+  { status: 'paid', label: 'Paid', tone: 'good', icon: 'checkmark-circle' },
+  { status: 'due', label: 'Due now', tone: 'caution', icon: 'time' },
+  { status: 'upcoming', label: 'Upcoming', tone: 'neutral', icon: 'calendar' },
+] as const;
+
+function getInstallmentStatus(booking: Booking, dueDate: string): 'paid' | 'due' | 'upcoming' {
+  const { paidDueDates, amountDue, today } = booking;
+  if (paidDueDates.includes(dueDate)) return 'paid';
+  return amountDue && (dueDate === amountDue.dueDate || dueDate <= today) ? 'due' : 'upcoming';
+}
+
+function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
+  const change = useMutation({
+    mutationFn: (autoPay: boolean) =>
+      sendBookingCommand(bookingEndpoints.setAutoPay, { id: booking.id }, { autoPay }),
+    onError: showErrorToast,
+    scope: { id: `auto-pay:${booking.id}` },
+  });
+  const isOn = change.isPending ? change.variables : booking.autoPay;
+
+  return (
+    <SwitchRow
+      label={bookingActionRules.set_auto_pay.label}
+      description={
+        isOn
+          ? 'Each month is charged on its date.'
+          : 'We’ll tell you when rent is due, and you pay it here.'
+      }
+      value={isOn}
+      onChange={change.mutate}
+    />
+  );
+}
+
+export function RentSection({ booking }: { booking: Booking }): ReactElement {
+  const terms = `${formatMoney(booking.rentCents)} a month, with a ${formatMoney(booking.depositCents)} deposit`;
+  return (
+    <Section title="Rent" description={terms}>
+      <Card role="group" aria-label="Rent schedule">
+        {installmentGroups.map(({ status, ...badge }) => {
+          const schedule = booking.schedule.filter(
+            ({ dueDate }) => getInstallmentStatus(booking, dueDate) === status,
+          );
+          if (schedule.length === 0) return null;
+          return (
+            <View key={status} role="group" aria-label={badge.label} className="gap-3">
+              <Badge {...badge} />
+              <RentScheduleRows schedule={schedule} />
+              <Divider />
+            </View>
+          );
+        })}
+        <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} isTotal />
+      </Card>
+      {booking.actions.includes('set_auto_pay') && booking.schedule.length > 1 && (
+        <Card className="py-1">
+          <AutoPaySwitch booking={booking} />
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,89 @@
+import { ESCROW_PROMISE, type AmountDue, type Booking } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import { useState, type ReactElement } from 'react';
+import { BookingPlaceRow } from '@/components/booking/BookingPlaceRow';
+import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
+import { Deadline } from '@/components/booking/Deadline';
+import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
+import { Button, Card, Notice, ScrollBody, Section } from '@/components/ui';
+import { useServerInfo } from '@/lib/api/server-info';
+import { useIsOnline } from '@/lib/connectivity';
+import { AmountDueCard } from './AmountDueCard';
+import { PaymentSheet } from './PaymentSheet';
+
+interface CheckoutViewProps {
+  booking: Booking;
+  amountDue: AmountDue;
+}
+
+function LaterPayments({ booking, amountDue }: CheckoutViewProps): ReactElement | null {
+  const schedule = booking.schedule.filter(({ dueDate }) => dueDate > amountDue.dueDate);
+  if (schedule.length === 0) return null;
+  const description = booking.autoPay
+    ? 'Charged automatically on each date. You can switch that off on your booking.'
+    : 'You pay each one yourself when it is due.';
+  return (
+    <Section title="Later payments" description={description}>
+      <Card>
+        <RentScheduleRows schedule={schedule} />
+      </Card>
+    </Section>
+  );
+}
+
+export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactElement {
+  const paymentMode = useServerInfo().data?.paymentMode;
+  const isOnline = useIsOnline();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isFirstPayment = amountDue.dueDate === booking.startDate;
+
+  const footer = (
+    <>
+      <ConnectionNotice activity="Paying" />
+      {paymentMode === 'not_set_up' && (
+        <Notice
+          tone="caution"
+          message="Payments are not set up yet, so you can’t pay here. Never pay outside the app."
+        />
+      )}
+      <Button
+        label={
+          isFirstPayment && amountDue.hasFailed
+            ? 'Try again'
+            : `Pay ${formatMoney(amountDue.amountCents)}`
+        }
+        isDisabled={!isOnline || paymentMode === 'not_set_up'}
+        onPress={() => setIsSheetOpen(true)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScrollBody footer={footer}>
+        {amountDue.hasFailed && <Notice tone="bad" message={booking.status.sentence} />}
+        <BookingPlaceRow booking={booking} />
+        <AmountDueCard amountDue={amountDue} isFirstPayment={isFirstPayment} />
+        {isFirstPayment && (
+          <>
+            <Notice
+              tone="good"
+              icon="shield-checkmark"
+              title="You’re protected"
+              message={ESCROW_PROMISE}
+            />
+            <Deadline booking={booking} />
+          </>
+        )}
+        <LaterPayments booking={booking} amountDue={amountDue} />
+      </ScrollBody>
+      <PaymentSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        bookingId={booking.id}
+        amountCents={amountDue.amountCents}
+        isTestMode={paymentMode === 'test'}
+      />
+    </>
+  );
+}

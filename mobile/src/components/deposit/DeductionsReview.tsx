@@ -1,0 +1,92 @@
+import { bookingEndpoints, statementInputSchema, type Booking } from '@semestay/contract/bookings';
+import { useState, type ReactElement } from 'react';
+import { returnToBooking } from '@/components/booking/BookingScreen';
+import { Deadline } from '@/components/booking/Deadline';
+import { getCounterpartName } from '@/components/booking/party-names';
+import {
+  AppText,
+  Button,
+  ConfirmSheet,
+  ErrorNotice,
+  FormField,
+  ScrollBody,
+  Sheet,
+  type SheetControlProps,
+} from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { DepositSection } from './DepositSection';
+import { RoomPhotosLink } from './RoomPhotosLink';
+
+function ContestSheet({
+  bookingId,
+  ...sheetProps
+}: SheetControlProps & { bookingId: string }): ReactElement {
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: statementInputSchema,
+    defaultValues: { details: '' },
+    onSubmit: async (statement) => {
+      await sendBookingCommand(bookingEndpoints.contestDeductions, { id: bookingId }, statement);
+      returnToBooking(bookingId);
+    },
+  });
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Contest the deductions"
+      footer={<Button label="Send to support" isLoading={isSubmitting} onPress={submit} />}
+    >
+      <AppText color="muted">
+        Support reads your side, looks at the room photos and decides how much you get back.
+      </AppText>
+      <FormField
+        control={form.control}
+        name="details"
+        label="Why do you disagree?"
+        kind="multiline"
+      />
+      <ErrorNotice error={submitError} onRetry={submit} />
+    </Sheet>
+  );
+}
+
+export function DeductionsReview({ booking }: { booking: Booking }): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'accept' | 'contest' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  async function acceptDeductions(): Promise<void> {
+    await sendBookingCommand(bookingEndpoints.acceptDeductions, { id: booking.id });
+    returnToBooking(booking.id);
+  }
+
+  const footer = (
+    <>
+      <Button label="Accept deductions" onPress={() => setOpenSheet('accept')} />
+      <Button
+        label="Contest deductions"
+        variant="outline"
+        size="small"
+        onPress={() => setOpenSheet('contest')}
+      />
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <AppText color="muted">{booking.status.sentence}</AppText>
+      <DepositSection booking={booking} />
+      <Deadline booking={booking} />
+      <RoomPhotosLink bookingId={booking.id} />
+      <ConfirmSheet
+        isOpen={openSheet === 'accept'}
+        onClose={closeSheet}
+        title="Accept the deductions?"
+        message={`${getCounterpartName(booking)} keeps the deducted amount, and you can’t contest it afterwards.`}
+        confirmLabel="Yes, accept"
+        onConfirm={acceptDeductions}
+      />
+      <ContestSheet isOpen={openSheet === 'contest'} onClose={closeSheet} bookingId={booking.id} />
+    </ScrollBody>
+  );
+}

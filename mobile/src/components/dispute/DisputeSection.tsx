@@ -1,0 +1,88 @@
+import {
+  disputeReasonLabels,
+  getFirstPaymentCents,
+  type Booking,
+} from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getCounterpartName } from '@/components/booking/party-names';
+import { PhotoThumbnails } from '@/components/room-photos/PhotoThumbnails';
+import { AppText, Card, IconTile, Section, type IconName } from '@/components/ui';
+import { formatInstantInZone } from '@/lib/format-instant';
+import type { Tone } from '@/theme/tones';
+
+interface StatementProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  byline: string;
+  text: string | null;
+  photos?: string[];
+}
+
+function Statement({ icon, tone, title, byline, text, photos = [] }: StatementProps): ReactElement {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} tone={tone} />
+        <View className="flex-1">
+          <AppText className="font-bold">{title}</AppText>
+          <AppText variant="caption" color="muted">
+            {byline}
+          </AppText>
+        </View>
+      </View>
+      {text ? <AppText>{text}</AppText> : null}
+      <PhotoThumbnails urls={photos} />
+    </Card>
+  );
+}
+
+/** The ruling first, then the tenant's report and the provider's reply. */
+export function DisputeSection({ booking }: { booking: Booking }): ReactElement | null {
+  const { dispute, role, timeZone } = booking;
+  if (!dispute) return null;
+  const { reply, ruling } = dispute;
+  const tenantName = role === 'tenant' ? 'You' : getCounterpartName(booking);
+  const providerName = role === 'provider' ? 'You' : getCounterpartName(booking);
+  const amount = formatMoney(getFirstPaymentCents(booking));
+  const formatByline = (author: string, at: string): string =>
+    `${author} · ${formatInstantInZone(at, timeZone)}`;
+
+  return (
+    <Section title="Problem report">
+      {ruling && (
+        <Statement
+          icon="help-buoy"
+          tone="note"
+          title={
+            ruling.outcome === 'refunded'
+              ? `${amount} goes back to the tenant`
+              : `${amount} is released to the provider`
+          }
+          byline={formatByline('Support', ruling.at)}
+          text={ruling.note}
+        />
+      )}
+      <Statement
+        icon="flag"
+        tone="caution"
+        title={disputeReasonLabels[dispute.reason]}
+        byline={formatByline(tenantName, dispute.openedAt)}
+        text={dispute.details}
+        photos={dispute.photos}
+      />
+      {reply && (
+        <Statement
+          icon="chatbox"
+          tone="neutral"
+          title="Reply"
+          byline={formatByline(providerName, reply.at)}
+          text={reply.details}
+          photos={reply.photos}
+        />
+      )}
+    </Section>
+  );
+}

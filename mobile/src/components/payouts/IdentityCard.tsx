@@ -1,0 +1,91 @@
+import type { IdentityStatus, PayoutSummary } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorNotice,
+  IconTile,
+  Notice,
+  type IconName,
+} from '@/components/ui';
+import { useServerInfo } from '@/lib/api/server-info';
+import type { Tone } from '@/theme/tones';
+import { useIdentityCheck } from './useIdentityCheck';
+
+interface StatusContent {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+const contentByStatus: Record<IdentityStatus, StatusContent> = {
+  none: {
+    icon: 'id-card',
+    tone: 'caution',
+    title: 'Identity not verified',
+    message: 'Every provider passes one identity check before any payout.',
+  },
+  pending: {
+    icon: 'hourglass',
+    tone: 'note',
+    title: 'Checking your identity',
+    message: 'This page updates as soon as the check is done.',
+  },
+  failed: {
+    icon: 'alert-circle',
+    tone: 'bad',
+    title: 'We couldn’t verify you',
+    message: 'Check that your profile name matches your ID, then start again.',
+  },
+  verified: {
+    icon: 'shield-checkmark',
+    tone: 'good',
+    title: 'Identity verified',
+    message: 'Payouts go out as they fall due.',
+  },
+};
+
+export function IdentityCard({ summary }: { summary: PayoutSummary }): ReactElement {
+  const { idStatus, heldCents } = summary;
+  const { icon, tone, title, message } = contentByStatus[idStatus];
+  const identityCheck = useIdentityCheck(idStatus);
+  const hasIdentityChecks = useServerInfo().data?.hasIdentityChecks ?? true;
+  const canStart = idStatus === 'none' || idStatus === 'failed';
+
+  return (
+    <Card>
+      <View aria-live="polite" className="flex-row items-center gap-3">
+        <IconTile icon={icon} tone={tone} />
+        <View className="flex-1 gap-0.5">
+          <AppText className="font-bold">{title}</AppText>
+          <AppText variant="label" color="muted" className="font-regular">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {heldCents > 0 && idStatus !== 'verified' && (
+        <Notice
+          tone="caution"
+          icon="pause-circle"
+          message={`${formatMoney(heldCents)} is held for you. It is paid out as soon as your identity is verified.`}
+        />
+      )}
+      {canStart && !hasIdentityChecks && (
+        <Notice message="Identity checks are not set up yet, so payouts stay held for now." />
+      )}
+      <ErrorNotice error={identityCheck.error} />
+      {canStart && hasIdentityChecks && (
+        <Button
+          label="Verify identity"
+          size="small"
+          isLoading={identityCheck.isPending}
+          onPress={identityCheck.mutate}
+        />
+      )}
+    </Card>
+  );
+}

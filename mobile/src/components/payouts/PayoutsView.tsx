@@ -1,0 +1,48 @@
+import { PAYOUT_DELAY_DAYS, type PayoutSummary } from '@semestay/contract/bookings';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState, PagedList, SegmentedTabs } from '@/components/ui';
+import { usePayouts, type PayoutGroup } from '@/lib/api/payouts';
+import { BalanceCard } from './BalanceCard';
+import { IdentityCard } from './IdentityCard';
+import { PayoutCard } from './PayoutCard';
+import { PayoutChart } from './PayoutChart';
+
+const tabs = [
+  { value: 'upcoming', label: 'Schedule' },
+  { value: 'history', label: 'History' },
+] as const;
+
+export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactElement {
+  const [group, setGroup] = useState<PayoutGroup>('upcoming');
+  const query = usePayouts(group);
+
+  const header = (
+    <>
+      <IdentityCard summary={summary} />
+      <BalanceCard summary={summary} />
+      <PayoutChart months={summary.months} />
+      <View className="-mx-4 -mt-2">
+        <SegmentedTabs tabs={tabs} value={group} onChange={setGroup} />
+      </View>
+    </>
+  );
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      getKey={(payout) => payout.id}
+      renderItem={(payout) => <PayoutCard payout={payout} />}
+      empty={
+        <EmptyState
+          illustration="wallet"
+          title={group === 'upcoming' ? 'No payouts scheduled' : 'No payouts yet'}
+          message={`Your first payout comes when a tenant moves in. After that, rent is paid out ${PAYOUT_DELAY_DAYS} days after each monthly charge.`}
+          action={{ label: 'Go to My Listings', onPress: () => router.dismissTo('/my-listings') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { IdentityStatus } from '@semestay/contract/bookings';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { refreshBookingQueries } from '@/lib/api/bookings';
+import { meKey } from '@/lib/api/me';
+import { queryClient } from '@/lib/api/query-client';
+import { useServices } from '@/lib/services';
+
+const POLL_INTERVAL_MS = 3000;
+
+/** The identity status shows in the payout summary, on bookings and on the profile. */
+async function refreshIdentityQueries(): Promise<void> {
+  await Promise.all([refreshBookingQueries(), queryClient.invalidateQueries({ queryKey: meKey })]);
+}
+
+/** Polls the IdentityService while `idStatus` is pending. The returned mutation starts a check. */
+export function useIdentityCheck(
+  idStatus: IdentityStatus,
+): UseMutationResult<IdentityStatus, Error, void> {
+  const { identityService } = useServices();
+
+  useQuery({
+    queryKey: ['identity-status'],
+    queryFn: async () => {
+      const status = await identityService.status();
+      if (status !== 'pending') await refreshIdentityQueries();
+      return status;
+    },
+    enabled: idStatus === 'pending',
+    refetchInterval: POLL_INTERVAL_MS,
+    meta: { persist: false },
+  });
+
+  return useMutation({
+    mutationFn: () => identityService.start(),
+    onSuccess: refreshIdentityQueries,
+  });
+}

@@ -1,0 +1,43 @@
+import { bookingEndpoints, bookingLimits, type ConditionPhase } from '@semestay/contract/bookings';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { PhotoUploadGrid } from '@/components/photos/PhotoUploadGrid';
+import { DiscardGuard, ErrorNotice } from '@/components/ui';
+import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { SendPhotosButton } from './SendPhotosButton';
+
+interface RoomPhotoUploaderProps {
+  bookingId: string;
+  phase: ConditionPhase;
+}
+
+export function RoomPhotoUploader({ bookingId, phase }: RoomPhotoUploaderProps): ReactElement {
+  const uploads = usePhotoUploads({ maxCount: bookingLimits.photoCount });
+  const save = useMutation({
+    mutationFn: () =>
+      sendBookingCommand(
+        bookingEndpoints.addConditionPhotos,
+        { id: bookingId },
+        { phase, photos: uploads.urls },
+      ),
+    onSuccess: () => uploads.resetPhotos(),
+  });
+  const hasPickedPhotos = uploads.photos.length > 0;
+
+  return (
+    <>
+      <PhotoUploadGrid uploads={uploads} />
+      <ErrorNotice error={save.error} />
+      {hasPickedPhotos && (
+        <SendPhotosButton
+          uploads={uploads}
+          label="Save to the record"
+          isLoading={save.isPending}
+          onPress={save.mutate}
+        />
+      )}
+      <DiscardGuard isDirty={hasPickedPhotos} />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button, FieldError } from '@/components/ui';
+import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+
+interface SendPhotosButtonProps extends ComponentProps<typeof Button> {
+  uploads: PhotoUploads;
+}
+
+/** Stays disabled until every picked photo is uploaded, so that no evidence is dropped silently. */
+export function SendPhotosButton({
+  uploads,
+  label,
+  ...buttonProps
+}: SendPhotosButtonProps): ReactElement {
+  const { isUploading, hasFailed } = uploads;
+  return (
+    <>
+      {hasFailed && <FieldError message="Retry or remove the photo that didn’t upload." />}
+      <Button
+        {...buttonProps}
+        label={isUploading ? 'Uploading photos…' : label}
+        isDisabled={isUploading || hasFailed}
+      />
+    </>
+  );
+}

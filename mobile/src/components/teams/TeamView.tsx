@@ -1,0 +1,53 @@
+import type { Team } from '@semestay/contract/teams';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState, PagedList, ScrollBody, Section } from '@/components/ui';
+import { useTeamListings } from '@/lib/api/teams';
+import { navigateBack } from '@/lib/navigation';
+import { LeaveTeamButton } from './LeaveTeamButton';
+import { TeamCard } from './TeamCard';
+import { TeamListingCard } from './TeamListingCard';
+
+export function TeamView({ team }: { team: Team }): ReactElement {
+  const listingsQuery = useTeamListings(team.id);
+  const teamCard = (
+    <TeamCard team={team} onPress={() => router.navigate(`/person/${team.teammate.id}`)}>
+      <LeaveTeamButton team={team} onLeft={() => navigateBack('/teams')} />
+    </TeamCard>
+  );
+
+  if (team.status !== 'active') {
+    return (
+      <ScrollBody>
+        {teamCard}
+        <EmptyState
+          illustration="people"
+          title="Almost a team"
+          message="Once the invitation is accepted, the places you both saved show here."
+        />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <PagedList
+      query={listingsQuery}
+      header={
+        <>
+          {teamCard}
+          <Section title="Places you both saved" />
+        </>
+      }
+      getKey={(listing) => listing.id}
+      renderItem={(listing) => <TeamListingCard listing={listing} teamId={team.id} />}
+      empty={
+        <EmptyState
+          illustration="heart"
+          title="None in common yet"
+          message="Keep swiping. A place shows here as soon as you have both saved it."
+          action={{ label: 'Find places', onPress: () => router.dismissTo('/') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { Agreement, BookingRole } from '@semestay/contract/bookings';
+import { formatInstantInZone } from '../format-instant';
+import { buildDocumentHtml, type DocumentSection } from './document-html';
+
+export interface Signature {
+  role: BookingRole;
+  accountId: string;
+  partyName: string;
+  signedName: string | null;
+  signedAt: string | null;
+}
+
+export function parseAgreementText(bodyText: string): DocumentSection[] {
+  return bodyText.split('\n\n').map((block) => {
+    const [heading = '', ...lines] = block.split('\n');
+    return { heading, text: lines.join('\n') };
+  });
+}
+
+export function getSignature(agreement: Agreement, role: BookingRole): Signature {
+  return {
+    role,
+    accountId: agreement[`${role}Id`],
+    partyName: agreement.terms[`${role}Name`],
+    signedName: agreement[`${role}SignedName`],
+    signedAt: agreement[`${role}SignedAt`],
+  };
+}
+
+function buildSignatureSection(
+  agreement: Agreement,
+  role: BookingRole,
+  timeZone: string,
+): DocumentSection {
+  const { accountId, signedName, signedAt } = getSignature(agreement, role);
+  const heading = `Electronic signature of the ${role}`;
+  if (!signedName || !signedAt) return { heading, text: 'Not signed.' };
+  return {
+    heading,
+    rows: [
+      ['Typed name', signedName],
+      ['Signed at', `${formatInstantInZone(signedAt, timeZone)} (${signedAt})`],
+      ['Account', accountId],
+      ['SHA-256 of the text', agreement.bodySha256],
+    ],
+  };
+}
+
+export function buildAgreementHtml(agreement: Agreement, timeZone: string): string {
+  return buildDocumentHtml(`Semestay agreement, ${agreement.terms.listingTitle}`, [
+    ...parseAgreementText(agreement.bodyText),
+    buildSignatureSection(agreement, 'tenant', timeZone),
+    buildSignatureSection(agreement, 'provider', timeZone),
+  ]);
+}

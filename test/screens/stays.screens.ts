@@ -1,0 +1,170 @@
+import type { Page } from '@playwright/test';
+import { pickDate } from '../journeys/app-actions';
+import { createBooking, type BookingFixture } from '../support/bookings';
+import { createListing, uploadPhoto } from '../support/listings';
+import { createEndedStay } from '../support/reviews';
+import type { TestServer } from '../support/test-server';
+import { createUser } from '../support/users';
+import { defineScreens } from './define-screens';
+
+type BookingOptions = Parameters<typeof createBooking>[1];
+type CreateFixture = (server: TestServer) => Promise<BookingFixture>;
+
+const LONG_TITLE =
+  'Bright corner room in a renovated Victorian house, five minutes from the Diag 🌳';
+const LONG_NAME = 'Александра Константиновна Преображенская';
+
+function pressButton(name: string | RegExp) {
+  return (page: Page) => page.getByRole('button', { name }).click();
+}
+
+/** Opens `route`, with `:id` standing for the booking, as one party of a new fixture. */
+function openAs(
+  role: 'tenant' | 'provider',
+  route: string,
+  source: BookingOptions | CreateFixture,
+) {
+  return async (server: TestServer) => {
+    const fixture = await (typeof source === 'function'
+      ? source(server)
+      : createBooking(server, source));
+    return { user: fixture[role], path: route.replace(':id', fixture.id) };
+  };
+}
+
+async function openRequest(server: TestServer) {
+  const provider = await createUser(server);
+  const listing = await createListing(provider, { photos: [await uploadPhoto(provider)] });
+  return { user: await createUser(server), path: `/listing/${listing.id}/request` };
+}
+
+async function openApplicants(server: TestServer) {
+  const provider = await createUser(server, { quiz: Array(8).fill(3) });
+  const listing = await createListing(provider, { title: LONG_TITLE, spotsTotal: 3 });
+  await createBooking(server, { provider, listing });
+  const student = await createUser(server, {
+    name: LONG_NAME,
+    confirmedSchool: 'University of Michigan',
+    quiz: Array(8).fill(4),
+  });
+  await student.post('/bookings', {
+    listingId: listing.id,
+    startDate: '2027-06-01',
+    endDate: '2027-12-20',
+    note: 'I’m on exchange for the summer and fall. Tidy, and mostly at the library.',
+  });
+  return { user: provider, path: `/listing/${listing.id}/applicants` };
+}
+
+async function createDispute(server: TestServer) {
+  const fixture = await createBooking(server, { state: 'paid_escrow', startDate: '2027-04-01' });
+  const photos = [await uploadPhoto(fixture.tenant), await uploadPhoto(fixture.tenant)];
+  await fixture.tenant.post(`${fixture.path}/condition-photos`, { phase: 'move_in', photos });
+  await fixture.tenant.post(`${fixture.path}/dispute`, {
+    reason: 'not_as_described',
+    details: 'The room has no window.',
+    photos,
+  });
+  return fixture;
+}
+
+async function createDeductions(server: TestServer) {
+  const fixture = await createEndedStay(server);
+  await fixture.provider.post(`${fixture.path}/deposit/return`, {
+    deductions: [{ description: 'Broken desk lamp', amountCents: 45_50 }],
+  });
+  return fixture;
+}
+
+defineScreens([
+  {
+    name: 'stays-empty',
+    setup: async (server) => ({ user: await createUser(server), path: '/stays' }),
+  },
+  {
+    name: 'payouts-empty',
+    setup: async (server) => ({ user: await createUser(server), path: '/payouts' }),
+  },
+  {
+    name: 'request',
+    hasQueryStates: true,
+    setup: openRequest,
+    steps: async (page) => {
+      await pickDate(page, '2027-05-15');
+      await pickDate(page, '2027-08-20');
+    },
+  },
+  { name: 'applicants', hasQueryStates: true, setup: openApplicants },
+  {
+    name: 'applicants-empty',
+    setup: openApplicants,
+    steps: (page) => page.getByRole('tab', { name: 'Accepted' }).click(),
+  },
+  {
+    name: 'agreement',
+    hasQueryStates: true,
+    setup: openAs('tenant', '/booking/:id/agreement', { state: 'agreement_sent' }),
+  },
+  {
+    name: 'agreement-locked',
+    setup: openAs('tenant', '/booking/:id/agreement', { state: 'signed' }),
+  },
+  { name: 'checkout', setup: openAs('tenant', '/booking/:id/checkout', { state: 'signed' }) },
+  {
+    name: 'checkout-payment-sheet',
+    setup: openAs('tenant', '/booking/:id/checkout', { state: 'signed' }),
+    steps: pressButton(/^Pay /),
+  },
+  {
+    name: 'stays',
+    hasQueryStates: true,
+    setup: openAs('tenant', '/stays', {
+      state: 'paid_escrow',
+      startDate: '2027-04-01',
+      listingOverrides: { title: LONG_TITLE },
+    }),
+  },
+  {
+    name: 'booking-escrow',
+    hasQueryStates: true,
+    setup: openAs('tenant', '/booking/:id', { state: 'paid_escrow', startDate: '2027-04-01' }),
+  },
+  {
+    name: 'booking-cancel-sheet',
+    setup: openAs('tenant', '/booking/:id', { state: 'paid_escrow' }),
+    steps: pressButton('Cancel booking'),
+  },
+  {
+    name: 'report-problem',
+    setup: openAs('tenant', '/booking/:id/report', {
+      state: 'paid_escrow',
+      startDate: '2027-04-01',
+    }),
+  },
+  { name: 'dispute-reply', setup: openAs('provider', '/booking/:id/reply', createDispute) },
+  { name: 'room-photos', setup: openAs('provider', '/booking/:id/photos', createDispute) },
+  { name: 'end-stay', setup: openAs('tenant', '/booking/:id/end', { state: 'released' }) },
+  { name: 'receipts', setup: openAs('tenant', '/booking/:id/receipts', { state: 'released' }) },
+  {
+    name: 'payouts',
+    hasQueryStates: true,
+    setup: openAs('provider', '/payouts', { state: 'released' }),
+  },
+  {
+    name: 'payouts-held',
+    setup: openAs('provider', '/payouts', { state: 'released', isProviderVerified: false }),
+  },
+  // These move the clock, so they come last.
+  {
+    name: 'deposit-return',
+    setup: openAs('provider', '/booking/:id/deposit', createEndedStay),
+    steps: pressButton('Add a deduction'),
+  },
+  { name: 'deposit-deductions', setup: openAs('tenant', '/booking/:id/deposit', createDeductions) },
+  { name: 'booking-ended', setup: openAs('provider', '/booking/:id', createDeductions) },
+  {
+    name: 'review',
+    setup: openAs('tenant', '/booking/:id/review', createEndedStay),
+    steps: (page) => page.getByRole('radio', { name: '4 of 5 stars' }).click(),
+  },
+]);

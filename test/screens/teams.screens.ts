@@ -1,0 +1,35 @@
+import { createListing, uploadPhoto } from '../support/listings';
+import { createTeam, saveListingForAll } from '../support/teams';
+import { createUser } from '../support/users';
+import { defineScreens } from './define-screens';
+
+defineScreens([
+  {
+    name: 'teams-empty',
+    setup: async (server) => ({ user: await createUser(server), path: '/teams' }),
+  },
+  {
+    name: 'teams',
+    hasQueryStates: true,
+    setup: async (server) => {
+      const { invitee } = await createTeam(server, { isAccepted: false });
+      return { user: invitee, path: '/teams' };
+    },
+  },
+  {
+    name: 'team',
+    hasQueryStates: true,
+    setup: async (server) => {
+      const { id, inviter, invitee } = await createTeam(server);
+      const provider = await createUser(server);
+      for (const spotsTotal of [1, 3]) {
+        const listing = await createListing(provider, {
+          spotsTotal,
+          photos: [await uploadPhoto(provider)],
+        });
+        await saveListingForAll([inviter, invitee], listing.id);
+      }
+      return { user: inviter, path: `/team/${id}` };
+    },
+  },
+]);
