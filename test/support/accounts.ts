@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { hashNewPassword } from '../../server/src/workflows/passwords/password-hashing';
 import { updatePasswordHash } from '../../server/src/queries/credentials';
-import { createApiClient } from './api-client';
+import { createApiClient, type ApiClient } from './api-client';
 import type { TestServer } from './test-server';
 import { createUser } from './users';
 
@@ -27,6 +27,10 @@ export async function signInDevice(server: TestServer, email: string | null, dev
     deviceName,
   });
   return { token, ...createApiClient(server.url, token) };
+}
+
+export async function getMeStatus(client: ApiClient) {
+  return (await client.request('GET', '/me')).status;
 }
 
 /** The code in the newest mail or SMS for `contact`. */

@@ -4,6 +4,7 @@ import {
   createUserWithPassword,
   generateEmail,
   generatePhone,
+  getMeStatus,
   NEW_PASSWORD,
   requestCode,
   signInDevice,
@@ -16,7 +17,6 @@ afterAll(server.stop);
 
 const getSignInStatus = async (contact, password = TEST_PASSWORD) =>
   (await server.api.request('POST', '/auth/login', { ...contact, password })).status;
-const getMeStatus = async (client) => (await client.request('GET', '/me')).status;
 
 describe('changing the password', () => {
   const passwords = { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD };

@@ -5,6 +5,7 @@ import {
   createUserWithPassword,
   generateEmail,
   generatePhone,
+  getMeStatus,
   getWrongCode,
   NEW_PASSWORD,
   readCode,
@@ -19,7 +20,6 @@ afterAll(server.stop);
 
 const post = (path, body) => server.api.request('POST', path, body);
 const signIn = (email, password = TEST_PASSWORD) => post('/auth/login', { email, password });
-const getMeStatus = async (client) => (await client.request('GET', '/me')).status;
 const requestReset = (contact) => requestCode(server, '/auth/reset/request', contact);
 const confirmReset = (answer, password = NEW_PASSWORD) =>
   post('/auth/reset/confirm', { ...answer, password });

@@ -21,6 +21,8 @@ export function cacheChangedUser(user: User): void {
   void queryClient.invalidateQueries();
 }
 
-export async function updateProfile(patch: ProfilePatch): Promise<void> {
-  cacheChangedUser(await callEndpoint(accountEndpoints.updateMe, { body: patch }));
+export async function updateProfile(patch: ProfilePatch): Promise<User> {
+  const user = await callEndpoint(accountEndpoints.updateMe, { body: patch });
+  cacheChangedUser(user);
+  return user;
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { emptyContactForm, signUpFormSchema } from '@/components/auth/contact-form';
+import { ContactField } from '@/components/auth/ContactField';
+import { CredentialScreen } from '@/components/auth/CredentialScreen';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { openCodeEntry } from '@/components/auth/pending-challenge';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { requestSignUp } from '@/lib/api/auth';
+
+export default function SignUpScreen(): ReactElement {
+  const schemaForm = useSchemaForm({
+    schema: signUpFormSchema,
+    defaultValues: { ...emptyContactForm, password: '' },
+    onSubmit: async (values) => openCodeEntry('/verify', await requestSignUp(values), values),
+  });
+
+  return (
+    <CredentialScreen
+      icon="person-add-outline"
+      title="Create your account"
+      description="We’ll send a code to confirm it’s you. Nobody else sees your email or number."
+      backHref="/sign-in"
+      schemaForm={schemaForm}
+      submitLabel="Send code"
+    >
+      <ContactField onSubmitEditing={() => schemaForm.form.setFocus('password')} />
+      <PasswordField isNew onSubmitEditing={schemaForm.submit} />
+    </CredentialScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CodeEntryScreen } from '@/components/auth/CodeEntryScreen';
+import { usePendingChallenge } from '@/components/auth/pending-challenge';
+import { confirmSignUp } from '@/lib/api/auth';
+
+export default function VerifyScreen(): ReactElement {
+  const challenge = usePendingChallenge();
+  if (!challenge) return <Redirect href="/sign-up" />;
+  return <CodeEntryScreen challenge={challenge} backHref="/sign-up" onConfirm={confirmSignUp} />;
+}

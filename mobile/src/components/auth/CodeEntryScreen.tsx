@@ -1,0 +1,55 @@
+import {
+  codeAnswerSchema,
+  codeRules,
+  getContactKind,
+  type CodeAnswer,
+} from '@semestay/contract/accounts';
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { ChallengeCodeField } from './ChallengeCodeField';
+import { ContactText } from './ContactText';
+import { CredentialScreen } from './CredentialScreen';
+import type { PendingChallenge } from './pending-challenge';
+
+const codeFormSchema = codeAnswerSchema.pick({ code: true });
+
+const headingsByKind = {
+  email: { icon: 'mail-open-outline', title: 'Check your email' },
+  phone: { icon: 'chatbubble-ellipses-outline', title: 'Check your texts' },
+} as const;
+
+interface CodeEntryScreenProps {
+  challenge: PendingChallenge;
+  backHref: Href;
+  onConfirm: (answer: CodeAnswer) => Promise<void>;
+}
+
+export function CodeEntryScreen({
+  challenge: { challengeId, contact },
+  backHref,
+  onConfirm,
+}: CodeEntryScreenProps): ReactElement {
+  const schemaForm = useSchemaForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    onSubmit: ({ code }) => onConfirm({ challengeId, code }),
+  });
+
+  return (
+    <CredentialScreen
+      {...headingsByKind[getContactKind(contact)]}
+      description={
+        <>
+          Enter the code we sent to <ContactText contact={contact} />. It lasts{' '}
+          {codeRules.lifetimeMinutes} minutes.
+        </>
+      }
+      backHref={backHref}
+      schemaForm={schemaForm}
+      submitLabel="Confirm"
+    >
+      <ChallengeCodeField challengeId={challengeId} onComplete={schemaForm.submit} />
+    </CredentialScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  AppText,
+  Button,
+  ErrorNotice,
+  IconButton,
+  IconTile,
+  Logo,
+  Screen,
+  ScrollBody,
+  type IconName,
+} from '@/components/ui';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
+import { isRefusal, unreachableRefusal } from '@/lib/api/errors';
+import { navigateBack } from '@/lib/navigation';
+
+interface CredentialScreenProps<Input extends FieldValues, Output> {
+  icon: IconName;
+  title: string;
+  description: ReactNode;
+  /** Without it the logo replaces the Back button. */
+  backHref?: Href;
+  schemaForm: SchemaForm<Input, Output>;
+  submitLabel: string;
+  children: ReactNode;
+}
+
+/** The frame of every form that takes a contact, a password or a code. */
+export function CredentialScreen<Input extends FieldValues, Output>({
+  icon,
+  title,
+  description,
+  backHref,
+  schemaForm: { form, submit, isSubmitting, submitError },
+  submitLabel,
+  children,
+}: CredentialScreenProps<Input, Output>): ReactElement {
+  const header = (
+    <View className="min-h-16 flex-row items-center px-4">
+      {backHref ? (
+        <IconButton icon="chevron-back" label="Back" onPress={() => navigateBack(backHref)} />
+      ) : (
+        <Logo />
+      )}
+    </View>
+  );
+  // The error is pinned with the button, where an open keyboard cannot hide it.
+  const footer = (
+    <>
+      <ErrorNotice error={submitError} />
+      <Button
+        label={isRefusal(submitError, unreachableRefusal) ? 'Try again' : submitLabel}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} header={header}>
+      <ScrollBody footer={footer}>
+        <IconTile icon={icon} size="large" />
+        <View className="gap-2 pb-2">
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="muted">{description}</AppText>
+        </View>
+        <FormProvider {...form}>{children}</FormProvider>
+      </ScrollBody>
+    </Screen>
+  );
+}

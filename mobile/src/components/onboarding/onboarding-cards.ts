@@ -1,0 +1,35 @@
+import { AgreementScene } from './AgreementScene';
+import { EscrowScene } from './EscrowScene';
+import { PlacesScene } from './PlacesScene';
+import { RoommatesScene } from './RoommatesScene';
+
+export const onboardingCards = [
+  {
+    title: 'A place for the semester',
+    message:
+      'Swipe through rooms that fit your dates. Stay a month, a summer or longer, with no year-long lease.',
+    washClass: 'bg-accent-wash',
+    CardScene: PlacesScene,
+  },
+  {
+    title: 'People you’ll like living with',
+    message:
+      'Eight quick questions show how your habits fit with theirs. When you both swipe right, you can chat.',
+    washClass: 'bg-note-wash',
+    CardScene: RoommatesScene,
+  },
+  {
+    title: 'List for free, sign in the app',
+    message:
+      'Leaving town? Post your room, sign the agreement here and get paid each month. Nobody pays a fee.',
+    washClass: 'bg-caution-wash',
+    CardScene: AgreementScene,
+  },
+  {
+    title: "You're protected",
+    message:
+      'We hold your first payment until you confirm move-in. If something is wrong, report it within 72 hours of your start date: 72 hours of silence counts as confirmation.',
+    washClass: 'bg-good-wash',
+    CardScene: EscrowScene,
+  },
+] as const;

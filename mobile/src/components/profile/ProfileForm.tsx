@@ -1,0 +1,89 @@
+import type { User } from '@semestay/contract/accounts';
+import { useState, type ReactElement } from 'react';
+import { Button, DiscardGuard, ErrorNotice, FormField, Notice, ScrollBody } from '@/components/ui';
+import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { updateProfile } from '@/lib/api/me';
+import { pickChangedFields, profileFormSchema, toProfileFormValues } from './profile-form';
+import { ProfilePhotoField } from './ProfilePhotoField';
+import { RoommateFields } from './RoommateFields';
+
+interface ProfileFormProps {
+  user: User;
+  submitLabel: string;
+  onSaved: () => void;
+}
+
+/** A screen body, for Profile Setup and for Edit profile. */
+export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): ReactElement {
+  const [savedUser, setSavedUser] = useState(user);
+  const uploads = usePhotoUploads({
+    maxCount: 1,
+    initialUrls: user.photoUrl ? [user.photoUrl] : [],
+  });
+  // The saved photo stays until its replacement has uploaded.
+  const photoUrl = uploads.photos.length > 0 ? (uploads.urls[0] ?? savedUser.photoUrl) : null;
+
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: profileFormSchema,
+    defaultValues: toProfileFormValues(user),
+    onSubmit: async (fields) => {
+      setSavedUser(await updateProfile(pickChangedFields({ ...fields, photoUrl }, savedUser)));
+      form.reset(form.getValues());
+      onSaved();
+    },
+  });
+  const { control } = form;
+  const name = form.watch('name');
+  const isDirty = form.formState.isDirty || photoUrl !== savedUser.photoUrl;
+  const willResetIdCheck = user.badges.idVerified && name.trim() !== user.name;
+
+  const footer = (
+    <>
+      <ErrorNotice error={submitError} />
+      <Button
+        label={submitLabel}
+        isLoading={isSubmitting}
+        isDisabled={uploads.isUploading}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <ProfilePhotoField name={name} uploads={uploads} />
+      <FormField
+        control={control}
+        name="name"
+        label="Full name"
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        hint="As on your ID. You’ll sign agreements with it."
+      />
+      {willResetIdCheck && (
+        <Notice
+          tone="caution"
+          message="A new name removes your ID badge, and payouts are held until you verify again."
+        />
+      )}
+      <RoommateFields control={control} />
+      <FormField
+        control={control}
+        name="school"
+        label="School (optional)"
+        icon="school-outline"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="bio"
+        kind="multiline"
+        label="Bio (optional)"
+        placeholder="What you study or do, and what you’re like to live with"
+      />
+      <DiscardGuard isDirty={isDirty && !isSubmitting} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,42 @@
+import { profileSchema, type ProfilePatch, type User } from '@semestay/contract/accounts';
+import { formatAmountInput, typedAmountSchema } from '@semestay/contract/core';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+const optionalAmountSchema = z
+  .string()
+  .transform((typed) => typed.trim() || null)
+  .pipe(typedAmountSchema.nullable());
+
+export const profileFormSchema = profileSchema
+  .omit({ quiz: true, photoUrl: true, roommateBudgetCents: true })
+  .extend({ roommateBudget: optionalAmountSchema })
+  .transform(({ roommateBudget, ...fields }): ProfilePatch => ({
+    ...fields,
+    school: fields.school || null,
+    roommateBudgetCents: roommateBudget,
+  }));
+
+type ProfileFormValues = z.input<typeof profileFormSchema>;
+export type ProfileFormControl = Control<ProfileFormValues, unknown, ProfilePatch>;
+
+export function toProfileFormValues(user: User): ProfileFormValues {
+  const budgetCents = user.roommateBudgetCents;
+  return {
+    name: user.name,
+    school: user.school ?? '',
+    bio: user.bio,
+    lookingForRoommates: user.lookingForRoommates,
+    roommateCity: user.roommateCity,
+    roommateFrom: user.roommateFrom,
+    roommateTo: user.roommateTo,
+    roommateBudget: budgetCents === null ? '' : formatAmountInput(budgetCents),
+  };
+}
+
+/** Sending only these keeps a form that opened on cached data from undoing newer edits. */
+export function pickChangedFields(patch: ProfilePatch, user: User): ProfilePatch {
+  return Object.fromEntries(
+    Object.entries(patch).filter(([field, value]) => value !== user[field as keyof ProfilePatch]),
+  );
+}

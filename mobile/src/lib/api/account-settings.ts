@@ -1,0 +1,76 @@
+import {
+  accountEndpoints,
+  type Challenge,
+  type CodeAnswer,
+  type DeletionBlocker,
+  type DeviceSession,
+} from '@semestay/contract/accounts';
+import type { EndpointBody, Page } from '@semestay/contract/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { clearOutbox } from '@/store/outbox';
+import { endSession } from '@/store/session';
+import { saveJsonFile } from '../save-json-file';
+import type { ContactAndPassword } from './auth';
+import { callEndpoint } from './client';
+import { cacheChangedUser } from './me';
+import { usePagedQuery, type PagedQuery } from './paged-query';
+import { queryClient } from './query-client';
+
+const deviceSessionsKey = ['device-sessions'] as const;
+
+export function changePassword(
+  body: EndpointBody<typeof accountEndpoints.changePassword>,
+): Promise<void> {
+  return callEndpoint(accountEndpoints.changePassword, { body });
+}
+
+export function requestContactChange(body: ContactAndPassword): Promise<Challenge> {
+  return callEndpoint(accountEndpoints.requestContactChange, { body });
+}
+
+export async function confirmContactChange(body: CodeAnswer): Promise<void> {
+  cacheChangedUser(await callEndpoint(accountEndpoints.confirmContactChange, { body }));
+}
+
+export function requestSchoolEmail(email: string): Promise<Challenge> {
+  return callEndpoint(accountEndpoints.requestSchoolEmail, { body: { email } });
+}
+
+export async function confirmSchoolEmail(body: CodeAnswer): Promise<void> {
+  cacheChangedUser(await callEndpoint(accountEndpoints.confirmSchoolEmail, { body }));
+}
+
+export function useDeviceSessions(): PagedQuery<DeviceSession> {
+  return usePagedQuery({
+    queryKey: deviceSessionsKey,
+    fetchPage: (cursor) => callEndpoint(accountEndpoints.listSessions, { query: { cursor } }),
+  });
+}
+
+export async function signOutDevice(sessionId: string): Promise<void> {
+  await callEndpoint(accountEndpoints.endSession, { params: { id: sessionId } });
+  await queryClient.invalidateQueries({ queryKey: deviceSessionsKey });
+}
+
+export async function signOutOtherDevices(): Promise<void> {
+  await callEndpoint(accountEndpoints.endOtherSessions);
+  await queryClient.invalidateQueries({ queryKey: deviceSessionsKey });
+}
+
+export async function downloadMyData(): Promise<void> {
+  await saveJsonFile('semestay-data.json', await callEndpoint(accountEndpoints.exportMyData));
+}
+
+export function useDeletionBlockers(): UseQueryResult<Page<DeletionBlocker>> {
+  return useQuery({
+    queryKey: ['bookings', 'deletion-blockers'],
+    queryFn: () => callEndpoint(accountEndpoints.listDeletionBlockers),
+    meta: { persist: false },
+  });
+}
+
+export async function deleteAccount(password: string): Promise<void> {
+  await callEndpoint(accountEndpoints.deleteMe, { body: { password } });
+  clearOutbox();
+  await endSession();
+}
