@@ -6,6 +6,8 @@ import { listenOnPort } from '../server/src/lifecycle/listen-on-port';
 import { createConsoleApp } from './console/create-console-app';
 import { joinSweepGroup } from './console/join-sweep-group';
 import type { TestLogin } from './console/render-console-page';
+import { seedDemoData } from './demo/seed-demo-data';
+import { testLogins } from './demo/test-logins';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './postgres';
 import { startDevServer } from './start-dev-server';
 
@@ -31,6 +33,7 @@ export async function startDevBackend({
   webApp,
 }: DevBackendOptions): Promise<DevBackend> {
   const { PORT = '4000', DEV_CONSOLE_PORT = '4001' } = process.env;
+  const hasDemoData = process.env.SEED !== 'off';
   const databaseUrl = getDevDatabaseUrl();
 
   // The console port opens first and holds its requests, so it is usable once /health answers.
@@ -56,10 +59,14 @@ export async function startDevBackend({
         DATABASE_URL: databaseUrl,
         PORT,
       },
+      seedData: hasDemoData ? seedDemoData : undefined,
     });
   });
   const apiUrl = server.context.settings.PUBLIC_URL;
-  const links = { appUrl: webApp?.url ?? `${apiUrl}/app`, testLogins: [] };
+  const links = {
+    appUrl: webApp?.url ?? `${apiUrl}/app`,
+    testLogins: hasDemoData ? testLogins : [],
+  };
   const sweepGroup = await joinSweepGroup(server);
   setConsoleApp(createConsoleApp(server, sweepGroup, links));
 

@@ -1,6 +1,6 @@
 import { createBaseServices } from '../server/src/adapters/create-base-services';
 import type { Services } from '../server/src/ports/services';
-import { parseSettings } from '../server/src/settings';
+import { parseSettings, type Settings } from '../server/src/settings';
 import { startServer, type RunningServer } from '../server/src/start-server';
 import { startStandIns, type StandIns } from './stand-ins/start-stand-ins';
 
@@ -16,12 +16,15 @@ export interface DevServerOptions {
   };
   /** Lets a test wrap or remove services. */
   overrideServices?: (services: Services) => Services;
+  /** Runs before the server listens, so /health answers only once the data is complete. */
+  seedData?: (settings: Settings, services: Services) => Promise<void>;
 }
 
 /** Starts the real server with the stand-ins passed in. */
 export async function startDevServer({
   environment,
   overrideServices = (services) => services,
+  seedData,
 }: DevServerOptions): Promise<DevServer> {
   const standIns = await startStandIns(environment.DATABASE_URL);
   const settings = parseSettings({
@@ -32,10 +35,9 @@ export async function startDevServer({
     ...environment,
     SMTP_URL: standIns.smtpUrl,
   });
-  const server = await startServer(
-    settings,
-    overrideServices({ ...createBaseServices(settings), ...standIns.services }),
-  );
+  const services = overrideServices({ ...createBaseServices(settings), ...standIns.services });
+  await seedData?.(settings, services);
+  const server = await startServer(settings, services);
   return {
     ...server,
     standIns,

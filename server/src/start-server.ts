@@ -1,7 +1,7 @@
-import { createServer } from 'node:http';
 import { createContext, type Context } from './context';
 import { migrateDatabase } from './database/migrate';
 import { createApp } from './http/create-app';
+import { createExpressServer } from './http/create-express-server';
 import { startJobWorker } from './jobs/start-job-worker';
 import { startSweeper } from './jobs/start-sweeper';
 import { drainHttpServer } from './lifecycle/drain-http-server';
@@ -12,9 +12,6 @@ import { startMetricsServer } from './metrics';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
 import { attachSocketServer } from './socket/attach-socket-server';
-
-/** Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface RunningServer {
   context: Context;
@@ -30,12 +27,12 @@ export async function startServer(settings: Settings, services: Services): Promi
     migrateDatabase(settings.DATABASE_URL, context.logger),
   );
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
-  const socketServer = attachSocketServer(context, httpServer);
+  const countSockets = (): number => socketServer.countConnections();
   const metricsServer = settings.METRICS_PORT
-    ? await startMetricsServer(context, socketServer.countConnections)
+    ? await startMetricsServer(context, countSockets)
     : undefined;
-  httpServer.on('request', createApp(context, metricsServer?.recordRequest));
+  const httpServer = createExpressServer(createApp(context, metricsServer?.recordRequest));
+  const socketServer = attachSocketServer(context, httpServer);
   await context.notificationListener.connect();
   const jobWorker = await startJobWorker(context);
   const sweeper = startSweeper(context);
