@@ -6,6 +6,19 @@ CREATE FUNCTION to_sphere_point(lat double precision, lng double precision) RETU
 LANGUAGE sql IMMUTABLE STRICT RETURN
   cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
 
+-- The great-circle miles, to one decimal, between sphere points that are sphere_distance apart.
+CREATE FUNCTION to_miles(sphere_distance double precision) RETURNS double precision
+LANGUAGE sql IMMUTABLE RETURN
+  round(3958.8 * 2 * asin(float8smaller(sphere_distance / 2, 1)) * 10) / 10;
+
+-- Each answer becomes four bits, from 0000 for 1 to 1111 for 5. The sum of the differences between
+-- two quizzes, their distance, is then the number of bits that differ. NULL for an incomplete quiz.
+CREATE FUNCTION encode_quiz(quiz smallint[]) RETURNS bit(32) LANGUAGE sql IMMUTABLE RETURN
+  (B'1111' << 5 - quiz[1]) || (B'1111' << 5 - quiz[2]) ||
+  (B'1111' << 5 - quiz[3]) || (B'1111' << 5 - quiz[4]) ||
+  (B'1111' << 5 - quiz[5]) || (B'1111' << 5 - quiz[6]) ||
+  (B'1111' << 5 - quiz[7]) || (B'1111' << 5 - quiz[8]);
+
 CREATE FUNCTION is_verified_user(account users) RETURNS boolean LANGUAGE sql IMMUTABLE RETURN
   (account).id_status = 'verified' OR (account).confirmed_school IS NOT NULL;
 
@@ -50,10 +63,11 @@ CREATE TABLE listing_cards (
   -- False for a listing that is placed only by its city.
   has_position boolean NOT NULL,
   cover_photo_id uuid,
-  -- [{ id, quiz }] of the people who will live there, or NULL. It never leaves the server.
-  housemates json,
-  -- The fields of ListingCard that are the same for every viewer, as a JSON object.
-  card_json text NOT NULL
+  -- The people who will live there and have completed the quiz, or NULL when there are none.
+  housemate_ids uuid[],
+  housemate_quizzes bit(32)[],
+  -- The fields of ListingCard that are the same for every viewer: JSON without its outer braces.
+  json_members text NOT NULL
 );
 
 -- Each index holds every filtered column, so a card that does not match costs no table read.
@@ -92,16 +106,7 @@ BEGIN
     listing.available_to, listing.room_type, card."spotsOpen", listing.furnished,
     listing.utilities_included, listing.pets_allowed, is_verified_user(provider),
     listing.position_source <> 'city', cover.photo_id,
-    (
-      SELECT json_agg(json_build_object('id', housemate.id, 'quiz', housemate.quiz))
-      FROM users housemate
-      WHERE housemate.id = ANY (ARRAY(
-        SELECT listing.provider_id WHERE listing.provider_lives_here
-        UNION ALL
-        SELECT tenant_id FROM bookings WHERE listing_id = listing.id AND bookings.spots_filled > 0
-      ))
-    ),
-    row_to_json(card)
+    housemates.ids, housemates.quizzes, substr(left(row_to_json(card)::text, -1), 2)
   FROM listings listing
   JOIN users provider ON provider.id = listing.provider_id
   JOIN cities city ON city.id = listing.city_id
@@ -110,6 +115,15 @@ BEGIN
   LEFT JOIN LATERAL (SELECT listing.photo_ids[1], listing.cover_placeholder)
     AS cover (photo_id, placeholder) ON listing.status <> 'archived',
   CAST(extract(epoch FROM coalesce(published_at, listing.created_at)) * 1000 AS bigint) published_ms,
+  LATERAL (
+    SELECT array_agg(housemate.id) AS ids, array_agg(encode_quiz(housemate.quiz)) AS quizzes
+    FROM users housemate
+    WHERE encode_quiz(housemate.quiz) IS NOT NULL AND housemate.id = ANY (ARRAY(
+      SELECT listing.provider_id WHERE listing.provider_lives_here
+      UNION ALL
+      SELECT tenant_id FROM bookings WHERE listing_id = listing.id AND bookings.spots_filled > 0
+    ))
+  ) housemates,
   LATERAL (
     SELECT
       listing.id, listing.provider_id AS "providerId", listing.status, listing.title,

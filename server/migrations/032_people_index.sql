@@ -1,11 +1,3 @@
--- Each answer becomes four bits, from 0000 for 1 to 1111 for 5. The sum of the differences between
--- two quizzes, their distance, is then the number of bits that differ. NULL for an incomplete quiz.
-CREATE FUNCTION encode_quiz(quiz smallint[]) RETURNS bit(32) LANGUAGE sql IMMUTABLE RETURN
-  (B'1111' << 5 - quiz[1]) || (B'1111' << 5 - quiz[2]) ||
-  (B'1111' << 5 - quiz[3]) || (B'1111' << 5 - quiz[4]) ||
-  (B'1111' << 5 - quiz[5]) || (B'1111' << 5 - quiz[6]) ||
-  (B'1111' << 5 - quiz[7]) || (B'1111' << 5 - quiz[8]);
-
 -- The first five answers. Two quizzes are at least as far apart as their prefixes.
 CREATE FUNCTION get_quiz_prefix(quiz smallint[]) RETURNS integer LANGUAGE sql IMMUTABLE RETURN
   encode_quiz(quiz)::bit(20)::integer;
@@ -30,11 +22,24 @@ BEGIN
   IF EXISTS (SELECT FROM quiz_neighborhoods WHERE prefix = center_prefix) THEN RETURN; END IF;
   INSERT INTO quiz_neighborhoods
   SELECT center_prefix, radius, array_agg(prefix ORDER BY prefix)
-  FROM generate_series(2, 5) radius
+  FROM generate_series(2, 6) radius
   JOIN quiz_prefixes ON bit_count((prefix # center_prefix)::bit(20)) <= radius
   GROUP BY radius
   ORDER BY radius
   ON CONFLICT DO NOTHING;
+END $$;
+
+-- The fields of PersonCard that are the same for every viewer, apart from the photo's URL.
+CREATE FUNCTION render_person_card(person users) RETURNS text LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN (
+    SELECT row_to_json(card) FROM (
+      SELECT person.id, person.name, user_summary(person) -> 'badges' AS badges, person.school,
+        person.bio, (SELECT label FROM cities WHERE id = person.roommate_city_id) AS "roommateCity",
+        person.roommate_from AS "roommateFrom", person.roommate_to AS "roommateTo",
+        person.roommate_budget_cents AS "roommateBudgetCents"
+    ) card
+  );
 END $$;
 
 -- The people whom People may show. Each has two rows: one in the area -1, which holds everyone,
@@ -48,6 +53,9 @@ CREATE TABLE roommate_seekers (
   budget_cents integer,
   is_verified boolean NOT NULL,
   quiz_bits bit(32),
+  quiz json NOT NULL,
+  photo_id uuid,
+  card_json text NOT NULL,
   PRIMARY KEY (area_id, user_id)
 );
 CREATE INDEX roommate_seekers_by_quiz ON roommate_seekers (area_id, quiz_prefix)
@@ -64,13 +72,13 @@ BEGIN
   IF NEW.looking_for_roommates AND NEW.suspended_at IS NULL AND NEW.deleted_at IS NULL THEN
     INSERT INTO roommate_seekers
     SELECT NEW.id, area_id, get_quiz_prefix(NEW.quiz), NEW.roommate_from, NEW.roommate_to,
-      NEW.roommate_budget_cents, is_verified_user(NEW), encode_quiz(NEW.quiz)
-    FROM unnest(ARRAY[-1, coalesce(NEW.roommate_city_id, 0)]) area_id;
+      NEW.roommate_budget_cents, is_verified_user(NEW), encode_quiz(NEW.quiz), to_json(NEW.quiz),
+      NEW.photo_id, card_json
+    FROM render_person_card(NEW) card_json,
+      unnest(ARRAY[-1, coalesce(NEW.roommate_city_id, 0)]) area_id;
   END IF;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER index_roommate_seeker
-  AFTER INSERT OR UPDATE OF quiz, looking_for_roommates, roommate_city_id, roommate_from,
-    roommate_to, roommate_budget_cents, id_status, confirmed_school, suspended_at, deleted_at
-  ON users FOR EACH ROW EXECUTE FUNCTION index_roommate_seeker();
+CREATE TRIGGER index_roommate_seeker AFTER INSERT OR UPDATE ON users
+  FOR EACH ROW EXECUTE FUNCTION index_roommate_seeker();

@@ -13,14 +13,13 @@ CREATE TYPE people_search AS (
 CREATE FUNCTION list_unswiped_seekers(viewer_id uuid, search people_search)
 RETURNS SETOF roommate_seekers LANGUAGE sql STABLE AS $$
   SELECT * FROM roommate_seekers seeker
-  WHERE (seeker.available_from <= search."to") IS NOT FALSE
-    AND (seeker.available_to >= search."from") IS NOT FALSE
-    AND (seeker.budget_cents >= search."minBudget") IS NOT FALSE
-    AND (seeker.budget_cents <= search."maxBudget") IS NOT FALSE
-    AND (seeker.is_verified >= search."verifiedOnly") IS NOT FALSE
-    AND seeker.user_id <> viewer_id
+  WHERE (
+      seeker.available_from <= search."to" AND seeker.available_to >= search."from"
+      AND seeker.budget_cents BETWEEN search."minBudget" AND search."maxBudget"
+      AND seeker.is_verified >= search."verifiedOnly"
+    ) IS NOT FALSE
     AND seeker.user_id <> ALL (ARRAY(
-      SELECT other_user_id FROM blocked_pairs WHERE user_id = viewer_id
+      SELECT viewer_id UNION ALL SELECT other_user_id FROM blocked_pairs WHERE user_id = viewer_id
     ))
     -- OFFSET 0 keeps one index probe for each person, as in list_unswiped_cards.
     AND NOT EXISTS (
@@ -28,7 +27,8 @@ RETURNS SETOF roommate_seekers LANGUAGE sql STABLE AS $$
     )
 $$;
 
--- One page of People, ordered by quiz distance (the best score first) and then by id.
+-- One page of People, ordered by quiz distance (the best score first) and then by id. It widens a
+-- radius around the viewer's quiz until the page is full.
 CREATE FUNCTION list_people_page(
   viewer_id uuid, search people_search, after_distance integer, after_id uuid, row_limit integer
 ) RETURNS TABLE (person_id uuid, distance bigint)
@@ -41,7 +41,12 @@ DECLARE
   viewer_bits CONSTANT bit(32) := encode_quiz(viewer_quiz);
   area_ids CONSTANT integer[] :=
     CASE WHEN search."cityId" IS NULL THEN ARRAY[-1] ELSE ARRAY[0, search."cityId"] END;
-  neighborhood quiz_neighborhoods;
+  -- Ids are random, so the lowest 1/512 of them is a sample. The estimate affects only speed.
+  estimated_population CONSTANT integer := 512 * (
+    SELECT count(*) FROM roommate_seekers
+    WHERE area_id = ANY (area_ids) AND user_id < '00800000-0000-0000-0000-000000000000'
+  );
+  step record;
   found_count integer;
 BEGIN
   IF viewer_bits IS NULL THEN
@@ -58,35 +63,38 @@ BEGIN
     RETURN;
   END IF;
 
-  FOR neighborhood IN
-    SELECT * FROM quiz_neighborhoods
-    WHERE prefix = get_quiz_prefix(viewer_quiz) AND radius >= after_distance
+  FOR step IN
+    SELECT * FROM (
+      -- A neighborhood is worth probing when its prefixes hold about 1,000 people or more.
+      SELECT radius, nearby_prefixes FROM quiz_neighborhoods
+      WHERE prefix = get_quiz_prefix(viewer_quiz) AND estimated_population >= 10000
+        AND estimated_population / 3125 * cardinality(nearby_prefixes) >= 1000
+      UNION ALL
+      -- A step without prefixes reads the whole area.
+      SELECT unnest(ARRAY[7, 10, unscored_distance]), NULL
+    ) steps
+    WHERE radius >= after_distance
     ORDER BY radius
   LOOP
     RETURN QUERY
-    SELECT user_id, bit_count(quiz_bits # viewer_bits)
-    FROM list_unswiped_seekers(viewer_id, search)
-    WHERE area_id = ANY (area_ids) AND quiz_prefix = ANY (neighborhood.nearby_prefixes)
-      AND bit_count(quiz_bits # viewer_bits) <= neighborhood.radius
-      AND (bit_count(quiz_bits # viewer_bits), user_id) > (after_distance, after_id)
+    SELECT * FROM (
+      SELECT user_id, bit_count(quiz_bits # viewer_bits) AS distance
+      FROM list_unswiped_seekers(viewer_id, search)
+      WHERE area_id = ANY (area_ids) AND quiz_prefix = ANY (step.nearby_prefixes)
+      UNION ALL
+      SELECT user_id, coalesce(bit_count(quiz_bits # viewer_bits), unscored_distance)
+      FROM list_unswiped_seekers(viewer_id, search)
+      WHERE area_id = ANY (area_ids) AND step.nearby_prefixes IS NULL
+    ) seeker
+    WHERE seeker.distance <= step.radius
+      AND (seeker.distance, seeker.user_id) > (after_distance, after_id)
     ORDER BY 2, 1
     LIMIT row_limit;
 
     GET DIAGNOSTICS found_count = ROW_COUNT;
     row_limit := row_limit - found_count;
-    IF row_limit = 0 THEN RETURN; END IF;
-    after_distance := neighborhood.radius;
+    EXIT WHEN row_limit = 0;
+    after_distance := step.radius;
     after_id := 'ffffffff-ffff-ffff-ffff-ffffffffffff';
   END LOOP;
-
-  -- Too few people are within the widest radius, so the rest of the area is sorted.
-  RETURN QUERY
-  SELECT * FROM (
-    SELECT user_id, coalesce(bit_count(quiz_bits # viewer_bits), unscored_distance) AS distance
-    FROM list_unswiped_seekers(viewer_id, search)
-    WHERE area_id = ANY (area_ids)
-  ) seeker
-  WHERE (seeker.distance, seeker.user_id) > (after_distance, after_id)
-  ORDER BY 2, 1
-  LIMIT row_limit;
 END $$;

@@ -34,15 +34,6 @@ export function computeCompatibility(quizA: Quiz, quizB: Quiz): number | null {
   return scoreDifferences(listDifferences(quizA, quizB));
 }
 
-/** The mean compatibility with the housemates who completed the quiz, or null without any. */
-export function computeHousemateFit(quiz: Quiz, housemateQuizzes: Quiz[]): number | null {
-  const differences: number[] = [];
-  for (const housemateQuiz of housemateQuizzes) {
-    differences.push(...listDifferences(quiz, housemateQuiz));
-  }
-  return scoreDifferences(differences);
-}
-
 /** All that one user may learn about another user's quiz. */
 export function compareQuizzes(quizA: Quiz, quizB: Quiz): QuizComparison {
   const differences = listDifferences(quizA, quizB);

@@ -15,7 +15,13 @@ export interface Database extends Queryable {
 }
 
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: poolSize, types: typeParsers });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    types: typeParsers,
+    // Compiling a plan takes far longer than any of these statements runs.
+    options: '-c jit=off',
+  });
   const logConnectionError = (error: Error): void => {
     logger.warn({ reason: error.message }, 'PostgreSQL connection lost');
   };

@@ -1,36 +1,31 @@
 import type { ListingFilters } from '@semestay/contract/discovery';
 import type { Queryable } from '../database/queryable';
-import { CARD_COLUMNS, type ListingCardRow } from './listing-cards';
+import type { CardViewer } from './listing-cards';
 
 /** Its JSON populates the SQL type listing_search. */
 export interface ListingSearch extends ListingFilters {
   cityId?: number;
 }
 
-export interface DeckViewer {
-  userId: string;
-  now: Date;
-}
-
 export type DeckSortKey = [distance: number | null, sortKey: string];
 
 export function selectDeckPage(
   database: Queryable,
-  { userId, now }: DeckViewer,
+  { userId, now, coverUrlTemplate }: CardViewer,
   search: ListingSearch,
   afterKey: DeckSortKey | undefined,
   rowLimit: number,
-): Promise<(ListingCardRow & { sortKey: string })[]> {
+): Promise<{ cardJson: string; sortKey: string; distance: number | null }[]> {
   return database.queryRows(
-    `SELECT ${CARD_COLUMNS}, card.distance, card.sort_key
-     FROM list_deck_page($1, json_populate_record(NULL::listing_search, $2), $3, $4, $5, $6) card`,
-    [userId, search, now, afterKey?.[0], afterKey?.[1], rowLimit],
+    `SELECT card_json, sort_key, distance
+     FROM list_deck_page($1, json_populate_record(NULL::listing_search, $2), $3, $4, $5, $6, $7)`,
+    [userId, search, now, coverUrlTemplate, afterKey?.[0], afterKey?.[1], rowLimit],
   );
 }
 
 export async function countDeckCards(
   database: Queryable,
-  { userId, now }: DeckViewer,
+  { userId, now }: CardViewer,
   search: ListingSearch,
   maxCount: number,
 ): Promise<number> {
@@ -51,7 +46,7 @@ export interface SuggestionCounts {
 /** Counts the deck of each group's searches until one has cards, and the passed cards of `search`. */
 export function countSuggestions(
   database: Queryable,
-  { userId, now }: DeckViewer,
+  { userId, now }: CardViewer,
   search: ListingSearch,
   searchGroups: ListingSearch[][],
   maxCount: number,

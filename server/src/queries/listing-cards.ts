@@ -1,38 +1,23 @@
-import type { Quiz } from '@semestay/contract/accounts';
 import type { ListingStatus } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
-export interface HousematesRow {
-  housemates: { id: string; quiz: Quiz }[] | null;
-  /** Null when there are no housemates to compare it with. */
-  viewerQuiz: Quiz | null;
+/** What the SQL function render_listing_card needs to know about a request. */
+export interface CardViewer {
+  userId: string;
+  now: Date;
+  /** The JSON of a cover photo's URL, with `{id}` in place of the photo's id. */
+  coverUrlTemplate: string;
 }
 
-export interface ListingCardRow extends HousematesRow {
-  cardJson: string;
-  coverPhotoId: string | null;
-  hasPosition: boolean;
-  /** The straight line to the origin on the unit sphere, or null without an origin. */
-  distance: number | null;
-}
-
-// Both column lists expect listing_cards as `card` and the viewer's id as $1.
-const HOUSEMATE_COLUMNS = `card.housemates,
-  CASE WHEN card.housemates IS NOT NULL
-    THEN (SELECT to_json(quiz) FROM users WHERE id = $1)
-  END AS viewer_quiz`;
-export const CARD_COLUMNS = `card.card_json, card.cover_photo_id, card.has_position,
-  ${HOUSEMATE_COLUMNS}`;
-
-export function selectHousemates(
+export function selectHousemateFit(
   database: Queryable,
   viewerId: string,
   listingId: string,
-): Promise<HousematesRow | undefined> {
-  return database.queryOptionalRow(
-    `SELECT ${HOUSEMATE_COLUMNS} FROM listing_cards card WHERE listing_id = $2`,
-    [viewerId, listingId],
-  );
+): Promise<{ housemateFit: number | null }> {
+  return database.queryRow('SELECT get_housemate_fit($1, $2) AS housemate_fit', [
+    listingId,
+    viewerId,
+  ]);
 }
 
 /** Returns undefined for a listing that is hidden from the viewer. */

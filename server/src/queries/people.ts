@@ -1,23 +1,18 @@
 import type { Quiz } from '@semestay/contract/accounts';
-import type { PeopleFilters, PersonCard } from '@semestay/contract/discovery';
+import type { PeopleFilters } from '@semestay/contract/discovery';
 import type { Queryable } from '../database/queryable';
-import type { UserSummaryRow } from './user-summary-row';
 
-export interface PersonRow extends Pick<
-  PersonCard,
-  'school' | 'bio' | 'roommateCity' | 'roommateFrom' | 'roommateTo' | 'roommateBudgetCents'
-> {
-  summary: UserSummaryRow;
+export interface PersonRow {
+  /** The result of the SQL function render_person_card. */
+  cardJson: string;
+  photoId: string | null;
   quiz: Quiz;
   viewerQuiz: Quiz;
 }
 
 export type PeopleSortKey = [quizDistance: number, personId: string];
 
-const PERSON_COLUMNS = `user_summary(person) AS summary, person.school, person.bio,
-  (SELECT label FROM cities WHERE id = person.roommate_city_id) AS roommate_city,
-  person.roommate_from, person.roommate_to, person.roommate_budget_cents,
-  to_json(person.quiz) AS quiz, (SELECT to_json(quiz) FROM users WHERE id = $1) AS viewer_quiz`;
+const VIEWER_QUIZ_COLUMN = '(SELECT to_json(quiz) FROM users WHERE id = $1) AS viewer_quiz';
 
 export function selectPeoplePage(
   database: Queryable,
@@ -25,11 +20,11 @@ export function selectPeoplePage(
   search: PeopleFilters & { cityId?: number },
   afterKey: PeopleSortKey,
   rowLimit: number,
-): Promise<(PersonRow & { distance: number })[]> {
+): Promise<(PersonRow & { distance: number; personId: string })[]> {
   return database.queryRows(
-    `SELECT ${PERSON_COLUMNS}, page.distance
+    `SELECT page.*, card_json, photo_id, quiz, ${VIEWER_QUIZ_COLUMN}
      FROM list_people_page($1, json_populate_record(NULL::people_search, $2), $3, $4, $5) page
-     JOIN users person ON person.id = page.person_id
+     JOIN roommate_seekers ON area_id = -1 AND user_id = page.person_id
      ORDER BY page.distance, page.person_id`,
     [viewerId, search, ...afterKey, rowLimit],
   );
@@ -44,7 +39,8 @@ export function selectVisiblePerson(
   (PersonRow & { lookingForRoommates: boolean; matchThreadId: string | null }) | undefined
 > {
   return database.queryOptionalRow(
-    `SELECT ${PERSON_COLUMNS}, person.looking_for_roommates,
+    `SELECT render_person_card(person) AS card_json, photo_id, to_json(quiz) AS quiz,
+       ${VIEWER_QUIZ_COLUMN}, looking_for_roommates,
        (SELECT thread_id FROM matches
         WHERE user_a = least($1, person.id) AND user_b = greatest($1, person.id)) AS match_thread_id
      FROM users person

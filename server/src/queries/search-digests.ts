@@ -3,6 +3,7 @@ import type { Transaction } from '../database/database';
 import type { Queryable } from '../database/queryable';
 
 const MAX_LISTINGS_PER_DIGEST = 20;
+const LISTING_JSON = `concat('{', json_members, '}')::json`;
 
 export type AnnouncedListing = Pick<
   ListingCard,
@@ -23,7 +24,7 @@ export async function selectAnnouncedListing(
   listingId: string,
 ): Promise<AnnouncedListing | undefined> {
   const row = await database.queryOptionalRow<{ listing: AnnouncedListing }>(
-    'SELECT card_json::json AS listing FROM listing_cards WHERE listing_id = $1',
+    `SELECT ${LISTING_JSON} AS listing FROM listing_cards WHERE listing_id = $1`,
     [listingId],
   );
   return row?.listing;
@@ -104,7 +105,7 @@ export function claimDueDigests(
      RETURNING digest.user_id, digest.unsubscribe_token,
        (SELECT email FROM users WHERE id = due.user_id AND suspended_at IS NULL) AS email,
        to_json(ARRAY(
-         SELECT card_json::json FROM list_matching_cards(due.user_id, NULL, $1)
+         SELECT ${LISTING_JSON} FROM list_matching_cards(due.user_id, NULL, $1)
          WHERE listing_id = ANY (due.unsent_listing_ids)
          ORDER BY sort_key DESC
        )) AS listings`,

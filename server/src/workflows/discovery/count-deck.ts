@@ -1,6 +1,7 @@
 import { MAX_DECK_COUNT, type DeckCount, type ListingFilters } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import { countDeckCards } from '../../queries/deck';
+import { createCardViewer } from './create-card-viewer';
 import { resolveListingSearch } from './resolve-listing-search';
 
 /** Counting one card past the cap shows whether there are more. */
@@ -15,7 +16,7 @@ export async function countDeck(
   userId: string,
   filters: ListingFilters,
 ): Promise<DeckCount> {
-  const viewer = { userId, now: context.clock.now() };
+  const viewer = createCardViewer(context, userId);
   const search = await resolveListingSearch(context, filters);
   return toDeckCount(await countDeckCards(context.database, viewer, search, COUNT_LIMIT));
 }

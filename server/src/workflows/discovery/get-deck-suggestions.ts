@@ -2,6 +2,7 @@ import type { DeckSuggestions, ListingFilters } from '@semestay/contract/discove
 import type { Context } from '../../context';
 import { countSuggestions } from '../../queries/deck';
 import { COUNT_LIMIT, countDeck, toDeckCount } from './count-deck';
+import { createCardViewer } from './create-card-viewer';
 import { listWideningGroups } from './filter-widenings';
 import { resolveListingSearch } from './resolve-listing-search';
 
@@ -14,7 +15,7 @@ export async function getDeckSuggestions(
   const groups = listWideningGroups(filters);
   const { firstHits, passedCount } = await countSuggestions(
     context.database,
-    { userId, now: context.clock.now() },
+    createCardViewer(context, userId),
     search,
     groups.map((group) => group.map(({ changes }) => ({ ...search, ...changes }))),
     COUNT_LIMIT,

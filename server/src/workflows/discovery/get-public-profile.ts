@@ -1,8 +1,8 @@
-import type { PublicProfile } from '@semestay/contract/discovery';
+import type { PersonCard, PublicProfile } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import { selectVisiblePerson } from '../../queries/people';
 import { requireFound } from '../../refusal-error';
-import { toPersonCard } from './to-person-card';
+import { serializePersonCard } from './serialize-person-card';
 
 const HIDDEN_PREFERENCES = {
   roommateCity: null,
@@ -19,7 +19,7 @@ export async function getPublicProfile(
   const row = requireFound(await selectVisiblePerson(context.database, viewerId, personId));
   const { lookingForRoommates, matchThreadId } = row;
   return {
-    ...toPersonCard(context, row),
+    ...(JSON.parse(serializePersonCard(context, row).text) as PersonCard),
     ...(!lookingForRoommates && HIDDEN_PREFERENCES),
     lookingForRoommates,
     matchThreadId,

@@ -3,10 +3,10 @@ import type { DeckQuery, ListingCard } from '@semestay/contract/discovery';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { buildPage, decodeCursor } from '../../database/paging';
-import { serializePage, type JsonText } from '../../json-text';
+import { JsonText, serializePage } from '../../json-text';
 import { selectDeckPage } from '../../queries/deck';
+import { createCardViewer } from './create-card-viewer';
 import { resolveListingSearch } from './resolve-listing-search';
-import { serializeListingCard } from './serialize-listing-card';
 
 const sortKeySchema = z.tuple([z.number().nullable(), idSchema]);
 
@@ -17,7 +17,7 @@ export async function listDeck(
 ): Promise<JsonText<Page<ListingCard>>> {
   const rows = await selectDeckPage(
     context.database,
-    { userId, now: context.clock.now() },
+    createCardViewer(context, userId),
     await resolveListingSearch(context, filters),
     decodeCursor(cursor, sortKeySchema),
     limit + 1,
@@ -27,7 +27,7 @@ export async function listDeck(
       rows,
       limit,
       (row) => [row.distance, row.sortKey],
-      (row) => serializeListingCard(context, userId, row),
+      (row) => new JsonText<ListingCard>(row.cardJson),
     ),
   );
 }

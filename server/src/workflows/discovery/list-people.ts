@@ -3,9 +3,10 @@ import type { PeopleQuery, PersonCard } from '@semestay/contract/discovery';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { buildPage, decodeCursor } from '../../database/paging';
+import { serializePage, type JsonText } from '../../json-text';
 import { selectPeoplePage, type PeopleSortKey } from '../../queries/people';
 import { resolveCity } from '../places/resolve-city';
-import { toPersonCard } from './to-person-card';
+import { serializePersonCard } from './serialize-person-card';
 
 const sortKeySchema = z.tuple([z.int32(), idSchema]);
 const MIN_SORT_KEY: PeopleSortKey = [0, '00000000-0000-0000-0000-000000000000'];
@@ -14,7 +15,7 @@ export async function listPeople(
   context: Context,
   userId: string,
   { cursor, limit, ...filters }: PeopleQuery,
-): Promise<Page<PersonCard>> {
+): Promise<JsonText<Page<PersonCard>>> {
   const city = filters.city ? await resolveCity(context.database, filters.city) : undefined;
   const rows = await selectPeoplePage(
     context.database,
@@ -23,10 +24,12 @@ export async function listPeople(
     decodeCursor(cursor, sortKeySchema) ?? MIN_SORT_KEY,
     limit + 1,
   );
-  return buildPage(
-    rows,
-    limit,
-    (row) => [row.distance, row.summary.id],
-    (row) => toPersonCard(context, row),
+  return serializePage(
+    buildPage(
+      rows,
+      limit,
+      (row) => [row.distance, row.personId],
+      (row) => serializePersonCard(context, row),
+    ),
   );
 }

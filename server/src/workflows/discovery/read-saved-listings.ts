@@ -1,5 +1,10 @@
 import type { Page } from '@semestay/contract/core';
-import type { Origin, SavedListing, SavedListingsQuery } from '@semestay/contract/discovery';
+import type {
+  ListingCard,
+  Origin,
+  SavedListing,
+  SavedListingsQuery,
+} from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import {
   buildPage,
@@ -7,22 +12,18 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../database/paging';
-import { extendJsonObject, serializePage, type JsonText } from '../../json-text';
+import { extendJsonObject, JsonText, serializePage } from '../../json-text';
 import {
   selectSavedListing,
   selectSavedListings,
   type SavedListingRow,
 } from '../../queries/saved-listings';
 import { requireFound } from '../../refusal-error';
-import { serializeListingCard } from './serialize-listing-card';
+import { createCardViewer } from './create-card-viewer';
 
-function serializeSavedListing(
-  context: Context,
-  userId: string,
-  row: SavedListingRow,
-): JsonText<SavedListing> {
-  const { savedAt, savedPriceCents } = row;
-  return extendJsonObject(serializeListingCard(context, userId, row), { savedAt, savedPriceCents });
+function serializeSavedListing(row: SavedListingRow): JsonText<SavedListing> {
+  const { cardJson, savedAt, savedPriceCents } = row;
+  return extendJsonObject(new JsonText<ListingCard>(cardJson), { savedAt, savedPriceCents });
 }
 
 export async function listSavedListings(
@@ -31,14 +32,10 @@ export async function listSavedListings(
   { cursor, limit, ...origin }: SavedListingsQuery,
 ): Promise<JsonText<Page<SavedListing>>> {
   const beforeKey = decodeCursor(cursor, timeAndIdKeySchema) ?? MAX_TIME_AND_ID_KEY;
-  const rows = await selectSavedListings(context.database, userId, origin, beforeKey, limit + 1);
+  const viewer = createCardViewer(context, userId);
+  const rows = await selectSavedListings(context.database, viewer, origin, beforeKey, limit + 1);
   return serializePage(
-    buildPage(
-      rows,
-      limit,
-      (row) => [row.savedAt, row.listingId],
-      (row) => serializeSavedListing(context, userId, row),
-    ),
+    buildPage(rows, limit, (row) => [row.savedAt, row.listingId], serializeSavedListing),
   );
 }
 
@@ -48,6 +45,7 @@ export async function getSavedListing(
   listingId: string,
   origin: Origin,
 ): Promise<JsonText<SavedListing>> {
-  const row = await selectSavedListing(context.database, userId, origin, listingId);
-  return serializeSavedListing(context, userId, requireFound(row));
+  const viewer = createCardViewer(context, userId);
+  const row = await selectSavedListing(context.database, viewer, origin, listingId);
+  return serializeSavedListing(requireFound(row));
 }

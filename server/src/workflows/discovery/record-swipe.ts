@@ -3,9 +3,9 @@ import { coreRefusals } from '@semestay/contract/core';
 import { discoveryRefusals, type Swipe, type SwipeRequest } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
+import { canContactUser } from '../../queries/blocks';
 import { selectVisibleListing } from '../../queries/listing-cards';
 import { selectMatch } from '../../queries/matches';
-import { selectVisiblePerson } from '../../queries/people';
 import {
   hasLiked,
   insertSwipe,
@@ -25,7 +25,8 @@ async function checkTarget(
 ): Promise<{ priceCents: number | null }> {
   if (targetType === 'user') {
     if (targetId === userId) throw new RefusalError(discoveryRefusals.ownTarget);
-    requireFound(await selectVisiblePerson(transaction, userId, targetId));
+    const isVisible = await canContactUser(transaction, userId, targetId);
+    if (!isVisible) throw new RefusalError(coreRefusals.notFound);
     return { priceCents: null };
   }
 
