@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../core';
 import { getMessagePreview, type Message } from './messages';
+import { getDisplayName } from './threads';
 
 /** Whether each category raises banners and pushes. Mail and texts are not affected. */
 export const notificationSettingsSchema = z.object({
@@ -45,7 +46,7 @@ export function buildMessageAlert(
   return {
     id: message.id,
     category: 'message',
-    title: senderName || 'New message',
+    title: getDisplayName(senderName),
     body: getMessagePreview(message),
     path: `/chat/${message.threadId}`,
   };

@@ -36,6 +36,12 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** The kind of a user's message, given its photo (an id or a URL) and its shared listing. */
+export function getMessageKind(photo?: string | null, listingId?: string | null): MessageKind {
+  if (photo) return 'photo';
+  return listingId ? 'listing' : 'text';
+}
+
 const previewsByKind: Partial<Record<MessageKind, string>> = {
   photo: 'Sent a photo',
   listing: 'Shared a place',

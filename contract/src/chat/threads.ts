@@ -8,12 +8,13 @@ export const threadSchema = z.object({
   listingId: z.uuid().nullable(),
   lastMessageAt: instantSchema,
   counterpart: userSummarySchema,
-  /** Null for a roommate match, and once the listing is erased or taken down. */
+  /** Null for a roommate match, and once the listing is taken down. */
   listing: z
     .object({
       id: z.uuid(),
       title: z.string(),
       priceCents: z.int(),
+      countryCode: z.string(),
       photoUrl: z.string().nullable(),
       isPublished: z.boolean(),
     })
@@ -37,3 +38,8 @@ export const inboxThreadSchema = z.object({
   unreadCount: z.int(),
 });
 export type InboxThread = z.infer<typeof inboxThreadSchema>;
+
+/** An account that has not finished Profile Setup has an empty name. */
+export function getDisplayName(name: string): string {
+  return name || 'Semestay member';
+}

@@ -1,5 +1,6 @@
 import { useAppearanceStore } from '@/store/appearance';
 import { useDeckFiltersStore } from '@/store/deck-filters';
+import { useListingDraftStore } from '@/store/listing-draft';
 import { switchOutboxAccount } from '@/store/outbox';
 import { restoreSession, useSessionStore } from '@/store/session';
 import { useSwipesStore } from '@/store/swipes';
@@ -15,6 +16,7 @@ export async function initializeApp(apiUrl: string): Promise<void> {
   await useAppearanceStore.persist.rehydrate();
   await useDeckFiltersStore.persist.rehydrate();
   await useSwipesStore.persist.rehydrate();
+  await useListingDraftStore.persist.rehydrate();
   await restoreSession();
   await trackIncomingLinks();
 }

@@ -23,10 +23,10 @@ export interface PushAlert {
 }
 
 export interface PushService {
-  /** Resolves to this device's push id, or to null when permission is denied. */
+  /** Asks for permission the first time. Resolves to this device's push id, or null if denied. */
   register(): Promise<string | null>;
-  /** Returns a function that removes `listener`. */
-  onReceive(listener: (alert: PushAlert) => void): () => void;
+  /** `wasTapped` marks a tap on a system notification. Returns a function that removes `listener`. */
+  onReceive(listener: (alert: PushAlert, wasTapped: boolean) => void): () => void;
 }
 
 export interface AppServices {

@@ -28,6 +28,7 @@ export interface ThreadRow {
     id: string;
     title: string;
     priceCents: number;
+    countryCode: string;
     coverId: string | null;
     isPublished: boolean;
   } | null;
@@ -75,6 +76,7 @@ export function selectThread(
             user_summary(users) AS counterpart,
             (SELECT json_build_object(
                       'id', id, 'title', title, 'priceCents', price_cents, 'coverId', photo_ids[1],
+                      'countryCode', (SELECT country_code FROM cities WHERE id = city_id),
                       'isPublished', status IN ('active', 'filled'))
              FROM listings WHERE id = member.listing_id AND taken_down_at IS NULL) AS listing,
             (SELECT id FROM bookings

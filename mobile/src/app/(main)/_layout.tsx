@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { RealtimeHost } from '@/components/realtime/RealtimeHost';
 import { useOpenPendingLink } from '@/lib/pending-link';
 
 export default function MainLayout(): ReactElement {
@@ -10,6 +11,7 @@ export default function MainLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <RealtimeHost />
     </>
   );
 }

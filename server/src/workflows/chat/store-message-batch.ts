@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import {
   buildMessageAlert,
   chatRefusals,
+  getMessageKind,
   type Message,
-  type MessageKind,
 } from '@semestay/contract/chat';
 import { coreRefusals, type RefusalDefinition } from '@semestay/contract/core';
 import type { Context } from '../../context';
@@ -91,16 +91,11 @@ function getDeduplicationKey(message: Pick<MessageRow, 'senderId' | 'clientId'>)
   return `${message.senderId} ${message.clientId}`;
 }
 
-function getKind({ photoId, listingId }: MessageDraft): MessageKind {
-  if (photoId) return 'photo';
-  return listingId ? 'listing' : 'text';
-}
-
 function buildRow(draft: MessageDraft, sequence: number, sentAt: string): MessageRow {
   return {
     id: randomUUID(),
     sequence,
-    kind: getKind(draft),
+    kind: getMessageKind(draft.photoId, draft.listingId),
     safetyNotice: detectSafetyNotice(draft.body),
     sentAt,
     ...draft,

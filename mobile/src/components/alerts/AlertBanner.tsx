@@ -1,0 +1,76 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, IconButton, IconTile, SpringPressable } from '@/components/ui';
+import { useAnnouncement } from '@/lib/announce';
+import type { PushAlert } from '@/lib/services';
+import { dismissAlertBanner, useAlertBannerStore } from '@/store/alert-banner';
+import { floatingShadow, motion } from '@/theme/tokens';
+
+const BANNER_DURATION_MS = 5000;
+
+function AlertCard({ alert }: { alert: PushAlert }): ReactElement {
+  function openAlert(): void {
+    dismissAlertBanner();
+    router.navigate(alert.path);
+  }
+
+  return (
+    <View
+      role="status"
+      aria-label="New alert"
+      className="mt-2 flex-row items-center rounded-card border border-hairline bg-raised pr-1"
+      style={floatingShadow}
+    >
+      <SpringPressable onPress={openAlert} className="flex-1 flex-row items-center gap-3 py-3 pl-3">
+        <IconTile icon={alert.path.startsWith('/chat/') ? 'chatbubble' : 'notifications'} />
+        <View className="flex-1 gap-0.5">
+          <AppText variant="label" numberOfLines={1}>
+            {alert.title}
+          </AppText>
+          <AppText variant="label" color="muted" numberOfLines={2} className="font-regular">
+            {alert.body}
+          </AppText>
+        </View>
+      </SpringPressable>
+      <IconButton
+        icon="close"
+        label="Dismiss alert"
+        variant="ghost"
+        size="small"
+        onPress={dismissAlertBanner}
+      />
+    </View>
+  );
+}
+
+/** The latest alert, over every screen except the one that it would open. */
+export function AlertBanner(): ReactElement {
+  const latestAlert = useAlertBannerStore((state) => state.alert);
+  const isOnAlertScreen = usePathname() === latestAlert?.path;
+  const alert = isOnAlertScreen ? null : latestAlert;
+  const { top } = useSafeAreaInsets();
+  useAnnouncement(alert ? `${alert.title}. ${alert.body}` : undefined);
+
+  useEffect(() => {
+    if (!latestAlert) return;
+    const timer = setTimeout(dismissAlertBanner, isOnAlertScreen ? 0 : BANNER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [latestAlert, isOnAlertScreen]);
+
+  return (
+    <View
+      aria-live="polite"
+      className="absolute w-full max-w-content self-center px-3"
+      style={{ top }}
+    >
+      {alert && (
+        <Animated.View entering={FadeInUp.duration(motion.selectionDurationMs)}>
+          <AlertCard alert={alert} />
+        </Animated.View>
+      )}
+    </View>
+  );
+}

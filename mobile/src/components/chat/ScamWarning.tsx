@@ -1,0 +1,41 @@
+import type { SafetyNotice } from '@semestay/contract/chat';
+import { useState, type ReactElement } from 'react';
+import { ReportSheet } from '@/components/safety/ReportSheet';
+import { Notice } from '@/components/ui';
+
+const warnings: Record<SafetyNotice, { title: string; message: string }> = {
+  outside_payment: {
+    title: 'Pay only in Semestay',
+    message:
+      'We hold your first payment until you move in. Money sent any other way isn’t protected, and usually can’t be recovered.',
+  },
+  sign_in_code: {
+    title: 'Never share a code or password',
+    message: 'Whoever has it can take over your account. Semestay will never ask for one in chat.',
+  },
+};
+
+interface ScamWarningProps {
+  notice: SafetyNotice;
+  messageId: string;
+}
+
+export function ScamWarning({ notice, messageId }: ScamWarningProps): ReactElement {
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <>
+      <Notice
+        {...warnings[notice]}
+        tone="caution"
+        action={{ label: 'Report message', onPress: () => setIsReporting(true) }}
+        className="max-w-[85%]"
+      />
+      <ReportSheet
+        targetType="message"
+        targetId={messageId}
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
+      />
+    </>
+  );
+}

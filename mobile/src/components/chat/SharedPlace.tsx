@@ -1,0 +1,44 @@
+import { formatDateRange } from '@semestay/contract/core';
+import { formatListingAmount, toCardPhotoUrl } from '@semestay/contract/listings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Icon, Photo, SpringPressable } from '@/components/ui';
+import { isUnavailableError } from '@/lib/api/errors';
+import { useListing } from '@/lib/api/listings';
+
+export function SharedPlace({ listingId }: { listingId: string }): ReactElement {
+  const { data, error } = useListing(listingId);
+  const isUnavailable = isUnavailableError(error);
+  const listing = isUnavailable ? undefined : data;
+  const coverUrl = listing?.photos[0];
+
+  return (
+    <SpringPressable
+      isDisabled={isUnavailable}
+      onPress={() => router.navigate(`/listing/${listingId}`)}
+      className="m-1 mb-0 overflow-hidden rounded-tile bg-page"
+    >
+      <Photo
+        url={coverUrl && toCardPhotoUrl(coverUrl)}
+        fallback={<Icon name="home" size={32} color="accent" />}
+        className="h-32 bg-accent-wash"
+      />
+      <View className="gap-1 p-3">
+        <AppText numberOfLines={2} className="font-bold">
+          {listing?.title ?? (isUnavailable ? 'No longer listed' : 'A shared place')}
+        </AppText>
+        {listing && (
+          <>
+            <AppText variant="label">
+              {formatListingAmount(listing.priceCents, listing.countryCode)} a month per spot
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {formatDateRange(listing.availableFrom, listing.availableTo)}
+            </AppText>
+          </>
+        )}
+      </View>
+    </SpringPressable>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AlertBanner } from '@/components/alerts/AlertBanner';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
+import { startRealtime } from '@/lib/realtime/start-realtime';
+import { useServices, type PushAlert } from '@/lib/services';
+import { showAlertBanner } from '@/store/alert-banner';
+import { useSessionStore, useUserId } from '@/store/session';
+
+function handlePush(alert: PushAlert, wasTapped: boolean): void {
+  if (wasTapped) router.navigate(alert.path);
+  else showAlertBanner(alert);
+}
+
+/** Runs the socket, the outbox and push for the signed-in account, and shows its alerts. */
+export function RealtimeHost(): ReactElement {
+  const { apiUrl, pushService } = useServices();
+  const token = useSessionStore((state) => state.token);
+  const userId = useUserId();
+  usePushRegistration();
+
+  useEffect(() => {
+    if (token && userId) return startRealtime({ apiUrl, token, userId });
+  }, [apiUrl, token, userId]);
+  useEffect(() => pushService?.onReceive(handlePush), [pushService]);
+
+  return <AlertBanner />;
+}

@@ -1,0 +1,77 @@
+import {
+  chatEndpoints,
+  type ActivityItem,
+  type NotificationSettings,
+  type UnreadCounts,
+} from '@semestay/contract/chat';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { callEndpoint } from './client';
+import { usePagedQuery, type PagedQuery } from './paged-query';
+import { queryClient } from './query-client';
+
+export const alertKeys = {
+  all: ['alerts'] as const,
+  activity: ['alerts', 'activity'] as const,
+  unreadCounts: ['alerts', 'unread-counts'] as const,
+};
+
+const settingsQuery = queryOptions({
+  queryKey: ['notification-settings'],
+  queryFn: () => callEndpoint(chatEndpoints.getNotificationSettings),
+});
+
+export function useUnreadCounts(): UnreadCounts {
+  const { data } = useQuery({
+    queryKey: alertKeys.unreadCounts,
+    queryFn: () => callEndpoint(chatEndpoints.getUnreadCounts),
+  });
+  return data ?? { messageCount: 0, alertCount: 0, requestCount: 0 };
+}
+
+export function useActivity(): PagedQuery<ActivityItem> {
+  return usePagedQuery({
+    queryKey: alertKeys.activity,
+    fetchPage: (cursor) => callEndpoint(chatEndpoints.listActivity, { query: { cursor } }),
+  });
+}
+
+/** Leaves the list as it is, so that what was new stays marked while the user reads it. */
+export function useMarkActivityRead(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (newestAlertId: string) =>
+      callEndpoint(chatEndpoints.markActivityRead, { params: { id: newestAlertId } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.unreadCounts }),
+  });
+}
+
+export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
+  return useQuery(settingsQuery);
+}
+
+export function loadNotificationSettings(): Promise<NotificationSettings> {
+  return queryClient.fetchQuery({ ...settingsQuery, staleTime: 60_000 });
+}
+
+export function useUpdateNotificationSettings(): UseMutationResult<
+  NotificationSettings,
+  Error,
+  Partial<NotificationSettings>
+> {
+  return useMutation({
+    // Changes run one at a time, so the last answer holds all of them.
+    scope: { id: 'notification-settings' },
+    mutationFn: (body: Partial<NotificationSettings>) =>
+      callEndpoint(chatEndpoints.updateNotificationSettings, { body }),
+    onSuccess: (settings) => queryClient.setQueryData(settingsQuery.queryKey, settings),
+  });
+}
+
+export function savePushId(pushId: string): Promise<void> {
+  return callEndpoint(chatEndpoints.registerPush, { body: { pushId } });
+}

@@ -1,0 +1,76 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useOutboxStore } from '@/store/outbox';
+import { useSocketStore } from '@/store/socket';
+import { alertKeys } from '../api/alerts';
+import { scheduleRefresh } from '../api/refresh-queries';
+import { AppSocket } from '../api/socket';
+import { applyFrame, catchUpQueries } from './apply-frame';
+import { MessageTransport } from './message-transport';
+import { OutboxWorker } from './outbox-worker';
+import { swipeTransport } from './swipe-transport';
+
+interface RealtimeSession {
+  apiUrl: string;
+  token: string;
+  userId: string;
+}
+
+/** Keeps one session's socket open and its outbox flowing. Returns a function that stops both. */
+export function startRealtime({ apiUrl, token, userId }: RealtimeSession): () => void {
+  const messageTransport = new MessageTransport();
+  const workers = [
+    new OutboxWorker(userId, messageTransport),
+    new OutboxWorker(userId, swipeTransport),
+  ];
+  const socket = new AppSocket({
+    apiUrl,
+    token,
+    onOpen() {
+      useSocketStore.setState({ openSocket: socket });
+      catchUpQueries();
+      flushOutbox();
+    },
+    onFrame(frame) {
+      applyFrame(frame, userId);
+      messageTransport.handleFrame(frame);
+    },
+    onDrop() {
+      markDisconnected();
+      // A socket does not say why it failed. A request does: a 401 signs out, silence means offline.
+      scheduleRefresh(alertKeys.unreadCounts);
+    },
+  });
+
+  function flushOutbox(): void {
+    for (const worker of workers) void worker.flushItems();
+  }
+
+  function markDisconnected(): void {
+    useSocketStore.setState({ openSocket: null });
+    messageTransport.abortPendingSend();
+  }
+
+  function disconnectSocket(): void {
+    socket.disconnect();
+    markDisconnected();
+  }
+
+  function syncConnection(): void {
+    if (!onlineManager.isOnline()) return disconnectSocket();
+    socket.ensureConnected();
+    flushOutbox();
+  }
+
+  const unsubscribeCallbacks = [
+    useOutboxStore.subscribe(flushOutbox),
+    onlineManager.subscribe(syncConnection),
+    focusManager.subscribe((isInForeground) => isInForeground && syncConnection()),
+  ];
+  syncConnection();
+
+  return () => {
+    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
+    for (const worker of workers) worker.stop();
+    disconnectSocket();
+  };
+}
