@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { PagedQuery } from '@/lib/api/paged-query';
+import { loadNextPage, type PagedQuery } from '@/lib/api/paged-query';
 import { scrollRegionProps } from '@/lib/browser';
 import { gutter } from '@/theme/tokens';
 import { useBottomInset } from './bottom-inset';
@@ -37,18 +37,16 @@ export function PagedList<Item>({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
 
-  async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage();
-  }
-
   const footer = (
     <View>
       {query.isFetchingNextPage && <Spinner />}
       {query.isFetchNextPageError && !query.isFetching && (
-        <Button label="Retry loading more" variant="soft" size="small" onPress={loadNextPage} />
+        <Button
+          label="Retry loading more"
+          variant="soft"
+          size="small"
+          onPress={() => loadNextPage(query)}
+        />
       )}
     </View>
   );
@@ -72,7 +70,7 @@ export function PagedList<Item>({
               )}
               ListHeaderComponent={header && <View className="gap-4 pb-4">{header}</View>}
               ListFooterComponent={footer}
-              onEndReached={loadNextPage}
+              onEndReached={() => loadNextPage(query)}
               refreshControl={refreshControl}
               keyboardShouldPersistTaps="handled"
               // New items arrive at the top and must come into view.

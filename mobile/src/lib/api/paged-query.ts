@@ -38,3 +38,10 @@ export function usePagedQuery<Item>({
     select: flattenPages<Item>,
   });
 }
+
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  if (!query.hasNextPage || query.isFetchingNextPage) return;
+  // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage();
+}
