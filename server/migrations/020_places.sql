@@ -35,12 +35,12 @@ CREATE TABLE zip_codes (
 
 CREATE TABLE campuses (
   id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  -- The search keys of name, city and state. Rows that share it are one campus.
-  identity_key text NOT NULL UNIQUE,
   name text NOT NULL,
+  name_key text NOT NULL,
   city_id integer NOT NULL REFERENCES cities,
   lat double precision NOT NULL,
-  lng double precision NOT NULL
+  lng double precision NOT NULL,
+  UNIQUE (name_key, city_id)
 );
 
 CREATE TABLE campus_names (

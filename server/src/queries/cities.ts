@@ -1,3 +1,4 @@
+import type { Position } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
 /** Every value of `city_names.tier`, highest first. */
@@ -33,4 +34,11 @@ export function listCitiesByKeys(database: Queryable, searchKeys: string[]): Pro
 
 export function getCity(database: Queryable, cityId: number): Promise<City> {
   return database.queryRow('SELECT * FROM cities WHERE id = $1', [cityId]);
+}
+
+export function selectNearestCity(database: Queryable, { lat, lng }: Position): Promise<City> {
+  return database.queryRow(
+    'SELECT * FROM cities WHERE id = (SELECT find_nearest_city_id($1, $2))',
+    [lat, lng],
+  );
 }

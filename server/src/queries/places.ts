@@ -63,11 +63,3 @@ export function listZipCodesByPrefix(
 export function findZipCode(database: Queryable, zip: string): Promise<ZipCode | undefined> {
   return database.queryOptionalRow('SELECT town, lat, lng FROM zip_codes WHERE zip = $1', [zip]);
 }
-
-export function selectNearestCity(database: Queryable, { lat, lng }: Position): Promise<Place> {
-  return database.queryRow(
-    `SELECT 'city' AS kind, label, label AS city, lat, lng
-     FROM cities WHERE id = (SELECT find_nearest_city_id($1, $2))`,
-    [lat, lng],
-  );
-}

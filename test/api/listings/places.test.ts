@@ -1,4 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { importCampuses } from '../../../server/src/workflows/places/import-campuses';
+import { parseCampusCsv } from '../../../server/src/workflows/places/parse-campus-csv';
 import { resolveCity } from '../../../server/src/workflows/places/resolve-city';
 import { createListing, listingInput } from '../../support/listings';
 import { startTestServer } from '../../support/test-server';
@@ -103,4 +105,41 @@ describe('place search', () => {
 test('a position belongs to the nearest city', async () => {
   const city = await user.get('/places/nearest?lat=42.29&lng=-83.71');
   expect(city.label).toBe('Ann Arbor, MI');
+});
+
+describe('the campus import', () => {
+  const michigan = 'UNIVERSITY OF MICHIGAN-ANN ARBOR,ANN ARBOR,MI,42.277,-83.738';
+  const rice = 'Rice University,Houston,TX,29.717,-95.402';
+
+  function importRows(...rows) {
+    const text = ['name,city,state,latitude,longitude', ...rows].join('\n');
+    const records = parseCampusCsv(Buffer.from(text));
+    return server.database.runTransaction((transaction) => importCampuses(transaction, records));
+  }
+
+  test.each(['university of mich', 'Michigan', 'UMAA'])('makes %j find the campus', async (q) => {
+    await importRows(michigan);
+    expect(await searchPlaces(q)).toContainEqual({
+      kind: 'campus',
+      label: 'University of Michigan-Ann Arbor',
+      city: 'Ann Arbor, MI',
+      lat: 42.277,
+      lng: -83.738,
+    });
+  });
+
+  test('merges a repeated campus however it is spelled', async () => {
+    await importRows(michigan);
+    const respelled = 'University of Michigan (Ann Arbor),Ann Arbor,Michigan,42.277,-83.738';
+    expect(await importRows(respelled, michigan)).toMatchObject({ addedCount: 0 });
+  });
+
+  test('refuses a longitude that lost its minus sign', async () => {
+    await expect(importRows(rice.replace('-95', '95'))).rejects.toThrow('Line 2: the position');
+  });
+
+  test('loads nothing when a later row is invalid', async () => {
+    await expect(importRows(rice, michigan.replace('-83', '83'))).rejects.toThrow();
+    expect(await searchPlaces('rice university')).toEqual([]);
+  });
 });

@@ -1,7 +1,8 @@
 import type { Place, Position } from '@semestay/contract/listings';
 import type { Context } from '../../context';
-import { selectNearestCity } from '../../queries/places';
+import { selectNearestCity } from '../../queries/cities';
+import { toCityPlace } from './to-city-place';
 
-export function getNearestCity(context: Context, position: Position): Promise<Place> {
-  return selectNearestCity(context.database, position);
+export async function getNearestCity(context: Context, position: Position): Promise<Place> {
+  return toCityPlace(await selectNearestCity(context.database, position));
 }

@@ -5,6 +5,7 @@ import type { Queryable } from '../../database/queryable';
 import { listPlacesByPrefix, listZipCodesByPrefix } from '../../queries/places';
 import { matchCities } from './match-cities';
 import { toSearchKey } from './search-keys';
+import { toCityPlace } from './to-city-place';
 
 const ZIP_PREFIX = /^(\d{1,5})(?:-\d{0,4})?$/;
 
@@ -24,10 +25,7 @@ async function listMatches(database: Queryable, { q, kind, limit }: PlaceQuery):
   const mayHaveQualifier = q.includes(',') || !places.some((place) => place.kind === 'city');
   if (!mayHaveQualifier || !includesKind('city')) return places;
   const cities = await matchCities(database, q, 'prefix');
-  return [
-    ...cities.map(({ label, lat, lng }): Place => ({ kind: 'city', label, city: label, lat, lng })),
-    ...places,
-  ];
+  return [...cities.map(toCityPlace), ...places];
 }
 
 export async function searchPlaces(context: Context, query: PlaceQuery): Promise<Page<Place>> {
