@@ -44,3 +44,6 @@ export async function uploadPhoto(user: ApiClient, content?: Buffer): Promise<st
   const { url } = await user.post('/media', buildPhotoForm(content ?? (await generatePhoto())));
   return url;
 }
+
+/** The first bytes of a HEIC file, by which its format is recognised. */
+export const heicHeader = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');

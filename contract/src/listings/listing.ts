@@ -50,6 +50,8 @@ export const listingSchema = z.object({
   builtBefore1978: z.boolean().nullable(),
   /** The caller's live booking as a tenant of this listing. */
   myBookingId: z.uuid().nullable(),
+  /** The caller's compatibility with the people who will live there. */
+  housemateFit: z.int().nullable(),
   shareUrl: z.string(),
   createdAt: instantSchema,
   updatedAt: instantSchema,

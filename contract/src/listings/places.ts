@@ -21,6 +21,11 @@ export const typedCitySchema = createTextSchema({
   requiredMessage: 'Choose a city.',
 });
 
+/** Only the label of a US city ends in a state code. */
+export function isUsCity(cityLabel: string): boolean {
+  return /, [A-Z]{2}$/.test(cityLabel);
+}
+
 export const placeKindSchema = z.enum(['city', 'zip', 'campus']);
 export type PlaceKind = z.infer<typeof placeKindSchema>;
 

@@ -1,6 +1,5 @@
 import { formatMoney } from '../core';
 import type { Listing } from './listing';
-import { amenityLabels } from './options';
 
 /** "$950.00", or "$950.00 USD" for a listing outside the US. */
 export function formatListingAmount(cents: number, countryCode: string): string {
@@ -17,12 +16,11 @@ export function formatOpenSpots({
 }
 
 export function listFeatureLabels(
-  listing: Pick<Listing, 'furnished' | 'utilitiesIncluded' | 'petsAllowed' | 'amenities'>,
+  listing: Pick<Listing, 'furnished' | 'utilitiesIncluded' | 'petsAllowed'>,
 ): string[] {
   return [
     ...(listing.furnished ? ['Furnished'] : []),
     ...(listing.utilitiesIncluded ? ['Utilities included'] : []),
     ...(listing.petsAllowed ? ['Pets allowed'] : []),
-    ...listing.amenities.map((amenity) => amenityLabels[amenity]),
   ];
 }

@@ -62,6 +62,7 @@ export interface ListingViewer {
   hasSignedLiveBooking: boolean;
   hasStayed: boolean;
   isBlocked: boolean;
+  housemateFit: number | null;
 }
 
 export interface OwnListingRow extends ListingRow {
@@ -98,7 +99,8 @@ export function findListingForViewer(
 ): Promise<(ListingRow & ListingViewer) | undefined> {
   return database.queryOptionalRow(
     `SELECT ${LISTING_COLUMNS}, viewer.*,
-            EXISTS (SELECT FROM blocked_pairs WHERE user_id = $2 AND other_user_id = provider_id)
+            CASE WHEN provider_id <> $1 THEN get_housemate_fit($2, $1) END AS housemate_fit,
+            EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
               AS is_blocked
      FROM ${LISTING_TABLES}
      CROSS JOIN (
@@ -106,10 +108,10 @@ export function findListingForViewer(
               count(*) FILTER (WHERE is_live AND state NOT IN ('requested', 'accepted')) > 0
                 AS has_signed_live_booking,
               count(stay_ended_at) > 0 AS has_stayed
-       FROM bookings WHERE listing_id = $1 AND tenant_id = $2
+       FROM bookings WHERE listing_id = $2 AND tenant_id = $1
      ) AS viewer
-     WHERE listings.id = $1 AND users.deleted_at IS NULL`,
-    [listingId, viewerId],
+     WHERE listings.id = $2 AND users.deleted_at IS NULL`,
+    [viewerId, listingId],
   );
 }
 

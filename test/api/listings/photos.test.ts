@@ -7,7 +7,13 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { afterAll, describe, expect, test } from 'vitest';
 import { eraseUserPhotos } from '../../../server/src/workflows/media/erase-photos';
-import { buildPhotoForm, createListing, generatePhoto, uploadPhoto } from '../../support/listings';
+import {
+  buildPhotoForm,
+  createListing,
+  generatePhoto,
+  heicHeader,
+  uploadPhoto,
+} from '../../support/listings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -69,7 +75,6 @@ describe('an upload', () => {
   });
 
   test('of HEIC named .jpg is refused by the name of its format', async () => {
-    const heicHeader = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
     expect(await postPhoto(heicHeader)).toMatchObject({
       status: 400,
       body: { reason: 'photo_format_unsupported', message: expect.stringContaining('HEIC') },

@@ -18,10 +18,24 @@ export const listingKeys = {
   own: ['listings', 'own'],
 } as const;
 
+function fetchListing(listingId: string): Promise<Listing> {
+  return callEndpoint(listingEndpoints.getListing, { params: { id: listingId } });
+}
+
 export function useListing(listingId: string): UseQueryResult<Listing> {
   return useQuery({
     queryKey: listingKeys.detail(listingId),
-    queryFn: () => callEndpoint(listingEndpoints.getListing, { params: { id: listingId } }),
+    queryFn: () => fetchListing(listingId),
+  });
+}
+
+/** Never a cached copy: saving one would undo edits made on another device. */
+export function useEditableListing(listingId: string): UseQueryResult<Listing> {
+  return useQuery({
+    queryKey: [...listingKeys.detail(listingId), 'editable'],
+    queryFn: () => fetchListing(listingId),
+    gcTime: 0,
+    meta: { persist: false },
   });
 }
 

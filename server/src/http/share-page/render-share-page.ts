@@ -1,5 +1,6 @@
 import { formatDateRange } from '@semestay/contract/core';
 import {
+  amenityLabels,
   formatListingAmount,
   formatOpenSpots,
   listFeatureLabels,
@@ -63,6 +64,7 @@ export function renderSharePage(listing: Listing): string {
   const deposit = formatListingAmount(listing.depositCents, listing.countryCode);
   const dates = formatDateRange(listing.availableFrom, listing.availableTo);
   const summary = `${roomTypeLabels[listing.roomType]} in ${listing.city}`;
+  const amenities = listing.amenities.map((amenity) => amenityLabels[amenity]);
   return renderPage({
     title: listing.title,
     preview: {
@@ -74,7 +76,7 @@ export function renderSharePage(listing: Listing): string {
 ${renderGallery(listing.photos)}
 <div><h1 dir="auto">${escapeHtml(listing.title)}</h1><p class="soft">${escapeHtml(summary)}</p></div>
 <p class="price"><strong>${price}</strong> a month per spot<br>Deposit ${deposit} per spot</p>
-${renderChips([dates, formatOpenSpots(listing), ...listFeatureLabels(listing)])}
+${renderChips([dates, formatOpenSpots(listing), ...listFeatureLabels(listing), ...amenities])}
 ${renderTextSection('About this place', listing.description)}
 ${renderTextSection('House rules', listing.houseRules)}
 <p class="notice">Book and pay only inside Semestay. Your first payment is held in escrow until you

@@ -28,5 +28,6 @@ export async function getListing(
   return toListing(context, row, {
     maySeeAddress: row.provider.id === userId || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
+    housemateFit: row.housemateFit,
   });
 }

@@ -5,15 +5,16 @@ import type { ListingRow } from '../../queries/listings';
 import { buildListingPhotoUrl } from '../media/photo-urls';
 import { toUserSummary } from '../users/to-user-summary';
 
-interface ViewerAccess {
+interface ViewerFacts {
   maySeeAddress: boolean;
   liveBookingId?: string | null;
+  housemateFit?: number | null;
 }
 
 export function toListing(
   context: Context,
   row: ListingRow,
-  { maySeeAddress, liveBookingId = null }: ViewerAccess,
+  { maySeeAddress, liveBookingId = null, housemateFit = null }: ViewerFacts,
 ): Listing {
   return {
     id: row.id,
@@ -52,6 +53,7 @@ export function toListing(
     landlordConsent: row.landlordConsent,
     builtBefore1978: row.builtBefore1978,
     myBookingId: liveBookingId,
+    housemateFit,
     shareUrl: `${context.settings.PUBLIC_URL}/l/${row.id}`,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,

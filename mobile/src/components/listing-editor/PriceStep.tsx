@@ -1,0 +1,45 @@
+import { listingLimits } from '@semestay/contract/listings';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { DateRangeField, FormField, ListGroup, Stepper } from '@/components/ui';
+import { useToday } from '@/lib/api/server-info';
+import type { ListingForm } from './listing-form';
+
+export function PriceStep({ form: { control } }: { form: ListingForm }): ReactElement {
+  const today = useToday();
+  const dates = useController({ control, name: 'dates' });
+  const spots = useController({ control, name: 'spotsTotal' });
+  const startDate = dates.field.value?.startDate ?? today;
+
+  return (
+    <>
+      <FormField control={control} name="price" kind="amount" label="Monthly rent per spot (USD)" />
+      <FormField
+        control={control}
+        name="deposit"
+        kind="amount"
+        label="Deposit per spot (USD)"
+        hint="Leave it empty for no deposit. You return it within 14 days of the stay’s end."
+      />
+      <DateRangeField
+        label="Available dates"
+        hint="The shortest stay is one month."
+        minDate={startDate < today ? startDate : today}
+        value={dates.field.value}
+        onChange={dates.field.onChange}
+        error={dates.fieldState.error?.message}
+      />
+      <ListGroup>
+        <Stepper
+          label="Total spots"
+          description="One for each tenant"
+          min={1}
+          max={listingLimits.spotCount}
+          value={spots.field.value}
+          onChange={spots.field.onChange}
+          error={spots.fieldState.error?.message}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ListingFormValues } from './listing-form';
+
+export interface EditorStep {
+  name: 'place' | 'price' | 'details' | 'photos' | 'preview';
+  tabLabel: string;
+  title: string;
+  description: string;
+  /** The fields that can be invalid. */
+  fields: (keyof ListingFormValues)[];
+}
+
+export const editorSteps: [EditorStep, ...EditorStep[]] = [
+  {
+    name: 'place',
+    tabLabel: 'Place',
+    title: 'Where is it?',
+    description: 'Seekers see only the area until you send them an agreement.',
+    fields: ['city', 'addressLine', 'unit', 'zip', 'devicePosition', 'roomType'],
+  },
+  {
+    name: 'price',
+    tabLabel: 'Price',
+    title: 'Price and dates',
+    description: 'Posting is free. Seekers see exactly the price you enter.',
+    fields: ['price', 'deposit', 'dates', 'spotsTotal'],
+  },
+  {
+    name: 'details',
+    tabLabel: 'Details',
+    title: 'Describe it',
+    description: 'Say what you would want to know before moving in.',
+    fields: ['title', 'description', 'houseRules'],
+  },
+  {
+    name: 'photos',
+    tabLabel: 'Photos',
+    title: 'Show it',
+    description: 'The first photo is the cover. Include the room, kitchen and bathroom.',
+    fields: [],
+  },
+  {
+    name: 'preview',
+    tabLabel: 'Preview',
+    title: 'Preview',
+    description: 'This is what seekers will see.',
+    fields: [],
+  },
+];
+
+/** The index of the step with this name, or of the first step. */
+export function getStepIndex(name: string | undefined): number {
+  return Math.max(
+    editorSteps.findIndex((step) => step.name === name),
+    0,
+  );
+}

@@ -1,0 +1,109 @@
+import { calendarDateSchema, formatAmountInput, typedAmountSchema } from '@semestay/contract/core';
+import {
+  findAvailabilityProblem,
+  listingFieldsSchema,
+  type Listing,
+} from '@semestay/contract/listings';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+const datesSchema = z
+  .object(
+    { startDate: calendarDateSchema, endDate: calendarDateSchema },
+    'Choose when the place is available.',
+  )
+  .superRefine(({ startDate, endDate }, context) => {
+    const dates = { availableFrom: startDate, availableTo: endDate };
+    const message = findAvailabilityProblem(dates, startDate);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+
+const { priceCents, roomType } = listingFieldsSchema.shape;
+
+export const listingFormSchema = listingFieldsSchema
+  .omit({
+    priceCents: true,
+    depositCents: true,
+    availableFrom: true,
+    availableTo: true,
+    photos: true,
+    status: true,
+  })
+  .extend({
+    // These two are null until the provider chooses.
+    roomType: roomType.nullable().pipe(roomType),
+    dates: datesSchema.nullable().pipe(datesSchema),
+    price: typedAmountSchema.pipe(priceCents),
+    deposit: z
+      .string()
+      .transform((typed) => typed.trim() || '0')
+      .pipe(typedAmountSchema),
+  })
+  .transform(({ price, deposit, dates, ...fields }) => ({
+    ...fields,
+    priceCents: price,
+    depositCents: deposit,
+    availableFrom: dates.startDate,
+    availableTo: dates.endDate,
+  }));
+
+export type ListingFormValues = z.input<typeof listingFormSchema>;
+export type ListingFormOutput = z.output<typeof listingFormSchema>;
+export type ListingForm = UseFormReturn<ListingFormValues, unknown, ListingFormOutput>;
+
+export const listingFieldAliases = {
+  priceCents: 'price',
+  depositCents: 'deposit',
+  availableFrom: 'dates',
+  availableTo: 'dates',
+} as const;
+
+export const emptyListingForm: ListingFormValues = {
+  city: '',
+  addressLine: '',
+  unit: '',
+  zip: '',
+  devicePosition: null,
+  roomType: null,
+  price: '',
+  deposit: '',
+  dates: null,
+  spotsTotal: 1,
+  title: '',
+  description: '',
+  furnished: false,
+  utilitiesIncluded: false,
+  petsAllowed: false,
+  providerLivesHere: false,
+  amenities: [],
+  houseRules: '',
+  landlordConsent: 'not_stated',
+  builtBefore1978: null,
+};
+
+export function toFormValues(listing: Listing): ListingFormValues {
+  const { lat, lng } = listing;
+  const hasDevicePosition = listing.positionSource === 'device' && lat !== null && lng !== null;
+  return {
+    city: listing.city,
+    addressLine: listing.addressLine ?? '',
+    unit: listing.unit ?? '',
+    zip: listing.zip ?? '',
+    devicePosition: hasDevicePosition ? { lat, lng } : null,
+    roomType: listing.roomType,
+    price: formatAmountInput(listing.priceCents),
+    deposit: formatAmountInput(listing.depositCents),
+    dates: { startDate: listing.availableFrom, endDate: listing.availableTo },
+    spotsTotal: listing.spotsTotal,
+    title: listing.title,
+    description: listing.description,
+    furnished: listing.furnished,
+    utilitiesIncluded: listing.utilitiesIncluded,
+    petsAllowed: listing.petsAllowed,
+    providerLivesHere: listing.providerLivesHere,
+    amenities: listing.amenities,
+    houseRules: listing.houseRules,
+    landlordConsent: listing.landlordConsent,
+    builtBefore1978: listing.builtBefore1978,
+  };
+}

@@ -1,0 +1,98 @@
+import {
+  isPublishedStatus,
+  listingLimits,
+  type Listing,
+  type ListingChanges,
+  type NewListing,
+} from '@semestay/contract/listings';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { showToast } from '@/components/ui';
+import { usePhotoUploads, type PhotoUploads } from '@/hooks/usePhotoUploads';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { ListingDraft } from '@/store/listing-draft';
+import { editorSteps, getStepIndex, type EditorStep } from './editor-steps';
+import { listingFieldAliases, listingFormSchema, type ListingForm } from './listing-form';
+
+type RequestedStatus = ListingChanges['status'];
+
+export interface ListingEditor {
+  form: ListingForm;
+  uploads: PhotoUploads;
+  step: EditorStep;
+  stepIndex: number;
+  openStep: (stepIndex: number) => void;
+  /** Stays on the current step while one of its fields is invalid. */
+  openNextStep: () => Promise<void>;
+  /** Saves and returns to My Listings, or opens the first step that has a problem. */
+  saveListing: (status?: RequestedStatus) => Promise<void>;
+  isSaving: boolean;
+  saveError: unknown;
+}
+
+function showSavedListing({ status }: Listing, requestedStatus: RequestedStatus): void {
+  showToast(requestedStatus === 'active' ? 'Your listing is live' : 'Listing saved');
+  router.dismissTo(`/my-listings?group=${isPublishedStatus(status) ? 'published' : status}`);
+}
+
+export function useListingEditor(
+  initialState: Omit<ListingDraft, 'clientId'>,
+  writeListing: (fields: NewListing) => Promise<Listing>,
+): ListingEditor {
+  const [stepIndex, openStep] = useState(initialState.stepIndex);
+  const step = editorSteps[stepIndex] ?? editorSteps[0];
+  const uploads = usePhotoUploads({
+    maxCount: listingLimits.photoCount,
+    initialUrls: initialState.photoUrls,
+  });
+  const requestedStatus = useRef<RequestedStatus>(undefined);
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: listingFormSchema,
+    defaultValues: initialState.values,
+    fieldAliases: listingFieldAliases,
+    async onSubmit(fields) {
+      const status = requestedStatus.current;
+      showSavedListing(await writeListing({ ...fields, photos: uploads.urls, status }), status);
+    },
+  });
+
+  // The form revalidates only after a submit, and moving between steps submits nothing.
+  useEffect(() => {
+    const { unsubscribe } = form.watch((_values, { name }) => {
+      if (name && form.getFieldState(name).invalid) void form.trigger(name);
+    });
+    return unsubscribe;
+  }, [form]);
+
+  async function openNextStep(): Promise<void> {
+    if (await form.trigger(step.fields, { shouldFocus: true })) openStep(stepIndex + 1);
+  }
+
+  async function saveListing(status?: RequestedStatus): Promise<void> {
+    if (uploads.isUploading || uploads.hasFailed) {
+      const message = uploads.hasFailed
+        ? 'Retry or remove the photos that didn’t upload.'
+        : 'Your photos are still uploading.';
+      showToast(message, 'caution');
+      return openStep(getStepIndex('photos'));
+    }
+    requestedStatus.current = status;
+    await submit();
+    const invalidStepIndex = editorSteps.findIndex(({ fields }) =>
+      fields.some((field) => form.getFieldState(field).invalid),
+    );
+    if (invalidStepIndex >= 0) openStep(invalidStepIndex);
+  }
+
+  return {
+    form,
+    uploads,
+    step,
+    stepIndex,
+    openStep,
+    openNextStep,
+    saveListing,
+    isSaving: isSubmitting,
+    saveError: submitError,
+  };
+}

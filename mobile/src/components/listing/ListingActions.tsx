@@ -1,0 +1,53 @@
+import type { Listing } from '@semestay/contract/listings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui';
+import { useOpenThread } from '@/lib/api/threads';
+import { describeUnavailability } from './listing-availability';
+
+export function ProviderActions({ listing }: { listing: Listing }): ReactElement {
+  return (
+    <>
+      <Button
+        label="Applicants"
+        variant="outline"
+        onPress={() => router.navigate(`/listing/${listing.id}/applicants`)}
+        className="grow"
+      />
+      <Button
+        label="Edit listing"
+        onPress={() => router.navigate(`/listing/${listing.id}/edit`)}
+        className="grow"
+      />
+    </>
+  );
+}
+
+export function SeekerActions({ listing }: { listing: Listing }): ReactElement {
+  const openThread = useOpenThread();
+  return (
+    <>
+      <Button
+        label="Message"
+        variant="outline"
+        isLoading={openThread.isPending}
+        onPress={() => openThread.mutate(listing.id)}
+        className="grow"
+      />
+      {listing.myBookingId ? (
+        <Button
+          label="View your booking"
+          onPress={() => router.navigate(`/booking/${listing.myBookingId}`)}
+          className="grow"
+        />
+      ) : (
+        <Button
+          label="Request to book"
+          isDisabled={describeUnavailability(listing) !== null}
+          onPress={() => router.navigate(`/listing/${listing.id}/request`)}
+          className="grow px-4"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Listing } from '@semestay/contract/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { HousemateFit } from '@/components/discovery/HousemateFit';
+import { TrueCost } from '@/components/discovery/TrueCost';
+import { ReviewList } from '@/components/reviews/ReviewList';
+import { Notice, ScrollBody, Skeleton } from '@/components/ui';
+import { useUserId } from '@/store/session';
+import { describeUnavailability } from './listing-availability';
+import { ProviderActions, SeekerActions } from './ListingActions';
+import { ListingContent } from './ListingContent';
+import { ListingPrice } from './ListingPrice';
+import { ProviderCard } from './ProviderCard';
+import { TakedownNotice } from './TakedownNotice';
+
+interface ListingDetailProps {
+  listing: Listing;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactElement {
+  const isOwn = useUserId() === listing.providerId;
+  const unavailability = listing.myBookingId ? null : describeUnavailability(listing);
+
+  const footer = (
+    <>
+      <ListingPrice listing={listing} />
+      <View className="flex-row flex-wrap gap-2">
+        {isOwn ? <ProviderActions listing={listing} /> : <SeekerActions listing={listing} />}
+      </View>
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer} onRefresh={onRefresh}>
+      {isOwn && listing.isTakenDown ? (
+        <TakedownNotice />
+      ) : (
+        unavailability && <Notice message={unavailability} />
+      )}
+      <ListingContent listing={listing}>
+        {!isOwn && <TrueCost listing={listing} />}
+        <HousemateFit score={listing.housemateFit} />
+      </ListingContent>
+      <ProviderCard provider={listing.provider} />
+      <ReviewList userId={listing.providerId} />
+      {!isOwn && (
+        <Notice
+          tone="good"
+          icon="shield-checkmark"
+          title="Pay only inside Semestay"
+          message="Your first payment is held in escrow until you move in, and there is no platform fee."
+        />
+      )}
+    </ScrollBody>
+  );
+}
+
+export function ListingDetailSkeleton(): ReactElement {
+  return (
+    <View className="gap-4 p-4">
+      <Skeleton className="aspect-[4/3] w-full rounded-card" />
+      <Skeleton className="h-8 w-4/5" />
+      <Skeleton className="h-4 w-1/2" />
+      <Skeleton className="h-60 rounded-card" />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatDateRange } from '@semestay/contract/core';
+import { formatListingAmount, formatOpenSpots } from '@semestay/contract/listings';
+import type { ReactElement } from 'react';
+import { ListGroup, ListRow } from '@/components/ui';
+import type { DisplayedListing } from './displayed-listing';
+import { landlordConsentLabels } from './listing-options';
+
+export function ListingFacts({ listing }: { listing: DisplayedListing }): ReactElement {
+  const { depositCents, countryCode, landlordConsent } = listing;
+  const isConsentMissing = landlordConsent === 'pending' || landlordConsent === 'not_stated';
+  return (
+    <ListGroup>
+      <ListRow
+        icon="calendar-outline"
+        label={formatDateRange(listing.availableFrom, listing.availableTo)}
+        description="Stay one month or longer"
+      />
+      <ListRow
+        icon="people-outline"
+        label={formatOpenSpots(listing)}
+        description={listing.providerLivesHere ? 'The provider lives here too' : undefined}
+      />
+      {depositCents > 0 ? (
+        <ListRow
+          icon="wallet-outline"
+          label={`${formatListingAmount(depositCents, countryCode)} deposit per spot`}
+          description="Refundable after your stay"
+        />
+      ) : (
+        <ListRow icon="wallet-outline" label="No deposit" />
+      )}
+      <ListRow
+        icon="key-outline"
+        tone={isConsentMissing ? 'caution' : 'good'}
+        label={landlordConsentLabels[landlordConsent].public}
+        description={isConsentMissing ? 'Ask before you sign' : 'As stated by the provider'}
+      />
+    </ListGroup>
+  );
+}

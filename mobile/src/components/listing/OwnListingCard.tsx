@@ -1,0 +1,86 @@
+import { formatDateRange } from '@semestay/contract/core';
+import { formatOpenSpots, isPublishedStatus, type OwnListing } from '@semestay/contract/listings';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Button,
+  Card,
+  ChipRow,
+  IconButton,
+  showErrorToast,
+  showToast,
+  SpringPressable,
+} from '@/components/ui';
+import { updateListing } from '@/lib/api/listings';
+import { ListingRow } from './ListingRow';
+import { ListingStatusBadge } from './ListingStatusBadge';
+import { TakedownNotice } from './TakedownNotice';
+
+function NextActionButton({ listing }: { listing: OwnListing }): ReactElement {
+  const { id, requestCount } = listing;
+  const publication = useMutation({
+    mutationFn: () => updateListing(id, { status: 'active' }),
+    onSuccess: () => showToast('Your listing is live'),
+    onError: showErrorToast,
+  });
+  const layout = { size: 'small', className: 'grow' } as const;
+  const openApplicants = (): void => router.navigate(`/listing/${id}/applicants`);
+  const openDates = (): void => router.navigate(`/listing/${id}/edit?step=price`);
+
+  if (requestCount > 0) {
+    const label = requestCount === 1 ? 'Review 1 request' : `Review ${requestCount} requests`;
+    return <Button {...layout} label={label} onPress={openApplicants} />;
+  }
+  if (!listing.isTakenDown && !listing.hasBookableDates && listing.liveBookingCount === 0) {
+    return <Button {...layout} label="Update dates" variant="soft" onPress={openDates} />;
+  }
+  if (!listing.isTakenDown && !isPublishedStatus(listing.status)) {
+    const { isPending, mutate } = publication;
+    return <Button {...layout} label="Publish" isLoading={isPending} onPress={mutate} />;
+  }
+  return <Button {...layout} label="Applicants" variant="soft" onPress={openApplicants} />;
+}
+
+interface OwnListingCardProps {
+  listing: OwnListing;
+  onArchive: () => void;
+}
+
+export function OwnListingCard({ listing, onArchive }: OwnListingCardProps): ReactElement {
+  return (
+    <Card role="article" aria-label={listing.title}>
+      <SpringPressable onPress={() => router.navigate(`/listing/${listing.id}`)}>
+        <ListingRow
+          title={listing.title}
+          photoUrl={listing.photos[0]}
+          description={formatDateRange(listing.availableFrom, listing.availableTo)}
+          priceCents={listing.priceCents}
+          countryCode={listing.countryCode}
+        />
+      </SpringPressable>
+      <ChipRow>
+        <ListingStatusBadge listing={listing} />
+        {listing.status === 'active' && (
+          <Badge label={formatOpenSpots(listing)} icon="people-outline" />
+        )}
+      </ChipRow>
+      {listing.isTakenDown && <TakedownNotice />}
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <NextActionButton key={listing.id} listing={listing} />
+        <Button
+          label="Edit"
+          variant="outline"
+          size="small"
+          onPress={() => router.navigate(`/listing/${listing.id}/edit`)}
+          className="px-5"
+        />
+        {listing.status !== 'archived' && (
+          <IconButton icon="archive-outline" label="Archive" onPress={onArchive} />
+        )}
+      </View>
+    </Card>
+  );
+}

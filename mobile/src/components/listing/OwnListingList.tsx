@@ -1,0 +1,76 @@
+import type { ListingGroup } from '@semestay/contract/listings';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ComponentProps, type ReactElement } from 'react';
+import { ConfirmSheet, EmptyState, Notice, PagedList } from '@/components/ui';
+import { listingKeys, updateListing, useOwnListings } from '@/lib/api/listings';
+import { queryClient } from '@/lib/api/query-client';
+import { useListingDraftStore } from '@/store/listing-draft';
+import { OwnListingCard } from './OwnListingCard';
+
+export function openNewListing(): void {
+  router.navigate('/listing/new');
+}
+
+const emptyStates: Record<ListingGroup, ComponentProps<typeof EmptyState>> = {
+  published: {
+    illustration: 'home',
+    title: 'Have a room to fill?',
+    message: 'Posting is free, and seekers see exactly the price you enter.',
+    action: { label: 'List your place', onPress: openNewListing },
+  },
+  draft: {
+    illustration: 'calendar',
+    title: 'No drafts',
+    message: 'A listing that you save without publishing waits here.',
+  },
+  archived: {
+    illustration: 'search',
+    title: 'Nothing archived',
+    message: 'Archive a listing to hide it from seekers. You can publish it again later.',
+  },
+};
+
+export function OwnListingList({ group }: { group: ListingGroup }): ReactElement {
+  const query = useOwnListings(group);
+  const hasUnfinishedListing = useListingDraftStore((state) => state.draft !== null);
+  const [listingIdToArchive, setListingIdToArchive] = useState<string | null>(null);
+
+  // A tab stays mounted, so it would otherwise keep showing old requests and spots.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.invalidateQueries({ queryKey: listingKeys.own }, { cancelRefetch: false });
+    }, []),
+  );
+
+  const unfinishedNotice = (
+    <Notice
+      icon="create"
+      message="You have an unfinished listing on this device."
+      action={{ label: 'Continue it', onPress: openNewListing }}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        getKey={(listing) => listing.id}
+        renderItem={(listing) => (
+          <OwnListingCard listing={listing} onArchive={() => setListingIdToArchive(listing.id)} />
+        )}
+        header={hasUnfinishedListing ? unfinishedNotice : undefined}
+        empty={<EmptyState {...emptyStates[group]} />}
+      />
+      <ConfirmSheet
+        isOpen={listingIdToArchive !== null}
+        onClose={() => setListingIdToArchive(null)}
+        title="Archive this listing?"
+        message="Seekers will no longer see it. Its bookings carry on, and you can publish it again at any time."
+        confirmLabel="Archive listing"
+        onConfirm={() =>
+          listingIdToArchive && updateListing(listingIdToArchive, { status: 'archived' })
+        }
+      />
+    </>
+  );
+}

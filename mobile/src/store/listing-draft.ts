@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ListingFormValues } from '@/components/listing-editor/listing-form';
+import { addSignOutListener } from './session';
+
+/** A new listing that has not reached the server yet. */
+export interface ListingDraft {
+  /** Stored with the draft, so that a retry after a restart creates no second listing. */
+  clientId: string;
+  stepIndex: number;
+  values: ListingFormValues;
+  photoUrls: string[];
+}
+
+export const useListingDraftStore = create<{ draft: ListingDraft | null }>()(
+  persist((): { draft: ListingDraft | null } => ({ draft: null }), {
+    name: 'semestay.listing-draft',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function saveListingDraft(draft: ListingDraft): void {
+  useListingDraftStore.setState({ draft });
+}
+
+export function clearListingDraft(): void {
+  useListingDraftStore.setState({ draft: null });
+}
+
+addSignOutListener(clearListingDraft);

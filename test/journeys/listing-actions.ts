@@ -1,0 +1,42 @@
+import { expect, type Page } from '@playwright/test';
+import { generatePhoto } from '../support/listings';
+import { getField, pressButton } from './account-actions';
+import { fillDateRange } from './app-actions';
+
+export async function continueToStep(page: Page, title: string) {
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+}
+
+export async function fillPlaceStep(page: Page) {
+  await pressButton(page, /^City:/);
+  await getField(page, 'City name').fill('ann arb');
+  await pressButton(page, 'Ann Arbor, MI');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getField(page, 'Street address').fill('412 Hill Street');
+  await page.getByRole('radio', { name: 'Private room' }).click();
+}
+
+/** From the editor's first step to its photo step. */
+export async function fillListingFields(
+  page: Page,
+  { title = 'Sunny room', price = '950.00' } = {},
+) {
+  await fillPlaceStep(page);
+  await continueToStep(page, 'Price and dates');
+  await getField(page, 'Monthly rent per spot (USD)').fill(price);
+  await getField(page, 'Deposit per spot (USD)').fill('500');
+  await fillDateRange(page, 'Available dates', '2027-05-01', '2027-08-31');
+  await continueToStep(page, 'Describe it');
+  await getField(page, 'Title').fill(title);
+  await continueToStep(page, 'Show it');
+}
+
+/** Presses "Add photos" and picks these files, or one generated photo. */
+export async function addPhotos(page: Page, contents?: Buffer[]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Add photos/);
+  const buffers = contents ?? [await generatePhoto()];
+  const files = buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
+  await (await fileChooser).setFiles(files);
+}

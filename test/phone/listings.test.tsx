@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import * as Location from 'expo-location';
+import { Image as ImageCompressor } from 'react-native-compressor';
+import { getStepIndex } from '@/components/listing-editor/editor-steps';
+import { useListingDraftStore } from '@/store/listing-draft';
+import { apiMock, renderApp, USER_ID } from './render-app';
+
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///picked.heic' }] })),
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: 42.27, longitude: -83.74 },
+  })),
+}));
+jest.mock('react-native-compressor', () => ({
+  Image: { compress: jest.fn(async () => 'file:///compressed.jpg') },
+}));
+
+async function openEditorStep(stepName) {
+  const draft = { clientId: USER_ID, stepIndex: getStepIndex(stepName), values: {}, photoUrls: [] };
+  const storedDraft = JSON.stringify({ state: { draft }, version: 1 });
+  await AsyncStorage.setItem('semestay.listing-draft', storedDraft);
+  await renderApp('/listing/new');
+}
+
+async function pressAddPhotos(permission) {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue(permission);
+  await openEditorStep('photos');
+  fireEvent.press(await screen.findByText('Add photos'));
+}
+
+async function switchOnDevicePosition(permission) {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
+  await openEditorStep('place');
+  fireEvent.press(await screen.findByText('I’m at the place now'));
+}
+
+test('denied photo access is explained, with a link to Settings', async () => {
+  await pressAddPhotos({ granted: false });
+  await screen.findByText('Photo access is off');
+  fireEvent.press(screen.getByText('Open Settings'));
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a picked HEIC photo is uploaded as a compressed JPEG', async () => {
+  const appendToForm = jest.spyOn(FormData.prototype, 'append');
+  const url = 'https://api.semestay.test/media/1';
+  apiMock.onPost('/media').reply(200, { id: '1', url });
+  await pressAddPhotos({ granted: true });
+  await waitFor(() => expect(useListingDraftStore.getState().draft.photoUrls).toEqual([url]));
+
+  expect(ImageCompressor.compress).toHaveBeenCalledWith(
+    'file:///picked.heic',
+    expect.objectContaining({ output: 'jpg', maxWidth: 1600, maxHeight: 1600 }),
+  );
+  expect(appendToForm).toHaveBeenCalledWith(
+    'file',
+    expect.objectContaining({ uri: 'file:///compressed.jpg', type: 'image/jpeg' }),
+  );
+});
+
+test('denied location access is explained and leaves the switch off', async () => {
+  await switchOnDevicePosition({ granted: false });
+  await screen.findByText('Location access is off');
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test("granted location access puts the device's position into the listing", async () => {
+  await switchOnDevicePosition({ granted: true });
+  await waitFor(() => {
+    const { devicePosition } = useListingDraftStore.getState().draft.values;
+    expect(devicePosition).toEqual({ lat: 42.27, lng: -83.74 });
+  });
+});

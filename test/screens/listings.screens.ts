@@ -1,0 +1,116 @@
+import { renderRoom } from '../../dev/demo/illustrations/rooms';
+import { getField, pressButton } from '../journeys/account-actions';
+import { addPhotos, continueToStep, fillListingFields } from '../journeys/listing-actions';
+import { createBooking } from '../support/bookings';
+import { createListing, heicHeader, uploadPhoto } from '../support/listings';
+import { createUser } from '../support/users';
+import { defineScreens } from './define-screens';
+
+const LONG_TITLE =
+  'Enormous top-floor room with bay windows, a reading nook and a view of the river';
+
+async function createFixtures(server) {
+  const provider = await createUser(server, {
+    name: 'Maya Chen',
+    idStatus: 'verified',
+    confirmedSchool: 'University of Michigan',
+    quiz: Array(8).fill(3),
+  });
+  const seeker = await createUser(server, { quiz: [3, 3, 4, 3, 2, 3, 4, 3] });
+  const photos = [];
+  for (const scene of ['bedroom', 'livingRoom', 'kitchen'] as const) {
+    photos.push(await uploadPhoto(provider, await renderRoom(scene, 0)));
+  }
+  const plainListing = await createListing(provider, {
+    title: LONG_TITLE,
+    description: '',
+    city: 'Berlin, Germany',
+    priceCents: 12_345_67,
+  });
+  const listing = await createListing(provider, {
+    photos,
+    zip: '48104',
+    spotsTotal: 2,
+    furnished: true,
+    utilitiesIncluded: true,
+    providerLivesHere: true,
+    amenities: ['wifi', 'laundry', 'desk', 'bike_storage', 'dishwasher'],
+    houseRules: 'Quiet after 11 pm. No smoking indoors.',
+    landlordConsent: 'granted',
+  });
+  await createBooking(server, { provider, listing });
+  const takenDown = await createListing(provider, { title: 'Studio on Main Street' });
+  await server.database.execute("SELECT support.take_down_listing($1, 'Copy')", [takenDown.id]);
+  return { provider, seeker, listing, plainListing };
+}
+
+let fixtures: ReturnType<typeof createFixtures> | undefined;
+
+const openAs = (role: 'provider' | 'seeker', buildPath) => async (server) => {
+  const records = await (fixtures ??= createFixtures(server));
+  return { user: records[role], path: buildPath(records) };
+};
+const openDetail = openAs('seeker', ({ listing }) => `/listing/${listing.id}`);
+const openNewListing = openAs('provider', () => '/listing/new');
+const openEditorStep = (stepName) =>
+  openAs('provider', ({ listing }) => `/listing/${listing.id}/edit?step=${stepName}`);
+
+defineScreens([
+  { name: 'my-listings-empty', setup: openAs('seeker', () => '/my-listings') },
+  { name: 'my-listings', hasQueryStates: true, setup: openAs('provider', () => '/my-listings') },
+  {
+    name: 'my-listings-taken-down',
+    setup: openAs('provider', () => '/my-listings?group=archived'),
+  },
+  { name: 'listing', hasQueryStates: true, setup: openDetail },
+  {
+    name: 'listing-own-without-photos',
+    setup: openAs('provider', ({ plainListing }) => `/listing/${plainListing.id}`),
+  },
+  {
+    name: 'listing-photo-viewer',
+    setup: openDetail,
+    async steps(page) {
+      await pressButton(page, 'Open photo 1 of 3');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'listing-editor-place',
+    setup: openNewListing,
+    steps: (page) => pressButton(page, 'Continue'),
+  },
+  {
+    name: 'listing-editor-city-picker',
+    setup: openNewListing,
+    async steps(page) {
+      await pressButton(page, /^City:/);
+      await getField(page, 'City name').fill('Cambridge');
+      await page.getByRole('button', { name: 'Cambridge, MA' }).waitFor();
+    },
+  },
+  { name: 'listing-editor-price', hasQueryStates: true, setup: openEditorStep('price') },
+  {
+    name: 'listing-editor-details',
+    setup: openEditorStep('details'),
+    steps: (page) => getField(page, 'Description').fill('A quiet house, so no kids.'),
+  },
+  {
+    name: 'listing-editor-photos',
+    setup: openEditorStep('photos'),
+    async steps(page) {
+      await addPhotos(page, [heicHeader]);
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'listing-editor-preview',
+    setup: openNewListing,
+    async steps(page) {
+      await fillListingFields(page);
+      await addPhotos(page, [await renderRoom('bedroom', 1)]);
+      await continueToStep(page, 'Preview');
+      await page.getByRole('button', { name: 'Open photo 1 of 1' }).waitFor();
+    },
+  },
+]);
