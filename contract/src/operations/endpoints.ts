@@ -14,7 +14,7 @@ export const operationsEndpoints = {
     path: '/openapi.json',
     summary: 'This API as an OpenAPI 3.1 document',
     access: 'public',
-    response: z.object({ openapi: z.string() }),
+    response: z.looseObject({ openapi: z.string() }),
   }),
   getServerInfo: defineEndpoint({
     method: 'get',

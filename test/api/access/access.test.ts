@@ -1,0 +1,89 @@
+import { inboundEventSchemas } from '@semestay/contract/chat';
+import { afterAll, describe, expect, test } from 'vitest';
+import { connectSocket } from '../../support/socket-client';
+import { startTestServer } from '../../support/test-server';
+import { createUser } from '../../support/users';
+import { routeCases } from './cases';
+import { endpointsByName } from './endpoints-by-name';
+import { sendRequest } from './route-case';
+import { createSocketScenario, socketCases } from './socket-cases';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+function expectStatus(response, expectedStatus: number | 'own') {
+  const allowedStatuses = expectedStatus === 'own' ? [200, 204] : [expectedStatus];
+  expect(response.status, JSON.stringify(response.body)).toBeOneOf(allowedStatuses);
+}
+
+async function listRefusalReasons(user, event, data) {
+  const socket = await connectSocket(user);
+  socket.sendEvent(event, data);
+  await socket.waitForIdle();
+  await socket.close();
+  return socket.listEvents('message:refused').map((refusal) => refusal.reason);
+}
+
+test('every route has a row', () => {
+  expect(Object.keys(routeCases).toSorted()).toEqual(Object.keys(endpointsByName).toSorted());
+});
+
+test('every socket event has a row', () => {
+  expect(Object.keys(socketCases).toSorted()).toEqual(Object.keys(inboundEventSchemas).toSorted());
+});
+
+describe.each(Object.entries(routeCases))('%s', (routeName, { expected, prepareRequest }) => {
+  test('answers its rightful caller with exactly the fields of the contract', async () => {
+    const request = await prepareRequest(server);
+    const response = await sendRequest(request.caller, routeName, request);
+    expectStatus(response, 'own');
+    const responseSchema = endpointsByName[routeName].response;
+    if (responseSchema) expect(response.body).toEqual(responseSchema.parse(response.body));
+  });
+
+  test(`answers a signed-out caller with ${expected.signedOut}`, async () => {
+    const request = await prepareRequest(server);
+    expectStatus(await sendRequest(server.api, routeName, request), expected.signedOut);
+  });
+
+  test(`answers a stranger with ${expected.stranger}`, async () => {
+    const request = await prepareRequest(server);
+    expectStatus(
+      await sendRequest(await createUser(server), routeName, request),
+      expected.stranger,
+    );
+  });
+
+  if (expected.otherParty) {
+    test(`answers the other party with ${expected.otherParty}`, async () => {
+      const request = await prepareRequest(server);
+      expectStatus(await sendRequest(request.otherParty, routeName, request), expected.otherParty);
+    });
+  }
+});
+
+test('a signed-out caller cannot open the socket', async () => {
+  await expect(connectSocket({ baseUrl: server.url, token: 'unknown' })).rejects.toThrow('401');
+});
+
+describe.each(Object.entries(socketCases))('%s', (event, { expectedReasons, buildData }) => {
+  test('is accepted from a member', async () => {
+    const scenario = await createSocketScenario(server);
+    expect(await listRefusalReasons(scenario.recipient, event, buildData(scenario))).toEqual([]);
+  });
+
+  test('from a stranger gets the expected answer', async () => {
+    const data = buildData(await createSocketScenario(server));
+    expect(await listRefusalReasons(await createUser(server), event, data)).toEqual(
+      expectedReasons.stranger,
+    );
+  });
+
+  test('from a blocked member gets the expected answer', async () => {
+    const scenario = await createSocketScenario(server);
+    await scenario.sender.post('/blocks', { userId: scenario.recipient.id });
+    expect(await listRefusalReasons(scenario.recipient, event, buildData(scenario))).toEqual(
+      expectedReasons.blockedMember,
+    );
+  });
+});

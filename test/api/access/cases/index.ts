@@ -1,0 +1,23 @@
+import type { RouteCases } from '../route-case';
+import { definePublicCase } from '../scenarios';
+import { accountCases } from './accounts';
+import { bookingCases } from './bookings';
+import { chatCases } from './chat';
+import { discoveryCases } from './discovery';
+import { listingCases } from './listings';
+import { safetyCases } from './safety';
+import { teamCases } from './teams';
+
+/** One row for each route. The access test and the input test both run on it. */
+export const routeCases: RouteCases = {
+  'GET /health': definePublicCase(),
+  'GET /openapi.json': definePublicCase(),
+  'GET /server-info': definePublicCase(),
+  ...accountCases,
+  ...listingCases,
+  ...discoveryCases,
+  ...chatCases,
+  ...teamCases,
+  ...safetyCases,
+  ...bookingCases,
+};

@@ -1,0 +1,31 @@
+import { waitForJobs } from '../../../dev/run-due-work';
+import type { TestServer } from '../../support/test-server';
+
+// Reference data is large and read-only. The others count refused attempts by design.
+const IGNORED_TABLES = [
+  'cities',
+  'city_names',
+  'zip_codes',
+  'quiz_prefixes',
+  'quiz_neighborhoods',
+  'rate_limits',
+  'challenges',
+];
+
+/** Returns a function that hashes every table of user data, by table name. */
+export async function createFingerprintReader({ database }: TestServer) {
+  const tables = await database.queryRows<{ name: string }>(
+    "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)",
+    [IGNORED_TABLES],
+  );
+  const columns = tables.map(({ name }) => {
+    // Any request may update a session's last_used_at.
+    const content = name === 'sessions' ? 'id' : 'entry';
+    return `(SELECT sum(hashtext(${content}::text)) FROM ${name} AS entry) AS ${name}`;
+  });
+
+  return async () => {
+    await waitForJobs(database);
+    return database.queryRow(`SELECT ${columns.join(', ')}`);
+  };
+}
