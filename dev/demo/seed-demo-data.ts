@@ -8,7 +8,7 @@ import { seedBookings } from './seed-bookings';
 import { seedConversations } from './seed-conversations';
 import { seedListings } from './seed-listings';
 import { seedPeople } from './seed-people';
-import { seedSavedListings } from './seed-saved-listings';
+import { seedSavedListings, seedSavedSearch } from './seed-saved-listings';
 
 async function seedIfEmpty(context: Context): Promise<void> {
   const { database } = context;
@@ -18,6 +18,7 @@ async function seedIfEmpty(context: Context): Promise<void> {
 
   console.log('Creating the demo data. This happens once.');
   const users = await seedPeople(context);
+  await seedSavedSearch(context, users);
   const state = { context, users, listings: await seedListings(context, users) };
   await seedSavedListings(state);
   await seedConversations(state);

@@ -1,6 +1,7 @@
+import type { Context } from '../../server/src/context';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';
 import { saveSearch } from '../../server/src/workflows/saved-searches/save-search';
-import { shiftContext, type DemoState } from './demo-state';
+import { shiftContext, type DemoState, type IdIndex } from './demo-state';
 import { likeTarget } from './seed-conversations';
 import { towns } from './towns';
 
@@ -24,6 +25,10 @@ export async function seedSavedListings({ context, users, listings }: DemoState)
   await updateListing(context, users.getId('Sofia'), listings.getId('Water Hill'), {
     priceCents: 835_00,
   });
+}
+
+/** Runs before the listings are published, so that the matching ones raise alerts. */
+export async function seedSavedSearch(context: Context, users: IdIndex): Promise<void> {
   await saveSearch(shiftContext(context, -30), users.getId('Ana'), {
     city: towns.annArbor.city,
     roomType: 'entire',
