@@ -9,17 +9,6 @@ export interface CardViewer {
   coverUrlTemplate: string;
 }
 
-export function selectHousemateFit(
-  database: Queryable,
-  viewerId: string,
-  listingId: string,
-): Promise<{ housemateFit: number | null }> {
-  return database.queryRow('SELECT get_housemate_fit($1, $2) AS housemate_fit', [
-    listingId,
-    viewerId,
-  ]);
-}
-
 /** Returns undefined for a listing that is hidden from the viewer. */
 export function selectVisibleListing(
   database: Queryable,

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SwipeResultsHost } from '@/components/discovery/SwipeResultsHost';
 import { RealtimeHost } from '@/components/realtime/RealtimeHost';
 import { useOpenPendingLink } from '@/lib/pending-link';
 
@@ -11,6 +12,7 @@ export default function MainLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <SwipeResultsHost />
       <RealtimeHost />
     </>
   );

@@ -1,26 +1,44 @@
+import type { UserBadges as Badges } from '@semestay/contract/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, type IconName } from '@/components/ui';
+import { UserBadges } from '@/components/profile/UserBadges';
+import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
 
-const FADE_HEIGHT = 64;
+const FADE_HEIGHT = 72;
 
 interface CardLayoutProps {
-  /** Fills the card. */
-  photo: ReactNode;
-  /** Sits at the top edge. */
-  badges: ReactNode;
+  photoUrl: string | undefined;
+  thumbhash?: string | null;
+  fallbackIllustration: 'home' | 'people';
+  badges: Badges;
   /** Sits at the bottom, over a gradient that keeps white text readable on any photo. */
   children: ReactNode;
 }
 
-export function CardLayout({ photo, badges, children }: CardLayoutProps): ReactElement {
+export function CardLayout({
+  photoUrl,
+  thumbhash,
+  fallbackIllustration,
+  badges,
+  children,
+}: CardLayoutProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View className="pointer-events-none flex-1 justify-between">
-      {photo}
-      <View className="shrink overflow-hidden p-4">{badges}</View>
+      <Photo
+        url={photoUrl}
+        placeholder={thumbhash ? { thumbhash } : undefined}
+        priority="high"
+        fallback={
+          <View className="pb-40">
+            <Illustration name={fallbackIllustration} />
+          </View>
+        }
+        className="absolute inset-0"
+      />
+      <UserBadges badges={badges} variant="onPhoto" className="m-4 shrink overflow-hidden" />
       <View>
         <LinearGradient
           colors={[colors['scrim-clear'], colors.scrim]}
@@ -36,7 +54,7 @@ export function CardLayout({ photo, badges, children }: CardLayoutProps): ReactE
 
 export function CardFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <View className="max-w-full flex-row items-center gap-1.5">
+    <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color="on-photo" />
       <AppText variant="label" color="on-photo" numberOfLines={1} className="shrink font-medium">
         {text}

@@ -1,0 +1,63 @@
+import { formatDateRange } from '@semestay/contract/core';
+import type { ListingCard } from '@semestay/contract/discovery';
+import { formatListingAmount, formatOpenSpots, roomTypeLabels } from '@semestay/contract/listings';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CardFact, CardLayout } from '@/components/deck/CardLayout';
+import { AppText, Badge } from '@/components/ui';
+import { useListingFilters } from '@/store/deck-filters';
+import { describeLocation } from './listing-wording';
+import { computeTotalRent } from './true-cost';
+
+export const ListingCardFace = memo(function ListingCardFace({
+  card,
+}: {
+  card: ListingCard;
+}): ReactElement {
+  const filters = useListingFilters();
+  const totalRentCents = computeTotalRent(card, filters);
+
+  return (
+    <CardLayout
+      photoUrl={card.photos[0]}
+      thumbhash={card.coverPlaceholder}
+      fallbackIllustration="home"
+      badges={card.providerBadges}
+    >
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <AppText variant="heading" color="on-photo">
+          {formatListingAmount(card.priceCents, card.countryCode)}
+        </AppText>
+        <AppText variant="label" color="on-photo" className="font-medium">
+          a month per spot
+        </AppText>
+      </View>
+      <AppText variant="title" color="on-photo" numberOfLines={2} className="pb-1">
+        {card.title}
+      </AppText>
+      <CardFact
+        icon="calendar-outline"
+        text={formatDateRange(card.availableFrom, card.availableTo)}
+      />
+      <CardFact icon="location-outline" text={describeLocation(card, filters.originLabel)} />
+      <CardFact
+        icon="bed-outline"
+        text={`${formatOpenSpots(card)} · ${roomTypeLabels[card.roomType]}`}
+      />
+      {(totalRentCents !== null || card.housemateFit !== null) && (
+        <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+          {totalRentCents !== null && (
+            <Badge
+              tone="accent"
+              icon="wallet"
+              label={`${formatListingAmount(totalRentCents, card.countryCode)} for your dates`}
+            />
+          )}
+          {card.housemateFit !== null && (
+            <Badge tone="note" icon="people" label={`Housemate fit ${card.housemateFit}`} />
+          )}
+        </View>
+      )}
+    </CardLayout>
+  );
+});

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { listFilterLabels, summarizeFilters } from '@/components/filters/filter-wording';
+import { toPlaceFilters } from '@/components/filters/place-filters';
+import { PlacePickerSheet } from '@/components/places/PlacePickerSheet';
+import { IconButton, SearchPill } from '@/components/ui';
+import { setListingFilters, useListingFilters } from '@/store/deck-filters';
+
+export function SearchHeader({ onEditFilters }: { onEditFilters: () => void }): ReactElement {
+  const filters = useListingFilters();
+  const [isPickingPlace, setIsPickingPlace] = useState(false);
+
+  return (
+    <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
+      <SearchPill
+        title={filters.originLabel ?? filters.city ?? 'Anywhere'}
+        subtitle={summarizeFilters(filters)}
+        onPress={() => setIsPickingPlace(true)}
+      />
+      <IconButton
+        icon="options-outline"
+        label="Filters"
+        badgeCount={listFilterLabels(filters).length}
+        onPress={onEditFilters}
+      />
+      <IconButton icon="heart-outline" label="Saved places" onPress={() => router.push('/saved')} />
+      <PlacePickerSheet
+        mode="anywhere"
+        isOpen={isPickingPlace}
+        onClose={() => setIsPickingPlace(false)}
+        onSelect={(place) => setListingFilters({ ...filters, ...toPlaceFilters(place) })}
+      />
+    </View>
+  );
+}

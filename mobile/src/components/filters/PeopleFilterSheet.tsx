@@ -1,0 +1,58 @@
+import { peopleFiltersSchema, type PeopleFilters } from '@semestay/contract/discovery';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Field, type SheetControlProps } from '@/components/ui';
+import { setPeopleFilters, usePeopleFilters } from '@/store/deck-filters';
+import { FilterSheet } from './FilterSheet';
+import { CityFilterField, DatesFilterField, VerifiedOnlySwitch } from './SharedFilterFields';
+import { useAmountDraft, useFilterDraft } from './useFilterDraft';
+
+const budgetFieldProps = { kind: 'amount', placeholder: 'Any', className: 'flex-1' } as const;
+
+export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
+  const appliedFilters = usePeopleFilters();
+  const [draft, setDraft] = useFilterDraft(appliedFilters, isOpen);
+  const minBudget = useAmountDraft(appliedFilters.minBudget, isOpen);
+  const maxBudget = useAmountDraft(appliedFilters.maxBudget, isOpen);
+  const filters = { ...draft, minBudget: minBudget.cents, maxBudget: maxBudget.cents };
+  const maxBudgetError =
+    maxBudget.fieldProps.error ?? peopleFiltersSchema.safeParse(filters).error?.issues[0]?.message;
+
+  const updateDraft = (changes: PeopleFilters): void => setDraft({ ...draft, ...changes });
+
+  function resetDraft(): void {
+    setDraft({});
+    minBudget.clearText();
+    maxBudget.clearText();
+  }
+
+  return (
+    <FilterSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      applyLabel="Show people"
+      isValid={!minBudget.fieldProps.error && !maxBudgetError}
+      onApply={() => setPeopleFilters(filters)}
+      onReset={resetDraft}
+    >
+      <CityFilterField value={draft.city} onChange={(city) => updateDraft({ city })} />
+      <DatesFilterField value={draft} onChange={updateDraft} />
+      <View className="flex-row gap-3">
+        <Field label="Lowest budget" {...budgetFieldProps} {...minBudget.fieldProps} />
+        <Field
+          label="Highest budget"
+          {...budgetFieldProps}
+          {...maxBudget.fieldProps}
+          error={maxBudgetError}
+        />
+      </View>
+      <AppText variant="caption" color="muted" className="px-1">
+        Budgets are per month. People who left their city, dates or budget empty still show.
+      </AppText>
+      <VerifiedOnlySwitch
+        value={draft.verifiedOnly}
+        onChange={(verifiedOnly) => updateDraft({ verifiedOnly })}
+      />
+    </FilterSheet>
+  );
+}

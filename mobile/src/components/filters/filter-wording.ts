@@ -1,0 +1,37 @@
+import { formatDateRange, formatMoney } from '@semestay/contract/core';
+import type { ListingFilters, PeopleFilters } from '@semestay/contract/discovery';
+import { roomTypeLabels } from '@semestay/contract/listings';
+
+export const featureFilters = [
+  { name: 'furnished', label: 'Furnished', icon: 'bed-outline' },
+  { name: 'utilitiesIncluded', label: 'Utilities included', icon: 'flash-outline' },
+  { name: 'petsAllowed', label: 'Pets allowed', icon: 'paw-outline' },
+] as const;
+
+/** One label for each filter that is on, apart from the location. */
+export function listFilterLabels(filters: ListingFilters): string[] {
+  const { from, to, maxPrice, roomType, minSpots, verifiedOnly } = filters;
+  return [
+    from && to && formatDateRange(from, to),
+    maxPrice !== undefined && `Up to ${formatMoney(maxPrice)}`,
+    roomType && roomTypeLabels[roomType],
+    minSpots && `${minSpots}+ open spots`,
+    ...featureFilters.map(({ name, label }) => filters[name] && label),
+    verifiedOnly && 'Verified only',
+  ].filter((label) => typeof label === 'string');
+}
+
+export function summarizeFilters(filters: ListingFilters): string {
+  return listFilterLabels(filters).join(' · ') || 'Any dates · Any price';
+}
+
+export function countPeopleFilters({
+  city,
+  from,
+  minBudget,
+  maxBudget,
+  verifiedOnly,
+}: PeopleFilters): number {
+  const hasBudget = minBudget !== undefined || maxBudget !== undefined;
+  return [city, from, hasBudget, verifiedOnly].filter(Boolean).length;
+}

@@ -1,0 +1,75 @@
+import type { Match } from '@semestay/contract/discovery';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Avatar, Button, Icon } from '@/components/ui';
+import { useMe } from '@/lib/api/me';
+import { getDisplayName } from './person-facts';
+
+const TITLE = 'It’s a match';
+const ringClass = 'rounded-full border-4 border-page';
+
+export function MatchMoment({
+  match,
+  onClose,
+}: {
+  match: Match;
+  onClose: () => void;
+}): ReactElement {
+  const { data: user } = useMe();
+  const insets = useSafeAreaInsets();
+  const { counterpart } = match;
+
+  function openChat(): void {
+    onClose();
+    router.push(`/chat/${match.threadId}`);
+  }
+
+  return (
+    <Modal
+      aria-label={TITLE}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View
+        className="flex-1 bg-accent-wash"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      >
+        <ScrollView contentContainerClassName="w-full max-w-content grow gap-2 self-center p-4">
+          <View className="grow items-center justify-center gap-3 px-4 py-8">
+            <Animated.View entering={ZoomIn}>
+              <View className="flex-row items-end pb-5">
+                <View className={ringClass}>
+                  <Avatar name={user?.name ?? ''} photoUrl={user?.photoUrl} size="extraLarge" />
+                </View>
+                <View className={`z-10 -mx-6 -mb-3 bg-accent p-3 ${ringClass}`}>
+                  <Icon name="heart" size={26} color="on-accent" />
+                </View>
+                <View className={ringClass}>
+                  <Avatar
+                    name={counterpart.name}
+                    photoUrl={counterpart.photoUrl}
+                    size="extraLarge"
+                  />
+                </View>
+              </View>
+            </Animated.View>
+            <AppText role="heading" variant="display" color="accent" className="text-center">
+              {TITLE}
+            </AppText>
+            <AppText className="text-center">
+              You and {getDisplayName(counterpart)} liked each other. Say hello, then look for a
+              place together.
+            </AppText>
+          </View>
+          <Button label="Say hello" icon="chatbubble" onPress={openChat} />
+          <Button label="Keep swiping" variant="ghost" onPress={onClose} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatDateRange } from '@semestay/contract/core';
+import type { SavedListing } from '@semestay/contract/discovery';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ListingRow } from '@/components/listing/ListingRow';
+import { Card, Chip, IconButton, SpringPressable } from '@/components/ui';
+import { ChangeBadges } from './ChangeBadges';
+
+interface SavedListingCardProps {
+  listing: SavedListing;
+  isSelected: boolean;
+  onToggleSelection: () => void;
+  onRemove: () => void;
+}
+
+export function SavedListingCard({
+  listing,
+  isSelected,
+  onToggleSelection,
+  onRemove,
+}: SavedListingCardProps): ReactElement {
+  return (
+    <Card role="group" aria-label={listing.title}>
+      <SpringPressable onPress={() => router.push(`/listing/${listing.id}`)}>
+        <ListingRow
+          title={listing.title}
+          photoUrl={listing.photos[0]}
+          priceCents={listing.priceCents}
+          countryCode={listing.countryCode}
+          description={`${listing.city}\n${formatDateRange(listing.availableFrom, listing.availableTo)}`}
+        >
+          <ChangeBadges listing={listing} />
+        </ListingRow>
+      </SpringPressable>
+      <View className="flex-row items-center justify-between gap-2">
+        <Chip label="Compare" icon="add" isSelected={isSelected} onPress={onToggleSelection} />
+        <IconButton
+          icon="heart"
+          label="Remove from Saved"
+          tone="accent"
+          size="small"
+          onPress={onRemove}
+        />
+      </View>
+    </Card>
+  );
+}

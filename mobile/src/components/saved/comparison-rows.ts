@@ -1,0 +1,54 @@
+import { formatCalendarDate, formatDateRange } from '@semestay/contract/core';
+import type { SavedListing } from '@semestay/contract/discovery';
+import { formatListingAmount, roomTypeLabels } from '@semestay/contract/listings';
+import { describeLocation } from '@/components/discovery/listing-wording';
+import { computeTotalRent } from '@/components/discovery/true-cost';
+import { featureFilters } from '@/components/filters/filter-wording';
+import type { DeckFilters } from '@/store/deck-filters';
+
+export const MAX_COMPARED_LISTINGS = 3;
+
+interface ComparisonRow {
+  label: string;
+  formatValue: (listing: SavedListing) => string;
+}
+
+function listTotalRows({ from, to }: DeckFilters): ComparisonRow[] {
+  if (!from || !to) return [];
+  const formatValue = (listing: SavedListing): string => {
+    const totalCents = computeTotalRent(listing, { from, to });
+    return totalCents === null
+      ? 'Not free then'
+      : formatListingAmount(totalCents, listing.countryCode);
+  };
+  return [{ label: `Total rent, ${formatDateRange(from, to)}`, formatValue }];
+}
+
+export function listComparisonRows(filters: DeckFilters): ComparisonRow[] {
+  const featureRows = featureFilters.map(({ name, label }): ComparisonRow => ({
+    label,
+    formatValue: (listing) => (listing[name] ? 'Yes' : 'No'),
+  }));
+  return [
+    {
+      label: 'Price a month, per spot',
+      formatValue: ({ priceCents, countryCode }) => formatListingAmount(priceCents, countryCode),
+    },
+    ...listTotalRows(filters),
+    {
+      label: 'Deposit, per spot',
+      formatValue: ({ depositCents, countryCode }) =>
+        formatListingAmount(depositCents, countryCode),
+    },
+    { label: 'Housemate fit', formatValue: ({ housemateFit }) => String(housemateFit ?? '—') },
+    { label: 'Location', formatValue: (listing) => describeLocation(listing, filters.originLabel) },
+    { label: 'Free from', formatValue: ({ availableFrom }) => formatCalendarDate(availableFrom) },
+    { label: 'Free until', formatValue: ({ availableTo }) => formatCalendarDate(availableTo) },
+    { label: 'Room type', formatValue: ({ roomType }) => roomTypeLabels[roomType] },
+    {
+      label: 'Open spots',
+      formatValue: ({ spotsOpen, spotsTotal }) => `${spotsOpen} of ${spotsTotal}`,
+    },
+    ...featureRows,
+  ];
+}
