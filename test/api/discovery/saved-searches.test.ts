@@ -1,0 +1,164 @@
+import { MAX_SAVED_SEARCHES } from '@semestay/contract/discovery';
+import { addHours } from 'date-fns/addHours';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { USERS_PER_ALERT_BATCH } from '../../../server/src/workflows/saved-searches/send-search-alerts';
+import { listAllItems } from '../../support/discovery';
+import { createListing } from '../../support/listings';
+import { startTestServer } from '../../support/test-server';
+import { createUser } from '../../support/users';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+const filters = { city: 'Ann Arbor, MI', maxPrice: 1000_00 };
+const provider = await createUser(server);
+
+let seeker, savedSearch;
+beforeEach(async () => {
+  await server.database.execute('TRUNCATE saved_searches, search_digests');
+  seeker = await createUser(server);
+  savedSearch = await seeker.post('/saved-searches', filters);
+});
+
+/** The first pass runs the alert jobs, and the second mails the matches that they found. */
+async function deliverAlerts() {
+  await server.runDueWork();
+  await server.runDueWork();
+}
+
+async function publishListing(overrides = {}, user = provider) {
+  const listing = await createListing(user, overrides);
+  await deliverAlerts();
+  return listing;
+}
+
+async function setStatus(listing, status) {
+  await provider.patch(`/listings/${listing.id}`, { status });
+  await deliverAlerts();
+}
+
+const listAlerts = (user = seeker) => listAllItems(user, '/activity');
+const listMail = () => server.listMessages(seeker.email);
+const advanceClock = (hourCount) =>
+  server.setClock(addHours(server.context.clock.now(), hourCount));
+
+describe('saving', () => {
+  test('gives the same record for the same filters, however the city is typed', async () => {
+    expect(await seeker.post('/saved-searches', { ...filters, city: 'ann arbor' })).toEqual(
+      savedSearch,
+    );
+  });
+
+  test('needs a city', async () => {
+    const response = await seeker.request('POST', '/saved-searches', { maxPrice: 1000_00 });
+    expect(response).toMatchObject({ status: 400, body: { fields: { city: 'Choose a city.' } } });
+  });
+
+  test('stops at the limit, also for simultaneous requests', async () => {
+    const requests = Array.from({ length: MAX_SAVED_SEARCHES + 3 }, (_, index) =>
+      seeker.request('POST', '/saved-searches', { ...filters, maxPrice: index }),
+    );
+    await Promise.all(requests);
+    expect(await listAllItems(seeker, '/saved-searches')).toHaveLength(MAX_SAVED_SEARCHES);
+  });
+});
+
+describe('an alert', () => {
+  test('names a new matching listing once, however many searches match', async () => {
+    await seeker.post('/saved-searches', { city: filters.city });
+    const listing = await publishListing();
+    expect(await listAlerts()).toMatchObject([
+      {
+        category: 'search',
+        title: 'New place in Ann Arbor, MI',
+        body: 'Sunny room near campus · $950.00 a month · May 1, 2027 – Apr 30, 2028',
+        path: `/listing/${listing.id}`,
+      },
+    ]);
+  });
+
+  test.each([{ priceCents: 1000_01 }, { city: 'Austin, TX' }, { status: 'draft' }])(
+    'is not raised by a listing with %j',
+    async (overrides) => {
+      await publishListing(overrides);
+      expect(await listAlerts()).toEqual([]);
+    },
+  );
+
+  test("is not raised by one's own listing", async () => {
+    await publishListing({}, seeker);
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  test('is not raised by a deleted search', async () => {
+    await seeker.delete(`/saved-searches/${savedSearch.id}`);
+    await publishListing();
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  test('is raised when a draft is published', async () => {
+    await setStatus(await publishListing({ status: 'draft' }), 'active');
+    expect(await listAlerts()).toHaveLength(1);
+  });
+
+  test('reaches everyone when the matches span several batches', async () => {
+    const users = await Promise.all(
+      Array.from({ length: USERS_PER_ALERT_BATCH + 5 }, () => createUser(server, { email: null })),
+    );
+    await Promise.all(users.map((user) => user.post('/saved-searches', filters)));
+    await publishListing();
+    const alertLists = await Promise.all(users.map((user) => listAlerts(user)));
+    expect(alertLists.map((alerts) => alerts.length)).toEqual(users.map(() => 1));
+  });
+});
+
+describe('the email', () => {
+  async function getUnsubscribePath() {
+    await publishListing();
+    const [mail] = await listMail();
+    return mail.text.match(/\/unsubscribe\?token=\S+/)[0];
+  }
+
+  test('links the new listing', async () => {
+    const listing = await publishListing();
+    expect(await listMail()).toMatchObject([
+      { text: expect.stringContaining(`${server.url}/app/listing/${listing.id}`) },
+    ]);
+  });
+
+  test('holds later matches back until a day has passed', async () => {
+    for (const title of ['First', 'Second', 'Third']) await publishListing({ title });
+    await advanceClock(23);
+    expect(await listMail()).toHaveLength(1);
+    await advanceClock(1);
+    expect((await listMail()).map((mail) => mail.subject)).toEqual([
+      '2 new places match your search',
+      'A new place matches your search',
+    ]);
+  });
+
+  test('is not sent for a match that was archived meanwhile', async () => {
+    await publishListing();
+    await setStatus(await publishListing(), 'archived');
+    await advanceClock(24);
+    expect(await listMail()).toHaveLength(1);
+  });
+
+  test('stays on when its unsubscribe link is only opened', async () => {
+    await server.api.get(await getUnsubscribePath());
+    expect(await seeker.get('/me/search-digest')).toEqual({ isEnabled: true });
+  });
+
+  test('stops when the link is confirmed signed out, while alerts go on', async () => {
+    await server.api.post(await getUnsubscribePath());
+    await advanceClock(24);
+    await publishListing();
+    expect(await listMail()).toHaveLength(1);
+    expect(await listAlerts()).toHaveLength(2);
+  });
+
+  test('cannot be stopped with an unknown token', async () => {
+    const response = await server.api.request('POST', `/unsubscribe?token=${seeker.id}`);
+    expect(response.status).toBe(404);
+  });
+});
