@@ -1,4 +1,4 @@
-import type { BookingState } from '@semestay/contract/bookings';
+import { getEarliestEndDate, type BookingState } from '@semestay/contract/bookings';
 import { addCalendarDays, getDateInZone } from '@semestay/contract/core';
 import { createListing } from './listings';
 import type { TestServer } from './test-server';
@@ -34,6 +34,10 @@ const previousStates: Partial<Record<TargetState, TargetState>> = {
   refunded: 'disputed',
 };
 
+export function getToday(server: TestServer) {
+  return getDateInZone(server.context.clock.now(), ANN_ARBOR_ZONE);
+}
+
 /** Moves the clock to around noon on `date` in Ann Arbor, and runs the work due by then. */
 export function setClockToDate(server: TestServer, date: string) {
   return server.setClock(`${date}T16:00:00Z`);
@@ -53,7 +57,7 @@ export function signAgreement(user: TestUser, bookingId: string) {
  */
 export async function createBooking(server: TestServer, options: BookingOptions = {}) {
   const { state = 'requested', isProviderVerified = true } = options;
-  const today = getDateInZone(server.context.clock.now(), ANN_ARBOR_ZONE);
+  const today = getToday(server);
   const hasStarted = ['released', 'disputed', 'refunded'].includes(state);
   const startDate = options.startDate ?? addCalendarDays(today, hasStarted ? 0 : 44);
   const endDate = options.endDate ?? addCalendarDays(startDate, 97);
@@ -103,4 +107,35 @@ export async function createBooking(server: TestServer, options: BookingOptions 
 
   await reachState(state);
   return { id: id as string, path, booking: await tenant.get(path), tenant, provider, listing };
+}
+
+/** A paid one-month stay that starts today. The clock moves to the day after its end. */
+export async function createEndedStay(server: TestServer, options: BookingOptions = {}) {
+  const endDate = getEarliestEndDate(getToday(server));
+  const stay = await createBooking(server, { ...options, state: 'released', endDate });
+  await setClockToDate(server, addCalendarDays(endDate, 1));
+  return stay;
+}
+
+/** A new team's request for two spots on a new listing that has two. */
+export async function createPairRequest(server: TestServer) {
+  const provider = await createUser(server, { name: 'Maya Chen' });
+  const tenant = await createUser(server, { name: "Robin O'Test" });
+  const teammate = await createUser(server, { name: 'Zoë Park' });
+  const team = await server.database.queryRow<{ id: string }>(
+    `INSERT INTO teams (inviter_id, invitee_id, created_at, accepted_at)
+     VALUES ($1, $2, $3, $3) RETURNING id`,
+    [tenant.id, teammate.id, server.context.clock.now()],
+  );
+  const listing = await createListing(provider, { spotsTotal: 2 });
+  const request = {
+    listingId: listing.id,
+    startDate: '2027-05-15',
+    endDate: '2027-08-20',
+    teamId: team.id,
+  };
+  const { id, pair } = await tenant.post('/bookings', request);
+  const paths = [`/bookings/${id}`, `/bookings/${pair.bookingId}`] as const;
+  const listStates = () => Promise.all(paths.map(async (path) => (await provider.get(path)).state));
+  return { provider, tenant, teammate, listing, request, paths, listStates };
 }

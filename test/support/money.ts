@@ -1,4 +1,6 @@
-import type { Payout } from '@semestay/contract/bookings';
+import type { PaymentKind, Payout } from '@semestay/contract/bookings';
+import type { PaymentRequest, PaymentResult } from '../../server/src/ports/payment-processor';
+import type { Services } from '../../server/src/ports/services';
 import type { BookingFixture } from './bookings';
 import type { TestServer } from './test-server';
 
@@ -29,3 +31,52 @@ export async function listAlertTitles(server: TestServer, user: { id: string }) 
   );
   return alerts.map((alert) => alert.title);
 }
+
+type ProcessorInterceptor = (
+  callProcessor: () => Promise<PaymentResult>,
+  kind: PaymentKind,
+  request: PaymentRequest,
+) => Promise<PaymentResult>;
+
+/** `services`, with every call to the payment processor going through `interceptCall`. */
+export function wrapProcessor(services: Services, interceptCall: ProcessorInterceptor): Services {
+  const wrapMethod = (kind: PaymentKind) => (request: PaymentRequest) =>
+    interceptCall(() => services.paymentProcessor[kind](request), kind, request);
+  return {
+    ...services,
+    paymentProcessor: {
+      mode: 'test',
+      charge: wrapMethod('charge'),
+      transfer: wrapMethod('transfer'),
+      refund: wrapMethod('refund'),
+    },
+  };
+}
+
+/** For each kind of payment: the tenant's action that causes it, and the expected outcome. */
+export const paymentCases = [
+  {
+    kind: 'charge',
+    options: { state: 'signed' },
+    action: 'charge',
+    expectedMoves: ['charge 145000'],
+    expectedBooking: {
+      state: 'paid_escrow',
+      money: { chargedCents: 1450_00, escrowCents: 1450_00 },
+    },
+  },
+  {
+    kind: 'transfer',
+    options: { state: 'paid_escrow', startDate: '2027-04-01' },
+    action: 'confirm-move-in',
+    expectedMoves: ['charge 145000', 'transfer 145000'],
+    expectedBooking: { state: 'released', money: { paidOutCents: 1450_00 } },
+  },
+  {
+    kind: 'refund',
+    options: { state: 'paid_escrow' },
+    action: 'cancel',
+    expectedMoves: ['charge 145000', 'refund 145000'],
+    expectedBooking: { state: 'cancelled', money: { refundedCents: 1450_00 } },
+  },
+] as const;

@@ -1,0 +1,149 @@
+import { describe, expect, test, vi } from 'vitest';
+import { shareBookingServer } from '../../support/booking-server';
+import { createBooking, setClockToDate } from '../../support/bookings';
+import { getBookingState, listAlertTitles, listMoneyMoves } from '../../support/money';
+
+vi.stubEnv('TZ', 'Asia/Tokyo');
+vi.stubEnv('PGOPTIONS', '-c timezone=Asia/Tokyo');
+const server = await shareBookingServer();
+
+test('the server and its database sessions run in Tokyo', async () => {
+  expect(new Date('2027-05-15T00:00:00Z').getHours()).toBe(9);
+  expect(await server.database.queryRow('SHOW timezone')).toEqual({ TimeZone: 'Asia/Tokyo' });
+});
+
+test("a stay may start on the listing's today, which is yesterday in Tokyo", async () => {
+  await server.setClock('2027-04-02T03:00:00Z');
+  const { booking } = await createBooking(server, { startDate: '2027-04-01' });
+  expect(booking).toMatchObject({ startDate: '2027-04-01', today: '2027-04-01' });
+});
+
+test.each([
+  ['requested', '2027-05-15', 'declined', '2027-04-08T14:55:00Z', '2027-04-08T15:05:00Z'],
+  ['accepted', '2027-05-15', 'cancelled', '2027-04-04T14:55:00Z', '2027-04-04T15:05:00Z'],
+  ['signed', '2027-05-15', 'cancelled', '2027-04-04T14:55:00Z', '2027-04-04T15:05:00Z'],
+  ['signed', '2027-04-02', 'cancelled', '2027-04-03T03:55:00Z', '2027-04-03T04:00:00Z'],
+  ['paid_escrow', '2027-05-15', 'released', '2027-05-18T03:55:00Z', '2027-05-18T04:00:00Z'],
+] as const)(
+  '%s, starting %s, becomes %s between %s and %s',
+  async (state, startDate, nextState, before, after) => {
+    const fixture = await createBooking(server, { state, startDate });
+    await server.setClock(before);
+    expect(await getBookingState(fixture)).toBe(state);
+    await server.setClock(after);
+    expect(await getBookingState(fixture)).toBe(nextState);
+  },
+);
+
+test('the dispute window of a listing in Berlin counts from midnight there', async () => {
+  const { booking } = await createBooking(server, {
+    state: 'paid_escrow',
+    listingOverrides: { city: 'Berlin, Germany' },
+  });
+  expect(booking.deadline.at).toBe('2027-05-17T22:00:00.000Z');
+});
+
+test("later rent is charged from midnight in the listing's zone", async () => {
+  const fixture = await createBooking(server, { state: 'released' });
+  await server.setClock('2027-05-01T03:55:00Z');
+  expect(await listMoneyMoves(server, fixture)).not.toContain('charge 95000');
+  await server.setClock('2027-05-01T04:00:00Z');
+  expect(await listMoneyMoves(server, fixture)).toContain('charge 95000');
+});
+
+test('a stay from Jan 31 is charged on the last day of shorter months', async () => {
+  await setClockToDate(server, '2027-01-31');
+  const { path, tenant } = await createBooking(server, { state: 'released' });
+  await setClockToDate(server, '2027-05-01');
+  const { receipts } = await tenant.get(path);
+  expect(receipts.slice(1).map(({ at }) => at)).toEqual([
+    '2027-02-28T05:00:00.000Z',
+    '2027-03-31T04:00:00.000Z',
+    '2027-04-30T04:00:00.000Z',
+  ]);
+});
+
+test('a lapse frees the reserved spot', async () => {
+  const { provider, listing } = await createBooking(server, { state: 'accepted' });
+  const waiting = await createBooking(server, { provider, listing });
+  await setClockToDate(server, '2027-04-05');
+  expect((await provider.post(`${waiting.path}/accept`)).state).toBe('accepted');
+});
+
+test('a deadline holds before any sweep has seen it', async () => {
+  const fixture = await createBooking(server, { state: 'paid_escrow', startDate: '2027-04-01' });
+  await server.database.execute('UPDATE bookings SET next_due_at = NULL');
+  await server.setClock('2027-04-04T04:00:00Z');
+  const { status } = await fixture.tenant.request('POST', `${fixture.path}/dispute`, {
+    details: 'Late',
+  });
+  expect(status).toBe(409);
+  expect(await getBookingState(fixture)).toBe('released');
+});
+
+describe('reminders', () => {
+  const listReminders = async (user) =>
+    (await listAlertTitles(server, user)).filter((title) => title.startsWith('Reminder'));
+
+  test.each([
+    ['requested', 'provider', 'tenant', '2027-04-07'],
+    ['accepted', 'provider', 'tenant', '2027-04-03'],
+    ['signed', 'tenant', 'provider', '2027-04-03'],
+    ['paid_escrow', 'tenant', 'provider', '2027-05-17'],
+    ['released', 'tenant', 'provider', '2027-04-29'],
+    ['released', 'provider', 'tenant', '2027-07-20'],
+  ] as const)(
+    'in %s, the %s and not the %s gets one on %s',
+    async (state, awaitedRole, otherRole, date) => {
+      const fixture = await createBooking(server, { state });
+      await setClockToDate(server, date);
+      await server.runDueWork();
+      expect(await listReminders(fixture[awaitedRole])).toHaveLength(1);
+      expect(await listReminders(fixture[otherRole])).toEqual([]);
+    },
+  );
+
+  test('none is sent for a deadline that passed during downtime', async () => {
+    const { provider } = await createBooking(server);
+    await setClockToDate(server, '2027-04-20');
+    expect(await listReminders(provider)).toEqual([]);
+  });
+
+  test("move-in day puts the booking among the tenant's tasks", async () => {
+    const { tenant } = await createBooking(server, { state: 'paid_escrow' });
+    expect((await tenant.get('/me/booking-tasks')).items).toEqual([]);
+    await setClockToDate(server, '2027-05-15');
+    expect((await tenant.get('/me/booking-tasks')).items).toMatchObject([
+      { mainAction: 'confirm_move_in' },
+    ]);
+  });
+});
+
+describe('after months of downtime', () => {
+  test('one pass takes a stay from escrow to the returned deposit', async () => {
+    const fixture = await createBooking(server, { state: 'paid_escrow' });
+    await setClockToDate(server, '2027-12-01');
+    expect(await listMoneyMoves(server, fixture)).toEqual([
+      'charge 145000',
+      'transfer 145000',
+      'charge 95000',
+      'transfer 95000',
+      'charge 95000',
+      'transfer 95000',
+      'charge 18387',
+      'transfer 18387',
+      'charge 50000',
+      'refund 50000',
+    ]);
+  });
+
+  test('the work of different bookings happens in time order', async () => {
+    const earlier = await createBooking(server, { state: 'paid_escrow', startDate: '2027-05-10' });
+    await createBooking(server, { state: 'paid_escrow', startDate: '2027-05-11' });
+    await setClockToDate(server, '2027-06-20');
+    const records = (await server.listProcessorRecords()).slice(-6);
+    expect(
+      records.map(({ kind, bookingId }) => `${kind} ${bookingId === earlier.id ? 'A' : 'B'}`),
+    ).toEqual(['transfer A', 'transfer B', 'charge A', 'charge B', 'transfer A', 'transfer B']);
+  });
+});

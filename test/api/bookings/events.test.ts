@@ -1,0 +1,53 @@
+import { afterAll, expect, test } from 'vitest';
+import { createBooking } from '../../support/bookings';
+import { listAlertTitles } from '../../support/money';
+import { startTestServer } from '../../support/test-server';
+import { createUser } from '../../support/users';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const tenant = await createUser(server, { email: null, phone: '+12025550142' });
+const { id, path, booking, provider } = await createBooking(server, { state: 'released', tenant });
+
+test('every shared event is a card in the chat that the request opened', async () => {
+  const { items } = await tenant.get(`/threads/${booking.threadId}/messages`);
+  expect(items.map(({ body }) => body.split('\n')[0]).reverse()).toEqual([
+    'Booking request',
+    'Request accepted',
+    'Agreement sent',
+    'Signed by the provider',
+    'Signed by both',
+    'Paid into escrow',
+    'Move-in confirmed',
+  ]);
+});
+
+test("a party is alerted to the other's actions and to payments, not to their own actions", async () => {
+  expect((await listAlertTitles(server, tenant)).sort()).toEqual([
+    'Agreement sent',
+    'Paid into escrow',
+    'Request accepted',
+    'Signed by the provider',
+  ]);
+});
+
+test("a payout is on the provider's timeline only", async () => {
+  const listTitles = async (user) => (await user.get(path)).timeline.map(({ title }) => title);
+  expect(await listTitles(provider)).toContain('Payout sent');
+  expect(await listTitles(tenant)).not.toContain('Payout sent');
+});
+
+test("mail names the deadline in the listing's zone and links to the booking", async () => {
+  const messages = await server.listMessages(provider.email);
+  const { text } = messages.find(({ subject }) => subject === 'Booking request');
+  expect(text).toMatch(/Answer due by Apr 8.*11:0\d\sAM EDT/);
+  expect(text).toContain(`/app/booking/${id}`);
+});
+
+test('an account with only a phone gets money events by text', async () => {
+  const messages = await server.listMessages(tenant.phone);
+  expect(messages.map(({ text }) => text)).toContainEqual(
+    expect.stringContaining('$1,450.00 is held'),
+  );
+});

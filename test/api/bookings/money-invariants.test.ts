@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { shareBookingServer } from '../../support/booking-server';
+import { wrapProcessor } from '../../support/money';
+import { createMarket, runStep, stepArbitrary } from './random-steps';
+
+const STEP_COUNT = 80;
+const TEST_TIMEOUT_MS = 240_000;
+
+const transfersToUnverified = [];
+const server = await shareBookingServer((services) =>
+  wrapProcessor(services, async (callProcessor, kind, request) => {
+    const { idStatus } = await server.database.queryRow(
+      'SELECT id_status FROM users WHERE id = $1',
+      [request.userId],
+    );
+    if (kind === 'transfer' && idStatus !== 'verified') transfersToUnverified.push(request);
+    return callProcessor();
+  }),
+);
+
+const FROM_BALANCES = 'FROM bookings booking, get_ledger_balances(booking.id) ledger';
+
+const violationQueries = {
+  'charged = in escrow + owed + paid out + refunded': `
+    SELECT booking.id, ledger.* ${FROM_BALANCES}
+    WHERE charged_cents <> escrow_cents + owed_to_provider_cents + owed_to_tenant_cents
+                           + paid_out_cents + refunded_cents
+       OR least(escrow_cents, owed_to_provider_cents, owed_to_tenant_cents) < 0`,
+  "the ledger equals the processor's record": `
+    SELECT booking.id, ledger.*, kind ${FROM_BALANCES},
+      LATERAL (VALUES ('charge', charged_cents), ('transfer', paid_out_cents),
+                      ('refund', refunded_cents)) AS totals (kind, cents)
+    WHERE cents <> (SELECT coalesce(sum(amount_cents), 0) FROM stand_ins.payments
+                    WHERE booking_id = booking.id AND kind = totals.kind AND has_succeeded)`,
+  'a booking that holds money is active': `
+    SELECT booking.id, ledger.* ${FROM_BALANCES}
+    WHERE NOT is_active AND charged_cents <> paid_out_cents + refunded_cents`,
+  'no listing has more spots taken than it offers': `
+    SELECT listing.id FROM listings listing JOIN bookings ON listing_id = listing.id
+    WHERE is_live AND state <> 'requested'
+    GROUP BY listing.id HAVING count(*) > spots_total`,
+  'the reconciliation is empty': 'SELECT * FROM support.reconciliation',
+};
+
+async function checkInvariants() {
+  expect(transfersToUnverified, 'nothing is paid to an unverified provider').toEqual([]);
+  for (const [invariant, query] of Object.entries(violationQueries)) {
+    expect(await server.database.queryRows(query), invariant).toEqual([]);
+  }
+}
+
+test(
+  'random actions, clock moves and processor failures keep every cent accounted for',
+  { timeout: TEST_TIMEOUT_MS },
+  async () => {
+    const stepLists = fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT });
+    const property = fc.asyncProperty(stepLists, async (steps) => {
+      const market = await createMarket(server);
+      for (const step of steps) {
+        await runStep(market, step);
+        await checkInvariants();
+      }
+    });
+    await fc.assert(property, {
+      seed: Number(process.env.FC_SEED ?? 2027),
+      numRuns: Number(process.env.FC_RUNS ?? 4),
+      endOnFailure: true,
+    });
+
+    const coverage = await server.database.queryRow(
+      `SELECT count(DISTINCT purpose) FILTER (WHERE status = 'succeeded') AS succeeded_purposes,
+            count(DISTINCT kind) FILTER (WHERE status = 'failed') AS failed_kinds
+     FROM payments`,
+    );
+    expect(coverage, 'the steps reach every payment').toEqual({
+      succeededPurposes: 5,
+      failedKinds: 3,
+    });
+  },
+);
