@@ -1,0 +1,37 @@
+import { createListing } from '../support/listings';
+import { createUser } from '../support/users';
+import { defineScreens } from './define-screens';
+
+async function setUpListing(server) {
+  const listing = await createListing(await createUser(server, { name: 'Maya Chen' }));
+  return { user: await createUser(server), path: `/listing/${listing.id}` };
+}
+
+const openSafetyMenu = (page) => page.getByRole('button', { name: 'Report or block' }).click();
+
+defineScreens([
+  {
+    name: 'blocked-empty',
+    setup: async (server) => ({ user: await createUser(server), path: '/settings/blocked' }),
+  },
+  {
+    name: 'blocked',
+    hasQueryStates: true,
+    setup: async (server) => {
+      const user = await createUser(server);
+      for (const name of ['Maya Chen', 'Александра Константиновна Преображенская']) {
+        await user.post('/blocks', { userId: (await createUser(server, { name })).id });
+      }
+      return { user, path: '/settings/blocked' };
+    },
+  },
+  { name: 'safety-menu', setup: setUpListing, steps: openSafetyMenu },
+  {
+    name: 'safety-report',
+    setup: setUpListing,
+    steps: async (page) => {
+      await openSafetyMenu(page);
+      await page.getByRole('button', { name: 'Report this listing' }).click();
+    },
+  },
+]);
