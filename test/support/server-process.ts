@@ -9,8 +9,6 @@ import type { TestServer } from './test-server';
 const rootDirectory = path.resolve(import.meta.dirname, '../..');
 const bundlePathsByEntry = new Map<string, Promise<string>>();
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 interface ServerProcessOptions {
   /** A module, relative to the repository root, that calls `runServerEntry(overrideServices)`. */
   entry?: string;

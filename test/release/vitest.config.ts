@@ -1,0 +1,6 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from '../../vitest.config';
+
+export default defineConfig({
+  test: { ...baseConfig.test, include: ['test/release/*.test.ts'], hookTimeout: 900_000 },
+});
