@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+import { getSheet } from './app-actions';
+
+export function getTopCard(page: Page) {
+  return page.getByTestId('top-card').filter({ visible: true });
+}
+
+export function pressDeckButton(page: Page, name: 'Pass' | 'Undo' | 'Save' | 'Like') {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Drags the top card sideways by `distance` points, starting on its photo, and holds it there. */
+export async function holdTopCard(page: Page, distance: number) {
+  const { x, y, width } = await getTopCard(page).boundingBox();
+  await page.mouse.move(x + width / 2, y + 150);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + 150, { steps: 8 });
+}
+
+export async function dragTopCard(page: Page, distance: number) {
+  await holdTopCard(page, distance);
+  await page.mouse.up();
+}
+
+export async function openFilters(page: Page) {
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  return getSheet(page, 'Filters');
+}
+
+export async function applyFilters(page: Page, buttonName: string) {
+  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Chooses a place through the search pill. */
+export async function searchPlace(page: Page, typedText: string, placeName: string) {
+  await page.getByRole('button', { name: /^Anywhere/ }).click();
+  await page.getByRole('textbox', { name: 'City, campus or ZIP code' }).fill(typedText);
+  await page.getByRole('dialog').getByRole('button', { name: placeName }).first().click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}

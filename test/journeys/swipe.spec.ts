@@ -1,0 +1,97 @@
+import { createBooking } from '../support/bookings';
+import { listAllItems, listDeckIds, toIds } from '../support/discovery';
+import { createListing } from '../support/listings';
+import { createUser } from '../support/users';
+import { isApiUrl, waitForCachedText } from './app-actions';
+import { dragTopCard, getTopCard, pressDeckButton } from './deck-actions';
+import { expect, test } from './fixtures';
+
+/** Publishes "Room 1" and so on, and returns them in deck order. */
+async function setUpDeck(server, listingCount) {
+  const provider = await createUser(server);
+  const listings = [];
+  for (let number = listingCount; number > 0; number--) {
+    listings.unshift(await createListing(provider, { title: `Room ${number}.` }));
+  }
+  return { provider, listings, seeker: await createUser(server) };
+}
+
+test('a card that is dragged right is saved, and one dragged left is not', async ({
+  server,
+  openApp,
+}) => {
+  const { seeker } = await setUpDeck(server, 3);
+  const page = await openApp(seeker);
+
+  await dragTopCard(page, -160);
+  await expect(getTopCard(page)).toContainText('Room 2.');
+  await dragTopCard(page, 160);
+  await expect(getTopCard(page)).toContainText('Room 3.');
+
+  await page.getByRole('button', { name: 'Saved places' }).click();
+  await expect(page.getByRole('group', { name: /^Room/ })).toHaveText([/Room 2\./]);
+});
+
+test('30 fast swipes are each stored for the card that was showing', async ({
+  server,
+  openApp,
+}) => {
+  const { seeker, listings } = await setUpDeck(server, 32);
+  const page = await openApp(seeker);
+  const likedIds = [];
+
+  for (let index = 0; index < 30; index++) {
+    const cardText = await getTopCard(page).textContent();
+    const isLike = index % 3 === 0;
+    if (isLike) likedIds.push(listings.find(({ title }) => cardText.includes(title)).id);
+    await page.keyboard.press(isLike ? 'ArrowRight' : 'ArrowLeft');
+  }
+
+  await expect.poll(() => listDeckIds(seeker)).toEqual(toIds(listings.slice(30)));
+  expect(toIds(await listAllItems(seeker, '/me/saved-listings'))).toEqual(likedIds.toReversed());
+});
+
+test('undo brings swiped cards back, latest first', async ({ server, openApp }) => {
+  const { seeker, listings } = await setUpDeck(server, 2);
+  const page = await openApp(seeker);
+  await pressDeckButton(page, 'Save');
+  await pressDeckButton(page, 'Pass');
+  await expect.poll(() => listDeckIds(seeker)).toEqual([]);
+
+  await pressDeckButton(page, 'Undo');
+  await expect(getTopCard(page)).toContainText('Room 2.');
+  await pressDeckButton(page, 'Undo');
+  await expect(getTopCard(page)).toContainText('Room 1.');
+  await expect.poll(() => listDeckIds(seeker)).toEqual(toIds(listings));
+});
+
+test('a restart shows the cached cards before any answer, without the swiped one', async ({
+  server,
+  openApp,
+}) => {
+  const { seeker } = await setUpDeck(server, 2);
+  const page = await openApp(seeker);
+  await waitForCachedText(page, 'Room 1.');
+  await Promise.all([page.waitForResponse('/swipes'), pressDeckButton(page, 'Pass')]);
+
+  await page.route(isApiUrl, () => undefined);
+  await page.reload();
+  await expect(getTopCard(page)).toContainText('Room 2.');
+});
+
+test('saving a place that just filled removes its card and says why', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
+  allowNetworkErrors();
+  const { seeker, provider, listings } = await setUpDeck(server, 2);
+  const page = await openApp(seeker);
+  await page.waitForLoadState('networkidle');
+  await createBooking(server, { provider, listing: listings[0], state: 'paid_escrow' });
+
+  await pressDeckButton(page, 'Save');
+  await expect(page.getByText('That place just filled up.')).toBeVisible();
+  await expect(getTopCard(page)).toContainText('Room 2.');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});

@@ -1,0 +1,172 @@
+import { renderPortrait } from '../../dev/demo/illustrations/portraits';
+import { renderRoom } from '../../dev/demo/illustrations/rooms';
+import { holdTopCard, openFilters, pressDeckButton } from '../journeys/deck-actions';
+import { createBooking } from '../support/bookings';
+import { buildQuiz, swipeListing, swipePerson, toIds } from '../support/discovery';
+import { createListing, uploadPhoto } from '../support/listings';
+import { createUser } from '../support/users';
+import { defineScreens } from './define-screens';
+
+const LONG_TITLE =
+  'Bright corner room with a bay window, two minutes from the law quad and the Diag';
+const badges = { idStatus: 'verified', confirmedSchool: 'University of Michigan' } as const;
+const searchFilters = {
+  city: 'Ann Arbor, MI',
+  lat: 42.278,
+  lng: -83.738,
+  originLabel: 'University of Michigan',
+  from: '2027-05-15',
+  to: '2027-08-20',
+};
+
+let listings, person;
+
+/** A new account in a database with places and people. Earlier viewers are hidden from People. */
+async function createViewer(server) {
+  if (!listings) await publishListings(server);
+  if (!person) await createPeople(server);
+  await server.database.execute(
+    "UPDATE users SET looking_for_roommates = false WHERE name = 'Ana Silva'",
+  );
+  return createUser(server, { name: 'Ana Silva', quiz: buildQuiz(2), lookingForRoommates: true });
+}
+
+function openAsViewer(path) {
+  return async (server) => ({ user: await createViewer(server), path });
+}
+
+function reloadWithFilters(listingFilters) {
+  return async (page) => {
+    const stored = JSON.stringify({ state: { listingFilters }, version: 1 });
+    await page.evaluate((value) => localStorage.setItem('semestay.deck-filters', value), stored);
+    await page.reload();
+  };
+}
+
+async function publishListings(server) {
+  const provider = await createUser(server, { name: 'Maya Chen', quiz: buildQuiz(3), ...badges });
+  const uploadRoom = async (variant) => [
+    await uploadPhoto(provider, await renderRoom('bedroom', variant)),
+  ];
+  const inputs = [
+    { title: 'Altbau room by the canal', city: 'Berlin, Germany', priceCents: 1250_00 },
+    { title: LONG_TITLE, zip: '48103', photos: await uploadRoom(1) },
+    { zip: '48109', spotsTotal: 3, providerLivesHere: true, photos: await uploadRoom(0) },
+  ];
+  listings = [];
+  for (const input of inputs) listings.push(await createListing(provider, input));
+  return provider;
+}
+
+async function saveListings(server) {
+  const provider = await publishListings(server);
+  const user = await createViewer(server);
+  for (const listing of listings) await swipeListing(user, listing);
+  await provider.patch(`/listings/${listings[2].id}`, { priceCents: 900_00 });
+  await createBooking(server, { provider, listing: listings[1], state: 'paid_escrow' });
+  return user;
+}
+
+async function createPeople(server) {
+  await createUser(server, {
+    name: 'Αλεξάνδρα Παπαδοπούλου-Κωνσταντινίδη',
+    lookingForRoommates: true,
+  });
+  person = await createUser(server, { name: 'Priya Nair', lookingForRoommates: true, ...badges });
+  await person.patch('/me', {
+    quiz: [2, 2, 3, 5, 1, 4, 2, 2],
+    photoUrl: await uploadPhoto(person, await renderPortrait('long', 2)),
+    school: 'University of Michigan',
+    bio: 'Second-year public health student. I cook most nights and study at the library.',
+    roommateCity: 'Ann Arbor, MI',
+    roommateFrom: '2027-05-15',
+    roommateTo: '2027-08-20',
+    roommateBudgetCents: 1000_00,
+  });
+}
+
+defineScreens([
+  {
+    name: 'people-empty',
+    setup: async (server) => ({ user: await createUser(server), path: '/people' }),
+  },
+  { name: 'saved-empty', setup: openAsViewer('/saved') },
+  { name: 'searches-empty', setup: openAsViewer('/searches') },
+  {
+    name: 'swipe',
+    hasQueryStates: true,
+    setup: openAsViewer('/'),
+    steps: reloadWithFilters(searchFilters),
+  },
+  { name: 'swipe-dragging', setup: openAsViewer('/'), steps: (page) => holdTopCard(page, 130) },
+  {
+    name: 'swipe-no-photo',
+    setup: openAsViewer('/'),
+    steps: reloadWithFilters({ city: 'Berlin, Germany' }),
+  },
+  {
+    name: 'swipe-empty',
+    setup: openAsViewer('/'),
+    steps: reloadWithFilters({ ...searchFilters, maxPrice: 900_00 }),
+  },
+  {
+    name: 'swipe-filters',
+    setup: openAsViewer('/'),
+    async steps(page) {
+      await reloadWithFilters(searchFilters)(page);
+      await openFilters(page);
+    },
+  },
+  {
+    name: 'saved',
+    hasQueryStates: true,
+    setup: async (server) => ({ user: await saveListings(server), path: '/saved' }),
+  },
+  {
+    name: 'compare',
+    hasQueryStates: true,
+    setup: async (server) => ({
+      user: await saveListings(server),
+      path: `/saved/compare?ids=${toIds(listings)}`,
+    }),
+    steps: reloadWithFilters(searchFilters),
+  },
+  {
+    name: 'searches',
+    hasQueryStates: true,
+    async setup(server) {
+      const user = await createViewer(server);
+      await user.post('/saved-searches', { city: 'Berlin, Germany' });
+      await user.post('/saved-searches', { ...searchFilters, maxPrice: 1000_00, furnished: true });
+      return { user, path: '/searches' };
+    },
+  },
+  {
+    name: 'people',
+    hasQueryStates: true,
+    setup: openAsViewer('/people'),
+  },
+  {
+    name: 'people-no-score',
+    setup: openAsViewer('/people'),
+    steps: (page) => pressDeckButton(page, 'Pass'),
+  },
+  { name: 'people-filters', setup: openAsViewer('/people'), steps: openFilters },
+  {
+    name: 'match',
+    async setup(server) {
+      const user = await createViewer(server);
+      await swipePerson(person, user);
+      return { user, path: '/people' };
+    },
+    async steps(page) {
+      await pressDeckButton(page, 'Like');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'public-profile',
+    hasQueryStates: true,
+    setup: async (server) => ({ user: await createViewer(server), path: `/person/${person.id}` }),
+  },
+]);
