@@ -1,8 +1,13 @@
 const path = require('node:path');
 const defaultTheme = require('tailwindcss/defaultTheme');
-const { contentMaxWidth, fontFamilies, palettes, radii, typeScale } = require('./src/theme/tokens');
-
-const PIXELS_PER_REM = 16;
+const {
+  contentMaxWidth,
+  fontFamilies,
+  palettes,
+  pixelsPerRem,
+  radii,
+  typeScale,
+} = require('./src/theme/tokens');
 
 function mapValues(object, convert) {
   return Object.fromEntries(
@@ -35,13 +40,16 @@ module.exports = {
     fontFamily: mapValues(fontFamilies, (family) => [family, 'sans-serif']),
     // Type is in rem and spacing in px: a larger text setting grows the text alone.
     fontSize: mapValues(typeScale, ({ fontSize, lineHeight }) => [
-      `${fontSize / PIXELS_PER_REM}rem`,
-      `${lineHeight / PIXELS_PER_REM}rem`,
+      `${fontSize / pixelsPerRem}rem`,
+      `${lineHeight / pixelsPerRem}rem`,
     ]),
     spacing: mapValues(defaultTheme.spacing, (length) =>
-      length.endsWith('rem') ? `${parseFloat(length) * PIXELS_PER_REM}px` : length,
+      length.endsWith('rem') ? `${parseFloat(length) * pixelsPerRem}px` : length,
     ),
     extend: {
+      // `border-hairline` is a colour here. This empties NativeWind's width of the same name, which
+      // would outline all four sides on a phone.
+      borderWidth: { hairline: [] },
       borderRadius: mapValues(radii, (radius) => `${radius}px`),
       maxWidth: { content: `${contentMaxWidth}px` },
     },

@@ -21,14 +21,13 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 // that sheets use. The real module runs under Jest.
 jest.dontMock('react-native-reanimated');
 
-jest.doMock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
+Object.assign(jest.requireMock('expo-linking'), {
   createURL: (path) => `semestay://${path}`,
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
   getInitialURL: jest.fn(async () => null),
   openSettings: jest.fn(async () => undefined),
   openURL: jest.fn(async () => true),
-}));
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 

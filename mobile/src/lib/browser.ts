@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useLayoutEffect, type KeyboardEvent } from 'react';
 import { Platform, type Role } from 'react-native';
+import { pixelsPerRem, typeScale, type TextVariant } from '@/theme/tokens';
 
 export const isBrowser = Platform.OS === 'web';
 
@@ -19,6 +20,15 @@ export function getSpaceKeyProps(role: Role, onPress?: () => void): object {
       onPress?.();
     },
   };
+}
+
+/** The style that stands for `maxFontSizeMultiplier`, which react-native-web ignores. */
+export function getFontLimitStyle(variant: TextVariant, maxScale: number): object | undefined {
+  if (!isBrowser) return undefined;
+  const { fontSize, lineHeight } = typeScale[variant];
+  const limitLength = (pixels: number): string =>
+    `min(${pixels / pixelsPerRem}rem, ${pixels * maxScale}px)`;
+  return { fontSize: limitLength(fontSize), lineHeight: limitLength(lineHeight) };
 }
 
 export function useDocumentTitle(title: string): void {

@@ -31,6 +31,11 @@ export type TextVariant = keyof typeof typeScale;
 
 export const maxFontScale = 2;
 
+/** Titles start large and grow less, as on iOS and Android, so that their words stay whole. */
+export const maxTitleFontScale = 1.5;
+
+export const pixelsPerRem = 16;
+
 export const radii = { tile: 14, control: 18, card: 24, deck: 28 } as const;
 
 export const gutter = 16;

@@ -42,7 +42,8 @@ function TabButton({
         isSelected ? 'bg-accent-wash' : 'bg-page',
       )}
     >
-      <View>
+      {/* In a column, Yoga would limit the badge to the icon's width. */}
+      <View className="flex-row">
         {icon && <Icon name={icon} size={22} color={color} />}
         <CountBadge count={badgeCount} className="absolute -top-1.5 left-3.5" />
       </View>

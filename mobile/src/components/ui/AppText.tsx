@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { getFontLimitStyle } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
-import { maxFontScale, typeScale, type ColorName, type TextVariant } from '@/theme/tokens';
+import { maxFontScale, maxTitleFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
 
 const variantClasses: Record<TextVariant, string> = {
   display: 'text-display font-black tracking-[-0.8px]',
@@ -28,16 +29,21 @@ export function AppText({
   color = 'foreground',
   isTabular = variant === 'price',
   isFixedSize = false,
+  maxFontSizeMultiplier,
   className,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const isLargeTitle = variant === 'display' || variant === 'heading';
+  const defaultMaxScale = isLargeTitle ? maxTitleFontScale : maxFontScale;
+  const maxScale = isFixedSize ? 1 : (maxFontSizeMultiplier ?? defaultMaxScale);
+
   return (
     <Text
-      maxFontSizeMultiplier={isFixedSize ? 1 : maxFontScale}
+      maxFontSizeMultiplier={maxScale}
       className={mergeClasses('max-w-full', variantClasses[variant], `text-${color}`, className)}
       style={[
-        isFixedSize && typeScale[variant],
+        maxScale < maxFontScale && getFontLimitStyle(variant, maxScale),
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

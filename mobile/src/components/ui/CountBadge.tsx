@@ -25,7 +25,7 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactElement 
         color="on-accent"
         isFixedSize
         numberOfLines={1}
-        className="max-w-none font-bold"
+        className="font-bold"
       >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>

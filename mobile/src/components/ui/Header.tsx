@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { navigateBack } from '@/lib/navigation';
+import { maxTitleFontScale } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -35,7 +36,13 @@ export function Header({
           <View className="flex-row justify-center">
             {/* Balances a wide headerRight to centre the title, and collapses first when space is short. */}
             <View style={{ width: rightWidth - BUTTON_SIZE, flexShrink: 1 }} />
-            <AppText role="heading" variant="title" numberOfLines={2} className="text-center">
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={maxTitleFontScale}
+              numberOfLines={2}
+              className="text-center"
+            >
               {title}
             </AppText>
           </View>

@@ -3,7 +3,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
-import { contentMaxWidth, radii } from '@/theme/tokens';
+import { contentMaxWidth, maxTitleFontScale, radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { HasTabBarContext } from './bottom-inset';
@@ -90,7 +90,12 @@ export function Sheet({
       <HasTabBarContext value={false}>
         <View onAccessibilityEscape={onClose} className={mergeClasses('shrink', isTall && 'grow')}>
           <View className="flex-row items-center gap-3 px-4 pb-1">
-            <AppText role="heading" variant="title" className="flex-1">
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={maxTitleFontScale}
+              className="flex-1"
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" size="small" onPress={onClose} />

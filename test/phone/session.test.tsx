@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { coreRefusals } from '@semestay/contract/core';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { Modal } from 'react-native';
+import { httpClient } from '@/lib/api/client';
+import { endSession, startSession } from '@/store/session';
+import { apiMock, renderApp, TOKEN, USER_ID } from './render-app';
+import { secureStoreItems } from './secure-store';
+
+const signIn = (token = TOKEN) =>
+  act(() => startSession({ token, user: { id: USER_ID, name: 'Sam' } }));
+
+describe('the secure store', () => {
+  test('a token left by an earlier install is dropped', async () => {
+    secureStoreItems.set('semestay.token', TOKEN);
+    await renderApp('/', { session: 'unchanged' });
+
+    expect(await screen.findByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+    expect(secureStoreItems.size).toBe(0);
+  });
+
+  test('the stored token is sent as a bearer header after a restart', async () => {
+    await renderApp('/inbox');
+
+    await waitFor(() =>
+      expect(apiMock.history.get[0].headers.Authorization).toBe(`Bearer ${TOKEN}`),
+    );
+  });
+
+  test('a backup restored without the token starts signed out, with no cached data', async () => {
+    const state = { onboardedAt: '2027-01-01T00:00:00Z', userId: USER_ID, hasProfile: true };
+    await AsyncStorage.setItem('semestay.session', JSON.stringify({ state, version: 1 }));
+    await AsyncStorage.setItem('semestay.query-cache', '{}');
+    await renderApp('/inbox', { session: 'unchanged' });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('semestay.query-cache')).toBeNull();
+  });
+
+  test('a 401 signs out and deletes the token', async () => {
+    apiMock.onGet('/threads').reply(401, coreRefusals.unauthorized);
+    await renderApp('/inbox');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(secureStoreItems.size).toBe(0);
+  });
+
+  test('a late 401 for an earlier token leaves the new session alone', async () => {
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    apiMock.onGet('/slow').reply(() => response);
+    await renderApp('/settings/appearance');
+    const request = httpClient.get('/slow');
+    await act(endSession);
+    await signIn('newer-token');
+
+    sendResponse([401, coreRefusals.unauthorized]);
+
+    await expect(request).rejects.toMatchObject({ status: 401 });
+    expect(secureStoreItems.get('semestay.token')).toBe('newer-token');
+  });
+});
+
+test.each(['semestay://settings/appearance', 'https://semestay.test/app/settings/appearance'])(
+  '%s opened while signed out opens after sign-in',
+  async (url) => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+    await renderApp('/settings/appearance', { session: 'signedOut' });
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    await signIn();
+
+    expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
+  },
+);
+
+test('reachability is checked against our own server', async () => {
+  await renderApp('/sign-in', { session: 'signedOut' });
+
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://api.semestay.test/health' }),
+  );
+});
+
+test('the system back button closes a sheet and stays on the screen', async () => {
+  await renderApp('/');
+  await userEvent.press(await screen.findByRole('button', { name: 'Filters' }));
+  await screen.findByRole('heading', { name: 'Filters' });
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Filters' })).toBeNull());
+  expect(screen.getByRole('tab', { name: 'Swipe' })).toBeSelected();
+});
