@@ -8,8 +8,9 @@ import type { ConnectionRegistry } from './connection-registry';
 /** Closes the connections of ended sessions, and recovers from an outage of LISTEN. */
 export function watchSessions(context: Context, registry: ConnectionRegistry): void {
   context.notificationListener.subscribe(SESSION_ENDED_CHANNEL, (tokenHash) => {
-    const ended = registry.listConnections().filter(({ owner }) => owner.tokenHash === tokenHash);
-    for (const connection of ended) void connection.close(socketCloseCodes.sessionEnded);
+    for (const connection of registry.listSessionConnections(tokenHash)) {
+      void connection.close(socketCloseCodes.sessionEnded);
+    }
   });
 
   context.notificationListener.on('reconnected', () => {

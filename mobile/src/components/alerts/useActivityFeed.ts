@@ -1,6 +1,6 @@
 import { buildMessageAlert, type ActivityItem, type InboxThread } from '@semestay/contract/chat';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useActivity, useMarkActivityRead } from '@/lib/api/alerts';
 import type { PagedQuery } from '@/lib/api/paged-query';
 import { useInbox } from '@/lib/api/threads';
@@ -16,17 +16,25 @@ function listUnreadMessageItems(threads: InboxThread[], userId: string | null): 
   });
 }
 
-/** Unread chats, then the stored alerts. Showing the alerts marks them as read. */
+/** Unread chats, then the stored alerts. Shown alerts become read, but look new for this visit. */
 export function useActivityFeed(): PagedQuery<ActivityItem> {
   const activity = useActivity();
   const messageItems = listUnreadMessageItems(useInbox().data ?? [], useUserId());
   const { mutate: markActivityRead } = useMarkActivityRead();
+  const [newAlertIds, setNewAlertIds] = useState<string[]>([]);
   const isFocused = useIsFocused();
-  const newestUnreadId = activity.data?.find((item) => !item.isRead)?.id;
 
   useEffect(() => {
-    if (isFocused && newestUnreadId) markActivityRead(newestUnreadId);
-  }, [isFocused, newestUnreadId, markActivityRead]);
+    const unreadIds = (activity.data ?? []).filter((item) => !item.isRead).map((item) => item.id);
+    const [newestUnreadId] = unreadIds;
+    if (!isFocused || !newestUnreadId) return;
+    setNewAlertIds((alertIds) => [...alertIds, ...unreadIds]);
+    markActivityRead(newestUnreadId);
+  }, [isFocused, activity.data, markActivityRead]);
 
-  return activity.data ? { ...activity, data: [...messageItems, ...activity.data] } : activity;
+  if (!activity.data) return activity;
+  const alertItems = activity.data.map((item) =>
+    newAlertIds.includes(item.id) ? { ...item, isRead: false } : item,
+  );
+  return { ...activity, data: [...messageItems, ...alertItems] };
 }

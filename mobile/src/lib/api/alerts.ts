@@ -41,12 +41,11 @@ export function useActivity(): PagedQuery<ActivityItem> {
   });
 }
 
-/** Leaves the list as it is, so that what was new stays marked while the user reads it. */
 export function useMarkActivityRead(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (newestAlertId: string) =>
       callEndpoint(chatEndpoints.markActivityRead, { params: { id: newestAlertId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.unreadCounts }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.all }),
   });
 }
 

@@ -33,10 +33,11 @@ export class MessageTransport implements OutboxTransport<QueuedMessage> {
 
   handleFrame({ event, data }: OutboundFrame): void {
     const { pendingSend } = this;
-    if (event === 'message:new' && data.clientId === pendingSend?.clientId) {
+    if (!pendingSend) return;
+    if (event === 'message:new' && data.clientId === pendingSend.clientId) {
       pendingSend.resolve(undefined);
     }
-    if (event === 'message:refused' && data.clientId === pendingSend?.clientId) {
+    if (event === 'message:refused' && data.clientId === pendingSend.clientId) {
       // Frames carry no status. Only the rate limit is worth a retry.
       const { rateLimited, invalidInput } = coreRefusals;
       const { status } = data.reason === rateLimited.reason ? rateLimited : invalidInput;
