@@ -15,11 +15,12 @@ CREATE INDEX ON city_names (tier, search_key);
 CREATE INDEX ON cities USING spgist (point(lng, lat));
 
 -- A large city reaches further than a small one, so distance is weighed against population.
-CREATE FUNCTION find_nearest_city_id(lat double precision, lng double precision)
+CREATE FUNCTION find_nearest_city_id(lat double precision, lng double precision,
+                                     candidate_count integer DEFAULT 50)
 RETURNS integer LANGUAGE sql STABLE AS $$
   SELECT id
   FROM (SELECT id, population, point(cities.lng, cities.lat) <-> point($2, $1) AS distance
-        FROM cities ORDER BY distance LIMIT 5) AS nearest
+        FROM cities ORDER BY distance LIMIT candidate_count) AS nearest
   ORDER BY distance / sqrt(population + 1)
   LIMIT 1
 $$;

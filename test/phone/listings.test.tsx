@@ -1,13 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
+import { Image } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { getStepIndex } from '@/components/listing-editor/editor-steps';
+import { compressPhoto } from '@/lib/compress-photo';
 import { useListingDraftStore } from '@/store/listing-draft';
 import { apiMock, renderApp, USER_ID } from './render-app';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///picked.heic' }] })),
@@ -43,6 +51,7 @@ async function switchOnDevicePosition(permission) {
 }
 
 test('denied photo access is explained, with a link to Settings', async () => {
+  const openSettings = jest.spyOn(require('expo-linking'), 'openSettings');
   await pressAddPhotos({ granted: false });
   await screen.findByText('Photo access is off');
   fireEvent.press(screen.getByText('Open Settings'));
@@ -64,6 +73,17 @@ test('a picked HEIC photo is uploaded as a compressed JPEG', async () => {
     'file',
     expect.objectContaining({ uri: 'file:///compressed.jpg', type: 'image/jpeg' }),
   );
+});
+
+test('Expo Go, which lacks the compressor, scales a photo with the image manipulator', async () => {
+  const saveAsync = async ({ format }) => ({ uri: `file:///scaled.${format}` });
+  const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync }) };
+  isRunningInExpoGo.mockReturnValueOnce(true);
+  ImageManipulator.manipulate.mockReturnValue(context);
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(3000, 4000));
+
+  expect(await compressPhoto('file:///picked.heic')).toBe('file:///scaled.jpeg');
+  expect(context.resize).toHaveBeenCalledWith({ height: 1600 });
 });
 
 test('denied location access is explained and leaves the switch off', async () => {

@@ -27,6 +27,7 @@ describe('a typed city', () => {
     ['Sao Paulo, Brazil', 'São Paulo, Brazil'],
     ['St Paul, MN', 'Saint Paul, MN'],
     ['Saint Louis, Missouri', 'St. Louis, MO'],
+    ['Fort St. John, BC', 'Fort St. John, BC, Canada'],
     ['New York', 'New York City, NY'],
     ['New York, NY', 'New York City, NY'],
     ['Washington, D.C.', 'Washington, DC'],
@@ -102,9 +103,9 @@ describe('place search', () => {
   });
 });
 
-test('a position belongs to the nearest city', async () => {
-  const city = await user.get('/places/nearest?lat=42.29&lng=-83.71');
-  expect(city.label).toBe('Ann Arbor, MI');
+test('a position on the edge of a large city belongs to that city, not to a suburb', async () => {
+  const city = await user.get('/places/nearest?lat=30.4&lng=-97.72');
+  expect(city.label).toBe('Austin, TX');
 });
 
 describe('the campus import', () => {
@@ -117,16 +118,19 @@ describe('the campus import', () => {
     return server.database.runTransaction((transaction) => importCampuses(transaction, records));
   }
 
-  test.each(['university of mich', 'Michigan', 'UMAA'])('makes %j find the campus', async (q) => {
-    await importRows(michigan);
-    expect(await searchPlaces(q)).toContainEqual({
-      kind: 'campus',
-      label: 'University of Michigan-Ann Arbor',
-      city: 'Ann Arbor, MI',
-      lat: 42.277,
-      lng: -83.738,
-    });
-  });
+  test.each(['university of mich', 'Michigan', 'UM Ann Arbor', 'UMAA'])(
+    'makes %j find the campus',
+    async (q) => {
+      await importRows(michigan);
+      expect(await searchPlaces(q)).toContainEqual({
+        kind: 'campus',
+        label: 'University of Michigan-Ann Arbor',
+        city: 'Ann Arbor, MI',
+        lat: 42.277,
+        lng: -83.738,
+      });
+    },
+  );
 
   test('merges a repeated campus however it is spelled', async () => {
     await importRows(michigan);

@@ -17,6 +17,6 @@ export function useDraftAutosave(clientId: string, editor: ListingEditor): void 
   const photoKey = uploads.urls.join();
   useEffect(() => {
     // Merely opening the editor leaves no draft behind.
-    if (stepIndex > 0) saveDraft();
+    if (stepIndex > 0 || photoKey !== '') saveDraft();
   }, [stepIndex, photoKey]);
 }

@@ -61,25 +61,36 @@ export function OwnListingCard({ listing, onArchive }: OwnListingCardProps): Rea
           countryCode={listing.countryCode}
         />
       </SpringPressable>
-      <ChipRow>
-        <ListingStatusBadge listing={listing} />
-        {listing.status === 'active' && (
-          <Badge label={formatOpenSpots(listing)} icon="people-outline" />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <ChipRow>
+            <ListingStatusBadge listing={listing} />
+            {listing.status === 'active' && (
+              <Badge label={formatOpenSpots(listing)} icon="people-outline" />
+            )}
+          </ChipRow>
+        </View>
+        {listing.status !== 'archived' && (
+          <IconButton
+            icon="archive-outline"
+            label="Archive"
+            variant="ghost"
+            size="small"
+            onPress={onArchive}
+            className="-my-2"
+          />
         )}
-      </ChipRow>
+      </View>
       {listing.isTakenDown && <TakedownNotice />}
-      <View className="flex-row flex-wrap justify-end gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <NextActionButton key={listing.id} listing={listing} />
         <Button
           label="Edit"
           variant="outline"
           size="small"
           onPress={() => router.navigate(`/listing/${listing.id}/edit`)}
-          className="px-5"
+          className="grow"
         />
-        {listing.status !== 'archived' && (
-          <IconButton icon="archive-outline" label="Archive" onPress={onArchive} />
-        )}
       </View>
     </Card>
   );

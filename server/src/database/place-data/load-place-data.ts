@@ -73,7 +73,7 @@ async function insertZipCodes(client: pg.Client): Promise<void> {
   await client.query(
     `INSERT INTO zip_codes (zip, town, lat, lng, city_id)
      SELECT zip, town, source.lat, source.lng,
-            coalesce(cities.id, find_nearest_city_id(source.lat, source.lng))
+            coalesce(cities.id, find_nearest_city_id(source.lat, source.lng, candidate_count => 5))
      FROM json_populate_recordset(NULL::zip_codes, $1) AS source
      LEFT JOIN cities ON label = replace(town, 'New York, NY', 'New York City, NY')
      ORDER BY zip

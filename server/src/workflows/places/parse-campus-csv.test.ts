@@ -16,6 +16,7 @@ const parseText = (text) => parseCampusCsv(Buffer.from(text));
 test.each([
   ['plain rows', `${HEADER}\n${ROW}`],
   ['a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
+  ['exponents', `${HEADER}\n${ROW}`.replace('30.28', '3.028E+01')],
   ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
   ['a title and empty rows', `Campuses,,,,\n,,,,\n${HEADER}\n\n${ROW}\n,,,,\n`],
   [

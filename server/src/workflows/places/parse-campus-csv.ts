@@ -23,8 +23,13 @@ const textSchema = createTextSchema({ maxLength: 150, requiredMessage: 'Fill in 
 /** Accepts a decimal comma, a typographic minus and a degree sign. */
 const degreesSchema = z
   .string()
-  .transform((cell) => cell.replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, ''))
-  .refine((cell) => /^[+-]?\d*\.?\d+$/.test(cell), 'Use decimal degrees, such as -83.738.')
+  .transform((cell) =>
+    cell.normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, ''),
+  )
+  .refine(
+    (cell) => /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(cell),
+    'Use decimal degrees, such as -83.738.',
+  )
   .transform(Number);
 
 const campusSchema = z.object({
@@ -45,6 +50,13 @@ export class CampusFileError extends Error {
   }
 }
 
+/** Invisible characters, except the joiners that emoji and some scripts need. */
+const INVISIBLE_CHARACTER = /(?!\p{Join_Control})\p{Cf}/gu;
+
+function normalizeCell(cell: string): string {
+  return cell.normalize().replace(INVISIBLE_CHARACTER, '').replace(/\s+/g, ' ').trim();
+}
+
 interface CsvRow {
   cells: string[];
   lineNumber: number;
@@ -60,13 +72,7 @@ function parseRows(text: string, delimiter: string): CsvRow[] {
     skip_records_with_empty_values: true,
   }) as unknown as { record: string[]; info: Info }[];
   return records.map(({ record, info }) => ({
-    cells: record.map((cell) =>
-      cell
-        .normalize()
-        .replace(/\p{Cf}/gu, '')
-        .replace(/\s+/g, ' ')
-        .trim(),
-    ),
+    cells: record.map(normalizeCell),
     lineNumber: info.lines,
   }));
 }

@@ -33,15 +33,23 @@ export function buildNameKeys(name: string): string[] {
   const words = splitIntoWords(name);
   const joinWords = (replacements: Map<string, string>): string =>
     words.map((word) => replacements.get(word) ?? word).join('');
-  return [...new Set([joinWords(ABBREVIATIONS), joinWords(EXPANSIONS)])];
+  return [...new Set([words.join(''), joinWords(ABBREVIATIONS), joinWords(EXPANSIONS)])];
 }
 
-/** A campus is found from the start of any word of its name, and by its initials. */
+function joinInitials(words: string[]): string {
+  return words.map((word) => (STOP_WORDS.has(word) ? '' : [...word][0])).join('');
+}
+
+/** "University of California, Berkeley" is found by any of its words, "UC Berkeley" and "UCB". */
 export function buildCampusKeys(name: string): string[] {
   const words = splitIntoWords(name);
-  const suffixKeys = words.flatMap((word, index) =>
-    index > 0 && STOP_WORDS.has(word) ? [] : buildNameKeys(words.slice(index).join(' ')),
-  );
-  const initials = words.flatMap((word) => (STOP_WORDS.has(word) ? [] : [[...word][0]])).join('');
-  return [...new Set([...suffixKeys, initials])];
+  const keys = words.flatMap((word, index) => {
+    if (index > 0 && STOP_WORDS.has(word)) return [];
+    const remainingWords = words.slice(index);
+    const initials = joinInitials(words.slice(0, index));
+    // One initial followed by a word would match unrelated prefixes.
+    const shortForms = initials.length > 1 ? [initials + remainingWords.join('')] : [];
+    return [...buildNameKeys(remainingWords.join(' ')), ...shortForms];
+  });
+  return [...new Set([...keys, joinInitials(words)])];
 }
