@@ -8,7 +8,7 @@ export const ESCROW_PROMISE = `The first month and the deposit are held in escro
 export const SIGNATURE_DISCLOSURE =
   'I agree to sign electronically. My typed name is my signature and binds me as one on paper would. I can save a copy as a PDF, or cancel for free before paying.';
 
-export const agreementTermsSchema = z.object({
+const agreementTermsSchema = z.object({
   listingTitle: z.string(),
   tenantName: z.string(),
   providerName: z.string(),

@@ -6,7 +6,7 @@ import { getTimedTransition, type BookingState } from './transitions';
 export const DEPOSIT_RETURN_DAYS = 14;
 export const DEDUCTION_REVIEW_DAYS = 14;
 
-export interface BookingDeadline {
+interface BookingDeadline {
   at: string;
   /** Reads as a sentence when the time follows it: "Pay by" + " May 3, 9:00 AM". */
   label: string;

@@ -3,7 +3,7 @@ import type { RentInstallment } from './rent-schedule';
 import type { BookingRole, BookingTiming } from './transitions';
 
 export const depositStatuses = ['due', 'deductions_proposed', 'contested', 'settled'] as const;
-export type DepositStatus = (typeof depositStatuses)[number];
+type DepositStatus = (typeof depositStatuses)[number];
 
 /** What the status wording, the allowed actions and the deadline depend on. */
 export interface BookingFacts extends BookingTiming {

@@ -30,7 +30,7 @@ export const bookingDescriptionSchema = z.object({
   /** What cancelling now would refund. Null when this party cannot cancel. */
   cancellationRefundCents: z.int().nullable(),
 });
-export type BookingDescription = z.infer<typeof bookingDescriptionSchema>;
+type BookingDescription = z.infer<typeof bookingDescriptionSchema>;
 
 function getAmountDue(view: BookingView): AmountDue | null {
   const { state, startDate, rentCents, depositCents, hasChargeFailed: hasFailed } = view.booking;

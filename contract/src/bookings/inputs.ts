@@ -39,7 +39,7 @@ export const bookingRequestSchema = z
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 
 /** `requests` await an answer, `past` are over with nothing owed, and `active` are the rest. */
-export const bookingGroups = ['requests', 'active', 'past'] as const;
+const bookingGroups = ['requests', 'active', 'past'] as const;
 export type BookingGroup = (typeof bookingGroups)[number];
 
 export const bookingScopeSchema = z.object({

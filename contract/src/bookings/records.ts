@@ -66,7 +66,7 @@ const timelineEntrySchema = z.object({
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
-export const paymentKinds = ['charge', 'transfer', 'refund'] as const;
+const paymentKinds = ['charge', 'transfer', 'refund'] as const;
 export type PaymentKind = (typeof paymentKinds)[number];
 
 const receiptSchema = z.object({

@@ -68,7 +68,7 @@ export function sumAmounts(items: readonly { amountCents: number }[]): number {
   return items.reduce((total, item) => total + item.amountCents, 0);
 }
 
-export interface RentScheduleLine {
+interface RentScheduleLine {
   /** "May 15, 2027", or "Monthly, May 15 – Dec 15, 2027" for a run. */
   label: string;
   /** The amount of each payment. */

@@ -20,7 +20,7 @@ export const bookingRoles = ['tenant', 'provider'] as const;
 export type BookingRole = (typeof bookingRoles)[number];
 export type BookingActor = BookingRole | 'timer' | 'support';
 
-export interface BookingTransition {
+interface BookingTransition {
   from: BookingState;
   to: BookingState;
   actors: BookingActor[];
@@ -33,7 +33,7 @@ export interface BookingTransition {
 }
 
 export const REQUEST_TIMEOUT_DAYS = 7;
-export const LAPSE_HOURS = 72;
+const LAPSE_HOURS = 72;
 export const DISPUTE_WINDOW_HOURS = 72;
 
 const requestDeadline = { hours: REQUEST_TIMEOUT_DAYS * 24, after: 'state_change' } as const;

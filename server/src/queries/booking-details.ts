@@ -16,7 +16,7 @@ export interface SucceededPayment extends PendingPayment {
   at: string;
 }
 
-export interface BookingPhotoRow {
+interface BookingPhotoRow {
   id: number;
   purpose: PhotoPurpose;
   addedBy: BookingRole;
@@ -24,7 +24,7 @@ export interface BookingPhotoRow {
   at: string;
 }
 
-export interface DisputeRow extends Omit<Dispute, 'photos' | 'reply'> {
+interface DisputeRow extends Omit<Dispute, 'photos' | 'reply'> {
   reply: { details: string; at: string } | null;
 }
 

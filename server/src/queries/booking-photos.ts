@@ -3,7 +3,7 @@ import type { Queryable } from '../database/queryable';
 
 export type PhotoPurpose = ConditionPhase | 'dispute';
 
-export interface PhotoSetKey {
+interface PhotoSetKey {
   bookingId: string;
   purpose: PhotoPurpose;
   addedBy: BookingRole;

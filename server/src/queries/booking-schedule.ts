@@ -1,12 +1,12 @@
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 
-export interface DueBooking {
+interface DueBooking {
   id: string;
   nextDueAt: string;
 }
 
-export interface DueBookingFilter {
+interface DueBookingFilter {
   now: Date;
   afterKey: TimeAndIdKey;
   rowCount: number;
@@ -45,7 +45,7 @@ export function selectDueBookings(
   );
 }
 
-export interface BookingSchedule {
+interface BookingSchedule {
   processedAt: string;
   nextDueAt: Date | null;
   isActive: boolean;

@@ -1,7 +1,7 @@
 import type { IdentityStatus } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 
-export interface IdentityRow {
+interface IdentityRow {
   name: string;
   status: IdentityStatus;
   /** Set until the result of the latest check has been fully processed. */

@@ -2,7 +2,7 @@ import type { Payout, PayoutListQuery, PayoutSummary } from '@semestay/contract/
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
-export type PayoutKey = [dueDate: CalendarDate, id: string];
+type PayoutKey = [dueDate: CalendarDate, id: string];
 
 const SELECT_PAYOUTS = `
   SELECT payout.id, payout.booking_id, payout.provider_id, payout.amount_cents, payout.rent_cents,

@@ -16,7 +16,7 @@ export interface UnpaidPayout {
   failureCount: number;
 }
 
-export interface PayoutTiming {
+interface PayoutTiming {
   payableAt: Date;
   dueDate: CalendarDate;
 }
