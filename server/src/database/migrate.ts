@@ -3,7 +3,7 @@ import { runner as runSqlMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { migrationsDirectory } from '../paths';
-import { loadPlaceData } from './place-data/load-place-data';
+import { ensurePlaceData } from './place-data/ensure-place-data';
 
 const MIGRATION_LOCK_ID = 7_240_001;
 
@@ -22,7 +22,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       singleTransaction: true,
       log: (message) => logger.debug(message),
     });
-    await loadPlaceData(client);
+    await ensurePlaceData(client, databaseUrl);
   } finally {
     await client.end();
   }

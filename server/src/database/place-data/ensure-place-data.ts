@@ -1,0 +1,20 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import type pg from 'pg';
+import { placeDataEntryPath } from '../../paths';
+
+export async function hasPlaceData(client: pg.Client): Promise<boolean> {
+  const { rows } = await client.query('SELECT FROM city_names LIMIT 1');
+  return rows.length > 0;
+}
+
+/** Loads the bundled places once. A child process does it, so the server keeps none of the memory. */
+export async function ensurePlaceData(client: pg.Client, databaseUrl: string): Promise<void> {
+  if (await hasPlaceData(client)) return;
+  const loaderArguments = placeDataEntryPath.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  await promisify(execFile)(process.execPath, [...loaderArguments, placeDataEntryPath], {
+    cwd: path.dirname(placeDataEntryPath),
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+}
