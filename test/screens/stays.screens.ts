@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pickDate } from '../journeys/app-actions';
-import { createBooking, type BookingFixture } from '../support/bookings';
+import { createBooking, createEndedStay, type BookingFixture } from '../support/bookings';
 import { createListing, uploadPhoto } from '../support/listings';
-import { createEndedStay } from '../support/reviews';
 import type { TestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';

@@ -14,5 +14,5 @@ export const printStylesheet = `
   p { margin: 0; white-space: pre-wrap; }
   table { width: 100%; margin-top: 6pt; border-collapse: collapse; break-inside: avoid; }
   th, td { padding: 4pt 0; border-top: 0.5pt solid ${outline}; text-align: left; vertical-align: top; }
-  th { width: 100pt; padding-right: 8pt; color: ${muted}; font-weight: 400; }
+  th { width: 112pt; padding-right: 8pt; color: ${muted}; font-weight: 400; }
 `;

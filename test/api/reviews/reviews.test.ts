@@ -1,6 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { createBooking } from '../../support/bookings';
-import { createEndedStay } from '../../support/reviews';
+import { createBooking, createEndedStay } from '../../support/bookings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 

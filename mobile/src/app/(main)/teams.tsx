@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { LeaveTeamButton } from '@/components/teams/LeaveTeamButton';
 import { TeamCard } from '@/components/teams/TeamCard';
 import { EmptyState, PagedList, Screen, SkeletonRows } from '@/components/ui';
 import { useTeams } from '@/lib/api/teams';
@@ -13,7 +14,9 @@ export default function TeamsScreen(): ReactElement {
         skeleton={<SkeletonRows count={3} />}
         getKey={(team) => team.id}
         renderItem={(team) => (
-          <TeamCard team={team} onPress={() => router.push(`/team/${team.id}`)} />
+          <TeamCard team={team} onPress={() => router.push(`/team/${team.id}`)}>
+            {team.status !== 'active' && <LeaveTeamButton team={team} />}
+          </TeamCard>
         )}
         empty={
           <EmptyState

@@ -3,7 +3,7 @@ import { formatDateRange, formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
-import { parseAgreementText } from '@/lib/documents/agreement-document';
+import { AGREEMENT_TITLE, parseAgreementText } from '@/lib/documents/agreement-document';
 
 export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
   return (
@@ -27,11 +27,14 @@ export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
 export function AgreementText({ bodyText }: { bodyText: string }): ReactElement {
   return (
     <Card className="gap-5 p-5">
+      <AppText role="heading" variant="title">
+        {AGREEMENT_TITLE}
+      </AppText>
       {parseAgreementText(bodyText).map(({ heading, text }, index) => (
         <View key={index} className="gap-1.5">
           <AppText
             role="heading"
-            variant={index === 0 ? 'title' : 'body'}
+
             className="font-extrabold"
           >
             {heading}

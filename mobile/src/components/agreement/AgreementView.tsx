@@ -1,4 +1,9 @@
-import { getOtherRole, type Agreement, type Booking } from '@semestay/contract/bookings';
+import {
+  getOtherRole,
+  isClosedState,
+  type Agreement,
+  type Booking,
+} from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { BookingActionButtons } from '@/components/booking/BookingActionButtons';
 import { Deadline } from '@/components/booking/Deadline';
@@ -7,7 +12,11 @@ import { useBookingActions } from '@/components/booking/useBookingActions';
 import { Notice, QueryState, ScrollBody, Section } from '@/components/ui';
 import { useAgreement } from '@/lib/api/agreements';
 import { refreshBookingQueries } from '@/lib/api/bookings';
-import { buildAgreementHtml, getSignature } from '@/lib/documents/agreement-document';
+import {
+  AGREEMENT_TITLE,
+  buildAgreementHtml,
+  getSignature,
+} from '@/lib/documents/agreement-document';
 import { AgreementText, KeyTerms } from './AgreementText';
 import { SignatureBlock } from './SignatureBlock';
 import { SignatureForm } from './SignatureForm';
@@ -18,7 +27,7 @@ interface AgreementProps {
 }
 
 function SigningStatus({ agreement, booking }: AgreementProps): ReactElement {
-  if (agreement.locked) {
+  if (agreement.locked && !isClosedState(booking.state)) {
     return (
       <Notice
         tone="good"
@@ -31,7 +40,7 @@ function SigningStatus({ agreement, booking }: AgreementProps): ReactElement {
   const message = booking.actions.includes('sign')
     ? 'Read the terms, then sign at the bottom.'
     : booking.status.sentence;
-  return <Notice icon="create" title={booking.status.label} message={message} />;
+  return <Notice title={booking.status.label} message={message} />;
 }
 
 function Signatures({ agreement, booking }: AgreementProps): ReactElement {
@@ -57,7 +66,7 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
         <BookingActionButtons booking={booking} size="regular" onAction={startAction} />
       )}
       <SharePdfButton
-        documentName="Rental agreement"
+        documentName={AGREEMENT_TITLE}
         buildHtml={() => buildAgreementHtml(agreement, booking.timeZone)}
       />
     </>

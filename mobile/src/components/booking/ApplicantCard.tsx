@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UserBadges } from '@/components/profile/UserBadges';
-import { AppText, Button, Card, Divider, IconButton, KeyValueRow } from '@/components/ui';
+import { AppText, Button, Card, Divider, KeyValueRow } from '@/components/ui';
 import { BookingMainAction } from './BookingNextAction';
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { Deadline } from './Deadline';
@@ -14,25 +14,15 @@ import { PersonRow } from './PersonRow';
 
 export function ApplicantCard({ booking }: { booking: BookingSummary }): ReactElement {
   const { counterpart, compatibility, note } = booking;
-  const name = getCounterpartName(booking);
 
   return (
-    <Card role="group" aria-label={name}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <PersonRow
-            person={counterpart}
-            description={`Compatibility ${compatibility ?? '—'}`}
-            onPress={() => router.push(`/person/${counterpart.id}`)}
-          />
-        </View>
-        <IconButton
-          icon="chatbubble-outline"
-          label={`Message ${name}`}
-          size="small"
-          onPress={() => router.push(`/chat/${booking.threadId}`)}
-        />
-      </View>
+    <Card role="group" aria-label={getCounterpartName(booking)}>
+      <PersonRow
+        person={counterpart}
+        description={`Compatibility ${compatibility ?? '—'}`}
+        hasBadgeIcons={false}
+        onPress={() => router.push(`/person/${counterpart.id}`)}
+      />
       <UserBadges badges={counterpart.badges} />
       {note ? <AppText>“{note}”</AppText> : null}
       <PairNotice booking={booking} />
@@ -42,13 +32,22 @@ export function ApplicantCard({ booking }: { booking: BookingSummary }): ReactEl
       <BookingStatusBadge status={booking.status} />
       <Deadline booking={booking} />
       <BookingMainAction booking={booking} />
-      <Button
-        label="View booking"
-        variant="ghost"
-        size="small"
-        className="-mb-2 -mt-1"
-        onPress={() => router.push(`/booking/${booking.id}`)}
-      />
+      <View className="-mb-2 -mt-1 flex-row flex-wrap">
+        <Button
+          label="Message"
+          variant="ghost"
+          size="small"
+          className="grow"
+          onPress={() => router.push(`/chat/${booking.threadId}`)}
+        />
+        <Button
+          label="View booking"
+          variant="ghost"
+          size="small"
+          className="grow"
+          onPress={() => router.push(`/booking/${booking.id}`)}
+        />
+      </View>
     </Card>
   );
 }

@@ -1,4 +1,8 @@
-import { getFirstPaymentCents, type Booking } from '@semestay/contract/bookings';
+import {
+  DEPOSIT_RETURN_DAYS,
+  getFirstPaymentCents,
+  type Booking,
+} from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,9 +34,22 @@ function describeUnpaidBooking(booking: Booking): string {
   return `Nothing has been paid yet. Once you have both signed, the first month and the deposit, ${amount} in all, go into escrow.`;
 }
 
+function describeReleasedDeposit({
+  state,
+  stayEndedAt,
+  depositCents,
+  role,
+}: Booking): string | null {
+  const isReleased = state === 'released' || stayEndedAt !== null;
+  if (!isReleased || depositCents === 0) return null;
+  const payer = role === 'provider' ? 'You pay' : 'The provider pays';
+  return `The ${formatMoney(depositCents)} deposit left escrow with the first month. ${payer} it back in the app within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`;
+}
+
 /** The booking's ledger balances. */
 export function MoneySection({ booking }: { booking: Booking }): ReactElement {
   const balances = listBalances(booking);
+  const depositNote = describeReleasedDeposit(booking);
   if (balances.length === 0) {
     return (
       <Section title="Where the money is">
@@ -57,6 +74,11 @@ export function MoneySection({ booking }: { booking: Booking }): ReactElement {
             </View>
           </View>
         ))}
+        {depositNote && (
+          <AppText variant="caption" color="muted">
+            {depositNote}
+          </AppText>
+        )}
       </Card>
     </Section>
   );

@@ -7,10 +7,17 @@ import { AppText, Avatar, Icon, SpringPressable } from '@/components/ui';
 interface PersonRowProps {
   person: UserSummary;
   description: string;
+  /** False where the caller lists the badges in full. */
+  hasBadgeIcons?: boolean;
   onPress?: () => void;
 }
 
-export function PersonRow({ person, description, onPress }: PersonRowProps): ReactElement {
+export function PersonRow({
+  person,
+  description,
+  hasBadgeIcons = true,
+  onPress,
+}: PersonRowProps): ReactElement {
   const rowClass = 'flex-row items-center gap-3';
   const content = (
     <>
@@ -18,7 +25,7 @@ export function PersonRow({ person, description, onPress }: PersonRowProps): Rea
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <AppText className="shrink font-bold">{person.name || 'Semestay member'}</AppText>
-          <UserBadges badges={person.badges} variant="icons" />
+          {hasBadgeIcons && <UserBadges badges={person.badges} variant="icons" />}
         </View>
         <AppText variant="label" color="muted" className="font-regular">
           {description}

@@ -106,7 +106,12 @@ function buildDepositRetryConfirmation(booking: BookingSummary): Confirmation {
     title: 'Try the charge again?',
     message: `You are charged what is still owed of the ${formatMoney(booking.depositCents)} deposit, and ${getCounterpartName(booking)} is refunded once it goes through.`,
     confirmLabel: 'Charge me now',
-    onConfirm: () => sendBookingCommand(bookingEndpoints.payDeposit, { id: booking.id }),
+    onConfirm: async () => {
+      const { depositReturn } = await sendBookingCommand(bookingEndpoints.payDeposit, {
+        id: booking.id,
+      });
+      if (depositReturn?.hasChargeFailed) showToast('The charge was declined again.', 'bad');
+    },
   };
 }
 

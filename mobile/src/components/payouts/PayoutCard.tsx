@@ -38,9 +38,11 @@ export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
       <AppText variant="label" className="font-medium">
         {describeTiming(payout)}
       </AppText>
-      <AppText variant="caption" color="muted">
-        {describeAmounts(payout)}
-      </AppText>
+      {(payout.depositCents > 0 || payout.withheldCents > 0) && (
+        <AppText variant="caption" color="muted">
+          {describeAmounts(payout)}
+        </AppText>
+      )}
       <AppText variant="caption" color="muted" numberOfLines={2}>
         {payout.tenantName || 'Your tenant'} · {payout.listingTitle}
       </AppText>

@@ -14,14 +14,20 @@ export function LeaveTeamButton({
   onLeft,
 }: {
   team: Team;
-  onLeft: () => void;
+  onLeft?: () => void;
 }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { label, confirmLabel } = contentByStatus[team.status];
 
   return (
     <>
-      <Button label={label} variant="outline" size="small" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={label}
+        variant="ghost"
+        className="-my-2"
+        size="small"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
@@ -31,7 +37,7 @@ export function LeaveTeamButton({
         isDestructive
         onConfirm={async () => {
           await leaveTeam(team.id);
-          onLeft();
+          onLeft?.();
         }}
       />
     </>

@@ -2,6 +2,8 @@ import type { Agreement, BookingRole } from '@semestay/contract/bookings';
 import { formatInstantInZone } from '../format-instant';
 import { buildDocumentHtml, type DocumentSection } from './document-html';
 
+export const AGREEMENT_TITLE = 'Rental agreement';
+
 export interface Signature {
   role: BookingRole;
   accountId: string;
@@ -48,6 +50,7 @@ function buildSignatureSection(
 
 export function buildAgreementHtml(agreement: Agreement, timeZone: string): string {
   return buildDocumentHtml(`Semestay agreement, ${agreement.terms.listingTitle}`, [
+    { heading: AGREEMENT_TITLE },
     ...parseAgreementText(agreement.bodyText),
     buildSignatureSection(agreement, 'tenant', timeZone),
     buildSignatureSection(agreement, 'provider', timeZone),

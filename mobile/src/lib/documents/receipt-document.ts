@@ -12,6 +12,7 @@ export function buildReceiptHtml(receipt: Receipt, booking: Booking): string {
       rows: [
         ['Place', `${listing.title}, ${address ?? listing.city}`],
         ['Stay', formatDateRange(startDate, endDate)],
+        [booking.role === 'tenant' ? 'Provider' : 'Tenant', booking.counterpart.name],
         ['Date', formatInstantInZone(receipt.at, timeZone)],
         ['Reference', receipt.reference],
       ],

@@ -1,6 +1,5 @@
-import { createBooking, type BookingFixture } from '../../../support/bookings';
+import { createBooking, createEndedStay, type BookingFixture } from '../../../support/bookings';
 import { uploadPhoto } from '../../../support/listings';
-import { createEndedStay } from '../../../support/reviews';
 import type { TestServer } from '../../../support/test-server';
 import {
   ANY_USER,

@@ -1,0 +1,62 @@
+import { createBooking } from '../support/bookings';
+import { createUser } from '../support/users';
+import { getField, pressButton } from './account-actions';
+import { expect, test } from './fixtures';
+
+test('a signature in another name is refused with the name to type', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
+  allowNetworkErrors();
+  const tenant = await createUser(server, { name: 'Zoë Park' });
+  const { id } = await createBooking(server, { state: 'agreement_sent', tenant });
+  const page = await openApp(tenant, `/booking/${id}/agreement`);
+
+  await getField(page, 'Your full name').fill('Zoe Park');
+  await page.getByRole('checkbox', { name: 'I agree', checked: false }).click();
+  await pressButton(page, 'Sign agreement');
+
+  await expect(page.getByRole('alert')).toContainText('Zoë Park');
+  await expect(getField(page, 'Your full name')).toHaveValue('Zoe Park');
+});
+
+test('the browser prints the locked agreement with its text, signatures and hash', async ({
+  server,
+  openApp,
+}) => {
+  const houseRules = 'No <b>parties</b> & <img src=x> 100% quiet 🤫';
+  const { id, path, tenant } = await createBooking(server, {
+    state: 'signed',
+    listingOverrides: { houseRules },
+  });
+  const agreement = await tenant.get(`${path}/agreement`);
+  const page = await openApp(tenant, `/booking/${id}/agreement`);
+  // Headless Chromium shows no print dialog, so each frame reports what it would print.
+  let printedText = '';
+  await page.exposeFunction('recordPrintedText', (text: string) => (printedText = text));
+  await page.evaluate(() =>
+    document.addEventListener(
+      'load',
+      ({ target }) => {
+        if (!(target instanceof HTMLIFrameElement)) return;
+        target.contentWindow.print = () =>
+          window.recordPrintedText(target.contentDocument.body.textContent);
+      },
+      { capture: true },
+    ),
+  );
+
+  await pressButton(page, 'Share as PDF');
+
+  await expect.poll(() => printedText).toContain(houseRules);
+  for (const field of [
+    'tenantSignedName',
+    'tenantSignedAt',
+    'providerSignedAt',
+    'providerId',
+    'bodySha256',
+  ]) {
+    expect(printedText).toContain(agreement[field]);
+  }
+});
