@@ -8,7 +8,6 @@ const erasureStatements = [
   'DELETE FROM identity_checks WHERE user_id = $1',
   `DELETE FROM agreements USING booking_parties AS party
    WHERE party.user_id = $1 AND agreements.booking_id = party.booking_id AND NOT locked`,
-  `UPDATE bookings SET note = '' WHERE tenant_id = $1`,
   `UPDATE reports SET content = '' WHERE reported_user_id = $1 AND closed_at IS NOT NULL`,
 ];
 

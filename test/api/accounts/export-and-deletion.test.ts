@@ -97,6 +97,12 @@ describe('after deletion', () => {
     });
   });
 
+  test('an unsigned agreement is gone from a booking that still loads', async () => {
+    const { provider, path } = account.unsignedStay;
+    expect((await provider.get(path)).counterpart.name).toBe('Deleted account');
+    expect((await provider.request('GET', `${path}/agreement`)).status).toBe(404);
+  });
+
   test('the other party keeps the money records', async () => {
     const { records } = await friend.get('/me/export');
     expect(records.payments.map(({ amountCents }) => amountCents).toSorted()).toEqual([

@@ -44,6 +44,18 @@ export async function createFullAccount(server: TestServer) {
   await user.post(`${pastStay.path}/reviews`, { rating: 5, body: ERASABLE_TEXT });
   const cancelledStay = await createBooking(server, { state: 'paid_escrow', tenant: user });
   await user.post(`${cancelledStay.path}/cancel`);
+  const { listingId, startDate, endDate } = cancelledStay.booking;
+  const request = await user.post('/bookings', {
+    listingId,
+    startDate,
+    endDate,
+    note: ERASABLE_TEXT,
+  });
+  const unsignedPath = `/bookings/${request.id}`;
+  await cancelledStay.provider.post(`${unsignedPath}/accept`);
+  await cancelledStay.provider.post(`${unsignedPath}/agreement`);
+  await user.post(`${unsignedPath}/cancel`);
+  const unsignedStay = { path: unsignedPath, provider: cancelledStay.provider };
 
   const photoUrl = await uploadPhoto(user);
   const schoolEmail = generateEmail('example.edu');
@@ -75,5 +87,14 @@ export async function createFullAccount(server: TestServer) {
   await user.post('/reports', { targetType: 'user', targetId: stranger.id, reason: 'scam' });
   await user.post('/blocks', { userId: stranger.id });
 
-  return { user, friend, pastStay, listing, photoUrl, schoolEmail, threadId: match.threadId };
+  return {
+    user,
+    friend,
+    pastStay,
+    unsignedStay,
+    listing,
+    photoUrl,
+    schoolEmail,
+    threadId: match.threadId,
+  };
 }

@@ -48,6 +48,7 @@ export function ChallengeCodeField({
           value={field.value}
           onChangeText={changeCode}
           rootStyle={{ gap: 8 }}
+          textInputStyle={{ color: 'transparent' }}
           renderCell={({ index, symbol, isFocused }) => (
             <View
               key={index}

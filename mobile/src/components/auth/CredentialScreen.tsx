@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -38,6 +38,13 @@ export function CredentialScreen<Input extends FieldValues, Output>({
   submitLabel,
   children,
 }: CredentialScreenProps<Input, Output>): ReactElement {
+  // The error is pinned with the button, above an open keyboard, until the next edit.
+  const [dismissedError, setDismissedError] = useState<unknown>(null);
+  useEffect(
+    () => form.watch(() => setDismissedError(submitError)).unsubscribe,
+    [form, submitError],
+  );
+
   const header = (
     <View className="min-h-16 flex-row items-center px-4">
       {backHref ? (
@@ -47,10 +54,9 @@ export function CredentialScreen<Input extends FieldValues, Output>({
       )}
     </View>
   );
-  // The error is pinned with the button, where an open keyboard cannot hide it.
   const footer = (
     <>
-      <ErrorNotice error={submitError} />
+      {submitError !== dismissedError && <ErrorNotice error={submitError} />}
       <Button
         label={isRefusal(submitError, unreachableRefusal) ? 'Try again' : submitLabel}
         isLoading={isSubmitting}

@@ -12,16 +12,16 @@ export const onboardingCards = [
     CardScene: PlacesScene,
   },
   {
-    title: 'People you’ll like living with',
+    title: 'Find your kind of roommate',
     message:
       'Eight quick questions show how your habits fit with theirs. When you both swipe right, you can chat.',
     washClass: 'bg-note-wash',
     CardScene: RoommatesScene,
   },
   {
-    title: 'List for free, sign in the app',
+    title: 'Sublet without the paperwork',
     message:
-      'Leaving town? Post your room, sign the agreement here and get paid each month. Nobody pays a fee.',
+      'Leaving town? Post your room for free, sign the agreement in the app and get paid each month.',
     washClass: 'bg-caution-wash',
     CardScene: AgreementScene,
   },

@@ -6,23 +6,24 @@ import { AppText, Avatar, Button, Card } from '@/components/ui';
 import { UserBadges } from './UserBadges';
 
 export function ProfileHeader({ user }: { user: User }): ReactElement {
-  const subtitle = [user.school, user.lookingForRoommates && 'Looking for roommates']
-    .filter(Boolean)
-    .join(' · ');
-
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
         <Avatar name={user.name} photoUrl={user.photoUrl} size="large" />
-        <View className="flex-1 gap-1">
+        <View className="max-w-full gap-0.5">
           <AppText role="heading" variant="title">
             {user.name}
           </AppText>
-          {subtitle ? (
+          {user.school ? (
             <AppText variant="label" color="muted" className="font-regular">
-              {subtitle}
+              {user.school}
             </AppText>
           ) : null}
+          {user.lookingForRoommates && (
+            <AppText variant="label" color="accent" className="font-medium">
+              Looking for roommates
+            </AppText>
+          )}
         </View>
       </View>
       <UserBadges badges={user.badges} />

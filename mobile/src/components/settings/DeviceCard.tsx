@@ -1,7 +1,7 @@
 import type { DeviceSession } from '@semestay/contract/accounts';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { Badge, Button, Card, ListRow } from '@/components/ui';
+import { Button, Card, ListRow } from '@/components/ui';
 
 interface DeviceCardProps {
   session: DeviceSession;
@@ -10,30 +10,26 @@ interface DeviceCardProps {
 
 export function DeviceCard({ session, onSignOut }: DeviceCardProps): ReactElement {
   const deviceName = session.deviceName ?? 'Unnamed device';
-  const description = session.isCurrent
-    ? 'Active now'
-    : `Last active ${format(session.lastUsedAt, 'MMM d')}`;
-  const trailing = session.isCurrent ? (
-    <Badge label="This device" tone="good" icon="checkmark" />
-  ) : (
-    <Button
-      label="Sign out"
-      aria-label={`Sign out ${deviceName}`}
-      variant="outline"
-      size="small"
-      onPress={onSignOut}
-    />
-  );
+  const lastActive = `Last active ${format(session.lastUsedAt, 'MMM d')}`;
 
   return (
-    <Card className="py-1">
+    <Card className="gap-0 py-1.5">
       <ListRow
         icon="phone-portrait-outline"
-        tone="note"
+        tone={session.isCurrent ? 'good' : 'note'}
         label={deviceName}
-        description={description}
-        trailing={trailing}
+        description={session.isCurrent ? 'This device' : lastActive}
       />
+      {!session.isCurrent && (
+        <Button
+          label="Sign out"
+          aria-label={`Sign out ${deviceName}`}
+          variant="outline"
+          size="small"
+          className="mb-2.5"
+          onPress={onSignOut}
+        />
+      )}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { accountRefusals, type DeletionBlocker } from '@semestay/contract/accoun
 import { formatDateRange } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { eraseUser, lockUserForDeletion } from '../../queries/account-erasure';
+import { eraseBookingNotes } from '../../queries/booking-writes';
 import { eraseUserChatData } from '../../queries/chat-account-data';
 import { eraseProviderListings } from '../../queries/listing-writes';
 import { RefusalError } from '../../refusal-error';
@@ -35,6 +36,7 @@ export async function deleteAccount(
     const activeBookings = await listActiveBookings(transaction, userId);
     if (activeBookings.length > 0) throw createActiveBookingsRefusal(activeBookings);
 
+    await eraseBookingNotes(transaction, userId);
     await eraseProviderListings(transaction, userId);
     await eraseUserChatData(transaction, userId);
     await eraseUser(transaction, userId, context.clock.now());
