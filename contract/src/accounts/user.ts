@@ -9,8 +9,7 @@ import {
 } from '../core';
 import { quizSchema } from './quiz';
 
-export const idStatusSchema = z.enum(['none', 'pending', 'verified', 'failed']);
-export type IdStatus = z.infer<typeof idStatusSchema>;
+const idStatusSchema = z.enum(['none', 'pending', 'verified', 'failed']);
 
 /** An account as its owner sees it. Other users get a `UserSummary`. */
 export const userSchema = userSummarySchema.extend({
@@ -35,7 +34,7 @@ export const userSchema = userSummarySchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const profileLimits = { name: 80, school: 120, bio: 500 } as const;
+const profileLimits = { name: 80, school: 120, bio: 500 } as const;
 
 export const profileSchema = z.object({
   name: createTextSchema({
