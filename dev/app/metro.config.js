@@ -1,8 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: require.resolve('@semestay/mobile/src/theme/global.css'),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = require('@semestay/mobile/metro-base.config')(__dirname);

@@ -5,18 +5,13 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { buildLocalStorage, type SignedInUser } from '../support/browser-storage';
 import { startTestServer, TEST_START_TIME, type TestServer } from '../support/test-server';
 
 export { expect };
 
 /** Chromium's own console lines for a refused or failed request. */
 const NETWORK_ERROR_LINE = /^(Failed to load resource|WebSocket connection to .* failed)/;
-
-export interface SignedInUser {
-  id: string;
-  name: string;
-  token: string;
-}
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** Starts with empty storage, so that onboarding shows. */
@@ -41,16 +36,6 @@ interface Fixtures {
 
 export function startWebServer() {
   return startTestServer({ environment: { WEB_DIR: String(process.env.WEB_BUILD_DIR) } });
-}
-
-function buildLocalStorage(user: SignedInUser | null) {
-  const state = {
-    onboardedAt: TEST_START_TIME,
-    userId: user?.id ?? null,
-    hasProfile: Boolean(user?.name),
-  };
-  const session = { name: 'semestay.session', value: JSON.stringify({ state, version: 1 }) };
-  return user ? [session, { name: 'semestay.token', value: user.token }] : [session];
 }
 
 function recordConsoleProblems(context: BrowserContext, lines: string[]) {
@@ -89,7 +74,7 @@ export const test = baseTest.extend<Fixtures>({
   openApp: async ({ browser, server, consoleLog }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (user, path = '/', { isFreshInstall = false, ...contextOptions } = {}) => {
-      const localStorage = isFreshInstall ? [] : buildLocalStorage(user);
+      const localStorage = isFreshInstall ? [] : buildLocalStorage(user, TEST_START_TIME);
       const context = await browser.newContext({
         baseURL: server.url,
         storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },

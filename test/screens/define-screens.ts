@@ -3,13 +3,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page, Route } from '@playwright/test';
 import { coreRefusals } from '@semestay/contract/core';
 import { isApiUrl } from '../journeys/app-actions';
-import {
-  expect,
-  test as journeyTest,
-  startWebServer,
-  type OpenApp,
-  type SignedInUser,
-} from '../journeys/fixtures';
+import { expect, test as journeyTest, startWebServer, type OpenApp } from '../journeys/fixtures';
+import type { SignedInUser } from '../support/browser-storage';
 import type { TestServer } from '../support/test-server';
 import { applyVariant, selectedVariantNames, waitForStableLayout } from './variants';
 

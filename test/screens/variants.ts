@@ -24,6 +24,7 @@ export async function waitForStableLayout(page: Page) {
     const STABLE_FRAME_COUNT = 6;
     let previousHtml = '';
     for (let frameCount = 0; frameCount < STABLE_FRAME_COUNT; frameCount += 1) {
+      await document.fonts.ready;
       await new Promise(requestAnimationFrame);
       const html = document.body.innerHTML;
       const isImageLoading = [...document.images].some(

@@ -29,7 +29,7 @@ export interface SchemaForm<Input extends FieldValues, Output> {
 }
 
 /** Puts a refusal's `fields` beside their inputs. Returns whether every one of them has an input. */
-export function applyFieldErrors<Input extends FieldValues, Output>(
+function applyFieldErrors<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   error: unknown,
   fieldAliases: FieldAliases<Input> = {},

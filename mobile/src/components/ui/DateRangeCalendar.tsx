@@ -1,103 +1,23 @@
-import type { CalendarDate } from '@semestay/contract/core';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import type { ComponentProps, ReactElement } from 'react';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
-import { fontFamilies, radii, typeScale, type Palette } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
-import type { DateBounds, PartialDateRange } from './date-range';
-import { Icon } from './Icon';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { QueryState } from './QueryState';
+import type { RangeDatePickerProps } from './RangeDatePicker';
+import { Skeleton } from './Skeleton';
 
-const TARGET_SIZE = 44;
-const WEEKDAY_ROW_HEIGHT = 32;
-const MAX_WEEK_COUNT = 6;
+/** A range calendar over YYYY-MM-DD dates. Its library is large, so it loads on first use. */
+export function DateRangeCalendar(props: RangeDatePickerProps): ReactElement {
+  // Unlike React.lazy, a query can retry after a browser fails to download the module.
+  const pickerModule = useQuery({
+    queryKey: ['date-picker-module'],
+    queryFn: async () => import('./RangeDatePicker'),
+    networkMode: 'offlineFirst',
+    staleTime: 'static',
+    meta: { persist: false },
+  });
 
-const navigationIcons = {
-  IconPrev: <Icon name="chevron-back" />,
-  IconNext: <Icon name="chevron-forward" />,
-};
-
-function createCalendarStyles(colors: Palette): ComponentProps<typeof DateTimePicker>['styles'] {
-  const label = {
-    fontSize: typeScale.body.fontSize,
-    fontFamily: fontFamilies.medium,
-    color: colors.foreground,
-  };
-  const selectorLabel = { ...label, fontFamily: fontFamilies.extrabold };
-  const selectedLabel = { fontFamily: fontFamilies.bold, color: colors['on-accent'] };
-  const selected = { backgroundColor: colors.accent };
-  const cell = { borderRadius: radii.tile };
-  const target = {
-    minWidth: TARGET_SIZE,
-    minHeight: TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  } as const;
-  const navigationButton = { ...target, borderRadius: TARGET_SIZE, backgroundColor: colors.raised };
-
-  return {
-    button_prev: navigationButton,
-    button_next: navigationButton,
-    month_selector: target,
-    year_selector: target,
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    weekday_label: { ...label, fontSize: typeScale.caption.fontSize, color: colors.muted },
-    day: cell,
-    month: cell,
-    year: cell,
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    selected,
-    selected_month: selected,
-    selected_year: selected,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-    range_fill: { backgroundColor: colors['accent-wash'] },
-    range_middle: { backgroundColor: 'transparent' },
-    range_middle_label: { color: colors.accent },
-    disabled: { opacity: 0.3 },
-  };
-}
-
-// The picker works in the device's zone, so both conversions use local midnight.
-function toLocalDate(date: CalendarDate | null | undefined): Date | undefined {
-  return date ? parseISO(date) : undefined;
-}
-
-function toCalendarDate(date: DateType): CalendarDate | null {
-  return date ? format(date.valueOf(), 'yyyy-MM-dd') : null;
-}
-
-interface DateRangeCalendarProps extends DateBounds {
-  value: PartialDateRange;
-  onChange: (range: PartialDateRange) => void;
-}
-
-export function DateRangeCalendar({
-  value,
-  onChange,
-  minDate,
-  maxDate,
-}: DateRangeCalendarProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <DateTimePicker
-      mode="range"
-      allowRangeReset
-      startDate={toLocalDate(value.startDate)}
-      endDate={toLocalDate(value.endDate)}
-      minDate={toLocalDate(minDate)}
-      maxDate={toLocalDate(maxDate)}
-      onChange={({ startDate, endDate }) =>
-        onChange({ startDate: toCalendarDate(startDate), endDate: toCalendarDate(endDate) })
-      }
-      containerHeight={WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * (TARGET_SIZE + 2)}
-      weekdaysHeight={WEEKDAY_ROW_HEIGHT}
-      components={navigationIcons}
-      styles={createCalendarStyles(colors)}
-    />
+    <QueryState query={pickerModule} skeleton={<Skeleton className="h-[364px] rounded-card" />}>
+      {({ RangeDatePicker }) => <RangeDatePicker {...props} />}
+    </QueryState>
   );
 }

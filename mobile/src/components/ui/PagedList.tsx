@@ -22,6 +22,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** The space between items, in points. */
   gap?: number;
+  /** What a pull refreshes. The default is `query` alone. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A screen body: an endless list with gutters, pull to refresh and every query state. */
@@ -33,9 +35,10 @@ export function PagedList<Item>({
   skeleton,
   header,
   gap = 12,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
 
   const footer = (
     <View>
@@ -55,7 +58,7 @@ export function PagedList<Item>({
     <QueryState query={query} skeleton={skeleton}>
       {(items) =>
         items.length === 0 ? (
-          <ScrollBody onRefresh={query.refetch}>
+          <ScrollBody onRefresh={onRefresh}>
             {header}
             {empty}
           </ScrollBody>

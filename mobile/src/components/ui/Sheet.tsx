@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -10,6 +10,9 @@ import { HasTabBarContext } from './bottom-inset';
 import { IconButton } from './IconButton';
 import { ActionBar } from './ScreenBody';
 import { useSheetVisibility } from './useSheetVisibility';
+
+/** Leaves a strip of the screen visible above the tallest sheet. */
+const MAX_HEIGHT_RATIO = 0.92;
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -54,6 +57,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
+  const windowHeight = useWindowDimensions().height;
   const { instanceKey, sheetRef, handleCloseStart, handleCloseEnd } = useSheetVisibility(
     isOpen,
     onClose,
@@ -76,9 +80,8 @@ export function Sheet({
       backdropProps={{ accessible: false, tabIndex: -1, onLayout: handleBackdropLayout }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 8, backgroundColor: colors.outline }}
       containerStyle={{
-        height: isTall ? '92%' : undefined,
+        height: isTall ? windowHeight * MAX_HEIGHT_RATIO : undefined,
         maxWidth: contentMaxWidth,
-        paddingTop,
         backgroundColor: colors.page,
         borderTopLeftRadius: radii.card,
         borderTopRightRadius: radii.card,
@@ -88,7 +91,11 @@ export function Sheet({
     >
       <InertCoveredModals />
       <HasTabBarContext value={false}>
-        <View onAccessibilityEscape={onClose} className={mergeClasses('shrink', isTall && 'grow')}>
+        <View
+          onAccessibilityEscape={onClose}
+          className={mergeClasses('shrink', isTall && 'grow')}
+          style={{ paddingTop, maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
+        >
           <View className="flex-row items-center gap-3 px-4 pb-1">
             <AppText
               role="heading"

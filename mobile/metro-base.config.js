@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The Metro configuration of an Expo project in `projectRoot` that starts this app. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push('woff2');
+  return withNativeWind(config, {
+    input: require.resolve('./src/theme/global.css'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};
