@@ -25,11 +25,24 @@ export const useSwipesStore = create<SwipesState>()(
 
 addSignOutListener(() => useSwipesStore.setState({ swipedIds: [] }));
 
+// A queue outlives a sign-out, and its cards must stay hidden while it is sent.
+useOutboxStore.subscribe(({ isLoaded, items }, previous) => {
+  if (!isLoaded || previous.isLoaded) return;
+  for (const item of items) {
+    if (item.kind === 'swipe') addSwipedId(item.swipe.targetId);
+    if (item.kind === 'undoSwipe') removeSwipedIds([item.targetId]);
+  }
+});
+
+function addSwipedId(targetId: string): void {
+  useSwipesStore.setState(({ swipedIds }) => ({
+    swipedIds: [...swipedIds.filter((id) => id !== targetId), targetId].slice(-MAX_SWIPED_IDS),
+  }));
+}
+
 export function queueSwipe(swipe: Omit<SwipeRequest, 'clientId'>): void {
   enqueueAction({ kind: 'swipe', swipe: { ...swipe, clientId: randomUUID() } });
-  useSwipesStore.setState(({ swipedIds }) => ({
-    swipedIds: [...swipedIds, swipe.targetId].slice(-MAX_SWIPED_IDS),
-  }));
+  addSwipedId(swipe.targetId);
 }
 
 export function removeSwipedIds(targetIds: string[]): void {

@@ -6,7 +6,7 @@ import { UserBadges } from '@/components/profile/UserBadges';
 import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
 
-const FADE_HEIGHT = 72;
+const FADE_HEIGHT = 96;
 
 interface CardLayoutProps {
   photoUrl: string | undefined;
@@ -25,6 +25,7 @@ export function CardLayout({
   children,
 }: CardLayoutProps): ReactElement {
   const { colors } = useTheme();
+  const isVerified = badges.idVerified || badges.confirmedSchool !== null;
   return (
     <View className="pointer-events-none flex-1 justify-between">
       <Photo
@@ -32,13 +33,18 @@ export function CardLayout({
         placeholder={thumbhash ? { thumbhash } : undefined}
         priority="high"
         fallback={
-          <View className="pb-40">
+          <View className="h-full w-full items-center justify-center bg-accent pb-40">
             <Illustration name={fallbackIllustration} />
           </View>
         }
         className="absolute inset-0"
       />
-      <UserBadges badges={badges} variant="onPhoto" className="m-4 shrink overflow-hidden" />
+      <UserBadges
+        // Every account has a confirmed contact, so that badge gives way to the rarer ones.
+        badges={{ ...badges, contactConfirmed: badges.contactConfirmed && !isVerified }}
+        variant="onPhoto"
+        className="z-10 mx-4 mt-4 shrink overflow-hidden"
+      />
       <View>
         <LinearGradient
           colors={[colors['scrim-clear'], colors.scrim]}

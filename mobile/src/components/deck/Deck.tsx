@@ -1,6 +1,13 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { Image } from 'expo-image';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { FixedBody, QueryState } from '@/components/ui';
 import type { DeckItem, DeckQuery } from '@/lib/api/deck-query';
@@ -56,20 +63,22 @@ export function Deck<Card extends DeckItem>({
   }, []);
 
   const [topCard, nextCard] = cards;
+  // The card behind mounts in a later, interruptible render, which keeps the swipe's frame short.
+  const isNextCardReady = useDeferredValue(nextCard?.id) === nextCard?.id;
   const layers = [
-    ...(nextCard ? [{ card: nextCard, position: 'behind' as const }] : []),
+    ...(nextCard && isNextCardReady ? [{ card: nextCard, position: 'behind' as const }] : []),
     ...(topCard ? [{ card: topCard, position: 'top' as const }] : []),
     ...exits.filter(({ card }) => !cards.some(({ id }) => id === card.id)),
   ];
 
-  const { isSuccess, hasNextPage, error, isPaused, refetch } = deckQuery.query;
+  const { isLoading, isSuccess, hasNextPage, error, isPaused, refetch } = deckQuery.query;
   const isExhausted = isSuccess && !hasNextPage;
 
   return (
     <FixedBody>
       <View className="flex-1">
         {layers.length > 0 ? (
-          <View className="mx-4 mb-6 mt-2 flex-1">
+          <View className="m-4 flex-1">
             {layers.map((layer) => (
               <SwipeCard
                 key={layer.card.id}
@@ -89,7 +98,7 @@ export function Deck<Card extends DeckItem>({
           </QueryState>
         )}
       </View>
-      {(topCard || undoLastSwipe) && (
+      {(isLoading || topCard || undoLastSwipe) && (
         <DeckControls
           likeLabel={definition.likeLabel}
           onSwipe={topCard && ((direction) => handleSwipe(topCard, direction))}

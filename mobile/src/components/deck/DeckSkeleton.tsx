@@ -4,7 +4,7 @@ import { Skeleton } from '@/components/ui';
 
 export function DeckSkeleton(): ReactElement {
   return (
-    <View className="mx-4 mb-6 mt-2 flex-1 justify-end gap-3 rounded-deck bg-raised p-5">
+    <View className="m-4 flex-1 justify-end gap-3 rounded-deck bg-raised p-5">
       <Skeleton className="h-8 w-2/5" />
       <Skeleton className="h-5 w-4/5" />
       <Skeleton className="h-4 w-3/5" />

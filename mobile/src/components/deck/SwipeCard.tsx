@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { DeckItem } from '@/lib/api/deck-query';
+import { compositorLayerStyle } from '@/lib/compositor-layer';
 import { motion, radii } from '@/theme/tokens';
 import type { DeckDefinition } from './deck-definition';
 import { SwipeStamp } from './SwipeStamp';
@@ -19,10 +20,10 @@ import { useCardDrag } from './useCardDrag';
 const EXIT_DURATION_MS = 260;
 const TILT_DEGREES_PER_POINT = 0.04;
 const BEHIND_SCALE_REDUCTION = 0.06;
-const BEHIND_OFFSET_Y = 10;
+const BEHIND_RISE_PERCENT = 4.5;
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', width: '100%', height: '100%', transformOrigin: 'bottom' },
+  card: { position: 'absolute', width: '100%', height: '100%', ...compositorLayerStyle },
   inactive: { pointerEvents: 'none' },
   surface: { flex: 1, overflow: 'hidden', borderRadius: radii.deck },
 });
@@ -65,7 +66,7 @@ export function SwipeCard<Card extends DeckItem>({
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: offsetX.get() },
-      { translateY: depth.get() * BEHIND_OFFSET_Y },
+      { translateY: `${-depth.get() * BEHIND_RISE_PERCENT}%` },
       { rotate: `${offsetX.get() * TILT_DEGREES_PER_POINT}deg` },
       { scale: 1 - depth.get() * BEHIND_SCALE_REDUCTION },
     ],

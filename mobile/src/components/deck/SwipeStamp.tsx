@@ -3,11 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/ui';
+import { compositorLayerStyle } from '@/lib/compositor-layer';
 import { SWIPE_THRESHOLD } from './useCardDrag';
 
 const styles = StyleSheet.create({
-  like: { position: 'absolute', top: 72, left: 24, transform: [{ rotate: '-12deg' }] },
-  pass: { position: 'absolute', top: 72, right: 24, transform: [{ rotate: '12deg' }] },
+  stamp: { position: 'absolute', top: 72, ...compositorLayerStyle },
+  like: { left: 24, transform: [{ rotate: '-12deg' }] },
+  pass: { right: 24, transform: [{ rotate: '12deg' }] },
 });
 
 interface SwipeStampProps {
@@ -28,7 +30,7 @@ export const SwipeStamp = memo(function SwipeStamp({
   }));
 
   return (
-    <Animated.View aria-hidden style={[styles[direction], opacityStyle]}>
+    <Animated.View aria-hidden style={[styles.stamp, styles[direction], opacityStyle]}>
       <AppText
         variant="heading"
         color="page"

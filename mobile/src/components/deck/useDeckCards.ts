@@ -60,6 +60,8 @@ export function useDeckCards<Card extends DeckItem>(
 
   const swipeCard = useCallback(
     (card: Card, direction: SwipeDirection) => {
+      // A key or a button can swipe the card while it is still being dragged.
+      if (useSwipesStore.getState().swipedIds.includes(card.id)) return;
       queueSwipe({ targetType, targetId: card.id, direction });
       setUndoStack((stack) => [...stack, card]);
     },

@@ -31,6 +31,11 @@ export const ListingCardFace = memo(function ListingCardFace({
         <AppText variant="label" color="on-photo" className="font-medium">
           a month per spot
         </AppText>
+        {totalRentCents !== null && (
+          <AppText variant="label" color="on-photo" className="w-full">
+            {formatListingAmount(totalRentCents, card.countryCode)} for your dates
+          </AppText>
+        )}
       </View>
       <AppText variant="title" color="on-photo" numberOfLines={2} className="pb-1">
         {card.title}
@@ -44,19 +49,13 @@ export const ListingCardFace = memo(function ListingCardFace({
         icon="bed-outline"
         text={`${formatOpenSpots(card)} · ${roomTypeLabels[card.roomType]}`}
       />
-      {(totalRentCents !== null || card.housemateFit !== null) && (
-        <View className="flex-row flex-wrap gap-1.5 pt-1.5">
-          {totalRentCents !== null && (
-            <Badge
-              tone="accent"
-              icon="wallet"
-              label={`${formatListingAmount(totalRentCents, card.countryCode)} for your dates`}
-            />
-          )}
-          {card.housemateFit !== null && (
-            <Badge tone="note" icon="people" label={`Housemate fit ${card.housemateFit}`} />
-          )}
-        </View>
+      {card.housemateFit !== null && (
+        <Badge
+          tone="good"
+          icon="people"
+          label={`Housemate fit ${card.housemateFit}`}
+          className="mt-1.5"
+        />
       )}
     </CardLayout>
   );

@@ -2,12 +2,8 @@ import type { DeckCount, ListingCard } from '@semestay/contract/discovery';
 
 const MAX_MILES_WITH_DECIMAL = 10;
 
-/** "Ann Arbor, MI" → "Ann Arbor" */
-export function shortenPlaceLabel(label: string): string {
-  return label.replace(/,.*/, '');
-}
-
 function formatMiles(miles: number): string {
+  // A position is rounded by up to half a mile, so zero would claim too much.
   if (miles === 0) return 'Under 0.5 mi';
   if (miles < MAX_MILES_WITH_DECIMAL) return `${miles.toFixed(1)} mi`;
   return `${Math.round(miles).toLocaleString('en-US')} mi`;
@@ -16,10 +12,11 @@ function formatMiles(miles: number): string {
 /** "1.2 mi from University of Michigan", or "In Ann Arbor" when the distance is unknown. */
 export function describeLocation(
   { distanceMiles, city }: Pick<ListingCard, 'distanceMiles' | 'city'>,
-  originLabel = `central ${city}`,
+  originLabel: string | undefined,
 ): string {
-  if (distanceMiles === null) return `In ${shortenPlaceLabel(city)}`;
-  return `${formatMiles(distanceMiles)} from ${shortenPlaceLabel(originLabel)}`;
+  const [cityName] = city.split(',');
+  if (distanceMiles === null) return `In ${cityName}`;
+  return `${formatMiles(distanceMiles)} from ${originLabel ?? `central ${cityName}`}`;
 }
 
 export function formatDeckCount({ count, isCapped }: DeckCount): string {

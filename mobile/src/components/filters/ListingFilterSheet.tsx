@@ -12,7 +12,7 @@ import {
   Stepper,
   type SheetControlProps,
 } from '@/components/ui';
-import { useDeckCount } from '@/lib/api/deck';
+import { refreshListingDeck, useDeckCount } from '@/lib/api/deck';
 import { setListingFilters, useListingFilters, type DeckFilters } from '@/store/deck-filters';
 import { featureFilters } from './filter-wording';
 import { FilterSheet } from './FilterSheet';
@@ -47,6 +47,12 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
 
   const updateDraft = (changes: DeckFilters): void => setDraft({ ...draft, ...changes });
 
+  function applyDraft(): void {
+    setListingFilters(filters);
+    // With unchanged filters, the count may include listings that the loaded deck lacks.
+    void refreshListingDeck();
+  }
+
   function resetDraft(): void {
     setDraft({});
     maxPrice.clearText();
@@ -58,7 +64,7 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
       onClose={onClose}
       applyLabel={getApplyLabel(isValid && !deckCount.isPaused ? deckCount.data : undefined)}
       isValid={isValid}
-      onApply={() => setListingFilters(filters)}
+      onApply={applyDraft}
       onReset={resetDraft}
     >
       <CityFilterField value={draft.city} onChange={(city) => updateDraft(toCityFilters(city))} />

@@ -9,7 +9,7 @@ import { useMe } from '@/lib/api/me';
 import { getDisplayName } from './person-facts';
 
 const TITLE = 'It’s a match';
-const ringClass = 'rounded-full border-4 border-page';
+const ringClass = 'rounded-full border-4 border-accent p-1';
 
 export function MatchMoment({
   match,
@@ -36,7 +36,7 @@ export function MatchMoment({
       onRequestClose={onClose}
     >
       <View
-        className="flex-1 bg-accent-wash"
+        className="flex-1 bg-page"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
         <ScrollView contentContainerClassName="w-full max-w-content grow gap-2 self-center p-4">
@@ -46,7 +46,7 @@ export function MatchMoment({
                 <View className={ringClass}>
                   <Avatar name={user?.name ?? ''} photoUrl={user?.photoUrl} size="extraLarge" />
                 </View>
-                <View className={`z-10 -mx-6 -mb-3 bg-accent p-3 ${ringClass}`}>
+                <View className="z-10 -mx-7 -mb-3 rounded-full border-4 border-page bg-accent p-3">
                   <Icon name="heart" size={26} color="on-accent" />
                 </View>
                 <View className={ringClass}>

@@ -14,6 +14,7 @@ import {
 import { useListingFilters } from '@/store/deck-filters';
 import { ChangeBadges } from './ChangeBadges';
 import { listComparisonRows } from './comparison-rows';
+import { ComparisonScroller } from './ComparisonScroller';
 
 function ColumnHeader({ listing }: { listing: SavedListing }): ReactElement {
   return (
@@ -51,31 +52,33 @@ export function ComparisonView({ listings }: { listings: SavedListing[] }): Reac
   }
 
   return (
-    <ScrollBody className="gap-3">
-      <View className="flex-row gap-2.5">
-        {listings.map((listing) => (
-          <ColumnHeader key={listing.id} listing={listing} />
-        ))}
-      </View>
-      {listComparisonRows(filters).map(({ label, formatValue }) => (
-        <View
-          key={label}
-          role="group"
-          aria-label={label}
-          className="gap-1 border-t border-hairline pt-3"
-        >
-          <AppText variant="caption" color="muted">
-            {label}
-          </AppText>
-          <View className="flex-row gap-2.5">
-            {listings.map((listing) => (
-              <AppText key={listing.id} variant="label" className="min-w-0 flex-1">
-                {formatValue(listing)}
-              </AppText>
-            ))}
-          </View>
+    <ScrollBody>
+      <ComparisonScroller columnCount={listings.length}>
+        <View className="flex-row gap-2.5">
+          {listings.map((listing) => (
+            <ColumnHeader key={listing.id} listing={listing} />
+          ))}
         </View>
-      ))}
+        {listComparisonRows(filters).map(({ label, formatValue }) => (
+          <View
+            key={label}
+            role="group"
+            aria-label={label}
+            className="gap-1 border-t border-hairline pt-3"
+          >
+            <AppText variant="caption" color="muted">
+              {label}
+            </AppText>
+            <View className="flex-row gap-2.5">
+              {listings.map((listing) => (
+                <AppText key={listing.id} variant="label" className="min-w-0 flex-1">
+                  {formatValue(listing)}
+                </AppText>
+              ))}
+            </View>
+          </View>
+        ))}
+      </ComparisonScroller>
       {!filters.from && (
         <Notice message="Set your dates in the Swipe filters to compare the total rent too." />
       )}
