@@ -89,3 +89,16 @@ test('the restore drill passes on a complete backup', async () => {
     `Restore drill passed: ${backupDirectory}`,
   );
 });
+
+test('the restore drill fails on a backup that lacks a photo', async () => {
+  const emptyDirectory = await mkdtemp(path.join(workDirectory, 'empty-'));
+  const environment = {
+    ...source,
+    MEDIA_DIR: emptyDirectory,
+    BACKUP_DIR: path.join(workDirectory, 'incomplete'),
+  };
+  await runScript('backup.sh', environment);
+  await expect(runScript('restore-drill.sh', environment)).rejects.toThrow(
+    'These photos have no file',
+  );
+});
