@@ -84,3 +84,19 @@ export const createListingSchema = updateListingSchema.extend({
   clientId: idSchema.optional(),
 });
 export type NewListing = z.infer<typeof createListingSchema>;
+
+export const listingDefaults = {
+  description: '',
+  unit: null,
+  zip: null,
+  devicePosition: null,
+  spotsTotal: 1,
+  furnished: false,
+  utilitiesIncluded: false,
+  petsAllowed: false,
+  providerLivesHere: false,
+  amenities: [],
+  houseRules: '',
+  landlordConsent: 'not_stated',
+  builtBefore1978: null,
+} satisfies ListingChanges;

@@ -52,6 +52,8 @@ function createPickedPhoto(uri: string): PhotoUpload {
 export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptions): PhotoUploads {
   const [photos, setPhotos] = useState(() => initialUrls.map(createUploadedPhoto));
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  // A scope runs its mutations in turn, so only one full-size photo is decoded at a time.
+  const compression = useMutation({ mutationFn: compressPhoto, scope: { id: 'compression' } });
   const upload = useMutation({
     mutationFn: uploadPhoto,
     retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
@@ -69,7 +71,7 @@ export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptio
     onProgress(0);
     try {
       // A file that the device cannot decode goes as it is, and the server names its format.
-      const uri = await compressPhoto(previewUri).catch(() => previewUri);
+      const uri = await compression.mutateAsync(previewUri).catch(() => previewUri);
       const { url } = await upload.mutateAsync({ uri, onProgress });
       setUploadState({ status: 'uploaded', url });
     } catch (error) {

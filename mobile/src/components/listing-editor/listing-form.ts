@@ -1,6 +1,7 @@
 import { calendarDateSchema, formatAmountInput, typedAmountSchema } from '@semestay/contract/core';
 import {
   findAvailabilityProblem,
+  listingDefaults,
   listingFieldsSchema,
   type Listing,
 } from '@semestay/contract/listings';
@@ -59,26 +60,14 @@ export const listingFieldAliases = {
 } as const;
 
 export const emptyListingForm: ListingFormValues = {
+  ...listingDefaults,
   city: '',
   addressLine: '',
-  unit: '',
-  zip: '',
-  devicePosition: null,
   roomType: null,
   price: '',
   deposit: '',
   dates: null,
-  spotsTotal: 1,
   title: '',
-  description: '',
-  furnished: false,
-  utilitiesIncluded: false,
-  petsAllowed: false,
-  providerLivesHere: false,
-  amenities: [],
-  houseRules: '',
-  landlordConsent: 'not_stated',
-  builtBefore1978: null,
 };
 
 export function toFormValues(listing: Listing): ListingFormValues {

@@ -36,6 +36,9 @@ export function PlaceResults({ searchText, kind, onSelect }: PlaceResultsProps):
               onPress={() => onSelect(place)}
             />
           ))}
+          <AppText variant="caption" color="muted" className="pt-3">
+            Cities and ZIP codes from GeoNames (CC BY)
+          </AppText>
         </View>
       )}
     </QueryState>

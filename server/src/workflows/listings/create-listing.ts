@@ -1,4 +1,4 @@
-import type { Listing, NewListing } from '@semestay/contract/listings';
+import { listingDefaults, type Listing, type NewListing } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import { enqueueJob } from '../../database/job-queue';
 import { getListingByClientId, insertListing } from '../../queries/listing-writes';
@@ -12,23 +12,6 @@ import { getListing } from './get-listing';
 import { resolvePosition } from './resolve-position';
 import { updateListing } from './update-listing';
 
-const DEFAULT_VALUES = {
-  status: 'draft',
-  description: '',
-  unit: null,
-  zip: null,
-  depositCents: 0,
-  spotsTotal: 1,
-  furnished: false,
-  utilitiesIncluded: false,
-  petsAllowed: false,
-  providerLivesHere: false,
-  amenities: [],
-  houseRules: '',
-  landlordConsent: 'not_stated',
-  builtBefore1978: null,
-} satisfies Partial<ListingValues>;
-
 export async function createListing(
   context: Context,
   userId: string,
@@ -41,7 +24,9 @@ export async function createListing(
     await preventAccountDeletion(transaction, [userId]);
     const city = await resolveCity(transaction, input.city);
     const values: ListingValues = {
-      ...DEFAULT_VALUES,
+      status: 'draft',
+      depositCents: 0,
+      ...listingDefaults,
       ...input,
       ...(await resolvePosition(transaction, city, zip, devicePosition)),
       cityId: city.id,
