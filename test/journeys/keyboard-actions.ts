@@ -34,6 +34,11 @@ export function createKeyboardDriver(page: Page) {
     page,
     activateControl,
     pressButton: (name: string | RegExp) => activateControl('button', name),
+    /** Waits for the sheet to close, because it traps the focus until then. */
+    async submitSheet(buttonName: string) {
+      await activateControl('button', buttonName);
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
     async typeText(label: string, text: string) {
       await tabTo(page.getByRole('textbox', { name: label, exact: true }));
       await page.keyboard.insertText(text);

@@ -27,8 +27,7 @@ async function publishListing(provider: KeyboardDriver) {
   await provider.pressButton('New');
   await provider.pressButton(/^City:/);
   await provider.typeText('City name', 'ann arbor');
-  await provider.pressButton('Ann Arbor, MI');
-  await expect(provider.page.getByRole('dialog')).toBeHidden();
+  await provider.submitSheet('Ann Arbor, MI');
   await provider.typeText('Street address', '412 Hill Street');
   await provider.activateControl('radio', /^Private room/);
   await provider.pressButton('Continue');
@@ -38,8 +37,7 @@ async function publishListing(provider: KeyboardDriver) {
   await provider.pressButton(/^Available dates:/);
   await provider.pressButton('1');
   await provider.pressButton('30');
-  await provider.pressButton('Use these dates');
-  await expect(provider.page.getByRole('dialog')).toBeHidden();
+  await provider.submitSheet('Use these dates');
   await provider.pressButton('Continue');
 
   await provider.typeText('Title', LISTING_TITLE);
@@ -91,9 +89,9 @@ test('two new accounts complete a sublease through the screens, by keyboard alon
   await test.step('the provider accepts, sends the agreement and signs', async () => {
     await provider.pressButton(/1 request/);
     await provider.pressButton('Accept');
-    await provider.pressButton('Accept request');
+    await provider.submitSheet('Accept request');
     await provider.pressButton('Send agreement');
-    await provider.pressButton('Send and review');
+    await provider.submitSheet('Send and review');
     await signAgreement(provider, 'Maya Chen');
   });
 
@@ -102,9 +100,9 @@ test('two new accounts complete a sublease through the screens, by keyboard alon
     await signAgreement(tenant, 'robin  o’test');
     await tenant.pressButton('Pay now');
     await tenant.pressButton('Pay $1,450.00');
-    await tenant.pressButton('Confirm payment');
+    await tenant.submitSheet('Confirm payment');
     await tenant.pressButton('Confirm move-in');
-    await tenant.pressButton('Yes, release $1,450.00');
+    await tenant.submitSheet('Yes, release $1,450.00');
     await expectScreenText(tenant.page, 'You have moved in.');
   });
 

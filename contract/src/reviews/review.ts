@@ -4,7 +4,7 @@ import { createTextSchema, instantSchema, userSummarySchema } from '../core';
 /** Days after a stay's end in which its parties may write. A lone review is published then. */
 export const REVIEW_WINDOW_DAYS = 14;
 export const MAX_RATING = 5;
-export const REVIEW_MAX_LENGTH = 1000;
+const REVIEW_MAX_LENGTH = 1000;
 
 const ratingMessage = `Choose from 1 to ${MAX_RATING} stars.`;
 
@@ -14,7 +14,7 @@ export const reviewInputSchema = z.object({
 });
 export type ReviewInput = z.infer<typeof reviewInputSchema>;
 
-export const reviewSchema = z.object({
+const reviewSchema = z.object({
   id: z.uuid(),
   author: userSummarySchema,
   authorRole: z.enum(['tenant', 'provider']),

@@ -13,7 +13,7 @@ const alternativeActions: Partial<Record<BookingAction, BookingAction>> = {
   confirm_move_in: 'dispute',
 };
 
-export function getActionLabel(booking: BookingSummary, action: BookingAction): string {
+function getActionLabel(booking: BookingSummary, action: BookingAction): string {
   const isRetry = action === 'pay' && booking.state === 'signed' && booking.amountDue?.hasFailed;
   return isRetry ? 'Try again' : bookingActionRules[action].label;
 }

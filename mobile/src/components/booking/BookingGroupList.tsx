@@ -1,7 +1,7 @@
 import type { BookingGroup, BookingScope, BookingSummary } from '@semestay/contract/bookings';
 import { useState, type ReactElement } from 'react';
 import { PagedList, QueryState, SegmentedTabs } from '@/components/ui';
-import { useBookingCounts, useBookings } from '@/lib/api/bookings';
+import { refreshBookingQueries, useBookingCounts, useBookings } from '@/lib/api/bookings';
 
 interface BookingTab {
   value: BookingGroup;
@@ -28,6 +28,7 @@ function GroupItems({
   return (
     <PagedList
       query={query}
+      onRefresh={refreshBookingQueries}
       header={header}
       getKey={(booking) => booking.id}
       renderItem={renderBooking}

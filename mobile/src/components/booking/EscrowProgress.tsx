@@ -35,7 +35,7 @@ export function EscrowProgress({ booking }: { booking: BookingSummary }): ReactE
             <AppText
               variant="caption"
               color={isReached ? 'good' : 'muted'}
-              className={isReached ? 'font-bold' : ''}
+              className={isReached ? 'pr-1 font-bold' : 'pr-1'}
             >
               {label}
             </AppText>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, PagedList, SegmentedTabs } from '@/components/ui';
+import { refreshBookingQueries } from '@/lib/api/bookings';
 import { usePayouts, type PayoutGroup } from '@/lib/api/payouts';
 import { BalanceCard } from './BalanceCard';
 import { IdentityCard } from './IdentityCard';
@@ -32,6 +33,7 @@ export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactEleme
   return (
     <PagedList
       query={query}
+      onRefresh={refreshBookingQueries}
       header={header}
       getKey={(payout) => payout.id}
       renderItem={(payout) => <PayoutCard payout={payout} />}
