@@ -1,4 +1,4 @@
--- cities, city_names and zip_codes are filled from GeoNames data after the first migration run.
+-- cities, city_names and zip_codes are filled from GeoNames data by src/place-data-main.ts.
 
 -- A search key is a name without case, accents, spaces or punctuation.
 CREATE TABLE city_names (
