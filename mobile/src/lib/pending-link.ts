@@ -3,22 +3,23 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { selectSessionStatus, useSessionStore } from '@/store/session';
 
-const WEB_BASE_PATH = /^\/app(?=\/|$)/;
+/** The prefix of route paths in the web build (/app) and in Expo Go (/--). */
+const BASE_PATH = /^\/(app|--)(?=\/|$)/;
 const ENTRY_SEGMENTS = ['', 'onboarding', 'sign-in', 'sign-up', 'verify', 'reset', 'profile-setup'];
 
-function getRoutePath(url: string): string {
-  const { scheme, hostname, path } = Linking.parse(url);
+function getRoutePath({ protocol, host, pathname }: URL): string {
   // In semestay://listing/1 the first path segment parses as the host.
-  const segments = scheme === 'semestay' ? [hostname, path] : [path];
-  return `/${segments.filter(Boolean).join('/')}`.replace(WEB_BASE_PATH, '');
+  const hostSegment = protocol === 'semestay:' && host ? `/${host}` : '';
+  return hostSegment + pathname.replace(BASE_PATH, '');
 }
 
 function rememberLink(url: string | null): void {
   if (!url || selectSessionStatus(useSessionStore.getState()) === 'signedIn') return;
-  const routePath = getRoutePath(url);
+  const parsedUrl = new URL(url);
+  const routePath = getRoutePath(parsedUrl);
   const [, firstSegment = ''] = routePath.split('/');
   if (ENTRY_SEGMENTS.includes(firstSegment)) return;
-  useSessionStore.setState({ pendingHref: routePath + new URL(url).search });
+  useSessionStore.setState({ pendingHref: routePath + parsedUrl.search });
 }
 
 /** Stores each link that arrives before sign-in, which the route guards would otherwise drop. */
