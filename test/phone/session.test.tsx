@@ -91,6 +91,8 @@ test('the system back button closes a sheet and stays on the screen', async () =
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Filters' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Filters' })).not.toBeOnTheScreen(),
+  );
   expect(screen.getByRole('tab', { name: 'Swipe' })).toBeSelected();
 });
