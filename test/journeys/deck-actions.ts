@@ -12,9 +12,11 @@ export function pressDeckButton(page: Page, name: 'Pass' | 'Undo' | 'Save' | 'Li
 /** Drags the top card sideways by `distance` points, starting on its photo, and holds it there. */
 export async function holdTopCard(page: Page, distance: number) {
   const { x, y, width } = await getTopCard(page).boundingBox();
-  await page.mouse.move(x + width / 2, y + 150);
+  const start = { x: x + width / 2, y: y + 150 };
+  await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 + distance, y + 150, { steps: 8 });
+  await page.mouse.move(start.x + distance, start.y, { steps: 8 });
+  return start;
 }
 
 export async function dragTopCard(page: Page, distance: number) {

@@ -108,3 +108,21 @@ test('a saved search raises an alert that opens the new place', async ({ server,
   await page.getByRole('button', { name: 'New place in Ann Arbor, MI' }).click();
   await expect(page).toHaveURL(`/app/listing/${listing.id}`);
 });
+
+test("the email's unsubscribe page switches the email off without signing in", async ({
+  server,
+  openApp,
+}) => {
+  await seeker.post('/saved-searches', { city: 'Ann Arbor, MI' });
+  await createListing(provider);
+  // The first pass runs the alert job, and the second mails its match.
+  await server.runDueWork();
+  await server.runDueWork();
+  const [mail] = await server.listMessages(seeker.email);
+
+  const page = await openApp(null);
+  await page.goto(mail.text.match(/Unsubscribe: (\S+)/)[1]);
+  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await expect(page.getByRole('heading', { name: 'You’re unsubscribed' })).toBeVisible();
+  expect(await seeker.get('/me/search-digest')).toEqual({ isEnabled: false });
+});

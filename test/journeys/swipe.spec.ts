@@ -3,7 +3,7 @@ import { listAllItems, listDeckIds, toIds } from '../support/discovery';
 import { createListing } from '../support/listings';
 import { createUser } from '../support/users';
 import { isApiUrl, waitForCachedText } from './app-actions';
-import { dragTopCard, getTopCard, pressDeckButton } from './deck-actions';
+import { dragTopCard, getTopCard, holdTopCard, pressDeckButton } from './deck-actions';
 import { expect, test } from './fixtures';
 
 /** Publishes "Room 1" and so on, and returns them in deck order. */
@@ -30,6 +30,17 @@ test('a card that is dragged right is saved, and one dragged left is not', async
 
   await page.getByRole('button', { name: 'Saved places' }).click();
   await expect(page.getByRole('group', { name: /^Room/ })).toHaveText([/Room 2\./]);
+});
+
+test('a drag that returns to its start does not open the card', async ({ server, openApp }) => {
+  const { seeker } = await setUpDeck(server, 1);
+  const page = await openApp(seeker);
+
+  const start = await holdTopCard(page, 60);
+  await page.mouse.move(start.x, start.y, { steps: 30 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await expect(page).toHaveURL(/\/app\/?$/);
 });
 
 test('30 fast swipes are each stored for the card that was showing', async ({

@@ -72,6 +72,12 @@ export function SwipeCard<Card extends DeckItem>({
     ],
   }));
 
+  // A browser also reports a press at the end of a mouse drag.
+  function handlePress(): void {
+    if (!hasDragged.get()) router.push(getHref(card));
+    hasDragged.set(false);
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
@@ -82,8 +88,7 @@ export function SwipeCard<Card extends DeckItem>({
           role="button"
           testID={isTop ? 'top-card' : undefined}
           disabled={!isTop}
-          onPressIn={() => hasDragged.set(false)}
-          onPress={() => !hasDragged.get() && router.push(getHref(card))}
+          onPress={handlePress}
           style={styles.surface}
         >
           <CardFace card={card} />

@@ -27,6 +27,7 @@ export function useCardDrag(onSwipe: (direction: SwipeDirection) => void): CardD
     () =>
       Gesture.Pan()
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onBegin(() => hasDragged.set(false))
         .onStart(() => hasDragged.set(true))
         .onUpdate(({ translationX }) => {
           const wasPastThreshold = Math.abs(offsetX.get()) > SWIPE_THRESHOLD;
