@@ -36,7 +36,7 @@ function listReceivedBodies(socket) {
 function terminateListenConnections() {
   return server.database.execute(
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-     WHERE datname = current_database() AND query ~ '^LISTEN "(session_ended|user_events)"'`,
+     WHERE datname = current_database() AND query LIKE 'LISTEN %'`,
   );
 }
 

@@ -1,6 +1,13 @@
-import { getComposer, sendText } from '../journeys/chat-actions';
+import { getAlertBanner, getComposer, sendText } from '../journeys/chat-actions';
+import { expect } from '../journeys/fixtures';
 import { createBooking } from '../support/bookings';
-import { createConversation, createThread, sendAlert, storeMessages } from '../support/chat';
+import {
+  buildNumberedBodies,
+  createConversation,
+  createThread,
+  sendAlert,
+  storeMessages,
+} from '../support/chat';
 import { createListing, generatePhoto, uploadPhoto } from '../support/listings';
 import { sendMessage } from '../support/socket-client';
 import { createUser } from '../support/users';
@@ -62,8 +69,11 @@ defineScreens([
     setup: createMatchChat,
     async steps(page, server) {
       const session = await page.evaluate(() => localStorage.getItem('semestay.session'));
-      await sendAlert(server, { id: JSON.parse(session).state.userId });
-      await page.getByRole('button', { name: 'Dismiss alert' }).waitFor();
+      // An alert raises a banner only once the socket is open.
+      await expect(async () => {
+        await sendAlert(server, { id: JSON.parse(session).state.userId });
+        await getAlertBanner(page).waitFor({ timeout: 2000 });
+      }).toPass();
     },
   },
   {
@@ -84,6 +94,20 @@ defineScreens([
       await (await fileChooser).setFiles(photo);
       await getComposer(page).fill('And this is the view from the desk in the morning');
     },
+  },
+  {
+    name: 'chat-share-place',
+    async setup(server) {
+      const { tenant, provider, booking } = await createBooking(server, { state: 'accepted' });
+      await storeMessages(server, tenant, booking.threadId, buildNumberedBodies(8));
+      return { user: provider, path: `/chat/${booking.threadId}` };
+    },
+    steps: (page) => page.getByRole('button', { name: 'Share a place' }).click(),
+  },
+  {
+    name: 'chat-message-options',
+    setup: createBookingChat,
+    steps: (page) => page.getByRole('button', { name: 'Thank you!' }).click(),
   },
   {
     name: 'chat-closed',

@@ -26,11 +26,18 @@ const settingsQuery = queryOptions({
   queryFn: () => callEndpoint(chatEndpoints.getNotificationSettings),
 });
 
+const unreadCountsQuery = queryOptions({
+  queryKey: alertKeys.unreadCounts,
+  queryFn: () => callEndpoint(chatEndpoints.getUnreadCounts),
+});
+
+/** Sends the request even when no open screen shows the counts. Never rejects. */
+export function prefetchUnreadCounts(): Promise<void> {
+  return queryClient.prefetchQuery(unreadCountsQuery);
+}
+
 export function useUnreadCounts(): UnreadCounts {
-  const { data } = useQuery({
-    queryKey: alertKeys.unreadCounts,
-    queryFn: () => callEndpoint(chatEndpoints.getUnreadCounts),
-  });
+  const { data } = useQuery(unreadCountsQuery);
   return data ?? { messageCount: 0, alertCount: 0, requestCount: 0 };
 }
 

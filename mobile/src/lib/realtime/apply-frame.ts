@@ -13,6 +13,7 @@ import { bookingKeys } from '../api/bookings';
 import { listingKeys } from '../api/listings';
 import { cacheMessage, cacheReadMark } from '../api/messages';
 import { payoutKeys } from '../api/payouts';
+import { peopleKeys } from '../api/people';
 import { scheduleRefresh } from '../api/refresh-queries';
 import { teamKeys } from '../api/teams';
 import { loadThread, threadKeys } from '../api/threads';
@@ -20,7 +21,7 @@ import { loadThread, threadKeys } from '../api/threads';
 /** The queries whose data may have changed when an event of each category arrives. */
 const queryKeysByCategory: Record<AlertCategory, QueryKey[]> = {
   message: [threadKeys.inbox, alertKeys.unreadCounts],
-  match: [threadKeys.inbox, teamKeys.all],
+  match: [threadKeys.inbox, teamKeys.all, peopleKeys.profiles],
   booking: [bookingKeys.all, payoutKeys.all, listingKeys.all],
   money: [bookingKeys.all, payoutKeys.all],
   search: [],

@@ -1,8 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useOutboxStore } from '@/store/outbox';
 import { useSocketStore } from '@/store/socket';
-import { alertKeys } from '../api/alerts';
-import { scheduleRefresh } from '../api/refresh-queries';
+import { prefetchUnreadCounts } from '../api/alerts';
 import { AppSocket } from '../api/socket';
 import { applyFrame, catchUpQueries } from './apply-frame';
 import { MessageTransport } from './message-transport';
@@ -37,7 +36,7 @@ export function startRealtime({ apiUrl, token, userId }: RealtimeSession): () =>
     onDrop() {
       markDisconnected();
       // A socket does not say why it failed. A request does: a 401 signs out, silence means offline.
-      scheduleRefresh(alertKeys.unreadCounts);
+      void prefetchUnreadCounts();
     },
   });
 

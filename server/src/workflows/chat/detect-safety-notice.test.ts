@@ -24,6 +24,11 @@ test.each([
   'Ｚｅｌｌｅ me the deposit',
   'Ven\u200Bmo me the deposit',
   'We could settle the rent off-platform',
+  'the app holds my money for ages, any chance you could just send it to my bank?',
+  'Routing number 000000000, account number 0000. Let me know once it’s done',
+  'Pay the application fee at this link and I’ll approve you: rentals.example/pay',
+  'Let’s move to WhatsApp and sort out the deposit there',
+  'I can’t show the room just wire the deposit',
   'This is not a scam, just wire me the money',
 ])('warns about payment: %s', (body) => {
   expect(detectSafetyNotice(body)).toBe('outside_payment');
@@ -34,6 +39,7 @@ test.each([
   'What’s the 6-digit code?',
   'I texted you a code to prove you are real. Can you tell me what it says?',
   'pls share the OTP',
+  'Confirm the verification code here so I can release the keys',
   'You’ll get a code on your phone, read it back to me',
   'I need your login code to confirm the booking',
   'Give me your password so I can sign for you',
@@ -66,6 +72,8 @@ test.each([
   'I’m short on cash until Friday, can I pay the rent then?',
   'I’ll send you a check-in guide after you pay',
   'The bank is two blocks away',
+  'My internship pays by direct deposit on the 1st so rent won’t be late',
+  'You pay the electric company directly, it’s not part of the rent',
 ])('raises nothing for: %s', (body) => {
   expect(detectSafetyNotice(body)).toBeUndefined();
 });

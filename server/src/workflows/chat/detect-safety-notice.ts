@@ -2,7 +2,7 @@ import type { SafetyNotice } from '@semestay/contract/chat';
 import * as terms from './scam-terms';
 
 const SENTENCE_BOUNDARY = /(?<=[.!?;])\s+|\n+|\s+but\s+/;
-const CLAUSE_BOUNDARY = /,\s+|\s+(?:so|and|[-–—])\s+/;
+const CLAUSE_BOUNDARY = /,\s+|\s+(?:so|and|just|please|[-–—])\s+/;
 
 /** An English-language heuristic: it warns the recipient, and never stops a message. */
 export function detectSafetyNotice(body: string): SafetyNotice | undefined {
@@ -16,6 +16,7 @@ function normalizeText(body: string): string {
   return body
     .normalize('NFKD')
     .replace(/[\p{M}\p{Cf}'’]/gu, '')
+    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
     .toLowerCase();
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
-import type { MessageRow } from '../../queries/messages';
+import { disableSequentialScans, type MessageRow } from '../../queries/messages';
 import { upsertThread } from '../../queries/thread-writes';
 import { appendMessages } from './append-messages';
 
@@ -33,6 +33,7 @@ export async function postBookingCard(
     bookingId: booking.id,
     sentAt: now.toISOString(),
   };
+  await disableSequentialScans(transaction);
   await appendMessages(context, transaction, [{ row, memberIds }]);
   return thread.id;
 }

@@ -12,7 +12,7 @@ export const paymentMethod = compileTerms(
   'v[e3]nm[o0]|z[e3]ll[e3]|cash ?app|pay ?pal|revolut|alipay|wechat pay|apple cash|chime|remitly',
   'western union|money ?gram|(?:via|through|use|with|by|on) wise|transferwise',
   'wire(?! (?:shel|rack|hanger|basket))|wiring (?:instructions|details|the)',
-  'e-?transfer|interac|ach|direct deposit|bank (?:transfer|deposit|details|account|info)',
+  'e-?transfer|interac|ach|bank (?:transfer|deposit|details|info)|(?:in)?to my bank',
   'iban|swift code|sort code|(?:routing|account) (?:number|no)',
   'gift ?cards?|(?:itunes|steam|google play|prepaid|amazon) cards?',
   'bitcoin|btc|crypto(?:currency)?|usdt|usdc|ethereum|eth|wallet address',
@@ -24,7 +24,9 @@ export const paymentMethod = compileTerms(
 export const outsideApp = compileTerms(
   `(?:outside(?: of)?|off(?: of)?|skip|bypass|avoid|without|instead of|around)[ -]${APP_NAME}`,
   `(?:not|dont|no need to|rather than|instead of) (?:\\w+ ){0,2}(?:through|via|in|on|use) ${APP_NAME}`,
-  '(?:pay|send|transfer|settle)(?: \\S+){0,4} (?:direct(?:ly)?|privately)',
+  '(?:pay|send|transfer|settle)(?: (?:me|us|it|up|the|rent|deposit|money))* (?:direct(?:ly)?|privately)',
+  '(?:pay|payment|deposit|fee)(?: \\S+){0,4} (?:this|my) (?:link|site|website)|payment link',
+  'whats ?app|telegram',
   '(?:straight|directly) (?:in)?to my (?:\\w+ )?account',
 );
 
@@ -39,7 +41,7 @@ export const housingPayment = compileTerms(
 
 export const methodOffer = compileTerms(
   'send|mail|take|accept|prefer|use|have|do|only|works?|ok|okay|fine|easier|faster|instead',
-  'me|my|heres|buy|via|through',
+  'me|my|heres|buy|via|through|\\d{6,}',
 );
 
 export const sharedExpense = compileTerms(
@@ -68,7 +70,7 @@ export const codeDelivery = compileTerms(
 export const disclosureRequest = compileTerms(
   '(?:send|text|give|tell|read|forward|dm|show)(?: it| that| them)? (?:me|us|back|over|to me|here)',
   '(?:send|text|read) (?:the|that|your|ur|it)',
-  'share|forward|paste|screenshot|reply with|let me know|provide|type it|drop it|pass it',
+  'confirm|share|forward|paste|screenshot|reply with|let me know|provide|type it|drop it|pass it',
   'whats|what (?:is|was|are|does|code)|i (?:just |still )?need',
 );
 

@@ -8,7 +8,11 @@ import {
 import { coreRefusals, type RefusalDefinition } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
-import { selectMessagesByClientId, type MessageRow } from '../../queries/messages';
+import {
+  disableSequentialScans,
+  selectMessagesByClientId,
+  type MessageRow,
+} from '../../queries/messages';
 import type { AddressedAlert } from '../../queries/push-registrations';
 import { lockAvailableThreads, type LockedThread } from '../../queries/thread-writes';
 import { queuePushes } from '../alerts/queue-pushes';
@@ -38,6 +42,7 @@ export function storeMessageBatch(
   drafts: MessageDraft[],
 ): Promise<DraftOutcome[]> {
   return context.database.runTransaction(async (transaction) => {
+    await disableSequentialScans(transaction);
     const outcomes = await decideOutcomes(context, transaction, drafts);
     const stored = outcomes.filter((outcome) => outcome.status === 'stored');
     if (stored.length === 0) return outcomes;
