@@ -1,6 +1,7 @@
 import type { StdioOptions } from 'node:child_process';
 import path from 'node:path';
 import getPort from 'get-port';
+import packageManifest from '../package.json' with { type: 'json' };
 import { isUrlServing, spawnProcess, type ManagedProcess } from './managed-process';
 
 export const rootDirectory = path.resolve(import.meta.dirname, '..');
@@ -19,7 +20,8 @@ export async function startProductionServer(
 ): Promise<HttpProcess> {
   const port = environment.PORT ?? String(await getPort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawnProcess(process.execPath, ['server/dist/main.js'], {
+  // The start script runs without npm, so that `pid` is the server's own.
+  const child = spawnProcess('sh', ['-c', packageManifest.scripts.start], {
     cwd,
     stdio,
     env: {

@@ -6,6 +6,6 @@ import { defineRoute, type Route } from '../route';
 
 export const operationsRoutes: Route[] = [
   defineRoute(operationsEndpoints.getHealth, checkHealth),
-  defineRoute(operationsEndpoints.getOpenApiDocument, getOpenApiDocument),
+  defineRoute(operationsEndpoints.getOpenApiDocument, () => ({ ...getOpenApiDocument() })),
   defineRoute(operationsEndpoints.getServerInfo, getServerInfo),
 ];
