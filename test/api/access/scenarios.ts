@@ -19,7 +19,7 @@ export function buildListingInput(server: TestServer) {
   };
 }
 
-export async function createListingScenario(server: TestServer, overrides = {}) {
+async function createListingScenario(server: TestServer, overrides = {}) {
   const provider = await createUser(server);
   const seeker = await createUser(server);
   const listing = await createListing(provider, { ...buildListingInput(server), ...overrides });
