@@ -54,6 +54,7 @@ describe('sending', () => {
   test('keeps the client ids of two senders apart', async () => {
     const { sender, senderSocket, recipientSocket, threadId } = await connectConversation();
     const { clientId } = await senderSocket.sendMessage(threadId, 'First');
+    await recipientSocket.waitForEvent('message:new');
     await recipientSocket.sendMessage(threadId, 'Second', { clientId });
     expect(await listBodies(sender, threadId)).toEqual(['First', 'Second']);
   });
