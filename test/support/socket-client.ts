@@ -10,8 +10,6 @@ interface Frame {
   data: any;
 }
 
-export type SocketClient = Awaited<ReturnType<typeof connectSocket>>;
-
 /** Opens the user's socket and records every frame that it receives. */
 export async function connectSocket(user: { baseUrl: string; token: string }) {
   const webSocket = new WebSocket(`${user.baseUrl}/socket`, ['bearer', user.token]);

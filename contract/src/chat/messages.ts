@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, instantSchema } from '../core';
 
-export const MESSAGE_MAX_LENGTH = 2000;
+const MESSAGE_MAX_LENGTH = 2000;
 
 export const messageBodySchema = createTextSchema({ maxLength: MESSAGE_MAX_LENGTH });
 

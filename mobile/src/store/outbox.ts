@@ -47,12 +47,8 @@ export async function switchOutboxAccount({ userId }: { userId: string | null })
   });
 }
 
-export function useOutboxItems(): OutboxItem[] {
-  return useOutboxStore((state) => state.items);
-}
-
 export function useQueuedMessages(threadId: string): QueuedMessage[] {
-  return useOutboxItems()
+  return useOutboxStore((state) => state.items)
     .filter((item) => item.kind === 'message')
     .filter(({ message }) => message.threadId === threadId);
 }
