@@ -40,11 +40,16 @@ const datesInOrderCheck = z.refine<{ from?: string; to?: string }>(
   { path: ['to'], error: 'The last day cannot be before the first day.' },
 );
 
+// PostgreSQL raises an underflow error on the trigonometry of a vanishingly small angle.
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
 /** The point that distances are measured from. */
 export const originSchema = z
   .object({
-    lat: defineFilter(positionSchema.shape.lat, Number),
-    lng: defineFilter(positionSchema.shape.lng, Number),
+    lat: defineFilter(positionSchema.shape.lat.overwrite(roundDegrees), Number),
+    lng: defineFilter(positionSchema.shape.lng.overwrite(roundDegrees), Number),
   })
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
     path: ['lng'],

@@ -160,6 +160,11 @@ describe('housemate fit', () => {
 });
 
 describe('the query', () => {
+  test('reads a vanishingly small coordinate as zero', async () => {
+    const page = await seeker.get('/listings?lat=89&lng=1e-321');
+    expect(page).toEqual(await seeker.get('/listings?lat=89&lng=0'));
+  });
+
   test('treats blank filters as off', async () => {
     const page = await seeker.get('/listings?city&maxPrice&from&to&roomType');
     expect(page).toEqual(await seeker.get('/listings'));
