@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { addCalendarMonths, formatDateRange, getDateInZone, getStartOfDateInZone } from './dates';
 
 test('clamps an added month to its last day', () => {
@@ -23,6 +23,19 @@ test('starts a date at 01:00 where daylight saving skips midnight', () => {
     new Date('2027-09-05T04:00:00Z'),
   );
 });
+
+test.each([
+  ['America/Havana', '2027-11-07', '2027-11-07T04:00:00Z'],
+  ['Atlantic/Azores', '2027-10-31', '2027-10-31T00:00:00Z'],
+])(
+  'starts a date at the first of two midnights in %s, in any process zone',
+  (timeZone, date, expected) => {
+    for (const processZone of ['America/Los_Angeles', 'Asia/Tokyo', 'UTC']) {
+      vi.stubEnv('TZ', processZone);
+      expect(getStartOfDateInZone(date, timeZone)).toEqual(new Date(expected));
+    }
+  },
+);
 
 test('names both years in a range that crosses New Year', () => {
   expect(formatDateRange('2027-09-01', '2028-01-31')).toBe('Sep 1, 2027 – Jan 31, 2028');

@@ -1,10 +1,11 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { min } from 'date-fns/min';
 import { z } from 'zod';
 
 /** `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
@@ -41,11 +42,15 @@ export function getDateInZone(instant: Date, timeZone: string): CalendarDate {
   return formatUtcDate(addMinutes(instant, tzOffset(timeZone, instant)));
 }
 
-/** The first instant of `date` in `timeZone`. */
+/**
+ * The first instant of `date` in `timeZone`, also where a clock change skips or repeats midnight.
+ * TZDate is not used, because it resolves a repeated time by the zone of the process.
+ */
 export function getStartOfDateInZone(date: CalendarDate, timeZone: string): Date {
-  const utcDate = new UTCDate(date);
-  const start = new TZDate(utcDate.getFullYear(), utcDate.getMonth(), utcDate.getDate(), timeZone);
-  return new Date(start.getTime());
+  const utcMidnight = new UTCDate(date);
+  const adjacentDays = [addDays(utcMidnight, -1), addDays(utcMidnight, 1)];
+  const candidates = adjacentDays.map((day) => addMinutes(utcMidnight, -tzOffset(timeZone, day)));
+  return new Date(min(candidates.filter((instant) => getDateInZone(instant, timeZone) >= date)));
 }
 
 /** "May 15, 2027", or the given date-fns `pattern`. */

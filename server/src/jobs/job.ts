@@ -14,5 +14,8 @@ export function defineJob<Payload>(
   return { name: jobType.name, handlePayload };
 }
 
-/** Does all work of one kind that is due by `context.clock`. Several processes run it at once. */
-export type Sweep = (context: Context) => Promise<void>;
+/**
+ * Does all work of one kind that is due by `context.clock`. Several processes run it at once.
+ * `stopSignal` aborts at shutdown, and a long sweep then leaves the rest for the next pass.
+ */
+export type Sweep = (context: Context, stopSignal: AbortSignal) => Promise<void>;

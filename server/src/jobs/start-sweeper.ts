@@ -12,12 +12,13 @@ export interface Sweeper {
 export function startSweeper(context: Context): Sweeper {
   let latestPass = Promise.resolve();
   let timer: NodeJS.Timeout | undefined;
-  let isStopped = false;
+  const stopController = new AbortController();
+  const stopSignal = stopController.signal;
 
   async function runPass(): Promise<void> {
     for (const sweep of sweeps) {
-      if (isStopped) return;
-      await sweep(context).catch((error: unknown) => {
+      if (stopSignal.aborted) return;
+      await sweep(context, stopSignal).catch((error: unknown) => {
         context.logger.error({ err: error, sweep: sweep.name }, 'Sweep failed');
       });
     }
@@ -30,14 +31,14 @@ export function startSweeper(context: Context): Sweeper {
 
   async function runPeriodically(): Promise<void> {
     await runSweeps();
-    if (!isStopped) timer = setTimeout(runPeriodically, SWEEP_INTERVAL_MS);
+    if (!stopSignal.aborted) timer = setTimeout(runPeriodically, SWEEP_INTERVAL_MS);
   }
 
   void runPeriodically();
   return {
     runSweeps,
     stop() {
-      isStopped = true;
+      stopController.abort();
       clearTimeout(timer);
       return latestPass;
     },

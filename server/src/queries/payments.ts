@@ -5,7 +5,7 @@ import type { PaymentResult } from '../ports/payment-processor';
 export type PaymentPurpose =
   'first_charge' | 'rent_charge' | 'deposit_charge' | 'payout' | 'refund';
 
-interface NewPayment {
+export interface NewPayment {
   purpose: PaymentPurpose;
   /** Null for a refund or a deposit charge. */
   periodIndex: number | null;

@@ -16,7 +16,7 @@ export interface UnpaidPayout {
   failureCount: number;
 }
 
-interface PayoutTiming {
+export interface PayoutTiming {
   payableAt: Date;
   dueDate: CalendarDate;
 }

@@ -1,7 +1,14 @@
 import { describe, expect, test, vi } from 'vitest';
+import { sweepBookings } from '../../../server/src/workflows/booking-steps/sweep-bookings';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, setClockToDate } from '../../support/bookings';
-import { getBookingState, listAlertTitles, listMoneyMoves } from '../../support/money';
+import {
+  getBookingState,
+  listAlertTitles,
+  listMoneyMoves,
+  listPayouts,
+  wrapProcessor,
+} from '../../support/money';
 
 vi.stubEnv('TZ', 'Asia/Tokyo');
 const server = await shareBookingServer();
@@ -47,6 +54,15 @@ test("later rent is charged from midnight in the listing's zone", async () => {
   expect(await listMoneyMoves(server, fixture)).not.toContain('charge 95000');
   await server.setClock('2027-05-01T04:00:00Z');
   expect(await listMoneyMoves(server, fixture)).toContain('charge 95000');
+});
+
+test('rent is paid out two calendar days after its charge when the clocks go back between', async () => {
+  const fixture = await createBooking(server, { state: 'released', startDate: '2027-10-06' });
+  await setClockToDate(server, '2027-11-09');
+  expect((await listPayouts(fixture))[1]).toMatchObject({
+    dueDate: '2027-11-08',
+    paidAt: '2027-11-08T05:00:00.000Z',
+  });
 });
 
 test('a stay from Jan 31 is charged on the last day of shorter months', async () => {
@@ -133,6 +149,18 @@ describe('after months of downtime', () => {
       'charge 50000',
       'refund 50000',
     ]);
+  });
+
+  test('a pass that is told to stop ends after the payment in progress', async () => {
+    const fixture = await createBooking(server, { state: 'paid_escrow' });
+    const stopController = new AbortController();
+    const { paymentProcessor } = wrapProcessor(server.context, (callProcessor) => {
+      stopController.abort();
+      return callProcessor();
+    });
+    const clock = { now: () => new Date('2027-12-01') };
+    await sweepBookings({ ...server.context, paymentProcessor, clock }, stopController.signal);
+    expect(await listMoneyMoves(server, fixture)).toEqual(['charge 145000', 'transfer 145000']);
   });
 
   test('the work of different bookings happens in time order', async () => {

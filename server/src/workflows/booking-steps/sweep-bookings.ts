@@ -13,10 +13,11 @@ const MIN_KEY: TimeAndIdKey = ['-infinity', '00000000-0000-0000-0000-00000000000
 async function advanceDueBookings(
   context: Context,
   findDueBookings: typeof selectDueBookings,
+  stopSignal?: AbortSignal,
 ): Promise<void> {
   const now = context.clock.now();
   let afterKey = MIN_KEY;
-  while (true) {
+  while (!stopSignal?.aborted) {
     const batch = await findDueBookings(context.database, { now, afterKey, rowCount: CONCURRENCY });
     const last = batch.at(-1);
     if (!last) return;
@@ -31,9 +32,12 @@ async function advanceDueBookings(
   }
 }
 
-/** Resolves when no booking has due work left, apart from payments that the processor leaves open. */
-export async function sweepBookings(context: Context): Promise<void> {
-  await advanceDueBookings(context, claimDueBookings);
+/**
+ * Resolves when no booking has due work left, apart from payments that the processor leaves open.
+ * Once `stopSignal` aborts, it resolves after the batch in progress.
+ */
+export async function sweepBookings(context: Context, stopSignal?: AbortSignal): Promise<void> {
+  await advanceDueBookings(context, claimDueBookings, stopSignal);
   // What remains is claimed by another process, which may have died. Finishing it here is safe.
-  await advanceDueBookings(context, selectDueBookings);
+  await advanceDueBookings(context, selectDueBookings, stopSignal);
 }

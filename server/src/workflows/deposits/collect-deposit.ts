@@ -1,14 +1,15 @@
 import { formatMoney } from '@semestay/contract/core';
 import type { PaymentResult } from '../../ports/payment-processor';
 import { addCollectedDeposit, updateDepositChargeFailed } from '../../queries/deposit-returns';
-import { insertPendingPayment, type PendingPayment } from '../../queries/payments';
+import type { PendingPayment } from '../../queries/payments';
 import type { BookingChange } from '../booking-steps/booking-change';
 import { recordEvent } from '../booking-steps/record-event';
 import { redirectPayoutToTenant } from '../payments/refund-steps';
+import { reservePayment } from '../payments/money-records';
 
 /** Takes the returned deposit from payouts the provider has not received, and charges the rest. */
 export async function collectDeposit(change: BookingChange): Promise<void> {
-  const { transaction, booking, at } = change;
+  const { transaction, booking } = change;
   const undeliveredPayouts = booking.unpaidPayouts.filter(({ state }) => state !== 'scheduled');
   let remainingCents = booking.uncollectedDepositCents;
   for (const payout of undeliveredPayouts) {
@@ -18,17 +19,12 @@ export async function collectDeposit(change: BookingChange): Promise<void> {
     remainingCents -= amountCents;
     if (remainingCents === 0) return;
   }
-  await insertPendingPayment(
-    transaction,
-    booking.id,
-    {
-      purpose: 'deposit_charge',
-      periodIndex: null,
-      userId: booking.providerId,
-      amountCents: remainingCents,
-    },
-    at,
-  );
+  await reservePayment(change, {
+    purpose: 'deposit_charge',
+    periodIndex: null,
+    userId: booking.providerId,
+    amountCents: remainingCents,
+  });
 }
 
 export async function applyDepositChargeResult(

@@ -65,9 +65,19 @@ export async function pollIdentityCheck(
 }
 
 /** Resolves pending checks whether or not the app asks for their status. */
-export async function sweepIdentityChecks(context: Context): Promise<void> {
+export async function sweepIdentityChecks(
+  context: Context,
+  stopSignal: AbortSignal,
+): Promise<void> {
   if (!context.identityVerifier) return;
   for (const check of await selectDueIdentityChecks(context.database, context.clock.now())) {
-    await pollIdentityCheck(context, context.identityVerifier, check);
+    if (stopSignal.aborted) return;
+    // A check that fails stays first in the list, so it must not end the loop.
+    await pollIdentityCheck(context, context.identityVerifier, check).catch((error: unknown) => {
+      context.logger.error(
+        { err: error, checkId: check.checkId },
+        'Polling an identity check failed',
+      );
+    });
   }
 }

@@ -1,5 +1,5 @@
 import type { PaymentResult } from '../../ports/payment-processor';
-import { insertPosting, type Posting } from '../../queries/ledger';
+import type { Posting } from '../../queries/ledger';
 import {
   savePaymentResult,
   type PaymentPurpose,
@@ -11,6 +11,7 @@ import { applyFirstChargeResult } from './escrow';
 import { applyTransferResult } from './payout-steps';
 import { applyRefundResult } from './refund-steps';
 import { applyRentChargeResult } from './rent-steps';
+import { postToLedger } from './money-records';
 
 interface PaymentEffect extends Pick<Posting, 'from' | 'to'> {
   applyResult(change: BookingChange, payment: PendingPayment, result: PaymentResult): Promise<void>;
@@ -29,12 +30,11 @@ export async function applyPaymentResult(
   payment: PendingPayment,
   result: PaymentResult,
 ): Promise<void> {
-  const { transaction, booking, at } = change;
   const { from, to, applyResult } = effectsByPurpose[payment.purpose];
-  await savePaymentResult(transaction, payment.id, result);
+  await savePaymentResult(change.transaction, payment.id, result);
   if (result.status === 'succeeded') {
     const posting = { from, to, amountCents: payment.amountCents, paymentId: payment.id };
-    await insertPosting(transaction, booking.id, posting, at);
+    await postToLedger(change, posting);
   }
   await applyResult(change, payment, result);
 }

@@ -6,20 +6,21 @@ import {
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { PaymentResult } from '../../ports/payment-processor';
 import { saveFirstChargeResult } from '../../queries/booking-writes';
-import { insertPosting } from '../../queries/ledger';
-import { insertPendingPayment, type PendingPayment } from '../../queries/payments';
+import type { PendingPayment } from '../../queries/payments';
 import { insertPayouts } from '../../queries/payouts';
 import { changeState, type BookingChange } from '../booking-steps/booking-change';
 import { describeDeadline, recordEvent } from '../booking-steps/record-event';
+import { postToLedger, reservePayment } from './money-records';
 
-export function reserveFirstCharge({ transaction, booking, at }: BookingChange): Promise<string> {
+export function reserveFirstCharge(change: BookingChange): Promise<string> {
+  const { booking } = change;
   const amountCents = getFirstPaymentCents(booking);
-  return insertPendingPayment(
-    transaction,
-    booking.id,
-    { purpose: 'first_charge', periodIndex: 0, userId: booking.tenantId, amountCents },
-    at,
-  );
+  return reservePayment(change, {
+    purpose: 'first_charge',
+    periodIndex: 0,
+    userId: booking.tenantId,
+    amountCents,
+  });
 }
 
 export async function applyFirstChargeResult(
@@ -49,14 +50,10 @@ export async function applyFirstChargeResult(
 }
 
 /** Makes the escrow the provider's, and schedules a payout for every rent period. */
-export async function releaseEscrow({ transaction, booking, at }: BookingChange): Promise<void> {
+export async function releaseEscrow(change: BookingChange): Promise<void> {
+  const { transaction, booking, at } = change;
   const amountCents = booking.money.escrowCents;
-  await insertPosting(
-    transaction,
-    booking.id,
-    { from: 'escrow', to: 'owed_to_provider', amountCents },
-    at,
-  );
+  await postToLedger(change, { from: 'escrow', to: 'owed_to_provider', amountCents });
   await insertPayouts(transaction, booking.id, {
     schedule: buildRentSchedule(booking),
     first: { payableAt: at, dueDate: getDateInZone(at, booking.timeZone) },
@@ -65,12 +62,8 @@ export async function releaseEscrow({ transaction, booking, at }: BookingChange)
 }
 
 /** Makes the escrow the tenant's again. The refund step then sends it. */
-export async function returnEscrow({ transaction, booking, at }: BookingChange): Promise<void> {
+export async function returnEscrow(change: BookingChange): Promise<void> {
+  const { booking } = change;
   const amountCents = booking.money.escrowCents;
-  await insertPosting(
-    transaction,
-    booking.id,
-    { from: 'escrow', to: 'owed_to_tenant', amountCents },
-    at,
-  );
+  await postToLedger(change, { from: 'escrow', to: 'owed_to_tenant', amountCents });
 }

@@ -2,7 +2,7 @@ import { formatMoney } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import type { PaymentResult } from '../../ports/payment-processor';
 import type { LockedBooking } from '../../queries/booking-locks';
-import { insertPendingPayment, type PendingPayment } from '../../queries/payments';
+import type { PendingPayment } from '../../queries/payments';
 import {
   markPayoutFailed,
   markPayoutHeld,
@@ -13,6 +13,7 @@ import type { BookingChange, BookingStep } from '../booking-steps/booking-change
 import { recordEvent } from '../booking-steps/record-event';
 import { getPayoutOfPayment } from './find-payout';
 import { getRetryTime } from './retry-time';
+import { reservePayment } from './money-records';
 
 const MAX_HOLD_DAYS = 30;
 
@@ -35,15 +36,16 @@ export function recordPayoutEvent(
 }
 
 export function reserveTransfer(
-  { transaction, booking, at }: BookingChange,
+  change: BookingChange,
   { periodIndex, amountCents }: UnpaidPayout,
 ): Promise<string> {
-  return insertPendingPayment(
-    transaction,
-    booking.id,
-    { purpose: 'payout', periodIndex, userId: booking.providerId, amountCents },
-    at,
-  );
+  const { booking } = change;
+  return reservePayment(change, {
+    purpose: 'payout',
+    periodIndex,
+    userId: booking.providerId,
+    amountCents,
+  });
 }
 
 async function holdPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {

@@ -1,36 +1,33 @@
 import { formatMoney } from '@semestay/contract/core';
 import type { PaymentResult } from '../../ports/payment-processor';
 import type { LockedBooking } from '../../queries/booking-locks';
-import { insertPosting } from '../../queries/ledger';
-import { insertPendingPayment, type PendingPayment } from '../../queries/payments';
+import type { PendingPayment } from '../../queries/payments';
 import { withholdFromPayout, type UnpaidPayout } from '../../queries/payouts';
 import type { BookingChange, BookingStep } from '../booking-steps/booking-change';
 import { recordEvent } from '../booking-steps/record-event';
 import { getRetryTime } from './retry-time';
+import { postToLedger, reservePayment } from './money-records';
 
 /** Makes `amountCents` of a funded, unpaid payout the tenant's. The refund step then sends it. */
 export async function redirectPayoutToTenant(
-  { transaction, booking, at }: BookingChange,
+  change: BookingChange,
   payout: UnpaidPayout,
   amountCents: number,
 ): Promise<void> {
+  const { transaction } = change;
   await withholdFromPayout(transaction, payout, amountCents);
-  await insertPosting(
-    transaction,
-    booking.id,
-    { from: 'owed_to_provider', to: 'owed_to_tenant', amountCents },
-    at,
-  );
+  await postToLedger(change, { from: 'owed_to_provider', to: 'owed_to_tenant', amountCents });
 }
 
-function reserveRefund({ transaction, booking, at }: BookingChange): Promise<string> {
+function reserveRefund(change: BookingChange): Promise<string> {
+  const { booking } = change;
   const amountCents = booking.money.owedToTenantCents;
-  return insertPendingPayment(
-    transaction,
-    booking.id,
-    { purpose: 'refund', periodIndex: null, userId: booking.tenantId, amountCents },
-    at,
-  );
+  return reservePayment(change, {
+    purpose: 'refund',
+    periodIndex: null,
+    userId: booking.tenantId,
+    amountCents,
+  });
 }
 
 /** Whatever the ledger says is owed to the tenant is refunded, whatever its cause. */

@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { PAYOUT_DELAY_DAYS, RENT_RETRY_DAYS } from '@semestay/contract/bookings';
 import {
   addCalendarDays,
@@ -8,14 +7,20 @@ import {
   getStartOfDateInZone,
   type CalendarDate,
 } from '@semestay/contract/core';
-import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { PaymentResult } from '../../ports/payment-processor';
 import type { LockedBooking } from '../../queries/booking-locks';
-import { insertPendingPayment, type PendingPayment } from '../../queries/payments';
-import { markPayoutFunded, markRentChargeFailed, type UnpaidPayout } from '../../queries/payouts';
+import type { PendingPayment } from '../../queries/payments';
+import {
+  markPayoutFunded,
+  markRentChargeFailed,
+  type PayoutTiming,
+  type UnpaidPayout,
+} from '../../queries/payouts';
 import type { BookingChange, BookingStep } from '../booking-steps/booking-change';
 import { recordEvent } from '../booking-steps/record-event';
 import { getPayoutOfPayment } from './find-payout';
+import { reservePayment } from './money-records';
 
 /** The uncharged periods that are already due, and the next one. Oldest first. */
 export function listCurrentRentPeriods(booking: LockedBooking): UnpaidPayout[] {
@@ -38,15 +43,16 @@ function findNextChargeDate(
 }
 
 export function reserveRentCharge(
-  { transaction, booking, at }: BookingChange,
+  change: BookingChange,
   { periodIndex, amountCents }: UnpaidPayout,
 ): Promise<string> {
-  return insertPendingPayment(
-    transaction,
-    booking.id,
-    { purpose: 'rent_charge', periodIndex, userId: booking.tenantId, amountCents },
-    at,
-  );
+  const { booking } = change;
+  return reservePayment(change, {
+    purpose: 'rent_charge',
+    periodIndex,
+    userId: booking.tenantId,
+    amountCents,
+  });
 }
 
 export function listRentSteps(booking: LockedBooking): BookingStep[] {
@@ -60,6 +66,17 @@ export function listRentSteps(booking: LockedBooking): BookingStep[] {
   });
 }
 
+/** Counts calendar days in `timeZone`, so that a clock change does not move the due date. */
+function getPayoutTiming(chargedAt: Date, timeZone: string): PayoutTiming {
+  const chargeDate = getDateInZone(chargedAt, timeZone);
+  const timeOfDayMs = chargedAt.getTime() - getStartOfDateInZone(chargeDate, timeZone).getTime();
+  const dueDate = addCalendarDays(chargeDate, PAYOUT_DELAY_DAYS);
+  return {
+    dueDate,
+    payableAt: addMilliseconds(getStartOfDateInZone(dueDate, timeZone), timeOfDayMs),
+  };
+}
+
 export async function applyRentChargeResult(
   change: BookingChange,
   payment: PendingPayment,
@@ -70,9 +87,7 @@ export async function applyRentChargeResult(
   const rent = `${formatMoney(payment.amountCents)} rent for ${formatCalendarDate(period.rentDueDate)}`;
 
   if (result.status === 'succeeded') {
-    const payableAt = new Date(addDays(at, PAYOUT_DELAY_DAYS, { in: tz(booking.timeZone) }));
-    const dueDate = getDateInZone(payableAt, booking.timeZone);
-    await markPayoutFunded(transaction, period.id, { payableAt, dueDate });
+    await markPayoutFunded(transaction, period.id, getPayoutTiming(at, booking.timeZone));
     await recordEvent(change, { title: 'Rent paid', text: `The ${rent} is paid.`, topic: 'money' });
     return;
   }
