@@ -5,9 +5,11 @@ CREATE TABLE media (
   perceptual_hash bit(64),
   -- A base64 ThumbHash, shown until the photo has loaded.
   placeholder text,
-  -- Set once any record uses the photo. Uploads that never get there are erased.
+  -- Set when a record takes the photo, and cleared when one drops it. The sweep erases a photo that
+  -- stays unattached, unless another record still uses it.
   is_attached boolean NOT NULL DEFAULT false,
+  detached_at timestamptz,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON media (owner_id);
-CREATE INDEX ON media (created_at) WHERE NOT is_attached;
+CREATE INDEX ON media (coalesce(detached_at, created_at)) WHERE NOT is_attached;

@@ -76,10 +76,10 @@ export async function lockOwnListing(
   providerId: string,
   listingId: string,
 ): Promise<void> {
-  await transaction.execute('SELECT FROM listings WHERE id = $2 AND provider_id = $1 FOR UPDATE', [
-    providerId,
-    listingId,
-  ]);
+  await transaction.execute(
+    'SELECT FROM listings WHERE id = $2 AND provider_id = $1 FOR NO KEY UPDATE',
+    [providerId, listingId],
+  );
 }
 
 /** Writes nothing when no value differs. `published_at` records the first publication only. */

@@ -42,6 +42,17 @@ export function markMediaAttached(
   );
 }
 
+export async function markMediaDetached(
+  database: Queryable,
+  mediaIds: string[],
+  now: Date,
+): Promise<void> {
+  await database.execute(
+    'UPDATE media SET is_attached = false, detached_at = $2 WHERE id = ANY ($1)',
+    [mediaIds, now],
+  );
+}
+
 /** Derived on each read, so that no way of changing a listing's status can leave it stale. */
 export async function isMediaPublic(database: Queryable, mediaId: string): Promise<boolean> {
   const rowCount = await database.execute(
@@ -62,12 +73,28 @@ export function deleteOwnerMedia(database: Queryable, ownerId: string): Promise<
     .then(toIds);
 }
 
+/** Of the media unattached since `cutoff`, reattaches those in use and deletes the others. */
 export function deleteUnattachedMedia(database: Queryable, cutoff: Date): Promise<string[]> {
   return database
     .queryRows<{ id: string }>(
-      `DELETE FROM media
-       WHERE id IN (SELECT id FROM media WHERE NOT is_attached AND created_at < $1
-                    LIMIT 1000 FOR UPDATE SKIP LOCKED)
+      `WITH expired AS (
+         SELECT id, EXISTS (
+           SELECT FROM users WHERE users.id = owner_id AND photo_id = media.id
+           UNION ALL
+           SELECT FROM listings WHERE provider_id = owner_id AND media.id = ANY (photo_ids)
+           UNION ALL
+           SELECT FROM messages WHERE sender_id = owner_id AND photo_id = media.id
+           UNION ALL
+           SELECT FROM booking_parties JOIN booking_photos USING (booking_id)
+           WHERE user_id = owner_id AND media_id = media.id
+         ) AS is_used
+         FROM media WHERE NOT is_attached AND coalesce(detached_at, created_at) < $1
+         LIMIT 1000 FOR UPDATE SKIP LOCKED
+       ), reattached AS (
+         UPDATE media SET is_attached = true
+         WHERE id = ANY (ARRAY(SELECT id FROM expired WHERE is_used))
+       )
+       DELETE FROM media WHERE id = ANY (ARRAY(SELECT id FROM expired WHERE NOT is_used))
        RETURNING id`,
       [cutoff],
     )

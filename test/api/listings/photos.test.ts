@@ -7,6 +7,8 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { afterAll, describe, expect, test } from 'vitest';
 import { eraseUserPhotos } from '../../../server/src/workflows/media/erase-photos';
+import { createBooking } from '../../support/bookings';
+import { createThread } from '../../support/chat';
 import {
   buildPhotoForm,
   createListing,
@@ -14,6 +16,7 @@ import {
   heicHeader,
   uploadPhoto,
 } from '../../support/listings';
+import { sendMessage } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -181,6 +184,48 @@ describe('erasing', () => {
     await createListing(owner, { photos: [usedUrl], status: 'draft' });
     await advanceClock(31);
     expect([await countFiles(unusedUrl), await countFiles(usedUrl)]).toEqual([0, 2]);
+  });
+
+  test('removes a photo 30 days after its listing dropped it', async () => {
+    const { id, photos } = await createListing(owner, { photos: [await uploadPhoto(owner)] });
+    await advanceClock(10);
+    await owner.patch(`/listings/${id}`, { photos: [] });
+    await advanceClock(29);
+    expect(await countFiles(photos[0])).toBe(2);
+    await advanceClock(2);
+    expect(await countFiles(photos[0])).toBe(0);
+  });
+
+  test('removes a replaced profile photo and keeps the new one', async () => {
+    const [oldUrl, newUrl] = [await uploadPhoto(owner), await uploadPhoto(owner)];
+    await owner.patch('/me', { photoUrl: oldUrl });
+    await owner.patch('/me', { photoUrl: newUrl });
+    await advanceClock(31);
+    expect([await countFiles(oldUrl), await countFiles(newUrl)]).toEqual([0, 2]);
+  });
+
+  async function sendPhotoMessage(photoUrl) {
+    const threadId = await createThread(server, owner, stranger);
+    await sendMessage(owner, threadId, '', { photoUrl });
+  }
+
+  async function addDisputePhoto(photoUrl) {
+    const { path } = await createBooking(server, { state: 'disputed', provider: owner });
+    await owner.post(`${path}/dispute/reply`, { details: 'It has one.', photos: [photoUrl] });
+  }
+
+  test.each([
+    ['another listing', (url) => createListing(owner, { photos: [url], status: 'draft' })],
+    ['the profile', (photoUrl) => owner.patch('/me', { photoUrl })],
+    ['a message', sendPhotoMessage],
+    ['a booking', addDisputePhoto],
+  ])('keeps a dropped photo that %s still holds', async (_record, attachPhoto) => {
+    const url = await uploadPhoto(owner);
+    const { id } = await createListing(owner, { photos: [url] });
+    await attachPhoto(url);
+    await owner.patch(`/listings/${id}`, { photos: [] });
+    await advanceClock(31);
+    expect(await countFiles(url)).toBe(2);
   });
 
   test("removes the files of all of an account's photos", async () => {

@@ -3,6 +3,7 @@ import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { findUser, updateUserProfile } from '../../queries/users';
 import { createFieldRefusal, requireFound } from '../../refusal-error';
+import { detachRemovedPhotos } from '../media/erase-photos';
 import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
 import { resolveCity } from '../places/resolve-city';
 import { getUser } from './get-user';
@@ -23,10 +24,13 @@ export function updateProfile(
       throw createFieldRefusal(coreRefusals.invalidInput, 'roommateTo', message);
     }
     if (photoUrl !== undefined) {
-      const [photoId = null] = photoUrl
+      const photoIds = photoUrl
         ? await resolveOwnPhotoIds(transaction, userId, [photoUrl], 'photoUrl')
         : [];
-      user.photoId = photoId;
+      if (storedUser.photoId) {
+        await detachRemovedPhotos(context, transaction, [storedUser.photoId], photoIds);
+      }
+      user.photoId = photoIds[0] ?? null;
     }
     if (roommateCity !== undefined) {
       const city = roommateCity

@@ -13,6 +13,7 @@ import { getCity, type City } from '../../queries/cities';
 import { lockOwnListing, updateListingValues } from '../../queries/listing-writes';
 import { hasLiveBookings, type ListingRow, type ListingValues } from '../../queries/listings';
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
+import { detachRemovedPhotos } from '../media/erase-photos';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
 import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
 import { resolveCity } from '../places/resolve-city';
@@ -84,6 +85,7 @@ export async function updateListing(
 
     await updateListingValues(transaction, listingId, edited, now);
     if (!isDeepStrictEqual(edited.photoIds, stored.photoIds)) {
+      await detachRemovedPhotos(context, transaction, stored.photoIds, edited.photoIds);
       await enqueueJob(transaction, flagReusedPhotosJob, { listingId });
     }
   });

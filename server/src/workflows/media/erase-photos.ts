@@ -1,13 +1,13 @@
 import { photoSizeSchema } from '@semestay/contract/listings';
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { enqueueJob, type JobType } from '../../database/job-queue';
 import type { Queryable } from '../../database/queryable';
-import { deleteOwnerMedia, deleteUnattachedMedia } from '../../queries/media';
+import { deleteOwnerMedia, deleteUnattachedMedia, markMediaDetached } from '../../queries/media';
 import { getPhotoFileKey } from './photo-files';
 
 /** Long enough for a draft in the editor or a queued message to be taken up again. */
-const UNATTACHED_RETENTION_DAYS = 30;
+const UNATTACHED_RETENTION_HOURS = 30 * 24;
 
 export const deletePhotoFilesJob: JobType<{ mediaIds: string[] }> = { name: 'delete_photo_files' };
 
@@ -20,8 +20,19 @@ export async function eraseUserPhotos(transaction: Queryable, userId: string): P
   await queueFileDeletion(transaction, await deleteOwnerMedia(transaction, userId));
 }
 
+/** Starts the retention period of each photo in `storedIds` that `editedIds` no longer holds. */
+export async function detachRemovedPhotos(
+  context: Context,
+  transaction: Queryable,
+  storedIds: string[],
+  editedIds: string[],
+): Promise<void> {
+  const removedIds = storedIds.filter((mediaId) => !editedIds.includes(mediaId));
+  if (removedIds.length > 0) await markMediaDetached(transaction, removedIds, context.clock.now());
+}
+
 export function eraseUnattachedPhotos(context: Context): Promise<void> {
-  const cutoff = subDays(context.clock.now(), UNATTACHED_RETENTION_DAYS);
+  const cutoff = subHours(context.clock.now(), UNATTACHED_RETENTION_HOURS);
   return context.database.runTransaction(async (transaction) => {
     await queueFileDeletion(transaction, await deleteUnattachedMedia(transaction, cutoff));
   });

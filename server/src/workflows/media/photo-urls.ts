@@ -1,4 +1,3 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import {
   isPublishedStatus,
   toCardPhotoUrl,
@@ -7,14 +6,13 @@ import {
 } from '@semestay/contract/listings';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Context } from '../../context';
+import { computeSignature, isSignatureValid } from '../../signatures';
 
 /** A signed URL stays the same throughout one window, so that it caches, and lasts one more. */
 const SIGNATURE_WINDOW_SECONDS = 6 * 60 * 60;
 
-function computeSignature(context: Context, mediaId: string, expires: string): string {
-  return createHmac('sha256', context.settings.APP_SECRET)
-    .update(`photo:${mediaId}:${expires}`)
-    .digest('base64url');
+function buildSignedMessage(mediaId: string, expires: string): string {
+  return `photo:${mediaId}:${expires}`;
 }
 
 export function hasValidSignature(
@@ -23,9 +21,7 @@ export function hasValidSignature(
   { expires, signature }: PhotoQuery,
 ): boolean {
   if (!expires || !signature) return false;
-  const actual = Buffer.from(signature);
-  const expected = Buffer.from(computeSignature(context, mediaId, expires));
-  const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
+  const isAuthentic = isSignatureValid(context, buildSignedMessage(mediaId, expires), signature);
   return isAuthentic && Number(expires) > getUnixTime(context.clock.now());
 }
 
@@ -38,7 +34,7 @@ export function buildPublicPhotoUrl(context: Context, mediaId: string): string {
 export function buildSignedPhotoUrl(context: Context, mediaId: string): string {
   const windowIndex = Math.floor(getUnixTime(context.clock.now()) / SIGNATURE_WINDOW_SECONDS);
   const expires = String((windowIndex + 2) * SIGNATURE_WINDOW_SECONDS);
-  const signature = computeSignature(context, mediaId, expires);
+  const signature = computeSignature(context, buildSignedMessage(mediaId, expires));
   return `${buildPublicPhotoUrl(context, mediaId)}?expires=${expires}&signature=${signature}`;
 }
 
