@@ -12,6 +12,11 @@ body :focus-visible {
   outline-offset: -2px;
 }
 
+/* A control's ring sits outside it, clear of its fill. A scroll region keeps the inner ring. */
+body [role]:focus-visible {
+  outline-offset: 2px;
+}
+
 /* A field shows focus with its own border, and a sheet's backdrop is not a control. */
 body :is(input, textarea, [tabindex='-1']):focus-visible {
   outline: none;

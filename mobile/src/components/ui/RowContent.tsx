@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-export const rowClass = 'min-h-14 flex-row items-center gap-3 py-2.5';
+export const rowClass = 'min-h-14 flex-row items-center gap-3 rounded-tile py-2.5';
 
 export interface RowContentProps {
   label: string;
