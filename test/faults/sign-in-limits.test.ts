@@ -114,6 +114,47 @@ test("one address cannot use up the owner's reset requests", async () => {
   expect(outcomes.slice(4)).toEqual(['accepted', 'rate_limited', 'accepted']);
 });
 
+async function createKnownDevice() {
+  const { email } = await createUserWithPassword(server);
+  const { deviceToken } = await server.api.post('/auth/login', { email, password: TEST_PASSWORD });
+  return { email, deviceToken };
+}
+
+test.each([
+  ['many addresses', getDistinctAddress],
+  ["the owner's address", () => OWNER_ADDRESS],
+])('guesses from %s do not block a known device', async (_source, getAddress) => {
+  const device = await createKnownDevice();
+  await guessPasswords(device.email, 25, getAddress);
+  const body = { ...device, password: TEST_PASSWORD };
+  expect(await postFrom(OWNER_ADDRESS, '/auth/login', body)).toBe('accepted');
+});
+
+test("reset requests from the owner's address do not block a known device", async () => {
+  const device = await createKnownDevice();
+  for (let index = 0; index < 5; index += 1) {
+    await postFrom(OWNER_ADDRESS, '/auth/reset/request', { email: device.email });
+    await advanceClock(server, 60);
+  }
+  expect(await postFrom(OWNER_ADDRESS, '/auth/reset/request', device)).toBe('accepted');
+});
+
+test('a known device is limited to ten guesses', async () => {
+  const body = { ...(await createKnownDevice()), password: 'wrong' };
+  expect(await countOutcomes(12, '/auth/login', body, getDistinctAddress)).toEqual({
+    wrong_credentials: 10,
+    rate_limited: 2,
+  });
+});
+
+test("another account's device token gives no further guess", async () => {
+  const { deviceToken } = await createKnownDevice();
+  const { email } = await createUserWithPassword(server);
+  await guessPasswords(email, 10);
+  const body = { email, password: 'wrong', deviceToken };
+  expect(await postFrom(OTHER_ADDRESS, '/auth/login', body)).toBe('rate_limited');
+});
+
 test('a sign-out on one process ends the cached session on the other', async () => {
   const user = await createUserWithPassword(server);
   const secondClient = secondServer.connectUser(user);

@@ -5,6 +5,7 @@ import {
   challengeSchema,
   codeAnswerSchema,
   deviceDetailsSchema,
+  knownDeviceSchema,
   signInResultSchema,
 } from './sessions';
 
@@ -30,7 +31,7 @@ export const authEndpoints = {
     path: '/auth/resend',
     summary: 'Replaces a challenge with a new one and sends its code',
     access: 'public',
-    body: challengeSchema,
+    body: challengeSchema.extend(knownDeviceSchema.shape),
     response: challengeSchema,
   }),
   signIn: defineEndpoint({
@@ -49,7 +50,7 @@ export const authEndpoints = {
     path: '/auth/reset/request',
     summary: 'Sends a password reset code, if the contact has an account',
     access: 'public',
-    body: contactSchema,
+    body: contactSchema.safeExtend(knownDeviceSchema.shape),
     response: challengeSchema,
   }),
   confirmPasswordReset: defineEndpoint({

@@ -1,15 +1,8 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { normalizePastedText } from '../core';
 
 const MAX_EMAIL_LENGTH = 254;
-
-/** Pasted text can hold full-width characters and invisible direction marks. */
-export function normalizePastedText(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
-}
 
 export const emailSchema = z
   .string('Enter an email address.')

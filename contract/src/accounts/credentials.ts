@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { countCharacters } from '../core';
-import { normalizePastedText } from './contact';
+import { countCharacters, normalizePastedText } from '../core';
 
 export const passwordRules = { minLength: 10, maxLength: 128 } as const;
 

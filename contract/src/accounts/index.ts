@@ -6,3 +6,4 @@ export * from './quiz';
 export * from './refusals';
 export * from './sessions';
 export * from './user';
+export { normalizePastedText } from '../core';

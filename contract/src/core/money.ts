@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits';
+import { normalizePastedText } from './text';
 
 const dollarFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
@@ -31,11 +32,7 @@ const AMOUNT_PATTERNS = [
 ];
 
 function normalizeAmount(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(/^(?:USD|US\$|\$)\s*|\s*(?:USD|\$)$/gi, '');
+  return normalizePastedText(typed).replace(/^(?:USD|US\$|\$)\s*|\s*(?:USD|\$)$/gi, '');
 }
 
 function parseCents(amount: string): number | null {

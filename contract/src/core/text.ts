@@ -27,3 +27,11 @@ export function createTextSchema({ maxLength, requiredMessage }: TextRules): z.Z
     )
     .meta({ maxLength });
 }
+
+/** Pasted text can hold full-width characters and invisible direction marks. */
+export function normalizePastedText(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}

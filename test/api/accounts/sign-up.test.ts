@@ -67,7 +67,7 @@ describe('sign-up', () => {
     );
     expect(row).toEqual({
       passwordHash: expect.stringMatching(/^\$argon2id\$/),
-      codeHash: expect.stringMatching(/^[\da-f]{64}$/),
+      codeHash: expect.stringMatching(/^[\w-]{43}$/),
     });
   });
 

@@ -33,7 +33,7 @@ export const accountRoutes: Route[] = [
   ),
   defineRoute(endpoints.confirmSignUp, (context, { body }) => confirmSignUp(context, body)),
   defineRoute(endpoints.resendCode, (context, { body, request }) =>
-    resendCode(context, body.challengeId, getIpAddress(request)),
+    resendCode(context, body, getIpAddress(request)),
   ),
   defineRoute(endpoints.signIn, (context, { body, request }) =>
     signIn(context, body, getIpAddress(request)),

@@ -10,6 +10,7 @@ import { recordOnboarding } from '../../queries/users';
 import { RefusalError } from '../../refusal-error';
 import { getUser } from '../account/get-user';
 import { getServerInfo } from '../operations/get-server-info';
+import { createDeviceToken } from '../rate-limits/device-tokens';
 import { createSession } from '../sessions/create-session';
 
 /** The last step of every sign-in. Only a caller who has proved ownership learns of a suspension. */
@@ -31,5 +32,9 @@ export async function openSession(
     deviceName: deviceName || null,
     now: context.clock.now(),
   });
-  return { token, user: await getUser(context, transaction, userId) };
+  return {
+    token,
+    deviceToken: createDeviceToken(context, userId),
+    user: await getUser(context, transaction, userId),
+  };
 }

@@ -9,8 +9,9 @@ import type { Context } from '../../context';
 import { findCredentialsByContact, lockCredentials } from '../../queries/credentials';
 import { RefusalError } from '../../refusal-error';
 import { verifyPassword } from '../passwords/password-hashing';
-import { getSignInAddressLimit, getSignInLimits } from '../rate-limits/attempt-limits';
+import { getSignInLimits } from '../rate-limits/attempt-limits';
 import { releaseAttempt, reserveAttempt } from '../rate-limits/attempts';
+import { isDeviceTokenValid } from '../rate-limits/device-tokens';
 import { openSession } from './open-session';
 
 export async function signIn(
@@ -19,7 +20,8 @@ export async function signIn(
   ipAddress: string,
 ): Promise<SignInResult> {
   const contact = getContact(request);
-  const limits = [...getSignInLimits(contact, ipAddress), getSignInAddressLimit(ipAddress)];
+  const isKnownDevice = await isDeviceTokenValid(context, contact, request.deviceToken);
+  const limits = getSignInLimits(contact, { ipAddress, isKnownDevice });
   await reserveAttempt(context, limits);
   const credentials = await findCredentialsByContact(context.database, contact);
   const isPasswordCorrect = await verifyPassword(request.password, credentials?.passwordHash);

@@ -4,6 +4,7 @@ import {
   codeRules,
   getContactKind,
   type Challenge,
+  type KnownDevice,
 } from '@semestay/contract/accounts';
 import { coreRefusals } from '@semestay/contract/core';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
@@ -20,10 +21,11 @@ import { RefusalError } from '../../refusal-error';
 import { queueContactMessage } from '../delivery/queue-contact-message';
 import { getAccountCodeLimit, getCodeRequestLimits } from '../rate-limits/attempt-limits';
 import { releaseAttempt, reserveAttempt } from '../rate-limits/attempts';
+import { isDeviceTokenValid } from '../rate-limits/device-tokens';
 import { buildCodeMessage, existingAccountMessage } from './challenge-messages';
 import { hashCode } from './hash-code';
 
-interface ChallengeRequest {
+interface ChallengeRequest extends KnownDevice {
   purpose: ChallengePurpose;
   contact: string;
   /** The signed-in user who requests the code. */
@@ -104,7 +106,8 @@ export async function issueChallenge(
   if (getContactKind(request.contact) === 'phone' && !context.smsSender) {
     throw new RefusalError(coreRefusals.smsNotSetUp);
   }
-  const limits = getCodeRequestLimits(request, ipAddress);
+  const isKnownDevice = await isDeviceTokenValid(context, request.contact, request.deviceToken);
+  const limits = getCodeRequestLimits(request, { ipAddress, isKnownDevice });
   if (request.callerId) limits.push(getAccountCodeLimit(request.callerId));
 
   await reserveAttempt(context, limits);

@@ -1,4 +1,4 @@
-import { accountRefusals, type Challenge } from '@semestay/contract/accounts';
+import { accountRefusals, type Challenge, type KnownDevice } from '@semestay/contract/accounts';
 import type { Context } from '../../context';
 import { closeChallenge, findOpenChallenge } from '../../queries/challenges';
 import { RefusalError } from '../../refusal-error';
@@ -6,7 +6,7 @@ import { issueChallenge } from './issue-challenge';
 
 export async function resendCode(
   context: Context,
-  challengeId: string,
+  { challengeId, deviceToken }: Challenge & KnownDevice,
   ipAddress: string,
 ): Promise<Challenge> {
   const previous = await findOpenChallenge(context.database, challengeId);
@@ -17,7 +17,7 @@ export async function resendCode(
   const callerId = purpose === 'password_reset' ? null : userId;
   const challenge = await issueChallenge(
     context,
-    { purpose, contact, callerId, passwordHash },
+    { purpose, contact, callerId, passwordHash, deviceToken },
     ipAddress,
   );
   await closeChallenge(context.database, challengeId);

@@ -11,11 +11,13 @@ function isCommonPassword(password: string): boolean {
   return COMMON_PATTERN.test(lowercase) || dictionary.passwords.includes(lowercase);
 }
 
+export function assertUncommonPassword(password: string, field = 'password'): void {
+  if (isCommonPassword(password)) throw createFieldRefusal(accountRefusals.commonPassword, field);
+}
+
 /** Hashes with Argon2id, the library's default. A common password is refused under `field`. */
 export async function hashNewPassword(password: string, field = 'password'): Promise<string> {
-  if (isCommonPassword(password)) {
-    throw createFieldRefusal(accountRefusals.commonPassword, field);
-  }
+  assertUncommonPassword(password, field);
   return hash(password);
 }
 

@@ -4,6 +4,7 @@ import {
   type CodeAnswer,
   type ContactFields,
   type DeviceDetails,
+  type KnownDevice,
   type SignInResult,
 } from '@semestay/contract/accounts';
 import type { Context } from '../../context';
@@ -13,19 +14,19 @@ import { lockAccount } from '../account/lock-account';
 import { openSession } from '../auth/open-session';
 import { checkCode, redeemChallenge } from '../challenges/check-code';
 import { issueChallenge } from '../challenges/issue-challenge';
-import { getPasswordCheckLimit, getSignInLimits } from '../rate-limits/attempt-limits';
+import { getContactSignInLimits, getPasswordCheckLimit } from '../rate-limits/attempt-limits';
 import { clearAttempts } from '../rate-limits/attempts';
 import { endSessions } from '../sessions/end-sessions';
-import { hashNewPassword } from './password-hashing';
+import { assertUncommonPassword, hashNewPassword } from './password-hashing';
 
 export function requestPasswordReset(
   context: Context,
-  request: ContactFields,
+  request: ContactFields & KnownDevice,
   ipAddress: string,
 ): Promise<Challenge> {
   return issueChallenge(
     context,
-    { purpose: 'password_reset', contact: getContact(request) },
+    { purpose: 'password_reset', contact: getContact(request), deviceToken: request.deviceToken },
     ipAddress,
   );
 }
@@ -35,10 +36,11 @@ export async function confirmPasswordReset(
   request: CodeAnswer & DeviceDetails & { password: string },
   ipAddress: string,
 ): Promise<SignInResult> {
-  // Hashed first, so that a refused password costs no attempt at the code.
-  const passwordHash = await hashNewPassword(request.password);
+  // In this order a refused password costs no attempt at the code, and a wrong code costs no hash.
+  assertUncommonPassword(request.password);
   const { id, userId, contact } = await checkCode(context, 'password_reset', request);
   if (userId === null) throw new Error(`Reset challenge ${id} has a code but no user_id.`);
+  const passwordHash = await hashNewPassword(request.password);
 
   const signInResult = await context.database.runTransaction(async (transaction) => {
     const account = await lockAccount(transaction, userId);
@@ -49,7 +51,7 @@ export async function confirmPasswordReset(
     return openSession(context, transaction, account, request);
   });
   await clearAttempts(context, [
-    ...getSignInLimits(contact, ipAddress),
+    ...getContactSignInLimits(contact, ipAddress),
     getPasswordCheckLimit(userId),
   ]);
   return signInResult;

@@ -6,12 +6,19 @@ export interface AttemptLimit {
   windowSeconds: number;
 }
 
+interface AttemptSource {
+  ipAddress: string;
+  /** The request holds a device token of the contact's account. */
+  isKnownDevice: boolean;
+}
+
 const PASSWORD_WINDOW_SECONDS = 15 * secondsInMinute;
 
 // A contact has two limits: a tight one for each IP address, and a wider one for all addresses
 // together. One address therefore cannot exhaust the attempts that the contact's owner needs.
+// The account's known devices have a limit of their own, which nobody else can exhaust.
 
-export function getSignInLimits(contact: string, ipAddress: string): AttemptLimit[] {
+export function getContactSignInLimits(contact: string, ipAddress: string): AttemptLimit[] {
   const windowSeconds = PASSWORD_WINDOW_SECONDS;
   return [
     { key: `sign_in ${contact} ${ipAddress}`, maxAttempts: 10, windowSeconds },
@@ -19,13 +26,19 @@ export function getSignInLimits(contact: string, ipAddress: string): AttemptLimi
   ];
 }
 
-/** Generous, because a whole campus can share one address. */
-export function getSignInAddressLimit(ipAddress: string): AttemptLimit {
-  return {
-    key: `sign_in_from ${ipAddress}`,
-    maxAttempts: 1000,
-    windowSeconds: PASSWORD_WINDOW_SECONDS,
-  };
+export function getSignInLimits(
+  contact: string,
+  { ipAddress, isKnownDevice }: AttemptSource,
+): AttemptLimit[] {
+  const windowSeconds = PASSWORD_WINDOW_SECONDS;
+  if (isKnownDevice) {
+    return [{ key: `known_device sign_in ${contact}`, maxAttempts: 10, windowSeconds }];
+  }
+  return [
+    ...getContactSignInLimits(contact, ipAddress),
+    // Generous, because a whole campus can share one address.
+    { key: `sign_in_from ${ipAddress}`, maxAttempts: 1000, windowSeconds },
+  ];
 }
 
 /** For the password that a signed-in user gives before a sensitive change. */
@@ -39,9 +52,12 @@ export function getPasswordCheckLimit(userId: string): AttemptLimit {
 
 export function getCodeRequestLimits(
   { purpose, contact }: { purpose: string; contact: string },
-  ipAddress: string,
+  { ipAddress, isKnownDevice }: AttemptSource,
 ): AttemptLimit[] {
   const windowSeconds = secondsInHour;
+  if (isKnownDevice) {
+    return [{ key: `known_device ${purpose} ${contact}`, maxAttempts: 5, windowSeconds }];
+  }
   return [
     { key: `${purpose} ${contact} ${ipAddress}`, maxAttempts: 5, windowSeconds },
     { key: `${purpose} ${contact}`, maxAttempts: 12, windowSeconds },
