@@ -9,23 +9,32 @@ import { migrationsDirectory } from '../../server/src/paths';
 
 const TEMPLATE_PREFIX = 'semestay_test_template_';
 
+// The schema, the place loader, and the modules that build its labels and search keys.
+const templateSourceDirectories = [
+  migrationsDirectory,
+  path.join(migrationsDirectory, '../src/database/place-data'),
+  path.join(migrationsDirectory, '../src/workflows/places'),
+];
+
 const getDatabaseUrl = (name: string) => replaceDatabaseName(getDevDatabaseUrl(), name);
 
 function withAdminClient<Result>(work: (client: pg.Client) => Promise<Result>) {
   return withClient(getDatabaseUrl('postgres'), work);
 }
 
-function hashMigrations() {
+function hashTemplateSources() {
   const hash = createHash('sha256');
-  for (const fileName of readdirSync(migrationsDirectory)) {
-    hash.update(readFileSync(path.join(migrationsDirectory, fileName)));
+  for (const directory of templateSourceDirectories) {
+    for (const fileName of readdirSync(directory)) {
+      hash.update(readFileSync(path.join(directory, fileName)));
+    }
   }
   return hash.digest('hex').slice(0, 12);
 }
 
 /** Migrating loads the place data, which takes seconds, so it is done once into a template. */
 async function ensureTemplate(client: pg.Client) {
-  const templateName = TEMPLATE_PREFIX + hashMigrations();
+  const templateName = TEMPLATE_PREFIX + hashTemplateSources();
   await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
   const existing = await client.query('SELECT FROM pg_database WHERE datname = $1', [templateName]);
   if (existing.rowCount === 0) {
