@@ -5,7 +5,7 @@ import { SavedSearchCard } from '@/components/saved/SavedSearchCard';
 import { ConfirmSheet, EmptyState, PagedList, Screen } from '@/components/ui';
 import { deleteSavedSearch, useSavedSearches } from '@/lib/api/saved-searches';
 
-export default function SavedSearchesRoute(): ReactElement {
+export default function SavedSearchesScreen(): ReactElement {
   const query = useSavedSearches();
   const [deletionTargetId, setDeletionTargetId] = useState<string>();
 

@@ -8,7 +8,7 @@ import { useTeams } from '@/lib/api/teams';
 export default function TeamsScreen(): ReactElement {
   const query = useTeams();
   return (
-    <Screen title="Teams" backHref="/profile">
+    <Screen title="Book together" backHref="/profile">
       <PagedList
         query={query}
         skeleton={<SkeletonRows count={3} />}

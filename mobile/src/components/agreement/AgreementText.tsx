@@ -18,7 +18,7 @@ export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
       <KeyValueRow label="Tenant" value={terms.tenantName} />
       <KeyValueRow label="Provider" value={terms.providerName} />
       <KeyValueRow label="Dates" value={formatDateRange(terms.startDate, terms.endDate)} />
-      <KeyValueRow label="Rent a month" value={`${formatMoney(terms.rentCents)} USD`} />
+      <KeyValueRow label="Monthly rent" value={`${formatMoney(terms.rentCents)} USD`} />
       <KeyValueRow label="Deposit" value={`${formatMoney(terms.depositCents)} USD`} />
     </Card>
   );

@@ -9,7 +9,7 @@ import { BookingActionButtons } from '@/components/booking/BookingActionButtons'
 import { Deadline } from '@/components/booking/Deadline';
 import { SharePdfButton } from '@/components/booking/SharePdfButton';
 import { useBookingActions } from '@/components/booking/useBookingActions';
-import { Notice, QueryState, ScrollBody, Section } from '@/components/ui';
+import { Notice, QueryState, ScrollBody, Section, SkeletonPage } from '@/components/ui';
 import { useAgreement } from '@/lib/api/agreements';
 import { refreshBookingQueries } from '@/lib/api/bookings';
 import {
@@ -76,7 +76,7 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
 export function AgreementView({ booking }: { booking: Booking }): ReactElement {
   const query = useAgreement(booking.id);
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<SkeletonPage />}>
       {(agreement) => (
         <ScrollBody
           onRefresh={refreshBookingQueries}

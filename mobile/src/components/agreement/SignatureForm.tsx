@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
-import { Button, Card, Checkbox, ErrorNotice, FormField } from '@/components/ui';
+import { Card, Checkbox, FormField, SubmitButton } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { useMe } from '@/lib/api/me';
@@ -46,9 +46,9 @@ export function SignatureForm({ bookingId }: { bookingId: string }): ReactElemen
         error={consent.fieldState.error?.message}
       />
       <ConnectionNotice activity="Signing" />
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <Button
+      <SubmitButton
         label="Sign agreement"
+        error={submitError}
         isLoading={isSubmitting}
         isDisabled={!isOnline}
         onPress={submit}

@@ -4,17 +4,15 @@ import { FormProvider, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   AppText,
-  Button,
-  ErrorNotice,
   IconButton,
   IconTile,
   Logo,
   Screen,
   ScrollBody,
+  SubmitButton,
   type IconName,
 } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
-import { isRefusal, unreachableRefusal } from '@/lib/api/errors';
 import { navigateBack } from '@/lib/navigation';
 
 interface CredentialScreenProps<Input extends FieldValues, Output> {
@@ -55,14 +53,12 @@ export function CredentialScreen<Input extends FieldValues, Output>({
     </View>
   );
   const footer = (
-    <>
-      {submitError !== dismissedError && <ErrorNotice error={submitError} />}
-      <Button
-        label={isRefusal(submitError, unreachableRefusal) ? 'Try again' : submitLabel}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    </>
+    <SubmitButton
+      label={submitLabel}
+      error={submitError === dismissedError ? null : submitError}
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
   );
 
   return (

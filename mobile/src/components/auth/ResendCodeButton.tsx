@@ -40,7 +40,7 @@ export function ResendCodeButton({ challengeId, onResent }: ResendCodeButtonProp
   if (waitSeconds > 0) {
     return (
       <AppText variant="label" color="muted" isTabular className="px-1 font-medium">
-        {`No code? You can ask for another in ${waitSeconds} s.`}
+        {`No code? Ask for another in ${waitSeconds} ${waitSeconds === 1 ? 'second' : 'seconds'}.`}
       </AppText>
     );
   }

@@ -1,7 +1,7 @@
 import type { Booking, BookingAction } from '@semestay/contract/bookings';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { EmptyState, QueryState, Screen, ScrollBody } from '@/components/ui';
+import { EmptyState, QueryState, Screen, ScrollBody, SkeletonPage } from '@/components/ui';
 import { useBooking } from '@/lib/api/bookings';
 
 export function returnToBooking(bookingId: string): void {
@@ -49,7 +49,7 @@ export function BookingScreen({
 
   return (
     <Screen title={title} backHref={backHref ?? `/booking/${id}`}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonPage />}>
         {(booking) =>
           requiredAction && !booking.actions.includes(requiredAction) ? (
             <UnavailableStep booking={booking} title={booking.status.label} />

@@ -38,10 +38,12 @@ function describeReleasedDeposit({
   state,
   stayEndedAt,
   depositCents,
+  depositReturn,
   role,
 }: Booking): string | null {
   const isReleased = state === 'released' || stayEndedAt !== null;
-  if (!isReleased || depositCents === 0) return null;
+  const isReturned = depositReturn !== null && depositReturn.status !== 'due';
+  if (!isReleased || isReturned || depositCents === 0) return null;
   const payer = role === 'provider' ? 'You pay' : 'The provider pays';
   return `The ${formatMoney(depositCents)} deposit left escrow with the first month. ${payer} it back in the app within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`;
 }

@@ -1,13 +1,15 @@
-import { formatDateRange } from '@semestay/contract/core';
 import { formatListingAmount, toCardPhotoUrl } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatAvailability } from '@/components/listing/listing-availability';
 import { AppText, Icon, Photo, SpringPressable } from '@/components/ui';
 import { isUnavailableError } from '@/lib/api/errors';
 import { useListing } from '@/lib/api/listings';
+import { useToday } from '@/lib/api/server-info';
 
 export function SharedPlace({ listingId }: { listingId: string }): ReactElement {
+  const today = useToday();
   const { data, error } = useListing(listingId);
   const isUnavailable = isUnavailableError(error);
   const listing = isUnavailable ? undefined : data;
@@ -34,7 +36,7 @@ export function SharedPlace({ listingId }: { listingId: string }): ReactElement 
               {formatListingAmount(listing.priceCents, listing.countryCode)} a month per spot
             </AppText>
             <AppText variant="caption" color="muted">
-              {formatDateRange(listing.availableFrom, listing.availableTo)}
+              {formatAvailability(listing, today)}
             </AppText>
           </>
         )}

@@ -1,4 +1,4 @@
-import { ESCROW_PROMISE, type AmountDue, type Booking } from '@semestay/contract/bookings';
+import { type AmountDue, type Booking } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useState, type ReactElement } from 'react';
 import { BookingPlaceRow } from '@/components/booking/BookingPlaceRow';
@@ -9,6 +9,7 @@ import { Button, Card, Notice, ScrollBody, Section } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
 import { useIsOnline } from '@/lib/connectivity';
 import { AmountDueCard } from './AmountDueCard';
+import { TENANT_ESCROW_PROMISE } from './escrow-promise';
 import { PaymentSheet } from './PaymentSheet';
 
 interface CheckoutViewProps {
@@ -20,7 +21,7 @@ function LaterPayments({ booking, amountDue }: CheckoutViewProps): ReactElement 
   const schedule = booking.schedule.filter(({ dueDate }) => dueDate > amountDue.dueDate);
   if (schedule.length === 0) return null;
   const description = booking.autoPay
-    ? 'Charged automatically on each date. You can switch that off on your booking.'
+    ? 'Charged automatically on each date. You can turn that off in your booking.'
     : 'You pay each one yourself when it is due.';
   return (
     <Section title="Later payments" description={description}>
@@ -70,7 +71,7 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
               tone="good"
               icon="shield-checkmark"
               title="You’re protected"
-              message={ESCROW_PROMISE}
+              message={TENANT_ESCROW_PROMISE}
             />
             <Deadline booking={booking} />
           </>

@@ -7,10 +7,10 @@ import {
   AppText,
   Button,
   ConfirmSheet,
-  ErrorNotice,
   FormField,
   ScrollBody,
   Sheet,
+  SubmitButton,
   type SheetControlProps,
 } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -35,7 +35,14 @@ function ContestSheet({
     <Sheet
       {...sheetProps}
       title="Contest the deductions"
-      footer={<Button label="Send to support" isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label="Send to support"
+          error={submitError}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       <AppText color="muted">
         Support reads your side, looks at the room photos and decides how much you get back.
@@ -46,7 +53,6 @@ function ContestSheet({
         label="Why do you disagree?"
         kind="multiline"
       />
-      <ErrorNotice error={submitError} onRetry={submit} />
     </Sheet>
   );
 }
@@ -82,7 +88,7 @@ export function DeductionsReview({ booking }: { booking: Booking }): ReactElemen
         isOpen={openSheet === 'accept'}
         onClose={closeSheet}
         title="Accept the deductions?"
-        message={`${getCounterpartName(booking)} keeps the deducted amount, and you can’t contest it afterwards.`}
+        message={`${getCounterpartName(booking)} keeps the deducted amount, and you can’t contest it later.`}
         confirmLabel="Yes, accept"
         onConfirm={acceptDeductions}
       />

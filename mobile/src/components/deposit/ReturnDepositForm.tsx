@@ -136,7 +136,7 @@ export function ReturnDepositForm({ booking }: { booking: Booking }): ReactEleme
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={`Return ${formatMoney(returnCents)} to ${tenantName}?`}
-        message="It comes out of this stay’s held payouts first, and the rest is charged to you. You can’t add deductions afterwards."
+        message="It comes out of this stay’s held payouts first, and the rest is charged to you. You can’t add deductions later."
         confirmLabel={`Return ${formatMoney(returnCents)}`}
         onConfirm={returnDeposit}
       >

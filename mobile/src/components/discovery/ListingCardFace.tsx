@@ -1,19 +1,24 @@
-import { formatDateRange } from '@semestay/contract/core';
+import type { CalendarDate } from '@semestay/contract/core';
 import type { ListingCard } from '@semestay/contract/discovery';
 import { formatListingAmount, formatOpenSpots, roomTypeLabels } from '@semestay/contract/listings';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFact, CardLayout } from '@/components/deck/CardLayout';
+import { formatAvailability } from '@/components/listing/listing-availability';
 import { AppText, Badge } from '@/components/ui';
 import { useListingFilters } from '@/store/deck-filters';
 import { describeLocation } from './listing-wording';
 import { computeTotalRent } from './true-cost';
+
+/** The deck reads today's date once, because `useToday` in a card would refetch on every swipe. */
+export const TodayContext = createContext<CalendarDate>('');
 
 export const ListingCardFace = memo(function ListingCardFace({
   card,
 }: {
   card: ListingCard;
 }): ReactElement {
+  const today = use(TodayContext);
   const filters = useListingFilters();
   const totalRentCents = computeTotalRent(card, filters);
 
@@ -40,10 +45,7 @@ export const ListingCardFace = memo(function ListingCardFace({
       <AppText variant="title" color="on-photo" numberOfLines={2} className="pb-1">
         {card.title}
       </AppText>
-      <CardFact
-        icon="calendar-outline"
-        text={formatDateRange(card.availableFrom, card.availableTo)}
-      />
+      <CardFact icon="calendar-outline" text={formatAvailability(card, today)} />
       <CardFact icon="location-outline" text={describeLocation(card, filters.originLabel)} />
       <CardFact
         icon="bed-outline"

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { Deck } from '@/components/deck/Deck';
 import type { DeckDefinition } from '@/components/deck/deck-definition';
 import { useListingDeck } from '@/lib/api/deck';
+import { useToday } from '@/lib/api/server-info';
 import { useListingFilters } from '@/store/deck-filters';
 import { EmptyListingDeck } from './EmptyListingDeck';
-import { ListingCardFace } from './ListingCardFace';
+import { ListingCardFace, TodayContext } from './ListingCardFace';
 
 const definition: DeckDefinition<ListingCard> = {
   targetType: 'listing',
@@ -18,12 +19,15 @@ const definition: DeckDefinition<ListingCard> = {
 export function ListingDeck({ onEditFilters }: { onEditFilters: () => void }): ReactElement {
   const filters = useListingFilters();
   const deckQuery = useListingDeck(filters);
+  const today = useToday();
   return (
-    <Deck
-      key={JSON.stringify(filters)}
-      definition={definition}
-      deckQuery={deckQuery}
-      empty={<EmptyListingDeck onEditFilters={onEditFilters} />}
-    />
+    <TodayContext value={today}>
+      <Deck
+        key={JSON.stringify(filters)}
+        definition={definition}
+        deckQuery={deckQuery}
+        empty={<EmptyListingDeck onEditFilters={onEditFilters} />}
+      />
+    </TodayContext>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText } from '@/components/ui';
+import { CardHeader } from '@/components/ui';
 import { ScoreRing } from './ScoreRing';
 
 interface ScoreSummaryProps {
@@ -11,14 +10,10 @@ interface ScoreSummaryProps {
 
 export function ScoreSummary({ title, score, description }: ScoreSummaryProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-4">
-      <ScoreRing label={title} score={score} />
-      <View className="flex-1 gap-0.5">
-        <AppText className="font-bold">{title}</AppText>
-        <AppText variant="label" color="muted" className="font-regular">
-          {description}
-        </AppText>
-      </View>
-    </View>
+    <CardHeader
+      leading={<ScoreRing label={title} score={score} />}
+      title={title}
+      description={description}
+    />
   );
 }

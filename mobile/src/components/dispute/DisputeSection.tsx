@@ -5,10 +5,9 @@ import {
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { PhotoThumbnails } from '@/components/room-photos/PhotoThumbnails';
-import { AppText, Card, IconTile, Section, type IconName } from '@/components/ui';
+import { AppText, Card, CardHeader, IconTile, Section, type IconName } from '@/components/ui';
 import { formatInstantInZone } from '@/lib/format-instant';
 import type { Tone } from '@/theme/tones';
 
@@ -24,15 +23,11 @@ interface StatementProps {
 function Statement({ icon, tone, title, byline, text, photos = [] }: StatementProps): ReactElement {
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon={icon} tone={tone} />
-        <View className="flex-1">
-          <AppText className="font-bold">{title}</AppText>
-          <AppText variant="caption" color="muted">
-            {byline}
-          </AppText>
-        </View>
-      </View>
+      <CardHeader
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        description={byline}
+      />
       {text ? <AppText>{text}</AppText> : null}
       <PhotoThumbnails urls={photos} />
     </Card>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { PhotoUploadGrid } from '@/components/photos/PhotoUploadGrid';
 import { SendPhotosButton } from '@/components/room-photos/SendPhotosButton';
-import { DiscardGuard, ErrorNotice, FieldLayout, ScrollBody } from '@/components/ui';
+import { DiscardGuard, FieldLayout, ScrollBody } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 
@@ -26,15 +26,13 @@ export function StatementForm<Input extends FieldValues, Output>({
   const hasInput = isDirty || uploads.photos.length > 0;
 
   const footer = (
-    <>
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <SendPhotosButton
-        uploads={uploads}
-        label={submitLabel}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    </>
+    <SendPhotosButton
+      uploads={uploads}
+      label={submitLabel}
+      error={submitError}
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
   );
 
   return (
@@ -42,7 +40,7 @@ export function StatementForm<Input extends FieldValues, Output>({
       {children}
       <FieldLayout
         label="Photos (optional)"
-        hint="Support and both of you see what you send. It can’t be edited afterwards."
+        hint="Support and both of you see what you send. It can’t be edited later."
       >
         <PhotoUploadGrid uploads={uploads} />
       </FieldLayout>

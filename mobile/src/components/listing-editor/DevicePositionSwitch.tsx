@@ -18,7 +18,7 @@ export function DevicePositionSwitch({ form }: { form: ListingForm }): ReactElem
       <ListGroup>
         <SwitchRow
           label="I’m at the place now"
-          description="Your location makes distances more accurate, if it’s within 50 km of the city. Seekers never see it."
+          description="Your location makes distances more accurate, if it’s within about 30 miles of the city. Seekers never see it."
           value={field.value !== null || isPending}
           isDisabled={isPending}
           onChange={(isOn) => (isOn ? mutate() : field.onChange(null))}

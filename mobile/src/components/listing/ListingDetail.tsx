@@ -6,12 +6,25 @@ import { TrueCost } from '@/components/discovery/TrueCost';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Notice, ScrollBody, Skeleton } from '@/components/ui';
 import { useUserId } from '@/store/session';
-import { describeUnavailability } from './listing-availability';
+import { describeReservation, describeUnavailability } from './listing-availability';
 import { ProviderActions, SeekerActions } from './ListingActions';
 import { ListingContent } from './ListingContent';
 import { ListingPrice } from './ListingPrice';
 import { ProviderCard } from './ProviderCard';
 import { TakedownNotice } from './TakedownNotice';
+
+function AvailabilityNotice({
+  listing,
+  isOwn,
+}: {
+  listing: Listing;
+  isOwn: boolean;
+}): ReactElement | null {
+  if (isOwn && listing.isTakenDown) return <TakedownNotice />;
+  if (listing.myBookingId) return null;
+  const message = describeUnavailability(listing) ?? (isOwn ? null : describeReservation(listing));
+  return message ? <Notice message={message} /> : null;
+}
 
 interface ListingDetailProps {
   listing: Listing;
@@ -20,7 +33,6 @@ interface ListingDetailProps {
 
 export function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactElement {
   const isOwn = useUserId() === listing.providerId;
-  const unavailability = listing.myBookingId ? null : describeUnavailability(listing);
 
   const footer = (
     <>
@@ -33,11 +45,7 @@ export function ListingDetail({ listing, onRefresh }: ListingDetailProps): React
 
   return (
     <ScrollBody footer={footer} onRefresh={onRefresh}>
-      {isOwn && listing.isTakenDown ? (
-        <TakedownNotice />
-      ) : (
-        unavailability && <Notice message={unavailability} />
-      )}
+      <AvailabilityNotice listing={listing} isOwn={isOwn} />
       <ListingContent listing={listing}>
         {!isOwn && <TrueCost listing={listing} />}
         <HousemateFit score={listing.housemateFit} />
@@ -48,7 +56,7 @@ export function ListingDetail({ listing, onRefresh }: ListingDetailProps): React
         <Notice
           tone="good"
           icon="shield-checkmark"
-          title="Pay only inside Semestay"
+          title="Pay only in Semestay"
           message="Your first payment is held in escrow until you move in, and there is no platform fee."
         />
       )}

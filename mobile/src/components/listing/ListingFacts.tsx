@@ -1,18 +1,20 @@
-import { formatDateRange } from '@semestay/contract/core';
 import { formatListingAmount, formatOpenSpots } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow } from '@/components/ui';
+import { useToday } from '@/lib/api/server-info';
 import type { DisplayedListing } from './displayed-listing';
+import { formatAvailability } from './listing-availability';
 import { landlordConsentLabels } from './listing-options';
 
 export function ListingFacts({ listing }: { listing: DisplayedListing }): ReactElement {
+  const today = useToday();
   const { depositCents, countryCode, landlordConsent } = listing;
   const isConsentMissing = landlordConsent === 'pending' || landlordConsent === 'not_stated';
   return (
     <ListGroup>
       <ListRow
         icon="calendar-outline"
-        label={formatDateRange(listing.availableFrom, listing.availableTo)}
+        label={formatAvailability(listing, today)}
         description="Stay one month or longer"
       />
       <ListRow

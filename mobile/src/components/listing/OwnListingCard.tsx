@@ -1,4 +1,3 @@
-import { formatDateRange } from '@semestay/contract/core';
 import { formatOpenSpots, isPublishedStatus, type OwnListing } from '@semestay/contract/listings';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -15,6 +14,8 @@ import {
   SpringPressable,
 } from '@/components/ui';
 import { updateListing } from '@/lib/api/listings';
+import { useToday } from '@/lib/api/server-info';
+import { formatAvailability } from './listing-availability';
 import { ListingRow } from './ListingRow';
 import { ListingStatusBadge } from './ListingStatusBadge';
 import { TakedownNotice } from './TakedownNotice';
@@ -50,13 +51,14 @@ interface OwnListingCardProps {
 }
 
 export function OwnListingCard({ listing, onArchive }: OwnListingCardProps): ReactElement {
+  const today = useToday();
   return (
     <Card role="article" aria-label={listing.title}>
       <SpringPressable onPress={() => router.navigate(`/listing/${listing.id}`)}>
         <ListingRow
           title={listing.title}
           photoUrl={listing.photos[0]}
-          description={formatDateRange(listing.availableFrom, listing.availableTo)}
+          description={formatAvailability(listing, today)}
           priceCents={listing.priceCents}
           countryCode={listing.countryCode}
         />

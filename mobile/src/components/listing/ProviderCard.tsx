@@ -12,6 +12,7 @@ export function ProviderCard({ provider }: { provider: UserSummary }): ReactElem
         <PersonRow
           person={provider}
           description="View profile"
+          hasBadgeIcons={false}
           onPress={() => router.navigate(`/person/${provider.id}`)}
         />
         <UserBadges badges={provider.badges} />

@@ -5,6 +5,6 @@ import { useServerInfo } from '@/lib/api/server-info';
 
 export function TakedownNotice(): ReactElement {
   const contact = useServerInfo().data?.supportEmail ?? 'support';
-  const message = `${listingRefusals.listingTakenDown.message} If that is a mistake, write to ${contact}.`;
+  const message = `${listingRefusals.listingTakenDown.message} Write to ${contact} if that is a mistake.`;
   return <Notice tone="caution" message={message} />;
 }

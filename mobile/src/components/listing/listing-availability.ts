@@ -1,9 +1,27 @@
+import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
 import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
 
 /** Why a seeker cannot request this listing, or null when they can. */
 export function describeUnavailability(listing: Listing): string | null {
   if (!isPublishedStatus(listing.status)) return 'This place is not published right now.';
-  if (listing.spotsOpen === 0) return 'Every spot here is taken.';
+  if (listing.status === 'filled') return 'Every spot here is taken.';
   if (!listing.hasBookableDates) return 'Less than a month of these dates is left to book.';
   return null;
+}
+
+/** Accepted bookings reserve spots before payment fills them, and a reservation can lapse. */
+export function describeReservation({ spotsOpen }: Listing): string | null {
+  if (spotsOpen > 0) return null;
+  return 'Every spot is reserved for now. You can still ask to book, in case one opens.';
+}
+
+/** "May 15 – Aug 20, 2027", or "Now – Aug 20, 2027" while `today` is within the listing's dates. */
+export function formatAvailability(
+  { availableFrom, availableTo }: Pick<Listing, 'availableFrom' | 'availableTo'>,
+  today: CalendarDate,
+): string {
+  const isAvailableToday = availableFrom <= today && today <= availableTo;
+  return isAvailableToday
+    ? `Now – ${formatCalendarDate(availableTo)}`
+    : formatDateRange(availableFrom, availableTo);
 }

@@ -1,3 +1,4 @@
+import { TENANT_ESCROW_PROMISE } from '@/components/checkout/escrow-promise';
 import { AgreementScene } from './AgreementScene';
 import { EscrowScene } from './EscrowScene';
 import { PlacesScene } from './PlacesScene';
@@ -27,8 +28,7 @@ export const onboardingCards = [
   },
   {
     title: "You're protected",
-    message:
-      'We hold your first payment until you confirm move-in. If something is wrong, report it within 72 hours of your start date: 72 hours of silence counts as confirmation.',
+    message: TENANT_ESCROW_PROMISE,
     washClass: 'bg-good-wash',
     CardScene: EscrowScene,
   },

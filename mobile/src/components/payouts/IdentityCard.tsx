@@ -3,9 +3,9 @@ import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
-  AppText,
   Button,
   Card,
+  CardHeader,
   ErrorNotice,
   IconTile,
   Notice,
@@ -45,7 +45,7 @@ const contentByStatus: Record<IdentityStatus, StatusContent> = {
     icon: 'shield-checkmark',
     tone: 'good',
     title: 'Identity verified',
-    message: 'Payouts go out as they fall due.',
+    message: 'Payouts go out on schedule.',
   },
 };
 
@@ -58,14 +58,12 @@ export function IdentityCard({ summary }: { summary: PayoutSummary }): ReactElem
 
   return (
     <Card>
-      <View aria-live="polite" className="flex-row items-center gap-3">
-        <IconTile icon={icon} tone={tone} />
-        <View className="flex-1 gap-0.5">
-          <AppText className="font-bold">{title}</AppText>
-          <AppText variant="label" color="muted" className="font-regular">
-            {message}
-          </AppText>
-        </View>
+      <View aria-live="polite">
+        <CardHeader
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={title}
+          description={message}
+        />
       </View>
       {heldCents > 0 && idStatus !== 'verified' && (
         <Notice

@@ -1,13 +1,9 @@
-import type { PayoutSummary } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Card } from '@/components/ui';
-import { scrollRegionProps } from '@/lib/browser';
+import { fillMissingMonths, type PayoutMonth } from './payout-months';
 
-type PayoutMonth = PayoutSummary['months'][number];
-
-const MAX_BAR_HEIGHT = 88;
 const paidClass = 'bg-accent';
 const upcomingClass = 'border-[1.5px] border-accent bg-accent-wash';
 
@@ -15,18 +11,17 @@ function getTotalCents({ paidCents, upcomingCents }: PayoutMonth): number {
   return paidCents + upcomingCents;
 }
 
-function MonthColumn({
-  payoutMonth,
-  maxCents,
-}: {
+interface MonthRowProps {
   payoutMonth: PayoutMonth;
   maxCents: number;
-}): ReactElement {
+}
+
+function MonthRow({ payoutMonth, maxCents }: MonthRowProps): ReactElement {
   const { month, paidCents, upcomingCents } = payoutMonth;
   const firstDay = `${month}-01`;
   const segments = [
-    { cents: upcomingCents, fillClass: upcomingClass },
     { cents: paidCents, fillClass: paidClass },
+    { cents: upcomingCents, fillClass: upcomingClass },
   ].filter(({ cents }) => cents > 0);
 
   return (
@@ -34,22 +29,22 @@ function MonthColumn({
       accessible
       role="img"
       aria-label={`${formatCalendarDate(firstDay, 'MMMM yyyy')}: ${formatMoney(paidCents)} paid out, ${formatMoney(upcomingCents)} to come`}
-      className="grow items-center justify-end gap-1.5"
+      className="flex-row items-center gap-2"
     >
-      <AppText variant="caption" className="font-bold">
-        {formatMoney(getTotalCents(payoutMonth))}
+      <AppText variant="caption" color="muted" className="min-w-[10%]">
+        {formatCalendarDate(firstDay, 'MMM')}
       </AppText>
-      <View className="w-11 gap-0.5">
+      <View className="flex-1 flex-row gap-0.5">
         {segments.map(({ cents, fillClass }) => (
           <View
             key={fillClass}
-            className={`min-h-1 rounded-lg ${fillClass}`}
-            style={{ height: (cents / maxCents) * MAX_BAR_HEIGHT }}
+            className={`h-3.5 min-w-1 shrink rounded ${fillClass}`}
+            style={{ width: `${(cents / maxCents) * 100}%` }}
           />
         ))}
       </View>
-      <AppText variant="caption" color="muted">
-        {formatCalendarDate(firstDay, 'MMM')}
+      <AppText variant="caption" isTabular className="min-w-[24%] text-right font-bold">
+        {formatMoney(getTotalCents(payoutMonth))}
       </AppText>
     </View>
   );
@@ -66,12 +61,13 @@ function LegendItem({ label, fillClass }: { label: string; fillClass: string }):
   );
 }
 
+/** The bars are horizontal so that twelve months and their exact amounts fit a narrow screen. */
 export function PayoutChart({ months }: { months: PayoutMonth[] }): ReactElement | null {
   if (months.length === 0) return null;
   const maxCents = Math.max(...months.map(getTotalCents));
 
   return (
-    <Card className="gap-4">
+    <Card>
       <View className="flex-row flex-wrap items-center gap-3">
         <AppText role="heading" className="grow font-bold">
           By month
@@ -79,11 +75,11 @@ export function PayoutChart({ months }: { months: PayoutMonth[] }): ReactElement
         <LegendItem label="Paid out" fillClass={paidClass} />
         <LegendItem label="To come" fillClass={upcomingClass} />
       </View>
-      <ScrollView {...scrollRegionProps} horizontal contentContainerClassName="grow gap-3">
-        {months.map((payoutMonth) => (
-          <MonthColumn key={payoutMonth.month} payoutMonth={payoutMonth} maxCents={maxCents} />
+      <View className="gap-2">
+        {fillMissingMonths(months).map((payoutMonth) => (
+          <MonthRow key={payoutMonth.month} payoutMonth={payoutMonth} maxCents={maxCents} />
         ))}
-      </ScrollView>
+      </View>
     </Card>
   );
 }

@@ -18,12 +18,14 @@ const tabs = [
 export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactElement {
   const [group, setGroup] = useState<PayoutGroup>('upcoming');
   const query = usePayouts(group);
+  const isVerified = summary.idStatus === 'verified';
 
   const header = (
     <>
-      <IdentityCard summary={summary} />
+      {!isVerified && <IdentityCard summary={summary} />}
       <BalanceCard summary={summary} />
       <PayoutChart months={summary.months} />
+      {isVerified && <IdentityCard summary={summary} />}
       <View className="-mx-4 -mt-2">
         <SegmentedTabs tabs={tabs} value={group} onChange={setGroup} />
       </View>

@@ -1,6 +1,6 @@
 import type { User } from '@semestay/contract/accounts';
 import { useState, type ReactElement } from 'react';
-import { Button, DiscardGuard, ErrorNotice, FormField, Notice, ScrollBody } from '@/components/ui';
+import { DiscardGuard, FormField, Notice, ScrollBody, SubmitButton } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateProfile } from '@/lib/api/me';
@@ -39,15 +39,13 @@ export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): R
   const willResetIdCheck = user.badges.idVerified && name.trim() !== user.name;
 
   const footer = (
-    <>
-      <ErrorNotice error={submitError} />
-      <Button
-        label={submitLabel}
-        isLoading={isSubmitting}
-        isDisabled={uploads.isUploading}
-        onPress={submit}
-      />
-    </>
+    <SubmitButton
+      label={submitLabel}
+      error={submitError}
+      isLoading={isSubmitting}
+      isDisabled={uploads.isUploading}
+      onPress={submit}
+    />
   );
 
   return (

@@ -2,14 +2,7 @@ import { countQuizAnswers, quizTopics, type Quiz } from '@semestay/contract/acco
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  Button,
-  DiscardGuard,
-  ErrorNotice,
-  ProgressBar,
-  ScrollBody,
-} from '@/components/ui';
+import { AppText, DiscardGuard, ProgressBar, ScrollBody, SubmitButton } from '@/components/ui';
 import { updateProfile } from '@/lib/api/me';
 import { QuizQuestion } from './QuizQuestion';
 
@@ -32,10 +25,12 @@ export function QuizForm({ savedQuiz, submitLabel, onSaved }: QuizFormProps): Re
   }
 
   const footer = (
-    <>
-      <ErrorNotice error={save.error} />
-      <Button label={submitLabel} isLoading={save.isPending} onPress={save.mutate} />
-    </>
+    <SubmitButton
+      label={submitLabel}
+      error={save.error}
+      isLoading={save.isPending}
+      onPress={save.mutate}
+    />
   );
 
   return (

@@ -54,7 +54,7 @@ function RoommateDatesField({ control }: RoommateFieldsProps): ReactElement {
   return (
     <DateRangeField
       label="Dates"
-      placeholder="Any time"
+      placeholder="Any dates"
       minDate={today}
       value={
         fromField.value && toField.value
@@ -85,7 +85,7 @@ export function RoommateFields({ control }: RoommateFieldsProps): ReactElement {
       {(switchField.value || hasBudgetError) && (
         <View className="gap-4 border-t border-hairline pb-3 pt-4">
           <AppText variant="label" color="muted" className="px-1 font-regular">
-            All optional. Leave one empty and everyone can still find you.
+            These are optional. People can find you even if you leave them empty.
           </AppText>
           <RoommateCityField control={control} />
           <RoommateDatesField control={control} />

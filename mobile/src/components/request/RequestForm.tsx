@@ -10,18 +10,17 @@ import type { ReactElement } from 'react';
 import { ListingRow } from '@/components/listing/ListingRow';
 import {
   AppText,
-  Button,
   Chip,
   ChipRow,
   DateRangeCalendar,
   describeDateSelection,
   DiscardGuard,
-  ErrorNotice,
   FieldError,
   FormField,
   Notice,
   ScrollBody,
   Section,
+  SubmitButton,
 } from '@/components/ui';
 import { useTeam } from '@/lib/api/teams';
 import { PaymentPreview } from './PaymentPreview';
@@ -74,8 +73,13 @@ export function RequestForm({
         {terms && ` · ${formatMoney(sumAmounts(buildRentSchedule(terms)))} rent`}
       </AppText>
       <FieldError message={dateError} />
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <Button label="Send request" isLoading={isSubmitting} isDisabled={!terms} onPress={submit} />
+      <SubmitButton
+        label="Send request"
+        error={submitError}
+        isLoading={isSubmitting}
+        isDisabled={!terms}
+        onPress={submit}
+      />
     </>
   );
 

@@ -1,6 +1,7 @@
 import type { Listing } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { describeUnavailability } from '@/components/listing/listing-availability';
 import { EmptyState, ScrollBody } from '@/components/ui';
 import { useUserId } from '@/store/session';
 import { RequestForm } from './RequestForm';
@@ -21,12 +22,12 @@ function findRequestBlocker(listing: Listing, userId: string | null): RequestBlo
   }
   if (listing.myBookingId) {
     return {
-      title: 'You have asked to book this place',
+      title: 'You’ve already asked to book this place',
       actionLabel: 'View booking',
       path: `/booking/${listing.myBookingId}`,
     };
   }
-  if (listing.status !== 'active' || !listing.hasBookableDates) {
+  if (describeUnavailability(listing)) {
     return {
       title: 'This place is no longer taking requests',
       actionLabel: 'Find another place',

@@ -5,13 +5,13 @@ import { useController } from 'react-hook-form';
 import { returnToBooking, UnavailableStep } from '@/components/booking/BookingScreen';
 import { PersonRow } from '@/components/booking/PersonRow';
 import {
-  Button,
   DiscardGuard,
-  ErrorNotice,
   FormField,
   Notice,
   QueryState,
   ScrollBody,
+  SkeletonPage,
+  SubmitButton,
 } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useBookingReviews, writeReview } from '@/lib/api/reviews';
@@ -30,10 +30,12 @@ function ReviewFields({ booking }: { booking: Booking }): ReactElement {
   const { isDirty, isSubmitSuccessful } = form.formState;
 
   const footer = (
-    <>
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <Button label="Submit review" isLoading={isSubmitting} onPress={submit} />
-    </>
+    <SubmitButton
+      label="Submit review"
+      error={submitError}
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
   );
 
   return (
@@ -62,7 +64,7 @@ function ReviewFields({ booking }: { booking: Booking }): ReactElement {
 export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
   const query = useBookingReviews(booking.id);
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<SkeletonPage />}>
       {({ canWrite, writtenReview }) =>
         canWrite ? (
           <ReviewFields booking={booking} />

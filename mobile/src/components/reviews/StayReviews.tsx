@@ -23,7 +23,7 @@ export function StayReviews({ booking }: { booking: Booking }): ReactElement | n
     <Section
       title="Reviews"
       description={
-        canWrite ? `How was it with ${name}? You can say until ${closingTime}.` : undefined
+        canWrite ? `How was it with ${name}? Reviews are open until ${closingTime}.` : undefined
       }
     >
       {canWrite && (

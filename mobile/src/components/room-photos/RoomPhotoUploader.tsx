@@ -2,7 +2,7 @@ import { bookingEndpoints, bookingLimits, type ConditionPhase } from '@semestay/
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { PhotoUploadGrid } from '@/components/photos/PhotoUploadGrid';
-import { DiscardGuard, ErrorNotice } from '@/components/ui';
+import { DiscardGuard } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { SendPhotosButton } from './SendPhotosButton';
@@ -28,11 +28,11 @@ export function RoomPhotoUploader({ bookingId, phase }: RoomPhotoUploaderProps):
   return (
     <>
       <PhotoUploadGrid uploads={uploads} />
-      <ErrorNotice error={save.error} />
       {hasPickedPhotos && (
         <SendPhotosButton
           uploads={uploads}
           label="Save to the record"
+          error={save.error}
           isLoading={save.isPending}
           onPress={save.mutate}
         />

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Button, FieldError } from '@/components/ui';
+import { FieldError, SubmitButton } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
 
-interface SendPhotosButtonProps extends ComponentProps<typeof Button> {
+interface SendPhotosButtonProps extends ComponentProps<typeof SubmitButton> {
   uploads: PhotoUploads;
 }
 
@@ -16,7 +16,7 @@ export function SendPhotosButton({
   return (
     <>
       {hasFailed && <FieldError message="Retry or remove the photo that didn’t upload." />}
-      <Button
+      <SubmitButton
         {...buttonProps}
         label={isUploading ? 'Uploading photos…' : label}
         isDisabled={isUploading || hasFailed}

@@ -1,7 +1,8 @@
 import type { UserSummary } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Avatar, Button, Card, ErrorNotice, ListRow, showToast } from '@/components/ui';
+import { View } from 'react-native';
+import { AppText, Avatar, Button, Card, ErrorNotice, showToast } from '@/components/ui';
 import { setBlocked } from '@/lib/api/safety';
 
 export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
@@ -10,21 +11,21 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
     onSuccess: () => showToast(`${user.name} is unblocked.`),
   });
   return (
-    <Card className="gap-0 py-1">
-      <ListRow
-        leading={<Avatar name={user.name} photoUrl={user.photoUrl} />}
-        label={user.name}
-        trailing={
-          <Button
-            label="Unblock"
-            aria-label={`Unblock ${user.name}`}
-            variant="outline"
-            size="small"
-            isLoading={unblock.isPending}
-            onPress={() => unblock.mutate()}
-          />
-        }
-      />
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-end gap-3">
+        <View className="max-w-full grow flex-row items-center gap-3">
+          <Avatar name={user.name} photoUrl={user.photoUrl} />
+          <AppText className="shrink font-medium">{user.name}</AppText>
+        </View>
+        <Button
+          label="Unblock"
+          aria-label={`Unblock ${user.name}`}
+          variant="outline"
+          size="small"
+          isLoading={unblock.isPending}
+          onPress={unblock.mutate}
+        />
+      </View>
       <ErrorNotice error={unblock.error} />
     </Card>
   );

@@ -7,12 +7,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import {
   AppText,
-  Button,
-  ErrorNotice,
   FormField,
   RadioGroup,
   Sheet,
   showToast,
+  SubmitButton,
   type SheetControlProps,
 } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -60,10 +59,12 @@ export function ReportSheet({
   const reason = useController({ control: form.control, name: 'reason' });
 
   const footer = (
-    <>
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <Button label="Send report" isLoading={isSubmitting} onPress={submit} />
-    </>
+    <SubmitButton
+      label="Send report"
+      error={submitError}
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
   );
 
   return (

@@ -11,6 +11,7 @@ import {
   ScrollBody,
   SpringPressable,
 } from '@/components/ui';
+import { useToday } from '@/lib/api/server-info';
 import { useListingFilters } from '@/store/deck-filters';
 import { ChangeBadges } from './ChangeBadges';
 import { listComparisonRows } from './comparison-rows';
@@ -37,6 +38,7 @@ function ColumnHeader({ listing }: { listing: SavedListing }): ReactElement {
 
 export function ComparisonView({ listings }: { listings: SavedListing[] }): ReactElement {
   const filters = useListingFilters();
+  const today = useToday();
 
   if (listings.length === 0) {
     return (
@@ -59,7 +61,7 @@ export function ComparisonView({ listings }: { listings: SavedListing[] }): Reac
             <ColumnHeader key={listing.id} listing={listing} />
           ))}
         </View>
-        {listComparisonRows(filters).map(({ label, formatValue }) => (
+        {listComparisonRows(filters, today).map(({ label, formatValue }) => (
           <View
             key={label}
             role="group"

@@ -1,10 +1,11 @@
-import { formatDateRange } from '@semestay/contract/core';
 import type { SavedListing } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatAvailability } from '@/components/listing/listing-availability';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { Card, Chip, IconButton, SpringPressable } from '@/components/ui';
+import { useToday } from '@/lib/api/server-info';
 import { ChangeBadges } from './ChangeBadges';
 
 interface SavedListingCardProps {
@@ -20,6 +21,7 @@ export function SavedListingCard({
   onToggleSelection,
   onRemove,
 }: SavedListingCardProps): ReactElement {
+  const today = useToday();
   return (
     <Card role="group" aria-label={listing.title}>
       <SpringPressable onPress={() => router.push(`/listing/${listing.id}`)}>
@@ -28,7 +30,7 @@ export function SavedListingCard({
           photoUrl={listing.photos[0]}
           priceCents={listing.priceCents}
           countryCode={listing.countryCode}
-          description={`${listing.city}\n${formatDateRange(listing.availableFrom, listing.availableTo)}`}
+          description={`${listing.city}\n${formatAvailability(listing, today)}`}
         >
           <ChangeBadges listing={listing} />
         </ListingRow>

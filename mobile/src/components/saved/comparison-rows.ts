@@ -1,9 +1,10 @@
-import { formatCalendarDate, formatDateRange } from '@semestay/contract/core';
+import { formatDateRange, type CalendarDate } from '@semestay/contract/core';
 import type { SavedListing } from '@semestay/contract/discovery';
 import { formatListingAmount, roomTypeLabels } from '@semestay/contract/listings';
 import { describeLocation } from '@/components/discovery/listing-wording';
 import { computeTotalRent } from '@/components/discovery/true-cost';
 import { featureFilters } from '@/components/filters/filter-wording';
+import { formatAvailability } from '@/components/listing/listing-availability';
 import type { DeckFilters } from '@/store/deck-filters';
 
 export const MAX_COMPARED_LISTINGS = 3;
@@ -18,13 +19,13 @@ function listTotalRows({ from, to }: DeckFilters): ComparisonRow[] {
   const formatValue = (listing: SavedListing): string => {
     const totalCents = computeTotalRent(listing, { from, to });
     return totalCents === null
-      ? 'Not free then'
+      ? 'Not available'
       : formatListingAmount(totalCents, listing.countryCode);
   };
   return [{ label: `Total rent, ${formatDateRange(from, to)}`, formatValue }];
 }
 
-export function listComparisonRows(filters: DeckFilters): ComparisonRow[] {
+export function listComparisonRows(filters: DeckFilters, today: CalendarDate): ComparisonRow[] {
   const featureRows = featureFilters.map(({ name, label }): ComparisonRow => ({
     label,
     formatValue: (listing) => (listing[name] ? 'Yes' : 'No'),
@@ -42,8 +43,7 @@ export function listComparisonRows(filters: DeckFilters): ComparisonRow[] {
     },
     { label: 'Housemate fit', formatValue: ({ housemateFit }) => String(housemateFit ?? '—') },
     { label: 'Location', formatValue: (listing) => describeLocation(listing, filters.originLabel) },
-    { label: 'Free from', formatValue: ({ availableFrom }) => formatCalendarDate(availableFrom) },
-    { label: 'Free until', formatValue: ({ availableTo }) => formatCalendarDate(availableTo) },
+    { label: 'Available', formatValue: (listing) => formatAvailability(listing, today) },
     { label: 'Room type', formatValue: ({ roomType }) => roomTypeLabels[roomType] },
     {
       label: 'Open spots',

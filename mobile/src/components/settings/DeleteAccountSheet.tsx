@@ -2,14 +2,7 @@ import { accountEndpoints } from '@semestay/contract/accounts';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { PasswordField } from '@/components/auth/PasswordField';
-import {
-  AppText,
-  Button,
-  ErrorNotice,
-  Sheet,
-  showToast,
-  type SheetControlProps,
-} from '@/components/ui';
+import { AppText, Sheet, showToast, SubmitButton, type SheetControlProps } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { deleteAccount } from '@/lib/api/account-settings';
 
@@ -28,14 +21,19 @@ export function DeleteAccountSheet(sheetProps: SheetControlProps): ReactElement 
       {...sheetProps}
       title="Delete your account?"
       footer={
-        <Button label="Delete for good" tone="bad" isLoading={isSubmitting} onPress={submit} />
+        <SubmitButton
+          label="Delete for good"
+          error={submitError}
+          tone="bad"
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <AppText color="muted">This can’t be undone. Enter your password to confirm.</AppText>
       <FormProvider {...form}>
         <PasswordField onSubmitEditing={submit} />
       </FormProvider>
-      <ErrorNotice error={submitError} />
     </Sheet>
   );
 }

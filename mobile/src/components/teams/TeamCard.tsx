@@ -2,7 +2,7 @@ import type { Team } from '@semestay/contract/teams';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { PersonRow } from '@/components/booking/PersonRow';
-import { AppText, Button, Card, ErrorNotice } from '@/components/ui';
+import { AppText, Card, SubmitButton } from '@/components/ui';
 import { acceptTeamInvitation } from '@/lib/api/teams';
 
 const descriptionsByStatus = {
@@ -29,12 +29,12 @@ export function TeamCard({ team, onPress, children }: TeamCardProps): ReactEleme
       {team.status === 'invite_received' && (
         <>
           <AppText variant="label" color="muted" className="font-regular">
-            You’ll see the places you both saved, and either of you can request two spots. Nothing
-            binds you until you sign.
+            You’ll see the places you both saved, and either of you can request two spots. You
+            commit to nothing until you sign.
           </AppText>
-          <ErrorNotice error={acceptance.error} />
-          <Button
+          <SubmitButton
             label="Accept invitation"
+            error={acceptance.error}
             size="small"
             isLoading={acceptance.isPending}
             onPress={acceptance.mutate}

@@ -1,14 +1,10 @@
-import { formatDateRange } from '@semestay/contract/core';
 import { TEAM_SIZE, type TeamListing } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { formatAvailability } from '@/components/listing/listing-availability';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { Badge, Button, Card, ChipRow, SpringPressable } from '@/components/ui';
-
-function describeOpenSpots(spotsOpen: number): string {
-  if (spotsOpen === 0) return 'No spots open';
-  return spotsOpen === 1 ? 'Only 1 spot open' : `${spotsOpen} spots open`;
-}
+import { useToday } from '@/lib/api/server-info';
 
 export function TeamListingCard({
   listing,
@@ -17,6 +13,7 @@ export function TeamListingCard({
   listing: TeamListing;
   teamId: string;
 }): ReactElement {
+  const today = useToday();
   const { id, title, photoUrl, city, countryCode, priceCents, spotsOpen } = listing;
   const hasEnoughSpots = spotsOpen >= TEAM_SIZE;
 
@@ -32,14 +29,11 @@ export function TeamListingCard({
         />
       </SpringPressable>
       <ChipRow>
-        <Badge
-          icon="calendar"
-          label={formatDateRange(listing.availableFrom, listing.availableTo)}
-        />
+        <Badge icon="calendar" label={formatAvailability(listing, today)} />
         <Badge
           icon="people"
           tone={hasEnoughSpots ? 'good' : 'caution'}
-          label={describeOpenSpots(spotsOpen)}
+          label={hasEnoughSpots ? `${spotsOpen} spots open` : 'No room for two'}
         />
       </ChipRow>
       {listing.myBookingId ? (

@@ -5,7 +5,7 @@ import { SearchHeader } from '@/components/discovery/SearchHeader';
 import { ListingFilterSheet } from '@/components/filters/ListingFilterSheet';
 import { TabScreen } from '@/components/ui';
 
-export default function SwipeRoute(): ReactElement {
+export default function SwipeScreen(): ReactElement {
   const [isEditingFilters, setIsEditingFilters] = useState(false);
   const openFilters = (): void => setIsEditingFilters(true);
 

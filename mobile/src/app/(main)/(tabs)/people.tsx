@@ -6,7 +6,7 @@ import { ProfilePromptStrip } from '@/components/people/ProfilePromptStrip';
 import { IconButton, TabScreen } from '@/components/ui';
 import { usePeopleFilters } from '@/store/deck-filters';
 
-export default function PeopleRoute(): ReactElement {
+export default function PeopleScreen(): ReactElement {
   const [isEditingFilters, setIsEditingFilters] = useState(false);
   const filterCount = countPeopleFilters(usePeopleFilters());
   const filterButton = (

@@ -6,7 +6,7 @@ import { QueryState, Screen } from '@/components/ui';
 import { usePublicProfile } from '@/lib/api/people';
 import { useUserId } from '@/store/session';
 
-export default function PersonRoute(): ReactElement {
+export default function PersonScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePublicProfile(id);
   const isOwn = useUserId() === id;

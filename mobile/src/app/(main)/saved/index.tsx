@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SavedListings } from '@/components/saved/SavedListings';
 import { IconButton, Screen } from '@/components/ui';
 
-export default function SavedRoute(): ReactElement {
+export default function SavedScreen(): ReactElement {
   const searchesButton = (
     <IconButton
       icon="notifications-outline"

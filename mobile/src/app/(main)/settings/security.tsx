@@ -1,51 +1,12 @@
-import { contactLabels, formatContact } from '@semestay/contract/accounts';
 import type { ReactElement } from 'react';
 import { AccountQueryState } from '@/components/settings/AccountQueryState';
-import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
-import { LinkRow } from '@/components/settings/LinkRow';
-import { ListGroup, Screen, ScrollBody } from '@/components/ui';
+import { SecurityMenu } from '@/components/settings/SecurityMenu';
+import { Screen } from '@/components/ui';
 
 export default function SecurityScreen(): ReactElement {
   return (
     <Screen title="Security" backHref="/profile">
-      <AccountQueryState>
-        {({ email, phone }) => (
-          <ScrollBody className="gap-5">
-            <ListGroup title="How you sign in">
-              <LinkRow
-                href="/settings/contact/email"
-                icon="mail-outline"
-                tone="note"
-                label={contactLabels.email}
-                description={email ?? 'Not added'}
-              />
-              <LinkRow
-                href="/settings/contact/phone"
-                icon="call-outline"
-                tone="note"
-                label={contactLabels.phone}
-                description={phone ? formatContact(phone) : 'Not added'}
-              />
-              <LinkRow
-                href="/settings/password"
-                icon="key-outline"
-                tone="note"
-                label="Change password"
-              />
-            </ListGroup>
-            <ListGroup title="Your devices and data">
-              <LinkRow
-                href="/settings/devices"
-                icon="phone-portrait-outline"
-                tone="note"
-                label="Devices"
-                description="See where you’re signed in"
-              />
-              <DownloadDataRow />
-            </ListGroup>
-          </ScrollBody>
-        )}
-      </AccountQueryState>
+      <AccountQueryState>{(user) => <SecurityMenu user={user} />}</AccountQueryState>
     </Screen>
   );
 }

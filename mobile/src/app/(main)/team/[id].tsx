@@ -8,7 +8,7 @@ export default function TeamScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTeam(id);
   return (
-    <Screen title="Book together" backHref="/teams">
+    <Screen title="Your team" backHref="/teams">
       <QueryState query={query}>{(team) => <TeamView team={team} />}</QueryState>
     </Screen>
   );

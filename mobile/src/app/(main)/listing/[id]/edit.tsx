@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ExistingListingEditor } from '@/components/listing-editor/ExistingListingEditor';
-import { QueryState, Screen } from '@/components/ui';
+import { QueryState, Screen, SkeletonPage } from '@/components/ui';
 import { useEditableListing } from '@/lib/api/listings';
 import { useUserId } from '@/store/session';
 
@@ -11,7 +11,7 @@ export default function EditListingScreen(): ReactElement {
   const query = useEditableListing(id);
   return (
     <Screen title="Edit listing" backHref="/my-listings">
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonPage />}>
         {(listing) =>
           listing.providerId === userId ? (
             <ExistingListingEditor listing={listing} initialStepName={step} />

@@ -35,7 +35,7 @@ export default function ChangeContactScreen(): ReactElement {
     <CredentialScreen
       icon={contactKind === 'email' ? 'mail-outline' : 'call-outline'}
       title={`New ${contactLabels[contactKind].toLowerCase()}`}
-      description="We’ll send it a code. Nothing changes until you enter that code."
+      description="We’ll send a code there. Nothing changes until you enter it."
       backHref="/settings/security"
       schemaForm={schemaForm}
       submitLabel="Send code"
