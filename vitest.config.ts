@@ -7,6 +7,11 @@ export default defineConfig({
       'dev/**/*.test.ts',
       'test/{adapters,api,faults}/**/*.test.ts',
     ],
+    setupFiles: 'test/support/vitest-setup.ts',
+    // A worker imports the server once, not once for each file.
+    isolate: false,
+    // A fault test opens up to 40 of the 100 connections that PostgreSQL allows by default.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { requireAssertions: true, poll: { timeout: 20_000 } },

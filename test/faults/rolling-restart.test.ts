@@ -10,7 +10,10 @@ import { createUser } from '../support/users';
 const WRITER_COUNT = 8;
 const WRITES_PER_PHASE = 40;
 
-describe.skipIf(!nginxPath)('two processes behind the shipped nginx configuration', () => {
+// nginx is optional on a developer's machine and required in CI.
+const isSkipped = !nginxPath && !process.env.CI;
+
+describe.skipIf(isSkipped)('two processes behind the shipped nginx configuration', () => {
   let server, processes, nginx;
 
   beforeAll(async () => {

@@ -15,6 +15,7 @@ const sitePath = path.join(import.meta.dirname, '../../deploy/nginx/semestay.con
 
 /** Runs the shipped configuration on loopback. Only its ports, TLS and log path are replaced. */
 export async function startNginx(upstreamPorts: number[]) {
+  if (!nginxPath) throw new Error('nginx is not on PATH or in /usr/sbin');
   const directory = await mkdtemp(path.join(tmpdir(), 'semestay-nginx-'));
   const port = await getPort();
   const url = `http://127.0.0.1:${port}`;
