@@ -6,4 +6,3 @@ export * from './quiz';
 export * from './refusals';
 export * from './sessions';
 export * from './user';
-export { normalizePastedText } from '../core';

@@ -12,6 +12,8 @@ interface SessionState {
   userId: string | null;
   hasProfile: boolean;
   onboardedAt: string | null;
+  /** From the latest sign-in. It grants no access, and it outlives sign-out to be sent at the next. */
+  deviceToken: string | null;
   /** A link that was opened before sign-in. */
   pendingHref: string | null;
 }
@@ -30,6 +32,7 @@ export const useSessionStore = create<SessionState>()(
       ...signedOutState,
       isRestored: false,
       onboardedAt: null,
+      deviceToken: null,
       pendingHref: null,
     }),
     {

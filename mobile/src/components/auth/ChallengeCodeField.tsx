@@ -1,4 +1,5 @@
-import { codeRules, normalizePastedText } from '@semestay/contract/accounts';
+import { codeRules } from '@semestay/contract/accounts';
+import { normalizePastedText } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';

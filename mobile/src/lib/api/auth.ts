@@ -4,6 +4,7 @@ import {
   type CodeAnswer,
   type ContactFields,
   type DeviceDetails,
+  type KnownDevice,
   type SignInResult,
 } from '@semestay/contract/accounts';
 import { endSession, startSession, useSessionStore } from '@/store/session';
@@ -14,12 +15,17 @@ import { queryClient } from './query-client';
 
 export type ContactAndPassword = ContactFields & { password: string };
 
+function addDeviceToken<Body>(body: Body): Body & KnownDevice {
+  return { ...body, deviceToken: useSessionStore.getState().deviceToken };
+}
+
 function addDeviceDetails<Body>(body: Body): Body & DeviceDetails {
   const { onboardedAt } = useSessionStore.getState();
-  return { ...body, deviceName: getDeviceName(), onboardedAt };
+  return { ...addDeviceToken(body), deviceName: getDeviceName(), onboardedAt };
 }
 
 async function storeSignInResult(result: SignInResult): Promise<void> {
+  useSessionStore.setState({ deviceToken: result.deviceToken });
   await startSession(result);
   queryClient.setQueryData(meKey, result.user);
 }
@@ -39,11 +45,11 @@ export async function confirmSignUp(answer: CodeAnswer): Promise<void> {
 }
 
 export function resendCode(challengeId: string): Promise<Challenge> {
-  return callEndpoint(accountEndpoints.resendCode, { body: { challengeId } });
+  return callEndpoint(accountEndpoints.resendCode, { body: addDeviceToken({ challengeId }) });
 }
 
-export function requestPasswordReset(body: ContactFields): Promise<Challenge> {
-  return callEndpoint(accountEndpoints.requestPasswordReset, { body });
+export function requestPasswordReset(contact: ContactFields): Promise<Challenge> {
+  return callEndpoint(accountEndpoints.requestPasswordReset, { body: addDeviceToken(contact) });
 }
 
 export async function confirmPasswordReset(
