@@ -24,7 +24,7 @@ CREATE INDEX ON search_digests (last_sent_at) WHERE unsent_listing_ids <> '{}';
 CREATE FUNCTION queue_search_alerts(listing_id uuid, after_user_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM graphile_worker.add_job(
+  PERFORM enqueue_job(
     'send_search_alerts',
     json_build_object('listingId', listing_id, 'afterUserId', after_user_id),
     queue_name => 'search_alerts',

@@ -7,6 +7,9 @@ import type { Settings } from './settings';
 import { UserEventBus } from './workflows/events/user-event-bus';
 import { SessionCache } from './workflows/sessions/session-cache';
 
+/** A PostgreSQL that stays silent for this long counts as an outage. */
+const DATABASE_TIMEOUT_MS = 20_000;
+
 /** Everything a workflow may use. Each workflow takes it as its first argument. */
 export interface Context extends Services {
   settings: Settings;
@@ -20,7 +23,7 @@ export interface Context extends Services {
 export function createContext(settings: Settings, services: Services): Context {
   const logger = createLogger(settings.LOG_LEVEL);
   const database = createDatabase(
-    createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger),
+    createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger, DATABASE_TIMEOUT_MS),
   );
   const notificationListener = new NotificationListener(settings.DATABASE_URL, logger);
   return {

@@ -2,6 +2,9 @@ import pg from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
 import { isUrlServing } from '../../dev/managed-process';
 import { getDevDatabaseUrl } from '../../dev/postgres';
+import { acquireAdvisoryLock } from '../../server/src/database/advisory-lock';
+import { createDatabase, createPool } from '../../server/src/database/database';
+import { isDatabaseOutage } from '../../server/src/database/is-database-outage';
 import { queueSms } from '../../server/src/workflows/delivery/queue-delivery';
 import { createListing } from '../support/listings';
 import { startServerProcess } from '../support/server-process';
@@ -50,6 +53,28 @@ test.each([
   const user = await createUser(server);
   const response = await runDuringOutage(() => user.request(method, path, body));
   expect(response).toMatchObject({ status: 503, body: { reason: 'database_unavailable' } });
+});
+
+test('a statement without an answer times out as an outage, and its connection is dropped', async () => {
+  const database = createDatabase(createPool(server.databaseUrl, 1, server.context.logger, 200));
+  const result = database.runTransaction((transaction) =>
+    transaction.execute('SELECT pg_sleep(60)'),
+  );
+  await expect(result).rejects.toSatisfy(isDatabaseOutage);
+  expect(database.pool.totalCount).toBe(0);
+});
+
+test('both transactions of a deadlock complete', async () => {
+  const heldKeys = new Set();
+  const lockInOrder = (firstKey, secondKey) =>
+    server.database.runTransaction(async (transaction) => {
+      await acquireAdvisoryLock(transaction, firstKey);
+      heldKeys.add(firstKey);
+      await vi.waitUntil(() => heldKeys.has(secondKey), 30_000);
+      await acquireAdvisoryLock(transaction, secondKey);
+      return firstKey;
+    });
+  expect(await Promise.all([lockInOrder('a', 'b'), lockInOrder('b', 'a')])).toEqual(['a', 'b']);
 });
 
 test('jobs resume when one ended during the outage', async () => {

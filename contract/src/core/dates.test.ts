@@ -1,5 +1,9 @@
-import { expect, test, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { addCalendarMonths, formatDateRange, getDateInZone, getStartOfDateInZone } from './dates';
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
 
 test('clamps an added month to its last day', () => {
   expect(addCalendarMonths('2027-01-31', 1)).toBe('2027-02-28');

@@ -5,7 +5,8 @@ const OUTAGE_SQLSTATE = /^(0800.|57P0[1-3]|53300)$/;
 const NETWORK_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /** pg gives its own connection errors no code. */
-const DRIVER_ERROR_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded/;
+const DRIVER_ERROR_MESSAGE =
+  /^Connection terminated|is not queryable$|^timeout exceeded|^Query read timeout/;
 
 /** Whether `error` means that PostgreSQL is unreachable, as opposed to a failed statement. */
 export function isDatabaseOutage(error: unknown): boolean {

@@ -13,11 +13,5 @@ export async function enqueueJob<Payload>(
   jobType: JobType<Payload>,
   payload: Payload,
 ): Promise<void> {
-  // The default key mode runs an UPDATE whose plan, cached while the queue was empty, scans the
-  // whole backlog. This mode only inserts, and a random key is never deduplicated.
-  await database.execute(
-    `SELECT FROM graphile_worker.add_job(
-       $1, $2::json, job_key => gen_random_uuid()::text, job_key_mode => 'unsafe_dedupe')`,
-    [jobType.name, JSON.stringify(payload)],
-  );
+  await database.execute('SELECT enqueue_job($1, $2)', [jobType.name, JSON.stringify(payload)]);
 }

@@ -1,3 +1,4 @@
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Queryable } from '../database/queryable';
 
 export type ChallengePurpose = 'sign_up' | 'password_reset' | 'contact_change' | 'school_email';
@@ -20,7 +21,7 @@ const CHALLENGE_COLUMNS =
 
 /** Serializes the transactions that issue a challenge for `contact`. */
 export async function lockContact(database: Queryable, contact: string): Promise<void> {
-  await database.execute('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [contact]);
+  await acquireAdvisoryLock(database, `contact:${contact}`);
 }
 
 export async function findLatestChallengeTime(

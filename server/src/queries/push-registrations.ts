@@ -37,9 +37,7 @@ export async function insertPushJobs(
   alerts: AddressedAlert[],
 ): Promise<void> {
   await database.execute(
-    `SELECT graphile_worker.add_job(
-       $1, json_build_object('pushId', push_id, 'alert', alert), max_attempts => 5
-     )
+    `SELECT enqueue_job($1, json_build_object('pushId', push_id, 'alert', alert), max_attempts => 5)
      FROM json_to_recordset($2) AS addressed ("userId" uuid, alert json)
      JOIN sessions ON sessions.user_id = "userId"
      JOIN push_registrations ON session_id = sessions.id

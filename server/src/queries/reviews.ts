@@ -1,6 +1,7 @@
 import type { BookingRole } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Review, ReviewInput } from '@semestay/contract/reviews';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 import type { UserSummaryRow } from './user-summary-row';
@@ -41,8 +42,8 @@ export function findReviewedStay(
             stay_ended_at IS NOT NULL AS has_stay_ended, end_date, time_zone,
             (SELECT coalesce(json_agg(json_build_object(
                       'id', reviews.id, 'author', user_summary(author), 'authorRole', author_role,
-                      'rating', rating, 'body', body, 'publishedAt', published_at,
-                      'createdAt', reviews.created_at)), '[]')
+                      'rating', rating, 'body', body, 'publishedAt', format_instant(published_at),
+                      'createdAt', format_instant(reviews.created_at))), '[]')
              FROM reviews JOIN users author ON author.id = author_id
              WHERE booking_id = bookings.id) AS reviews
      FROM bookings
@@ -53,9 +54,7 @@ export function findReviewedStay(
 
 /** Serializes the two parties' writes, so that the second one always sees the first. */
 export async function lockStayReviews(database: Queryable, bookingId: string): Promise<void> {
-  await database.execute(`SELECT pg_advisory_xact_lock(hashtextextended('reviews:' || $1, 0))`, [
-    bookingId,
-  ]);
+  await acquireAdvisoryLock(database, `reviews:${bookingId}`);
 }
 
 export async function insertReview(database: Queryable, review: NewReview): Promise<void> {

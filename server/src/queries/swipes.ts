@@ -1,4 +1,5 @@
 import type { Swipe, SwipeRequest } from '@semestay/contract/discovery';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Transaction } from '../database/database';
 import type { Queryable } from '../database/queryable';
 
@@ -10,9 +11,7 @@ export async function lockSwipePair(
   userId: string,
   targetId: string,
 ): Promise<void> {
-  await transaction.execute('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `swipe:${[userId, targetId].toSorted().join(':')}`,
-  ]);
+  await acquireAdvisoryLock(transaction, `swipe:${[userId, targetId].toSorted().join(':')}`);
 }
 
 export function selectSwipeByClientId(

@@ -10,7 +10,6 @@ export function toReview(context: Context, row: ReviewRow): Review {
     authorRole: row.authorRole,
     rating: row.rating,
     body: row.body,
-    // Inside JSON, PostgreSQL writes a timestamp with the offset of its own time zone.
-    createdAt: new Date(row.createdAt).toISOString(),
+    createdAt: row.createdAt,
   };
 }
