@@ -154,6 +154,18 @@ describe('a photo', () => {
     expect(await fetchStatus(photos[0])).toBe(404);
   });
 
+  test('gets no URL for a declined applicant once its listing is unpublished', async () => {
+    const { path, tenant, listing } = await createBooking(server, {
+      state: 'declined',
+      provider: owner,
+    });
+    await owner.patch(`/listings/${listing.id}`, {
+      status: 'draft',
+      photos: [await uploadPhoto(owner)],
+    });
+    expect((await tenant.get(path)).listing.photoUrl).toBeNull();
+  });
+
   test("cannot be put on someone else's listing", async () => {
     const photos = [await uploadPhoto(owner)];
     await expect(createListing(stranger, { photos })).rejects.toThrow('photo_not_owned');

@@ -1,14 +1,22 @@
 import {
   buildRentSchedule,
   describeBooking,
+  isClosedState,
   sumAmounts,
   type BookingSummary,
 } from '@semestay/contract/bookings';
 import { computeCompatibility } from '@semestay/contract/discovery';
+import { isPublishedStatus } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { BookingSummaryRow } from '../../queries/booking-reads';
 import { buildCoverPhotoUrl } from '../media/photo-urls';
 import { toUserSummary } from '../users/to-user-summary';
+
+/** The photos of an unpublished listing are not shown to a past applicant who never stayed. */
+function isCoverVisible({ listing, role, state, stayEndedAt }: BookingSummaryRow): boolean {
+  const isPastApplicant = role === 'tenant' && isClosedState(state) && stayEndedAt === null;
+  return isPublishedStatus(listing.status) || !isPastApplicant;
+}
 
 export function toBookingSummary(context: Context, row: BookingSummaryRow): BookingSummary {
   const { title, city, coverId, status } = row.listing;
@@ -37,7 +45,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
       id: row.listingId,
       title,
       city,
-      photoUrl: buildCoverPhotoUrl(context, coverId, status),
+      photoUrl: isCoverVisible(row) ? buildCoverPhotoUrl(context, coverId, status) : null,
     },
     pair: row.pair && { ...row.pair, partner: toUserSummary(context, row.pair.partner) },
     hasAgreement: row.hasAgreement,
