@@ -1,9 +1,5 @@
 import { z } from 'zod';
 import { createTextSchema } from '../core';
-import { DISPUTE_WINDOW_HOURS } from './transitions';
-
-/** Shown at Checkout and written into every agreement. */
-export const ESCROW_PROMISE = `The first month and the deposit are held in escrow until the tenant confirms move-in. The tenant can report a problem within ${DISPUTE_WINDOW_HOURS} hours of the start of move-in day. ${DISPUTE_WINDOW_HOURS} hours of silence counts as confirmation.`;
 
 export const SIGNATURE_DISCLOSURE =
   'I agree to sign electronically. My typed name is my signature and binds me as one on paper would. I can save a copy as a PDF, or cancel for free before paying.';

@@ -160,7 +160,7 @@ export const bookingEndpoints = {
   returnDeposit: defineEndpoint({
     ...bookingCommand,
     path: '/bookings/:id/deposit/return',
-    summary: 'Return the deposit, less itemised deductions',
+    summary: 'Return the deposit, less itemized deductions',
     body: depositReturnInputSchema,
   }),
   payDeposit: defineEndpoint({

@@ -9,8 +9,9 @@ export function formatListingAmount(cents: number, countryCode: string): string 
 export function formatOpenSpots({
   spotsOpen,
   spotsTotal,
-}: Pick<Listing, 'spotsOpen' | 'spotsTotal'>): string {
-  if (spotsOpen === 0) return 'No open spots';
+  status,
+}: Pick<Listing, 'spotsOpen' | 'spotsTotal'> & Partial<Pick<Listing, 'status'>>): string {
+  if (spotsOpen === 0) return status === 'active' ? 'Reserved for now' : 'No open spots';
   if (spotsOpen < spotsTotal) return `${spotsOpen} of ${spotsTotal} spots open`;
   return spotsOpen === 1 ? '1 spot open' : `${spotsOpen} spots open`;
 }

@@ -2,7 +2,7 @@ import {
   buildRentSchedule,
   DEDUCTION_REVIEW_DAYS,
   DEPOSIT_RETURN_DAYS,
-  ESCROW_PROMISE,
+  DISPUTE_WINDOW_HOURS,
   getFirstPaymentCents,
   RENT_RETRY_DAYS,
   sumAmounts,
@@ -15,6 +15,8 @@ import type { AgreementSource } from '../../queries/agreements';
 
 type AgreementInput = AgreementTerms & AgreementSource & { timeZone: string };
 type Section = [heading: string, ...paragraphs: string[]];
+
+const ESCROW_PROMISE = `The first month and the deposit are held in escrow until the tenant confirms move-in. The tenant can report a problem within ${DISPUTE_WINDOW_HOURS} hours of the start of move-in day. ${DISPUTE_WINDOW_HOURS} hours of silence counts as confirmation.`;
 
 const landlordConsentStatements: Record<LandlordConsent, string> = {
   owner: 'The provider states that they own the home.',
@@ -51,7 +53,7 @@ function renderDeposit({ depositCents }: AgreementInput): Section {
   return [
     'Deposit',
     `The deposit is ${formatMoney(depositCents)}. It goes to the provider when the escrow is released.`,
-    `Within ${DEPOSIT_RETURN_DAYS} days of the stay's end the provider returns it in the app, less itemised deductions, which the tenant may contest within ${DEDUCTION_REVIEW_DAYS} days. If the provider says nothing, all of it is returned on day ${DEPOSIT_RETURN_DAYS}. The provider authorises Semestay to take the returned amount from this booking's held payouts, or else to charge it to the provider.`,
+    `Within ${DEPOSIT_RETURN_DAYS} days of the stay's end the provider returns it in the app, less itemized deductions, which the tenant may contest within ${DEDUCTION_REVIEW_DAYS} days. If the provider says nothing, all of it is returned on day ${DEPOSIT_RETURN_DAYS}. The provider authorizes Semestay to take the returned amount from this booking's held payouts, or else to charge it to the provider.`,
   ];
 }
 
@@ -72,7 +74,7 @@ export function renderAgreement(input: AgreementInput): string {
     ],
     [
       'Home',
-      `The provider lets one spot (${roomTypeLabels[input.roomType].toLowerCase()}) at ${input.address}.`,
+      `The provider rents out one spot (${roomTypeLabels[input.roomType].toLowerCase()}) at ${input.address}.`,
     ],
     [
       'Dates',
