@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createUserWithPassword, requestCode, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking, setClockToDate } from '../../support/bookings';
@@ -124,7 +125,7 @@ describe('after deletion', () => {
   });
 });
 
-describe('deletion against a simultaneous booking request', () => {
+describe('deletion against a simultaneous request', () => {
   /** Queues both requests, in order, behind a lock on the user's row, then releases it. */
   async function raceRequests(user, sendRequests) {
     const pendingResponses = [];
@@ -164,6 +165,23 @@ describe('deletion against a simultaneous booking request', () => {
   test.each(['tenant', 'provider'])('a booked %s is not deleted', async (role) => {
     const { user, deleteUser, requestBooking } = await prepareRace(role);
     expect(await raceRequests(user, [requestBooking, deleteUser])).toEqual([200, 409]);
+  });
+
+  test.each([
+    [
+      '/swipes',
+      {
+        clientId: randomUUID(),
+        targetType: 'user',
+        targetId: account.friend.id,
+        direction: 'like',
+      },
+    ],
+    ['/saved-searches', { city: 'Ann Arbor, MI' }],
+  ])('POST %s stores nothing for a deleted account', async (path, body) => {
+    const { user, deleteUser } = await prepareRace('tenant');
+    const sendRequest = () => user.request('POST', path, body);
+    expect(await raceRequests(user, [deleteUser, sendRequest])).toEqual([204, 404]);
   });
 });
 

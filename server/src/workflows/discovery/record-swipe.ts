@@ -14,6 +14,7 @@ import {
   selectSwipeByClientId,
 } from '../../queries/swipes';
 import { RefusalError, requireFound } from '../../refusal-error';
+import { preventAccountDeletion } from '../account/lock-account';
 import { createMatch } from './create-match';
 import { toMatch } from './to-match';
 
@@ -68,6 +69,8 @@ export function recordSwipe(
   request: SwipeRequest,
 ): Promise<Swipe> {
   return context.database.runTransaction(async (transaction) => {
+    const userIds = request.targetType === 'user' ? [userId, request.targetId] : [userId];
+    await preventAccountDeletion(transaction, userIds);
     // Without the lock, two simultaneous likes would each miss the other and make no match.
     await lockSwipePair(transaction, userId, request.targetId);
     const swipe =

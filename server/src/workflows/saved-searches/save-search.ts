@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import { countSavedSearches, upsertSavedSearch } from '../../queries/saved-searches';
 import { lockSearchDigest } from '../../queries/search-digests';
 import { RefusalError } from '../../refusal-error';
+import { preventAccountDeletion } from '../account/lock-account';
 import { resolveCity } from '../places/resolve-city';
 
 export async function saveSearch(
@@ -17,6 +18,7 @@ export async function saveSearch(
 ): Promise<SavedSearch> {
   const city = await resolveCity(context.database, filters.city);
   return context.database.runTransaction(async (transaction) => {
+    await preventAccountDeletion(transaction, [userId]);
     // The lock keeps simultaneous saves from passing the limit together.
     await lockSearchDigest(transaction, userId);
     const savedSearch = await upsertSavedSearch(transaction, {
