@@ -17,6 +17,7 @@ CREATE TABLE swipes (
 );
 CREATE INDEX saved_listings ON swipes (user_id, created_at DESC, target_id DESC)
   INCLUDE (price_cents) WHERE target_type = 'listing' AND direction = 'like';
+CREATE INDEX swiped_people ON swipes (user_id) INCLUDE (target_id) WHERE target_type = 'user';
 
 -- Swipes that were undone or replaced, kept so that a repeated client_id cannot restore one.
 CREATE TABLE retracted_swipes (

@@ -65,7 +65,8 @@ CREATE TABLE listing_cards (
   cover_photo_id uuid,
   -- The people who will live there and have completed the quiz, or NULL when there are none.
   housemate_ids uuid[],
-  housemate_quizzes bit(32)[],
+  -- Their encoded quizzes, concatenated.
+  housemate_quizzes varbit,
   -- The fields of ListingCard that are the same for every viewer: JSON without its outer braces.
   json_members text NOT NULL
 );
@@ -116,7 +117,8 @@ BEGIN
     AS cover (photo_id, placeholder) ON listing.status <> 'archived',
   CAST(extract(epoch FROM coalesce(published_at, listing.created_at)) * 1000 AS bigint) published_ms,
   LATERAL (
-    SELECT array_agg(housemate.id) AS ids, array_agg(encode_quiz(housemate.quiz)) AS quizzes
+    SELECT array_agg(housemate.id) AS ids,
+      string_agg(encode_quiz(housemate.quiz)::text, '')::varbit AS quizzes
     FROM users housemate
     WHERE encode_quiz(housemate.quiz) IS NOT NULL AND housemate.id = ANY (ARRAY(
       SELECT listing.provider_id WHERE listing.provider_lives_here

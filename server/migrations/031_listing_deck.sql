@@ -50,18 +50,12 @@ $$;
 
 -- The viewer's mean compatibility with the other housemates. It mirrors computeCompatibility.
 CREATE FUNCTION score_housemates(
-  housemate_ids uuid[], housemate_quizzes bit(32)[], viewer_id uuid, viewer_quiz bit(32)
-) RETURNS integer LANGUAGE plpgsql IMMUTABLE STRICT AS $$
-DECLARE
-  answer_count CONSTANT integer := 8 * cardinality(array_remove(housemate_ids, viewer_id));
-  total_difference bigint := 0;
-  housemate_quiz bit(32);
-BEGIN
-  FOREACH housemate_quiz IN ARRAY housemate_quizzes LOOP
-    total_difference := total_difference + bit_count(housemate_quiz # viewer_quiz);
-  END LOOP;
-  RETURN round(100 - 25.0 * total_difference / nullif(answer_count, 0));
-END $$;
+  housemate_ids uuid[], housemate_quizzes varbit, viewer_id uuid, viewer_quiz bit(32)
+) RETURNS integer LANGUAGE sql STABLE RETURN round(
+  100 - 25.0
+    * bit_count(housemate_quizzes # repeat(viewer_quiz::text, cardinality(housemate_ids))::varbit)
+    / nullif(8 * cardinality(array_remove(housemate_ids, viewer_id)), 0)
+);
 
 CREATE FUNCTION get_housemate_fit(scored_listing_id uuid, viewer_id uuid) RETURNS integer
 LANGUAGE plpgsql STABLE AS $$

@@ -1,33 +1,25 @@
--- The first five answers. Two quizzes are at least as far apart as their prefixes.
-CREATE FUNCTION get_quiz_prefix(quiz smallint[]) RETURNS integer LANGUAGE sql IMMUTABLE RETURN
-  encode_quiz(quiz)::bit(20)::integer;
+-- The first four answers of an encoded quiz, and the last four.
+CREATE FUNCTION get_first_half(quiz_bits bit(32)) RETURNS integer LANGUAGE sql IMMUTABLE RETURN
+  substring(quiz_bits FOR 16)::integer;
+CREATE FUNCTION get_second_half(quiz_bits bit(32)) RETURNS integer LANGUAGE sql IMMUTABLE RETURN
+  substring(quiz_bits FROM 17)::integer;
 
-CREATE TABLE quiz_prefixes AS
-  SELECT get_quiz_prefix(ARRAY[a, b, c, d, e, 1, 1, 1]::smallint[]) AS prefix
-  FROM generate_series(1, 5) a, generate_series(1, 5) b, generate_series(1, 5) c,
-    generate_series(1, 5) d, generate_series(1, 5) e;
-
--- For each prefix in use, the prefixes within a radius of it. Everyone whose whole quiz is within
--- that radius has one of them, so the best matches are found without reading anyone else.
-CREATE TABLE quiz_neighborhoods (
-  prefix integer NOT NULL,
-  radius integer NOT NULL,
-  nearby_prefixes integer[] NOT NULL,
-  PRIMARY KEY (prefix, radius)
-);
-
-CREATE FUNCTION ensure_quiz_neighborhoods(center_prefix integer) RETURNS void
-LANGUAGE plpgsql STRICT AS $$
-BEGIN
-  IF EXISTS (SELECT FROM quiz_neighborhoods WHERE prefix = center_prefix) THEN RETURN; END IF;
-  INSERT INTO quiz_neighborhoods
-  SELECT center_prefix, radius, array_agg(prefix ORDER BY prefix)
-  FROM generate_series(2, 6) radius
-  JOIN quiz_prefixes ON bit_count((prefix # center_prefix)::bit(20)) <= radius
-  GROUP BY radius
-  ORDER BY radius
-  ON CONFLICT DO NOTHING;
-END $$;
+-- When two quizzes are within a radius of each other, their first or their second halves are within
+-- half of that radius. So the best matches are found by probing only these nearby halves.
+-- The last radius is the greatest possible distance.
+CREATE TABLE quiz_neighborhoods AS
+  WITH halves AS (
+    SELECT get_first_half(encode_quiz(ARRAY[a, b, c, d, 1, 1, 1, 1]::smallint[])) AS half
+    FROM generate_series(1, 5) a, generate_series(1, 5) b,
+      generate_series(1, 5) c, generate_series(1, 5) d
+  )
+  SELECT half, radius, ARRAY(
+    SELECT other.half FROM halves other
+    WHERE bit_count((other.half # center.half)::bit(16)) <= radius / 2
+    ORDER BY 1
+  ) AS nearby_halves
+  FROM halves center, unnest(ARRAY[3, 5, 7, 9, 13, 32]) radius;
+ALTER TABLE quiz_neighborhoods ADD PRIMARY KEY (half, radius);
 
 -- The fields of PersonCard that are the same for every viewer, apart from the photo's URL.
 CREATE FUNCTION render_person_card(person users) RETURNS text LANGUAGE plpgsql STABLE AS $$
@@ -47,7 +39,8 @@ END $$;
 CREATE TABLE roommate_seekers (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   area_id integer NOT NULL,
-  quiz_prefix integer,
+  first_half integer,
+  second_half integer,
   available_from date,
   available_to date,
   budget_cents integer,
@@ -58,23 +51,24 @@ CREATE TABLE roommate_seekers (
   card_json text NOT NULL,
   PRIMARY KEY (area_id, user_id)
 );
-CREATE INDEX roommate_seekers_by_quiz ON roommate_seekers (area_id, quiz_prefix)
-  INCLUDE (user_id, available_from, available_to, budget_cents, is_verified, quiz_bits);
+CREATE INDEX roommate_seekers_by_first_half ON roommate_seekers (first_half, area_id)
+  INCLUDE (user_id, quiz_bits, is_verified, budget_cents, available_from, available_to);
+CREATE INDEX roommate_seekers_by_second_half ON roommate_seekers (second_half, area_id)
+  INCLUDE (user_id, quiz_bits, is_verified, budget_cents, available_from, available_to);
 
 CREATE FUNCTION index_roommate_seeker() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  PERFORM ensure_quiz_neighborhoods(get_quiz_prefix(NEW.quiz));
   IF TG_OP = 'UPDATE' THEN
     DELETE FROM roommate_seekers
     WHERE area_id IN (-1, coalesce(OLD.roommate_city_id, 0)) AND user_id = OLD.id;
   END IF;
   IF NEW.looking_for_roommates AND NEW.suspended_at IS NULL AND NEW.deleted_at IS NULL THEN
     INSERT INTO roommate_seekers
-    SELECT NEW.id, area_id, get_quiz_prefix(NEW.quiz), NEW.roommate_from, NEW.roommate_to,
-      NEW.roommate_budget_cents, is_verified_user(NEW), encode_quiz(NEW.quiz), to_json(NEW.quiz),
-      NEW.photo_id, card_json
-    FROM render_person_card(NEW) card_json,
+    SELECT NEW.id, area_id, get_first_half(quiz_bits), get_second_half(quiz_bits),
+      NEW.roommate_from, NEW.roommate_to, NEW.roommate_budget_cents, is_verified_user(NEW),
+      quiz_bits, to_json(NEW.quiz), NEW.photo_id, card_json
+    FROM render_person_card(NEW) card_json, encode_quiz(NEW.quiz) quiz_bits,
       unnest(ARRAY[-1, coalesce(NEW.roommate_city_id, 0)]) area_id;
   END IF;
   RETURN NULL;

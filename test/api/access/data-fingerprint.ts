@@ -6,7 +6,6 @@ const IGNORED_TABLES = [
   'cities',
   'city_names',
   'zip_codes',
-  'quiz_prefixes',
   'quiz_neighborhoods',
   'rate_limits',
   'challenges',
