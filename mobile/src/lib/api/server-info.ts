@@ -1,7 +1,12 @@
-import { getDateInZone, type CalendarDate, type EndpointResponse } from '@semestay/contract/core';
+import type { CalendarDate, EndpointResponse } from '@semestay/contract/core';
 import { operationsEndpoints } from '@semestay/contract/operations';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import { formatDateInZone } from '../format-instant';
 import { callEndpoint } from './client';
+
+/** Cards and rows read the clock, and each of them would otherwise send a request as it mounts. */
+const CLOCK_STALE_TIME_MS = 10_000;
 
 interface ServerInfo extends EndpointResponse<typeof operationsEndpoints.getServerInfo> {
   /** The server's clock minus the device's. */
@@ -13,21 +18,27 @@ async function fetchServerInfo(): Promise<ServerInfo> {
   return { ...serverInfo, clockOffsetMs: Date.parse(serverInfo.now) - Date.now() };
 }
 
+export const serverInfoQuery = queryOptions({
+  queryKey: ['server-info'],
+  queryFn: fetchServerInfo,
+});
+
 export function useServerInfo(): UseQueryResult<ServerInfo> {
-  return useQuery({ queryKey: ['server-info'], queryFn: fetchServerInfo });
+  return useQuery(serverInfoQuery);
 }
 
 /** The server's time at this render; the device's until the server has answered once. */
 export function useServerNow(): Date {
-  const clockOffsetMs = useServerInfo().data?.clockOffsetMs ?? 0;
-  return new Date(Date.now() + clockOffsetMs);
+  const { data } = useQuery({ ...serverInfoQuery, staleTime: CLOCK_STALE_TIME_MS });
+  return new Date(Date.now() + (data?.clockOffsetMs ?? 0));
 }
 
 export function getDeviceTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** Today's date in `timeZone`, by the server's clock. */
-export function useToday(timeZone = getDeviceTimeZone()): CalendarDate {
-  return getDateInZone(useServerNow(), timeZone);
+/** Today's date in `timeZone` or else in the device's zone, by the server's clock. */
+export function useToday(timeZone?: string): CalendarDate {
+  const now = useServerNow();
+  return timeZone ? formatDateInZone(now, timeZone) : format(now, 'yyyy-MM-dd');
 }

@@ -15,6 +15,7 @@ import { cacheMessage, cacheReadMark } from '../api/messages';
 import { payoutKeys } from '../api/payouts';
 import { peopleKeys } from '../api/people';
 import { scheduleRefresh } from '../api/refresh-queries';
+import { serverInfoQuery } from '../api/server-info';
 import { teamKeys } from '../api/teams';
 import { loadThread, threadKeys } from '../api/threads';
 
@@ -29,7 +30,13 @@ const queryKeysByCategory: Record<AlertCategory, QueryKey[]> = {
 
 /** Refetches everything that an event could have changed while none was received. */
 export function catchUpQueries(): void {
-  scheduleRefresh(threadKeys.all, alertKeys.all, teamKeys.all, ...queryKeysByCategory.booking);
+  scheduleRefresh(
+    serverInfoQuery.queryKey,
+    threadKeys.all,
+    alertKeys.all,
+    teamKeys.all,
+    ...queryKeysByCategory.booking,
+  );
 }
 
 /** A banner whose details cannot be loaded is skipped: the badges still show its event. */
