@@ -11,6 +11,7 @@ import {
 } from '../../queries/identity-checks';
 import { notifyUser } from '../alerts/notify-user';
 import { advanceBookingToNow } from '../booking-steps/advance-booking';
+import { withVendorTimeout } from '../with-vendor-timeout';
 
 const POLL_INTERVAL_MINUTES = 1;
 
@@ -34,12 +35,12 @@ export async function pollIdentityCheck(
 ): Promise<void> {
   const { database, logger } = context;
   const { userId, checkId } = check;
-  const status = await verifier
-    .getCheckStatus(checkId)
-    .catch((error: unknown): IdentityCheckStatus => {
+  const status = await withVendorTimeout(verifier.getCheckStatus(checkId)).catch(
+    (error: unknown): IdentityCheckStatus => {
       logger.warn({ err: error, checkId }, 'Identity verifier gave no status');
       return 'pending';
-    });
+    },
+  );
   if (status === 'pending') {
     await postponeIdentityCheck(database, userId, getNextPollTime(context));
     return;

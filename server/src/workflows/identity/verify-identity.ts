@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { IdentityVerifier } from '../../ports/identity-verifier';
 import { insertIdentityCheck, selectIdentity } from '../../queries/identity-checks';
 import { RefusalError } from '../../refusal-error';
+import { withVendorTimeout } from '../with-vendor-timeout';
 import { getNextPollTime, pollIdentityCheck } from './poll-identity-check';
 
 function requireVerifier(context: Context): IdentityVerifier {
@@ -19,10 +20,12 @@ export async function startIdentityCheck(
   const { name, status } = await selectIdentity(context.database, userId);
   if (status === 'pending' || status === 'verified') return { status };
 
-  const { checkId } = await verifier.startCheck({ userId, name }).catch((error: unknown) => {
-    context.logger.warn({ err: error, userId }, 'Identity verifier did not start a check');
-    throw new RefusalError(bookingRefusals.identityUnavailable);
-  });
+  const { checkId } = await withVendorTimeout(verifier.startCheck({ userId, name })).catch(
+    (error: unknown) => {
+      context.logger.warn({ err: error, userId }, 'Identity verifier did not start a check');
+      throw new RefusalError(bookingRefusals.identityUnavailable);
+    },
+  );
   await insertIdentityCheck(context.database, { userId, checkId }, name, getNextPollTime(context));
   return { status: 'pending' };
 }
