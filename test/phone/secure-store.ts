@@ -1,9 +1,7 @@
 /** What the keychain or keystore holds. */
 export const secureStoreItems = new Map<string, string>();
 
-export async function getItemAsync(key: string) {
-  return secureStoreItems.get(key) ?? null;
-}
+export const getItemAsync = jest.fn(async (key: string) => secureStoreItems.get(key) ?? null);
 
 export async function setItemAsync(key: string, value: string) {
   secureStoreItems.set(key, value);

@@ -5,9 +5,11 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import * as Linking from 'expo-linking';
 import { Modal } from 'react-native';
 import { httpClient } from '@/lib/api/client';
+import { meKey, updateProfile } from '@/lib/api/me';
+import { queryClient } from '@/lib/api/query-client';
 import { endSession, startSession } from '@/store/session';
-import { apiMock, renderApp, TOKEN, USER_ID } from './render-app';
-import { secureStoreItems } from './secure-store';
+import { apiMock, renderApp, setAppState, TOKEN, USER_ID } from './render-app';
+import { getItemAsync, secureStoreItems } from './secure-store';
 
 const signIn = (token = TOKEN) =>
   act(() => startSession({ token, user: { id: USER_ID, name: 'Sam' } }));
@@ -39,6 +41,16 @@ describe('the secure store', () => {
     expect(await AsyncStorage.getItem('semestay.query-cache')).toBeNull();
   });
 
+  test("a token that cannot be decrypted signs out and drops the account's data", async () => {
+    getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+    await AsyncStorage.setItem('semestay.query-cache', '{}');
+
+    await renderApp('/inbox');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('semestay.query-cache')).toBeNull();
+  });
+
   test('a 401 signs out and deletes the token', async () => {
     apiMock.onGet('/threads').reply(401, coreRefusals.unauthorized);
     await renderApp('/inbox');
@@ -63,18 +75,50 @@ describe('the secure store', () => {
   });
 });
 
-test.each(['semestay://settings/appearance', 'https://semestay.test/app/settings/appearance'])(
-  '%s opened while signed out opens after sign-in',
-  async (url) => {
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
-    await renderApp('/settings/appearance', { session: 'signedOut' });
-    await screen.findByRole('button', { name: 'Sign in' });
+describe('a late response to an ended session', () => {
+  let receiveResponse;
 
-    await signIn();
+  beforeEach(async () => {
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    apiMock.onPatch('/me').reply(() => response);
+    await renderApp('/settings/appearance');
+    const request = updateProfile({ bio: 'Private' });
+    await act(endSession);
+    receiveResponse = () => {
+      sendResponse([200, { id: USER_ID, bio: 'Private' }]);
+      return act(() => Promise.allSettled([request]));
+    };
+  });
 
-    expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
-  },
-);
+  test('is dropped from the cache at the next sign-in', async () => {
+    await receiveResponse();
+    await signIn('newer-token');
+
+    expect(queryClient.getQueryData(meKey)).toBeUndefined();
+  });
+
+  test('is not cached after the next sign-in', async () => {
+    await signIn('newer-token');
+    await receiveResponse();
+
+    expect(queryClient.getQueryData(meKey)).toBeUndefined();
+  });
+});
+
+test.each([
+  'exp://192.168.1.20:8081/--/settings/appearance',
+  'semestay://settings/appearance',
+  'https://semestay.test/app/settings/appearance',
+])('%s opened while signed out opens after sign-in', async (url) => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+  await renderApp('/settings/appearance', { session: 'signedOut' });
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  await signIn();
+
+  expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
+});
 
 test('reachability is checked against our own server', async () => {
   await renderApp('/sign-in', { session: 'signedOut' });
@@ -82,6 +126,15 @@ test('reachability is checked against our own server', async () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({ reachabilityUrl: 'https://api.semestay.test/health' }),
   );
+});
+
+test('reachability is checked again on return to the foreground', async () => {
+  await renderApp('/sign-in', { session: 'signedOut' });
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('the system back button closes a sheet and stays on the screen', async () => {

@@ -18,9 +18,11 @@ export function monitorConnectivity(apiUrl: string): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      setFocused(appState === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      setFocused(appState === 'active');
+      // iOS reports no network change that happened in the background.
+      if (appState === 'active') recheckConnectivity();
+    });
     return () => subscription.remove();
   });
 }

@@ -35,8 +35,10 @@ function parseRecord(text: string | null): OutboxItem[] {
 export async function readStoredItems(userId: string): Promise<OutboxItem[]> {
   const keys = await AsyncStorage.getAllKeys();
   const userKeys = keys.filter((key) => key.startsWith(buildKey(userId)));
-  const records = await Promise.all(userKeys.map((key) => AsyncStorage.getItem(key)));
-  return records.flatMap(parseRecord).sort((first, second) => first.position - second.position);
+  const records = await AsyncStorage.multiGet(userKeys);
+  return records
+    .flatMap(([, text]) => parseRecord(text))
+    .sort((first, second) => first.position - second.position);
 }
 
 export function writeStoredItem(userId: string, item: OutboxItem): Promise<void> {

@@ -3,14 +3,18 @@ import { Platform } from 'react-native';
 
 const TOKEN_KEY = 'semestay.token';
 
+/** Readable while the iPhone is locked, and never restored to another device. */
+const storeOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export async function readToken(): Promise<string | null> {
   if (Platform.OS === 'web') return localStorage.getItem(TOKEN_KEY);
-  return SecureStore.getItemAsync(TOKEN_KEY);
+  // Android rejects when its keystore can no longer decrypt the token, which is then lost.
+  return SecureStore.getItemAsync(TOKEN_KEY).catch(() => null);
 }
 
 export async function writeToken(token: string): Promise<void> {
   if (Platform.OS === 'web') localStorage.setItem(TOKEN_KEY, token);
-  else await SecureStore.setItemAsync(TOKEN_KEY, token);
+  else await SecureStore.setItemAsync(TOKEN_KEY, token, storeOptions);
 }
 
 export async function deleteToken(): Promise<void> {

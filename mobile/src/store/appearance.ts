@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import type { ColorScheme } from '@/theme/tokens';
+import { createPersistOptions } from './persist-options';
 
 export type Appearance = ColorScheme | 'system';
 
@@ -10,12 +10,10 @@ interface AppearanceState {
 }
 
 export const useAppearanceStore = create<AppearanceState>()(
-  persist((): AppearanceState => ({ appearance: 'system' }), {
-    name: 'semestay.appearance',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): AppearanceState => ({ appearance: 'system' }),
+    createPersistOptions({ name: 'semestay.appearance', version: 1 }),
+  ),
 );
 
 export function setAppearance(appearance: Appearance): void {

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ListingFilters, PeopleFilters } from '@semestay/contract/discovery';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { createPersistOptions } from './persist-options';
 import { addSignOutListener } from './session';
 
 export interface DeckFilters extends ListingFilters {
@@ -17,12 +17,7 @@ interface DeckFiltersState {
 const initialState: DeckFiltersState = { listingFilters: {}, peopleFilters: {} };
 
 export const useDeckFiltersStore = create<DeckFiltersState>()(
-  persist(() => initialState, {
-    name: 'semestay.deck-filters',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => initialState, createPersistOptions({ name: 'semestay.deck-filters', version: 1 })),
 );
 
 addSignOutListener(() => useDeckFiltersStore.setState(initialState));

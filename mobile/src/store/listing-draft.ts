@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import type { ListingFormValues } from '@/components/listing-editor/listing-form';
+import { createPersistOptions } from './persist-options';
 import { addSignOutListener } from './session';
 
 /** A new listing that has not reached the server yet. */
@@ -14,12 +14,10 @@ export interface ListingDraft {
 }
 
 export const useListingDraftStore = create<{ draft: ListingDraft | null }>()(
-  persist((): { draft: ListingDraft | null } => ({ draft: null }), {
-    name: 'semestay.listing-draft',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): { draft: ListingDraft | null } => ({ draft: null }),
+    createPersistOptions({ name: 'semestay.listing-draft', version: 1 }),
+  ),
 );
 
 export function saveListingDraft(draft: ListingDraft): void {

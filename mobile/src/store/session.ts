@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { clearQueryCache, restoreQueryCache } from '@/lib/api/query-client';
 import { deleteToken, readToken, writeToken } from '@/lib/token-storage';
+import { createPersistOptions } from './persist-options';
 
 type SessionStatus = 'loading' | 'onboarding' | 'signedOut' | 'needsProfile' | 'signedIn';
 
@@ -35,13 +35,11 @@ export const useSessionStore = create<SessionState>()(
       deviceToken: null,
       pendingHref: null,
     }),
-    {
+    createPersistOptions({
       name: 'semestay.session',
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
       partialize: ({ token, isRestored, ...persistedState }) => persistedState,
-      skipHydration: true,
-    },
+    }),
   ),
 );
 

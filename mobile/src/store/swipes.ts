@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SwipeRequest } from '@semestay/contract/discovery';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { enqueueAction, useOutboxStore, type OutboxItem } from './outbox';
+import { createPersistOptions } from './persist-options';
 import { addSignOutListener } from './session';
 
 /** Several times the number of cards that the cached decks can hold. */
@@ -15,12 +15,10 @@ interface SwipesState {
 }
 
 export const useSwipesStore = create<SwipesState>()(
-  persist((): SwipesState => ({ swipedIds: [] }), {
-    name: 'semestay.swipes',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): SwipesState => ({ swipedIds: [] }),
+    createPersistOptions({ name: 'semestay.swipes', version: 1 }),
+  ),
 );
 
 addSignOutListener(() => useSwipesStore.setState({ swipedIds: [] }));

@@ -7,7 +7,7 @@ import {
   type EndpointResponse,
 } from '@semestay/contract/core';
 import { onlineManager } from '@tanstack/react-query';
-import axios, { type AxiosError } from 'axios';
+import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { endSession, useSessionStore } from '@/store/session';
 import { recheckConnectivity } from '../connectivity';
 import { ApiError, unreachableRefusal } from './errors';
@@ -20,6 +20,14 @@ export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 function getAuthorizationHeader(): string | null {
   const { token } = useSessionStore.getState();
   return token && `Bearer ${token}`;
+}
+
+/** Keeps a late response to an earlier session out of the current account's cache. */
+function assertCurrentSession(response: AxiosResponse): AxiosResponse {
+  const sentHeader = response.config.headers.Authorization;
+  const currentHeader = getAuthorizationHeader();
+  if (sentHeader && currentHeader && sentHeader !== currentHeader) throw new axios.CanceledError();
+  return response;
 }
 
 async function throwApiError(error: AxiosError): Promise<never> {
@@ -46,7 +54,7 @@ httpClient.interceptors.request.use(
   // Reads the token in the caller's tick, so a request never leaves as a later account.
   { synchronous: true },
 );
-httpClient.interceptors.response.use(null, throwApiError);
+httpClient.interceptors.response.use(assertCurrentSession, throwApiError);
 
 interface EndpointRequest<E extends Endpoint> {
   params?: EndpointParams<E>;

@@ -4,10 +4,10 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { isTransientError } from './errors';
+import { serializeQueryCache } from './serialize-query-cache';
 
 /** Increment when the shape of a cached response changes; older caches are then discarded. */
 const CACHE_VERSION = 1;
@@ -28,7 +28,7 @@ export const queryClient = new QueryClient({
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'semestay.query-cache',
-  retry: removeOldestQuery,
+  serialize: serializeQueryCache,
 });
 
 let stopPersisting: (() => void) | undefined;
@@ -43,6 +43,8 @@ function shouldDehydrateQuery({ state, meta }: Query): boolean {
 export async function restoreQueryCache(userId: string): Promise<void> {
   const options = { queryClient, persister, buster: `${CACHE_VERSION}:${userId}` };
   stopPersisting?.();
+  // A response that arrived after sign-out may have cached the previous account's data.
+  queryClient.clear();
   await persistQueryClientRestore({ ...options, maxAge: CACHE_MAX_AGE_MS }).catch(() => {
     // The library has deleted the unreadable cache; queries refetch.
   });
