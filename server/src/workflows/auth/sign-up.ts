@@ -13,7 +13,7 @@ import { insertUser } from '../../queries/users';
 import { createFieldRefusal } from '../../refusal-error';
 import { checkCode, redeemChallenge } from '../challenges/check-code';
 import { issueChallenge } from '../challenges/issue-challenge';
-import { hashNewPassword } from '../passwords/password-hashing';
+import { assertUncommonPassword } from '../passwords/password-hashing';
 import { openSession } from './open-session';
 
 export async function requestSignUp(
@@ -22,8 +22,9 @@ export async function requestSignUp(
   ipAddress: string,
 ): Promise<Challenge> {
   const contact = getContact(request);
-  const passwordHash = await hashNewPassword(request.password);
-  return issueChallenge(context, { purpose: 'sign_up', contact, passwordHash }, ipAddress);
+  const { password } = request;
+  assertUncommonPassword(password);
+  return issueChallenge(context, { purpose: 'sign_up', contact, password }, ipAddress);
 }
 
 export async function confirmSignUp(

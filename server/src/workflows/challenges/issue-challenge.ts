@@ -19,6 +19,7 @@ import {
 import { findCredentialsByContact } from '../../queries/credentials';
 import { RefusalError } from '../../refusal-error';
 import { queueContactMessage } from '../delivery/queue-contact-message';
+import { hashNewPassword } from '../passwords/password-hashing';
 import { getAccountCodeLimit, getCodeRequestLimits } from '../rate-limits/attempt-limits';
 import { releaseAttempt, reserveAttempt } from '../rate-limits/attempts';
 import { isDeviceTokenValid } from '../rate-limits/device-tokens';
@@ -30,7 +31,8 @@ interface ChallengeRequest extends KnownDevice {
   contact: string;
   /** The signed-in user who requests the code. */
   callerId?: string | null;
-  /** The password that a sign-up sets. */
+  /** The password that a sign-up sets. A resent code passes `passwordHash` instead. */
+  password?: string;
   passwordHash?: string | null;
 }
 
@@ -112,8 +114,12 @@ export async function issueChallenge(
 
   await reserveAttempt(context, limits);
   try {
+    // Hashing is costly, so it follows the rate limit.
+    const passwordHash = request.password
+      ? await hashNewPassword(request.password)
+      : request.passwordHash;
     return await context.database.runTransaction((transaction) =>
-      createChallenge(context, transaction, request),
+      createChallenge(context, transaction, { ...request, passwordHash }),
     );
   } catch (error) {
     await releaseAttempt(context, limits);
