@@ -50,6 +50,14 @@ async function switchOnDevicePosition(permission) {
   fireEvent.press(await screen.findByText('I’m at the place now'));
 }
 
+function mockManipulator(width, height) {
+  const saveAsync = async ({ format }) => ({ uri: `file:///scaled.${format}` });
+  const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync }) };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(width, height));
+  return context;
+}
+
 test('denied photo access is explained, with a link to Settings', async () => {
   const openSettings = jest.spyOn(require('expo-linking'), 'openSettings');
   await pressAddPhotos({ granted: false });
@@ -76,14 +84,18 @@ test('a picked HEIC photo is uploaded as a compressed JPEG', async () => {
 });
 
 test('Expo Go, which lacks the compressor, scales a photo with the image manipulator', async () => {
-  const saveAsync = async ({ format }) => ({ uri: `file:///scaled.${format}` });
-  const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync }) };
+  const context = mockManipulator(3000, 4000);
   isRunningInExpoGo.mockReturnValueOnce(true);
-  ImageManipulator.manipulate.mockReturnValue(context);
-  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(3000, 4000));
 
   expect(await compressPhoto('file:///picked.heic')).toBe('file:///scaled.jpeg');
   expect(context.resize).toHaveBeenCalledWith({ height: 1600 });
+});
+
+test('a small HEIC photo that the compressor returns unchanged is converted', async () => {
+  mockManipulator(800, 600);
+  ImageCompressor.compress.mockResolvedValueOnce('file:///picked.heic');
+
+  expect(await compressPhoto('file:///picked.heic')).toBe('file:///scaled.jpeg');
 });
 
 test('denied location access is explained and leaves the switch off', async () => {

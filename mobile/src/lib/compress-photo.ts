@@ -5,6 +5,10 @@ import { Image, Platform } from 'react-native';
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
 
+function getFileName(uri: string): string {
+  return uri.replace(/.*\//, '');
+}
+
 async function compressWithManipulator(uri: string): Promise<string> {
   const { width, height } = await new Promise<{ width: number; height: number }>(
     (resolve, reject) => Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
@@ -23,13 +27,16 @@ export async function compressPhoto(uri: string): Promise<string> {
   if (Platform.OS !== 'web' && !isRunningInExpoGo()) {
     // The import throws where the native module is missing.
     const compressor = await import('react-native-compressor');
-    return compressor.Image.compress(uri, {
-      compressionMethod: 'manual',
+    const compressedUri = await compressor.Image.compress(uri, {
+      // The manual method would enlarge a small photo.
+      compressionMethod: 'auto',
       maxWidth: MAX_EDGE_PIXELS,
       maxHeight: MAX_EDGE_PIXELS,
       quality: JPEG_QUALITY,
       output: 'jpg',
     });
+    // The compressor returns the source file, in its own format, when the JPEG is no smaller.
+    if (getFileName(compressedUri) !== getFileName(uri)) return compressedUri;
   }
   return compressWithManipulator(uri);
 }
