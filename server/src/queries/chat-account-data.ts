@@ -26,3 +26,10 @@ export function selectSentMessages(database: Queryable, userId: string): Promise
     [userId],
   );
 }
+
+/** Resolves once every transaction that is writing to a thread of `userId` has ended. */
+export async function waitForThreadWriters(database: Queryable, userId: string): Promise<void> {
+  await database.execute('SELECT FROM threads WHERE $1 IN (user_a, user_b) ORDER BY id FOR SHARE', [
+    userId,
+  ]);
+}

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { bindToTransaction } from '../../../dev/demo/bind-to-transaction';
+import { storeMessageBatch } from '../../../server/src/workflows/chat/store-message-batch';
 import { createUserWithPassword, requestCode, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking, setClockToDate } from '../../support/bookings';
+import { createThread, listBodies } from '../../support/chat';
 import { createListing } from '../../support/listings';
 import { startTestServer } from '../../support/test-server';
 import { createFullAccount, ERASABLE_TEXT } from './full-account';
@@ -216,4 +219,19 @@ describe('deletion is refused', () => {
     await setClockToDate(server, '2027-07-02');
     expect((await requestDeletion(provider)).status).toBe(409);
   });
+});
+
+test("a message that commits after its sender's deletion is erased", async () => {
+  const sender = await createUserWithPassword(server);
+  const recipient = await createUserWithPassword(server);
+  const threadId = await createThread(server, sender, recipient);
+  await database.runTransaction(async (transaction) => {
+    const context = { ...server.context, database: bindToTransaction(database, transaction) };
+    await storeMessageBatch(context, [
+      { senderId: sender.id, clientId: randomUUID(), threadId, body: 'Goodbye' },
+    ]);
+    await requestDeletion(sender);
+  });
+  await server.runDueWork();
+  expect(await listBodies(recipient, threadId)).toEqual(['']);
 });

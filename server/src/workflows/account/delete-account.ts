@@ -1,12 +1,14 @@
 import { accountRefusals, type DeletionBlocker } from '@semestay/contract/accounts';
 import { formatDateRange } from '@semestay/contract/core';
 import type { Context } from '../../context';
+import { enqueueJob } from '../../database/job-queue';
 import { eraseUser, lockUserForDeletion } from '../../queries/account-erasure';
 import { eraseBookingNotes } from '../../queries/booking-writes';
 import { eraseUserChatData } from '../../queries/chat-account-data';
 import { eraseProviderListings } from '../../queries/listing-writes';
 import { RefusalError } from '../../refusal-error';
 import { listActiveBookings } from '../bookings/list-active-bookings';
+import { eraseLateMessagesJob } from '../chat/erase-late-messages';
 import { eraseUserPhotos } from '../media/erase-photos';
 import { confirmPassword } from '../passwords/confirm-password';
 import { endSessions } from '../sessions/end-sessions';
@@ -39,6 +41,7 @@ export async function deleteAccount(
     await eraseBookingNotes(transaction, userId);
     await eraseProviderListings(transaction, userId);
     await eraseUserChatData(transaction, userId);
+    await enqueueJob(transaction, eraseLateMessagesJob, { userId });
     await eraseUser(transaction, userId, context.clock.now());
     await eraseUserPhotos(transaction, userId);
     await endSessions(context, transaction, { userId });
