@@ -1,8 +1,18 @@
 const path = require('node:path');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const palette = require('./src/theme/palette.json');
 
 const APPLICATION_ID = 'com.semestay.app';
+
+/** The app is in English. Android would mirror it when the phone is set to Arabic or Hebrew. */
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return modConfig;
+  });
+}
 
 /** @param {import('expo/config').ConfigContext} context */
 module.exports = ({ projectRoot }) => {
@@ -31,9 +41,12 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: palette.light.accent,
       },
+      // Libraries declare these for features that the app does not use.
       blockedPermissions: [
-        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
     },
     web: { output: 'single', favicon: getAssetPath('splash-icon.png') },
@@ -69,10 +82,7 @@ module.exports = ({ projectRoot }) => {
           motionUsagePermission: false,
         },
       ],
-      [
-        'expo-notifications',
-        { icon: getAssetPath('notification-icon.png'), color: palette.light.accent },
-      ],
+      withLeftToRightLayout,
     ],
   };
 };

@@ -17,6 +17,7 @@ export function createLocalPushService(): PushService {
   const notificationsModule = import('expo-notifications');
   const pushId = `local-${randomUUID()}`;
   const listeners = new Set<PushListener>();
+  let hasAskedPermission = false;
   let isGranted = false;
 
   function handleTap({ notification }: NotificationResponse): void {
@@ -46,7 +47,9 @@ export function createLocalPushService(): PushService {
         importance: notifications.AndroidImportance.HIGH,
       });
       let permission = await notifications.getPermissionsAsync();
-      if (permission.status === 'undetermined') {
+      // Android reports 'denied', not 'undetermined', before it has ever asked.
+      if (!permission.granted && permission.canAskAgain && !hasAskedPermission) {
+        hasAskedPermission = true;
         permission = await notifications.requestPermissionsAsync();
       }
       isGranted = permission.granted;

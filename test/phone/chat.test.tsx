@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { useSessionStore } from '@/store/session';
 import { createLocalPushService } from '../../dev/app/local-push-service';
 import { sockets } from './fake-web-socket';
@@ -54,7 +55,11 @@ function listSentMessages(socket) {
 describe('notification permission', () => {
   async function launchWithPermission(status) {
     const permission = { status, granted: status === 'granted' };
-    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      status: Platform.OS === 'android' ? 'denied' : 'undetermined',
+      granted: false,
+      canAskAgain: true,
+    });
     Notifications.requestPermissionsAsync.mockImplementation(async () => {
       Notifications.getPermissionsAsync.mockResolvedValue(permission);
       return permission;
