@@ -51,6 +51,8 @@ module.exports = {
       // would outline all four sides on a phone.
       borderWidth: { hairline: [] },
       borderRadius: mapValues(radii, (radius) => `${radius}px`),
+      // With a line height, iOS misaligns and wraps the text of a single-line input.
+      fontSize: { 'single-line': `${typeScale.body.fontSize / pixelsPerRem}rem` },
       maxWidth: { content: `${contentMaxWidth}px` },
     },
   },

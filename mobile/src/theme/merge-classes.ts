@@ -5,7 +5,7 @@ import { fontFamilies, radii, typeScale } from './tokens';
 export const mergeClasses = extendTailwindMerge({
   extend: {
     theme: {
-      text: Object.keys(typeScale),
+      text: [...Object.keys(typeScale), 'single-line'],
       radius: Object.keys(radii),
       'font-weight': Object.keys(fontFamilies),
     },

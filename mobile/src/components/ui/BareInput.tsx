@@ -18,7 +18,8 @@ export function BareInput({ className, ...inputProps }: BareInputProps): ReactEl
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={maxFontScale}
       className={mergeClasses(
-        'min-w-0 flex-1 py-3 font-regular text-body text-foreground',
+        'min-w-0 flex-1 py-3 font-regular text-foreground',
+        inputProps.multiline ? 'text-body' : 'text-single-line',
         className,
       )}
       {...inputProps}

@@ -27,7 +27,10 @@ export function QueryState<Data>({
   if (!error && !isPaused) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+    >
       {isPaused ? (
         <EmptyState
           illustration="offline"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
@@ -17,40 +17,32 @@ export function SegmentedTabs<Value>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow px-4 pb-1 pt-3"
-      >
-        <View role="tablist" className="grow flex-row rounded-full bg-raised p-1">
-          {tabs.map((tab) => {
-            const isSelected = tab.value === value;
-            const color = isSelected ? 'page' : 'muted';
-            return (
-              <SpringPressable
-                key={tab.label}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => onChange(tab.value)}
-                className={mergeClasses(
-                  'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-3',
-                  isSelected ? 'bg-foreground' : 'bg-raised',
-                )}
-              >
-                <AppText variant="label" color={color}>
-                  {tab.label}
-                </AppText>
-                {tab.count !== undefined && (
-                  <AppText variant="label" color={color} className="font-regular">
-                    {tab.count}
-                  </AppText>
-                )}
-              </SpringPressable>
-            );
-          })}
-        </View>
-      </ScrollView>
+    <View role="tablist" className="mx-4 mb-1 mt-3 flex-row flex-wrap rounded-deck bg-raised p-1">
+      {tabs.map((tab) => {
+        const isSelected = tab.value === value;
+        const color = isSelected ? 'page' : 'muted';
+        return (
+          <SpringPressable
+            key={tab.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(tab.value)}
+            className={mergeClasses(
+              'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
+              isSelected ? 'bg-foreground' : 'bg-raised',
+            )}
+          >
+            <AppText variant="label" color={color}>
+              {tab.label}
+            </AppText>
+            {tab.count !== undefined && (
+              <AppText variant="label" color={color} className="font-regular">
+                {tab.count}
+              </AppText>
+            )}
+          </SpringPressable>
+        );
+      })}
     </View>
   );
 }
