@@ -62,12 +62,17 @@ afterEach(async () => {
 
 interface RenderAppOptions {
   /** What the device has stored; `unchanged` leaves that to the test. */
-  session?: 'signedIn' | 'signedOut' | 'unchanged';
+  session?: 'signedIn' | 'needsProfile' | 'signedOut' | 'unchanged';
   services?: Partial<AppServices>;
 }
 
-async function storeSession(isSignedIn: boolean) {
-  const state = { onboardedAt: NOW, userId: isSignedIn ? USER_ID : null, hasProfile: isSignedIn };
+async function storeSession(session: RenderAppOptions['session']) {
+  const isSignedIn = session !== 'signedOut';
+  const state = {
+    onboardedAt: NOW,
+    userId: isSignedIn ? USER_ID : null,
+    hasProfile: session === 'signedIn',
+  };
   await AsyncStorage.setItem('semestay.session', JSON.stringify({ state, version: 1 }));
   if (isSignedIn) secureStoreItems.set('semestay.token', TOKEN);
 }
@@ -77,7 +82,7 @@ export async function renderApp(
   path: string,
   { session = 'signedIn', services }: RenderAppOptions = {},
 ) {
-  if (session !== 'unchanged') await storeSession(session === 'signedIn');
+  if (session !== 'unchanged') await storeSession(session);
   await initializeApp(API_URL);
   render(
     <ServicesContext value={{ ...productionServices, ...services }}>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'expo-router/testing-library';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -29,10 +30,19 @@ Object.assign(jest.requireMock('expo-linking'), {
   openURL: jest.fn(async () => true),
 });
 
+// Queries notify their components from a timer, outside any test's own act.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
 configure({ asyncUtilTimeout: 20_000 });
+
+const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
 
 beforeEach(async () => {
   jest.clearAllMocks();
   require('./secure-store').secureStoreItems.clear();
   await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });

@@ -1,0 +1,87 @@
+import { execFileSync } from 'node:child_process';
+import { endpointsByFeature } from '@semestay/contract/endpoints';
+import { act, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { editorSteps } from '@/components/listing-editor/editor-steps';
+import { palettes, pixelsPerRem } from '@/theme/tokens';
+import { apiMock, renderApp } from './render-app';
+import { buildSampleResponse, RECORD_ID } from './sample-response';
+
+/** Long enough for queries that start from another query's result. */
+const QUERY_ROUND_COUNT = 4;
+
+const sessionsByPath = {
+  '/onboarding': 'unchanged',
+  '/sign-in': 'signedOut',
+  '/sign-up': 'signedOut',
+  '/verify': 'signedOut',
+  '/reset': 'signedOut',
+  '/profile-setup': 'needsProfile',
+};
+
+const queriesByPath = {
+  '/verify': `?challengeId=${RECORD_ID}&contact=zoe@example.com`,
+  '/saved/compare': `?ids=${RECORD_ID}`,
+};
+
+const routePaths = getMockContext('mobile/src/app')
+  .keys()
+  .filter((fileName) => !fileName.includes('_layout'))
+  .map((fileName) => fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
+
+const editorStepPaths = editorSteps.slice(1).map(({ name }) => `/listing/[id]/edit?step=${name}`);
+
+const nativeCss = execFileSync(
+  process.execPath,
+  [require.resolve('tailwindcss/lib/cli'), '--input', 'src/theme/global.css', '--no-autoprefixer'],
+  { cwd: 'mobile', env: { NATIVEWIND_OS: Platform.OS }, encoding: 'utf8', stdio: 'pipe' },
+);
+
+const sampleResponses = Object.values(endpointsByFeature)
+  .flatMap(Object.values)
+  .filter(({ method, response }) => method === 'get' && response)
+  // A literal path goes first, because a path with a parameter can match it too.
+  .sort((first, second) => first.path.includes(':') - second.path.includes(':'))
+  .map(({ path, response }) => ({
+    pathPattern: new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`),
+    body: buildSampleResponse(response),
+  }));
+
+beforeEach(() => {
+  setupAllComponents();
+  registerCSS(nativeCss, { inlineRem: pixelsPerRem });
+  for (const { pathPattern, body } of sampleResponses) apiMock.onGet(pathPattern).reply(200, body);
+});
+
+/** React Native cannot draw a string whose parent is not a Text. */
+function listUnwrappedStrings(node) {
+  if (typeof node === 'string') return [node];
+  if (node.type === 'Text') return [];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(listUnwrappedStrings);
+}
+
+test.each([...routePaths, ...editorStepPaths])('%s renders its records', async (routePath) => {
+  const path = routePath.replace('[id]', RECORD_ID).replace('[kind]', 'phone');
+
+  await renderApp(path + (queriesByPath[path] ?? ''), { session: sessionsByPath[path] });
+  for (let round = 0; round < QUERY_ROUND_COUNT; round += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(1));
+  }
+
+  expect(screen.queryAllByRole('button', { includeHiddenElements: true })).not.toHaveLength(0);
+  expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
+  expect(screen.queryAllByText(/Something went wrong|This didn’t load/)).toHaveLength(0);
+  expect(listUnwrappedStrings(screen.toJSON())).toEqual([]);
+});
+
+test('theme classes become native styles on an animated control', async () => {
+  await renderApp('/sign-in', { session: 'signedOut' });
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toHaveStyle({
+    backgroundColor: palettes.light.accent.toLowerCase(),
+    minHeight: 56,
+    transform: [{ scale: 1 }],
+  });
+});
