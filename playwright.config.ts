@@ -6,14 +6,24 @@ export default defineConfig({
   outputDir: 'test-results/playwright',
   forbidOnly: true,
   retries: 0,
-  workers: '100%',
+  // Each worker's server opens up to 15 of PostgreSQL's default 100 connections.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumLaunchOptions,
+    launchOptions: {
+      ...chromiumLaunchOptions,
+      // The pages of a context share one renderer process, and with it the compiled bundle.
+      args: [
+        ...chromiumLaunchOptions.args,
+        '--renderer-process-limit=1',
+        '--disable-site-isolation-trials',
+      ],
+    },
     viewport: phoneViewport,
     timezoneId: 'America/Detroit',
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

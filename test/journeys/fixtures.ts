@@ -5,7 +5,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import getPort from 'get-port';
 import { buildLocalStorage, type SignedInUser } from '../support/browser-storage';
+import { takeErrorLogs } from '../support/error-logs';
 import { startTestServer, TEST_START_TIME, type TestServer } from '../support/test-server';
 
 export { expect };
@@ -16,6 +18,8 @@ const NETWORK_ERROR_LINE = /^(Failed to load resource|WebSocket connection to .*
 interface OpenAppOptions extends BrowserContextOptions {
   /** Starts with empty storage, so that onboarding shows. */
   isFreshInstall?: boolean;
+  /** For a test that changes its context for good, as `page.clock` does. */
+  hasOwnContext?: true;
 }
 
 export type OpenApp = (
@@ -34,8 +38,33 @@ interface Fixtures {
   consoleLog: { lines: string[]; areNetworkErrorsAllowed: boolean };
 }
 
-export function startWebServer() {
-  return startTestServer({ environment: { WEB_DIR: String(process.env.WEB_BUILD_DIR) } });
+interface WorkerFixtures {
+  /** Every server of a worker listens on this port, so that cached files keep their URLs. */
+  serverPort: number;
+  /** Holds the first device of each test. Its caches halve the CPU time of loading the app. */
+  workerContext: BrowserContext;
+}
+
+export function startWebServer(port: number) {
+  return startTestServer({
+    environment: { PORT: String(port), WEB_DIR: String(process.env.WEB_BUILD_DIR) },
+  });
+}
+
+async function loadApp(page: Page, path: string, storageItems: { name: string; value: string }[]) {
+  const initScript = await page.addInitScript((items) => {
+    localStorage.clear();
+    for (const { name, value } of items) localStorage.setItem(name, value);
+  }, storageItems);
+  await page.goto(`/app${path}`);
+  await initScript.dispose();
+}
+
+async function resetWorkerContext(context: BrowserContext) {
+  const appPages = context.pages().slice(1);
+  await Promise.all(appPages.map((page) => page.close()));
+  context.removeAllListeners('console').removeAllListeners('weberror');
+  await context.setOffline(false);
 }
 
 function recordConsoleProblems(context: BrowserContext, lines: string[]) {
@@ -47,10 +76,25 @@ function recordConsoleProblems(context: BrowserContext, lines: string[]) {
   });
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
-  server: async ({}, use) => {
-    const server = await startWebServer();
+  serverPort: [async ({}, use) => use(await getPort()), { scope: 'worker' }],
+
+  workerContext: [
+    async ({ browser }, use) => {
+      const context = await browser.newContext();
+      // This blank page keeps the renderer process alive between tests.
+      await context.newPage();
+      await use(context);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ serverPort }, use) => use(`http://127.0.0.1:${serverPort}`),
+
+  server: async ({ serverPort }, use) => {
+    const server = await startWebServer(serverPort);
     await use(server);
     await server.stop();
   },
@@ -71,21 +115,23 @@ export const test = baseTest.extend<Fixtures>({
     });
   },
 
-  openApp: async ({ browser, server, consoleLog }, use) => {
+  // Depends on `server` so that every device is closed before the server stops.
+  openApp: async ({ browser, workerContext, reducedMotion, server: _server, consoleLog }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (user, path = '/', { isFreshInstall = false, ...contextOptions } = {}) => {
-      const localStorage = isFreshInstall ? [] : buildLocalStorage(user, TEST_START_TIME);
-      const context = await browser.newContext({
-        baseURL: server.url,
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-        ...contextOptions,
-      });
+    await use(async (user, path = '/', { isFreshInstall, hasOwnContext, ...options } = {}) => {
+      const needsNewContext =
+        hasOwnContext || Object.keys(options).length > 0 || contexts.includes(workerContext);
+      const context = needsNewContext ? await browser.newContext(options) : workerContext;
       contexts.push(context);
       recordConsoleProblems(context, consoleLog.lines);
       const page = await context.newPage();
-      await page.goto(`/app${path}`);
+      await page.emulateMedia({ reducedMotion });
+      await loadApp(page, path, isFreshInstall ? [] : buildLocalStorage(user, TEST_START_TIME));
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      await (context === workerContext ? resetWorkerContext(context) : context.close());
+    }
+    expect(takeErrorLogs(), 'server error logs').toEqual([]);
   },
 });

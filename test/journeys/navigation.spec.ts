@@ -4,6 +4,8 @@ import { signOutThroughScreens, submitSignIn } from './account-actions';
 import { getSheet, openTab } from './app-actions';
 import { expect, test } from './fixtures';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('a link opened while signed out survives a reload and opens after sign-in', async ({
   server,
   openApp,

@@ -119,7 +119,7 @@ test('after a wrong code, a resent code completes the sign-up', async ({
 }) => {
   allowNetworkErrors();
   const email = generateEmail();
-  const page = await openApp(null);
+  const page = await openApp(null, '/', { hasOwnContext: true });
   await submitSignUp(page, email);
   await getField(page, 'Code').waitFor();
   await getField(page, 'Code').fill(getWrongCode(await readCode(server, email)));

@@ -6,6 +6,8 @@ import { isApiUrl, waitForCachedText } from './app-actions';
 import { dragTopCard, getTopCard, holdTopCard, pressDeckButton } from './deck-actions';
 import { expect, test } from './fixtures';
 
+test.use({ reducedMotion: 'no-preference' });
+
 /** Publishes "Room 1" and so on, and returns them in deck order. */
 async function setUpDeck(server, listingCount) {
   const provider = await createUser(server);
