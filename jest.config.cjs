@@ -7,6 +7,12 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Directories of those packages that are CommonJS already. Babel is most of a first run's time.
+const COMPILED_DIRECTORIES = [
+  '/expo-router/build/react-navigation/(core|native|routers)/',
+  '/react-native-(svg|screens|safe-area-context)/lib/commonjs/',
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -20,19 +26,31 @@ function createProject(platform) {
     },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/mobile/src/$1',
+      // Metro and Reanimated's own mock load `src`. Its `main` field would add a second copy.
+      '^react-native-reanimated$': 'react-native-reanimated/src/index',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...COMPILED_DIRECTORIES,
+    ],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
         {
           configFile: require.resolve('./mobile/babel.config.js'),
           plugins: ['dynamic-import-node'],
-          caller: { name: 'metro', bundler: 'metro', platform },
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+          inputSourceMap: false,
         },
       ],
     },
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

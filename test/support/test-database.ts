@@ -63,7 +63,12 @@ export function reserveTestDatabase() {
 export async function createTestDatabase() {
   const database = reserveTestDatabase();
   await withAdminClient(async (client) => {
-    await client.query(`CREATE DATABASE ${database.name} TEMPLATE ${await ensureTemplate(client)}`);
+    const templateName = await ensureTemplate(client);
+    await client.query(
+      `CREATE DATABASE ${database.name} TEMPLATE ${templateName} STRATEGY FILE_COPY`,
+    );
+    // This risks data only if PostgreSQL itself crashes, which no test causes.
+    await client.query(`ALTER DATABASE ${database.name} SET synchronous_commit = off`);
   });
   return database;
 }
