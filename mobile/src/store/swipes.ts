@@ -72,8 +72,9 @@ export function listSettledSwipeIds(): string[] {
   return useSwipesStore.getState().swipedIds.filter((id) => !queuedIds.includes(id));
 }
 
-export function useHasQueuedSwipes(): boolean {
-  return useOutboxStore((state) => state.items.some(getSwipeTargetId));
+/** False while `isEnabled` is false, so that the caller does not render for every swipe. */
+export function useHasQueuedSwipes(isEnabled = true): boolean {
+  return useOutboxStore((state) => isEnabled && state.items.some(getSwipeTargetId));
 }
 
 /** Whether the last of `items` for `targetId` is a like; undefined when there is none. */

@@ -37,8 +37,7 @@ interface DeckProps<Card> {
   empty: ReactElement;
 }
 
-/** A screen body. Give it a `key` that changes with the filters, which clears its undo history. */
-export function Deck<Card extends DeckItem>({
+function DeckContent<Card extends DeckItem>({
   definition,
   deckQuery,
   empty,
@@ -75,7 +74,7 @@ export function Deck<Card extends DeckItem>({
   const isExhausted = isSuccess && !hasNextPage;
 
   return (
-    <FixedBody>
+    <>
       <View className="flex-1">
         {layers.length > 0 ? (
           <View className="m-4 flex-1">
@@ -105,6 +104,15 @@ export function Deck<Card extends DeckItem>({
           onUndo={undoLastSwipe}
         />
       )}
+    </>
+  );
+}
+
+/** A screen body. Give it a `key` that changes with the filters, which clears its undo history. */
+export function Deck<Card extends DeckItem>(props: DeckProps<Card>): ReactElement {
+  return (
+    <FixedBody>
+      <DeckContent {...props} />
     </FixedBody>
   );
 }

@@ -1,6 +1,6 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -37,7 +37,7 @@ interface SwipeCardProps<Card> {
   onExitEnd: (cardId: string) => void;
 }
 
-export function SwipeCard<Card extends DeckItem>({
+function SwipeCardView<Card extends DeckItem>({
   definition: { CardFace, likeLabel, getHref },
   card,
   position,
@@ -99,3 +99,6 @@ export function SwipeCard<Card extends DeckItem>({
     </GestureDetector>
   );
 }
+
+/** The deck renders several times for each swipe. The cast keeps the type parameter. */
+export const SwipeCard = memo(SwipeCardView) as typeof SwipeCardView;

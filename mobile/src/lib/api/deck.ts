@@ -31,7 +31,7 @@ export function useDeckCount(
   { originLabel, ...query }: DeckFilters,
   isEnabled: boolean,
 ): UseQueryResult<DeckCount> {
-  const hasQueuedSwipes = useHasQueuedSwipes();
+  const hasQueuedSwipes = useHasQueuedSwipes(isEnabled);
   return useQuery({
     queryKey: [...deckKeys.count, query],
     queryFn: ({ signal }) => callEndpoint(discoveryEndpoints.countDeck, { query, signal }),
