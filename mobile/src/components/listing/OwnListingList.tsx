@@ -1,9 +1,9 @@
 import type { ListingGroup } from '@semestay/contract/listings';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ComponentProps, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ConfirmSheet, EmptyState, Notice, PagedList } from '@/components/ui';
+import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { listingKeys, updateListing, useOwnListings } from '@/lib/api/listings';
-import { queryClient } from '@/lib/api/query-client';
 import { useListingDraftStore } from '@/store/listing-draft';
 import { OwnListingCard } from './OwnListingCard';
 
@@ -35,12 +35,7 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
   const hasUnfinishedListing = useListingDraftStore((state) => state.draft !== null);
   const [listingIdToArchive, setListingIdToArchive] = useState<string | null>(null);
 
-  // A tab stays mounted, so it would otherwise keep showing old requests and spots.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.invalidateQueries({ queryKey: listingKeys.own }, { cancelRefetch: false });
-    }, []),
-  );
+  useRefreshOnFocus(listingKeys.own);
 
   const unfinishedNotice = (
     <Notice
@@ -65,7 +60,7 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
         isOpen={listingIdToArchive !== null}
         onClose={() => setListingIdToArchive(null)}
         title="Archive this listing?"
-        message="Seekers will no longer see it. Its bookings carry on, and you can publish it again at any time."
+        message="Seekers will no longer see it. Its bookings continue, and you can publish it again at any time."
         confirmLabel="Archive listing"
         onConfirm={() =>
           listingIdToArchive && updateListing(listingIdToArchive, { status: 'archived' })

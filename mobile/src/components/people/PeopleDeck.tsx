@@ -28,7 +28,7 @@ export function PeopleDeck(): ReactElement {
       <EmptyState
         illustration="people"
         title="No more people for now"
-        message="When someone you liked likes you back, a chat opens in your Inbox."
+        message="When someone likes you back, a chat opens in your Inbox."
         action={
           countPeopleFilters(filters) > 0
             ? { label: 'Show everyone', onPress: () => setPeopleFilters({}) }

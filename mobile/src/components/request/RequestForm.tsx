@@ -22,12 +22,23 @@ import {
   Section,
   SubmitButton,
 } from '@/components/ui';
+import { isUnavailableError } from '@/lib/api/errors';
 import { useTeam } from '@/lib/api/teams';
 import { PaymentPreview } from './PaymentPreview';
 import { useStayRequestForm } from './useStayRequestForm';
 
 function TeamNotice({ teamId }: { teamId: string }): ReactElement {
-  const teammateName = useTeam(teamId).data?.teammate.name || 'your teammate';
+  const { data: team, error } = useTeam(teamId);
+  if (isUnavailableError(error)) {
+    return (
+      <Notice
+        tone="caution"
+        message="This team has ended. Go back to request a spot for yourself."
+      />
+    );
+  }
+
+  const teammateName = team?.teammate.name || 'your teammate';
   return (
     <Notice
       icon="people"

@@ -2,7 +2,8 @@ import type { Team } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState, PagedList, ScrollBody, Section } from '@/components/ui';
-import { useTeamListings } from '@/lib/api/teams';
+import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { teamKeys, useTeamListings } from '@/lib/api/teams';
 import { navigateBack } from '@/lib/navigation';
 import { LeaveTeamButton } from './LeaveTeamButton';
 import { TeamCard } from './TeamCard';
@@ -10,6 +11,7 @@ import { TeamListingCard } from './TeamListingCard';
 
 export function TeamView({ team }: { team: Team }): ReactElement {
   const listingsQuery = useTeamListings(team.id);
+  useRefreshOnFocus(teamKeys.all);
   const teamCard = (
     <TeamCard team={team} onPress={() => router.navigate(`/person/${team.teammate.id}`)}>
       <LeaveTeamButton team={team} onLeft={() => navigateBack('/teams')} />

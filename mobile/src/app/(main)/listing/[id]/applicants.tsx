@@ -1,10 +1,7 @@
-import { formatOpenSpots } from '@semestay/contract/listings';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ApplicantCard } from '@/components/booking/ApplicantCard';
-import { applicantTabs } from '@/components/booking/booking-tabs';
-import { BookingGroupList } from '@/components/booking/BookingGroupList';
-import { ListingRow } from '@/components/listing/ListingRow';
+import { ApplicantList } from '@/components/booking/ApplicantList';
+import { OwnListingGuard } from '@/components/listing/OwnListingGuard';
 import { QueryState, Screen } from '@/components/ui';
 import { useListing } from '@/lib/api/listings';
 
@@ -15,19 +12,9 @@ export default function ApplicantsScreen(): ReactElement {
     <Screen title="Applicants" backHref="/my-listings">
       <QueryState query={query}>
         {(listing) => (
-          <BookingGroupList
-            scope={{ role: 'provider', listingId: id }}
-            tabs={applicantTabs}
-            header={
-              <ListingRow
-                size="small"
-                title={listing.title}
-                photoUrl={listing.photos[0]}
-                description={formatOpenSpots(listing)}
-              />
-            }
-            renderBooking={(booking) => <ApplicantCard booking={booking} />}
-          />
+          <OwnListingGuard listing={listing}>
+            <ApplicantList listing={listing} />
+          </OwnListingGuard>
         )}
       </QueryState>
     </Screen>
