@@ -10,6 +10,7 @@ import { returnDeposit } from '../../server/src/workflows/deposits/return-deposi
 import { chargeBooking } from '../../server/src/workflows/payments/charge-booking';
 import { writeReview } from '../../server/src/workflows/reviews/write-review';
 import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
+import { markInboxRead } from './mark-inbox-read';
 
 interface BookingKey {
   userId: string;
@@ -89,7 +90,7 @@ async function seedReviewedStay(state: DemoState): Promise<void> {
   await returnDeposit(context, provider, { deductions: [] });
   await writeReview(context, tenant.userId, tenant.bookingId, {
     rating: 5,
-    body: 'Exactly as pictured. Marcus fixed the heater the same day, and my deposit came back in three.',
+    body: 'Exactly as pictured. Marcus fixed the heater the same day, and my deposit came back in three days.',
   });
   await writeReview(context, provider.userId, provider.bookingId, {
     rating: 5,
@@ -105,10 +106,12 @@ export async function seedBookings(state: DemoState): Promise<void> {
     tenantName: 'Jamal',
     listingTitle: 'Two rooms',
     requestDay: -52,
-    startDay: -40,
+    startDay: -45,
     endDay: 100,
   });
-  await confirmMoveIn(shiftContext(state.context, -39), runningStay.tenant);
+  await confirmMoveIn(shiftContext(state.context, -44), runningStay.tenant);
+  await sweepBookings(shiftContext(state.context, -5));
+  await markInboxRead(state.context, runningStay.provider.userId);
 
   await seedPaidBooking(state, {
     tenantName: 'Kenji',
@@ -130,7 +133,7 @@ export async function seedBookings(state: DemoState): Promise<void> {
     requestDay: -1.2,
     startDay: 20,
     endDay: 140,
-    note: 'I land two days before term. Happy to have a video call first.',
+    note: 'I land two days before classes start. Happy to have a video call first.',
   });
   await seedRequest(state, {
     tenantName: 'Dev',

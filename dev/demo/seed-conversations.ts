@@ -7,9 +7,15 @@ import { storeMessageBatch } from '../../server/src/workflows/chat/store-message
 import { recordSwipe } from '../../server/src/workflows/discovery/record-swipe';
 import { inviteTeammate } from '../../server/src/workflows/teams/invite-teammate';
 import { shiftContext, type DemoState } from './demo-state';
+import { markInboxRead } from './mark-inbox-read';
 import { pickCyclically } from './pick-cyclically';
 
 const DAYS_BETWEEN_MESSAGES = 0.004;
+
+interface MessageContent {
+  body: string;
+  listingId?: string;
+}
 
 export function likeTarget(
   context: Context,
@@ -25,20 +31,17 @@ export function likeTarget(
   });
 }
 
-/** The two senders take turns. */
+/** The two senders take turns, and each reads before replying. */
 async function seedMessages(
   context: Context,
   threadId: string,
   senderIds: [string, string],
-  bodies: string[],
+  contents: MessageContent[],
 ): Promise<void> {
-  for (const [index, body] of bodies.entries()) {
-    const message = {
-      senderId: pickCyclically(senderIds, index),
-      clientId: randomUUID(),
-      threadId,
-      body,
-    };
+  for (const [index, content] of contents.entries()) {
+    const senderId = pickCyclically(senderIds, index);
+    const message = { senderId, clientId: randomUUID(), threadId, ...content };
+    if (index > 0) await markInboxRead(context, senderId);
     await storeMessageBatch(shiftContext(context, index * DAYS_BETWEEN_MESSAGES), [message]);
   }
 }
@@ -46,11 +49,11 @@ async function seedMessages(
 async function seedMatch(
   context: Context,
   [firstId, secondId]: [string, string],
-  bodies: string[],
+  contents: MessageContent[],
 ): Promise<void> {
   await likeTarget(context, firstId, 'user', secondId);
   const { match } = await likeTarget(context, secondId, 'user', firstId);
-  await seedMessages(context, requireFound(match?.threadId), [firstId, secondId], bodies);
+  await seedMessages(context, requireFound(match?.threadId), [firstId, secondId], contents);
 }
 
 export async function seedConversations({ context, users, listings }: DemoState): Promise<void> {
@@ -61,11 +64,11 @@ export async function seedConversations({ context, users, listings }: DemoState)
     shiftContext(context, -2),
     [priyaId, anaId],
     [
-      'Hi Ana! Another early riser, finally.',
-      'Guilty. Are you looking near central campus too?',
-      'Yes, up to about $1,000. Shall we team up and look for two spots?',
-      'Let’s do it. I saved the house in Burns Park.',
-      'Saved it too. That porch! 🌿',
+      { body: 'Hi Ana! Another early riser, finally.' },
+      { body: 'Guilty. Are you looking near central campus too?' },
+      { body: 'Yes, up to about $1,000. Want to team up and look for two spots?' },
+      { body: 'Sure! How about this one?', listingId: listings.getId('Two rooms') },
+      { body: 'Saved it too. That porch! 🌿' },
     ],
   );
   await inviteTeammate(shiftContext(context, -1.9), priyaId, anaId);
@@ -73,7 +76,7 @@ export async function seedConversations({ context, users, listings }: DemoState)
   await seedMatch(
     shiftContext(context, -0.1),
     [users.getId('Imani'), anaId],
-    ['Hello! How do you feel about a foster cat now and then?'],
+    [{ body: 'Hello! How do you feel about a foster cat now and then?' }],
   );
 
   // These likes are unanswered, so a right swipe by Ana makes a match.
@@ -87,8 +90,8 @@ export async function seedConversations({ context, users, listings }: DemoState)
     thread.id,
     [anaId, users.getId('Hannah')],
     [
-      'Hello Hannah, I arrive from Portugal in three weeks. Is bedding included?',
-      'It is, and towels too. Send a request when you are ready.',
+      { body: 'Hello Hannah, I arrive from Portugal in three weeks. Is bedding included?' },
+      { body: 'It is, and towels too. Send a request when you are ready.' },
     ],
   );
 }

@@ -1,10 +1,12 @@
 import { createContext, type Context } from '../../server/src/context';
+import { createDatabase, createPool } from '../../server/src/database/database';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import type { Services } from '../../server/src/ports/services';
 import type { Settings } from '../../server/src/settings';
 import { createLocalPaymentProcessor } from '../stand-ins/local-payment-processor';
 import { bindToTransaction } from './bind-to-transaction';
 import { seedBookings } from './seed-bookings';
+import { seedCampuses } from './seed-campuses';
 import { seedConversations } from './seed-conversations';
 import { seedListings } from './seed-listings';
 import { seedPeople } from './seed-people';
@@ -17,6 +19,7 @@ async function seedIfEmpty(context: Context): Promise<void> {
   if (userCount > 0) return;
 
   console.log('Creating the demo data. This happens once.');
+  await seedCampuses(context);
   const users = await seedPeople(context);
   await seedSavedSearch(context, users);
   const state = { context, users, listings: await seedListings(context, users) };
@@ -31,10 +34,12 @@ async function seedIfEmpty(context: Context): Promise<void> {
  */
 export async function seedDemoData(settings: Settings, services: Services): Promise<void> {
   const context = createContext(settings, services);
+  // This pool has no statement timeout, because a second process waits for the whole seed.
+  const seedDatabase = createDatabase(createPool(settings.DATABASE_URL, 1, context.logger));
   try {
     await migrateDatabase(settings.DATABASE_URL, context.logger);
-    await context.database.runTransaction((transaction) => {
-      const database = bindToTransaction(context.database, transaction);
+    await seedDatabase.runTransaction((transaction) => {
+      const database = bindToTransaction(seedDatabase, transaction);
       return seedIfEmpty({
         ...context,
         database,
@@ -42,6 +47,6 @@ export async function seedDemoData(settings: Settings, services: Services): Prom
       });
     });
   } finally {
-    await context.database.pool.end();
+    await seedDatabase.pool.end();
   }
 }

@@ -20,7 +20,7 @@ const sceneSets: RoomScene[][] = [
 const houseRules = [
   'Quiet after 10 pm on weeknights. No smoking indoors.',
   'Shoes off at the door. Tell the house before a guest stays over.',
-  'Wash up the same day. Bins go out on Tuesday night.',
+  'Do your dishes the same day. Trash goes out on Tuesday night.',
 ];
 
 /** Spreads listings on a spiral around the campus, up to about two miles out. */

@@ -1,20 +1,21 @@
 import type { Context } from '../../server/src/context';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';
 import { saveSearch } from '../../server/src/workflows/saved-searches/save-search';
-import { shiftContext, type DemoState, type IdIndex } from './demo-state';
+import { getRelativeDate, shiftContext, type DemoState, type IdIndex } from './demo-state';
 import { likeTarget } from './seed-conversations';
 import { towns } from './towns';
 
 const savedTitlesByName = {
-  Ana: ['Two rooms', 'North Campus', 'Attic room', 'Water Hill'],
+  // Kenji's booking fills the first, which Saved then marks.
+  Ana: ['Room in a friendly', 'Two rooms', 'North Campus', 'Attic room', 'Water Hill'],
   Priya: ['Two rooms', 'North Campus', 'Sunny Kerrytown'],
 };
 
 export async function seedSavedListings({ context, users, listings }: DemoState): Promise<void> {
   for (const [name, titles] of Object.entries(savedTitlesByName)) {
-    for (const title of titles) {
+    for (const [index, title] of titles.entries()) {
       await likeTarget(
-        shiftContext(context, -2),
+        shiftContext(context, index - 9),
         users.getId(name),
         'listing',
         listings.getId(title),
@@ -24,6 +25,15 @@ export async function seedSavedListings({ context, users, listings }: DemoState)
   // Saved marks this price drop.
   await updateListing(context, users.getId('Sofia'), listings.getId('Water Hill'), {
     priceCents: 835_00,
+  });
+  // Opening this search puts the total rent and the distance from campus on each card.
+  const { school, ...location } = towns.annArbor;
+  await saveSearch(context, users.getId('Ana'), {
+    ...location,
+    originLabel: school,
+    from: getRelativeDate(context, 21),
+    to: getRelativeDate(context, 130),
+    maxPrice: 1000_00,
   });
 }
 

@@ -8,7 +8,7 @@ export const testLogins = [
   },
   {
     contact: 'marcus@semestay.example',
-    description: 'Marcus lets rooms: applicants, a running stay, payouts',
+    description: 'Marcus rents out rooms: applicants, a running stay, payouts',
   },
   {
     contact: DEMO_PHONE,
