@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { waitForJobs } from '../../../dev/run-due-work';
 import type { TestServer } from '../../support/test-server';
 
@@ -12,7 +13,7 @@ const IGNORED_TABLES = [
 ];
 
 /** Returns a function that hashes every table of user data, by table name. */
-export async function createFingerprintReader({ database }: TestServer) {
+export async function createFingerprintReader({ database, runDueWork }: TestServer) {
   const tables = await database.queryRows<{ name: string }>(
     "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)",
     [IGNORED_TABLES],
@@ -23,8 +24,16 @@ export async function createFingerprintReader({ database }: TestServer) {
     return `(SELECT sum(hashtext(${content}::text)) FROM ${name} AS entry) AS ${name}`;
   });
 
+  const hashTables = () => database.queryRow(`SELECT ${columns.join(', ')}`);
+  let fingerprint: unknown;
+
   return async () => {
     await waitForJobs(database);
-    return database.queryRow(`SELECT ${columns.join(', ')}`);
+    if (!isDeepStrictEqual(await hashTables(), fingerprint)) {
+      // New data can make a sweep due, which would otherwise run between two later fingerprints.
+      await runDueWork();
+      fingerprint = await hashTables();
+    }
+    return fingerprint;
   };
 }
