@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { getField, pressButton, submitSignIn } from '../journeys/account-actions';
 import { createUserWithPassword, signInDevice } from '../support/accounts';
 import { createBooking } from '../support/bookings';
-import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
+import { LONG_NAME, openAsNewUser } from './screen-fixtures';
 
 const challengeQuery = `challengeId=${randomUUID()}&contact=sam.rivera@example.com`;
 const partialQuiz = [2, 4, 1, null, null, null, null, null];
 const verifiedUser = {
-  name: 'Александра Константиновна Рождественская-Иванова',
+  name: LONG_NAME,
   idStatus: 'verified',
   confirmedSchool: 'Massachusetts Institute of Technology',
   lookingForRoommates: true,
@@ -16,10 +16,6 @@ const verifiedUser = {
 
 const setUpFreshInstall = () => ({ user: null, path: '/', isFreshInstall: true });
 const setUpSignedOut = (path) => () => ({ user: null, path });
-const setUpSignedIn = (path, options?) => async (server) => ({
-  user: await createUser(server, options),
-  path,
-});
 
 const pressButtons =
   (...names) =>
@@ -48,27 +44,27 @@ defineScreens([
   },
   { name: 'reset', setup: setUpSignedOut('/reset'), steps: pressButtons('Send code') },
   { name: 'reset-code', setup: setUpSignedOut(`/reset?${challengeQuery}`) },
-  { name: 'profile-setup', setup: setUpSignedIn('/profile-setup', { name: '' }) },
+  { name: 'profile-setup', setup: openAsNewUser('/profile-setup', { name: '' }) },
   {
     name: 'profile',
     hasQueryStates: true,
-    setup: setUpSignedIn('/profile', {
+    setup: openAsNewUser('/profile', {
       quiz: partialQuiz,
       confirmedSchool: 'University of Michigan',
     }),
   },
-  { name: 'profile-long-name', setup: setUpSignedIn('/profile', verifiedUser) },
-  { name: 'edit-profile', setup: setUpSignedIn('/settings/profile', verifiedUser) },
-  { name: 'quiz', setup: setUpSignedIn('/settings/quiz', { quiz: partialQuiz }) },
-  { name: 'appearance', setup: setUpSignedIn('/settings/appearance') },
-  { name: 'verification', setup: setUpSignedIn('/settings/verification') },
-  { name: 'school-email', setup: setUpSignedIn('/settings/school-email') },
-  { name: 'security', setup: setUpSignedIn('/settings/security') },
-  { name: 'change-password', setup: setUpSignedIn('/settings/password') },
-  { name: 'change-phone', setup: setUpSignedIn('/settings/contact/phone') },
+  { name: 'profile-long-name', setup: openAsNewUser('/profile', verifiedUser) },
+  { name: 'edit-profile', setup: openAsNewUser('/settings/profile', verifiedUser) },
+  { name: 'quiz', setup: openAsNewUser('/settings/quiz', { quiz: partialQuiz }) },
+  { name: 'appearance', setup: openAsNewUser('/settings/appearance') },
+  { name: 'verification', setup: openAsNewUser('/settings/verification') },
+  { name: 'school-email', setup: openAsNewUser('/settings/school-email') },
+  { name: 'security', setup: openAsNewUser('/settings/security') },
+  { name: 'change-password', setup: openAsNewUser('/settings/password') },
+  { name: 'change-phone', setup: openAsNewUser('/settings/contact/phone') },
   {
     name: 'country-picker',
-    setup: setUpSignedIn('/settings/contact/phone'),
+    setup: openAsNewUser('/settings/contact/phone'),
     steps: pressButtons(/^Country/),
   },
   {
@@ -81,10 +77,10 @@ defineScreens([
       return { user: { id, name, token }, path: '/settings/devices' };
     },
   },
-  { name: 'delete-account', setup: setUpSignedIn('/settings/delete') },
+  { name: 'delete-account', setup: openAsNewUser('/settings/delete') },
   {
     name: 'delete-account-sheet',
-    setup: setUpSignedIn('/settings/delete'),
+    setup: openAsNewUser('/settings/delete'),
     steps: pressButtons('Delete my account'),
   },
   {

@@ -12,10 +12,7 @@ import { createListing, generatePhoto, uploadPhoto } from '../support/listings';
 import { sendMessage } from '../support/socket-client';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-
-const LONG_NAME = 'Александра Константинопольская-Вишневецкая';
-const LONG_TITLE =
-  'Bright corner room in a renovated Victorian house, five minutes from the library';
+import { LONG_NAME, LONG_TITLE, openAsNewUser } from './screen-fixtures';
 
 async function createBookingChat(server) {
   const tenant = await createUser(server, {
@@ -54,7 +51,6 @@ async function createMatchChat(server) {
   return { ...conversation, user: conversation.sender, path: `/chat/${conversation.threadId}` };
 }
 
-const openAsNewUser = (path) => async (server) => ({ user: await createUser(server), path });
 const openFullInbox = (path) => async (server) => ({ user: await createFullInbox(server), path });
 
 defineScreens([

@@ -6,9 +6,8 @@ import { buildQuiz, swipeListing, swipePerson, toIds } from '../support/discover
 import { createListing, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
+import { LONG_TITLE, openAsNewUser } from './screen-fixtures';
 
-const LONG_TITLE =
-  'Bright corner room with a bay window, two minutes from the law quad and the Diag';
 const badges = { idStatus: 'verified', confirmedSchool: 'University of Michigan' } as const;
 const searchFilters = {
   city: 'Ann Arbor, MI',
@@ -86,10 +85,7 @@ async function createPeople(server) {
 }
 
 defineScreens([
-  {
-    name: 'people-empty',
-    setup: async (server) => ({ user: await createUser(server), path: '/people' }),
-  },
+  { name: 'people-empty', setup: openAsNewUser('/people') },
   { name: 'saved-empty', setup: openAsViewer('/saved') },
   { name: 'searches-empty', setup: openAsViewer('/searches') },
   {

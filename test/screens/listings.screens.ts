@@ -5,9 +5,7 @@ import { createBooking } from '../support/bookings';
 import { createListing, heicHeader, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-
-const LONG_TITLE =
-  'Enormous top-floor room with bay windows, a reading nook and a view of the river';
+import { LONG_TITLE } from './screen-fixtures';
 
 async function createFixtures(server) {
   const provider = await createUser(server, {
@@ -21,6 +19,7 @@ async function createFixtures(server) {
   for (const scene of ['bedroom', 'livingRoom', 'kitchen'] as const) {
     photos.push(await uploadPhoto(provider, await renderRoom(scene, 0)));
   }
+  while (photos.length < 12) photos.push(await uploadPhoto(provider));
   const plainListing = await createListing(provider, {
     title: LONG_TITLE,
     description: '',
@@ -71,7 +70,7 @@ defineScreens([
     name: 'listing-photo-viewer',
     setup: openDetail,
     async steps(page) {
-      await pressButton(page, 'Open photo 1 of 3');
+      await pressButton(page, 'Open photo 1 of 12');
       await page.getByRole('dialog').waitFor();
     },
   },
@@ -99,6 +98,7 @@ defineScreens([
     name: 'listing-editor-photos',
     setup: openEditorStep('photos'),
     async steps(page) {
+      await pressButton(page, 'Remove photo 12');
       await addPhotos(page, [heicHeader]);
       await page.getByRole('alert').waitFor();
     },

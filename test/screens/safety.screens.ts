@@ -1,6 +1,7 @@
 import { createListing } from '../support/listings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
+import { LONG_NAME, openAsNewUser } from './screen-fixtures';
 
 async function setUpListing(server) {
   const listing = await createListing(await createUser(server, { name: 'Maya Chen' }));
@@ -10,16 +11,13 @@ async function setUpListing(server) {
 const openSafetyMenu = (page) => page.getByRole('button', { name: 'Report or block' }).click();
 
 defineScreens([
-  {
-    name: 'blocked-empty',
-    setup: async (server) => ({ user: await createUser(server), path: '/settings/blocked' }),
-  },
+  { name: 'blocked-empty', setup: openAsNewUser('/settings/blocked') },
   {
     name: 'blocked',
     hasQueryStates: true,
     setup: async (server) => {
       const user = await createUser(server);
-      for (const name of ['Maya Chen', 'Александра Константиновна Преображенская']) {
+      for (const name of ['Maya Chen', LONG_NAME]) {
         await user.post('/blocks', { userId: (await createUser(server, { name })).id });
       }
       return { user, path: '/settings/blocked' };

@@ -1,15 +1,13 @@
 import { openTab, pickDate } from '../journeys/app-actions';
-import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-
-const openSignedIn = (path: string) => async (server) => ({ user: await createUser(server), path });
+import { openAsNewUser } from './screen-fixtures';
 
 defineScreens([
   { name: 'not-found', setup: () => ({ user: null, path: '/no-such-page' }) },
-  { name: 'unavailable', setup: openSignedIn('/listing/00000000-0000-4000-8000-000000000000') },
+  { name: 'unavailable', setup: openAsNewUser('/listing/00000000-0000-4000-8000-000000000000') },
   {
     name: 'offline-without-cache',
-    setup: openSignedIn('/profile'),
+    setup: openAsNewUser('/profile'),
     steps: async (page) => {
       await page.context().setOffline(true);
       await openTab(page, 'My Listings');
@@ -17,7 +15,7 @@ defineScreens([
   },
   {
     name: 'date-sheet',
-    setup: openSignedIn('/'),
+    setup: openAsNewUser('/'),
     steps: async (page) => {
       await page.getByRole('button', { name: 'Filters', exact: true }).click();
       await page.getByRole('button', { name: 'Dates:' }).click();

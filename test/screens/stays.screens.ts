@@ -5,13 +5,10 @@ import { createListing, uploadPhoto } from '../support/listings';
 import type { TestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
+import { LONG_NAME, LONG_TITLE, openAsNewUser } from './screen-fixtures';
 
 type BookingOptions = Parameters<typeof createBooking>[1];
 type CreateFixture = (server: TestServer) => Promise<BookingFixture>;
-
-const LONG_TITLE =
-  'Bright corner room in a renovated Victorian house, five minutes from the Diag 🌳';
-const LONG_NAME = 'Александра Константиновна Преображенская';
 
 function pressButton(name: string | RegExp) {
   return (page: Page) => page.getByRole('button', { name }).click();
@@ -76,14 +73,8 @@ async function createDeductions(server: TestServer) {
 }
 
 defineScreens([
-  {
-    name: 'stays-empty',
-    setup: async (server) => ({ user: await createUser(server), path: '/stays' }),
-  },
-  {
-    name: 'payouts-empty',
-    setup: async (server) => ({ user: await createUser(server), path: '/payouts' }),
-  },
+  { name: 'stays-empty', setup: openAsNewUser('/stays') },
+  { name: 'payouts-empty', setup: openAsNewUser('/payouts') },
   {
     name: 'request',
     hasQueryStates: true,

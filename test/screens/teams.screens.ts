@@ -2,12 +2,10 @@ import { createListing, uploadPhoto } from '../support/listings';
 import { createTeam, saveListingForAll } from '../support/teams';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
+import { openAsNewUser } from './screen-fixtures';
 
 defineScreens([
-  {
-    name: 'teams-empty',
-    setup: async (server) => ({ user: await createUser(server), path: '/teams' }),
-  },
+  { name: 'teams-empty', setup: openAsNewUser('/teams') },
   {
     name: 'teams',
     hasQueryStates: true,
