@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { queueSwipe } from '@/store/swipes';
 import { apiMock, renderApp } from './render-app';
 
 function buildCard(id, title) {
@@ -59,4 +60,28 @@ test.each([
 ])('a drag that %s keeps the card', async (_case, translationX, options) => {
   await dragTopCard(translationX, options);
   expect(screen.getByTestId('top-card')).toHaveTextContent(/First room/);
+});
+
+test('a match that arrives under an open sheet shows once the sheet has closed', async () => {
+  const match = { threadId: 'thread', counterpart: { name: 'Priya Nair', photoUrl: null } };
+  apiMock.onPost('/swipes').reply(200, { match });
+  fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+  await act(async () => {
+    queueSwipe({ targetType: 'user', targetId: 'priya', direction: 'like' });
+    await jest.advanceTimersByTimeAsync(1);
+  });
+  expect(screen.queryByText('It’s a match')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
+});
+
+test('the calendar opens in a sheet above the filters', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+  fireEvent.press(await screen.findByLabelText('Dates: Any dates'));
+
+  fireEvent.press(await screen.findByText('15'));
+
+  expect(await screen.findByText(/^From \w+ 15,/)).toBeOnTheScreen();
 });

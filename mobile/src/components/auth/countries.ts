@@ -8,6 +8,9 @@ interface Country {
   callingCode: string;
 }
 
+// On Hermes, localeCompare builds a native collator for every comparison.
+const nameCollator = new Intl.Collator('en');
+
 export function getCountry(code: CountryCode): Country {
   return { code, name: countryNames[code], callingCode: `+${getCountryCallingCode(code)}` };
 }
@@ -24,5 +27,5 @@ export function searchCountries(query: string): Country[] {
     .filter(({ code, name, callingCode }) =>
       foldText(`${name} ${code} ${callingCode}`).includes(foldedQuery),
     )
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => nameCollator.compare(first.name, second.name));
 }

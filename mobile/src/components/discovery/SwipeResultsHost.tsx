@@ -3,6 +3,7 @@ import type { Match } from '@semestay/contract/discovery';
 import { useEffect, useState, type ReactElement } from 'react';
 import { MatchMoment } from '@/components/people/MatchMoment';
 import { showToast } from '@/components/ui';
+import { useHasVisibleSheet } from '@/components/ui/useSheetVisibility';
 import { isRefusal, type ApiError } from '@/lib/api/errors';
 import { peopleKeys } from '@/lib/api/people';
 import { queryClient } from '@/lib/api/query-client';
@@ -23,6 +24,7 @@ function reportRefusal(item: OutboxItem, error: ApiError): void {
 /** Acts on the server's answer to each queued swipe, whichever screen is open by then. */
 export function SwipeResultsHost(): ReactElement | null {
   const [match, setMatch] = useState<Match>();
+  const hasVisibleSheet = useHasVisibleSheet();
 
   useEffect(
     () =>
@@ -43,5 +45,6 @@ export function SwipeResultsHost(): ReactElement | null {
     [],
   );
 
-  return match ? <MatchMoment match={match} onClose={() => setMatch(undefined)} /> : null;
+  if (!match || hasVisibleSheet) return null;
+  return <MatchMoment match={match} onClose={() => setMatch(undefined)} />;
 }

@@ -6,6 +6,15 @@ import { create } from 'zustand';
 // iOS cannot present a modal while a sibling is still closing, so an opening sheet waits for it.
 const useClosingSheetCount = create(() => 0);
 
+const useOpenSheetCount = create(() => 0);
+
+/** While true, iOS cannot present a Modal from outside the sheet. */
+export function useHasVisibleSheet(): boolean {
+  const openSheetCount = useOpenSheetCount();
+  const closingSheetCount = useClosingSheetCount();
+  return openSheetCount + closingSheetCount > 0;
+}
+
 interface SheetVisibility {
   /** Changes after each close, so that the next opening starts from a fresh ActionSheet. */
   instanceKey: number;
@@ -35,6 +44,12 @@ export function useSheetVisibility(isOpen: boolean, onClose: () => void): SheetV
     Keyboard.dismiss();
     sheetRef.current?.show();
   }, [isOpen, isWaiting, instanceKey]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => useOpenSheetCount.setState((count) => count - 1);
+  }, [isOpen]);
 
   function handleCloseStart(): void {
     useClosingSheetCount.setState((count) => count + 1);
