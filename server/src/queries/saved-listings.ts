@@ -14,7 +14,8 @@ const SELECT_SAVED_LISTINGS = `
   SELECT card.listing_id, swipe.created_at AS saved_at, swipe.price_cents AS saved_price_cents,
     render_listing_card(
       card, $1, (SELECT encode_quiz(quiz) FROM users WHERE id = $1),
-      (SELECT sphere_point <-> to_sphere_point($2, $3) FROM listing_cells WHERE id = card.cell_id),
+      (SELECT sphere_point FROM listing_cells WHERE id = card.cell_id)
+        <-> (SELECT to_sphere_point($2, $3)),
       $4
     ) AS card_json
   FROM swipes swipe JOIN listing_cards card ON card.listing_id = swipe.target_id
