@@ -72,8 +72,10 @@ export function PayoutChart({ months }: { months: PayoutMonth[] }): ReactElement
         <AppText role="heading" className="grow font-bold">
           By month
         </AppText>
-        <LegendItem label="Paid out" fillClass={paidClass} />
-        <LegendItem label="To come" fillClass={upcomingClass} />
+        <View className="max-w-full flex-row flex-wrap gap-x-3">
+          <LegendItem label="Paid out" fillClass={paidClass} />
+          <LegendItem label="To come" fillClass={upcomingClass} />
+        </View>
       </View>
       <View className="gap-2">
         {fillMissingMonths(months).map((payoutMonth) => (

@@ -50,7 +50,7 @@ export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): R
 
   return (
     <ScrollBody footer={footer}>
-      <ProfilePhotoField name={name} uploads={uploads} />
+      <ProfilePhotoField uploads={uploads} />
       <FormField
         control={control}
         name="name"

@@ -4,12 +4,7 @@ import { PhotoUploadNotices } from '@/components/photos/PhotoUploadNotices';
 import { Avatar, Button, Icon, Spinner, SpringPressable } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
 
-interface ProfilePhotoFieldProps {
-  name: string;
-  uploads: PhotoUploads;
-}
-
-export function ProfilePhotoField({ name, uploads }: ProfilePhotoFieldProps): ReactElement {
+export function ProfilePhotoField({ uploads }: { uploads: PhotoUploads }): ReactElement {
   const [photo] = uploads.photos;
 
   return (
@@ -20,7 +15,8 @@ export function ProfilePhotoField({ name, uploads }: ProfilePhotoFieldProps): Re
           onPress={uploads.pickPhotos}
           className="rounded-full"
         >
-          <Avatar name={name} photoUrl={photo?.previewUri} size="extraLarge" />
+          {/* An initial would be visible text that the accessible name lacks (WCAG 2.5.3). */}
+          <Avatar name="" photoUrl={photo?.previewUri} size="extraLarge" />
           <View
             className={`absolute -bottom-1 -right-1 h-11 w-11 items-center justify-center rounded-full border-4 border-page ${uploads.hasFailed ? 'bg-bad' : 'bg-accent'}`}
           >

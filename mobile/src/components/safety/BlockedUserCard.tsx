@@ -15,7 +15,7 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
       <View className="flex-row flex-wrap items-center justify-end gap-3">
         <View className="max-w-full grow flex-row items-center gap-3">
           <Avatar name={user.name} photoUrl={user.photoUrl} />
-          <AppText className="shrink font-medium">{user.name}</AppText>
+          <AppText className="min-w-0 shrink font-medium">{user.name}</AppText>
         </View>
         <Button
           label="Unblock"
