@@ -42,14 +42,12 @@ function TabButton({
         isSelected ? 'bg-accent-wash' : 'bg-page',
       )}
     >
-      {/* In a column, Yoga would limit the badge to the icon's width. */}
-      <View className="flex-row">
-        {icon && <Icon name={icon} size={22} color={color} />}
-        <CountBadge count={badgeCount} className="absolute -top-1.5 left-3.5" />
-      </View>
+      {icon && <Icon name={icon} size={22} color={color} />}
       <AppText variant="caption" color={color} isFixedSize numberOfLines={1}>
         {label}
       </AppText>
+      {/* It follows the label, as it does in the accessible name. */}
+      <CountBadge count={badgeCount} className="absolute left-1/2 top-px ml-0.5" />
     </SpringPressable>
   );
 }
