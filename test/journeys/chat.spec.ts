@@ -44,7 +44,7 @@ test('a match leads to a chat and a photo', async ({ server, openApp }) => {
 
   const page = await openApp(sam, '/people');
   await page.getByRole('button', { name: 'Like', exact: true }).click();
-  await page.getByRole('button', { name: 'Say hello' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Say hello' }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Add photos' }).click();
   const photo = { name: 'room.jpg', mimeType: 'image/jpeg', buffer: await generatePhoto() };
