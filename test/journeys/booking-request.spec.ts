@@ -59,6 +59,8 @@ test('two matched people team up and book two spots together', async ({ server, 
   await pressButton(inviterPage, 'One month');
   await pressButton(inviterPage, 'Send request');
   await expectScreenText(inviterPage, 'Together with Lena Fischer');
+  await pressButton(inviterPage, 'Back');
+  await expect(inviterPage.getByRole('button', { name: 'View booking' })).toBeVisible();
 
   const providerPage = await openApp(provider, `/listing/${listing.id}/applicants`);
   await getGroup(providerPage, inviter.name).getByRole('button', { name: 'Accept' }).click();

@@ -8,7 +8,8 @@ import {
 import getPort from 'get-port';
 import { buildLocalStorage, type SignedInUser } from '../support/browser-storage';
 import { takeErrorLogs } from '../support/error-logs';
-import { startTestServer, TEST_START_TIME, type TestServer } from '../support/test-server';
+import { TEST_START_TIME, type TestServer } from '../support/test-server';
+import { startWebServer } from '../support/web-server';
 
 export { expect };
 
@@ -43,12 +44,6 @@ interface WorkerFixtures {
   serverPort: number;
   /** Holds the first device of each test. Its caches halve the CPU time of loading the app. */
   workerContext: BrowserContext;
-}
-
-export function startWebServer(port: number) {
-  return startTestServer({
-    environment: { PORT: String(port), WEB_DIR: String(process.env.WEB_BUILD_DIR) },
-  });
 }
 
 async function loadApp(page: Page, path: string, storageItems: { name: string; value: string }[]) {

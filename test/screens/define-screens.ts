@@ -2,9 +2,10 @@ import path from 'node:path';
 import type { Page, Route } from '@playwright/test';
 import { coreRefusals } from '@semestay/contract/core';
 import { isApiUrl } from '../journeys/app-actions';
-import { expect, test as journeyTest, startWebServer, type OpenApp } from '../journeys/fixtures';
+import { expect, test as journeyTest, type OpenApp } from '../journeys/fixtures';
 import type { SignedInUser } from '../support/browser-storage';
 import type { TestServer } from '../support/test-server';
+import { startWebServer } from '../support/web-server';
 import { expectNoViolations } from './accessibility';
 import { applyVariant, selectedVariantNames, waitForStableLayout } from './variants';
 

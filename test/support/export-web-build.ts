@@ -7,7 +7,9 @@ const devAppDirectory = path.resolve(import.meta.dirname, '../../dev/app');
 export default function exportWebBuild() {
   if (process.env.WEB_BUILD_DIR) return;
   const outputDirectory = path.join(devAppDirectory, 'dist');
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+  // Minifying nearly doubles the export's time. The release test runs the minified build.
+  const exportOptions = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
+  execFileSync('npx', ['expo', 'export', ...exportOptions, '--max-workers', '2'], {
     cwd: devAppDirectory,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
