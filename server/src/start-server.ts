@@ -4,7 +4,7 @@ import { createApp } from './http/create-app';
 import { createExpressServer } from './http/create-express-server';
 import { startJobWorker } from './jobs/start-job-worker';
 import { startSweeper } from './jobs/start-sweeper';
-import { drainHttpServer } from './lifecycle/drain-http-server';
+import { drainHttpServer, trackOpenSockets } from './lifecycle/drain-http-server';
 import { explainDatabaseErrors } from './lifecycle/explain-database-errors';
 import { listenOnPort } from './lifecycle/listen-on-port';
 import { prepareMediaDirectory } from './lifecycle/prepare-media-directory';
@@ -32,6 +32,7 @@ export async function startServer(settings: Settings, services: Services): Promi
     ? await startMetricsServer(context, countSockets)
     : undefined;
   const httpServer = createExpressServer(createApp(context, metricsServer?.recordRequest));
+  const openSockets = trackOpenSockets(httpServer);
   const socketServer = attachSocketServer(context, httpServer);
   await context.notificationListener.connect();
   const jobWorker = await startJobWorker(context);
@@ -44,7 +45,7 @@ export async function startServer(settings: Settings, services: Services): Promi
     runSweeps: sweeper.runSweeps,
     async stop() {
       await Promise.all([
-        drainHttpServer(httpServer),
+        drainHttpServer(httpServer, openSockets),
         socketServer.stop(),
         sweeper.stop(),
         jobWorker.stop(),
