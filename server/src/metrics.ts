@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import express, { type RequestHandler } from 'express';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from './context';
-import { drainHttpServer } from './lifecycle/drain-http-server';
+import { drainHttpServer, trackOpenSockets } from './lifecycle/drain-http-server';
 import { listenOnPort } from './lifecycle/listen-on-port';
 import { countJobsByState } from './queries/job-queue';
 
@@ -70,6 +70,7 @@ export async function startMetricsServer(
     response.type(registry.contentType).send(await registry.metrics());
   });
   const httpServer = createServer(app);
+  const openSockets = trackOpenSockets(httpServer);
   await listenOnPort(httpServer, 'METRICS_PORT', {
     port: settings.METRICS_PORT,
     host: settings.METRICS_HOST,
@@ -85,6 +86,6 @@ export async function startMetricsServer(
       });
       next();
     },
-    stop: () => drainHttpServer(httpServer),
+    stop: () => drainHttpServer(httpServer, openSockets),
   };
 }
