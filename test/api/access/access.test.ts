@@ -33,33 +33,36 @@ test('every socket event has a row', () => {
 });
 
 describe.each(Object.entries(routeCases))('%s', (routeName, { expected, prepareRequest }) => {
-  test('answers its rightful caller with exactly the fields of the contract', async () => {
-    const request = await prepareRequest(server);
-    const response = await sendRequest(request.caller, routeName, request);
-    expectStatus(response, 'own');
-    const responseSchema = endpointsByName[routeName].response;
-    if (responseSchema) expect(response.body).toEqual(responseSchema.parse(response.body));
-  });
+  const endpoint = endpointsByName[routeName];
+  let request;
+
+  async function sendAsClient(selectClient) {
+    request ??= await prepareRequest(server);
+    const response = await sendRequest(await selectClient(request), routeName, request);
+    // A read or a refusal leaves the prepared records usable for the next caller.
+    if (endpoint.method !== 'get' && response.status < 400) request = undefined;
+    return response;
+  }
 
   test(`answers a signed-out caller with ${expected.signedOut}`, async () => {
-    const request = await prepareRequest(server);
-    expectStatus(await sendRequest(server.api, routeName, request), expected.signedOut);
+    expectStatus(await sendAsClient(() => server.api), expected.signedOut);
   });
 
   test(`answers a stranger with ${expected.stranger}`, async () => {
-    const request = await prepareRequest(server);
-    expectStatus(
-      await sendRequest(await createUser(server), routeName, request),
-      expected.stranger,
-    );
+    expectStatus(await sendAsClient(() => createUser(server)), expected.stranger);
   });
 
   if (expected.otherParty) {
     test(`answers the other party with ${expected.otherParty}`, async () => {
-      const request = await prepareRequest(server);
-      expectStatus(await sendRequest(request.otherParty, routeName, request), expected.otherParty);
+      expectStatus(await sendAsClient(({ otherParty }) => otherParty), expected.otherParty);
     });
   }
+
+  test('answers its rightful caller with exactly the fields of the contract', async () => {
+    const response = await sendAsClient(({ caller }) => caller);
+    expectStatus(response, 'own');
+    if (endpoint.response) expect(response.body).toEqual(endpoint.response.parse(response.body));
+  });
 });
 
 test('a signed-out caller cannot open the socket', async () => {

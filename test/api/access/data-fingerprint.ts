@@ -19,9 +19,9 @@ export async function createFingerprintReader({ database, runDueWork }: TestServ
     [IGNORED_TABLES],
   );
   const columns = tables.map(({ name }) => {
-    // Any request may update a session's last_used_at.
-    const content = name === 'sessions' ? 'id' : 'entry';
-    return `(SELECT sum(hashtext(${content}::text)) FROM ${name} AS entry) AS ${name}`;
+    // Every write gives a row a new ctid. Any request may update a session's last_used_at.
+    const rowHash = name === 'sessions' ? 'uuid_hash(id)' : 'hashtid(ctid)';
+    return `(SELECT sum(${rowHash}) FROM ${name}) AS ${name}`;
   });
 
   const hashTables = () => database.queryRow(`SELECT ${columns.join(', ')}`);
