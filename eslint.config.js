@@ -21,6 +21,22 @@ function restrictImports(files, directories, packages = []) {
 
 const entryLayers = ['http', 'socket', 'jobs'];
 
+/** A group may import only the groups after it. */
+const workflowGroups = [
+  'search',
+  'people',
+  'listings',
+  'bookings',
+  'chat',
+  'accounts',
+  'alerts',
+  'media',
+  'places',
+  'operations',
+];
+
+const WILDCARD_COLUMNS = String.raw`/(SELECT|RETURNING)\s+\*|\w\.\*|,\s+\*/`;
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', '**/expo-env.d.ts']),
   js.configs.recommended,
@@ -57,13 +73,27 @@ export default defineConfig(
   restrictImports(['mobile/**/*.{ts,tsx}'], ['server']),
   restrictImports(['server/**/*.ts'], ['mobile']),
   restrictImports(['server/src/{http,socket,jobs}/**/*.ts'], ['queries', 'adapters'], ['pg']),
-  restrictImports(
-    ['server/src/workflows/**/*.ts'],
-    [...entryLayers, 'adapters'],
-    ['express', 'pg'],
+  workflowGroups.map((group, index) =>
+    restrictImports(
+      [`server/src/workflows/${group}/**/*.ts`],
+      [...entryLayers, 'adapters', ...workflowGroups.slice(0, index)],
+      ['express', 'pg'],
+    ),
   ),
   restrictImports(
-    ['server/src/{queries,ports}/**/*.ts'],
+    ['server/src/{database,place-names,queries,ports}/**/*.ts'],
     [...entryLayers, 'adapters', 'workflows'],
   ),
+  {
+    files: ['server/src/queries/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${WILDCARD_COLUMNS}], TemplateElement[value.raw=${WILDCARD_COLUMNS}]`,
+          message: 'Name the columns: a prepared statement with * fails once a column is added.',
+        },
+      ],
+    },
+  },
 );

@@ -1,6 +1,5 @@
 import type { Context } from '../../server/src/context';
-import { listActivity } from '../../server/src/workflows/alerts/list-activity';
-import { markActivityRead } from '../../server/src/workflows/alerts/mark-activity-read';
+import { listActivity, markActivityRead } from '../../server/src/workflows/alerts/activity';
 import { listThreads } from '../../server/src/workflows/chat/list-threads';
 import { markThreadRead } from '../../server/src/workflows/chat/mark-thread-read';
 

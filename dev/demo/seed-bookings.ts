@@ -1,14 +1,14 @@
 import type { Context } from '../../server/src/context';
-import { getUser } from '../../server/src/workflows/account/get-user';
-import { sendAgreement } from '../../server/src/workflows/agreements/send-agreement';
-import { signAgreement } from '../../server/src/workflows/agreements/sign-agreement';
-import { sweepBookings } from '../../server/src/workflows/booking-steps/sweep-bookings';
+import { getUser } from '../../server/src/workflows/accounts/get-user';
+import { sendAgreement } from '../../server/src/workflows/bookings/agreements/agreements';
+import { signAgreement } from '../../server/src/workflows/bookings/agreements/sign-agreement';
+import { sweepBookings } from '../../server/src/workflows/bookings/steps/sweep-bookings';
 import { acceptBooking } from '../../server/src/workflows/bookings/answer-request';
 import { confirmMoveIn } from '../../server/src/workflows/bookings/confirm-move-in';
 import { requestBooking } from '../../server/src/workflows/bookings/request-booking';
-import { returnDeposit } from '../../server/src/workflows/deposits/return-deposit';
-import { chargeBooking } from '../../server/src/workflows/payments/charge-booking';
-import { writeReview } from '../../server/src/workflows/reviews/write-review';
+import { returnDeposit } from '../../server/src/workflows/bookings/deposits/return-deposit';
+import { chargeBooking } from '../../server/src/workflows/bookings/payments/charge-booking';
+import { writeReview } from '../../server/src/workflows/bookings/reviews/write-review';
 import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
 import { markInboxRead } from './mark-inbox-read';
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../server/src/context';
-import { updateProfile } from '../../server/src/workflows/account/update-profile';
+import { updateProfile } from '../../server/src/workflows/accounts/update-profile';
 import { storePhoto } from '../../server/src/workflows/media/store-photo';
-import { hashNewPassword } from '../../server/src/workflows/passwords/password-hashing';
+import { hashNewPassword } from '../../server/src/workflows/accounts/passwords/password-hashing';
 import { getRelativeDate, IdIndex, shiftContext } from './demo-state';
 import { renderPortrait } from './illustrations/portraits';
 import { readPersonRows, type PersonRow } from './read-demo-csv';

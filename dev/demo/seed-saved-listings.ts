@@ -1,6 +1,6 @@
 import type { Context } from '../../server/src/context';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';
-import { saveSearch } from '../../server/src/workflows/saved-searches/save-search';
+import { saveSearch } from '../../server/src/workflows/search/saved-searches/saved-searches';
 import { getRelativeDate, shiftContext, type DemoState, type IdIndex } from './demo-state';
 import { likeTarget } from './seed-conversations';
 import { towns } from './towns';

@@ -4,8 +4,8 @@ import { NotificationListener } from './database/notification-listener';
 import { createLogger } from './logger';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
-import { UserEventBus } from './workflows/events/user-event-bus';
-import { SessionCache } from './workflows/sessions/session-cache';
+import { SessionCache } from './workflows/accounts/sessions/session-cache';
+import { UserEventBus } from './workflows/alerts/events/user-event-bus';
 
 /** A PostgreSQL that stays silent for this long counts as an outage. */
 const DATABASE_TIMEOUT_MS = 20_000;

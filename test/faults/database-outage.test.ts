@@ -5,7 +5,7 @@ import { getDevDatabaseUrl } from '../../dev/postgres';
 import { acquireAdvisoryLock } from '../../server/src/database/advisory-lock';
 import { createDatabase, createPool } from '../../server/src/database/database';
 import { isDatabaseOutage } from '../../server/src/database/is-database-outage';
-import { queueSms } from '../../server/src/workflows/delivery/queue-delivery';
+import { queueSms } from '../../server/src/workflows/alerts/delivery';
 import { createListing } from '../support/listings';
 import { startServerProcess } from '../support/server-process';
 import { connectSocket, sendMessage } from '../support/socket-client';

@@ -4,7 +4,7 @@ import { isUrlServing } from '../../dev/managed-process';
 import { startSmtpReceiver } from '../../dev/stand-ins/smtp-receiver';
 import { createSmtpMailer } from '../../server/src/adapters/smtp-mailer';
 import { countJobsByState } from '../../server/src/queries/job-queue';
-import { queueSms } from '../../server/src/workflows/delivery/queue-delivery';
+import { queueSms } from '../../server/src/workflows/alerts/delivery';
 import { startTestServer } from '../support/test-server';
 
 const sms = { to: '+12025550142', text: 'Hello' };

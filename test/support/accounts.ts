@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { hashNewPassword } from '../../server/src/workflows/passwords/password-hashing';
+import { hashNewPassword } from '../../server/src/workflows/accounts/passwords/password-hashing';
 import { updatePasswordHash } from '../../server/src/queries/credentials';
 import { createApiClient, type ApiClient } from './api-client';
 import type { TestServer } from './test-server';
-import { createUser } from './users';
+import { createUser, type TestUser } from './users';
 
 export const TEST_PASSWORD = 'maple harbor lantern';
 export const NEW_PASSWORD = 'velvet canyon bicycle';
@@ -17,6 +17,11 @@ export async function createUserWithPassword(...parameters: Parameters<typeof cr
   const user = await createUser(...parameters);
   await updatePasswordHash(server.database, user.id, await hashNewPassword(TEST_PASSWORD));
   return user;
+}
+
+export async function deleteUser(server: TestServer, user: TestUser) {
+  await updatePasswordHash(server.database, user.id, await hashNewPassword(TEST_PASSWORD));
+  await user.delete('/me', { password: TEST_PASSWORD });
 }
 
 /** An API client for one more session of the account. */

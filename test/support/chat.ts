@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { notifyUser, type NewAlert } from '../../server/src/workflows/alerts/notify-user';
-import { ensureThread } from '../../server/src/workflows/chat/ensure-thread';
+import { ensureThread } from '../../server/src/workflows/chat/open-thread';
 import { storeMessageBatch } from '../../server/src/workflows/chat/store-message-batch';
 import type { ApiClient } from './api-client';
 import type { TestServer } from './test-server';

@@ -13,12 +13,12 @@ const TEMPLATE_PREFIX = 'semestay_test_template_';
 const templateSourceDirectories = [
   migrationsDirectory,
   path.join(migrationsDirectory, '../src/database/place-data'),
-  path.join(migrationsDirectory, '../src/workflows/places'),
+  path.join(migrationsDirectory, '../src/place-names'),
 ];
 
 const getDatabaseUrl = (name: string) => replaceDatabaseName(getDevDatabaseUrl(), name);
 
-function withAdminClient<Result>(work: (client: pg.Client) => Promise<Result>) {
+export function withAdminClient<Result>(work: (client: pg.Client) => Promise<Result>) {
   return withClient(getDatabaseUrl('postgres'), work);
 }
 

@@ -18,11 +18,18 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 interface TestServerOptions {
   environment?: Record<string, string>;
   overrideServices?: DevServerOptions['overrideServices'];
+  createDatabase?: typeof createTestDatabase;
+  startTime?: string;
 }
 
 /** The real server in this process, with the stand-ins, real SMTP and a throw-away database. */
-export async function startTestServer({ environment, overrideServices }: TestServerOptions = {}) {
-  const testDatabase = await createTestDatabase();
+export async function startTestServer({
+  environment,
+  overrideServices,
+  createDatabase = createTestDatabase,
+  startTime = TEST_START_TIME,
+}: TestServerOptions = {}) {
+  const testDatabase = await createDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'semestay-media-'));
   const devServer = await startDevServer({
     environment: {
@@ -37,7 +44,7 @@ export async function startTestServer({ environment, overrideServices }: TestSer
   });
   const { context, standIns } = devServer;
   const { database } = context;
-  await standIns.clock.setTime(new Date(TEST_START_TIME));
+  await standIns.clock.setTime(new Date(startTime));
 
   return {
     url: context.settings.PUBLIC_URL,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createSession } from '../../server/src/workflows/sessions/create-session';
+import { createSession } from '../../server/src/workflows/accounts/sessions/session-tokens';
 import { createApiClient } from './api-client';
 import type { TestServer } from './test-server';
 

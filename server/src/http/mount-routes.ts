@@ -4,7 +4,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../context';
 import { JsonText } from '../json-text';
 import { RefusalError } from '../refusal-error';
-import { authenticateToken } from '../workflows/sessions/authenticate-token';
+import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
 import type { Caller, Route } from './route';
 
 const parseJsonBody = express.json({ limit: limits.jsonBodyBytes });

@@ -1,26 +1,42 @@
-import { purgeExpiredAuthRecords } from '../workflows/auth/purge-expired-records';
-import { bookingSweeps } from './bookings';
-import { chatJobs } from './chat';
+import { eraseLateMessages, eraseLateMessagesJob } from '../workflows/accounts/delete-account';
+import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
+import { sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
+import { sendPushJob } from '../workflows/alerts/pushes';
+import { sweepIdentityChecks } from '../workflows/bookings/identity/poll-identity-check';
+import { sweepBookings } from '../workflows/bookings/steps/sweep-bookings';
+import {
+  deletePhotoFiles,
+  deletePhotoFilesJob,
+  eraseUnattachedPhotos,
+} from '../workflows/media/erase-photos';
+import { flagReusedPhotos, flagReusedPhotosJob } from '../workflows/media/flag-reused-photos';
 import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
-import { deliveryJobs } from './delivery';
-import { discoveryJobs, discoverySweeps } from './discovery';
-import type { Job, Sweep } from './job';
-import { listingJobs, listingSweeps } from './listings';
-import { safetyJobs } from './safety';
+import { notifyTakedown, notifyTakedownJob } from '../workflows/people/safety/notify-takedown';
+import {
+  sendSearchAlerts,
+  sendSearchAlertsJob,
+} from '../workflows/search/saved-searches/send-search-alerts';
+import { sendSearchDigests } from '../workflows/search/saved-searches/send-search-digests';
+import { defineJob, type Job, type Sweep } from './job';
 
 export const jobs: Job[] = [
-  ...deliveryJobs,
-  ...safetyJobs,
-  ...listingJobs,
-  ...chatJobs,
-  ...discoveryJobs,
+  defineJob(sendMailJob, (context, mail) => context.mailer.sendMail(mail)),
+  defineJob(sendSmsJob, async (context, sms) => context.smsSender?.sendSms(sms)),
+  defineJob(sendPushJob, async (context, push) => context.pushSender?.sendPush(push)),
+  defineJob(notifyTakedownJob, notifyTakedown),
+  defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
+  defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),
+  defineJob(eraseLateMessagesJob, eraseLateMessages),
+  defineJob(sendSearchAlertsJob, sendSearchAlerts),
 ];
 
 /** Run in this order. */
 export const sweeps: Sweep[] = [
   unlockAbandonedJobs,
   purgeExpiredAuthRecords,
-  ...bookingSweeps,
-  ...listingSweeps,
-  ...discoverySweeps,
+  // Before the bookings, so that overdue payouts are not held for a check that has passed.
+  sweepIdentityChecks,
+  sweepBookings,
+  eraseUnattachedPhotos,
+  sendSearchDigests,
 ];

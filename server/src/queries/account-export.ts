@@ -1,4 +1,5 @@
 import type { Queryable } from '../database/queryable';
+import type { MessageRow } from './messages';
 
 const IS_OWN_BOOKING = 'booking_id IN (SELECT booking_id FROM booking_parties WHERE user_id = $1)';
 
@@ -64,4 +65,15 @@ export async function selectAccountRecords(
     records[section] = await database.queryRows(statement, [userId]);
   }
   return records;
+}
+
+type SentMessageRow = Pick<MessageRow, 'id' | 'threadId' | 'body' | 'photoId' | 'sentAt'>;
+
+export function selectSentMessages(database: Queryable, userId: string): Promise<SentMessageRow[]> {
+  return database.queryRows(
+    `SELECT id, thread_id, body, photo_id, sent_at FROM messages
+     WHERE sender_id = $1 AND kind <> 'booking'
+     ORDER BY sent_at, sequence`,
+    [userId],
+  );
 }

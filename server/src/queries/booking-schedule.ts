@@ -16,7 +16,8 @@ const SELECT_DUE = `
   SELECT id, next_due_at FROM bookings WHERE next_due_at <= $1 AND (next_due_at, id) > ($2, $3)`;
 
 // A batch runs concurrently, so it holds only bookings that share one due time.
-const SELECT_BATCH = 'SELECT * FROM due WHERE next_due_at = (SELECT min(next_due_at) FROM due)';
+const SELECT_BATCH =
+  'SELECT id, next_due_at FROM due WHERE next_due_at = (SELECT min(next_due_at) FROM due)';
 
 /** Takes the earliest due bookings that no other process has claimed or locked. */
 export function claimDueBookings(
@@ -30,7 +31,7 @@ export function claimDueBookings(
      ), batch AS (${SELECT_BATCH}), claim AS (
        UPDATE bookings SET is_claimed = true WHERE id = ANY (ARRAY(SELECT id FROM batch))
      )
-     SELECT * FROM batch ORDER BY id`,
+     SELECT id, next_due_at FROM batch ORDER BY id`,
     [now, ...afterKey, rowCount],
   );
 }

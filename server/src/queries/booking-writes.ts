@@ -99,8 +99,3 @@ export async function markStayEnded(
     [bookingId, endDate, endedAt],
   );
 }
-
-/** A request's note is a message to the provider, so it is erased with the tenant's account. */
-export async function eraseBookingNotes(transaction: Queryable, tenantId: string): Promise<void> {
-  await transaction.execute("UPDATE bookings SET note = '' WHERE tenant_id = $1", [tenantId]);
-}

@@ -99,20 +99,3 @@ export async function updateListingValues(
     [...toParameters(values), listingId, now],
   );
 }
-
-/** Empties a provider's listings. The rows stay, because past bookings refer to them. */
-export async function eraseProviderListings(
-  database: Queryable,
-  providerId: string,
-): Promise<void> {
-  await database.execute(
-    `UPDATE listings
-     SET status = 'archived', title = 'Deleted listing', description = '', address_line = '',
-         unit = NULL, zip = NULL, house_rules = '', photo_ids = '{}', amenities = '{}',
-         position_source = 'city', lat = cities.lat, lng = cities.lng,
-         coarse_lat = cities.lat, coarse_lng = cities.lng
-     FROM cities
-     WHERE provider_id = $1 AND cities.id = city_id`,
-    [providerId],
-  );
-}

@@ -98,7 +98,7 @@ export function findListingForViewer(
   viewerId: string,
 ): Promise<(ListingRow & ListingViewer) | undefined> {
   return database.queryOptionalRow(
-    `SELECT ${LISTING_COLUMNS}, viewer.*,
+    `SELECT ${LISTING_COLUMNS}, live_booking_id, has_signed_live_booking, has_stayed,
             CASE WHEN provider_id <> $1 THEN get_housemate_fit($2, $1) END AS housemate_fit,
             EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
               AS is_blocked
@@ -121,7 +121,7 @@ export function listProviderListings(
   { statuses, before, limit }: { statuses: ListingStatus[]; before: TimeAndIdKey; limit: number },
 ): Promise<OwnListingRow[]> {
   return database.queryRows(
-    `SELECT ${LISTING_COLUMNS}, booking_counts.*
+    `SELECT ${LISTING_COLUMNS}, request_count, live_booking_count
      FROM ${LISTING_TABLES}
      CROSS JOIN LATERAL (
        SELECT count(*) FILTER (WHERE state = 'requested') AS request_count,

@@ -110,7 +110,8 @@ export async function insertPhotoReuseFlags(
 ): Promise<void> {
   await database.execute(
     `WITH photos AS MATERIALIZED (
-       SELECT media.*, get_hash_probes(perceptual_hash) AS probes
+       SELECT media.id, owner_id, perceptual_hash, media.created_at,
+              get_hash_probes(perceptual_hash) AS probes
        FROM listings JOIN media ON media.id = ANY (photo_ids)
        WHERE listings.id = $1 AND perceptual_hash IS NOT NULL
      ), matches AS MATERIALIZED (

@@ -25,10 +25,12 @@ export interface ReadPositions {
 
 export type ViewedMessageRow = MessageRow & ReadPositions;
 
-const VIEWED_MESSAGE_COLUMNS = `
+const MESSAGE_COLUMNS = `
   messages.id, messages.thread_id, sequence, kind, messages.sender_id, messages.client_id, body,
-  photo_id, messages.listing_id, booking_id, safety_notice, sent_at,
-  counterpart_id, read_sequence, counterpart_read_sequence`;
+  photo_id, messages.listing_id, booking_id, safety_notice, sent_at`;
+
+const VIEWED_MESSAGE_COLUMNS = `
+  ${MESSAGE_COLUMNS}, counterpart_id, read_sequence, counterpart_read_sequence`;
 
 /**
  * Lasts until `transaction` ends. A prepared statement keeps its plan, so a sequential scan chosen
@@ -44,7 +46,9 @@ export async function insertMessages(transaction: Queryable, rows: MessageRow[])
     `WITH inserted AS (
        INSERT INTO messages (id, thread_id, sequence, kind, sender_id, client_id, body,
                              photo_id, listing_id, booking_id, safety_notice, sent_at)
-       SELECT * FROM json_to_recordset($1) AS message (
+       SELECT id, "threadId", sequence, kind, "senderId", "clientId", body,
+              "photoId", "listingId", "bookingId", "safetyNotice", "sentAt"
+       FROM json_to_recordset($1) AS message (
          id uuid, "threadId" uuid, sequence integer, kind text, "senderId" uuid, "clientId" uuid,
          body text, "photoId" uuid, "listingId" uuid, "bookingId" uuid, "safetyNotice" text,
          "sentAt" timestamptz
@@ -72,14 +76,14 @@ export function selectMessagesByClientId(
   keys: { senderId: string; clientId: string }[],
 ): Promise<ViewedMessageRow[]> {
   return database.queryRows(
-    `SELECT stored.*
+    `SELECT ${VIEWED_MESSAGE_COLUMNS}
      FROM unnest($1::uuid[], $2::uuid[]) AS key (sender_id, client_id), LATERAL (
        SELECT ${VIEWED_MESSAGE_COLUMNS}
        FROM messages JOIN thread_members USING (thread_id)
        WHERE messages.sender_id = key.sender_id AND messages.client_id = key.client_id
          AND user_id = key.sender_id
        LIMIT 1
-     ) AS stored`,
+     ) AS messages`,
     [keys.map((key) => key.senderId), keys.map((key) => key.clientId)],
   );
 }
@@ -93,7 +97,7 @@ export function selectMessagePage(
   return database.queryRows(
     `SELECT ${VIEWED_MESSAGE_COLUMNS}
      FROM thread_members, LATERAL (
-       SELECT * FROM messages
+       SELECT ${MESSAGE_COLUMNS} FROM messages
        WHERE thread_id = $1 AND sequence < $3 AND sequence >= least($3, last_sequence + 1) - $4
        ORDER BY sequence DESC LIMIT $4
      ) AS messages

@@ -22,7 +22,7 @@ export function selectPeoplePage(
   rowLimit: number,
 ): Promise<(PersonRow & { distance: number; personId: string })[]> {
   return database.queryRows(
-    `SELECT page.*, card_json, photo_id, quiz, ${VIEWER_QUIZ_COLUMN}
+    `SELECT page.distance, page.person_id, card_json, photo_id, quiz, ${VIEWER_QUIZ_COLUMN}
      FROM list_people_page($1, json_populate_record(NULL::people_search, $2), $3, $4, $5) page
      JOIN roommate_seekers ON area_id = -1 AND user_id = page.person_id
      ORDER BY page.distance, page.person_id`,

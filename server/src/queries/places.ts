@@ -19,7 +19,7 @@ export function listPlacesByPrefix(
 ): Promise<Place[]> {
   return database.queryRows(
     `WITH city_matches AS (
-       SELECT names.*
+       SELECT city_id, names.tier, population, search_key
        FROM unnest('{${CITY_TIERS}}'::smallint[]) WITH ORDINALITY AS tiers (tier, tier_index)
        CROSS JOIN LATERAL (
          SELECT city_id, tier, population, search_key FROM city_names

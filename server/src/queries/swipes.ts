@@ -4,6 +4,7 @@ import type { Transaction } from '../database/database';
 import type { Queryable } from '../database/queryable';
 
 const SWIPE_COLUMNS = 'id, user_id, client_id, target_type, target_id, direction, created_at';
+const STORED_COLUMNS = `${SWIPE_COLUMNS}, price_cents`;
 
 /** Serializes the swipes between two ids, in both directions, until `transaction` ends. */
 export async function lockSwipePair(
@@ -20,8 +21,9 @@ export function selectSwipeByClientId(
   clientId: string,
 ): Promise<Swipe | undefined> {
   return database.queryOptionalRow(
-    `SELECT ${SWIPE_COLUMNS} FROM (TABLE swipes UNION ALL TABLE retracted_swipes) swipe
-     WHERE user_id = $1 AND client_id = $2`,
+    `SELECT ${SWIPE_COLUMNS} FROM swipes WHERE user_id = $1 AND client_id = $2
+     UNION ALL
+     SELECT ${SWIPE_COLUMNS} FROM retracted_swipes WHERE user_id = $1 AND client_id = $2`,
     [userId, clientId],
   );
 }
@@ -48,8 +50,10 @@ export async function retractSwipe(
   targetId: string,
 ): Promise<void> {
   await database.execute(
-    `WITH retracted AS (DELETE FROM swipes WHERE user_id = $1 AND target_id = $2 RETURNING *)
-     INSERT INTO retracted_swipes TABLE retracted`,
+    `WITH retracted AS (
+       DELETE FROM swipes WHERE user_id = $1 AND target_id = $2 RETURNING ${STORED_COLUMNS}
+     )
+     INSERT INTO retracted_swipes (${STORED_COLUMNS}) TABLE retracted`,
     [userId, targetId],
   );
 }
@@ -59,9 +63,9 @@ export async function retractListingPasses(database: Queryable, userId: string):
     `WITH retracted AS (
        DELETE FROM swipes
        WHERE user_id = $1 AND target_type = 'listing' AND direction = 'pass'
-       RETURNING *
+       RETURNING ${STORED_COLUMNS}
      )
-     INSERT INTO retracted_swipes TABLE retracted`,
+     INSERT INTO retracted_swipes (${STORED_COLUMNS}) TABLE retracted`,
     [userId],
   );
 }

@@ -55,7 +55,8 @@ export function selectInbox(
               AS listing_title,
             last_message_at, unread_count, messages.id AS message_id, kind, sender_id, body
      FROM (
-       SELECT * FROM thread_members
+       SELECT thread_id, counterpart_id, listing_id, last_message_at, last_sequence, unread_count
+       FROM thread_members
        WHERE user_id = $1 AND (last_message_at, thread_id) < ($2, $3)
        ORDER BY last_message_at DESC, thread_id DESC LIMIT $4
      ) AS page

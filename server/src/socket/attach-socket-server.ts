@@ -2,7 +2,7 @@ import type { Server } from 'node:http';
 import { SOCKET_PROTOCOL, socketCloseCodes } from '@semestay/contract/chat';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from '../context';
-import { authenticateToken } from '../workflows/sessions/authenticate-token';
+import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
 import { Connection, type ConnectionOwner } from './connection';
 import { ConnectionRegistry } from './connection-registry';
 import { createFrameHandler } from './frame-handler';

@@ -1,4 +1,4 @@
-import type { UserEvent } from '../workflows/events/user-event-bus';
+import type { UserEvent } from '../workflows/alerts/events/user-event-bus';
 import type { Connection } from './connection';
 
 type ConnectionIndex = Map<string, Set<Connection>>;

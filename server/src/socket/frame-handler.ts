@@ -5,10 +5,10 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { parseInput, RefusalError } from '../refusal-error';
+import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
 import { markThreadRead } from '../workflows/chat/mark-thread-read';
 import { MessageBatcher } from '../workflows/chat/message-batcher';
 import { sendMessage } from '../workflows/chat/send-message';
-import { authenticateToken } from '../workflows/sessions/authenticate-token';
 import type { Connection, FrameHandler } from './connection';
 
 const frameSchema = z.object({

@@ -4,7 +4,7 @@ import { SOCKET_PATH, SOCKET_PROTOCOL } from '@semestay/contract/chat';
 import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../context';
 import { RefusalError } from '../refusal-error';
-import { authenticateToken } from '../workflows/sessions/authenticate-token';
+import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
 import type { ConnectionOwner } from './connection';
 
 /** Reads the token from the subprotocols `["bearer", token]`, or throws a refusal. */

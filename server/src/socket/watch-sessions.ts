@@ -1,7 +1,7 @@
 import { socketCloseCodes } from '@semestay/contract/chat';
 import type { Context } from '../context';
-import { listLiveTokenHashes } from '../workflows/sessions/list-live-token-hashes';
-import { SESSION_ENDED_CHANNEL } from '../workflows/sessions/session-cache';
+import { SESSION_ENDED_CHANNEL } from '../workflows/accounts/sessions/session-cache';
+import { listLiveTokenHashes } from '../workflows/accounts/sessions/session-tokens';
 import type { Connection } from './connection';
 import type { ConnectionRegistry } from './connection-registry';
 

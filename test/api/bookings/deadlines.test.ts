@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { sweepBookings } from '../../../server/src/workflows/booking-steps/sweep-bookings';
+import { sweepBookings } from '../../../server/src/workflows/bookings/steps/sweep-bookings';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, setClockToDate } from '../../support/bookings';
 import {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { listActiveBookings } from '../../../server/src/workflows/bookings/list-active-bookings';
+import { listActiveBookings } from '../../../server/src/workflows/accounts/delete-account';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
 import { uploadPhoto } from '../../support/listings';

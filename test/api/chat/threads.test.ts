@@ -1,6 +1,6 @@
 import { inboxThreadSchema, messageSchema, threadSchema } from '@semestay/contract/chat';
 import { afterAll, describe, expect, test } from 'vitest';
-import { eraseUserChatData } from '../../../server/src/queries/chat-account-data';
+import { eraseMessages } from '../../../server/src/queries/account-erasure';
 import {
   buildNumberedBodies,
   createConversation,
@@ -121,7 +121,7 @@ describe('history', () => {
   test('holds no text or photo of an erased sender', async () => {
     const { sender, recipient, threadId } = await createConversation(server);
     await sendMessage(sender, threadId, 'My room', { photoUrl: await uploadPhoto(sender) });
-    await eraseUserChatData(server.database, sender.id);
+    await eraseMessages(server.database, sender.id);
     expect(await listHistory(recipient, threadId)).toMatchObject([
       { kind: 'erased', body: '', photoUrl: null },
     ]);

@@ -1,7 +1,7 @@
 import { endpointsByFeature } from '@semestay/contract/endpoints';
 import { afterAll, expect, test } from 'vitest';
 import { routes } from '../../../server/src/http/routes';
-import { queueMail } from '../../../server/src/workflows/delivery/queue-delivery';
+import { queueMail } from '../../../server/src/workflows/alerts/delivery';
 import { startTestServer } from '../../support/test-server';
 
 const server = await startTestServer();

@@ -1,7 +1,7 @@
 import { MAX_SAVED_SEARCHES } from '@semestay/contract/discovery';
 import { addHours } from 'date-fns/addHours';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { USERS_PER_ALERT_BATCH } from '../../../server/src/workflows/saved-searches/send-search-alerts';
+import { USERS_PER_ALERT_BATCH } from '../../../server/src/workflows/search/saved-searches/send-search-alerts';
 import { listAllItems } from '../../support/discovery';
 import { createListing } from '../../support/listings';
 import { startTestServer } from '../../support/test-server';

@@ -1,5 +1,6 @@
 import { matchSchema, savedListingSchema } from '@semestay/contract/discovery';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { deleteUser } from '../../support/accounts';
 import { createBooking } from '../../support/bookings';
 import {
   buildSwipe,
@@ -179,9 +180,7 @@ describe('a match', () => {
 
   test('is erased with either account', async () => {
     await likeEachOther();
-    await server.database.execute('UPDATE users SET deleted_at = now() WHERE id = $1', [
-      provider.id,
-    ]);
+    await deleteUser(server, provider);
     expect(await listAllItems(seeker, '/matches')).toEqual([]);
   });
 });

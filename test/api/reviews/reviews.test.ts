@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { deleteUser } from '../../support/accounts';
 import { createBooking, createEndedStay } from '../../support/bookings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
@@ -103,9 +104,10 @@ describe('publishing', () => {
 
   test('keeps the rating of a deleted author and erases the text', async () => {
     const { path, tenant, provider } = await createEndedStay(server);
+    await provider.post(`${path}/deposit/return`);
     await tenant.post(`${path}/reviews`, review);
     await provider.post(`${path}/reviews`, review);
-    await server.database.execute('UPDATE users SET deleted_at = now() WHERE id = $1', [tenant.id]);
+    await deleteUser(server, tenant);
     expect((await readReviewsAbout(provider)).items).toMatchObject([{ rating: 4, body: '' }]);
   });
 });

@@ -1,25 +1,30 @@
 import { accountEndpoints as endpoints } from '@semestay/contract/accounts';
 import type { Request } from 'express';
-import { confirmContactChange, requestContactChange } from '../../workflows/account/change-contact';
-import { deleteAccount } from '../../workflows/account/delete-account';
-import { exportAccountData } from '../../workflows/account/export-account-data';
-import { getUser } from '../../workflows/account/get-user';
-import { updateProfile } from '../../workflows/account/update-profile';
 import {
-  confirmSchoolEmail,
-  requestSchoolEmail,
-} from '../../workflows/account/verify-school-email';
-import { signIn } from '../../workflows/auth/sign-in';
-import { confirmSignUp, requestSignUp } from '../../workflows/auth/sign-up';
-import { listActiveBookings } from '../../workflows/bookings/list-active-bookings';
-import { resendCode } from '../../workflows/challenges/resend-code';
-import { changePassword } from '../../workflows/passwords/change-password';
+  confirmContactChange,
+  requestContactChange,
+} from '../../workflows/accounts/change-contact';
+import { resendCode } from '../../workflows/accounts/codes/resend-code';
+import { deleteAccount, listActiveBookings } from '../../workflows/accounts/delete-account';
+import { exportAccountData } from '../../workflows/accounts/export-account-data';
+import { getUser } from '../../workflows/accounts/get-user';
+import { changePassword } from '../../workflows/accounts/passwords/change-password';
 import {
   confirmPasswordReset,
   requestPasswordReset,
-} from '../../workflows/passwords/reset-password';
-import { endOtherSessions, endSession } from '../../workflows/sessions/end-sessions';
-import { listSessions } from '../../workflows/sessions/list-sessions';
+} from '../../workflows/accounts/passwords/reset-password';
+import {
+  endOtherSessions,
+  endSession,
+  listSessions,
+} from '../../workflows/accounts/sessions/manage-sessions';
+import { signIn } from '../../workflows/accounts/sign-in/sign-in';
+import { confirmSignUp, requestSignUp } from '../../workflows/accounts/sign-in/sign-up';
+import { updateProfile } from '../../workflows/accounts/update-profile';
+import {
+  confirmSchoolEmail,
+  requestSchoolEmail,
+} from '../../workflows/accounts/verify-school-email';
 import { defineRoute, type Route } from '../route';
 
 /** `request.ip` is undefined once the client has disconnected. */

@@ -2,25 +2,32 @@ import { bookingEndpoints as endpoints, type bookingSchema } from '@semestay/con
 import type { Endpoint } from '@semestay/contract/core';
 import type { z } from 'zod';
 import type { Context } from '../../context';
-import { getAgreement } from '../../workflows/agreements/get-agreement';
-import { sendAgreement } from '../../workflows/agreements/send-agreement';
-import { signAgreement } from '../../workflows/agreements/sign-agreement';
-import type { BookingKey } from '../../workflows/booking-steps/perform-action';
+import { getAgreement, sendAgreement } from '../../workflows/bookings/agreements/agreements';
+import { signAgreement } from '../../workflows/bookings/agreements/sign-agreement';
 import { acceptBooking, declineBooking } from '../../workflows/bookings/answer-request';
 import { addConditionPhotos } from '../../workflows/bookings/attach-photos';
 import { cancelBooking } from '../../workflows/bookings/cancel-booking';
 import { confirmMoveIn } from '../../workflows/bookings/confirm-move-in';
+import {
+  retryDepositCharge,
+  returnDeposit,
+} from '../../workflows/bookings/deposits/return-deposit';
+import {
+  acceptDeductions,
+  contestDeductions,
+} from '../../workflows/bookings/deposits/review-deductions';
 import { openDispute, replyToDispute } from '../../workflows/bookings/dispute-booking';
 import { getBooking } from '../../workflows/bookings/get-booking';
+import {
+  getIdentityStatus,
+  startIdentityCheck,
+} from '../../workflows/bookings/identity/verify-identity';
 import { countBookings, listBookings } from '../../workflows/bookings/list-bookings';
 import { agreeToEnd, dismissEnd, proposeEnd } from '../../workflows/bookings/negotiate-end';
+import { chargeBooking, setAutoPay } from '../../workflows/bookings/payments/charge-booking';
+import { getPayoutSummary, listPayouts } from '../../workflows/bookings/payments/read-payouts';
 import { requestBooking } from '../../workflows/bookings/request-booking';
-import { retryDepositCharge, returnDeposit } from '../../workflows/deposits/return-deposit';
-import { acceptDeductions, contestDeductions } from '../../workflows/deposits/review-deductions';
-import { getIdentityStatus, startIdentityCheck } from '../../workflows/identity/verify-identity';
-import { chargeBooking } from '../../workflows/payments/charge-booking';
-import { getPayoutSummary, listPayouts } from '../../workflows/payments/read-payouts';
-import { setAutoPay } from '../../workflows/payments/set-auto-pay';
+import type { BookingKey } from '../../workflows/bookings/steps/perform-action';
 import { defineRoute, type Route } from '../route';
 
 interface CommandEndpoint<Body> extends Endpoint {

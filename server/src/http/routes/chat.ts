@@ -1,12 +1,10 @@
 import { chatEndpoints } from '@semestay/contract/chat';
-import { getUnreadCounts } from '../../workflows/alerts/get-unread-counts';
-import { listActivity } from '../../workflows/alerts/list-activity';
-import { markActivityRead } from '../../workflows/alerts/mark-activity-read';
+import { getUnreadCounts, listActivity, markActivityRead } from '../../workflows/alerts/activity';
 import {
   getNotificationSettings,
   updateNotificationSettings,
 } from '../../workflows/alerts/notification-settings';
-import { registerPush } from '../../workflows/alerts/register-push';
+import { registerPush } from '../../workflows/alerts/pushes';
 import { getThread } from '../../workflows/chat/get-thread';
 import { listMessages } from '../../workflows/chat/list-messages';
 import { listThreads } from '../../workflows/chat/list-threads';

@@ -1,23 +1,26 @@
 import { discoveryEndpoints as endpoints } from '@semestay/contract/discovery';
-import { countDeck } from '../../workflows/discovery/count-deck';
-import { getDeckSuggestions } from '../../workflows/discovery/get-deck-suggestions';
-import { getLikeStatus } from '../../workflows/discovery/get-like-status';
-import { getPublicProfile } from '../../workflows/discovery/get-public-profile';
-import { listDeck } from '../../workflows/discovery/list-deck';
-import { listMatches } from '../../workflows/discovery/list-matches';
-import { listPeople } from '../../workflows/discovery/list-people';
-import { getSavedListing, listSavedListings } from '../../workflows/discovery/read-saved-listings';
-import { recordSwipe } from '../../workflows/discovery/record-swipe';
-import { restorePassedListings } from '../../workflows/discovery/restore-passed-listings';
-import { undoSwipe } from '../../workflows/discovery/undo-swipe';
-import { deleteSavedSearch } from '../../workflows/saved-searches/delete-saved-search';
+import { listMatches } from '../../workflows/people/matches';
+import { getPublicProfile } from '../../workflows/people/public-profiles';
+import { countDeck, listDeck } from '../../workflows/search/deck';
+import { getDeckSuggestions } from '../../workflows/search/get-deck-suggestions';
+import { listPeople } from '../../workflows/search/list-people';
+import { getSavedListing, listSavedListings } from '../../workflows/search/read-saved-listings';
 import {
   getDigestSettings,
   setDigestSettings,
   unsubscribeFromDigest,
-} from '../../workflows/saved-searches/digest-settings';
-import { listSavedSearches } from '../../workflows/saved-searches/list-saved-searches';
-import { saveSearch } from '../../workflows/saved-searches/save-search';
+} from '../../workflows/search/saved-searches/digest-settings';
+import {
+  deleteSavedSearch,
+  listSavedSearches,
+  saveSearch,
+} from '../../workflows/search/saved-searches/saved-searches';
+import {
+  getLikeStatus,
+  recordSwipe,
+  restorePassedListings,
+  undoSwipe,
+} from '../../workflows/search/swipes';
 import { defineRoute, type Route } from '../route';
 import { unsubscribePages } from '../unsubscribe-pages';
 

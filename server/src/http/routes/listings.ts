@@ -1,14 +1,12 @@
 import { listingEndpoints } from '@semestay/contract/listings';
 import { createListing } from '../../workflows/listings/create-listing';
-import { findSharedListing } from '../../workflows/listings/find-shared-listing';
-import { getListing } from '../../workflows/listings/get-listing';
+import { findSharedListing, getListing } from '../../workflows/listings/get-listing';
 import { countOwnListings, listOwnListings } from '../../workflows/listings/list-own-listings';
 import { updateListing } from '../../workflows/listings/update-listing';
-import { getOwnPhotoUrl } from '../../workflows/media/get-own-photo-url';
-import { getPhotoPath } from '../../workflows/media/get-photo-path';
+import { getOwnPhotoUrl } from '../../workflows/media/own-photos';
+import { getPhotoPath } from '../../workflows/media/photo-files';
 import { storePhoto } from '../../workflows/media/store-photo';
-import { getNearestCity } from '../../workflows/places/get-nearest-city';
-import { searchPlaces } from '../../workflows/places/search-places';
+import { getNearestCity, searchPlaces } from '../../workflows/places/search-places';
 import { receivePhotoFile, sendPhotoFile } from '../photo-transfer';
 import { defineRoute, type Route } from '../route';
 import { renderSharePage, renderUnavailablePage } from '../share-page/render-share-page';

@@ -1,6 +1,5 @@
 import { operationsEndpoints } from '@semestay/contract/operations';
-import { checkHealth } from '../../workflows/operations/check-health';
-import { getServerInfo } from '../../workflows/operations/get-server-info';
+import { checkHealth, getServerInfo } from '../../workflows/operations/server-status';
 import { getOpenApiDocument } from '../openapi-document';
 import { defineRoute, type Route } from '../route';
 

@@ -1,7 +1,6 @@
 import { reviewEndpoints } from '@semestay/contract/reviews';
-import { getBookingReviews } from '../../workflows/reviews/get-booking-reviews';
-import { listUserReviews } from '../../workflows/reviews/list-user-reviews';
-import { writeReview } from '../../workflows/reviews/write-review';
+import { getBookingReviews, listUserReviews } from '../../workflows/bookings/reviews/read-reviews';
+import { writeReview } from '../../workflows/bookings/reviews/write-review';
 import { defineRoute, type Route } from '../route';
 
 export const reviewRoutes: Route[] = [

@@ -1,9 +1,11 @@
 import { safetyEndpoints } from '@semestay/contract/safety';
-import { blockUser } from '../../workflows/safety/block-user';
-import { createReport } from '../../workflows/safety/create-report';
-import { getBlockStatus } from '../../workflows/safety/get-block-status';
-import { listBlockedUsers } from '../../workflows/safety/list-blocked-users';
-import { unblockUser } from '../../workflows/safety/unblock-user';
+import {
+  blockUser,
+  getBlockStatus,
+  listBlockedUsers,
+  unblockUser,
+} from '../../workflows/people/safety/blocks';
+import { createReport } from '../../workflows/people/safety/create-report';
 import { defineRoute, type Route } from '../route';
 
 export const safetyRoutes: Route[] = [

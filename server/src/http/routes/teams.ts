@@ -1,11 +1,11 @@
 import { teamEndpoints } from '@semestay/contract/teams';
-import { acceptTeamInvitation } from '../../workflows/teams/accept-team-invitation';
-import { getTeam } from '../../workflows/teams/get-team';
-import { inviteTeammate } from '../../workflows/teams/invite-teammate';
-import { leaveTeam } from '../../workflows/teams/leave-team';
-import { listTeamListings } from '../../workflows/teams/list-team-listings';
-import { listTeams } from '../../workflows/teams/list-teams';
-import { lookUpTeam } from '../../workflows/teams/look-up-team';
+import { listTeamListings } from '../../workflows/people/teams/list-team-listings';
+import { getTeam, listTeams, lookUpTeam } from '../../workflows/people/teams/read-teams';
+import {
+  acceptTeamInvitation,
+  inviteTeammate,
+  leaveTeam,
+} from '../../workflows/people/teams/team-membership';
 import { defineRoute, type Route } from '../route';
 
 export const teamRoutes: Route[] = [

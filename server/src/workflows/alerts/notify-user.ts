@@ -2,8 +2,8 @@ import type { Alert } from '@semestay/contract/chat';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { insertAlert, type InsertedAlert, type NewAlertRow } from '../../queries/alerts';
-import { queueMail, queueSms } from '../delivery/queue-delivery';
-import { queuePushes } from './queue-pushes';
+import { queueMail, queueSms } from './delivery';
+import { queuePushes } from './pushes';
 
 export interface NewAlert extends NewAlertRow {
   /** Also sends the alert by mail, or by SMS to an account without an email address. */

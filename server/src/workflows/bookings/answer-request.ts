@@ -2,11 +2,11 @@ import { bookingRefusals } from '@semestay/contract/bookings';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import { RefusalError } from '../../refusal-error';
-import { changeState, type ApplyChange, type BookingChange } from '../booking-steps/booking-change';
-import { performAction, type BookingKey } from '../booking-steps/perform-action';
-import { describeDeadline, recordEvent } from '../booking-steps/record-event';
-import { completeChange } from '../booking-steps/run-due-steps';
 import { findPartnerChange } from './pair-partner';
+import { changeState, type ApplyChange, type BookingChange } from './steps/booking-change';
+import { performAction, type BookingKey } from './steps/perform-action';
+import { describeDeadline, recordEvent } from './steps/record-event';
+import { completeChange } from './steps/run-due-steps';
 
 /** A pair is answered in one transaction, so both halves get the answer or neither does. */
 export async function answerWholeRequest(

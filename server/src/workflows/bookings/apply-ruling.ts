@@ -3,13 +3,13 @@ import { markDepositRefunded, settleDeposit } from '../../queries/deposit-return
 import { saveDisputeRuling } from '../../queries/disputes';
 import { markPayoutHeld, type UnpaidPayout } from '../../queries/payouts';
 import { markRulingApplied, type SupportRuling } from '../../queries/support-rulings';
-import type { BookingChange } from '../booking-steps/booking-change';
-import { recordEvent } from '../booking-steps/record-event';
-import { releaseEscrow, returnEscrow } from '../payments/escrow';
-import { findUnpaidPayout } from '../payments/find-payout';
-import { getEscalationTime, recordPayoutEvent } from '../payments/payout-steps';
-import { redirectPayoutToTenant } from '../payments/refund-steps';
 import { finishStayEarly } from './finish-stay';
+import { releaseEscrow, returnEscrow } from './payments/escrow';
+import { findUnpaidPayout } from './payments/money-records';
+import { getEscalationTime, recordPayoutEvent } from './payments/payout-steps';
+import { redirectPayoutToTenant } from './payments/refund-steps';
+import type { BookingChange } from './steps/booking-change';
+import { recordEvent } from './steps/record-event';
 
 function explainRuling(decision: string, { note }: SupportRuling): string {
   return note ? `${decision} Support wrote: “${note}”` : decision;

@@ -7,10 +7,10 @@ import {
   type PhotoPurpose,
 } from '../../queries/booking-photos';
 import { createFieldRefusal } from '../../refusal-error';
-import { getPartyId, type PartyChange } from '../booking-steps/booking-change';
-import { performAction, type BookingKey } from '../booking-steps/perform-action';
-import { recordEvent } from '../booking-steps/record-event';
-import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
+import { resolveOwnPhotoIds } from '../media/own-photos';
+import { getPartyId, type PartyChange } from './steps/booking-change';
+import { performAction, type BookingKey } from './steps/perform-action';
+import { recordEvent } from './steps/record-event';
 
 const MAX_PHOTOS_PER_PARTY = 36;
 

@@ -1,11 +1,11 @@
 import { formatMoney } from '@semestay/contract/core';
 import type { Context } from '../../context';
-import { changeState, type BookingChange } from '../booking-steps/booking-change';
-import { performAction, type BookingKey } from '../booking-steps/perform-action';
-import { recordEvent } from '../booking-steps/record-event';
-import { returnEscrow } from '../payments/escrow';
 import { answerWholeRequest } from './answer-request';
 import { notifyPartnerOfDropOut } from './pair-partner';
+import { returnEscrow } from './payments/escrow';
+import { changeState, type BookingChange } from './steps/booking-change';
+import { performAction, type BookingKey } from './steps/perform-action';
+import { recordEvent } from './steps/record-event';
 
 async function cancelAndRefund(change: BookingChange): Promise<void> {
   const { escrowCents } = change.booking.money;

@@ -1,9 +1,9 @@
 import { formatMoney } from '@semestay/contract/core';
 import type { Context } from '../../context';
-import { changeState } from '../booking-steps/booking-change';
-import { performAction, type BookingKey } from '../booking-steps/perform-action';
-import { recordEvent } from '../booking-steps/record-event';
-import { releaseEscrow } from '../payments/escrow';
+import { releaseEscrow } from './payments/escrow';
+import { changeState } from './steps/booking-change';
+import { performAction, type BookingKey } from './steps/perform-action';
+import { recordEvent } from './steps/record-event';
 
 export function confirmMoveIn(context: Context, key: BookingKey): Promise<void> {
   return performAction(context, key, 'confirm_move_in', async (change) => {

@@ -6,10 +6,10 @@ import {
 import { formatMoney } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { insertDispute, saveDisputeReply } from '../../queries/disputes';
-import { changeState } from '../booking-steps/booking-change';
-import { performAction, type BookingKey } from '../booking-steps/perform-action';
-import { recordEvent } from '../booking-steps/record-event';
 import { attachPhotos } from './attach-photos';
+import { changeState } from './steps/booking-change';
+import { performAction, type BookingKey } from './steps/perform-action';
+import { recordEvent } from './steps/record-event';
 
 export function openDispute(
   context: Context,

@@ -4,8 +4,8 @@ import { markStayEnded } from '../../queries/booking-writes';
 import { insertDueDeposit } from '../../queries/deposit-returns';
 import { selectLastPaidPeriodIndex } from '../../queries/payments';
 import { deleteUnchargedPayouts } from '../../queries/payouts';
-import { changeState, type BookingChange } from '../booking-steps/booking-change';
-import { recordEvent } from '../booking-steps/record-event';
+import { changeState, type BookingChange } from './steps/booking-change';
+import { recordEvent } from './steps/record-event';
 
 /** Frees the spot and makes the deposit due. */
 async function closeStay(

@@ -9,9 +9,9 @@ import {
 import type { Context } from '../../context';
 import { findBookingDetail, type BookingDetailRow } from '../../queries/booking-details';
 import { requireFound } from '../../refusal-error';
-import type { BookingKey } from '../booking-steps/perform-action';
 import { buildSignedPhotoUrl } from '../media/photo-urls';
-import { toReceipt } from '../payments/to-receipt';
+import { toReceipt } from './payments/to-receipt';
+import type { BookingKey } from './steps/perform-action';
 import { toBookingSummary } from './to-booking-summary';
 
 function toDispute(context: Context, { dispute, photos }: BookingDetailRow): Dispute | null {

@@ -1,9 +1,9 @@
 import { formatCalendarDate } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { updateEndProposal } from '../../queries/booking-writes';
-import { performAction, type BookingKey } from '../booking-steps/perform-action';
-import { recordEvent } from '../booking-steps/record-event';
 import { findEarlyEndDate, finishStayEarly } from './finish-stay';
+import { performAction, type BookingKey } from './steps/perform-action';
+import { recordEvent } from './steps/record-event';
 
 export function proposeEnd(context: Context, key: BookingKey): Promise<void> {
   return performAction(context, key, 'propose_end', async (change) => {

@@ -1,7 +1,7 @@
 import { describeBooking, getTimedTransition, isClosedState } from '@semestay/contract/bookings';
 import { selectLockedBooking } from '../../queries/booking-locks';
-import type { BookingChange } from '../booking-steps/booking-change';
-import { recordEvent } from '../booking-steps/record-event';
+import type { BookingChange } from './steps/booking-change';
+import { recordEvent } from './steps/record-event';
 
 /** `change`, aimed at the other half of a pair. Locking a booking also locks its partner. */
 export async function findPartnerChange(change: BookingChange): Promise<BookingChange | undefined> {

@@ -18,12 +18,12 @@ import { selectLockedBooking } from '../../queries/booking-locks';
 import { insertBooking, type NewBooking } from '../../queries/booking-writes';
 import { findActiveTeammateId } from '../../queries/teams';
 import { createFieldRefusal, RefusalError, requireFound } from '../../refusal-error';
-import { preventAccountDeletion } from '../account/lock-account';
-import { alertParty, describeDeadline, recordEvent } from '../booking-steps/record-event';
-import { completeChange } from '../booking-steps/run-due-steps';
-import { ensureThread } from '../chat/ensure-thread';
-import { assertNotBlocked } from '../safety/assert-not-blocked';
+import { assertNotBlocked } from '../accounts/assert-not-blocked';
+import { preventAccountDeletion } from '../accounts/lock-account';
+import { ensureThread } from '../chat/open-thread';
 import { getBooking } from './get-booking';
+import { alertParty, describeDeadline, recordEvent } from './steps/record-event';
+import { completeChange } from './steps/run-due-steps';
 
 interface SpotRequest extends Omit<NewBooking, 'threadId'> {
   providerId: string;

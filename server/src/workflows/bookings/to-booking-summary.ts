@@ -9,8 +9,8 @@ import { computeCompatibility } from '@semestay/contract/discovery';
 import { isPublishedStatus } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { BookingSummaryRow } from '../../queries/booking-reads';
+import { toUserSummary } from '../accounts/to-user-summary';
 import { buildCoverPhotoUrl } from '../media/photo-urls';
-import { toUserSummary } from '../users/to-user-summary';
 
 /** The photos of an unpublished listing are not shown to a past applicant who never stayed. */
 function isCoverVisible({ listing, role, state, stayEndedAt }: BookingSummaryRow): boolean {

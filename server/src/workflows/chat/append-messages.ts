@@ -2,7 +2,7 @@ import type { Message } from '@semestay/contract/chat';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { insertMessages, type MessageRow } from '../../queries/messages';
-import type { UserEvent } from '../events/user-event-bus';
+import type { UserEvent } from '../alerts/events/user-event-bus';
 import { toMessage } from './to-message';
 
 export interface NewMessage {

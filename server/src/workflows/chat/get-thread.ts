@@ -2,8 +2,8 @@ import type { Thread } from '@semestay/contract/chat';
 import type { Context } from '../../context';
 import { selectThread, type ThreadRow } from '../../queries/threads';
 import { requireFound } from '../../refusal-error';
+import { toUserSummary } from '../accounts/to-user-summary';
 import { buildCoverPhotoUrl } from '../media/photo-urls';
-import { toUserSummary } from '../users/to-user-summary';
 
 export async function getThread(
   context: Context,

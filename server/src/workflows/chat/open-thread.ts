@@ -1,12 +1,22 @@
 import { chatRefusals, type Thread } from '@semestay/contract/chat';
 import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
-import { selectThreadId, type ThreadKey } from '../../queries/thread-writes';
+import type { Queryable } from '../../database/queryable';
+import { selectThreadId, upsertThread, type ThreadKey } from '../../queries/thread-writes';
 import { selectListingContact } from '../../queries/threads';
 import { RefusalError, requireFound } from '../../refusal-error';
-import { assertNotBlocked } from '../safety/assert-not-blocked';
-import { ensureThread } from './ensure-thread';
+import { assertNotBlocked } from '../accounts/assert-not-blocked';
 import { getThread } from './get-thread';
+
+/** Returns the id of the one thread with this key, also when several callers race to create it. */
+export async function ensureThread(
+  context: Context,
+  database: Queryable,
+  key: ThreadKey,
+): Promise<string> {
+  const thread = await upsertThread(database, key, context.clock.now());
+  return thread.id;
+}
 
 export async function openThread(
   context: Context,

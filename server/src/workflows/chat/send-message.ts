@@ -2,7 +2,7 @@ import { chatRefusals, type InboundEventData, type Message } from '@semestay/con
 import type { Context } from '../../context';
 import { selectListingContact } from '../../queries/threads';
 import { RefusalError } from '../../refusal-error';
-import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
+import { resolveOwnPhotoIds } from '../media/own-photos';
 import type { MessageBatcher } from './message-batcher';
 
 /**

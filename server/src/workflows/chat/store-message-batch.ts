@@ -15,7 +15,7 @@ import {
 } from '../../queries/messages';
 import type { AddressedAlert } from '../../queries/push-registrations';
 import { lockAvailableThreads, type LockedThread } from '../../queries/thread-writes';
-import { queuePushes } from '../alerts/queue-pushes';
+import { queuePushes } from '../alerts/pushes';
 import { appendMessages } from './append-messages';
 import { detectSafetyNotice } from './detect-safety-notice';
 import { toViewedMessage } from './to-message';

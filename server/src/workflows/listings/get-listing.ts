@@ -2,7 +2,12 @@ import { coreRefusals } from '@semestay/contract/core';
 import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
-import { findListingForViewer, type ListingRow, type ListingViewer } from '../../queries/listings';
+import {
+  findListing,
+  findListingForViewer,
+  type ListingRow,
+  type ListingViewer,
+} from '../../queries/listings';
 import { RefusalError, requireFound } from '../../refusal-error';
 import { toListing } from './to-listing';
 
@@ -30,4 +35,14 @@ export async function getListing(
     liveBookingId: row.liveBookingId,
     housemateFit: row.housemateFit,
   });
+}
+
+/** A listing as a signed-out visitor may see it, or undefined unless it is published. */
+export async function findSharedListing(
+  context: Context,
+  listingId: string,
+): Promise<Listing | undefined> {
+  const row = await findListing(context.database, listingId);
+  if (!row || !isPublishedStatus(row.status)) return undefined;
+  return toListing(context, row, { maySeeAddress: false });
 }

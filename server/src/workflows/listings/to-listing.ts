@@ -2,8 +2,8 @@ import { getDateInZone } from '@semestay/contract/core';
 import { hasBookableDates, type Listing } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { ListingRow } from '../../queries/listings';
+import { toUserSummary } from '../accounts/to-user-summary';
 import { buildListingPhotoUrl } from '../media/photo-urls';
-import { toUserSummary } from '../users/to-user-summary';
 
 interface ViewerFacts {
   maySeeAddress: boolean;

@@ -15,7 +15,7 @@ import { hasLiveBookings, type ListingRow, type ListingValues } from '../../quer
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
 import { detachRemovedPhotos } from '../media/erase-photos';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
-import { resolveOwnPhotoIds } from '../media/resolve-own-photo-ids';
+import { resolveOwnPhotoIds } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
 import { getListing, getVisibleListingRow } from './get-listing';

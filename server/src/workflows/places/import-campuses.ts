@@ -1,11 +1,11 @@
 import { isWithinCity } from '@semestay/contract/listings';
 import type { Queryable } from '../../database/queryable';
+import { buildCampusKeys, toSearchKey } from '../../place-names/search-keys';
 import { countCampuses, upsertCampus } from '../../queries/campuses';
 import { selectNearestCity, type City } from '../../queries/cities';
 import { formatCampusName } from './format-campus-name';
 import { matchCities } from './match-cities';
 import { CampusFileError, type CampusRecord } from './parse-campus-csv';
-import { buildCampusKeys, toSearchKey } from './search-keys';
 
 /** The named city, or the nearest one when that town is not in the bundled list. */
 async function findCampusCity(database: Queryable, record: CampusRecord): Promise<City> {

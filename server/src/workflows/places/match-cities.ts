@@ -1,8 +1,8 @@
 import type { Queryable } from '../../database/queryable';
+import { listCountryNames } from '../../place-names/countries';
+import { listRegionNames } from '../../place-names/regions';
+import { splitIntoWords, toSearchKey } from '../../place-names/search-keys';
 import { listCitiesByKeys, type City, type NamedCity } from '../../queries/cities';
-import { listCountryNames } from './countries';
-import { listRegionNames } from './regions';
-import { splitIntoWords, toSearchKey } from './search-keys';
 
 const TRAILING_ZIP = /\s\d{5}(-\d{4})?\s*(?=,|$)/;
 const MAX_NAME_WORDS = 8;

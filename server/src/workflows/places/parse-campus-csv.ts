@@ -4,7 +4,7 @@ import { positionSchema } from '@semestay/contract/listings';
 import { parse, type Info } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
 import { z } from 'zod';
-import { toSearchKey } from './search-keys';
+import { toSearchKey } from '../../place-names/search-keys';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_REPORTED_PROBLEMS = 20;

@@ -1,10 +1,14 @@
-import { listingRefusals } from '@semestay/contract/listings';
+import { listingRefusals, type Place } from '@semestay/contract/listings';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../database/queryable';
+import { toSearchKey } from '../../place-names/search-keys';
 import type { City, NamedCity } from '../../queries/cities';
 import { createFieldRefusal } from '../../refusal-error';
 import { matchCities } from './match-cities';
-import { toSearchKey } from './search-keys';
+
+export function toCityPlace({ label, lat, lng }: City): Place {
+  return { kind: 'city', label, city: label, lat, lng };
+}
 
 /** "Paris" means the capital of France, because every other Paris is this many times smaller. */
 const DOMINANCE_RATIO = 10;

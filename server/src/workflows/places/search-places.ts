@@ -1,11 +1,12 @@
 import type { Page } from '@semestay/contract/core';
-import type { Place, PlaceQuery } from '@semestay/contract/listings';
+import type { Place, PlaceQuery, Position } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
+import { toSearchKey } from '../../place-names/search-keys';
+import { selectNearestCity } from '../../queries/cities';
 import { listPlacesByPrefix, listZipCodesByPrefix } from '../../queries/places';
 import { matchCities } from './match-cities';
-import { toSearchKey } from './search-keys';
-import { toCityPlace } from './to-city-place';
+import { toCityPlace } from './resolve-city';
 
 const ZIP_PREFIX = /^(\d{1,5})(?:-\d{0,4})?$/;
 
@@ -33,4 +34,8 @@ export async function searchPlaces(context: Context, query: PlaceQuery): Promise
   // One place can match by several of its names.
   const uniquePlaces = new Map(matches.map((place) => [place.label + place.city, place]));
   return { items: [...uniquePlaces.values()].slice(0, query.limit), nextCursor: null };
+}
+
+export async function getNearestCity(context: Context, position: Position): Promise<Place> {
+  return toCityPlace(await selectNearestCity(context.database, position));
 }

@@ -1,0 +1,18 @@
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import type { Credentials } from '../../queries/credentials';
+import { queueContactMessage } from '../alerts/delivery';
+import { getServerInfo } from '../operations/server-status';
+
+/** Reports a sensitive change to the contacts that `account` had before it. */
+export async function queueSecurityNotice(
+  context: Context,
+  transaction: Transaction,
+  account: Credentials,
+  subject: string,
+): Promise<void> {
+  const text = `${subject}. If this was not you, write to ${getServerInfo(context).supportEmail} now.`;
+  for (const contact of [account.email, account.phone]) {
+    if (contact) await queueContactMessage(transaction, contact, { subject, text });
+  }
+}

@@ -1,0 +1,62 @@
+import { hash, randomBytes } from 'node:crypto';
+import { coreRefusals } from '@semestay/contract/core';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { subHours } from 'date-fns/subHours';
+import type { Context } from '../../../context';
+import type { Queryable } from '../../../database/queryable';
+import { insertSession, touchSession, type Session } from '../../../queries/sessions';
+import { selectStoredTokenHashes } from '../../../queries/socket-sessions';
+import { RefusalError } from '../../../refusal-error';
+
+export function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
+const IDLE_TIMEOUT_HOURS = 30 * 24;
+
+/** A session last used at or before the returned time has ended. */
+export function getIdleCutoff(now: Date): Date {
+  return subHours(now, IDLE_TIMEOUT_HOURS);
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(
+  database: Queryable,
+  session: { userId: string; deviceName: string | null; now: Date },
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(database, { ...session, tokenHash: hashToken(token) });
+  return token;
+}
+
+const TOUCH_INTERVAL_MS = 10 * millisecondsInMinute;
+
+/** Returns the session of `token`, or throws a 401 refusal. */
+export async function authenticateToken(
+  context: Context,
+  token: string | undefined,
+): Promise<Session> {
+  if (!token) throw new RefusalError(coreRefusals.unauthorized);
+  const tokenHash = hashToken(token);
+  const now = context.clock.now();
+
+  const cachedSession = context.sessionCache.get(tokenHash);
+  if (cachedSession && now.getTime() - Date.parse(cachedSession.lastUsedAt) < TOUCH_INTERVAL_MS) {
+    return cachedSession;
+  }
+
+  const session = await context.sessionCache.load(() =>
+    touchSession(context.database, tokenHash, now, getIdleCutoff(now)),
+  );
+  if (!session) throw new RefusalError(coreRefusals.unauthorized);
+  return session;
+}
+
+/** Those of `tokenHashes` whose session has not been ended. */
+export async function listLiveTokenHashes(
+  context: Context,
+  tokenHashes: string[],
+): Promise<Set<string>> {
+  const rows = await selectStoredTokenHashes(context.database, tokenHashes);
+  return new Set(rows.map((row) => row.tokenHash));
+}

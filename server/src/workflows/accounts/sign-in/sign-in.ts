@@ -1,0 +1,39 @@
+import {
+  accountRefusals,
+  getContact,
+  type ContactFields,
+  type DeviceDetails,
+  type SignInResult,
+} from '@semestay/contract/accounts';
+import type { Context } from '../../../context';
+import { findCredentialsByContact, lockCredentials } from '../../../queries/credentials';
+import { RefusalError } from '../../../refusal-error';
+import { getSignInLimits } from '../attempt-limits/attempt-limits';
+import { releaseAttempt, reserveAttempt } from '../attempt-limits/attempts';
+import { isDeviceTokenValid } from '../attempt-limits/device-tokens';
+import { verifyPassword } from '../passwords/password-hashing';
+import { openSession } from './open-session';
+
+export async function signIn(
+  context: Context,
+  request: ContactFields & DeviceDetails & { password: string },
+  ipAddress: string,
+): Promise<SignInResult> {
+  const contact = getContact(request);
+  const isKnownDevice = await isDeviceTokenValid(context, contact, request.deviceToken);
+  const limits = getSignInLimits(contact, { ipAddress, isKnownDevice });
+  await reserveAttempt(context, limits);
+  const credentials = await findCredentialsByContact(context.database, contact);
+  const isPasswordCorrect = await verifyPassword(request.password, credentials?.passwordHash);
+  if (!credentials || !isPasswordCorrect) throw new RefusalError(accountRefusals.wrongCredentials);
+  await releaseAttempt(context, limits);
+
+  return context.database.runTransaction(async (transaction) => {
+    const account = await lockCredentials(transaction, credentials.userId);
+    // A password that was replaced since the check must not leave a session behind.
+    if (!account || account.passwordHash !== credentials.passwordHash) {
+      throw new RefusalError(accountRefusals.wrongCredentials);
+    }
+    return openSession(context, transaction, account, request);
+  });
+}

@@ -1,0 +1,47 @@
+import type { ProfilePatch, User } from '@semestay/contract/accounts';
+import { coreRefusals } from '@semestay/contract/core';
+import type { Context } from '../../context';
+import { findUser, updateUserProfile } from '../../queries/users';
+import { createFieldRefusal, requireFound } from '../../refusal-error';
+import { detachRemovedPhotos } from '../media/erase-photos';
+import { resolveOwnPhotoIds } from '../media/own-photos';
+import { resolveCity } from '../places/resolve-city';
+import { getUser } from './get-user';
+import { lockAccount } from './lock-account';
+
+export function updateProfile(
+  context: Context,
+  userId: string,
+  { photoUrl, roommateCity, ...fields }: ProfilePatch,
+): Promise<User> {
+  return context.database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, userId);
+    const storedUser = requireFound(await findUser(transaction, userId));
+    const user = { ...storedUser, ...fields };
+
+    if (user.roommateFrom && user.roommateTo && user.roommateTo < user.roommateFrom) {
+      const message = 'The last day cannot be before the first day.';
+      throw createFieldRefusal(coreRefusals.invalidInput, 'roommateTo', message);
+    }
+    if (photoUrl !== undefined) {
+      const photoIds = photoUrl
+        ? await resolveOwnPhotoIds(transaction, userId, [photoUrl], 'photoUrl')
+        : [];
+      if (storedUser.photoId) {
+        await detachRemovedPhotos(context, transaction, [storedUser.photoId], photoIds);
+      }
+      user.photoId = photoIds[0] ?? null;
+    }
+    if (roommateCity !== undefined) {
+      const city = roommateCity
+        ? await resolveCity(transaction, roommateCity, 'roommateCity')
+        : null;
+      user.roommateCityId = city && city.id;
+    }
+    // An ID check holds only for the name that it was made with.
+    if (user.name !== storedUser.name) user.idStatus = 'none';
+
+    await updateUserProfile(transaction, user);
+    return getUser(context, transaction, userId);
+  });
+}

@@ -1,0 +1,53 @@
+import {
+  bookingRefusals,
+  describeNameMismatch,
+  getFirstPaymentCents,
+  getOtherRole,
+  hasSigned,
+  matchesProfileName,
+  type Agreement,
+  type SignatureInput,
+} from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import type { Context } from '../../../context';
+import { saveSignature } from '../../../queries/agreements';
+import { selectIdentity } from '../../../queries/identity-checks';
+import { createFieldRefusal } from '../../../refusal-error';
+import { changeState, getPartyId, type PartyChange } from '../steps/booking-change';
+import { performAction, type BookingKey } from '../steps/perform-action';
+import { describeDeadline, recordEvent } from '../steps/record-event';
+import { getAgreement } from './agreements';
+
+async function addSignature(change: PartyChange, typedName: string): Promise<void> {
+  const { transaction, booking, actor, at } = change;
+  const { name } = await selectIdentity(transaction, getPartyId(booking, actor));
+  if (!matchesProfileName(typedName, name)) {
+    throw createFieldRefusal(bookingRefusals.nameMismatch, 'typedName', describeNameMismatch(name));
+  }
+  await saveSignature(transaction, booking.id, { role: actor, typedName }, at);
+
+  const otherRole = getOtherRole(actor);
+  if (!hasSigned(booking, otherRole)) {
+    await recordEvent(change, {
+      title: `Signed by the ${actor}`,
+      text: `The ${otherRole} signs next. ${describeDeadline(booking)}`,
+      topic: 'deadline',
+    });
+    return;
+  }
+  const signed = await changeState(change, 'signed');
+  await recordEvent(change, {
+    title: 'Signed by both',
+    text: `The tenant pays ${formatMoney(getFirstPaymentCents(booking))} into escrow next. ${describeDeadline(signed.booking)}`,
+    topic: 'deadline',
+  });
+}
+
+export async function signAgreement(
+  context: Context,
+  key: BookingKey,
+  { typedName }: SignatureInput,
+): Promise<Agreement> {
+  await performAction(context, key, 'sign', (change) => addSignature(change, typedName));
+  return getAgreement(context, key);
+}

@@ -1,0 +1,46 @@
+import { formatMoney } from '@semestay/contract/core';
+import type { PaymentResult } from '../../../ports/payment-processor';
+import { addCollectedDeposit, updateDepositChargeFailed } from '../../../queries/deposit-returns';
+import type { PendingPayment } from '../../../queries/payments';
+import { reservePayment } from '../payments/money-records';
+import { redirectPayoutToTenant } from '../payments/refund-steps';
+import type { BookingChange } from '../steps/booking-change';
+import { recordEvent } from '../steps/record-event';
+
+/** Takes the returned deposit from payouts the provider has not received, and charges the rest. */
+export async function collectDeposit(change: BookingChange): Promise<void> {
+  const { transaction, booking } = change;
+  const undeliveredPayouts = booking.unpaidPayouts.filter(({ state }) => state !== 'scheduled');
+  let remainingCents = booking.uncollectedDepositCents;
+  for (const payout of undeliveredPayouts) {
+    const amountCents = Math.min(remainingCents, payout.amountCents);
+    await redirectPayoutToTenant(change, payout, amountCents);
+    await addCollectedDeposit(transaction, booking.id, amountCents);
+    remainingCents -= amountCents;
+    if (remainingCents === 0) return;
+  }
+  await reservePayment(change, {
+    purpose: 'deposit_charge',
+    periodIndex: null,
+    userId: booking.providerId,
+    amountCents: remainingCents,
+  });
+}
+
+export async function applyDepositChargeResult(
+  change: BookingChange,
+  payment: PendingPayment,
+  result: PaymentResult,
+): Promise<void> {
+  const { transaction, booking } = change;
+  if (result.status === 'succeeded') {
+    await addCollectedDeposit(transaction, booking.id, payment.amountCents);
+    return;
+  }
+  await updateDepositChargeFailed(transaction, booking.id, true);
+  await recordEvent(change, {
+    title: 'Deposit delayed',
+    text: `The ${formatMoney(payment.amountCents)} charge to the provider did not go through. Support is following up, and the provider can try again.`,
+    topic: 'money',
+  });
+}

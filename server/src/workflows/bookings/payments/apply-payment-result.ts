@@ -1,0 +1,40 @@
+import type { PaymentResult } from '../../../ports/payment-processor';
+import type { Posting } from '../../../queries/ledger';
+import {
+  savePaymentResult,
+  type PaymentPurpose,
+  type PendingPayment,
+} from '../../../queries/payments';
+import { applyDepositChargeResult } from '../deposits/collect-deposit';
+import type { BookingChange } from '../steps/booking-change';
+import { applyFirstChargeResult } from './escrow';
+import { postToLedger } from './money-records';
+import { applyTransferResult } from './payout-steps';
+import { applyRefundResult } from './refund-steps';
+import { applyRentChargeResult } from './rent-steps';
+
+interface PaymentEffect extends Pick<Posting, 'from' | 'to'> {
+  applyResult(change: BookingChange, payment: PendingPayment, result: PaymentResult): Promise<void>;
+}
+
+const effectsByPurpose: Record<PaymentPurpose, PaymentEffect> = {
+  first_charge: { from: 'charged', to: 'escrow', applyResult: applyFirstChargeResult },
+  rent_charge: { from: 'charged', to: 'owed_to_provider', applyResult: applyRentChargeResult },
+  deposit_charge: { from: 'charged', to: 'owed_to_tenant', applyResult: applyDepositChargeResult },
+  payout: { from: 'owed_to_provider', to: 'paid_out', applyResult: applyTransferResult },
+  refund: { from: 'owed_to_tenant', to: 'refunded', applyResult: applyRefundResult },
+};
+
+export async function applyPaymentResult(
+  change: BookingChange,
+  payment: PendingPayment,
+  result: PaymentResult,
+): Promise<void> {
+  const { from, to, applyResult } = effectsByPurpose[payment.purpose];
+  await savePaymentResult(change.transaction, payment.id, result);
+  if (result.status === 'succeeded') {
+    const posting = { from, to, amountCents: payment.amountCents, paymentId: payment.id };
+    await postToLedger(change, posting);
+  }
+  await applyResult(change, payment, result);
+}

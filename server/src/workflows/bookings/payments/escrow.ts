@@ -1,0 +1,69 @@
+import {
+  buildRentSchedule,
+  getFirstPaymentCents,
+  PAYOUT_DELAY_DAYS,
+} from '@semestay/contract/bookings';
+import { formatMoney, getDateInZone } from '@semestay/contract/core';
+import type { PaymentResult } from '../../../ports/payment-processor';
+import { saveFirstChargeResult } from '../../../queries/booking-writes';
+import type { PendingPayment } from '../../../queries/payments';
+import { insertPayouts } from '../../../queries/payouts';
+import { changeState, type BookingChange } from '../steps/booking-change';
+import { describeDeadline, recordEvent } from '../steps/record-event';
+import { postToLedger, reservePayment } from './money-records';
+
+export function reserveFirstCharge(change: BookingChange): Promise<string> {
+  const { booking } = change;
+  const amountCents = getFirstPaymentCents(booking);
+  return reservePayment(change, {
+    purpose: 'first_charge',
+    periodIndex: 0,
+    userId: booking.tenantId,
+    amountCents,
+  });
+}
+
+export async function applyFirstChargeResult(
+  change: BookingChange,
+  payment: PendingPayment,
+  result: PaymentResult,
+): Promise<void> {
+  const { transaction, booking } = change;
+  const amount = formatMoney(payment.amountCents);
+  if (result.status === 'failed') {
+    await saveFirstChargeResult(transaction, booking.id, null);
+    await recordEvent(change, {
+      title: 'Payment failed',
+      text: `Your payment of ${amount} did not go through. ${describeDeadline(booking)}`,
+      topic: 'money',
+      audience: 'tenant',
+    });
+    return;
+  }
+  await saveFirstChargeResult(transaction, booking.id, result.reference);
+  const paid = await changeState({ ...change, actor: 'tenant' }, 'paid_escrow');
+  await recordEvent(change, {
+    title: 'Paid into escrow',
+    text: `${amount} is held until the tenant confirms move-in. ${describeDeadline(paid.booking)}`,
+    topic: 'money',
+  });
+}
+
+/** Makes the escrow the provider's, and schedules a payout for every rent period. */
+export async function releaseEscrow(change: BookingChange): Promise<void> {
+  const { transaction, booking, at } = change;
+  const amountCents = booking.money.escrowCents;
+  await postToLedger(change, { from: 'escrow', to: 'owed_to_provider', amountCents });
+  await insertPayouts(transaction, booking.id, {
+    schedule: buildRentSchedule(booking),
+    first: { payableAt: at, dueDate: getDateInZone(at, booking.timeZone) },
+    delayDays: PAYOUT_DELAY_DAYS,
+  });
+}
+
+/** Makes the escrow the tenant's again. The refund step then sends it. */
+export async function returnEscrow(change: BookingChange): Promise<void> {
+  const { booking } = change;
+  const amountCents = booking.money.escrowCents;
+  await postToLedger(change, { from: 'escrow', to: 'owed_to_tenant', amountCents });
+}

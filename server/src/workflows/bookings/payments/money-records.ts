@@ -1,0 +1,48 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import type { LockedBooking } from '../../../queries/booking-locks';
+import { insertPosting, type Posting } from '../../../queries/ledger';
+import {
+  insertPendingPayment,
+  type NewPayment,
+  type PendingPayment,
+} from '../../../queries/payments';
+import type { UnpaidPayout } from '../../../queries/payouts';
+import type { BookingChange } from '../steps/booking-change';
+
+/** Returns the payment's id. The processor is called once the transaction has committed. */
+export function reservePayment(
+  { transaction, booking, at }: BookingChange,
+  payment: NewPayment,
+): Promise<string> {
+  return insertPendingPayment(transaction, booking.id, payment, at);
+}
+
+export function postToLedger(
+  { transaction, booking, at }: BookingChange,
+  posting: Posting,
+): Promise<void> {
+  return insertPosting(transaction, booking.id, posting, at);
+}
+
+export function findUnpaidPayout(
+  booking: LockedBooking,
+  periodIndex: number | null,
+): UnpaidPayout | undefined {
+  return booking.unpaidPayouts.find((payout) => payout.periodIndex === periodIndex);
+}
+
+/** The payout that a pending rent charge funds, or that a pending transfer pays. */
+export function getPayoutOfPayment(booking: LockedBooking, payment: PendingPayment): UnpaidPayout {
+  const payout = findUnpaidPayout(booking, payment.periodIndex);
+  if (!payout)
+    throw new Error(`Payment ${payment.id} has no unpaid payout for period ${payment.periodIndex}`);
+  return payout;
+}
+
+const RETRY_DELAY_MINUTES = [5, 60, 6 * 60];
+const MAX_RETRY_DELAY_MINUTES = 24 * 60;
+
+/** When a failed transfer or refund is tried again. `failureCount` includes the latest failure. */
+export function getRetryTime(failedAt: Date | string, failureCount: number): Date {
+  return addMinutes(failedAt, RETRY_DELAY_MINUTES[failureCount - 1] ?? MAX_RETRY_DELAY_MINUTES);
+}

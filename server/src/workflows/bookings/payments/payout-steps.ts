@@ -1,0 +1,95 @@
+import { formatMoney } from '@semestay/contract/core';
+import { addHours } from 'date-fns/addHours';
+import type { PaymentResult } from '../../../ports/payment-processor';
+import type { LockedBooking } from '../../../queries/booking-locks';
+import type { PendingPayment } from '../../../queries/payments';
+import {
+  markPayoutFailed,
+  markPayoutHeld,
+  markPayoutPaid,
+  type UnpaidPayout,
+} from '../../../queries/payouts';
+import type { BookingChange, BookingStep } from '../steps/booking-change';
+import { recordEvent } from '../steps/record-event';
+import { getPayoutOfPayment, getRetryTime, reservePayment } from './money-records';
+
+const MAX_HOLD_DAYS = 30;
+
+export function getEscalationTime(heldAt: Date): Date {
+  return addHours(heldAt, MAX_HOLD_DAYS * 24);
+}
+
+export function recordPayoutEvent(
+  change: BookingChange,
+  title: string,
+  text: string,
+): Promise<void> {
+  return recordEvent(change, {
+    title,
+    text,
+    topic: 'money',
+    audience: 'provider',
+    path: '/payouts',
+  });
+}
+
+export function reserveTransfer(
+  change: BookingChange,
+  { periodIndex, amountCents }: UnpaidPayout,
+): Promise<string> {
+  const { booking } = change;
+  return reservePayment(change, {
+    purpose: 'payout',
+    periodIndex,
+    userId: booking.providerId,
+    amountCents,
+  });
+}
+
+async function holdPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
+  await markPayoutHeld(change.transaction, payout.id, getEscalationTime(change.at));
+  const text = `${formatMoney(payout.amountCents)} is waiting for you. Verify your identity to receive it.`;
+  await recordPayoutEvent(change, 'Payout held', text);
+}
+
+async function escalatePayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
+  await markPayoutHeld(change.transaction, payout.id, null);
+  const text = `${formatMoney(payout.amountCents)} has been held for ${MAX_HOLD_DAYS} days, so support will review it. Verify your identity to receive it.`;
+  await recordPayoutEvent(change, 'Payout still held', text);
+}
+
+export function findReleasableHeldPayout(booking: LockedBooking): UnpaidPayout | undefined {
+  if (!booking.isProviderVerified) return undefined;
+  return booking.unpaidPayouts.find((payout) => payout.state === 'held');
+}
+
+export function listPayoutSteps(booking: LockedBooking): BookingStep[] {
+  const payOrHold = booking.isProviderVerified ? reserveTransfer : holdPayout;
+  return booking.unpaidPayouts.flatMap((payout) => {
+    const isHeld = payout.state === 'held';
+    const dueAt = isHeld ? payout.escalateAt : payout.payableAt;
+    if (!dueAt) return [];
+    const processPayout = isHeld ? escalatePayout : payOrHold;
+    return { dueAt: new Date(dueAt), applyChange: (change) => processPayout(change, payout) };
+  });
+}
+
+export async function applyTransferResult(
+  change: BookingChange,
+  payment: PendingPayment,
+  result: PaymentResult,
+): Promise<void> {
+  const { transaction, booking, at } = change;
+  const payout = getPayoutOfPayment(booking, payment);
+  const amount = formatMoney(payment.amountCents);
+  if (result.status === 'succeeded') {
+    await markPayoutPaid(transaction, payout.id, result.reference, at);
+    await recordPayoutEvent(change, 'Payout sent', `${amount} was sent to your account.`);
+    return;
+  }
+  await markPayoutFailed(transaction, payout.id, getRetryTime(at, payout.failureCount + 1));
+  if (payout.failureCount === 0) {
+    const text = `We could not send ${amount} to your account. It is still yours, and we keep trying.`;
+    await recordPayoutEvent(change, 'Payout delayed', text);
+  }
+}

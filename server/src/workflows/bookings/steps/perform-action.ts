@@ -1,0 +1,64 @@
+import {
+  bookingRefusals,
+  describeBooking,
+  isActionForRole,
+  type BookingAction,
+} from '@semestay/contract/bookings';
+import { coreRefusals } from '@semestay/contract/core';
+import type { Context } from '../../../context';
+import { findBookingRole } from '../../../queries/booking-reads';
+import { RefusalError, requireFound } from '../../../refusal-error';
+import { advanceBookingToNow } from './advance-booking';
+import type { PartyChange } from './booking-change';
+import { completeChange, getNextDueTime, lockBooking } from './run-due-steps';
+
+/** A booking as addressed by one user, who may not be a party to it. */
+export interface BookingKey {
+  userId: string;
+  bookingId: string;
+}
+
+function hasOutstandingWork({ booking, at }: PartyChange): boolean {
+  const nextDueAt = getNextDueTime(booking, at);
+  return booking.pendingPayment !== null || (nextDueAt !== null && nextDueAt <= at);
+}
+
+function assertActionAllowed({ booking, actor, at }: PartyChange, action: BookingAction): void {
+  const { actions, status } = describeBooking(booking, actor, at);
+  if (actions.includes(action)) return;
+  const { wrongState } = bookingRefusals;
+  throw new RefusalError(wrongState, { message: `${wrongState.message} ${status.sentence}` });
+}
+
+/**
+ * Runs a party's action under the booking's row lock, if the contract allows it. Overdue work goes
+ * first, so a deadline never depends on the sweep's timing. Payments that the action causes are
+ * made before this resolves.
+ */
+export async function performAction<Result>(
+  context: Context,
+  { userId, bookingId }: BookingKey,
+  action: BookingAction,
+  applyChange: (change: PartyChange) => Promise<Result>,
+): Promise<Result> {
+  const actor = requireFound(await findBookingRole(context.database, bookingId, userId));
+  if (!isActionForRole(action, actor)) throw new RefusalError(coreRefusals.wrongParty);
+
+  while (true) {
+    const outcome = await context.database.runTransaction(async (transaction) => {
+      const booking = await lockBooking(transaction, bookingId);
+      const change = { context, transaction, booking, actor, at: context.clock.now() };
+      if (hasOutstandingWork(change)) return undefined;
+      assertActionAllowed(change, action);
+      const result = await applyChange(change);
+      return { result, booking: await completeChange(change) };
+    });
+    if (outcome) {
+      // The action stands even if the processor does not answer: the sweep repeats the call.
+      if (outcome.booking.pendingPayment) await advanceBookingToNow(context, bookingId);
+      return outcome.result;
+    }
+    const isUpToDate = await advanceBookingToNow(context, bookingId);
+    if (!isUpToDate) throw new RefusalError(bookingRefusals.paymentPending);
+  }
+}

@@ -1,0 +1,56 @@
+import { compareAsc } from 'date-fns/compareAsc';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import type { LockedBooking } from '../../../queries/booking-locks';
+import { applyRuling } from '../apply-ruling';
+import { listDepositSteps } from '../deposits/deposit-steps';
+import {
+  findReleasableHeldPayout,
+  listPayoutSteps,
+  reserveTransfer,
+} from '../payments/payout-steps';
+import { listRefundSteps } from '../payments/refund-steps';
+import { listRentSteps } from '../payments/rent-steps';
+import type { ApplyChange, BookingStep } from './booking-change';
+import { listDeadlineSteps } from './deadline-steps';
+import { listReminderSteps } from './reminder-steps';
+
+interface PlannedStep extends BookingStep {
+  effectiveAt: Date;
+}
+
+/** Steps that are due at the same time run in the order of this list. */
+function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined {
+  const steps = [
+    ...listPayoutSteps(booking),
+    ...listRentSteps(booking),
+    ...listDeadlineSteps(booking),
+    ...listDepositSteps(booking),
+    ...listRefundSteps(booking),
+    ...listReminderSteps(booking),
+  ];
+  return steps.sort((first, second) => compareAsc(first.dueAt, second.dueAt))[0];
+}
+
+/** Work caused from outside the booking: support's ruling, or the provider's verification. */
+function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
+  const { pendingRuling } = booking;
+  if (pendingRuling) return (change) => applyRuling({ ...change, actor: 'support' }, pendingRuling);
+  const heldPayout = findReleasableHeldPayout(booking);
+  return heldPayout && ((change) => reserveTransfer(change, heldPayout));
+}
+
+/** The next thing that happens to `booking` if nobody acts. It never precedes the latest change. */
+export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | undefined {
+  const processedAt = new Date(booking.processedAt);
+  const timedStep = findEarliestTimedStep(booking);
+  const applyChange = findImmediateChange(booking);
+  if (applyChange) {
+    // It goes ahead of overdue steps, which still take effect at their own due times.
+    const effectiveAt = max([processedAt, min([now, timedStep?.dueAt ?? now])]);
+    return { dueAt: processedAt, effectiveAt, applyChange };
+  }
+  if (!timedStep) return undefined;
+  const dueAt = max([processedAt, timedStep.dueAt]);
+  return { dueAt, effectiveAt: dueAt, applyChange: timedStep.applyChange };
+}

@@ -1,0 +1,123 @@
+import {
+  bookingRoles,
+  describeBooking,
+  getBookingDeadline,
+  type BookingRole,
+} from '@semestay/contract/bookings';
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  formatMoney,
+  getStartOfDateInZone,
+} from '@semestay/contract/core';
+import { max } from 'date-fns/max';
+import { subHours } from 'date-fns/subHours';
+import type { LockedBooking } from '../../../queries/booking-locks';
+import { markReminded } from '../../../queries/booking-schedule';
+import type { UnpaidPayout } from '../../../queries/payouts';
+import { listCurrentRentPeriods } from '../payments/rent-steps';
+import type { BookingChange, BookingStep } from './booking-change';
+import { alertParty, describeDeadline, recordEvent } from './record-event';
+
+const DEADLINE_NOTICE_HOURS = 24;
+const RENT_NOTICE_HOURS = 48;
+
+interface Reminder extends BookingStep {
+  /** After downtime, a reminder is dropped when the clock is already past this time. */
+  expiresAt?: Date;
+}
+
+function sendReminder(
+  change: BookingChange,
+  role: BookingRole,
+  title: string,
+  text: string,
+): Promise<void> {
+  return alertParty(change, role, `${title}:${change.at.toISOString()}`, {
+    title,
+    text,
+    topic: 'deadline',
+  });
+}
+
+function listAwaitedRoles({ booking, at }: BookingChange): BookingRole[] {
+  if (booking.depositStatus === 'due') return ['provider'];
+  if (booking.depositStatus === 'deductions_proposed') return ['tenant'];
+  return bookingRoles.filter((role) => describeBooking(booking, role, at).mainAction !== null);
+}
+
+async function remindAwaitedParties(change: BookingChange, title: string): Promise<void> {
+  const { booking, at } = change;
+  for (const role of listAwaitedRoles(change)) {
+    const { status } = describeBooking(booking, role, at);
+    await sendReminder(change, role, title, `${status.sentence} ${describeDeadline(booking)}`);
+  }
+}
+
+function listDeadlineReminders(booking: LockedBooking): Reminder[] {
+  const deadline = getBookingDeadline(booking);
+  if (!deadline) return [];
+  const { state, startDate, timeZone } = booking;
+  const expiresAt = new Date(deadline.at);
+  const reminders: Reminder[] = [
+    {
+      dueAt: subHours(expiresAt, DEADLINE_NOTICE_HOURS),
+      expiresAt,
+      applyChange: (change) => remindAwaitedParties(change, 'Reminder: one day left'),
+    },
+  ];
+  if (state === 'paid_escrow') {
+    reminders.push({
+      dueAt: getStartOfDateInZone(startDate, timeZone),
+      expiresAt,
+      applyChange: (change) => remindAwaitedParties(change, 'Time to move in'),
+    });
+  }
+  if (state === 'requested') {
+    const text =
+      'Your request was not answered by its start date. Cancel it to ask for other dates.';
+    reminders.push({
+      dueAt: getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone),
+      expiresAt,
+      applyChange: (change) => sendReminder(change, 'tenant', 'Start date passed', text),
+    });
+  }
+  return reminders;
+}
+
+function listRentReminders(booking: LockedBooking, period: UnpaidPayout): Reminder[] {
+  if (period.chargeFailedAt) return [];
+  const dueAt = getStartOfDateInZone(period.rentDueDate, booking.timeZone);
+  const amount = formatMoney(period.amountCents);
+  const date = formatCalendarDate(period.rentDueDate);
+  const text = `${amount} rent ${booking.autoPay ? 'will be charged' : 'is due'} on ${date}.`;
+  const advanceNotice: Reminder = {
+    dueAt: subHours(dueAt, RENT_NOTICE_HOURS),
+    expiresAt: dueAt,
+    applyChange: (change) => sendReminder(change, 'tenant', 'Reminder: rent is coming up', text),
+  };
+  const dueNotice: Reminder = {
+    dueAt,
+    applyChange: (change) => recordEvent(change, { title: 'Rent due', text, topic: 'money' }),
+  };
+  return booking.autoPay ? [advanceNotice] : [advanceNotice, dueNotice];
+}
+
+/** Reminders that have not been sent, and that fall after the booking entered its state. */
+export function listReminderSteps(booking: LockedBooking): BookingStep[] {
+  const sentUntil = max([booking.stateChangedAt, booking.remindedAt ?? booking.stateChangedAt]);
+  const reminders = [
+    ...listDeadlineReminders(booking),
+    ...listCurrentRentPeriods(booking).flatMap((period) => listRentReminders(booking, period)),
+  ];
+  return reminders
+    .filter(({ dueAt }) => dueAt > sentUntil)
+    .map((reminder) => ({
+      dueAt: reminder.dueAt,
+      async applyChange(change) {
+        await markReminded(change.transaction, booking.id, reminder.dueAt);
+        const isExpired = reminder.expiresAt && reminder.expiresAt <= change.context.clock.now();
+        if (!isExpired) await reminder.applyChange(change);
+      },
+    }));
+}

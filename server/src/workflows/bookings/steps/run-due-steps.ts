@@ -1,0 +1,87 @@
+import { describeBooking, isClosedState } from '@semestay/contract/bookings';
+import type { Context } from '../../../context';
+import type { Transaction } from '../../../database/database';
+import {
+  lockBookingRows,
+  selectLockedBooking,
+  type LockedBooking,
+} from '../../../queries/booking-locks';
+import { saveBookingSchedule } from '../../../queries/booking-schedule';
+import type { BookingChange } from './booking-change';
+import { planNextStep } from './plan-next-step';
+
+export interface StepHorizon {
+  now: Date;
+  /** Steps due after this time are left for later. The sweep sets it to keep bookings in order. */
+  until: Date;
+}
+
+export async function lockBooking(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<LockedBooking> {
+  await lockBookingRows(transaction, bookingId);
+  return selectLockedBooking(transaction, bookingId);
+}
+
+/** The booking as `change` has left it. */
+export async function reloadBooking({
+  transaction,
+  booking,
+  at,
+}: BookingChange): Promise<LockedBooking> {
+  return { ...(await selectLockedBooking(transaction, booking.id)), processedAt: at.toISOString() };
+}
+
+function isActive(booking: LockedBooking): boolean {
+  const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
+  const isDepositOpen = booking.depositStatus !== null && booking.depositStatus !== 'settled';
+  const isMoneyOwed =
+    booking.unpaidPayouts.length > 0 ||
+    booking.money.owedToTenantCents > 0 ||
+    booking.uncollectedDepositCents > 0;
+  return isLive || isDepositOpen || isMoneyOwed;
+}
+
+/** A pending payment is due at once, so that any process's sweep completes it after a crash. */
+export function getNextDueTime(booking: LockedBooking, now: Date): Date | null {
+  if (booking.pendingPayment) return new Date(booking.processedAt);
+  return planNextStep(booking, now)?.dueAt ?? null;
+}
+
+/**
+ * Applies the due steps in time order and stores when the next one is due. It stops at a step that
+ * reserves a payment: nothing else happens to a booking until that payment's result is known.
+ */
+export async function runDueSteps(
+  context: Context,
+  transaction: Transaction,
+  lockedBooking: LockedBooking,
+  { now, until }: StepHorizon,
+): Promise<LockedBooking> {
+  let booking = lockedBooking;
+  while (!booking.pendingPayment) {
+    const step = planNextStep(booking, now);
+    if (!step || step.dueAt > until) break;
+    const change = { context, transaction, booking, actor: 'timer', at: step.effectiveAt } as const;
+    await step.applyChange(change);
+    booking = await reloadBooking(change);
+  }
+
+  const processedAt = new Date(booking.processedAt);
+  await saveBookingSchedule(transaction, booking.id, {
+    processedAt: booking.processedAt,
+    nextDueAt: getNextDueTime(booking, now),
+    isActive: isActive(booking),
+    awaitsTenant: describeBooking(booking, 'tenant', processedAt).mainAction !== null,
+    awaitsProvider: describeBooking(booking, 'provider', processedAt).mainAction !== null,
+    hasPendingPayment: booking.pendingPayment !== null,
+  });
+  return booking;
+}
+
+/** Ends a party's change: runs the steps that it made due, and stores the new schedule. */
+export async function completeChange(change: BookingChange): Promise<LockedBooking> {
+  const { context, transaction, at } = change;
+  return runDueSteps(context, transaction, await reloadBooking(change), { now: at, until: at });
+}

@@ -1,0 +1,28 @@
+import type { EndpointResponse } from '@semestay/contract/core';
+import { operationsRefusals, type operationsEndpoints } from '@semestay/contract/operations';
+import type { Context } from '../../context';
+import { pingDatabase } from '../../queries/health';
+import { RefusalError } from '../../refusal-error';
+
+export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
+  await pingDatabase(context.database);
+  // Without its LISTEN connection, a process misses the chat messages of the others.
+  if (!context.notificationListener.isConnected) {
+    throw new RefusalError(operationsRefusals.databaseUnavailable);
+  }
+  return { status: 'ok' };
+}
+
+type ServerInfo = EndpointResponse<typeof operationsEndpoints.getServerInfo>;
+
+export function getServerInfo(context: Context): ServerInfo {
+  const { SUPPORT_EMAIL, MAIL_FROM } = context.settings;
+  const senderAddress = MAIL_FROM.replace(/^.*<|>$/g, '');
+  return {
+    now: context.clock.now().toISOString(),
+    supportEmail: SUPPORT_EMAIL ?? senderAddress,
+    paymentMode: context.paymentProcessor?.mode ?? 'not_set_up',
+    hasIdentityChecks: context.identityVerifier !== undefined,
+    hasSms: context.smsSender !== undefined,
+  };
+}

@@ -1,0 +1,64 @@
+import type { Page, PageQuery } from '@semestay/contract/core';
+import type { Match } from '@semestay/contract/discovery';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import {
+  buildPage,
+  decodeCursor,
+  MAX_TIME_AND_ID_KEY,
+  timeAndIdKeySchema,
+} from '../../database/paging';
+import { insertMatch, selectMatch, selectMatches, type MatchRow } from '../../queries/matches';
+import { toUserSummary } from '../accounts/to-user-summary';
+import { notifyUser } from '../alerts/notify-user';
+import { ensureThread } from '../chat/open-thread';
+
+export function toMatch(context: Context, row: MatchRow): Match {
+  return { ...row, listingId: null, counterpart: toUserSummary(context, row.counterpart) };
+}
+
+async function announceMatch(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  counterpartId: string,
+): Promise<void> {
+  const match = await selectMatch(transaction, userId, counterpartId);
+  if (!match) return;
+  await notifyUser(context, transaction, {
+    userId,
+    key: `match:${match.id}`,
+    category: 'match',
+    title: `You matched with ${match.counterpart.name || 'someone new'}`,
+    body: 'You liked each other. Say hello.',
+    path: `/chat/${match.threadId}`,
+  });
+}
+
+/** Gives two users their one match and its thread, and alerts each of them once. */
+export async function createMatch(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  counterpartId: string,
+): Promise<void> {
+  const memberIds: [string, string] = [userId, counterpartId];
+  const threadId = await ensureThread(context, transaction, { memberIds, listingId: null });
+  await insertMatch(transaction, memberIds, threadId, context.clock.now());
+  await announceMatch(context, transaction, userId, counterpartId);
+  await announceMatch(context, transaction, counterpartId, userId);
+}
+
+export async function listMatches(
+  context: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Match>> {
+  const beforeKey = decodeCursor(cursor, timeAndIdKeySchema) ?? MAX_TIME_AND_ID_KEY;
+  return buildPage(
+    await selectMatches(context.database, userId, beforeKey, limit + 1),
+    limit,
+    (row) => [row.createdAt, row.id],
+    (row) => toMatch(context, row),
+  );
+}

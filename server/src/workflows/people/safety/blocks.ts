@@ -1,0 +1,55 @@
+import { coreRefusals, type Page, type PageQuery, type UserSummary } from '@semestay/contract/core';
+import { safetyRefusals } from '@semestay/contract/safety';
+import type { Context } from '../../../context';
+import {
+  buildPage,
+  decodeCursor,
+  MAX_TIME_AND_ID_KEY,
+  timeAndIdKeySchema,
+} from '../../../database/paging';
+import {
+  deleteBlock,
+  selectBlockedUsers,
+  selectBlockStatus,
+  upsertBlock,
+} from '../../../queries/blocks';
+import { RefusalError } from '../../../refusal-error';
+import { toUserSummary } from '../../accounts/to-user-summary';
+
+export async function blockUser(
+  context: Context,
+  userId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockedId === userId) throw new RefusalError(safetyRefusals.ownAccount);
+  const isStored = await upsertBlock(context.database, userId, blockedId, context.clock.now());
+  if (!isStored) throw new RefusalError(coreRefusals.notFound);
+}
+
+export function unblockUser(context: Context, userId: string, blockedId: string): Promise<void> {
+  return deleteBlock(context.database, userId, blockedId);
+}
+
+/** Reports only the caller's own block, never one against the caller. */
+export function getBlockStatus(
+  context: Context,
+  userId: string,
+  otherUserId: string,
+): Promise<{ isBlocked: boolean }> {
+  return selectBlockStatus(context.database, userId, otherUserId);
+}
+
+export async function listBlockedUsers(
+  context: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<UserSummary>> {
+  const beforeKey = decodeCursor(cursor, timeAndIdKeySchema) ?? MAX_TIME_AND_ID_KEY;
+  const rows = await selectBlockedUsers(context.database, userId, beforeKey, limit + 1);
+  return buildPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.blockedUser.id],
+    (row) => toUserSummary(context, row.blockedUser),
+  );
+}

@@ -1,0 +1,18 @@
+import { safetyRefusals, type ReportInput } from '@semestay/contract/safety';
+import type { Context } from '../../../context';
+import { selectReportedContent, upsertReport } from '../../../queries/reports';
+import { RefusalError, requireFound } from '../../../refusal-error';
+
+/** Stores the report with a copy of the text, so that a later edit cannot hide it from support. */
+export async function createReport(
+  context: Context,
+  reporterId: string,
+  input: ReportInput,
+): Promise<void> {
+  const { database, clock } = context;
+  const reportedContent = requireFound(
+    await selectReportedContent(database, reporterId, input.targetType, input.targetId),
+  );
+  if (reportedContent.authorId === reporterId) throw new RefusalError(safetyRefusals.ownAccount);
+  await upsertReport(database, { ...input, ...reportedContent, reporterId, now: clock.now() });
+}

@@ -1,0 +1,42 @@
+import { getDateInZone } from '@semestay/contract/core';
+import type { Context } from '../../../context';
+import type { Transaction } from '../../../database/database';
+import type { TeamRow } from '../../../queries/teams';
+import { notifyUser } from '../../alerts/notify-user';
+
+/** Tells `team.teammate` what the member `userId` did. */
+export async function notifyTeammate(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  team: TeamRow,
+  event: 'invited' | 'accepted' | 'left',
+): Promise<void> {
+  const name = team.memberName || 'Your match';
+  const alertsByEvent = {
+    invited: {
+      // One alert a day, however often the invitation is withdrawn and sent again.
+      key: `team_invited:${userId}:${getDateInZone(context.clock.now(), 'UTC')}`,
+      title: `${name} wants to team up`,
+      body: 'Accept to see the places you both saved and book two spots together.',
+      path: '/teams',
+    },
+    accepted: {
+      key: `team_accepted:${team.id}`,
+      title: `${name} teamed up with you`,
+      body: 'See the places you both saved and request two spots together.',
+      path: `/team/${team.id}`,
+    },
+    left: {
+      key: `team_left:${team.id}`,
+      title: `${name} left your team`,
+      body: 'Your saved places and any bookings stay as they are.',
+      path: '/teams',
+    },
+  };
+  await notifyUser(context, transaction, {
+    userId: team.teammate.id,
+    category: 'match',
+    ...alertsByEvent[event],
+  });
+}

@@ -1,0 +1,58 @@
+import { coreRefusals } from '@semestay/contract/core';
+import { teamRefusals, type Team } from '@semestay/contract/teams';
+import type { Context } from '../../../context';
+import {
+  deleteTeam,
+  findTeam,
+  findTeamByTeammate,
+  hasMatch,
+  markTeamAccepted,
+  upsertTeamInvitation,
+} from '../../../queries/teams';
+import { RefusalError, requireFound } from '../../../refusal-error';
+import { notifyTeammate } from './notify-teammate';
+import { toTeam } from './read-teams';
+
+/** Repeating an invitation changes nothing. Two opposite invitations form the team. */
+export function inviteTeammate(context: Context, userId: string, inviteeId: string): Promise<Team> {
+  return context.database.runTransaction(async (transaction) => {
+    if (!(await hasMatch(transaction, userId, inviteeId))) {
+      throw new RefusalError(teamRefusals.notMatched);
+    }
+    const hasChanged = await upsertTeamInvitation(
+      transaction,
+      userId,
+      inviteeId,
+      context.clock.now(),
+    );
+    const team = requireFound(await findTeamByTeammate(transaction, userId, inviteeId));
+    if (hasChanged) {
+      const event = team.status === 'active' ? 'accepted' : 'invited';
+      await notifyTeammate(context, transaction, userId, team, event);
+    }
+    return toTeam(context, team);
+  });
+}
+
+export function acceptTeamInvitation(
+  context: Context,
+  userId: string,
+  teamId: string,
+): Promise<Team> {
+  return context.database.runTransaction(async (transaction) => {
+    const hasChanged = await markTeamAccepted(transaction, teamId, userId, context.clock.now());
+    const team = requireFound(await findTeam(transaction, teamId, userId));
+    if (team.status === 'invite_sent') throw new RefusalError(coreRefusals.wrongParty);
+    if (hasChanged) await notifyTeammate(context, transaction, userId, team, 'accepted');
+    return toTeam(context, team);
+  });
+}
+
+/** A declined or withdrawn invitation raises no alert. */
+export function leaveTeam(context: Context, userId: string, teamId: string): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const team = requireFound(await findTeam(transaction, teamId, userId));
+    await deleteTeam(transaction, teamId);
+    if (team.status === 'active') await notifyTeammate(context, transaction, userId, team, 'left');
+  });
+}
