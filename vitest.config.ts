@@ -5,7 +5,7 @@ export default defineConfig({
     include: [
       '{contract,server,mobile}/src/**/*.test.ts',
       'dev/**/*.test.ts',
-      'test/{adapters,api,faults}/**/*.test.ts',
+      'test/{adapters,api,faults,upgrade}/**/*.test.ts',
     ],
     setupFiles: 'test/support/vitest-setup.ts',
     // A worker imports the server once, not once for each file.

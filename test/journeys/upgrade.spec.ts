@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+import { listBodies } from '../support/chat';
+import { readReleasedFile, released } from '../upgrade/released-data';
+import { getReleasedUser, startUpgradedServer } from '../upgrade/upgraded-server';
+import { getField } from './account-actions';
+import { isApiUrl } from './app-actions';
+import { expect, test as journeyTest } from './fixtures';
+import { waitForStableLayout } from '../screens/variants';
+
+const CACHE_TIMESTAMP = /("(?:timestamp|dataUpdatedAt|dehydratedAt)":)\d+/g;
+
+const test = journeyTest.extend<{ releasedDevice: Page }>({
+  server: async ({ serverPort }, use) => {
+    const server = await startUpgradedServer({
+      PORT: String(serverPort),
+      WEB_DIR: String(process.env.WEB_BUILD_DIR),
+    });
+    await use(server);
+    await server.stop();
+  },
+
+  /** A page with the storage of release 1.0.0. Its cache is dated now, so that it has not expired. */
+  releasedDevice: async ({ server, openApp }, use) => {
+    const { storage } = readReleasedFile('device.json', server.url);
+    const items = Object.entries<string>(storage).map(([key, value]) => [
+      key,
+      value.replace(CACHE_TIMESTAMP, (_match, prefix) => prefix + Date.now()),
+    ]);
+    const page = await openApp(null);
+    await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+    await page.goto('/health');
+    await page.evaluate(
+      (items) => items.forEach(([key, value]) => localStorage.setItem(key, value)),
+      items,
+    );
+    await use(page);
+  },
+});
+
+test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
+
+test('a device keeps its outbox, filters and draft', async ({ server, releasedDevice: page }) => {
+  const seeker = getReleasedUser(server, released.users.seeker);
+  await page.goto('/app/');
+
+  await expect(page.getByRole('button', { name: /^University of Michigan/ })).toBeVisible();
+  await expect
+    .poll(() => listBodies(seeker, released.threadId))
+    .toContain('Queued before the update');
+  await expect.poll(async () => (await seeker.get('/me/saved-listings')).items).toHaveLength(2);
+
+  await page.goto('/app/listing/new');
+  await expect(getField(page, 'Title')).toHaveValue('Half-written listing');
+});
+
+test('a stored query cache crashes no screen', async ({ releasedDevice: page }) => {
+  await page.route(isApiUrl, () => undefined);
+  for (const route of readReleasedFile('device.json').routes) {
+    await page.goto(`/app${route}`);
+    await page.getByRole('main').waitFor();
+    await waitForStableLayout(page);
+    await expect(page.getByText('Something went wrong'), route).toHaveCount(0);
+  }
+});

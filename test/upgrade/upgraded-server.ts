@@ -1,0 +1,96 @@
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { runner as runSqlMigrations } from 'node-pg-migrate';
+import type pg from 'pg';
+import { withClient } from '../../dev/postgres';
+import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
+import { migrationsDirectory } from '../../server/src/paths';
+import { createApiClient } from '../support/api-client';
+import { reserveTestDatabase, withAdminClient } from '../support/test-database';
+import { startTestServer, type TestServer } from '../support/test-server';
+import { readReleasedFile, released, releasedChecksums, releaseDirectory } from './released-data';
+
+/** One statement inserts every row, so that foreign keys are checked once all are present. */
+async function insertReleasedRows(client: pg.Client) {
+  const tables = Object.entries<object[]>(readReleasedFile('tables.json'));
+  const inserts = tables.map(([table, [firstRow]], index) => {
+    const columns = Object.keys(firstRow).map((column) => `"${column}"`);
+    return `insert_${index} AS (
+      INSERT INTO ${table} (${columns}) OVERRIDING SYSTEM VALUE
+      SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $${index + 1})
+    )`;
+  });
+  for (const [table] of tables) await client.query(`ALTER TABLE ${table} DISABLE TRIGGER USER`);
+  await client.query(
+    `WITH ${inserts} SELECT`,
+    tables.map(([, rows]) => JSON.stringify(rows)),
+  );
+  for (const [table] of tables) await client.query(`ALTER TABLE ${table} ENABLE TRIGGER USER`);
+}
+
+async function advanceSequences(client: pg.Client) {
+  const { rows } = await client.query(
+    `SELECT table_schema || '.' || table_name AS "table", column_name AS "column"
+     FROM information_schema.columns
+     WHERE is_identity = 'YES' AND table_schema <> 'graphile_worker'`,
+  );
+  for (const { table, column } of rows) {
+    await client.query(
+      `SELECT setval(pg_get_serial_sequence($1, $2), max(${column})) FROM ${table}`,
+      [table, column],
+    );
+  }
+}
+
+async function createReleasedDatabase() {
+  const database = reserveTestDatabase();
+  await withAdminClient((client) =>
+    client.query(`CREATE DATABASE ${database.name} TEMPLATE template0 ENCODING 'UTF8'`),
+  );
+  const standIns = await startStandIns(database.url);
+  await standIns.clock.setTime(new Date(released.now));
+  await standIns.stop();
+  await migrateJobQueue({ connectionString: database.url });
+  await withClient(database.url, async (client) => {
+    await runSqlMigrations({
+      dbClient: client,
+      dir: migrationsDirectory,
+      direction: 'up',
+      count: Object.keys(releasedChecksums).length,
+      migrationsTable: 'schema_migrations',
+      log: () => undefined,
+    });
+    await insertReleasedRows(client);
+    await advanceSequences(client);
+  });
+  return database;
+}
+
+/** Today's server, started on the database and the photo directory of release 1.0.0. */
+export async function startUpgradedServer(environment?: Record<string, string>) {
+  const server = await startTestServer({
+    environment,
+    createDatabase: createReleasedDatabase,
+    startTime: released.now,
+  });
+  await cp(path.join(releaseDirectory, 'media'), server.mediaDirectory, { recursive: true });
+  return server;
+}
+
+export function getReleasedUser(
+  server: TestServer,
+  user: { id: string; name: string; token: string },
+) {
+  return { ...user, ...createApiClient(server.url, user.token) };
+}
+
+export function getReleasedBooking(server: TestServer, name: string) {
+  const { id, tenant, provider } = released.bookings[name];
+  return {
+    id,
+    path: `/bookings/${id}`,
+    tenant: getReleasedUser(server, tenant),
+    provider: getReleasedUser(server, provider),
+  };
+}
