@@ -10,7 +10,7 @@ import { isTransientError } from './errors';
 import { serializeQueryCache } from './serialize-query-cache';
 
 /** Increment when the shape of a cached response changes; older caches are then discarded. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const CACHE_MAX_AGE_MS = millisecondsInWeek;
 
 export const queryClient = new QueryClient({
