@@ -7,4 +7,12 @@ export const limits = {
   amountCents: 100_000_00,
   yearsAhead: 50,
   writesPerAccountPerMinute: 600,
+  activeListings: 50,
+  newListingsPerDay: 20,
+  bookingRequestsPerDay: 30,
+  bookingRequestsPerListingPerDay: 3,
+  proposalsPerBookingPerDay: 20,
+  newChatsPerDay: 50,
+  reportsPerDay: 30,
+  photosPerDay: 300,
 } as const;

@@ -35,6 +35,7 @@ export const coreRefusals = {
     reason: 'rate_limited',
     message: 'Too many tries. Wait a little, then try again.',
   },
+  quotaExceeded: { status: 429, reason: 'quota_exceeded', message: 'You have reached a limit.' },
   internalError: {
     status: 500,
     reason: 'internal_error',

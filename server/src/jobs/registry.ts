@@ -10,6 +10,7 @@ import {
   eraseUnattachedPhotos,
 } from '../workflows/media/erase-photos';
 import { flagReusedPhotos, flagReusedPhotosJob } from '../workflows/media/flag-reused-photos';
+import { purgeExpiredQuotaUsage } from '../workflows/operations/quotas';
 import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
 import { notifyTakedown, notifyTakedownJob } from '../workflows/people/safety/notify-takedown';
 import {
@@ -34,6 +35,7 @@ export const jobs: Job[] = [
 export const sweeps: Sweep[] = [
   unlockAbandonedJobs,
   purgeExpiredAuthRecords,
+  purgeExpiredQuotaUsage,
   // Before the bookings, so that overdue payouts are not held for a check that has passed.
   sweepIdentityChecks,
   sweepBookings,

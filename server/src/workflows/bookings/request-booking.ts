@@ -22,6 +22,7 @@ import { assertNotBlocked } from '../accounts/assert-not-blocked';
 import { preventAccountDeletion } from '../accounts/lock-account';
 import { ensureThread } from '../chat/open-thread';
 import { getBooking } from './get-booking';
+import { consumeRequestQuotas } from './request-quotas';
 import { alertParty, describeDeadline, recordEvent } from './steps/record-event';
 import { completeChange } from './steps/run-due-steps';
 
@@ -120,6 +121,7 @@ export async function requestBooking(
       requireFound(await findActiveTeammateId(transaction, request.teamId, userId));
     const tenantIds = teammateId ? [userId, teammateId] : [userId];
     const providerId = await admitRequest(context, transaction, request, tenantIds);
+    await consumeRequestQuotas(context, transaction, userId, request.listingId);
 
     const teammateBookingId = randomUUID();
     const spots = teammateId

@@ -1,11 +1,12 @@
 import { chatRefusals, type Thread } from '@semestay/contract/chat';
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals, limits } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import { selectThreadId, upsertThread, type ThreadKey } from '../../queries/thread-writes';
 import { selectListingContact } from '../../queries/threads';
 import { RefusalError, requireFound } from '../../refusal-error';
 import { assertNotBlocked } from '../accounts/assert-not-blocked';
+import { consumeQuota } from '../operations/quotas';
 import { getThread } from './get-thread';
 
 /** Returns the id of the one thread with this key, also when several callers race to create it. */
@@ -34,5 +35,10 @@ export async function openThread(
 
   if (!listing.isPublished) throw new RefusalError(coreRefusals.notFound);
   await assertNotBlocked(database, userId, listing.providerId);
+  await consumeQuota(context, database, {
+    noun: 'new chats',
+    maxCount: limits.newChatsPerDay,
+    subjectIds: [userId],
+  });
   return getThread(context, userId, await ensureThread(context, database, key));
 }

@@ -1,7 +1,9 @@
+import { limits } from '@semestay/contract/core';
 import { safetyRefusals, type ReportInput } from '@semestay/contract/safety';
 import type { Context } from '../../../context';
 import { selectReportedContent, upsertReport } from '../../../queries/reports';
 import { RefusalError, requireFound } from '../../../refusal-error';
+import { consumeQuota } from '../../operations/quotas';
 
 /** Stores the report with a copy of the text, so that a later edit cannot hide it from support. */
 export async function createReport(
@@ -14,5 +16,10 @@ export async function createReport(
     await selectReportedContent(database, reporterId, input.targetType, input.targetId),
   );
   if (reportedContent.authorId === reporterId) throw new RefusalError(safetyRefusals.ownAccount);
+  await consumeQuota(context, database, {
+    noun: 'reports',
+    maxCount: limits.reportsPerDay,
+    subjectIds: [reporterId],
+  });
   await upsertReport(database, { ...input, ...reportedContent, reporterId, now: clock.now() });
 }

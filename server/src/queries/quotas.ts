@@ -1,0 +1,31 @@
+import type { Queryable } from '../database/queryable';
+
+export interface QuotaUsage {
+  usedCount: number;
+  resetsAt: string;
+}
+
+/** Adds one use to the 24-hour window of `key`, and starts a window at `now` if none is open. */
+export function incrementQuotaUsage(
+  database: Queryable,
+  key: string,
+  now: Date,
+): Promise<QuotaUsage> {
+  return database.queryRow(
+    `INSERT INTO quota_usage AS stored (key, used_count, resets_at)
+     VALUES ($1, 1, $2::timestamptz + interval '24 hours')
+     ON CONFLICT (key) DO UPDATE SET
+       used_count = CASE WHEN stored.resets_at > $2 THEN stored.used_count + 1 ELSE 1 END,
+       resets_at = CASE WHEN stored.resets_at > $2 THEN stored.resets_at ELSE excluded.resets_at END
+     RETURNING used_count, resets_at`,
+    [key, now],
+  );
+}
+
+export async function deleteExpiredQuotaUsage(database: Queryable, now: Date): Promise<void> {
+  await database.execute(
+    `DELETE FROM quota_usage
+     WHERE key IN (SELECT key FROM quota_usage WHERE resets_at <= $1 FOR UPDATE SKIP LOCKED)`,
+    [now],
+  );
+}
