@@ -21,6 +21,8 @@ interface OpenAppOptions extends BrowserContextOptions {
   isFreshInstall?: boolean;
   /** For a test that changes its context for good, as `page.clock` does. */
   hasOwnContext?: true;
+  /** The path is that of a server-rendered page, and not a route of the app. */
+  isPublicPage?: boolean;
 }
 
 export type OpenApp = (
@@ -51,7 +53,7 @@ async function loadApp(page: Page, path: string, storageItems: { name: string; v
     localStorage.clear();
     for (const { name, value } of items) localStorage.setItem(name, value);
   }, storageItems);
-  await page.goto(`/app${path}`);
+  await page.goto(path);
   await initScript.dispose();
 }
 
@@ -113,7 +115,8 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   // Depends on `server` so that every device is closed before the server stops.
   openApp: async ({ browser, workerContext, reducedMotion, server: _server, consoleLog }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (user, path = '/', { isFreshInstall, hasOwnContext, ...options } = {}) => {
+    await use(async (user, path = '/', openOptions = {}) => {
+      const { isFreshInstall, hasOwnContext, isPublicPage, ...options } = openOptions;
       const needsNewContext =
         hasOwnContext || Object.keys(options).length > 0 || contexts.includes(workerContext);
       const context = needsNewContext ? await browser.newContext(options) : workerContext;
@@ -121,7 +124,8 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
       recordConsoleProblems(context, consoleLog.lines);
       const page = await context.newPage();
       await page.emulateMedia({ reducedMotion });
-      await loadApp(page, path, isFreshInstall ? [] : buildLocalStorage(user, TEST_START_TIME));
+      const storageItems = isFreshInstall ? [] : buildLocalStorage(user, TEST_START_TIME);
+      await loadApp(page, isPublicPage ? path : `/app${path}`, storageItems);
       return page;
     });
     for (const context of contexts) {

@@ -15,6 +15,7 @@ interface ScreenLocation {
   user: SignedInUser | null;
   path: string;
   isFreshInstall?: boolean;
+  isPublicPage?: boolean;
 }
 
 export interface ScreenDefinition {
@@ -35,14 +36,14 @@ const test = journeyTest.extend({
 });
 
 async function waitUntilLoaded(page: Page) {
-  await page.locator('[role=main]').first().waitFor({ state: 'attached' });
+  await page.locator('main, [role=main]').first().waitFor({ state: 'attached' });
   await waitForStableLayout(page);
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }
 
 async function openScreen(screen: ScreenDefinition, openApp: OpenApp) {
-  const { user, path: routePath, isFreshInstall } = await screen.setup(fileServer);
-  const page = await openApp(user, routePath, { isFreshInstall });
+  const { user, path: routePath, ...options } = await screen.setup(fileServer);
+  const page = await openApp(user, routePath, options);
   await waitUntilLoaded(page);
   if (screen.steps) {
     await screen.steps(page, fileServer);

@@ -53,7 +53,9 @@ export async function applyVariant(page: Page, variantName: VariantName) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
-  await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+  // The app switches its theme in script; a public page does it in CSS.
+  const hasDarkClass = colorScheme === 'dark' && new URL(page.url()).pathname.startsWith('/app');
+  await expect(page.locator('html.dark')).toHaveCount(hasDarkClass ? 1 : 0);
   await waitForStableLayout(page);
   if (variantName === 'full') await expandToContent(page);
 }

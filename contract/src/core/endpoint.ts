@@ -10,6 +10,8 @@ export interface Endpoint {
   readonly access: 'public' | 'user';
   readonly query?: z.ZodType;
   readonly body?: z.ZodType;
+  /** Whether `body` may also arrive URL-encoded, as a page's form posts it. */
+  readonly acceptsForm?: boolean;
   /** Without a response schema the route answers 204. */
   readonly response?: z.ZodType;
 }

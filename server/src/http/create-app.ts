@@ -6,6 +6,7 @@ import { RefusalError } from '../refusal-error';
 import { handleError } from './handle-error';
 import { mapDatabaseOutage } from './map-database-outage';
 import { mountRoutes } from './mount-routes';
+import { fontRouter } from './pages/fonts';
 import { createRequestLogger } from './request-logger';
 import { routes } from './routes';
 import { createSecurityHeaders } from './security-headers';
@@ -23,6 +24,7 @@ export function createApp(context: Context, recordRequest?: RequestHandler): Exp
   app.use(cors({ maxAge: 7200 }));
 
   mountRoutes(app, context, routes);
+  app.use(fontRouter);
   app.use('/app', createWebAppRouter(context.settings.WEB_DIR));
   app.get('/', (_request, response) => response.redirect('/app'));
 

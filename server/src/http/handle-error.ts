@@ -1,6 +1,8 @@
 import { coreRefusals } from '@semestay/contract/core';
 import type { ErrorRequestHandler } from 'express';
 import { RefusalError } from '../refusal-error';
+import { buildErrorPage } from './pages/error-page';
+import { sendPage } from './pages/layout';
 
 function toRefusalError(error: unknown): RefusalError {
   if (error instanceof RefusalError) return error;
@@ -13,8 +15,12 @@ function toRefusalError(error: unknown): RefusalError {
 }
 
 export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
-  const { status, refusal } = toRefusalError(error);
+  const refusalError = toRefusalError(error);
+  const { status, refusal } = refusalError;
   if (status === 500) request.log.error({ err: error }, 'Request failed');
   if (response.headersSent) response.destroy();
+  // Only a browser that is opening a page ranks HTML above JSON.
+  else if (request.accepts('json', 'html') === 'html')
+    sendPage(response, buildErrorPage(refusalError));
   else response.status(status).json(refusal);
 };

@@ -8,6 +8,7 @@ import { authenticateToken } from '../workflows/accounts/sessions/session-tokens
 import type { Caller, Route } from './route';
 
 const parseJsonBody = express.json({ limit: limits.jsonBodyBytes });
+const parseFormBody = express.urlencoded({ limit: limits.jsonBodyBytes });
 
 export function mountRoutes(app: Express, context: Context, routes: Route[]): void {
   const writeLimiter = new RateLimiterMemory({
@@ -27,8 +28,9 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
   }
 
   for (const route of routes) {
-    const { method, path, access, body } = route.endpoint;
+    const { method, path, access, body, acceptsForm } = route.endpoint;
     const bodyParsers = body ? [parseJsonBody] : [];
+    if (acceptsForm) bodyParsers.push(parseFormBody);
     app[method](path, ...bodyParsers, async (request, response) => {
       const caller = access === 'user' ? await authenticateCaller(request) : undefined;
       const record = await route.handleRequest(context, caller, request, response);

@@ -19,6 +19,12 @@ test('refuses an unknown path with a reason', async () => {
   expect(response).toMatchObject({ status: 404, body: { reason: 'not_found' } });
 });
 
+test.each(['/unknown', '/l/3f2b8c1e'])('shows a browser a page for %s', async (path) => {
+  const response = await fetch(server.url + path, { headers: { Accept: 'text/html,*/*;q=0.8' } });
+  expect(response.status).toBe(404);
+  expect(await response.text()).toContain('<h1>We can’t find that page</h1>');
+});
+
 test('delivers queued mail over SMTP with its text unchanged', async () => {
   const mail = { to: 'zoe@example.com', subject: 'Zoë 🏠', text: "<b>100%</b> O'Test 家\n" };
   await queueMail(server.database, mail);

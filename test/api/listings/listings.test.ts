@@ -233,9 +233,9 @@ describe('the share page', () => {
   test('has link-preview tags', async () => {
     const listing = await createListing(provider, { photos: [await uploadPhoto(provider)] });
     const page = await fetchPage(listing);
-    expect(page).toContain('<meta property="og:title" content="Sunny room near campus">');
+    expect(page).toContain('<meta property="og:title" content="Sunny room near campus" />');
     expect(page).toContain('<meta property="og:description" content="$950.00 a month');
-    expect(page).toContain(`<meta property="og:image" content="${listing.photos[0]}">`);
+    expect(page).toContain(`<meta property="og:image" content="${listing.photos[0]}" />`);
   });
 
   test('holds no address', async () => {

@@ -21,6 +21,7 @@ import {
   restorePassedListings,
   undoSwipe,
 } from '../../workflows/search/swipes';
+import { sendPage } from '../pages/layout';
 import { defineRoute, type Route } from '../route';
 import { unsubscribePages } from '../unsubscribe-pages';
 
@@ -78,11 +79,10 @@ export const discoveryRoutes: Route[] = [
     setDigestSettings(context, userId, body),
   ),
   defineRoute(endpoints.getUnsubscribePage, (_context, { response }) => {
-    response.send(unsubscribePages.question);
+    sendPage(response, unsubscribePages.question);
   }),
   defineRoute(endpoints.unsubscribeFromSearchDigest, async (context, { query, response }) => {
     const isUnsubscribed = await unsubscribeFromDigest(context, query.token);
-    if (isUnsubscribed) response.send(unsubscribePages.confirmation);
-    else response.status(404).send(unsubscribePages.unknownToken);
+    sendPage(response, unsubscribePages[isUnsubscribed ? 'confirmation' : 'unknownToken']);
   }),
 ];

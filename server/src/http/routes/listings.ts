@@ -7,9 +7,10 @@ import { getOwnPhotoUrl } from '../../workflows/media/own-photos';
 import { getPhotoPath } from '../../workflows/media/photo-files';
 import { storePhoto } from '../../workflows/media/store-photo';
 import { getNearestCity, searchPlaces } from '../../workflows/places/search-places';
+import { sendPage } from '../pages/layout';
 import { receivePhotoFile, sendPhotoFile } from '../photo-transfer';
 import { defineRoute, type Route } from '../route';
-import { renderSharePage, renderUnavailablePage } from '../share-page/render-share-page';
+import { renderSharePage, unavailablePage } from '../share-page/render-share-page';
 
 export const listingRoutes: Route[] = [
   defineRoute(listingEndpoints.getPhoto, async (context, { params, query, response }) =>
@@ -42,8 +43,6 @@ export const listingRoutes: Route[] = [
   ),
   defineRoute(listingEndpoints.getSharePage, async (context, { params, response }) => {
     const listing = await findSharedListing(context, params.id);
-    response.setHeader('Cache-Control', 'no-store');
-    if (listing) response.send(renderSharePage(listing));
-    else response.status(404).send(renderUnavailablePage());
+    sendPage(response, listing ? renderSharePage(listing) : unavailablePage);
   }),
 ];
