@@ -41,6 +41,7 @@ export async function connectSocket(user: { baseUrl: string; token: string }) {
 
   return {
     webSocket,
+    frames,
     sendEvent,
     waitForIdle,
     waitForClose: () => closeCode,

@@ -15,3 +15,12 @@ export function readReleasedFile(fileName: string, publicUrl = RELEASED_URL) {
 export const released = readReleasedFile('index.json');
 
 export const releasedChecksums: Record<string, string> = readReleasedFile('migrations.json');
+
+/** The release went on naming a deleted user and their listing in other people's alerts. */
+export function replaceDeletedNames(records: unknown) {
+  return JSON.parse(
+    JSON.stringify(records)
+      .replaceAll(released.users.deleted.name, 'Deleted account')
+      .replaceAll('Loft over the bakery', 'Deleted listing'),
+  );
+}

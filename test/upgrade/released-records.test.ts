@@ -1,13 +1,13 @@
 import { afterAll, expect, test } from 'vitest';
 import { TEST_PASSWORD } from '../support/accounts';
 import { createApiClient } from '../support/api-client';
-import { readReleasedFile, released } from './released-data';
+import { readReleasedFile, released, replaceDeletedNames } from './released-data';
 import { startUpgradedServer } from './upgraded-server';
 
 const server = await startUpgradedServer();
 afterAll(() => server.stop());
 
-const responses = readReleasedFile('responses.json', server.url);
+const responses = replaceDeletedNames(readReleasedFile('responses.json', server.url));
 
 /** A booking's wording and allowed actions are derived on each read, so a release may change them. */
 function omitDerivedFields({ nextCursor, ...body }) {

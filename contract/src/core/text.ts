@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-// PostgreSQL stores neither NUL nor an unpaired surrogate.
-const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+// PostgreSQL stores neither NUL nor an unpaired surrogate. The server reserves the noncharacters
+// U+FDD0 and U+FDD1 for references in stored text.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF\uFDD0\uFDD1]/u;
 
 interface TextRules {
   /** Maximum length in Unicode code points, as PostgreSQL's char_length counts. */

@@ -26,7 +26,10 @@ const statementsBySection = {
   teams: `
     SELECT inviter_id, invitee_id, accepted_at, created_at FROM teams
     WHERE $1 IN (inviter_id, invitee_id)`,
-  alerts: 'SELECT title, body, is_read, created_at FROM alerts WHERE user_id = $1',
+  alerts: `
+    SELECT resolve_references(title, $1) AS title, resolve_references(body, $1) AS body, is_read,
+           created_at
+    FROM alerts WHERE user_id = $1`,
   notificationSettings: 'SELECT categories FROM notification_settings WHERE user_id = $1',
   bookings: `
     SELECT id, listing_id, tenant_id, provider_id, note, start_date, end_date, rent_cents,

@@ -7,8 +7,8 @@ export interface NewAlertRow extends Omit<Alert, 'id'> {
   key: string;
 }
 
-export interface InsertedAlert {
-  id: string;
+/** `title` and `body` have their references resolved. */
+export interface InsertedAlert extends Pick<Alert, 'id' | 'title' | 'body'> {
   email: string | null;
   phone: string | null;
 }
@@ -28,7 +28,9 @@ export function insertAlert(
        ON CONFLICT (user_id, deduplication_key) DO NOTHING
        RETURNING id
      )
-     SELECT inserted.id, recipient.email, recipient.phone FROM inserted, recipient`,
+     SELECT inserted.id, recipient.email, recipient.phone,
+            resolve_references($4, $1) AS title, resolve_references($5, $1) AS body
+     FROM inserted, recipient`,
     [alert.userId, alert.key, alert.category, alert.title, alert.body, alert.path, now],
   );
 }
@@ -40,7 +42,8 @@ export function selectActivity(
   rowLimit: number,
 ): Promise<(ActivityItem & { sequence: number })[]> {
   return database.queryRows(
-    `SELECT id, sequence, category, title, body, path, is_read, created_at
+    `SELECT id, sequence, category, path, is_read, created_at,
+            resolve_references(title, $1) AS title, resolve_references(body, $1) AS body
      FROM alerts WHERE user_id = $1 AND sequence < $2
      ORDER BY sequence DESC LIMIT $3`,
     [userId, beforeSequence, rowLimit],

@@ -7,20 +7,19 @@ export interface BlockedUserRow {
   createdAt: string;
 }
 
-/** Returns false when no user has `blockedId`. A repeated block keeps its first time. */
-export async function upsertBlock(
+/** A repeated block keeps its first time and snapshot. */
+export async function insertBlock(
   database: Queryable,
   blockerId: string,
   blockedId: string,
   now: Date,
-): Promise<boolean> {
-  const rowCount = await database.execute(
-    `INSERT INTO blocks (blocker_id, blocked_id, created_at)
-     SELECT $1, id, $3 FROM users WHERE id = $2 AND deleted_at IS NULL
-     ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at`,
+): Promise<void> {
+  await database.execute(
+    `INSERT INTO blocks (blocker_id, blocked_id, created_at, blocker_snapshot)
+     VALUES ($1, $2, $3, snapshot_user($1))
+     ON CONFLICT DO NOTHING`,
     [blockerId, blockedId, now],
   );
-  return rowCount > 0;
 }
 
 export async function deleteBlock(
@@ -52,7 +51,7 @@ export function selectBlockedUsers(
   rowLimit: number,
 ): Promise<BlockedUserRow[]> {
   return database.queryRows(
-    `SELECT user_summary(users) AS blocked_user, blocks.created_at
+    `SELECT user_summary(users, $1) AS blocked_user, blocks.created_at
      FROM blocks JOIN users ON users.id = blocked_id
      WHERE blocker_id = $1 AND (blocks.created_at, blocked_id) < ($2, $3)
      ORDER BY blocks.created_at DESC, blocked_id DESC

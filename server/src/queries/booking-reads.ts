@@ -30,15 +30,14 @@ export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
   booking.thread_id, booking.note, booking.payment_intent_id, booking.move_in_confirmed_at,
   booking.created_at,
   CASE booking.tenant_id WHEN $1 THEN 'tenant' ELSE 'provider' END AS role,
-  user_summary(counterpart) AS counterpart, counterpart.quiz AS counterpart_quiz,
+  user_summary(counterpart, $1) AS counterpart,
+  CASE WHEN find_blocker_snapshot(counterpart.id, $1) IS NULL THEN counterpart.quiz
+    ELSE array_fill(NULL::smallint, ARRAY[8]) END AS counterpart_quiz,
   (SELECT quiz FROM users WHERE id = $1) AS own_quiz,
-  (SELECT json_build_object(
-     'title', title, 'coverId', photo_ids[1], 'status', status,
-     'city', (SELECT label FROM cities WHERE id = city_id))
-   FROM listings WHERE id = booking.listing_id) AS listing,
+  (SELECT listing_summary(listings, $1) FROM listings WHERE id = booking.listing_id) AS listing,
   (SELECT json_build_object(
      'bookingId', partner.id,
-     'partner', (SELECT user_summary(users) FROM users WHERE id = partner.tenant_id),
+     'partner', (SELECT user_summary(users, $1) FROM users WHERE id = partner.tenant_id),
      'hasDroppedOut', partner.state = 'cancelled' AND partner.stay_ended_at IS NULL)
    FROM bookings partner WHERE partner.id = booking.partner_booking_id) AS pair`;
 
@@ -121,7 +120,8 @@ export function selectActiveBookings(
   userId: string,
 ): Promise<ActiveBooking[]> {
   return database.queryRows(
-    `SELECT booking.id, listing.title AS listing_title, booking.start_date, booking.end_date
+    `SELECT booking.id, listing_summary(listing, $1) ->> 'title' AS listing_title,
+            booking.start_date, booking.end_date
      FROM bookings booking JOIN listings listing ON listing.id = booking.listing_id
      WHERE (booking.tenant_id = $1 OR booking.provider_id = $1) AND booking.is_active
      ORDER BY booking.start_date, booking.id`,

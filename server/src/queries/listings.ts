@@ -76,8 +76,7 @@ const LISTING_COLUMNS = `
   spots_total, spots_filled, spots_reserved, photo_ids, cover_placeholder, furnished,
   utilities_included, pets_allowed, provider_lives_here, amenities, house_rules, landlord_consent,
   built_before_1978, taken_down_at IS NOT NULL AS is_taken_down, listings.created_at,
-  listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone,
-  user_summary(users) AS provider`;
+  listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone`;
 
 const LISTING_TABLES = `
   listings JOIN cities ON cities.id = city_id JOIN users ON users.id = provider_id`;
@@ -87,7 +86,8 @@ export function findListing(
   listingId: string,
 ): Promise<ListingRow | undefined> {
   return database.queryOptionalRow(
-    `SELECT ${LISTING_COLUMNS} FROM ${LISTING_TABLES} WHERE listings.id = $1`,
+    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider
+     FROM ${LISTING_TABLES} WHERE listings.id = $1`,
     [listingId],
   );
 }
@@ -99,6 +99,7 @@ export function findListingForViewer(
 ): Promise<(ListingRow & ListingViewer) | undefined> {
   return database.queryOptionalRow(
     `SELECT ${LISTING_COLUMNS}, live_booking_id, has_signed_live_booking, has_stayed,
+            user_summary(users, $1) AS provider,
             CASE WHEN provider_id <> $1 THEN get_housemate_fit($2, $1) END AS housemate_fit,
             EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
               AS is_blocked
@@ -121,7 +122,7 @@ export function listProviderListings(
   { statuses, before, limit }: { statuses: ListingStatus[]; before: TimeAndIdKey; limit: number },
 ): Promise<OwnListingRow[]> {
   return database.queryRows(
-    `SELECT ${LISTING_COLUMNS}, request_count, live_booking_count
+    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider, request_count, live_booking_count
      FROM ${LISTING_TABLES}
      CROSS JOIN LATERAL (
        SELECT count(*) FILTER (WHERE state = 'requested') AS request_count,

@@ -32,6 +32,14 @@ const MESSAGE_COLUMNS = `
 const VIEWED_MESSAGE_COLUMNS = `
   ${MESSAGE_COLUMNS}, counterpart_id, read_sequence, counterpart_read_sequence`;
 
+/** `thread_members` without the read position of a counterpart who blocked the member. */
+const READ_POSITIONS = `(
+  SELECT thread_id, user_id, counterpart_id, last_sequence, read_sequence,
+         CASE WHEN blocker_id IS NULL THEN counterpart_read_sequence ELSE 0 END
+           AS counterpart_read_sequence
+  FROM thread_members LEFT JOIN blocks ON blocker_id = counterpart_id AND blocked_id = user_id
+) AS thread_members`;
+
 /**
  * Lasts until `transaction` ends. A prepared statement keeps its plan, so a sequential scan chosen
  * while `threads` or `messages` was small would go on reading the whole table as it grows.
@@ -79,7 +87,7 @@ export function selectMessagesByClientId(
     `SELECT ${VIEWED_MESSAGE_COLUMNS}
      FROM unnest($1::uuid[], $2::uuid[]) AS key (sender_id, client_id), LATERAL (
        SELECT ${VIEWED_MESSAGE_COLUMNS}
-       FROM messages JOIN thread_members USING (thread_id)
+       FROM messages JOIN ${READ_POSITIONS} USING (thread_id)
        WHERE messages.sender_id = key.sender_id AND messages.client_id = key.client_id
          AND user_id = key.sender_id
        LIMIT 1
@@ -96,7 +104,7 @@ export function selectMessagePage(
   // Sequences have no gaps, so a page is a closed range of them.
   return database.queryRows(
     `SELECT ${VIEWED_MESSAGE_COLUMNS}
-     FROM thread_members, LATERAL (
+     FROM ${READ_POSITIONS}, LATERAL (
        SELECT ${MESSAGE_COLUMNS} FROM messages
        WHERE thread_id = $1 AND sequence < $3 AND sequence >= least($3, last_sequence + 1) - $4
        ORDER BY sequence DESC LIMIT $4
@@ -110,9 +118,11 @@ export function selectMessagePage(
 export function selectMemberMessage(
   database: Queryable,
   { threadId, messageId, userId }: { threadId: string; messageId: string; userId: string },
-): Promise<{ sequence: number; counterpartId: string } | undefined> {
+): Promise<{ sequence: number; counterpartId: string; isCounterpartBlocked: boolean } | undefined> {
   return database.queryOptionalRow(
-    `SELECT sequence, counterpart_id FROM messages JOIN thread_members USING (thread_id)
+    `SELECT sequence, counterpart_id,
+            find_blocker_snapshot(user_id, counterpart_id) IS NOT NULL AS is_counterpart_blocked
+     FROM messages JOIN thread_members USING (thread_id)
      WHERE thread_id = $1 AND messages.id = $2 AND user_id = $3`,
     [threadId, messageId, userId],
   );

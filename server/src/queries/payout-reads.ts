@@ -9,7 +9,7 @@ const SELECT_PAYOUTS = `
          payout.deposit_cents, payout.withheld_cents, payout.due_date, payout.state,
          payout.transfer_id, payout.paid_at, payout.payable_at IS NOT NULL AS is_funded,
          (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
-         (SELECT name FROM users WHERE id = booking.tenant_id) AS tenant_name
+         (SELECT user_summary(users, $1) ->> 'name' FROM users WHERE id = booking.tenant_id) AS tenant_name
   FROM payouts payout JOIN bookings booking ON booking.id = payout.booking_id
   WHERE payout.provider_id = $1`;
 

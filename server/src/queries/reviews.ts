@@ -41,7 +41,7 @@ export function findReviewedStay(
             CASE WHEN tenant_id = $2 THEN provider_id ELSE tenant_id END AS counterpart_id,
             stay_ended_at IS NOT NULL AS has_stay_ended, end_date, time_zone,
             (SELECT coalesce(json_agg(json_build_object(
-                      'id', reviews.id, 'author', user_summary(author), 'authorRole', author_role,
+                      'id', reviews.id, 'author', user_summary(author, $2), 'authorRole', author_role,
                       'rating', rating, 'body', body, 'publishedAt', format_instant(published_at),
                       'createdAt', format_instant(reviews.created_at))), '[]')
              FROM reviews JOIN users author ON author.id = author_id
@@ -87,7 +87,7 @@ export function selectPublishedReviews(
   rowCount: number,
 ): Promise<(ReviewRow & { reviewCount: number; averageRating: number })[]> {
   return database.queryRows(
-    `SELECT reviews.id, user_summary(author) AS author, author_role, rating, body, published_at,
+    `SELECT reviews.id, user_summary(author, $2) AS author, author_role, rating, body, published_at,
             reviews.created_at, totals.review_count, totals.average_rating
      FROM reviews
      JOIN users author ON author.id = author_id
@@ -98,6 +98,7 @@ export function selectPublishedReviews(
      WHERE subject_id = $1 AND published_at <= $3 AND (published_at, reviews.id) < ($4, $5)
        AND EXISTS (SELECT FROM users WHERE id = $1 AND deleted_at IS NULL)
        AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $2 AND other_user_id = $1)
+       AND ($1 = $2 OR find_blocker_snapshot(author_id, $2) IS NULL)
      ORDER BY published_at DESC, reviews.id DESC
      LIMIT $6`,
     [filter.subjectId, filter.viewerId, filter.now, ...beforeKey, rowCount],

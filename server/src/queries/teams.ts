@@ -5,16 +5,13 @@ import type { UserSummaryRow } from './user-summary-row';
 
 export interface TeamRow extends Omit<Team, 'teammate'> {
   teammate: UserSummaryRow;
-  /** The name of the member from whose side the row was read. */
-  memberName: string;
 }
 
 const SELECT_TEAMS_OF_MEMBER = `
   SELECT membership.id, membership.status, membership.created_at,
-         user_summary(teammate) AS teammate, member.name AS member_name
+         user_summary(teammate) AS teammate
   FROM team_memberships membership
   JOIN users teammate ON teammate.id = membership.teammate_id
-  JOIN users member ON member.id = membership.user_id
   WHERE membership.user_id = $1`;
 
 export function findTeam(

@@ -42,6 +42,7 @@ interface ListingContact {
   wasPublished: boolean;
 }
 
+/** Joins `blocks` once, because `user_summary(users, $1)` would cost a call for each row. */
 export function selectInbox(
   database: Queryable,
   userId: string,
@@ -49,10 +50,11 @@ export function selectInbox(
   rowLimit: number,
 ): Promise<InboxRow[]> {
   return database.queryRows(
-    `SELECT page.thread_id AS id, counterpart_id, users.name AS counterpart_name,
-            users.photo_id AS counterpart_photo_id, page.listing_id,
-            (SELECT title FROM listings WHERE id = page.listing_id AND taken_down_at IS NULL)
-              AS listing_title,
+    `SELECT page.thread_id AS id, counterpart_id, page.listing_id,
+            coalesce(blocker_snapshot #>> '{user,name}', users.name) AS counterpart_name,
+            CASE WHEN blocker_id IS NULL THEN users.photo_id END AS counterpart_photo_id,
+            (SELECT CASE WHEN blocker_id IS NULL THEN title ELSE listing_summary(listings, $1) ->> 'title' END
+             FROM listings WHERE id = page.listing_id AND taken_down_at IS NULL) AS listing_title,
             last_message_at, unread_count, messages.id AS message_id, kind, sender_id, body
      FROM (
        SELECT thread_id, counterpart_id, listing_id, last_message_at, last_sequence, unread_count
@@ -61,6 +63,7 @@ export function selectInbox(
        ORDER BY last_message_at DESC, thread_id DESC LIMIT $4
      ) AS page
      JOIN users ON users.id = counterpart_id
+     LEFT JOIN blocks ON blocker_id = counterpart_id AND blocked_id = $1
      LEFT JOIN messages ON messages.thread_id = page.thread_id AND sequence = last_sequence
      ORDER BY last_message_at DESC, page.thread_id DESC`,
     [userId, ...beforeKey, rowLimit],
@@ -74,12 +77,14 @@ export function selectThread(
 ): Promise<ThreadRow | undefined> {
   return database.queryOptionalRow(
     `SELECT thread_id AS id, member.listing_id, last_message_at,
-            user_summary(users) AS counterpart,
+            user_summary(users, $1) AS counterpart,
             (SELECT json_build_object(
                       'id', id, 'title', title, 'priceCents', price_cents, 'coverId', photo_ids[1],
                       'countryCode', (SELECT country_code FROM cities WHERE id = city_id),
                       'isPublished', status IN ('active', 'filled'))
-             FROM listings WHERE id = member.listing_id AND taken_down_at IS NULL) AS listing,
+             FROM listings
+             WHERE id = member.listing_id AND taken_down_at IS NULL
+               AND find_blocker_snapshot(provider_id, $1) IS NULL) AS listing,
             (SELECT id FROM bookings
              WHERE listing_id = member.listing_id AND tenant_id IN (user_id, counterpart_id)
              ORDER BY created_at DESC LIMIT 1) AS booking_id,

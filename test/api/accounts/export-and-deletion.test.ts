@@ -86,6 +86,12 @@ describe('after deletion', () => {
     }
   });
 
+  test("other people's alerts no longer name it", async () => {
+    const { items } = await friend.get('/activity?limit=50');
+    expect(items.map(({ title }) => title)).toContain('You matched with Deleted account');
+    expect(JSON.stringify(items)).not.toMatch(/Rivera|Sunny room/);
+  });
+
   test('its photo is not served', async () => {
     expect((await fetch(account.photoUrl)).status).toBe(404);
   });
@@ -180,6 +186,7 @@ describe('deletion against a simultaneous request', () => {
         direction: 'like',
       },
     ],
+    ['/blocks', { userId: account.friend.id }],
     ['/saved-searches', { city: 'Ann Arbor, MI' }],
   ])('POST %s stores nothing for a deleted account', async (path, body) => {
     const { user, deleteUser } = await prepareRace('tenant');

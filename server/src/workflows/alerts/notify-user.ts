@@ -10,7 +10,10 @@ export interface NewAlert extends NewAlertRow {
   hasDeadlineOrMoney?: boolean;
 }
 
-/** Adds an alert to the user's activity list and delivers it once `transaction` commits. */
+/**
+ * Adds an alert to the user's activity list and delivers it once `transaction` commits.
+ * `title` and `body` name people with `referToUser` and listings with `referToListing`.
+ */
 export async function notifyUser(
   context: Context,
   transaction: Transaction,
@@ -19,8 +22,9 @@ export async function notifyUser(
   const inserted = await insertAlert(transaction, newAlert, context.clock.now());
   if (!inserted) return;
 
-  const { userId, category, title, body, path } = newAlert;
-  const alert: Alert = { id: inserted.id, category, title, body, path };
+  const { userId, category, path } = newAlert;
+  const { id, title, body } = inserted;
+  const alert: Alert = { id, category, title, body, path };
   await context.userEventBus.publishEvents(transaction, [
     { userIds: [userId], frame: { event: 'alert:new', data: alert } },
   ]);

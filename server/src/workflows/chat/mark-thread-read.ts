@@ -10,17 +10,18 @@ export async function markThreadRead(
   userId: string,
   { threadId, messageId }: InboundEventData<'message:read'>,
 ): Promise<void> {
-  const { sequence, counterpartId } = requireFound(
+  const { sequence, counterpartId, isCounterpartBlocked } = requireFound(
     await selectMemberMessage(context.database, { threadId, messageId, userId }),
   );
   const readMark = { threadId, messageId, sequence, userId };
   const side = userId < counterpartId ? 'a' : 'b';
+  const userIds = isCounterpartBlocked ? [userId] : [userId, counterpartId];
 
   await context.database.runTransaction(async (transaction) => {
     const hasAdvanced = await advanceReadSequence(transaction, readMark, side);
     if (!hasAdvanced) return;
     await context.userEventBus.publishEvents(transaction, [
-      { userIds: [userId, counterpartId], frame: { event: 'message:read', data: readMark } },
+      { userIds, frame: { event: 'message:read', data: readMark } },
     ]);
   });
 }

@@ -11,15 +11,18 @@ import {
 import { RefusalError, requireFound } from '../../refusal-error';
 import { toListing } from './to-listing';
 
-/** The provider and tenants always see a listing; others only while it is published. */
+/**
+ * The provider and tenants with a live booking always see a listing. Unless there is a block,
+ * so do past tenants, and anyone while it is published.
+ */
 export async function getVisibleListingRow(
   database: Queryable,
   userId: string,
   listingId: string,
 ): Promise<ListingRow & ListingViewer> {
   const row = requireFound(await findListingForViewer(database, listingId, userId));
-  const isParty = row.provider.id === userId || row.liveBookingId !== null || row.hasStayed;
-  const isVisible = isParty || (isPublishedStatus(row.status) && !row.isBlocked);
+  const isParty = row.provider.id === userId || row.liveBookingId !== null;
+  const isVisible = isParty || (!row.isBlocked && (row.hasStayed || isPublishedStatus(row.status)));
   if (!isVisible) throw new RefusalError(coreRefusals.notFound);
   return row;
 }
@@ -33,7 +36,7 @@ export async function getListing(
   return toListing(context, row, {
     maySeeAddress: row.provider.id === userId || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
-    housemateFit: row.housemateFit,
+    housemateFit: row.isBlocked ? null : row.housemateFit,
   });
 }
 

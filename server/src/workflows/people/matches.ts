@@ -11,6 +11,7 @@ import {
 import { insertMatch, selectMatch, selectMatches, type MatchRow } from '../../queries/matches';
 import { toUserSummary } from '../accounts/to-user-summary';
 import { notifyUser } from '../alerts/notify-user';
+import { referToUser } from '../alerts/text-references';
 import { ensureThread } from '../chat/open-thread';
 
 export function toMatch(context: Context, row: MatchRow): Match {
@@ -29,7 +30,7 @@ async function announceMatch(
     userId,
     key: `match:${match.id}`,
     category: 'match',
-    title: `You matched with ${match.counterpart.name || 'someone new'}`,
+    title: `You matched with ${referToUser(counterpartId)}`,
     body: 'You liked each other. Say hello.',
     path: `/chat/${match.threadId}`,
   });

@@ -6,6 +6,7 @@ import {
 } from '@semestay/contract/bookings';
 import { insertBookingEvent, type NewBookingEvent } from '../../../queries/booking-events';
 import { notifyUser } from '../../alerts/notify-user';
+import { referToListing } from '../../alerts/text-references';
 import { postBookingCard } from '../../chat/post-booking-card';
 import { getPartyId, type BookingChange } from './booking-change';
 
@@ -44,7 +45,7 @@ export function alertParty(
     key: `booking:${booking.id}:${key}`,
     category: topic === 'money' ? 'money' : 'booking',
     title,
-    body: `${booking.listingTitle}: ${text}`,
+    body: `${referToListing(booking.listingId)}: ${text}`,
     path,
     hasDeadlineOrMoney: topic !== 'update',
   });

@@ -1,4 +1,4 @@
-import { coreRefusals, type Page, type PageQuery, type UserSummary } from '@semestay/contract/core';
+import type { Page, PageQuery, UserSummary } from '@semestay/contract/core';
 import { safetyRefusals } from '@semestay/contract/safety';
 import type { Context } from '../../../context';
 import {
@@ -9,11 +9,12 @@ import {
 } from '../../../database/paging';
 import {
   deleteBlock,
+  insertBlock,
   selectBlockedUsers,
   selectBlockStatus,
-  upsertBlock,
 } from '../../../queries/blocks';
 import { RefusalError } from '../../../refusal-error';
+import { preventAccountDeletion } from '../../accounts/lock-account';
 import { toUserSummary } from '../../accounts/to-user-summary';
 
 export async function blockUser(
@@ -22,8 +23,10 @@ export async function blockUser(
   blockedId: string,
 ): Promise<void> {
   if (blockedId === userId) throw new RefusalError(safetyRefusals.ownAccount);
-  const isStored = await upsertBlock(context.database, userId, blockedId, context.clock.now());
-  if (!isStored) throw new RefusalError(coreRefusals.notFound);
+  await context.database.runTransaction(async (transaction) => {
+    await preventAccountDeletion(transaction, [userId, blockedId]);
+    await insertBlock(transaction, userId, blockedId, context.clock.now());
+  });
 }
 
 export function unblockUser(context: Context, userId: string, blockedId: string): Promise<void> {

@@ -3,6 +3,7 @@ import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import type { TeamRow } from '../../../queries/teams';
 import { notifyUser } from '../../alerts/notify-user';
+import { referToUser } from '../../alerts/text-references';
 
 /** Tells `team.teammate` what the member `userId` did. */
 export async function notifyTeammate(
@@ -12,7 +13,7 @@ export async function notifyTeammate(
   team: TeamRow,
   event: 'invited' | 'accepted' | 'left',
 ): Promise<void> {
-  const name = team.memberName || 'Your match';
+  const name = referToUser(userId);
   const alertsByEvent = {
     invited: {
       // One alert a day, however often the invitation is withdrawn and sent again.

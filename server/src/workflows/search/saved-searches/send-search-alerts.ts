@@ -13,6 +13,7 @@ import {
   type AnnouncedListing,
 } from '../../../queries/search-digests';
 import { notifyUser } from '../../alerts/notify-user';
+import { referToListing } from '../../alerts/text-references';
 
 /** "Sunny room · $950.00 a month · May 15 – Aug 20, 2027" */
 export function describeListing(listing: AnnouncedListing): string {
@@ -42,7 +43,7 @@ export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Pro
         key: `search:${listing.id}`,
         category: 'search',
         title: `New place in ${listing.city}`,
-        body: describeListing(listing),
+        body: describeListing({ ...listing, title: referToListing(listing.id) }),
         path: `/listing/${listing.id}`,
       });
     }

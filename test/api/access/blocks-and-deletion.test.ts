@@ -1,0 +1,151 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { deleteUser, requestCode } from '../../support/accounts';
+import { createBooking, setClockToDate } from '../../support/bookings';
+import { listHistory, sendAlert } from '../../support/chat';
+import { createListing, uploadPhoto } from '../../support/listings';
+import { connectSocket, sendMessage } from '../../support/socket-client';
+import { createTeam, saveListingForAll } from '../../support/teams';
+import { startTestServer } from '../../support/test-server';
+import { getPhotoId, listRoutesHolding, readAllAnswers } from './read-all-answers';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+// The two have matched, teamed up and chatted, and each has stayed at the other's place.
+const { id: teamId, inviter: subject, invitee: viewer } = await createTeam(server);
+for (const user of [subject, viewer]) {
+  await user.patch('/me', { quiz: Array(8).fill(3) });
+  await server.database.execute("UPDATE users SET id_status = 'verified' WHERE id = $1", [user.id]);
+}
+await viewer.post('/saved-searches', { city: 'Ann Arbor, MI' });
+const pastStay = { state: 'released', startDate: '2027-04-01', endDate: '2027-04-30' } as const;
+const stay = await createBooking(server, {
+  ...pastStay,
+  provider: subject,
+  tenant: viewer,
+  listingOverrides: { title: 'Original title', providerLivesHere: true },
+});
+const hostedStay = await createBooking(server, { ...pastStay, provider: viewer, tenant: subject });
+await setClockToDate(server, '2027-05-02');
+for (const { path, provider, tenant } of [stay, hostedStay]) {
+  await provider.post(`${path}/deposit/return`, { deductions: [] });
+  for (const user of [provider, tenant])
+    await user.post(`${path}/reviews`, { rating: 5, body: '' });
+}
+await saveListingForAll([viewer], stay.listing.id);
+const { threadId } = stay.booking;
+const unreadMessage = await sendMessage(viewer, threadId, 'Are you there?');
+const { items: threads } = await viewer.get('/threads');
+const recordIds = [subject, viewer, stay, stay.listing, hostedStay, hostedStay.listing, ...threads]
+  .map(({ id }) => id)
+  .concat(teamId);
+
+const knownValues = ['Okafor', 'Original title'];
+
+test.each(knownValues)('at first, answers to the viewer hold "%s"', async (value) => {
+  const answers = await readAllAnswers(viewer, [stay.id]);
+  expect(listRoutesHolding(answers, value)).toEqual(
+    expect.arrayContaining(['GET /activity', 'GET /threads', 'GET /bookings/:id']),
+  );
+});
+
+describe('a blocked caller', async () => {
+  const [profilePhoto, coverPhoto] = [await uploadPhoto(subject), await uploadPhoto(subject)];
+  let answers;
+  let socket;
+
+  beforeAll(async () => {
+    await subject.post('/blocks', { userId: viewer.id });
+    socket = await connectSocket(viewer);
+    await subject.patch('/me', {
+      name: 'Newfirst Newlast',
+      bio: 'New bio',
+      photoUrl: profilePhoto,
+      quiz: Array(8).fill(1),
+    });
+    const schoolEmail = { email: 'subject@umich.edu' };
+    await subject.post(
+      '/me/school-email/verify',
+      await requestCode(server, '/me/school-email', schoolEmail, subject),
+    );
+    await subject.patch(`/listings/${stay.listing.id}`, {
+      title: 'New title',
+      description: 'New description',
+      priceCents: 4321_87,
+      photos: [coverPhoto],
+    });
+    const newListing = await createListing(subject, {
+      title: 'New listing',
+      availableFrom: '2027-06-01',
+    });
+    const subjectSocket = await connectSocket(subject);
+    subjectSocket.sendEvent('message:read', { threadId, messageId: unreadMessage.id });
+    await subjectSocket.waitForEvent('message:read');
+    await subjectSocket.close();
+    await server.runDueWork();
+
+    // Events arrive in order, so this one follows any that the changes caused.
+    await sendAlert(server, viewer, { title: 'Last event' });
+    await socket.waitForEvent('alert:new', ({ title }) => title === 'Last event');
+    await socket.close();
+    await viewer.post('/blocks', { userId: subject.id });
+    answers = await readAllAnswers(viewer, [...recordIds, newListing.id]);
+    const thread = await viewer.post('/threads', { listingId: stay.listing.id });
+    answers.push(
+      { routeName: 'POST /threads', text: JSON.stringify(thread) },
+      { routeName: 'socket', text: JSON.stringify(socket.frames) },
+    );
+  });
+
+  test.each([
+    ['first name', 'Newfirst'],
+    ['bio', 'New bio'],
+    ['photo', getPhotoId(profilePhoto)],
+    ['school badge', 'University of Michigan'],
+    ['listing title', 'New title'],
+    ['listing description', 'New description'],
+    ['price', ':432187'],
+    ['cover photo', getPhotoId(coverPhoto)],
+    ['listing', 'New listing'],
+    ['score', '"compatibility":50'],
+    ['housemate fit', '"housemateFit":50'],
+  ])("does not get the blocker's new %s", (_description, value) => {
+    // A share page needs no sign-in, so it has no caller to block.
+    const routes = listRoutesHolding(answers, value).filter((route) => route !== 'GET /l/:id');
+    expect(routes).toEqual([]);
+  });
+
+  test('gets no read receipt over the socket', () => {
+    expect(socket.listEvents('message:read')).toEqual([]);
+  });
+
+  test('finds no read receipt in the history', async () => {
+    expect((await listHistory(viewer, threadId)).at(-1).readBy).toEqual([viewer.id]);
+  });
+});
+
+describe('after a deletion, no answer to someone who knew the user holds', () => {
+  let answers;
+
+  beforeAll(async () => {
+    await deleteUser(server, subject);
+    await server.runDueWork();
+    answers = await readAllAnswers(viewer, recordIds);
+  });
+
+  const listLeakingRoutes = (value: string) =>
+    listRoutesHolding(answers, value).filter((route) => !/\/agreement|\/me\/export/.test(route));
+
+  test.each([...knownValues, 'Ada ', 'Newfirst', 'New title', 'New bio'])(
+    '"%s", outside the signed agreements',
+    (value) => {
+      expect(listLeakingRoutes(value)).toEqual([]);
+    },
+  );
+
+  test.each(knownValues)('"%s" in the rest of the export', (value) => {
+    const { text } = answers.find(({ routeName }) => routeName === 'GET /me/export');
+    const { agreements, ...records } = JSON.parse(text).records;
+    expect(JSON.stringify(records)).not.toContain(value);
+  });
+});
