@@ -58,11 +58,17 @@ export interface FrameRefusal {
   message: string;
 }
 
+/** A kind of data that `data:changed` can name. */
+export type Resource =
+  'account' | 'alerts' | 'bookings' | 'listings' | 'people' | 'search' | 'teams' | 'threads';
+
 export type OutboundFrame =
   | { event: 'message:new'; data: Message }
   | { event: 'message:read'; data: ReadMark }
   | { event: 'message:refused'; data: FrameRefusal }
   | { event: 'alert:new'; data: Alert }
+  /** What the client holds of `resources` may be out of date. */
+  | { event: 'data:changed'; data: { resources: Resource[] } }
   | { event: 'connection:pong'; data: Record<string, never> }
   /** The server may have missed events, so the client must refetch as after a reconnect. */
   | { event: 'connection:resync'; data: Record<string, never> };

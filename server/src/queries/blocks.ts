@@ -22,15 +22,17 @@ export async function insertBlock(
   );
 }
 
+/** Returns whether there was such a block. */
 export async function deleteBlock(
   database: Queryable,
   blockerId: string,
   blockedId: string,
-): Promise<void> {
-  await database.execute('DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
-    blockerId,
-    blockedId,
-  ]);
+): Promise<boolean> {
+  const rowCount = await database.execute(
+    'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2',
+    [blockerId, blockedId],
+  );
+  return rowCount > 0;
 }
 
 export function selectBlockStatus(

@@ -36,15 +36,10 @@ export function useDeckCards<Card extends DeckItem>(
     if (needsMoreCards) loadMoreCards();
   }, [needsMoreCards, loadMoreCards]);
 
-  // Another screen may have blocked, booked or published something.
-  const { refetch } = query;
-  useFocusEffect(
-    useCallback(() => {
-      void refetch({ cancelRefetch: false });
-      return () => setRestoredCards([]);
-    }, [refetch]),
-  );
+  // Another screen may block or book one of them, which the refetch on focus could not show.
+  useFocusEffect(useCallback(() => () => setRestoredCards([]), []));
 
+  const { refetch } = query;
   // Neither a refused swipe nor a match can be undone.
   useEffect(
     () =>

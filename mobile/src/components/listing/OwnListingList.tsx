@@ -2,8 +2,7 @@ import type { ListingGroup } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ConfirmSheet, EmptyState, Notice, PagedList } from '@/components/ui';
-import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
-import { listingKeys, updateListing, useOwnListings } from '@/lib/api/listings';
+import { updateListing, useOwnListings } from '@/lib/api/listings';
 import { useListingDraftStore } from '@/store/listing-draft';
 import { OwnListingCard } from './OwnListingCard';
 
@@ -34,8 +33,6 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
   const query = useOwnListings(group);
   const hasUnfinishedListing = useListingDraftStore((state) => state.draft !== null);
   const [listingIdToArchive, setListingIdToArchive] = useState<string | null>(null);
-
-  useRefreshOnFocus(listingKeys.own);
 
   const unfinishedNotice = (
     <Notice

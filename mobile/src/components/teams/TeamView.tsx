@@ -2,8 +2,7 @@ import type { Team } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState, PagedList, ScrollBody, Section } from '@/components/ui';
-import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
-import { teamKeys, useTeamListings } from '@/lib/api/teams';
+import { useTeamListings } from '@/lib/api/teams';
 import { navigateBack } from '@/lib/navigation';
 import { LeaveTeamButton } from './LeaveTeamButton';
 import { TeamCard } from './TeamCard';
@@ -11,7 +10,6 @@ import { TeamListingCard } from './TeamListingCard';
 
 export function TeamView({ team }: { team: Team }): ReactElement {
   const listingsQuery = useTeamListings(team.id);
-  useRefreshOnFocus(teamKeys.all);
   const teamCard = (
     <TeamCard team={team} onPress={() => router.navigate(`/person/${team.teammate.id}`)}>
       <LeaveTeamButton team={team} onLeft={() => navigateBack('/teams')} />

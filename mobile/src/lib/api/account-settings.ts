@@ -6,7 +6,7 @@ import {
   type DeviceSession,
 } from '@semestay/contract/accounts';
 import type { EndpointBody, Page } from '@semestay/contract/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { clearOutbox } from '@/store/outbox';
 import { endSession } from '@/store/session';
 import { saveJsonFile } from '../save-json-file';
@@ -15,6 +15,7 @@ import { callEndpoint } from './client';
 import { cacheChangedUser } from './me';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 const deviceSessionsKey = ['device-sessions'] as const;
 
@@ -62,7 +63,7 @@ export async function downloadMyData(): Promise<void> {
 }
 
 export function useDeletionBlockers(): UseQueryResult<Page<DeletionBlocker>> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bookings', 'deletion-blockers'],
     queryFn: () => callEndpoint(accountEndpoints.listDeletionBlockers),
     meta: { persist: false },

@@ -1,10 +1,11 @@
 import { bookingEndpoints, type Agreement } from '@semestay/contract/bookings';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { bookingKeys } from './bookings';
 import { callEndpoint } from './client';
+import { useScreenQuery } from './screen-query';
 
 export function useAgreement(bookingId: string): UseQueryResult<Agreement> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: bookingKeys.agreement(bookingId),
     queryFn: () => callEndpoint(bookingEndpoints.getAgreement, { params: { id: bookingId } }),
   });

@@ -7,13 +7,13 @@ import {
 import {
   queryOptions,
   useMutation,
-  useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const alertKeys = {
   all: ['alerts'] as const,
@@ -37,7 +37,7 @@ export function prefetchUnreadCounts(): Promise<void> {
 }
 
 export function useUnreadCounts(): UnreadCounts {
-  const { data } = useQuery(unreadCountsQuery);
+  const { data } = useScreenQuery(unreadCountsQuery);
   return data ?? { messageCount: 0, alertCount: 0, requestCount: 0 };
 }
 
@@ -57,7 +57,7 @@ export function useMarkActivityRead(): UseMutationResult<void, Error, string> {
 }
 
 export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
-  return useQuery(settingsQuery);
+  return useScreenQuery(settingsQuery);
 }
 
 export function loadNotificationSettings(): Promise<NotificationSettings> {

@@ -13,12 +13,13 @@ import type {
   EndpointParams,
   EndpointResponse,
 } from '@semestay/contract/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { listingKeys } from './listings';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { payoutKeys } from './payouts';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 type BookingFilter = Omit<BookingListQuery, 'cursor' | 'limit'>;
 
@@ -33,7 +34,7 @@ export const bookingKeys = {
 };
 
 export function useBooking(bookingId: string): UseQueryResult<Booking> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: bookingKeys.detail(bookingId),
     queryFn: () => callEndpoint(bookingEndpoints.getBooking, { params: { id: bookingId } }),
   });
@@ -48,7 +49,7 @@ export function useBookings(filter: BookingFilter): PagedQuery<BookingSummary> {
 }
 
 export function useBookingCounts(scope: BookingScope): UseQueryResult<BookingCounts> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: bookingKeys.counts(scope),
     queryFn: () => callEndpoint(bookingEndpoints.countBookings, { query: scope }),
   });

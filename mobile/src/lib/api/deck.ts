@@ -11,7 +11,7 @@ import { callEndpoint } from './client';
 import { useDeckQuery, type DeckQuery } from './deck-query';
 import { queryClient } from './query-client';
 
-const deckKeys = {
+export const deckKeys = {
   all: ['deck'],
   cards: ['deck', 'cards'],
   count: ['deck', 'count'],

@@ -7,10 +7,11 @@ import {
   type NewListing,
   type OwnListing,
 } from '@semestay/contract/listings';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const listingKeys = {
   all: ['listings'],
@@ -23,7 +24,7 @@ function fetchListing(listingId: string): Promise<Listing> {
 }
 
 export function useListing(listingId: string): UseQueryResult<Listing> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: listingKeys.detail(listingId),
     queryFn: () => fetchListing(listingId),
   });
@@ -31,7 +32,7 @@ export function useListing(listingId: string): UseQueryResult<Listing> {
 
 /** Never a cached copy: saving one would undo edits made on another device. */
 export function useEditableListing(listingId: string): UseQueryResult<Listing> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...listingKeys.detail(listingId), 'editable'],
     queryFn: () => fetchListing(listingId),
     gcTime: 0,
@@ -48,7 +49,7 @@ export function useOwnListings(group: ListingGroup): PagedQuery<OwnListing> {
 }
 
 export function useOwnListingCounts(): UseQueryResult<ListingCounts> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...listingKeys.own, 'counts'],
     queryFn: () => callEndpoint(listingEndpoints.countOwnListings),
   });

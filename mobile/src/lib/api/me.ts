@@ -1,14 +1,15 @@
 import { accountEndpoints, type ProfilePatch, type User } from '@semestay/contract/accounts';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useUserId } from '@/store/session';
 import { callEndpoint } from './client';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const meKey = ['me'] as const;
 
 export function useMe(): UseQueryResult<User> {
   const isSignedIn = useUserId() !== null;
-  return useQuery({
+  return useScreenQuery({
     queryKey: meKey,
     queryFn: ({ signal }) => callEndpoint(accountEndpoints.getMe, { signal }),
     enabled: isSignedIn,

@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useRefetchOnFocus } from './screen-query';
 
 type Cursor = string | undefined;
 
@@ -30,13 +31,15 @@ export function usePagedQuery<Item>({
   fetchPage,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages<Item>,
   });
+  useRefetchOnFocus(query);
+  return query;
 }
 
 export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {

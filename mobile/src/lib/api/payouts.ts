@@ -4,9 +4,10 @@ import {
   type PayoutListQuery,
   type PayoutSummary,
 } from '@semestay/contract/bookings';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
+import { useScreenQuery } from './screen-query';
 
 export type PayoutGroup = NonNullable<PayoutListQuery['group']>;
 
@@ -17,7 +18,7 @@ export const payoutKeys = {
 };
 
 export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: payoutKeys.summary,
     queryFn: () => callEndpoint(bookingEndpoints.getPayoutSummary),
   });

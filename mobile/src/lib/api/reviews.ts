@@ -6,7 +6,6 @@ import {
 } from '@semestay/contract/reviews';
 import {
   useInfiniteQuery,
-  useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -14,6 +13,7 @@ import {
 import { bookingKeys } from './bookings';
 import { callEndpoint } from './client';
 import { queryClient } from './query-client';
+import { useRefetchOnFocus, useScreenQuery } from './screen-query';
 
 const REVIEW_PAGE_SIZE = 3;
 
@@ -23,7 +23,7 @@ const reviewKeys = {
 };
 
 export function useUserReviews(userId: string): UseInfiniteQueryResult<InfiniteData<ReviewPage>> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: reviewKeys.list(userId),
     queryFn: ({ pageParam }) =>
       callEndpoint(reviewEndpoints.listUserReviews, {
@@ -33,10 +33,12 @@ export function useUserReviews(userId: string): UseInfiniteQueryResult<InfiniteD
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
+  useRefetchOnFocus(query);
+  return query;
 }
 
 export function useBookingReviews(bookingId: string): UseQueryResult<BookingReviews> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: bookingKeys.reviews(bookingId),
     queryFn: () => callEndpoint(reviewEndpoints.getBookingReviews, { params: { id: bookingId } }),
   });

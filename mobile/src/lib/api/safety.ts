@@ -1,11 +1,12 @@
 import type { UserSummary } from '@semestay/contract/core';
 import { safetyEndpoints, type ReportInput } from '@semestay/contract/safety';
-import { useQuery } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
-const blockKeys = {
+export const blockKeys = {
+  all: ['blocks'] as const,
   list: ['blocks', 'list'] as const,
   status: (userId: string) => ['blocks', 'status', userId] as const,
 };
@@ -18,7 +19,7 @@ export function useBlockedUsers(): PagedQuery<UserSummary> {
 }
 
 export function useIsBlocked(userId: string): boolean {
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: blockKeys.status(userId),
     queryFn: () => callEndpoint(safetyEndpoints.getBlockStatus, { params: { userId } }),
   });

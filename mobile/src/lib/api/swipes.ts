@@ -1,9 +1,10 @@
 import { discoveryEndpoints } from '@semestay/contract/discovery';
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { type QueryKey } from '@tanstack/react-query';
 import { useOutboxStore } from '@/store/outbox';
 import { findQueuedLikeStatus } from '@/store/swipes';
 import { callEndpoint } from './client';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 function getLikeStatusKey(targetId: string): QueryKey {
   return ['like-status', targetId];
@@ -12,7 +13,7 @@ function getLikeStatusKey(targetId: string): QueryKey {
 /** Whether the user likes a listing or a person, counting swipes that are still queued. */
 export function useIsLiked(targetId: string): boolean {
   const queuedStatus = useOutboxStore((state) => findQueuedLikeStatus(state.items, targetId));
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: getLikeStatusKey(targetId),
     queryFn: () => callEndpoint(discoveryEndpoints.getLikeStatus, { params: { targetId } }),
   });

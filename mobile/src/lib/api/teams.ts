@@ -4,15 +4,17 @@ import {
   type TeamListing,
   type TeamLookup,
 } from '@semestay/contract/teams';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const teamKeys = {
   all: ['teams'] as const,
   list: ['teams', 'list'] as const,
   detail: (teamId: string) => ['teams', 'detail', teamId] as const,
+  allListings: ['teams', 'listings'] as const,
   listings: (teamId: string) => ['teams', 'listings', teamId] as const,
   lookup: (userId: string) => ['teams', 'lookup', userId] as const,
 };
@@ -25,7 +27,7 @@ export function useTeams(): PagedQuery<Team> {
 }
 
 export function useTeam(teamId: string): UseQueryResult<Team> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: teamKeys.detail(teamId),
     queryFn: () => callEndpoint(teamEndpoints.getTeam, { params: { id: teamId } }),
   });
@@ -40,7 +42,7 @@ export function useTeamListings(teamId: string): PagedQuery<TeamListing> {
 }
 
 export function useTeamLookup(userId: string): UseQueryResult<TeamLookup> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: teamKeys.lookup(userId),
     queryFn: () => callEndpoint(teamEndpoints.lookUpTeam, { params: { id: userId } }),
   });

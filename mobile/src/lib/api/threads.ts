@@ -1,15 +1,11 @@
 import { chatEndpoints, type InboxThread, type Thread } from '@semestay/contract/chat';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { showErrorToast } from '@/components/ui';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedData, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const threadKeys = {
   all: ['threads'] as const,
@@ -40,7 +36,7 @@ function buildThreadFromInbox(threadId: string): Thread | undefined {
 
 /** Starts from the inbox row, so that a chat opens at once and takes messages while offline. */
 export function useThread(threadId: string): UseQueryResult<Thread> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: threadKeys.detail(threadId),
     queryFn: () => fetchThread(threadId),
     placeholderData: () => buildThreadFromInbox(threadId),

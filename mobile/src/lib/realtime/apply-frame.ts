@@ -5,39 +5,27 @@ import {
   type AlertCategory,
   type Message,
   type OutboundFrame,
+  type Resource,
 } from '@semestay/contract/chat';
-import { noop, type QueryKey } from '@tanstack/react-query';
+import { noop } from '@tanstack/react-query';
 import { showAlertBanner } from '@/store/alert-banner';
 import { alertKeys, loadNotificationSettings } from '../api/alerts';
-import { bookingKeys } from '../api/bookings';
-import { listingKeys } from '../api/listings';
 import { cacheMessage, cacheReadMark } from '../api/messages';
-import { payoutKeys } from '../api/payouts';
-import { peopleKeys } from '../api/people';
 import { scheduleRefresh } from '../api/refresh-queries';
-import { serverInfoQuery } from '../api/server-info';
-import { teamKeys } from '../api/teams';
 import { loadThread, threadKeys } from '../api/threads';
+import { catchUpQueries, refreshResources } from './refresh-resources';
 
-/** The queries whose data may have changed when an event of each category arrives. */
-const queryKeysByCategory: Record<AlertCategory, QueryKey[]> = {
-  message: [threadKeys.inbox, alertKeys.unreadCounts],
-  match: [threadKeys.inbox, teamKeys.all, peopleKeys.profiles],
-  booking: [bookingKeys.all, payoutKeys.all, listingKeys.all],
-  money: [bookingKeys.all, payoutKeys.all],
-  search: [],
+/** An alert names what changed through its category. */
+const resourcesByCategory: Record<AlertCategory, Resource[]> = {
+  message: ['threads'],
+  match: ['threads', 'teams', 'people'],
+  booking: ['bookings', 'listings'],
+  money: ['bookings', 'account'],
+  search: ['search'],
 };
 
-/** Refetches everything that an event could have changed while none was received. */
-export function catchUpQueries(): void {
-  scheduleRefresh(
-    serverInfoQuery.queryKey,
-    threadKeys.all,
-    alertKeys.all,
-    teamKeys.all,
-    ...queryKeysByCategory.booking,
-  );
-}
+/** The queries that summarize messages. The history itself is updated from the frame. */
+const messageSummaryKeys = [threadKeys.inbox, alertKeys.unreadCounts];
 
 /** A banner whose details cannot be loaded is skipped: the badges still show its event. */
 export function applyFrame({ event, data }: OutboundFrame, userId: string): void {
@@ -46,15 +34,17 @@ export function applyFrame({ event, data }: OutboundFrame, userId: string): void
       return applyNewMessage(data, userId);
     case 'message:read':
       cacheReadMark(data);
-      if (data.userId === userId) scheduleRefresh(...queryKeysByCategory.message);
+      if (data.userId === userId) scheduleRefresh(...messageSummaryKeys);
       return;
     case 'message:refused':
-      if (data.reason === chatRefusals.threadClosed.reason) scheduleRefresh(threadKeys.all);
+      if (data.reason === chatRefusals.threadClosed.reason) refreshResources(['threads']);
       return;
     case 'alert:new':
-      scheduleRefresh(alertKeys.all, ...queryKeysByCategory[data.category]);
+      refreshResources(['alerts', ...resourcesByCategory[data.category]]);
       announceAlert(data).catch(noop);
       return;
+    case 'data:changed':
+      return refreshResources(data.resources);
     case 'connection:resync':
       return catchUpQueries();
   }
@@ -62,10 +52,11 @@ export function applyFrame({ event, data }: OutboundFrame, userId: string): void
 
 function applyNewMessage(message: Message, userId: string): void {
   cacheMessage(message);
-  scheduleRefresh(...queryKeysByCategory.message);
+  scheduleRefresh(...messageSummaryKeys);
   if (message.kind === 'booking') {
     // The banner for a booking card comes from the alert that accompanies it.
-    scheduleRefresh(threadKeys.detail(message.threadId), ...queryKeysByCategory.booking);
+    scheduleRefresh(threadKeys.detail(message.threadId));
+    refreshResources(resourcesByCategory.booking);
   } else if (message.senderId !== userId) {
     announceMessage(message).catch(noop);
   }

@@ -3,9 +3,10 @@ import { useOutboxStore } from '@/store/outbox';
 import { useSocketStore } from '@/store/socket';
 import { prefetchUnreadCounts } from '../api/alerts';
 import { AppSocket } from '../api/socket';
-import { applyFrame, catchUpQueries } from './apply-frame';
+import { applyFrame } from './apply-frame';
 import { MessageTransport } from './message-transport';
 import { OutboxWorker } from './outbox-worker';
+import { catchUpQueries } from './refresh-resources';
 import { swipeTransport } from './swipe-transport';
 
 interface RealtimeSession {

@@ -3,6 +3,7 @@ import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { findUser, updateUserProfile } from '../../queries/users';
 import { createFieldRefusal, requireFound } from '../../refusal-error';
+import { publishChange } from '../alerts/events/publish-change';
 import { detachRemovedPhotos } from '../media/erase-photos';
 import { resolveOwnPhotoIds } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
@@ -42,6 +43,7 @@ export function updateProfile(
     if (user.name !== storedUser.name) user.idStatus = 'none';
 
     await updateUserProfile(transaction, user);
+    await publishChange(context, transaction, [userId], ['account']);
     return getUser(context, transaction, userId);
   });
 }

@@ -13,6 +13,7 @@ import { getCity, type City } from '../../queries/cities';
 import { lockOwnListing, updateListingValues } from '../../queries/listing-writes';
 import { hasLiveBookings, type ListingRow, type ListingValues } from '../../queries/listings';
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
+import { publishListingChange } from '../alerts/events/publish-change';
 import { detachRemovedPhotos } from '../media/erase-photos';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
 import { resolveOwnPhotoIds } from '../media/own-photos';
@@ -88,6 +89,7 @@ export async function updateListing(
       await detachRemovedPhotos(context, transaction, stored.photoIds, edited.photoIds);
       await enqueueJob(transaction, flagReusedPhotosJob, { listingId });
     }
+    await publishListingChange(context, transaction, listingId);
   });
   return getListing(context, userId, listingId);
 }

@@ -8,6 +8,7 @@ import {
   timeAndIdKeySchema,
 } from '../../../database/paging';
 import {
+  canContactUser,
   deleteBlock,
   insertBlock,
   selectBlockedUsers,
@@ -16,6 +17,7 @@ import {
 import { RefusalError } from '../../../refusal-error';
 import { preventAccountDeletion } from '../../accounts/lock-account';
 import { toUserSummary } from '../../accounts/to-user-summary';
+import { publishChange, relationshipResources } from '../../alerts/events/publish-change';
 
 export async function blockUser(
   context: Context,
@@ -30,7 +32,13 @@ export async function blockUser(
 }
 
 export function unblockUser(context: Context, userId: string, blockedId: string): Promise<void> {
-  return deleteBlock(context.database, userId, blockedId);
+  return context.database.runTransaction(async (transaction) => {
+    if (!(await deleteBlock(transaction, userId, blockedId))) return;
+    // While the opposite block stands, nothing changes for the other user.
+    const canContact = await canContactUser(transaction, userId, blockedId);
+    const userIds = canContact ? [userId, blockedId] : [userId];
+    await publishChange(context, transaction, userIds, relationshipResources);
+  });
 }
 
 /** Reports only the caller's own block, never one against the caller. */

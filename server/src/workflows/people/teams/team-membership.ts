@@ -10,6 +10,7 @@ import {
   upsertTeamInvitation,
 } from '../../../queries/teams';
 import { RefusalError, requireFound } from '../../../refusal-error';
+import { publishChange } from '../../alerts/events/publish-change';
 import { notifyTeammate } from './notify-teammate';
 import { toTeam } from './read-teams';
 
@@ -53,6 +54,7 @@ export function leaveTeam(context: Context, userId: string, teamId: string): Pro
   return context.database.runTransaction(async (transaction) => {
     const team = requireFound(await findTeam(transaction, teamId, userId));
     await deleteTeam(transaction, teamId);
+    await publishChange(context, transaction, [userId, team.teammate.id], ['teams']);
     if (team.status === 'active') await notifyTeammate(context, transaction, userId, team, 'left');
   });
 }
