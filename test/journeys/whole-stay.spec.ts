@@ -80,7 +80,7 @@ test('a stay from May 15 to Aug 20 runs to the return of the deposit, with the s
     await getField(providerPage, 'What it is for').fill('Broken desk lamp');
     await getField(providerPage, 'Amount in USD').fill('45,5');
     await confirmAction(providerPage, 'Review the return', 'Return $454.50');
-    await expectBookingStatus(providerPage, 'The tenant is reviewing your deductions.');
+    await expectBookingStatus(providerPage, 'is reviewing your deductions.');
   });
 
   await test.step('the tenant accepts the deduction', async () => {

@@ -26,7 +26,7 @@ export async function getBookingState({ tenant, path }: BookingFixture): Promise
 /** The titles of a user's alerts, in no particular order. */
 export async function listAlertTitles(server: TestServer, user: { id: string }) {
   const alerts = await server.database.queryRows<{ title: string }>(
-    'SELECT title FROM alerts WHERE user_id = $1',
+    'SELECT resolve_references(title, user_id) AS title FROM alerts WHERE user_id = $1',
     [user.id],
   );
   return alerts.map((alert) => alert.title);

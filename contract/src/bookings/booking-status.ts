@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatCalendarDate, formatMoney } from '../core';
 import { getDueRent, hasSigned, type BookingView } from './booking-facts';
+import { COUNTERPART } from './party-text';
 import { getFirstPaymentCents } from './rent-schedule';
 import type { BookingState } from './transitions';
 
@@ -31,7 +32,7 @@ function describeRequest({ booking, today }: BookingView): Wording {
   return [
     'Awaiting answer',
     'note',
-    'Your request is with the provider. You pay nothing yet.',
+    `Your request is with ${COUNTERPART}. You pay nothing yet.`,
     'This request is waiting for your answer.',
   ];
 }
@@ -41,7 +42,7 @@ function describeSigning({ booking, role }: BookingView): Wording {
     return [
       'Spot reserved',
       'note',
-      'Your spot is reserved. The provider sends the agreement next.',
+      `Your spot is reserved. ${COUNTERPART} sends the agreement next.`,
       'The spot is reserved. Send the agreement so you can both sign.',
     ];
   }
@@ -50,8 +51,8 @@ function describeSigning({ booking, role }: BookingView): Wording {
   return [
     'Awaiting signature',
     'note',
-    'You have signed. The provider signs next.',
-    'You have signed. The tenant signs next.',
+    `You have signed. ${COUNTERPART} signs next.`,
+    `You have signed. ${COUNTERPART} signs next.`,
   ];
 }
 
@@ -68,7 +69,7 @@ function describeFirstPayment({ booking, role }: BookingView): Wording {
     'Payment due',
     'caution',
     `You have both signed. Pay ${amount} into escrow to secure your spot.`,
-    `You have both signed. The tenant pays ${amount} into escrow next.`,
+    `You have both signed. ${COUNTERPART} pays ${amount} into escrow next.`,
   ];
 }
 
@@ -79,7 +80,7 @@ function describeEscrow({ booking, today }: BookingView): Wording {
     'Held in escrow',
     'good',
     `Your ${amount} is held in escrow until you confirm move-in${from}.`,
-    `${amount} is held in escrow until the tenant confirms move-in${from}.`,
+    `${amount} is held in escrow until ${COUNTERPART} confirms move-in${from}.`,
   ];
 }
 
@@ -89,7 +90,7 @@ function describeDispute({ booking }: BookingView): Wording {
     'Under review',
     'caution',
     `You reported a problem. ${escrow}`,
-    `The tenant reported a problem. ${escrow}`,
+    `${COUNTERPART} reported a problem. ${escrow}`,
   ];
 }
 
@@ -100,7 +101,7 @@ function describeEndedStay({ booking, today }: BookingView): Wording {
     return [
       'Deposit delayed',
       'bad',
-      'We could not collect your deposit from the provider. Support is following up.',
+      `We could not collect your deposit from ${COUNTERPART}. Support is following up.`,
       'The charge to return the deposit did not go through.',
     ];
   }
@@ -109,15 +110,15 @@ function describeEndedStay({ booking, today }: BookingView): Wording {
       return [
         'Deposit due',
         'caution',
-        `${ending} The provider returns your ${deposit} deposit next.`,
+        `${ending} ${COUNTERPART} returns your ${deposit} deposit next.`,
         `${ending} Return the ${deposit} deposit, less any deductions.`,
       ];
     case 'deductions_proposed':
       return [
         'Deductions listed',
         'caution',
-        'The provider listed deductions from your deposit. Accept or contest them.',
-        'The tenant is reviewing your deductions.',
+        `${COUNTERPART} listed deductions from your deposit. Accept or contest them.`,
+        `${COUNTERPART} is reviewing your deductions.`,
       ];
     case 'contested':
       return ['Under review', 'caution', 'Support is reviewing the deductions from the deposit.'];
@@ -147,8 +148,8 @@ function describeStay(view: BookingView): Wording {
     return [
       'End proposed',
       'caution',
-      'The provider asks to end the stay early.',
-      'The tenant asks to end the stay early.',
+      `${COUNTERPART} asks to end the stay early.`,
+      `${COUNTERPART} asks to end the stay early.`,
     ];
   }
   if (booking.hasHeldPayout && role === 'provider') {
@@ -161,7 +162,7 @@ function describeStay(view: BookingView): Wording {
     'Stay in progress',
     'good',
     `You have moved in. ${next}`,
-    `The tenant has moved in. ${next}`,
+    `${COUNTERPART} has moved in. ${next}`,
   ];
 }
 
@@ -177,7 +178,7 @@ const describersByState: Record<BookingState, (view: BookingView) => Wording> = 
     'Full refund',
     'neutral',
     'Support decided that you get a full refund.',
-    'Support decided that the tenant gets a full refund.',
+    `Support decided that ${COUNTERPART} gets a full refund.`,
   ],
   declined: () => [
     'Not accepted',

@@ -42,7 +42,10 @@ function getAmountDue(view: BookingView): AmountDue | null {
   return dueRent && { ...dueRent, rentCents: dueRent.amountCents, depositCents: 0, hasFailed };
 }
 
-/** The one source of status wording and allowed actions. The server enforces what it returns. */
+/**
+ * The one source of status wording and allowed actions. The server enforces what it returns, and
+ * replaces COUNTERPART in `status.sentence`.
+ */
 export function describeBooking(
   booking: BookingFacts,
   role: BookingRole,

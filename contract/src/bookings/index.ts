@@ -6,6 +6,7 @@ export * from './booking-status';
 export * from './describe-booking';
 export * from './endpoints';
 export * from './inputs';
+export * from './party-text';
 export * from './payouts';
 export * from './records';
 export * from './refusals';

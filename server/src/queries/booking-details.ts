@@ -47,10 +47,13 @@ export function findBookingDetail(
     `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN},
        CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
        (SELECT coalesce(json_agg(json_build_object(
-          'id', id, 'title', title, 'text', text, 'at', format_instant(created_at)) ORDER BY id), '[]')
-        FROM booking_events
-        WHERE booking_id = booking.id
-          AND (audience IS NULL OR (audience = 'tenant') = (booking.tenant_id = $1))) AS timeline,
+          'id', id, 'title', resolve_references(title, $1), 'text', resolve_references(text, $1),
+          'at', format_instant(created_at)) ORDER BY id), '[]')
+        FROM booking_events, LATERAL (
+          VALUES (booking.tenant_id, tenant_title, tenant_text),
+                 (booking.provider_id, provider_title, provider_text)
+        ) wording (reader_id, title, text)
+        WHERE booking_id = booking.id AND reader_id = $1 AND title IS NOT NULL) AS timeline,
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
           'userId', user_id, 'amountCents', amount_cents, 'reference', reference,

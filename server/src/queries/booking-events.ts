@@ -1,22 +1,22 @@
 import type { BookingRole } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 
-export interface NewBookingEvent {
+export interface EventWording {
   title: string;
   text: string;
-  /** The only party who sees the event. Unset when both do. */
-  audience?: BookingRole;
 }
 
+/** A party without a wording does not see the event. */
 export function insertBookingEvent(
   transaction: Queryable,
   bookingId: string,
-  { audience, title, text }: NewBookingEvent,
+  { tenant, provider }: Partial<Record<BookingRole, EventWording>>,
   createdAt: Date,
 ): Promise<{ id: number }> {
   return transaction.queryRow(
-    `INSERT INTO booking_events (booking_id, audience, title, text, created_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-    [bookingId, audience, title, text, createdAt],
+    `INSERT INTO booking_events (
+       booking_id, tenant_title, tenant_text, provider_title, provider_text, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    [bookingId, tenant?.title, tenant?.text, provider?.title, provider?.text, createdAt],
   );
 }

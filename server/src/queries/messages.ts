@@ -9,6 +9,8 @@ export interface MessageRow {
   senderId: string | null;
   clientId: string | null;
   body: string;
+  /** A booking card's `body` for each member, by user id. */
+  cardBodies?: Record<string, string>;
   photoId?: string | null;
   listingId?: string | null;
   bookingId?: string | null;
@@ -26,11 +28,14 @@ export interface ReadPositions {
 export type ViewedMessageRow = MessageRow & ReadPositions;
 
 const MESSAGE_COLUMNS = `
-  messages.id, messages.thread_id, sequence, kind, messages.sender_id, messages.client_id, body,
+  messages.id, messages.thread_id, sequence, kind, messages.sender_id, messages.client_id,
   photo_id, messages.listing_id, booking_id, safety_notice, sent_at`;
 
 const VIEWED_MESSAGE_COLUMNS = `
-  ${MESSAGE_COLUMNS}, counterpart_id, read_sequence, counterpart_read_sequence`;
+  ${MESSAGE_COLUMNS},
+  CASE WHEN card_bodies IS NULL THEN body
+       ELSE resolve_references(card_bodies ->> user_id::text, user_id) END AS body,
+  counterpart_id, read_sequence, counterpart_read_sequence`;
 
 /** `thread_members` without the read position of a counterpart who blocked the member. */
 const READ_POSITIONS = `(
@@ -53,13 +58,13 @@ export async function insertMessages(transaction: Queryable, rows: MessageRow[])
   await transaction.execute(
     `WITH inserted AS (
        INSERT INTO messages (id, thread_id, sequence, kind, sender_id, client_id, body,
-                             photo_id, listing_id, booking_id, safety_notice, sent_at)
+                             photo_id, listing_id, booking_id, safety_notice, sent_at, card_bodies)
        SELECT id, "threadId", sequence, kind, "senderId", "clientId", body,
-              "photoId", "listingId", "bookingId", "safetyNotice", "sentAt"
+              "photoId", "listingId", "bookingId", "safetyNotice", "sentAt", "cardBodies"
        FROM json_to_recordset($1) AS message (
          id uuid, "threadId" uuid, sequence integer, kind text, "senderId" uuid, "clientId" uuid,
          body text, "photoId" uuid, "listingId" uuid, "bookingId" uuid, "safetyNotice" text,
-         "sentAt" timestamptz
+         "sentAt" timestamptz, "cardBodies" jsonb
        )
        RETURNING thread_id, sequence, sender_id, sent_at
      )
@@ -84,7 +89,7 @@ export function selectMessagesByClientId(
   keys: { senderId: string; clientId: string }[],
 ): Promise<ViewedMessageRow[]> {
   return database.queryRows(
-    `SELECT ${VIEWED_MESSAGE_COLUMNS}
+    `SELECT ${MESSAGE_COLUMNS}, body, counterpart_id, read_sequence, counterpart_read_sequence
      FROM unnest($1::uuid[], $2::uuid[]) AS key (sender_id, client_id), LATERAL (
        SELECT ${VIEWED_MESSAGE_COLUMNS}
        FROM messages JOIN ${READ_POSITIONS} USING (thread_id)
@@ -105,7 +110,7 @@ export function selectMessagePage(
   return database.queryRows(
     `SELECT ${VIEWED_MESSAGE_COLUMNS}
      FROM ${READ_POSITIONS}, LATERAL (
-       SELECT ${MESSAGE_COLUMNS} FROM messages
+       SELECT ${MESSAGE_COLUMNS}, body, card_bodies FROM messages
        WHERE thread_id = $1 AND sequence < $3 AND sequence >= least($3, last_sequence + 1) - $4
        ORDER BY sequence DESC LIMIT $4
      ) AS messages

@@ -55,7 +55,9 @@ export function selectInbox(
             CASE WHEN blocker_id IS NULL THEN users.photo_id END AS counterpart_photo_id,
             (SELECT CASE WHEN blocker_id IS NULL THEN title ELSE listing_summary(listings, $1) ->> 'title' END
              FROM listings WHERE id = page.listing_id AND taken_down_at IS NULL) AS listing_title,
-            last_message_at, unread_count, messages.id AS message_id, kind, sender_id, body
+            last_message_at, unread_count, messages.id AS message_id, kind, sender_id,
+            CASE WHEN card_bodies IS NULL THEN body
+                 ELSE resolve_references(card_bodies ->> $1::uuid::text, $1) END AS body
      FROM (
        SELECT thread_id, counterpart_id, listing_id, last_message_at, last_sequence, unread_count
        FROM thread_members

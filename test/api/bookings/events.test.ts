@@ -16,7 +16,7 @@ test('every shared event is a card in the chat that the request opened', async (
     'Booking request',
     'Request accepted',
     'Agreement sent',
-    'Signed by the provider',
+    'Signed by Maya Chen',
     'Signed by both',
     'Paid into escrow',
     'Move-in confirmed',
@@ -28,7 +28,7 @@ test("a party is alerted to the other's actions and to payments, not to their ow
     'Agreement sent',
     'Paid into escrow',
     'Request accepted',
-    'Signed by the provider',
+    'Signed by Maya Chen',
   ]);
 });
 
@@ -49,5 +49,40 @@ test('an account with only a phone gets money events by text', async () => {
   const messages = await server.listMessages(tenant.phone);
   expect(messages.map(({ text }) => text)).toContainEqual(
     expect.stringContaining('$1,450.00 is held'),
+  );
+});
+
+test('each party reads their own wording on the timeline', async () => {
+  const getText = async (user) =>
+    (await user.get(path)).timeline.find(({ title }) => title === 'Move-in confirmed').text;
+  expect(await getText(tenant)).toBe(
+    'You confirmed move-in, so $1,450.00 is released to Maya Chen.',
+  );
+  expect(await getText(provider)).toBe(
+    `${tenant.name} confirmed move-in, so $1,450.00 is released to you.`,
+  );
+});
+
+test('each party reads their own wording of a card in the Inbox', async () => {
+  const getPreview = async (user) => (await user.get('/threads')).items[0].lastMessage.body;
+  expect(await getPreview(tenant)).toContain('released to Maya Chen.');
+  expect(await getPreview(provider)).toContain('released to you.');
+});
+
+test('every alert names the other party', async () => {
+  const { items } = await tenant.get('/activity');
+  expect(items.filter(({ title, body }) => !`${title} ${body}`.includes('Maya Chen'))).toEqual([]);
+});
+
+test('a status names the other party, with the name as it was typed', async () => {
+  const provider = await createUser(server, { name: "A$& $' Chen" });
+  const { booking } = await createBooking(server, { provider });
+  expect(booking.status.sentence).toBe("Your request is with A$& $' Chen. You pay nothing yet.");
+});
+
+test('a refusal that quotes the status names the other party', async () => {
+  const { tenant, path } = await createBooking(server);
+  expect((await tenant.request('POST', `${path}/confirm-move-in`)).body.message).toContain(
+    'is with Maya Chen.',
   );
 });

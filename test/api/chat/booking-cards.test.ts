@@ -7,7 +7,8 @@ const server = await startTestServer();
 afterAll(server.stop);
 
 function postDeadlineCard(transaction, booking) {
-  return postBookingCard(server.context, transaction, { booking, actorId: null, body: 'Lapsed' });
+  const cardBodies = { [booking.tenantId]: 'Lapsed', [booking.providerId]: 'Lapsed' };
+  return postBookingCard(server.context, transaction, { booking, actorId: null, cardBodies });
 }
 
 test('a card without an actor is unread for both parties', async () => {

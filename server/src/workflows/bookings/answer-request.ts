@@ -1,4 +1,4 @@
-import { bookingRefusals } from '@semestay/contract/bookings';
+import { bookingRefusals, COUNTERPART, joinSentences } from '@semestay/contract/bookings';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import { RefusalError } from '../../refusal-error';
@@ -24,7 +24,13 @@ async function reserveSpot(change: BookingChange): Promise<void> {
   const accepted = await changeState(change, 'accepted');
   await recordEvent(change, {
     title: 'Request accepted',
-    text: `The spot is reserved, and the agreement comes next. ${describeDeadline(accepted.booking)}`,
+    text: joinSentences(
+      {
+        tenant: `${COUNTERPART} reserved your spot, and sends the agreement next.`,
+        provider: `You reserved a spot for ${COUNTERPART}. Send the agreement next.`,
+      },
+      describeDeadline(accepted.booking),
+    ),
     topic: 'deadline',
   });
 }
@@ -33,7 +39,10 @@ async function declineSpot(change: BookingChange): Promise<void> {
   await changeState(change, 'declined');
   await recordEvent(change, {
     title: 'Request declined',
-    text: 'The provider did not accept this request. Nothing was charged.',
+    text: {
+      tenant: `${COUNTERPART} did not accept your request. Nothing was charged.`,
+      provider: `You declined ${COUNTERPART}’s request.`,
+    },
     topic: 'deadline',
   });
 }

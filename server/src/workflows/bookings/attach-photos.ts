@@ -1,4 +1,4 @@
-import type { ConditionPhotosInput } from '@semestay/contract/bookings';
+import { COUNTERPART, wordForRole, type ConditionPhotosInput } from '@semestay/contract/bookings';
 import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import {
@@ -38,9 +38,10 @@ export function addConditionPhotos(
   return performAction(context, key, `add_${phase}_photos`, async (change) => {
     const addedCount = await attachPhotos(change, phase, photos);
     if (addedCount === 0) return;
+    const addition = `added ${addedCount === 1 ? 'a photo' : `${addedCount} photos`} of the room.`;
     await recordEvent(change, {
       title: phase === 'move_in' ? 'Move-in photos added' : 'Move-out photos added',
-      text: `The ${change.actor} added ${addedCount === 1 ? 'a photo' : `${addedCount} photos`} of the room.`,
+      text: wordForRole(change.actor, `You ${addition}`, `${COUNTERPART} ${addition}`),
       topic: 'update',
     });
   });

@@ -1,3 +1,4 @@
+import { COUNTERPART } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { releaseEscrow } from './payments/escrow';
@@ -10,9 +11,13 @@ export function confirmMoveIn(context: Context, key: BookingKey): Promise<void> 
     const movedIn = await changeState(change, 'moved_in');
     await changeState(movedIn, 'released');
     await releaseEscrow(change);
+    const amount = formatMoney(change.booking.money.escrowCents);
     await recordEvent(change, {
       title: 'Move-in confirmed',
-      text: `The tenant moved in, so ${formatMoney(change.booking.money.escrowCents)} is released to the provider.`,
+      text: {
+        tenant: `You confirmed move-in, so ${amount} is released to ${COUNTERPART}.`,
+        provider: `${COUNTERPART} confirmed move-in, so ${amount} is released to you.`,
+      },
       topic: 'money',
     });
   });

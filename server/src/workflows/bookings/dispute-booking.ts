@@ -1,5 +1,7 @@
 import {
+  COUNTERPART,
   disputeReasonLabels,
+  joinSentences,
   type DisputeInput,
   type DisputeReplyInput,
 } from '@semestay/contract/bookings';
@@ -21,9 +23,16 @@ export function openDispute(
     await changeState(change, 'disputed');
     await insertDispute(transaction, booking.id, dispute, at);
     await attachPhotos(change, 'dispute', dispute.photos);
+    const reason = disputeReasonLabels[dispute.reason];
     await recordEvent(change, {
       title: 'Problem reported',
-      text: `${disputeReasonLabels[dispute.reason]}. The provider can reply, and ${formatMoney(booking.money.escrowCents)} stays in escrow until support decides.`,
+      text: joinSentences(
+        {
+          tenant: `You reported: ${reason}. ${COUNTERPART} can reply.`,
+          provider: `${COUNTERPART} reported: ${reason}. You can reply.`,
+        },
+        `${formatMoney(booking.money.escrowCents)} stays in escrow until support decides.`,
+      ),
       topic: 'money',
     });
   });
@@ -38,7 +47,7 @@ export function replyToDispute(
     await saveDisputeReply(change.transaction, change.booking.id, reply.details, change.at);
     await attachPhotos(change, 'dispute', reply.photos);
     await recordEvent(change, {
-      title: 'The provider replied',
+      title: { tenant: `${COUNTERPART} replied`, provider: 'You replied' },
       text: 'Support has both sides now and will decide.',
       topic: 'update',
     });

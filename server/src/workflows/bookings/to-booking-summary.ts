@@ -2,9 +2,11 @@ import {
   buildRentSchedule,
   describeBooking,
   isClosedState,
+  replaceCounterpart,
   sumAmounts,
   type BookingSummary,
 } from '@semestay/contract/bookings';
+import { getDisplayName } from '@semestay/contract/chat';
 import { computeCompatibility } from '@semestay/contract/discovery';
 import { isPublishedStatus } from '@semestay/contract/listings';
 import type { Context } from '../../context';
@@ -20,6 +22,11 @@ function isCoverVisible({ listing, role, state, stayEndedAt }: BookingSummaryRow
 
 export function toBookingSummary(context: Context, row: BookingSummaryRow): BookingSummary {
   const { title, city, coverId, status } = row.listing;
+  const description = describeBooking(row, row.role, context.clock.now());
+  const sentence = replaceCounterpart(
+    description.status.sentence,
+    getDisplayName(row.counterpart.name),
+  );
   return {
     id: row.id,
     listingId: row.listingId,
@@ -49,6 +56,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
     },
     pair: row.pair && { ...row.pair, partner: toUserSummary(context, row.pair.partner) },
     hasAgreement: row.hasAgreement,
-    ...describeBooking(row, row.role, context.clock.now()),
+    ...description,
+    status: { ...description.status, sentence },
   };
 }

@@ -1,23 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
-import { disableSequentialScans, type MessageRow } from '../../queries/messages';
+import { disableSequentialScans, insertMessages, type MessageRow } from '../../queries/messages';
+import { resolveReferences } from '../../queries/text-references';
 import { upsertThread } from '../../queries/thread-writes';
-import { appendMessages } from './append-messages';
+import type { UserEvent } from '../alerts/events/user-event-bus';
+import { toMessage } from './to-message';
 
 export interface BookingCard {
   booking: { id: string; listingId: string; tenantId: string; providerId: string };
   /** The party who acted, or null when a deadline or support did. */
   actorId: string | null;
-  /** Both parties read it. The first line is the card's title; later lines are its detail. */
-  body: string;
+  /** Each party's text, by user id. The first line is the card's title; later lines are its detail. */
+  cardBodies: Record<string, string>;
 }
 
 /** Adds a card to the parties' thread, which it creates if needed. Returns the thread's id. */
 export async function postBookingCard(
   context: Context,
   transaction: Transaction,
-  { booking, actorId, body }: BookingCard,
+  { booking, actorId, cardBodies }: BookingCard,
 ): Promise<string> {
   const now = context.clock.now();
   const memberIds: [string, string] = [booking.tenantId, booking.providerId];
@@ -29,11 +31,19 @@ export async function postBookingCard(
     kind: 'booking',
     senderId: actorId,
     clientId: null,
-    body,
+    body: '',
+    cardBodies,
     bookingId: booking.id,
     sentAt: now.toISOString(),
   };
   await disableSequentialScans(transaction);
-  await appendMessages(context, transaction, [{ row, memberIds }]);
+  await insertMessages(transaction, [row]);
+  const events: UserEvent[] = [];
+  for (const [userId, cardBody] of Object.entries(cardBodies)) {
+    const body = await resolveReferences(transaction, cardBody, userId);
+    const data = toMessage(context, { ...row, body }, actorId ? [actorId] : []);
+    events.push({ userIds: [userId], frame: { event: 'message:new', data } });
+  }
+  await context.userEventBus.publishEvents(transaction, events);
   return thread.id;
 }

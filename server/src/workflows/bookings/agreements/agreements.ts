@@ -1,4 +1,4 @@
-import type { Agreement } from '@semestay/contract/bookings';
+import { COUNTERPART, joinSentences, type Agreement } from '@semestay/contract/bookings';
 import type { Context } from '../../../context';
 import { findAgreement, insertAgreement, selectAgreementSource } from '../../../queries/agreements';
 import { requireFound } from '../../../refusal-error';
@@ -33,7 +33,13 @@ async function freezeAgreement(change: BookingChange): Promise<void> {
   await insertAgreement(transaction, booking.id, terms, bodyText);
   await recordEvent(change, {
     title: 'Agreement sent',
-    text: `The agreement is ready to read and sign. ${describeDeadline(booking)}`,
+    text: joinSentences(
+      {
+        tenant: `${COUNTERPART} sent the agreement. It is ready to read and sign.`,
+        provider: `You sent ${COUNTERPART} the agreement. It is ready to read and sign.`,
+      },
+      describeDeadline(booking),
+    ),
     topic: 'deadline',
   });
 }

@@ -1,10 +1,13 @@
 import {
   bookingRefusals,
+  COUNTERPART,
   describeNameMismatch,
   getFirstPaymentCents,
   getOtherRole,
   hasSigned,
+  joinSentences,
   matchesProfileName,
+  wordForRole,
   type Agreement,
   type SignatureInput,
 } from '@semestay/contract/bookings';
@@ -29,16 +32,26 @@ async function addSignature(change: PartyChange, typedName: string): Promise<voi
   const otherRole = getOtherRole(actor);
   if (!hasSigned(booking, otherRole)) {
     await recordEvent(change, {
-      title: `Signed by the ${actor}`,
-      text: `The ${otherRole} signs next. ${describeDeadline(booking)}`,
+      title: wordForRole(actor, 'Signed by you', `Signed by ${COUNTERPART}`),
+      text: joinSentences(
+        wordForRole(otherRole, 'You sign next.', `${COUNTERPART} signs next.`),
+        describeDeadline(booking),
+      ),
       topic: 'deadline',
     });
     return;
   }
   const signed = await changeState(change, 'signed');
+  const amount = formatMoney(getFirstPaymentCents(booking));
   await recordEvent(change, {
     title: 'Signed by both',
-    text: `The tenant pays ${formatMoney(getFirstPaymentCents(booking))} into escrow next. ${describeDeadline(signed.booking)}`,
+    text: joinSentences(
+      {
+        tenant: `You pay ${amount} into escrow next.`,
+        provider: `${COUNTERPART} pays ${amount} into escrow next.`,
+      },
+      describeDeadline(signed.booking),
+    ),
     topic: 'deadline',
   });
 }

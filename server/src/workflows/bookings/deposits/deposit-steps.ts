@@ -1,4 +1,8 @@
-import { DEDUCTION_REVIEW_DAYS, getBookingDeadline } from '@semestay/contract/bookings';
+import {
+  COUNTERPART,
+  DEDUCTION_REVIEW_DAYS,
+  getBookingDeadline,
+} from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markDeductionsAccepted, settleDeposit } from '../../../queries/deposit-returns';
@@ -9,9 +13,13 @@ import { collectDeposit } from './collect-deposit';
 export async function returnWholeDeposit(change: BookingChange): Promise<void> {
   const { transaction, booking } = change;
   await settleDeposit(transaction, booking.id, booking.depositCents);
+  const deposit = formatMoney(booking.depositCents);
   await recordEvent(change, {
     title: 'No deductions',
-    text: `The whole ${formatMoney(booking.depositCents)} deposit goes back to the tenant.`,
+    text: {
+      tenant: `Your whole ${deposit} deposit comes back to you.`,
+      provider: `The whole ${deposit} deposit goes back to ${COUNTERPART}.`,
+    },
     topic: 'money',
   });
 }
@@ -20,7 +28,10 @@ export async function settleDeductions(change: BookingChange): Promise<void> {
   await markDeductionsAccepted(change.transaction, change.booking.id);
   const text =
     change.actor === 'tenant'
-      ? 'The tenant accepted the deductions.'
+      ? {
+          tenant: 'You accepted the deductions.',
+          provider: `${COUNTERPART} accepted the deductions.`,
+        }
       : `The deductions were not contested within ${DEDUCTION_REVIEW_DAYS} days.`;
   await recordEvent(change, { title: 'Deposit settled', text, topic: 'money' });
 }

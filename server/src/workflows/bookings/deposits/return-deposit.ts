@@ -1,5 +1,6 @@
 import {
   bookingRefusals,
+  COUNTERPART,
   DEDUCTION_REVIEW_DAYS,
   sumAmounts,
   type Deduction,
@@ -20,9 +21,14 @@ async function proposeDeductions(change: BookingChange, deductions: Deduction[])
   if (returnCents < 0) throw createFieldRefusal(bookingRefusals.deductionsTooHigh, 'deductions');
 
   await saveDeductions(transaction, booking.id, { deductions, returnCents }, at);
+  const deducted = formatMoney(deductedCents);
+  const returned = formatMoney(returnCents);
   await recordEvent(change, {
     title: 'Deductions listed',
-    text: `The provider deducts ${formatMoney(deductedCents)} and returns ${formatMoney(returnCents)}. The tenant can contest this for ${DEDUCTION_REVIEW_DAYS} days.`,
+    text: {
+      tenant: `${COUNTERPART} deducts ${deducted} and returns ${returned}. You can contest this for ${DEDUCTION_REVIEW_DAYS} days.`,
+      provider: `You deduct ${deducted} and return ${returned}. ${COUNTERPART} can contest this for ${DEDUCTION_REVIEW_DAYS} days.`,
+    },
     topic: 'money',
   });
 }

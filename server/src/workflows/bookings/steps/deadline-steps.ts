@@ -1,4 +1,5 @@
 import {
+  COUNTERPART,
   DISPUTE_WINDOW_HOURS,
   getTimedTransition,
   isStayRunning,
@@ -35,9 +36,10 @@ async function applyTimedTransition(change: BookingChange, state: BookingState):
     await notifyPartnerOfDropOut(change);
   } else {
     await releaseEscrow(change);
+    const outcome = `No problem was reported within ${DISPUTE_WINDOW_HOURS} hours, so ${formatMoney(booking.money.escrowCents)} goes to`;
     await recordEvent(change, {
       title: 'Escrow released',
-      text: `No problem was reported within ${DISPUTE_WINDOW_HOURS} hours, so ${formatMoney(booking.money.escrowCents)} goes to the provider.`,
+      text: { tenant: `${outcome} ${COUNTERPART}.`, provider: `${outcome} you.` },
       topic: 'money',
     });
   }

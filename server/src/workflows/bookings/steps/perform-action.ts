@@ -7,9 +7,11 @@ import {
 import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import { findBookingRole } from '../../../queries/booking-reads';
+import { resolveReferences } from '../../../queries/text-references';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { advanceBookingToNow } from './advance-booking';
-import type { PartyChange } from './booking-change';
+import { getPartyId, type PartyChange } from './booking-change';
+import { addressText } from './record-event';
 import { completeChange, getNextDueTime, lockBooking } from './run-due-steps';
 
 /** A booking as addressed by one user, who may not be a party to it. */
@@ -23,11 +25,14 @@ function hasOutstandingWork({ booking, at }: PartyChange): boolean {
   return booking.pendingPayment !== null || (nextDueAt !== null && nextDueAt <= at);
 }
 
-function assertActionAllowed({ booking, actor, at }: PartyChange, action: BookingAction): void {
+async function assertActionAllowed(change: PartyChange, action: BookingAction): Promise<void> {
+  const { transaction, booking, actor, at } = change;
   const { actions, status } = describeBooking(booking, actor, at);
   if (actions.includes(action)) return;
   const { wrongState } = bookingRefusals;
-  throw new RefusalError(wrongState, { message: `${wrongState.message} ${status.sentence}` });
+  const text = addressText(booking, actor, `${wrongState.message} ${status.sentence}`);
+  const message = await resolveReferences(transaction, text, getPartyId(booking, actor));
+  throw new RefusalError(wrongState, { message });
 }
 
 /**
@@ -49,7 +54,7 @@ export async function performAction<Result>(
       const booking = await lockBooking(transaction, bookingId);
       const change = { context, transaction, booking, actor, at: context.clock.now() };
       if (hasOutstandingWork(change)) return undefined;
-      assertActionAllowed(change, action);
+      await assertActionAllowed(change, action);
       const result = await applyChange(change);
       return { result, booking: await completeChange(change) };
     });

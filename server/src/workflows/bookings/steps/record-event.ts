@@ -1,22 +1,32 @@
 import {
   bookingRoles,
   getBookingDeadline,
+  getOtherRole,
+  getTextForRole,
+  replaceCounterpart,
   type BookingFacts,
   type BookingRole,
+  type PartyText,
 } from '@semestay/contract/bookings';
-import { insertBookingEvent, type NewBookingEvent } from '../../../queries/booking-events';
+import { insertBookingEvent, type EventWording } from '../../../queries/booking-events';
+import type { LockedBooking } from '../../../queries/booking-locks';
 import { notifyUser } from '../../alerts/notify-user';
-import { referToListing } from '../../alerts/text-references';
+import { referToListing, referToUser } from '../../alerts/text-references';
 import { postBookingCard } from '../../chat/post-booking-card';
 import { getPartyId, type BookingChange } from './booking-change';
 
 interface BookingAlert {
-  title: string;
-  text: string;
+  title: PartyText;
+  text: PartyText;
   /** An alert about a deadline or money also goes by mail or SMS. */
   topic: 'deadline' | 'money' | 'update';
   /** The screen that the alert opens, when it is not the booking's. */
   path?: string;
+}
+
+interface BookingEvent extends BookingAlert {
+  /** The only party who sees the event. Unset when both do. */
+  audience?: BookingRole;
 }
 
 /** "Payment due by May 3, 9:00 AM EDT.", or an empty string when the booking has no deadline. */
@@ -34,18 +44,44 @@ export function describeDeadline(booking: BookingFacts): string {
   return `${deadline.label} ${time}.`;
 }
 
+function referToCounterpart(booking: LockedBooking, role: BookingRole): string {
+  return referToUser(getPartyId(booking, getOtherRole(role)));
+}
+
+/** `text` as the party in `role` reads it, with a reference in place of COUNTERPART. */
+export function addressText(booking: LockedBooking, role: BookingRole, text: PartyText): string {
+  return replaceCounterpart(getTextForRole(text, role), referToCounterpart(booking, role));
+}
+
+function addressAlert(
+  booking: LockedBooking,
+  role: BookingRole,
+  alert: BookingAlert,
+): EventWording {
+  return {
+    title: addressText(booking, role, alert.title),
+    text: addressText(booking, role, alert.text),
+  };
+}
+
+/** The alert names the listing, and the other party where its own wording does not. */
 export function alertParty(
   { context, transaction, booking }: BookingChange,
   role: BookingRole,
   key: string,
-  { title, text, topic, path = `/booking/${booking.id}` }: BookingAlert,
+  alert: BookingAlert,
 ): Promise<void> {
+  const { topic, path = `/booking/${booking.id}` } = alert;
+  const { title, text } = addressAlert(booking, role, alert);
+  const listing = referToListing(booking.listingId);
+  const counterpart = referToCounterpart(booking, role);
+  const isCounterpartNamed = title.includes(counterpart) || text.includes(counterpart);
   return notifyUser(context, transaction, {
     userId: getPartyId(booking, role),
     key: `booking:${booking.id}:${key}`,
     category: topic === 'money' ? 'money' : 'booking',
     title,
-    body: `${referToListing(booking.listingId)}: ${text}`,
+    body: isCounterpartNamed ? `${listing}: ${text}` : `${listing}, with ${counterpart}: ${text}`,
     path,
     hasDeadlineOrMoney: topic !== 'update',
   });
@@ -55,21 +91,27 @@ export function alertParty(
  * Adds `event` to the timeline and alerts each party in its audience except the actor.
  * An event that both parties see also becomes a card in their chat.
  */
-export async function recordEvent(
-  change: BookingChange,
-  event: NewBookingEvent & BookingAlert,
-): Promise<void> {
+export async function recordEvent(change: BookingChange, event: BookingEvent): Promise<void> {
   const { context, transaction, booking, actor, at } = change;
-  const { id } = await insertBookingEvent(transaction, booking.id, event, at);
+  const readers = event.audience ? [event.audience] : bookingRoles;
+  const wordings = readers.map((role) => [role, addressAlert(booking, role, event)] as const);
+  const { id } = await insertBookingEvent(
+    transaction,
+    booking.id,
+    Object.fromEntries(wordings),
+    at,
+  );
   if (!event.audience) {
     const isParty = actor === 'tenant' || actor === 'provider';
     await postBookingCard(context, transaction, {
       booking,
       actorId: isParty ? getPartyId(booking, actor) : null,
-      body: `${event.title}\n${event.text}`,
+      cardBodies: Object.fromEntries(
+        wordings.map(([role, { title, text }]) => [getPartyId(booking, role), `${title}\n${text}`]),
+      ),
     });
   }
-  for (const role of event.audience ? [event.audience] : bookingRoles) {
+  for (const role of readers) {
     if (role !== actor) await alertParty(change, role, `event:${id}`, event);
   }
 }
