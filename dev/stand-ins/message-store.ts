@@ -1,4 +1,5 @@
 import type { Queryable } from '../../server/src/database/queryable';
+import { PermanentDeliveryError } from '../../server/src/ports/permanent-delivery-error';
 import type { SmsSender } from '../../server/src/ports/sms-sender';
 
 export interface ReceivedMessage {
@@ -25,6 +26,13 @@ export function listMessages(database: Queryable, recipient?: string): Promise<R
   );
 }
 
+const UNREACHABLE_PHONE = '+15005550009';
+
 export function createLocalSmsSender(database: Queryable): SmsSender {
-  return { sendSms: (sms) => storeMessage(database, { ...sms, subject: null }) };
+  return {
+    async sendSms(sms) {
+      if (sms.to === UNREACHABLE_PHONE) throw new PermanentDeliveryError('Not a mobile number');
+      await storeMessage(database, { ...sms, subject: null });
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { PermanentDeliveryError } from '../../server/src/ports/permanent-delivery-error';
 import type { PushMessage, PushSender } from '../../server/src/ports/push-sender';
 
 interface PushSenderFixture {
@@ -7,6 +8,8 @@ interface PushSenderFixture {
   /** An instance that cannot reach the vendor. */
   disconnectedSender: PushSender;
   pushId: string;
+  /** The id of a device from which the app was removed. */
+  deadPushId: string;
   listDeliveredMessages(pushId: string): Promise<PushMessage[]>;
 }
 
@@ -25,8 +28,16 @@ export function describePushSender(name: string, fixture: PushSenderFixture) {
         .toContainEqual(message);
     });
 
-    test('rejects when the vendor does not accept the message', async () => {
-      await expect(fixture.disconnectedSender.sendPush(message)).rejects.toThrow();
+    test('rejects with a retryable error during an outage', async () => {
+      await expect(fixture.disconnectedSender.sendPush(message)).rejects.not.toBeInstanceOf(
+        PermanentDeliveryError,
+      );
+    });
+
+    test('rejects with PermanentDeliveryError for a dead pushId', async () => {
+      await expect(
+        fixture.sender.sendPush({ ...message, pushId: fixture.deadPushId }),
+      ).rejects.toBeInstanceOf(PermanentDeliveryError);
     });
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { PermanentDeliveryError } from '../../server/src/ports/permanent-delivery-error';
 import type { SmsSender } from '../../server/src/ports/sms-sender';
 
 interface SmsSenderFixture {
@@ -7,6 +8,8 @@ interface SmsSenderFixture {
   /** An instance that cannot reach the vendor. */
   disconnectedSender: SmsSender;
   phone: string;
+  /** A number that the vendor refuses for good, such as a landline. */
+  unreachablePhone: string;
   listDeliveredTexts(phone: string): Promise<string[]>;
 }
 
@@ -20,8 +23,16 @@ export function describeSmsSender(name: string, fixture: SmsSenderFixture) {
       await expect.poll(() => fixture.listDeliveredTexts(sms.to)).toContain(sms.text);
     });
 
-    test('rejects when the vendor does not accept the text', async () => {
-      await expect(fixture.disconnectedSender.sendSms(sms)).rejects.toThrow();
+    test('rejects with a retryable error during an outage', async () => {
+      await expect(fixture.disconnectedSender.sendSms(sms)).rejects.not.toBeInstanceOf(
+        PermanentDeliveryError,
+      );
+    });
+
+    test('rejects with PermanentDeliveryError for an unreachable number', async () => {
+      await expect(
+        fixture.sender.sendSms({ ...sms, to: fixture.unreachablePhone }),
+      ).rejects.toBeInstanceOf(PermanentDeliveryError);
     });
   });
 }

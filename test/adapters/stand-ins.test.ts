@@ -43,6 +43,7 @@ describeSmsSender('SMS stand-in', {
   sender: services.smsSender,
   disconnectedSender: stoppedStandIns.services.smsSender,
   phone: '+12025550142',
+  unreachablePhone: '+15005550009',
   listDeliveredTexts: async (phone) =>
     (await listMessages(database, phone)).map(({ text }) => text),
 });
@@ -51,5 +52,6 @@ describePushSender('push stand-in', {
   sender: services.pushSender,
   disconnectedSender: stoppedStandIns.services.pushSender,
   pushId: 'test-device',
+  deadPushId: 'uninstalled',
   listDeliveredMessages: (pushId) => listPushes(database, pushId),
 });

@@ -1,7 +1,24 @@
 import { createTransport } from 'nodemailer';
 import type { Mailer } from '../ports/mailer';
+import { PermanentDeliveryError } from '../ports/permanent-delivery-error';
 
 const SMTP_TIMEOUT_MS = 15_000;
+const AUTHENTICATION_REQUIRED = 530;
+
+interface SmtpError extends Error {
+  command?: string;
+  responseCode?: number;
+}
+
+/** A 5xx reply to the login or the sender means a wrong setting, so that mail waits for the fix. */
+function rethrowSmtpError(error: SmtpError): never {
+  const { command, responseCode = 0 } = error;
+  const isAboutThisMail = command === 'RCPT TO' || command === 'DATA';
+  if (isAboutThisMail && responseCode >= 500 && responseCode !== AUTHENTICATION_REQUIRED) {
+    throw new PermanentDeliveryError(`SMTP ${command} was refused with ${responseCode}`);
+  }
+  throw error;
+}
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
@@ -13,13 +30,15 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail({ to, subject, text, unsubscribeUrl }) {
-      await transport.sendMail({
-        from,
-        to: { name: '', address: to },
-        subject,
-        text,
-        list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
-      });
+      await transport
+        .sendMail({
+          from,
+          to: { name: '', address: to },
+          subject,
+          text,
+          list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
+        })
+        .catch(rethrowSmtpError);
     },
     close: () => transport.close(),
   };

@@ -12,6 +12,11 @@ export async function enqueueJob<Payload>(
   database: Queryable,
   jobType: JobType<Payload>,
   payload: Payload,
+  priority?: number,
 ): Promise<void> {
-  await database.execute('SELECT enqueue_job($1, $2)', [jobType.name, JSON.stringify(payload)]);
+  await database.execute('SELECT enqueue_job($1, $2, priority => $3)', [
+    jobType.name,
+    JSON.stringify(payload),
+    priority,
+  ]);
 }

@@ -1,7 +1,7 @@
 import { eraseLateMessages, eraseLateMessagesJob } from '../workflows/accounts/delete-account';
 import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
-import { sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
-import { sendPushJob } from '../workflows/alerts/pushes';
+import { deliverMail, deliverSms, sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
+import { deliverPush, sendPushJob } from '../workflows/alerts/pushes';
 import { sweepIdentityChecks } from '../workflows/bookings/identity/poll-identity-check';
 import { sweepBookings } from '../workflows/bookings/steps/sweep-bookings';
 import {
@@ -10,6 +10,7 @@ import {
   eraseUnattachedPhotos,
 } from '../workflows/media/erase-photos';
 import { flagReusedPhotos, flagReusedPhotosJob } from '../workflows/media/flag-reused-photos';
+import { purgeFailedJobs } from '../workflows/operations/purge-failed-jobs';
 import { purgeExpiredQuotaUsage } from '../workflows/operations/quotas';
 import { unlockAbandonedJobs } from '../workflows/operations/unlock-abandoned-jobs';
 import { notifyTakedown, notifyTakedownJob } from '../workflows/people/safety/notify-takedown';
@@ -21,9 +22,9 @@ import { sendSearchDigests } from '../workflows/search/saved-searches/send-searc
 import { defineJob, type Job, type Sweep } from './job';
 
 export const jobs: Job[] = [
-  defineJob(sendMailJob, (context, mail) => context.mailer.sendMail(mail)),
-  defineJob(sendSmsJob, async (context, sms) => context.smsSender?.sendSms(sms)),
-  defineJob(sendPushJob, async (context, push) => context.pushSender?.sendPush(push)),
+  defineJob(sendMailJob, deliverMail),
+  defineJob(sendSmsJob, deliverSms),
+  defineJob(sendPushJob, deliverPush),
   defineJob(notifyTakedownJob, notifyTakedown),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
   defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),
@@ -34,6 +35,7 @@ export const jobs: Job[] = [
 /** Run in this order. */
 export const sweeps: Sweep[] = [
   unlockAbandonedJobs,
+  purgeFailedJobs,
   purgeExpiredAuthRecords,
   purgeExpiredQuotaUsage,
   // Before the bookings, so that overdue payouts are not held for a check that has passed.

@@ -7,7 +7,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Rejects when the mail was not accepted; the job queue then retries. */
+  /** Rejects when the mail was not accepted. Any error but `PermanentDeliveryError` is retried. */
   sendMail(mail: Mail): Promise<void>;
   /** Releases open connections when the server stops. */
   close(): void;

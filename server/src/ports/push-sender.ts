@@ -5,6 +5,6 @@ export interface PushMessage {
 }
 
 export interface PushSender {
-  /** Rejects when the message was not accepted; the job queue then retries. */
+  /** Rejects when the message was not accepted. Any error but `PermanentDeliveryError` is retried. */
   sendPush(message: PushMessage): Promise<void>;
 }

@@ -5,6 +5,6 @@ export interface Sms {
 }
 
 export interface SmsSender {
-  /** Rejects when the message was not accepted; the job queue then retries. */
+  /** Rejects when the message was not accepted. Any error but `PermanentDeliveryError` is retried. */
   sendSms(sms: Sms): Promise<void>;
 }

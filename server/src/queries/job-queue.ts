@@ -21,3 +21,15 @@ export async function unlockJobsOlderThan(database: Queryable, seconds: number):
     [seconds],
   );
 }
+
+/** Returns the number of deleted jobs. */
+export function deleteFailedJobs(database: Queryable, minAgeHours: number): Promise<number> {
+  return database.execute(
+    `SELECT FROM graphile_worker.complete_jobs(ARRAY(
+       SELECT id FROM graphile_worker.jobs
+       WHERE attempts >= max_attempts AND locked_at IS NULL
+         AND run_at < now() - make_interval(hours => $1)
+     ))`,
+    [minAgeHours],
+  );
+}

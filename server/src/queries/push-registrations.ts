@@ -46,3 +46,13 @@ export async function insertPushJobs(
     [jobName, JSON.stringify(alerts)],
   );
 }
+
+export async function deletePushRegistration(database: Queryable, pushId: string): Promise<void> {
+  await database.execute(
+    `WITH deleted AS (DELETE FROM push_registrations WHERE push_id = $1 RETURNING session_id)
+     UPDATE users SET push_id = NULL
+     FROM deleted JOIN sessions ON sessions.id = deleted.session_id
+     WHERE users.id = sessions.user_id AND users.push_id = $1`,
+    [pushId],
+  );
+}

@@ -1,8 +1,10 @@
 import type { Context } from '../../context';
 import type { JobType } from '../../database/job-queue';
 import type { Queryable } from '../../database/queryable';
+import { PermanentDeliveryError } from '../../ports/permanent-delivery-error';
 import type { PushMessage } from '../../ports/push-sender';
 import {
+  deletePushRegistration,
   insertPushJobs,
   upsertPushRegistration,
   type AddressedAlert,
@@ -21,4 +23,13 @@ export async function queuePushes(
 
 export function registerPush(context: Context, registration: PushRegistration): Promise<void> {
   return upsertPushRegistration(context.database, registration);
+}
+
+export async function deliverPush(context: Context, message: PushMessage): Promise<void> {
+  try {
+    await context.pushSender?.sendPush(message);
+  } catch (error) {
+    if (!(error instanceof PermanentDeliveryError)) throw error;
+    await deletePushRegistration(context.database, message.pushId);
+  }
 }

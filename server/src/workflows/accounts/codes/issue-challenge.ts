@@ -94,7 +94,7 @@ async function createChallenge(
     createdAt,
   });
 
-  if (code) await queueContactMessage(transaction, contact, buildCodeMessage(purpose, code));
+  if (code) await queueContactMessage(transaction, contact, buildCodeMessage(purpose, code, now));
   else if (owner) await queueContactMessage(transaction, contact, existingAccountMessage);
   return { challengeId: id };
 }
