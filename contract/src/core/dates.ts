@@ -18,6 +18,10 @@ export const calendarDateSchema = z.iso
     abort: true,
   });
 
+/** Both ends are included. */
+export const dateRangeSchema = z.object({ from: calendarDateSchema, to: calendarDateSchema });
+export type DateRange = z.infer<typeof dateRangeSchema>;
+
 /** ISO 8601 in UTC. */
 export const instantSchema = z.iso.datetime();
 

@@ -34,6 +34,11 @@ export function computeCompatibility(quizA: Quiz, quizB: Quiz): number | null {
   return scoreDifferences(listDifferences(quizA, quizB));
 }
 
+/** The same score over all housemates who completed the quiz. */
+export function computeHousemateFit(quiz: Quiz, housemateQuizzes: Quiz[]): number | null {
+  return scoreDifferences(housemateQuizzes.flatMap((other) => listDifferences(quiz, other)));
+}
+
 /** All that one user may learn about another user's quiz. */
 export function compareQuizzes(quizA: Quiz, quizB: Quiz): QuizComparison {
   const differences = listDifferences(quizA, quizB);

@@ -1,5 +1,5 @@
 import { createPageSchema, defineEndpoint } from '../core';
-import { listingFiltersSchema, originSchema } from './filters';
+import { listingFiltersSchema, originSchema, peopleFiltersSchema } from './filters';
 import {
   deckCountSchema,
   deckQuerySchema,
@@ -14,7 +14,7 @@ export const deckEndpoints = {
   listDeck: defineEndpoint({
     method: 'get',
     path: '/listings',
-    summary: 'The deck: nearest first, or newest first without a city or an origin',
+    summary: 'The deck. By default nearest first, or newest first without a city or an origin',
     access: 'user',
     query: deckQuerySchema,
     response: createPageSchema(listingCardSchema),
@@ -38,8 +38,24 @@ export const deckEndpoints = {
   restorePassedListings: defineEndpoint({
     method: 'delete',
     path: '/deck/passes',
-    summary: 'Returns every listing that the caller passed to the deck',
+    summary: 'Returns the passed listings that match these filters to the deck',
     access: 'user',
+    query: listingFiltersSchema,
+  }),
+  countPassedPeople: defineEndpoint({
+    method: 'get',
+    path: '/deck/people/passes',
+    summary: 'How many of the people whom the caller passed match these filters',
+    access: 'user',
+    query: peopleFiltersSchema,
+    response: deckCountSchema,
+  }),
+  restorePassedPeople: defineEndpoint({
+    method: 'delete',
+    path: '/deck/people/passes',
+    summary: 'Returns the passed people who match these filters to People',
+    access: 'user',
+    query: peopleFiltersSchema,
   }),
   listSavedListings: defineEndpoint({
     method: 'get',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { calendarDateSchema, centsSchema } from '../core';
-import { listingLimits, positionSchema, roomTypeSchema, typedCitySchema } from '../listings';
+import { calendarDateSchema, centsSchema, createTextSchema, type CalendarDate } from '../core';
+import { amenitySchema, listingLimits, positionSchema, roomTypeSchema, typedCitySchema } from '../listings';
 
 const BOOLEANS_BY_TEXT: Record<string, boolean> = { true: true, false: false };
 
@@ -27,12 +27,32 @@ const spotsSchema = z
   .min(1, spotsMessage)
   .max(listingLimits.spotCount, spotsMessage);
 
+export const searchRadii = {
+  defaultMiles: 10,
+  maxMiles: 100,
+  /** What the app and the suggestions offer. */
+  choices: [1, 3, 5, 10, 25, 50, 100],
+};
+const radiusMessage = `radiusMiles must be a number from 1 to ${searchRadii.maxMiles}.`;
+const radiusSchema = z.number(radiusMessage).min(1, radiusMessage).max(searchRadii.maxMiles, radiusMessage);
+
+export const MAX_SEARCH_WORDS_LENGTH = 100;
+
+const amenitiesSchema = z
+  .array(amenitySchema, 'Send amenities as a list.')
+  .overwrite((amenities) => amenitySchema.options.filter((option) => amenities.includes(option)));
+
+const deckSortSchema = z.enum(['distance', 'price', 'newest'], 'sort must be distance, price or newest.');
+export type DeckSort = z.infer<typeof deckSortSchema>;
+export const deckSortFilter = defineFilter(deckSortSchema);
+
 const sharedFilters = {
-  city: defineFilter(typedCitySchema),
   from: defineFilter(calendarDateSchema),
   to: defineFilter(calendarDateSchema),
   /** Keeps people, or listings of providers, with a verified ID or a confirmed school email. */
   verifiedOnly: flagFilter,
+  /** Keeps people of the caller's stated gender, or listings that are only for it. */
+  sameGender: flagFilter,
 };
 
 const datesInOrderCheck = z.refine<{ from?: string; to?: string }>(
@@ -57,7 +77,15 @@ export const originSchema = z
   });
 export type Origin = z.infer<typeof originSchema>;
 
-export const listingFiltersSchema = originSchema
+const placeFiltersSchema = originSchema
+  .safeExtend({ city: defineFilter(typedCitySchema), radiusMiles: defineFilter(radiusSchema, Number) })
+  .refine(({ radiusMiles, city, lat }) => !radiusMiles || city || lat !== undefined, {
+    path: ['radiusMiles'],
+    error: 'radiusMiles needs a city, or lat and lng.',
+  });
+export type PlaceFilters = z.infer<typeof placeFiltersSchema>;
+
+export const listingFiltersSchema = placeFiltersSchema
   .safeExtend({
     ...sharedFilters,
     maxPrice: centsFilter,
@@ -66,15 +94,28 @@ export const listingFiltersSchema = originSchema
     furnished: flagFilter,
     utilitiesIncluded: flagFilter,
     petsAllowed: flagFilter,
+    /** In a query string, repeat the name or separate the values with commas. */
+    amenities: defineFilter(amenitiesSchema, (text) => text.split(',').map((name) => name.trim())),
+    /** Words that the title or the description must hold. */
+    q: defineFilter(createTextSchema({ maxLength: MAX_SEARCH_WORDS_LENGTH })),
   })
   .check(datesInOrderCheck);
 export type ListingFilters = z.infer<typeof listingFiltersSchema>;
 
-export const peopleFiltersSchema = z
-  .object({ ...sharedFilters, minBudget: centsFilter, maxBudget: centsFilter })
+export const peopleFiltersSchema = placeFiltersSchema
+  .safeExtend({ ...sharedFilters, minBudget: centsFilter, maxBudget: centsFilter })
   .check(datesInOrderCheck)
   .refine(({ minBudget = 0, maxBudget = Infinity }) => minBudget <= maxBudget, {
     path: ['maxBudget'],
     error: 'The highest budget cannot be below the lowest.',
   });
 export type PeopleFilters = z.infer<typeof peopleFiltersSchema>;
+
+/** `filters`, with a date range that has begun counted from `today`. */
+export function skipPastDays<Filters extends { from?: CalendarDate; to?: CalendarDate }>(
+  filters: Filters,
+  today: CalendarDate,
+): Filters {
+  const { from = today, to = today } = filters;
+  return from < today && today <= to ? { ...filters, from: today } : filters;
+}

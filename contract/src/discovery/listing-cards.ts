@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema, pageQuerySchema, userBadgesSchema } from '../core';
 import { listingSchema } from '../listings';
-import { listingFiltersSchema, originSchema } from './filters';
+import { deckSortFilter, listingFiltersSchema, originSchema } from './filters';
 
 export const listingCardSchema = listingSchema
   .pick({
@@ -26,7 +26,7 @@ export const listingCardSchema = listingSchema
   })
   .extend({
     providerBadges: userBadgesSchema,
-    /** The cover photo alone, at card size. */
+    /** At card size, the cover first. */
     photos: z.array(z.string()),
     /** Null without an origin, and for a listing that is placed only by its city. */
     distanceMiles: z.number().nullable(),
@@ -40,7 +40,7 @@ export const savedListingSchema = listingCardSchema.extend({
 });
 export type SavedListing = z.infer<typeof savedListingSchema>;
 
-export const deckQuerySchema = listingFiltersSchema.safeExtend(pageQuerySchema.shape);
+export const deckQuerySchema = listingFiltersSchema.safeExtend({ ...pageQuerySchema.shape, sort: deckSortFilter });
 export type DeckQuery = z.infer<typeof deckQuerySchema>;
 
 export const savedListingsQuerySchema = originSchema.safeExtend(pageQuerySchema.shape);

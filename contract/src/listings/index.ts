@@ -2,6 +2,7 @@ export * from './availability';
 export * from './endpoints';
 export * from './listing';
 export * from './listing-input';
+export * from './measure-miles';
 export * from './options';
 export * from './photos';
 export * from './places';

@@ -2,7 +2,6 @@ import { coreRefusals, limits } from '@semestay/contract/core';
 import express, { type Express, type Request } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../context';
-import { JsonText } from '../json-text';
 import { RefusalError } from '../refusal-error';
 import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
 import type { Caller, Route } from './route';
@@ -37,7 +36,6 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
       if (response.headersSent) return;
       response.setHeader('Cache-Control', 'no-store');
       if (record === undefined) response.status(204).end();
-      else if (record instanceof JsonText) response.type('json').send(record.text);
       else response.json(record);
     });
   }

@@ -9,7 +9,6 @@ import {
 } from '@semestay/contract/core';
 import type { Request, Response } from 'express';
 import type { Context } from '../context';
-import type { JsonText } from '../json-text';
 import { parseInput, RefusalError } from '../refusal-error';
 
 export interface Caller {
@@ -52,7 +51,7 @@ export function defineRoute<E extends Endpoint>(
   handleInput: (
     context: Context,
     input: RouteInput<E>,
-  ) => EndpointResponse<E> | Promise<EndpointResponse<E> | JsonText<EndpointResponse<E>>>,
+  ) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
 ): Route {
   return {
     endpoint,

@@ -1,81 +1,139 @@
-import type { ListingFilters } from '@semestay/contract/discovery';
+import type { DeckSort } from '@semestay/contract/discovery';
 import type { Queryable } from '../database/queryable';
-import type { CardViewer } from './listing-cards';
+import { CARD_COLUMNS, CARD_JOINS, type ListingCardRow } from './listing-cards';
+import {
+  declareRecord,
+  declareSearch,
+  IS_UNSWIPED,
+  MATCHES_INDEXED_FILTERS,
+  MATCHES_SEARCH,
+  type ListingSearch,
+} from './listing-search';
 
-/** Its JSON populates the SQL type listing_search. */
-export interface ListingSearch extends ListingFilters {
-  cityId?: number;
+/** The cell of each city that reaches into the area. Its distance sorts it after the city's other cells. */
+const CITY_CELLS = `
+  SELECT id, city_id, (earth_point <-> origin) + city_radius_miles AS distance FROM listing_cells
+  WHERE city_radius_miles IS NOT NULL AND (
+    city_id = search."cityId"
+    OR cube_enlarge(earth_point, city_radius_miles, 3) && cube_enlarge(origin, search."radiusMiles", 3)
+      AND (earth_point <-> origin) <= search."radiusMiles" + city_radius_miles
+  )`;
+
+/** Every cell of the area. Its parts come sorted from their indexes, so a page reads only the nearest. */
+const CELLS_NEAREST_FIRST = `
+  (SELECT id, city_id, earth_point <-> origin AS distance FROM listing_cells
+   WHERE city_radius_miles IS NULL AND city_id = search."cityId"
+   ORDER BY distance)
+  UNION ALL
+  (SELECT id, city_id, earth_point <-> origin AS distance FROM listing_cells
+   WHERE city_radius_miles IS NULL AND city_id <> coalesce(search."cityId", 0)
+     AND earth_point <@ cube_enlarge(origin, search."radiusMiles", 3)
+     AND (earth_point <-> origin) <= search."radiusMiles"
+   ORDER BY distance)
+  UNION ALL
+  (${CITY_CELLS} ORDER BY distance)
+  ORDER BY distance`;
+
+/** Where to look: one index probe, with `condition`, for each row of `cells`. */
+interface Scope {
+  cells: string;
+  condition: string;
 }
 
-export type DeckSortKey = [distance: number | null, sortKey: string];
+const BY_CELL: Scope = { cells: CELLS_NEAREST_FIRST, condition: 'listing.cell_id = cell.id' };
+const BY_CITY: Scope = { cells: CITY_CELLS, condition: 'listing.city_id = cell.city_id' };
+const EVERYWHERE: Scope = { cells: 'SELECT', condition: 'true' };
 
-export function selectDeckPage(
+/** The first sort key. Cards of equal rank come newest first. */
+const RANKS: Record<DeckSort, string> = {
+  distance: 'cell.distance',
+  price: 'listing.price_cents',
+  newest: '0',
+};
+
+function chooseScope(search: ListingSearch, sort?: DeckSort): Scope {
+  if (search.radiusMiles === undefined) return EVERYWHERE;
+  return sort === 'distance' ? BY_CELL : BY_CITY;
+}
+
+function buildDeckCondition(search: ListingSearch, scope: Scope): string {
+  const matches = search.q || search.amenities ? MATCHES_SEARCH : MATCHES_INDEXED_FILTERS;
+  return `${scope.condition} AND ${IS_UNSWIPED} AND ${matches}`;
+}
+
+export type DeckSortKey = [rank: number, publishedAt: string, id: string];
+
+export interface DeckRow extends ListingCardRow {
+  rank: number;
+  publishedAt: string;
+}
+
+const PAGE_TYPES = { rank: 'float8', publishedAt: 'timestamptz', id: 'uuid', rowLimit: 'integer' };
+const SEARCH_AND_PAGE = `${declareSearch('$1')}, ${declareRecord('page', '$2', PAGE_TYPES)}`;
+
+/** `sort` may be "distance" only for a search with an origin. */
+export function listDeckRows(
   database: Queryable,
-  { userId, now, coverUrlTemplate }: CardViewer,
   search: ListingSearch,
-  afterKey: DeckSortKey | undefined,
+  sort: DeckSort,
+  [rank, publishedAt, id]: DeckSortKey,
   rowLimit: number,
-): Promise<{ cardJson: string; sortKey: string; distance: number | null }[]> {
+): Promise<DeckRow[]> {
+  const scope = chooseScope(search, sort);
   return database.queryRows(
-    `SELECT card_json, sort_key, distance
-     FROM list_deck_page($1, json_populate_record(NULL::listing_search, $2), $3, $4, $5, $6, $7)`,
-    [userId, search, now, coverUrlTemplate, afterKey?.[0], afterKey?.[1], rowLimit],
+    `SELECT ${CARD_COLUMNS}, result.rank, result.published_at
+     FROM ${SEARCH_AND_PAGE}, LATERAL (
+       SELECT candidate.id, candidate.rank, candidate.published_at
+       FROM (${scope.cells}) cell, LATERAL (
+         SELECT listing.id, ${RANKS[sort]} AS rank, listing.published_at
+         FROM listings listing
+         WHERE (page.rank, listing.published_at, listing.id) < (${RANKS[sort]}, page."publishedAt", page.id)
+           AND ${buildDeckCondition(search, scope)}
+         ORDER BY rank, listing.published_at DESC, listing.id DESC
+         LIMIT page."rowLimit"
+       ) candidate
+       ORDER BY ${sort === 'distance' ? RANKS.distance : 'candidate.rank'},
+         candidate.published_at DESC, candidate.id DESC
+       LIMIT page."rowLimit"
+     ) result
+     JOIN listings listing ON listing.id = result.id ${CARD_JOINS}
+     ORDER BY result.rank, result.published_at DESC, result.id DESC`,
+    [search, { rank, publishedAt, id, rowLimit }],
   );
 }
 
-export async function countDeckCards(
+/** The size of the deck, counted no further than `maxCount`. */
+export async function countDeckRows(
   database: Queryable,
-  { userId, now }: CardViewer,
   search: ListingSearch,
   maxCount: number,
 ): Promise<number> {
-  const row = await database.queryRow<{ cardCount: number }>(
-    `SELECT count_deck_cards($1, json_populate_record(NULL::listing_search, $2), $3, $4)
-       AS card_count`,
-    [userId, search, now, maxCount],
+  const scope = chooseScope(search);
+  const { count } = await database.queryRow<{ count: number }>(
+    `SELECT count(*) FROM ${SEARCH_AND_PAGE}, LATERAL (
+       SELECT FROM (${scope.cells}) cell, LATERAL (
+         SELECT FROM listings listing WHERE ${buildDeckCondition(search, scope)} LIMIT page."rowLimit"
+       ) candidate
+       LIMIT page."rowLimit"
+     ) result`,
+    [search, { rowLimit: maxCount }],
   );
-  return row.cardCount;
+  return count;
 }
 
-export interface SuggestionCounts {
-  /** For each group, its first search whose deck is not empty, or null. */
-  firstHits: ({ searchIndex: number; cardCount: number } | null)[];
-  passedCount: number;
-}
-
-/** Counts the deck of each group's searches until one has cards, and the passed cards of `search`. */
-export function countSuggestions(
+/** The listings that the viewer passed and that `search` would otherwise show. */
+export async function listPassedListingIds(
   database: Queryable,
-  { userId, now }: CardViewer,
   search: ListingSearch,
-  searchGroups: ListingSearch[][],
-  maxCount: number,
-): Promise<SuggestionCounts> {
-  return database.queryRow(
-    `SELECT
-       to_json(ARRAY(
-         SELECT (
-           SELECT json_build_object('searchIndex', ordinality - 1, 'cardCount', card_count)
-           FROM json_array_elements(search_group) WITH ORDINALITY wider_search,
-             count_deck_cards(
-               $1, json_populate_record(NULL::listing_search, wider_search.value), $3, $4
-             ) card_count
-           WHERE card_count > 0
-           ORDER BY ordinality
-           LIMIT 1
-         )
-         FROM json_array_elements($5) search_group
-       )) AS first_hits,
-       (
-         SELECT count(*) FROM (
-           SELECT FROM swipes
-           WHERE user_id = $1 AND target_type = 'listing' AND direction = 'pass' AND EXISTS (
-             SELECT FROM list_matching_cards($1, search, $3) WHERE listing_id = target_id OFFSET 0
-           )
-           LIMIT $4
-         ) counted
-       ) AS passed_count
-     FROM json_populate_record(NULL::listing_search, $2) search`,
-    [userId, search, now, maxCount, JSON.stringify(searchGroups)],
+  rowLimit?: number,
+): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(
+    `SELECT result.id FROM ${SEARCH_AND_PAGE}, LATERAL (
+       SELECT listing.id FROM swipes JOIN listings listing ON listing.id = target_id
+       WHERE user_id = viewer.id AND direction = 'pass' AND ${MATCHES_SEARCH}
+       LIMIT page."rowLimit"
+     ) result`,
+    [search, { rowLimit }],
   );
+  return rows.map(({ id }) => id);
 }

@@ -1,24 +1,68 @@
-import type { ListingStatus } from '@semestay/contract/listings';
+import type { Quiz } from '@semestay/contract/accounts';
+import type { DateRange } from '@semestay/contract/core';
+import type { ListingCard } from '@semestay/contract/discovery';
+import type { Listing, ListingStatus } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
-/** What the SQL function render_listing_card needs to know about a request. */
-export interface CardViewer {
-  userId: string;
-  now: Date;
-  /** The JSON of a cover photo's URL, with `{id}` in place of the photo's id. */
-  coverUrlTemplate: string;
+export interface HousemateQuizzes {
+  viewerQuiz: Quiz;
+  housemateQuizzes: Quiz[];
 }
 
-/** Returns undefined for a listing that is hidden from the viewer. */
-export function selectVisibleListing(
+/** The columns of HousemateQuizzes. `listing` and `viewerId` are SQL expressions. */
+export function buildQuizColumns(listing: string, viewerId: string): string {
+  return `
+    (SELECT to_json(quiz) FROM users WHERE id = ${viewerId}) AS viewer_quiz,
+    to_json(ARRAY(
+      SELECT quiz FROM users
+      WHERE id <> ${viewerId} AND id = ANY (ARRAY(
+        SELECT ${listing}.provider_id WHERE ${listing}.provider_lives_here
+        UNION ALL
+        SELECT tenant_id FROM bookings WHERE listing_id = ${listing}.id AND bookings.spots_filled > 0
+      ))
+    )) AS housemate_quizzes`;
+}
+
+export interface ListingCardRow
+  extends Omit<ListingCard, 'photos' | 'distanceMiles' | 'housemateFit'>, HousemateQuizzes {
+  photoIds: string[];
+  freeDates: DateRange[];
+  positionSource: Listing['positionSource'];
+  coarseLat: number;
+  coarseLng: number;
+}
+
+/** The columns of ListingCardRow, from `viewer`, `listing` and CARD_JOINS. */
+export const CARD_COLUMNS = `
+  listing.id, listing.provider_id, listing.status, listing.title, listing.room_type,
+  listing.price_cents, listing.deposit_cents, listing.available_from, listing.available_to,
+  listing.free_dates, listing.spots_total, listing.spots_filled,
+  listing.spots_total - listing.spots_filled - listing.spots_reserved AS spots_open,
+  listing.furnished, listing.utilities_included, listing.pets_allowed,
+  to_json(listing.photo_ids) AS photo_ids, listing.cover_placeholder,
+  listing.position_source, listing.coarse_lat, listing.coarse_lng,
+  city.label AS city, city.country_code, user_summary(provider) -> 'badges' AS provider_badges,
+  ${buildQuizColumns('listing', 'viewer.id')}`;
+
+export const CARD_JOINS = `
+  JOIN users provider ON provider.id = listing.provider_id
+  JOIN cities city ON city.id = listing.city_id`;
+
+/** Whether `viewer` may see the card of `listing`, which may also be filled or archived. */
+export const IS_CARD_VISIBLE = `
+  listing.status <> 'draft' AND listing.taken_down_at IS NULL
+  AND provider.suspended_at IS NULL AND provider.deleted_at IS NULL
+  AND provider.id <> ALL (ARRAY(SELECT other_user_id FROM blocked_pairs WHERE user_id = viewer.id))`;
+
+export function findVisibleListing(
   database: Queryable,
   viewerId: string,
   listingId: string,
 ): Promise<{ providerId: string; status: ListingStatus; priceCents: number } | undefined> {
   return database.queryOptionalRow(
-    `SELECT provider_id, status, price_cents FROM listing_cards
-     WHERE listing_id = $2
-       AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)`,
+    `SELECT listing.provider_id, listing.status, listing.price_cents
+     FROM users viewer, listings listing JOIN users provider ON provider.id = listing.provider_id
+     WHERE viewer.id = $1 AND listing.id = $2 AND ${IS_CARD_VISIBLE}`,
     [viewerId, listingId],
   );
 }

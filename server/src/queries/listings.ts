@@ -8,6 +8,7 @@ import type {
 } from '@semestay/contract/listings';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
+import { buildQuizColumns, type HousemateQuizzes } from './listing-cards';
 import type { UserSummaryRow } from './user-summary-row';
 
 export interface ListingPosition {
@@ -57,12 +58,11 @@ export interface ListingRow extends ListingValues {
 }
 
 /** How the reader of a listing is related to it. */
-export interface ListingViewer {
+export interface ListingViewer extends HousemateQuizzes {
   liveBookingId: string | null;
   hasSignedLiveBooking: boolean;
   hasStayed: boolean;
   isBlocked: boolean;
-  housemateFit: number | null;
 }
 
 export interface OwnListingRow extends ListingRow {
@@ -100,7 +100,7 @@ export function findListingForViewer(
   return database.queryOptionalRow(
     `SELECT ${LISTING_COLUMNS}, live_booking_id, has_signed_live_booking, has_stayed,
             user_summary(users, $1) AS provider,
-            CASE WHEN provider_id <> $1 THEN get_housemate_fit($2, $1) END AS housemate_fit,
+            ${buildQuizColumns('listings', '$1')},
             EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
               AS is_blocked
      FROM ${LISTING_TABLES}

@@ -1,9 +1,14 @@
 import type { ListingCard, SearchDigestSettings } from '@semestay/contract/discovery';
 import type { Transaction } from '../database/database';
 import type { Queryable } from '../database/queryable';
+import { declareSearch, MATCHES_SEARCH, type ListingSearch } from './listing-search';
 
 const MAX_LISTINGS_PER_DIGEST = 20;
-const LISTING_JSON = `concat('{', json_members, '}')::json`;
+
+const ANNOUNCED_COLUMNS = `
+  listing.id, listing.title, city.label AS city, city.country_code, listing.price_cents,
+  listing.available_from, listing.available_to`;
+const ANNOUNCED_TABLES = 'listings listing JOIN cities city ON city.id = listing.city_id';
 
 export type AnnouncedListing = Pick<
   ListingCard,
@@ -15,19 +20,31 @@ export interface DueDigest {
   /** Null for an account that has no email address or is suspended. */
   email: string | null;
   unsubscribeToken: string;
-  /** The unsent matches that the user may still see, newest first. */
-  listings: AnnouncedListing[];
+  listingIds: string[];
 }
 
-export async function selectAnnouncedListing(
+export function findAnnouncedListing(
   database: Queryable,
   listingId: string,
 ): Promise<AnnouncedListing | undefined> {
-  const row = await database.queryOptionalRow<{ listing: AnnouncedListing }>(
-    `SELECT ${LISTING_JSON} AS listing FROM listing_cards WHERE listing_id = $1`,
+  return database.queryOptionalRow(
+    `SELECT ${ANNOUNCED_COLUMNS} FROM ${ANNOUNCED_TABLES} WHERE listing.id = $1`,
     [listingId],
   );
-  return row?.listing;
+}
+
+/** Those of `listingIds` that `search` finds, in the same order. */
+export function listAnnouncedListings(
+  database: Queryable,
+  search: ListingSearch,
+  listingIds: string[],
+): Promise<AnnouncedListing[]> {
+  return database.queryRows(
+    `SELECT ${ANNOUNCED_COLUMNS} FROM ${declareSearch('$1')}, ${ANNOUNCED_TABLES}
+     WHERE listing.id = ANY ($2) AND ${MATCHES_SEARCH}
+     ORDER BY array_position($2, listing.id)`,
+    [search, listingIds],
+  );
 }
 
 /** Creates the user's row if it is missing, and locks it until `transaction` ends. */
@@ -88,28 +105,23 @@ export async function addListingToDigests(
 /** Locks digests that have matches and were last sent by `sentBefore`, and takes their matches. */
 export function claimDueDigests(
   transaction: Transaction,
-  now: Date,
   sentBefore: Date,
   rowLimit: number,
 ): Promise<DueDigest[]> {
   return transaction.queryRows(
     `WITH due AS (
        SELECT user_id, unsent_listing_ids FROM search_digests
-       WHERE unsent_listing_ids <> '{}' AND last_sent_at <= $2
+       WHERE unsent_listing_ids <> '{}' AND last_sent_at <= $1
        ORDER BY last_sent_at
-       LIMIT $3
+       LIMIT $2
        FOR UPDATE SKIP LOCKED
      )
      UPDATE search_digests digest SET unsent_listing_ids = '{}'
      FROM due WHERE digest.user_id = due.user_id
      RETURNING digest.user_id, digest.unsubscribe_token,
        (SELECT email FROM users WHERE id = due.user_id AND suspended_at IS NULL) AS email,
-       to_json(ARRAY(
-         SELECT ${LISTING_JSON} FROM list_matching_cards(due.user_id, NULL, $1)
-         WHERE listing_id = ANY (due.unsent_listing_ids)
-         ORDER BY sort_key DESC
-       )) AS listings`,
-    [now, sentBefore, rowLimit],
+       due.unsent_listing_ids AS listing_ids`,
+    [sentBefore, rowLimit],
   );
 }
 

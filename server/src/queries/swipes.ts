@@ -58,15 +58,15 @@ export async function retractSwipe(
   );
 }
 
-export async function retractListingPasses(database: Queryable, userId: string): Promise<void> {
+export async function retractPasses(database: Queryable, userId: string, targetIds: string[]): Promise<void> {
   await database.execute(
     `WITH retracted AS (
        DELETE FROM swipes
-       WHERE user_id = $1 AND target_type = 'listing' AND direction = 'pass'
+       WHERE user_id = $1 AND target_id = ANY ($2) AND direction = 'pass'
        RETURNING ${STORED_COLUMNS}
      )
      INSERT INTO retracted_swipes (${STORED_COLUMNS}) TABLE retracted`,
-    [userId],
+    [userId, targetIds],
   );
 }
 

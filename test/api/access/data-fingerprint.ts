@@ -7,7 +7,6 @@ const IGNORED_TABLES = [
   'cities',
   'city_names',
   'zip_codes',
-  'quiz_neighborhoods',
   'rate_limits',
   'challenges',
 ];

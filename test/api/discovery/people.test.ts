@@ -71,7 +71,10 @@ test.each([
 describe('filters', () => {
   test.each([
     [{ city: 'ann arbor' }, true],
-    [{ city: 'Austin, TX' }, false],
+    [{ city: 'Ypsilanti, MI' }, true],
+    [{ city: 'Ypsilanti, MI', radiusMiles: 3 }, false],
+    [{ city: 'Detroit, MI' }, false],
+    [{ city: 'Detroit, MI', radiusMiles: 50 }, true],
     [{ from: '2027-08-31', to: '2027-12-31' }, true],
     [{ from: '2027-09-01' }, false],
     [{ to: '2027-04-30' }, false],

@@ -92,6 +92,25 @@ test('restoring passes returns passed listings to the deck, and no liked one', a
   expect(await listDeckIds(seeker)).toEqual(deckIds);
 });
 
+test('restoring passes leaves those that the filters do not match', async () => {
+  const farListing = await createListing(provider, { city: 'Austin, TX' });
+  for (const target of [listing, farListing]) await swipeListing(seeker, target, 'pass');
+  await seeker.delete('/deck/passes?city=Ann Arbor');
+  const deckIds = await listDeckIds(seeker);
+  expect([listing, farListing].map(({ id }) => deckIds.includes(id))).toEqual([true, false]);
+});
+
+test('restoring passed people takes back those that it counted', async () => {
+  for (const roommateCity of ['Ann Arbor, MI', 'Austin, TX', 'Austin, TX']) {
+    const person = await createUser(server, { lookingForRoommates: true });
+    await person.patch('/me', { roommateCity });
+    await swipePerson(seeker, person, 'pass');
+  }
+  expect(await seeker.get('/deck/people/passes?city=Ann Arbor')).toMatchObject({ count: 1 });
+  await seeker.delete('/deck/people/passes?city=Ann Arbor');
+  expect(await seeker.get('/deck/people/passes')).toMatchObject({ count: 2 });
+});
+
 describe('Saved', () => {
   beforeEach(async () => {
     await swipeListing(seeker, listing);

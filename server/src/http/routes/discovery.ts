@@ -4,6 +4,7 @@ import { getPublicProfile } from '../../workflows/people/public-profiles';
 import { countDeck, listDeck } from '../../workflows/search/deck';
 import { getDeckSuggestions } from '../../workflows/search/get-deck-suggestions';
 import { listPeople } from '../../workflows/search/list-people';
+import { countPassedPeople, restorePassedListings, restorePassedPeople } from '../../workflows/search/passes';
 import { getSavedListing, listSavedListings } from '../../workflows/search/read-saved-listings';
 import {
   getDigestSettings,
@@ -18,7 +19,6 @@ import {
 import {
   getLikeStatus,
   recordSwipe,
-  restorePassedListings,
   undoSwipe,
 } from '../../workflows/search/swipes';
 import { sendPage } from '../pages/layout';
@@ -33,8 +33,8 @@ export const discoveryRoutes: Route[] = [
   defineRoute(endpoints.getDeckSuggestions, (context, { userId, query }) =>
     getDeckSuggestions(context, userId, query),
   ),
-  defineRoute(endpoints.restorePassedListings, (context, { userId }) =>
-    restorePassedListings(context, userId),
+  defineRoute(endpoints.restorePassedListings, (context, { userId, query }) =>
+    restorePassedListings(context, userId, query),
   ),
   defineRoute(endpoints.listSavedListings, (context, { userId, query }) =>
     listSavedListings(context, userId, query),
@@ -45,6 +45,12 @@ export const discoveryRoutes: Route[] = [
 
   defineRoute(endpoints.listPeople, (context, { userId, query }) =>
     listPeople(context, userId, query),
+  ),
+  defineRoute(endpoints.countPassedPeople, (context, { userId, query }) =>
+    countPassedPeople(context, userId, query),
+  ),
+  defineRoute(endpoints.restorePassedPeople, (context, { userId, query }) =>
+    restorePassedPeople(context, userId, query),
   ),
   defineRoute(endpoints.getPublicProfile, (context, { userId, params }) =>
     getPublicProfile(context, userId, params.id),

@@ -1,4 +1,5 @@
 import { coreRefusals } from '@semestay/contract/core';
+import { computeHousemateFit } from '@semestay/contract/discovery';
 import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
@@ -33,10 +34,11 @@ export async function getListing(
   listingId: string,
 ): Promise<Listing> {
   const row = await getVisibleListingRow(context.database, userId, listingId);
+  const isOwn = row.provider.id === userId;
   return toListing(context, row, {
-    maySeeAddress: row.provider.id === userId || row.hasSignedLiveBooking,
+    maySeeAddress: isOwn || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
-    housemateFit: row.isBlocked ? null : row.housemateFit,
+    housemateFit: row.isBlocked ? null : isOwn ? null : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
   });
 }
 

@@ -2,22 +2,27 @@ import {
   compareQuizzes,
   type PersonCard,
   type PublicProfile,
-  type QuizComparison,
 } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
-import { extendJsonObject, JsonText } from '../../json-text';
-import { selectVisiblePerson, type PersonRow } from '../../queries/people';
+import { findVisiblePerson, type PersonRow } from '../../queries/people';
 import { requireFound } from '../../refusal-error';
 import { buildPublicPhotoUrl } from '../media/photo-urls';
 
-type StoredCard = Omit<PersonCard, 'photoUrl' | keyof QuizComparison>;
-
-/** Completes a stored card for one viewer. The raw quiz answers in `row` go no further. */
-export function serializePersonCard(context: Context, row: PersonRow): JsonText<PersonCard> {
-  return extendJsonObject(new JsonText<StoredCard>(row.cardJson), {
+/** The quiz answers in `row` go no further. */
+export function toPersonCard(context: Context, row: PersonRow): PersonCard {
+  return {
+    id: row.id,
+    name: row.name,
     photoUrl: row.photoId && buildPublicPhotoUrl(context, row.photoId),
+    badges: row.badges,
+    school: row.school,
+    bio: row.bio,
+    roommateCity: row.roommateCity,
+    roommateFrom: row.roommateFrom,
+    roommateTo: row.roommateTo,
+    roommateBudgetCents: row.roommateBudgetCents,
     ...compareQuizzes(row.viewerQuiz, row.quiz),
-  });
+  };
 }
 
 const HIDDEN_PREFERENCES = {
@@ -32,10 +37,10 @@ export async function getPublicProfile(
   viewerId: string,
   personId: string,
 ): Promise<PublicProfile> {
-  const row = requireFound(await selectVisiblePerson(context.database, viewerId, personId));
+  const row = requireFound(await findVisiblePerson(context.database, viewerId, personId));
   const { lookingForRoommates, matchThreadId } = row;
   return {
-    ...(JSON.parse(serializePersonCard(context, row).text) as PersonCard),
+    ...toPersonCard(context, row),
     ...(!lookingForRoommates && HIDDEN_PREFERENCES),
     lookingForRoommates,
     matchThreadId,

@@ -1,4 +1,4 @@
-import { idSchema, type Page } from '@semestay/contract/core';
+import type { Page } from '@semestay/contract/core';
 import {
   MAX_DECK_COUNT,
   type DeckCount,
@@ -8,32 +8,37 @@ import {
 } from '@semestay/contract/discovery';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { buildPage, decodeCursor } from '../../database/paging';
-import { JsonText, serializePage } from '../../json-text';
-import { countDeckCards, selectDeckPage } from '../../queries/deck';
-import { createCardViewer, resolveListingSearch } from './resolve-listing-search';
+import {
+  buildPage,
+  decodeCursor,
+  MAX_TIME_AND_ID_KEY,
+  timeAndIdKeySchema,
+} from '../../database/paging';
+import { countDeckRows, listDeckRows, type DeckSortKey } from '../../queries/deck';
+import { resolveListingSearch } from './resolve-listing-search';
+import { toListingCard } from './to-listing-card';
 
-const sortKeySchema = z.tuple([z.number().nullable(), idSchema]);
+const sortKeySchema = z.tuple([z.number(), ...timeAndIdKeySchema.def.items]);
+const FIRST_SORT_KEY: DeckSortKey = [0, ...MAX_TIME_AND_ID_KEY];
 
 export async function listDeck(
   context: Context,
   userId: string,
-  { cursor, limit, ...filters }: DeckQuery,
-): Promise<JsonText<Page<ListingCard>>> {
-  const rows = await selectDeckPage(
+  { cursor, limit, sort = 'distance', ...filters }: DeckQuery,
+): Promise<Page<ListingCard>> {
+  const search = await resolveListingSearch(context, userId, filters);
+  const rows = await listDeckRows(
     context.database,
-    createCardViewer(context, userId),
-    await resolveListingSearch(context, filters),
-    decodeCursor(cursor, sortKeySchema),
+    search,
+    sort === 'distance' && search.lat === undefined ? 'newest' : sort,
+    decodeCursor(cursor, sortKeySchema) ?? FIRST_SORT_KEY,
     limit + 1,
   );
-  return serializePage(
-    buildPage(
-      rows,
-      limit,
-      (row) => [row.distance, row.sortKey],
-      (row) => new JsonText<ListingCard>(row.cardJson),
-    ),
+  return buildPage(
+    rows,
+    limit,
+    (row) => [row.rank, row.publishedAt, row.id],
+    (row) => toListingCard(context, row, search),
   );
 }
 
@@ -49,7 +54,6 @@ export async function countDeck(
   userId: string,
   filters: ListingFilters,
 ): Promise<DeckCount> {
-  const viewer = createCardViewer(context, userId);
-  const search = await resolveListingSearch(context, filters);
-  return toDeckCount(await countDeckCards(context.database, viewer, search, COUNT_LIMIT));
+  const search = await resolveListingSearch(context, userId, filters);
+  return toDeckCount(await countDeckRows(context.database, search, COUNT_LIMIT));
 }

@@ -1,6 +1,6 @@
 import { meetsMinimumStay } from '@semestay/contract/bookings';
 import { addCalendarDays, formatMoney, limits } from '@semestay/contract/core';
-import type { ListingFilters } from '@semestay/contract/discovery';
+import { searchRadii, type ListingFilters } from '@semestay/contract/discovery';
 
 export interface FilterWidening {
   /** Completes "6 more …". */
@@ -16,13 +16,23 @@ const DATE_SHIFTS = [
 ];
 
 const REMOVABLE_FILTERS: [keyof ListingFilters, string][] = [
+  ['q', 'without those words'],
+  ['amenities', 'with other amenities'],
   ['roomType', 'with any room type'],
   ['minSpots', 'with fewer open spots'],
   ['furnished', 'unfurnished'],
   ['utilitiesIncluded', 'with utilities extra'],
   ['petsAllowed', 'without pets'],
   ['verifiedOnly', 'from unverified providers'],
+  ['sameGender', 'open to any gender'],
 ];
+
+function listRadiusWidenings({ city, radiusMiles }: ListingFilters): FilterWidening[] {
+  const currentMiles = radiusMiles ?? (city ? searchRadii.defaultMiles : searchRadii.maxMiles);
+  return searchRadii.choices
+    .filter((miles) => miles > currentMiles)
+    .map((miles) => ({ description: `within ${miles} miles`, changes: { radiusMiles: miles } }));
+}
 
 function listPriceWidenings({ maxPrice }: ListingFilters): FilterWidening[] {
   if (maxPrice === undefined) return [];
@@ -58,5 +68,11 @@ export function listWideningGroups(filters: ListingFilters): FilterWidening[][] 
   const removals = REMOVABLE_FILTERS.filter(([name]) => filters[name]).map(
     ([name, description]) => [{ description, changes: { [name]: undefined } }],
   );
-  return [listPriceWidenings(filters), ...listDateWideningGroups(filters), ...removals];
+  return [listRadiusWidenings(filters), listPriceWidenings(filters), ...listDateWideningGroups(filters), ...removals];
+}
+
+export function listPlaceRemovals({ city, lat }: ListingFilters): FilterWidening[] {
+  if (!city && lat === undefined) return [];
+  const changes = { city: undefined, lat: undefined, lng: undefined, radiusMiles: undefined };
+  return [{ description: 'in other cities', changes }];
 }

@@ -1,42 +1,32 @@
 import type { DeckSuggestions, ListingFilters } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
-import { countSuggestions } from '../../queries/deck';
-import { COUNT_LIMIT, countDeck, toDeckCount } from './deck';
-import { listWideningGroups } from './filter-widenings';
-import { createCardViewer, resolveListingSearch } from './resolve-listing-search';
+import { countDeck } from './deck';
+import { listPlaceRemovals, listWideningGroups, type FilterWidening } from './filter-widenings';
+import { countPassedListings } from './passes';
 
 export async function getDeckSuggestions(
   context: Context,
   userId: string,
   filters: ListingFilters,
 ): Promise<DeckSuggestions> {
-  const search = await resolveListingSearch(context, filters);
-  const groups = listWideningGroups(filters);
-  const { firstHits, passedCount } = await countSuggestions(
-    context.database,
-    createCardViewer(context, userId),
-    search,
-    groups.map((group) => group.map(({ changes }) => ({ ...search, ...changes }))),
-    COUNT_LIMIT,
-  );
+  const current = await countDeck(context, userId, filters);
+  const widenings: DeckSuggestions['widenings'] = [];
 
-  const widenings = firstHits.flatMap((hit, groupIndex) => {
-    const widening = hit && groups[groupIndex]?.[hit.searchIndex];
-    if (!widening) return [];
-    return {
-      ...toDeckCount(hit.cardCount),
-      description: widening.description,
-      filters: { ...filters, ...widening.changes },
-    };
-  });
-
-  // Leaving the city is offered only when nothing in it would help.
-  if (widenings.length === 0 && filters.city) {
-    const anyCityFilters = { ...filters, city: undefined };
-    const deckCount = await countDeck(context, userId, anyCityFilters);
-    if (deckCount.count > 0) {
-      widenings.push({ ...deckCount, description: 'in other cities', filters: anyCityFilters });
+  async function addFirstGain(group: FilterWidening[]): Promise<void> {
+    for (const { description, changes } of group) {
+      const widerFilters = { ...filters, ...changes };
+      const deckCount = await countDeck(context, userId, widerFilters);
+      if (deckCount.count > current.count) {
+        widenings.push({ ...deckCount, description, filters: widerFilters });
+        return;
+      }
     }
   }
-  return { widenings, passed: toDeckCount(passedCount) };
+
+  if (!current.isCapped) {
+    for (const group of listWideningGroups(filters)) await addFirstGain(group);
+    // Leaving the area is offered only when nothing in or near it would help.
+    if (widenings.length === 0) await addFirstGain(listPlaceRemovals(filters));
+  }
+  return { widenings, passed: await countPassedListings(context, userId, filters) };
 }

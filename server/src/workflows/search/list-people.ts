@@ -1,35 +1,59 @@
 import { idSchema, type Page } from '@semestay/contract/core';
-import type { PeopleQuery, PersonCard } from '@semestay/contract/discovery';
+import {
+  skipPastDays,
+  type PeopleFilters,
+  type PeopleQuery,
+  type PersonCard,
+} from '@semestay/contract/discovery';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { buildPage, decodeCursor } from '../../database/paging';
-import { serializePage, type JsonText } from '../../json-text';
-import { selectPeoplePage, type PeopleSortKey } from '../../queries/people';
-import { serializePersonCard } from '../people/public-profiles';
-import { resolveCity } from '../places/resolve-city';
+import { listScoredPeople, listUnscoredPeople, type PeopleSearch } from '../../queries/people';
+import { toPersonCard } from '../people/public-profiles';
+import { getSearchToday } from './resolve-listing-search';
+import { buildSearchArea, resolveSearchedCity } from './search-area';
 
-const sortKeySchema = z.tuple([z.int32(), idSchema]);
-const MIN_SORT_KEY: PeopleSortKey = [0, '00000000-0000-0000-0000-000000000000'];
+const sortKeySchema = z.tuple([z.int32().nullable(), idSchema]);
+const MIN_ID = '00000000-0000-0000-0000-000000000000';
 
+export async function resolvePeopleSearch(
+  context: Context,
+  viewerId: string,
+  filters: PeopleFilters,
+): Promise<PeopleSearch> {
+  const city = await resolveSearchedCity(context, filters);
+  return {
+    ...skipPastDays(filters, getSearchToday(context.clock.now(), city)),
+    ...buildSearchArea(filters, city),
+    // A person names a whole city, which every radius around a place in that city reaches.
+    cityId: city?.id,
+    viewerId,
+  };
+}
+
+/** Best score first, and then the people without a score. */
 export async function listPeople(
   context: Context,
   userId: string,
   { cursor, limit, ...filters }: PeopleQuery,
-): Promise<JsonText<Page<PersonCard>>> {
-  const city = filters.city ? await resolveCity(context.database, filters.city) : undefined;
-  const rows = await selectPeoplePage(
-    context.database,
-    userId,
-    { ...filters, cityId: city?.id },
-    decodeCursor(cursor, sortKeySchema) ?? MIN_SORT_KEY,
-    limit + 1,
-  );
-  return serializePage(
-    buildPage(
-      rows,
-      limit,
-      (row) => [row.distance, row.personId],
-      (row) => serializePersonCard(context, row),
-    ),
+): Promise<Page<PersonCard>> {
+  const { database } = context;
+  const search = await resolvePeopleSearch(context, userId, filters);
+  const [quizDistance, id] = decodeCursor(cursor, sortKeySchema) ?? [0, MIN_ID];
+  const rowLimit = limit + 1;
+
+  const isAfterScored = quizDistance === null;
+  const rows = isAfterScored
+    ? []
+    : await listScoredPeople(database, search, { quizDistance, id }, rowLimit);
+  if (rows.length < rowLimit) {
+    const afterId = isAfterScored ? id : MIN_ID;
+    rows.push(...(await listUnscoredPeople(database, search, afterId, rowLimit - rows.length)));
+  }
+  return buildPage(
+    rows,
+    limit,
+    (row) => [row.quizDistance, row.id],
+    (row) => toPersonCard(context, row),
   );
 }

@@ -1,10 +1,5 @@
 import type { Page } from '@semestay/contract/core';
-import type {
-  ListingCard,
-  Origin,
-  SavedListing,
-  SavedListingsQuery,
-} from '@semestay/contract/discovery';
+import type { Origin, SavedListing, SavedListingsQuery } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import {
   buildPage,
@@ -12,30 +7,30 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../database/paging';
-import { extendJsonObject, JsonText, serializePage } from '../../json-text';
 import {
-  selectSavedListing,
-  selectSavedListings,
+  findSavedListingRow,
+  listSavedListingRows,
   type SavedListingRow,
 } from '../../queries/saved-listings';
 import { requireFound } from '../../refusal-error';
-import { createCardViewer } from './resolve-listing-search';
+import { toListingCard } from './to-listing-card';
 
-function serializeSavedListing(row: SavedListingRow): JsonText<SavedListing> {
-  const { cardJson, savedAt, savedPriceCents } = row;
-  return extendJsonObject(new JsonText<ListingCard>(cardJson), { savedAt, savedPriceCents });
+function toSavedListing(context: Context, row: SavedListingRow, origin: Origin): SavedListing {
+  const { savedAt, savedPriceCents } = row;
+  return { ...toListingCard(context, row, origin), savedAt, savedPriceCents };
 }
 
 export async function listSavedListings(
   context: Context,
   userId: string,
   { cursor, limit, ...origin }: SavedListingsQuery,
-): Promise<JsonText<Page<SavedListing>>> {
+): Promise<Page<SavedListing>> {
   const beforeKey = decodeCursor(cursor, timeAndIdKeySchema) ?? MAX_TIME_AND_ID_KEY;
-  const viewer = createCardViewer(context, userId);
-  const rows = await selectSavedListings(context.database, viewer, origin, beforeKey, limit + 1);
-  return serializePage(
-    buildPage(rows, limit, (row) => [row.savedAt, row.listingId], serializeSavedListing),
+  return buildPage(
+    await listSavedListingRows(context.database, userId, beforeKey, limit + 1),
+    limit,
+    (row) => [row.savedAt, row.id],
+    (row) => toSavedListing(context, row, origin),
   );
 }
 
@@ -44,8 +39,7 @@ export async function getSavedListing(
   userId: string,
   listingId: string,
   origin: Origin,
-): Promise<JsonText<SavedListing>> {
-  const viewer = createCardViewer(context, userId);
-  const row = await selectSavedListing(context.database, viewer, origin, listingId);
-  return serializeSavedListing(requireFound(row));
+): Promise<SavedListing> {
+  const row = await findSavedListingRow(context.database, userId, listingId);
+  return toSavedListing(context, requireFound(row), origin);
 }

@@ -1,26 +1,47 @@
-import type { ListingFilters } from '@semestay/contract/discovery';
+import { getEarliestEndDate } from '@semestay/contract/bookings';
+import { addCalendarDays, getDateInZone, type CalendarDate } from '@semestay/contract/core';
+import { skipPastDays, type ListingFilters } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
-import type { ListingSearch } from '../../queries/deck';
-import type { CardViewer } from '../../queries/listing-cards';
-import { buildCoverPhotoUrl } from '../media/photo-urls';
-import { resolveCity } from '../places/resolve-city';
+import type { City } from '../../queries/cities';
+import type { ListingSearch } from '../../queries/listing-search';
+import { buildSearchArea, resolveSearchedCity, type SearchedCity } from './search-area';
 
-export function createCardViewer(context: Context, userId: string): CardViewer {
-  const coverUrlTemplate = JSON.stringify(buildCoverPhotoUrl(context, '{id}', 'active'));
-  return { userId, now: context.clock.now(), coverUrlTemplate };
+function mapEarliestEndDates(now: Date): ListingSearch['earliestEndDates'] {
+  const localDates = [-1, 0, 1].map((days) => addCalendarDays(getDateInZone(now, 'UTC'), days));
+  return Object.fromEntries(localDates.map((date) => [date, getEarliestEndDate(date)]));
 }
 
-/** Resolves the typed city, whose centre is the origin unless `filters` name another. */
-export async function resolveListingSearch(
-  context: Context,
+export function toSqlDateRange(from: CalendarDate, to: CalendarDate): string {
+  return `[${from},${to}]`;
+}
+
+export function getSearchToday(now: Date, city: Pick<City, 'timeZone'> | undefined): CalendarDate {
+  return getDateInZone(now, city?.timeZone ?? 'UTC');
+}
+
+export function buildListingSearch(
+  viewerId: string,
   filters: ListingFilters,
-): Promise<ListingSearch> {
-  if (!filters.city) return filters;
-  const city = await resolveCity(context.database, filters.city);
+  city: SearchedCity | undefined,
+  now: Date,
+): ListingSearch {
+  const { from, to } = skipPastDays(filters, getSearchToday(now, city));
+  const firstDate = from ?? to;
   return {
     ...filters,
-    cityId: city.id,
-    lat: filters.lat ?? city.lat,
-    lng: filters.lng ?? city.lng,
+    ...buildSearchArea(filters, city),
+    viewerId,
+    now,
+    earliestEndDates: mapEarliestEndDates(now),
+    dates: firstDate && toSqlDateRange(firstDate, to ?? firstDate),
   };
+}
+
+export async function resolveListingSearch(
+  context: Context,
+  viewerId: string,
+  filters: ListingFilters,
+): Promise<ListingSearch> {
+  const city = await resolveSearchedCity(context, filters);
+  return buildListingSearch(viewerId, filters, city, context.clock.now());
 }

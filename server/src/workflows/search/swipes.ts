@@ -4,13 +4,12 @@ import { discoveryRefusals, type Swipe, type SwipeRequest } from '@semestay/cont
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { canContactUser } from '../../queries/blocks';
-import { selectVisibleListing } from '../../queries/listing-cards';
+import { findVisibleListing } from '../../queries/listing-cards';
 import { selectMatch } from '../../queries/matches';
 import {
   hasLiked,
   insertSwipe,
   lockSwipePair,
-  retractListingPasses,
   retractSwipe,
   selectSwipeByClientId,
 } from '../../queries/swipes';
@@ -31,7 +30,7 @@ async function checkTarget(
     return { priceCents: null };
   }
 
-  const listing = requireFound(await selectVisibleListing(transaction, userId, targetId));
+  const listing = requireFound(await findVisibleListing(transaction, userId, targetId));
   if (listing.providerId === userId) throw new RefusalError(discoveryRefusals.ownTarget);
   if (listing.status === 'archived') throw new RefusalError(coreRefusals.notFound);
   if (listing.status === 'filled' && direction === 'like') {
@@ -94,10 +93,6 @@ export function undoSwipe(context: Context, userId: string, targetId: string): P
     }
     await retractSwipe(transaction, userId, targetId);
   });
-}
-
-export function restorePassedListings(context: Context, userId: string): Promise<void> {
-  return retractListingPasses(context.database, userId);
 }
 
 export async function getLikeStatus(

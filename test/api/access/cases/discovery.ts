@@ -41,6 +41,8 @@ export const discoveryCases: RouteCases = {
   'GET /deck/count': defineOwnDataCase({ query: filters }),
   'GET /deck/suggestions': defineOwnDataCase({ query: filters }),
   'DELETE /deck/passes': defineOwnDataCase(),
+  'GET /deck/people/passes': defineOwnDataCase({ query: filters }),
+  'DELETE /deck/people/passes': defineOwnDataCase(),
   'GET /me/saved-listings': defineOwnDataCase(),
   'GET /me/saved-listings/:id': defineCase(OWNER_ONLY, prepareSavedListing),
   'GET /people': defineOwnDataCase(),

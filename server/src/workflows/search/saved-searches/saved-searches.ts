@@ -22,6 +22,7 @@ import { lockSearchDigest } from '../../../queries/search-digests';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { preventAccountDeletion } from '../../accounts/lock-account';
 import { resolveCity } from '../../places/resolve-city';
+import { buildSearchArea } from '../search-area';
 
 export async function listSavedSearches(
   context: Context,
@@ -47,12 +48,11 @@ export async function saveSearch(
     await preventAccountDeletion(transaction, [userId]);
     // The lock keeps simultaneous saves from passing the limit together.
     await lockSearchDigest(transaction, userId);
-    const savedSearch = await upsertSavedSearch(transaction, {
-      userId,
-      cityId: city.id,
-      filters: { ...filters, city: city.label },
-      now: context.clock.now(),
-    });
+    const savedSearch = await upsertSavedSearch(
+      transaction,
+      { userId, cityId: city.id, filters: { ...filters, city: city.label }, now: context.clock.now() },
+      buildSearchArea(filters, city),
+    );
     if ((await countSavedSearches(transaction, userId)) > MAX_SAVED_SEARCHES) {
       throw new RefusalError(discoveryRefusals.tooManySavedSearches);
     }

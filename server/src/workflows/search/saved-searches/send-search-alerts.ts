@@ -3,17 +3,19 @@ import { formatListingAmount } from '@semestay/contract/listings';
 import type { Context } from '../../../context';
 import type { JobType } from '../../../database/job-queue';
 import {
+  listNearbySavedSearches,
+  listNewlyMatchedUserIds,
   queueSearchAlerts,
-  selectMatchingUserIds,
   type SearchAlertBatch,
-} from '../../../queries/saved-searches';
+} from '../../../queries/search-alerts';
 import {
   addListingToDigests,
-  selectAnnouncedListing,
+  findAnnouncedListing,
   type AnnouncedListing,
 } from '../../../queries/search-digests';
 import { notifyUser } from '../../alerts/notify-user';
 import { referToListing } from '../../alerts/text-references';
+import { buildListingSearch } from '../resolve-listing-search';
 
 /** "Sunny room · $950.00 a month · May 15 – Aug 20, 2027" */
 export function describeListing(listing: AnnouncedListing): string {
@@ -24,23 +26,27 @@ export function describeListing(listing: AnnouncedListing): string {
   ].join(' · ');
 }
 
-export const USERS_PER_ALERT_BATCH = 50;
+export const SEARCHES_PER_ALERT_BATCH = 100;
 
-/** A database trigger queues the first batch when a listing is first published. */
+/** A database trigger queues the first batch when a listing changes in a way that filters can tell. */
 export const sendSearchAlertsJob: JobType<SearchAlertBatch> = { name: 'send_search_alerts' };
 
-/** Alerts one batch of the users whose saved search matches a listing, and queues the next. */
+/** Alerts the owners of one batch of saved searches that a listing has come to fit, and queues the next. */
 export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
-    const listing = await selectAnnouncedListing(transaction, batch.listingId);
+    const listing = await findAnnouncedListing(transaction, batch.listingId);
     if (!listing) return;
 
-    const now = context.clock.now();
-    const userIds = await selectMatchingUserIds(transaction, batch, now, USERS_PER_ALERT_BATCH);
+    const savedSearches = await listNearbySavedSearches(transaction, batch, SEARCHES_PER_ALERT_BATCH);
+    const searches = savedSearches.map(({ userId, filters, city }) =>
+      buildListingSearch(userId, filters, city, context.clock.now()),
+    );
+    const key = `search:${listing.id}`;
+    const userIds = await listNewlyMatchedUserIds(transaction, searches, batch, key);
     for (const userId of userIds) {
       await notifyUser(context, transaction, {
         userId,
-        key: `search:${listing.id}`,
+        key,
         category: 'search',
         title: `New place in ${listing.city}`,
         body: describeListing({ ...listing, title: referToListing(listing.id) }),
@@ -49,9 +55,9 @@ export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Pro
     }
     await addListingToDigests(transaction, listing.id, userIds);
 
-    const lastIdOfFullBatch = userIds[USERS_PER_ALERT_BATCH - 1];
-    if (lastIdOfFullBatch) {
-      await queueSearchAlerts(transaction, { ...batch, afterUserId: lastIdOfFullBatch });
+    const lastOfFullBatch = savedSearches[SEARCHES_PER_ALERT_BATCH - 1];
+    if (lastOfFullBatch) {
+      await queueSearchAlerts(transaction, { ...batch, afterSearchId: lastOfFullBatch.id });
     }
   });
 }

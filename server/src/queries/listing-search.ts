@@ -1,0 +1,110 @@
+import type { CalendarDate } from '@semestay/contract/core';
+import type { Amenity, RoomType } from '@semestay/contract/listings';
+
+export interface SearchArea {
+  /** Every listing of this city is in the area, however far from the origin. */
+  cityId?: number;
+  lat?: number;
+  lng?: number;
+  radiusMiles?: number;
+}
+
+/** One viewer's search. An undefined filter is off. */
+export interface ListingSearch extends SearchArea {
+  viewerId: string;
+  now: Date;
+  /** The last day of the shortest stay, for each date that is today somewhere. */
+  earliestEndDates: Record<CalendarDate, CalendarDate>;
+  /** A PostgreSQL daterange that must be free throughout. */
+  dates?: string;
+  maxPrice?: number;
+  roomType?: RoomType;
+  minSpots?: number;
+  furnished?: boolean;
+  utilitiesIncluded?: boolean;
+  petsAllowed?: boolean;
+  verifiedOnly?: boolean;
+  sameGender?: boolean;
+  amenities?: Amenity[];
+  q?: string;
+}
+
+const SEARCH_FIELD_TYPES: Record<keyof ListingSearch, string> = {
+  viewerId: 'uuid',
+  now: 'timestamptz',
+  earliestEndDates: 'jsonb',
+  cityId: 'integer',
+  lat: 'float8',
+  lng: 'float8',
+  radiusMiles: 'float8',
+  dates: 'daterange',
+  maxPrice: 'integer',
+  roomType: 'room_type',
+  minSpots: 'integer',
+  furnished: 'boolean',
+  utilitiesIncluded: 'boolean',
+  petsAllowed: 'boolean',
+  verifiedOnly: 'boolean',
+  sameGender: 'boolean',
+  amenities: 'text[]',
+  q: 'text',
+};
+
+/** A FROM item that reads the JSON object in the SQL expression `json` as one typed row. */
+export function declareRecord(name: string, json: string, types: Record<string, string>): string {
+  const columns = Object.entries(types).map(([field, type]) => `"${field}" ${type}`);
+  return `json_to_record(${json}) AS ${name} (${columns.join(', ')})`;
+}
+
+/** The FROM items that the conditions below refer to. `json` is the SQL of a ListingSearch. */
+export function declareSearch(json: string): string {
+  return `${declareRecord('search', json, SEARCH_FIELD_TYPES)}
+    JOIN users viewer ON viewer.id = search."viewerId"
+    CROSS JOIN to_earth_point(search.lat, search.lng) AS origin
+    CROSS JOIN plainto_tsquery('listing_text', search.q) AS searched_words`;
+}
+
+// A filter that is off is NULL, so its comparison is NULL and coalesce passes it.
+const FITS_FILTERS = `coalesce(
+  listing.price_cents <= search."maxPrice"
+  AND listing.room_type = search."roomType"
+  AND listing.spots_total - listing.spots_filled - listing.spots_reserved >= search."minSpots"
+  AND (listing.furnished OR NOT search.furnished)
+  AND (listing.utilities_included OR NOT search."utilitiesIncluded")
+  AND (listing.pets_allowed OR NOT search."petsAllowed")
+  AND listing.restricted_to_gender = nullif(viewer.gender, 'nonbinary')
+  AND ((listing.restricted_to_gender = viewer.gender) IS TRUE OR NOT search."sameGender")
+  AND listing.free_dates @> search.dates
+  AND ((listing.city_id = search."cityId") IS TRUE
+    OR (listing.earth_point <-> origin) <= search."radiusMiles"),
+  true
+)`;
+
+const HAS_BOOKABLE_DATES = `upper(listing.free_dates) > (
+  SELECT (search."earliestEndDates" ->> (search.now AT TIME ZONE time_zone)::date::text)::date
+  FROM cities WHERE id = listing.city_id
+)`;
+
+const HAS_VISIBLE_PROVIDER = `
+  listing.provider_id <> viewer.id
+  AND listing.provider_id <> ALL (ARRAY(SELECT other_user_id FROM blocked_pairs WHERE user_id = viewer.id))
+  AND (
+    SELECT suspended_at IS NULL AND deleted_at IS NULL
+      AND (is_verified OR search."verifiedOnly" IS NOT TRUE)
+    FROM users WHERE id = listing.provider_id
+  )`;
+
+/** All of MATCHES_SEARCH that the deck's indexes cover. */
+export const MATCHES_INDEXED_FILTERS = `
+  listing.status = 'active' AND ${FITS_FILTERS} AND ${HAS_VISIBLE_PROVIDER} AND ${HAS_BOOKABLE_DATES}`;
+
+/** Whether `listing` is a result of `search`. A `q` of only stop words filters nothing. */
+export const MATCHES_SEARCH = `${MATCHES_INDEXED_FILTERS} AND coalesce(
+  listing.amenities @> search.amenities
+  AND (listing.words @@ searched_words OR numnode(searched_words) = 0),
+  true
+)`;
+
+export const IS_UNSWIPED = `(
+  SELECT target_id FROM swipes WHERE user_id = viewer.id AND target_id = listing.id
+) IS NULL`;
