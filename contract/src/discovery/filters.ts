@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { calendarDateSchema, centsSchema, createTextSchema, type CalendarDate } from '../core';
-import { amenitySchema, listingLimits, positionSchema, roomTypeSchema, typedCitySchema } from '../listings';
+import {
+  amenitySchema,
+  listingLimits,
+  positionSchema,
+  roomTypeSchema,
+  typedCitySchema,
+} from '../listings';
 
 const BOOLEANS_BY_TEXT: Record<string, boolean> = { true: true, false: false };
 
@@ -34,7 +40,10 @@ export const searchRadii = {
   choices: [1, 3, 5, 10, 25, 50, 100],
 };
 const radiusMessage = `radiusMiles must be a number from 1 to ${searchRadii.maxMiles}.`;
-const radiusSchema = z.number(radiusMessage).min(1, radiusMessage).max(searchRadii.maxMiles, radiusMessage);
+const radiusSchema = z
+  .number(radiusMessage)
+  .min(1, radiusMessage)
+  .max(searchRadii.maxMiles, radiusMessage);
 
 export const MAX_SEARCH_WORDS_LENGTH = 100;
 
@@ -42,7 +51,10 @@ const amenitiesSchema = z
   .array(amenitySchema, 'Send amenities as a list.')
   .overwrite((amenities) => amenitySchema.options.filter((option) => amenities.includes(option)));
 
-const deckSortSchema = z.enum(['distance', 'price', 'newest'], 'sort must be distance, price or newest.');
+const deckSortSchema = z.enum(
+  ['distance', 'price', 'newest'],
+  'sort must be distance, price or newest.',
+);
 export type DeckSort = z.infer<typeof deckSortSchema>;
 export const deckSortFilter = defineFilter(deckSortSchema);
 
@@ -78,7 +90,10 @@ export const originSchema = z
 export type Origin = z.infer<typeof originSchema>;
 
 const placeFiltersSchema = originSchema
-  .safeExtend({ city: defineFilter(typedCitySchema), radiusMiles: defineFilter(radiusSchema, Number) })
+  .safeExtend({
+    city: defineFilter(typedCitySchema),
+    radiusMiles: defineFilter(radiusSchema, Number),
+  })
   .refine(({ radiusMiles, city, lat }) => !radiusMiles || city || lat !== undefined, {
     path: ['radiusMiles'],
     error: 'radiusMiles needs a city, or lat and lng.',

@@ -40,7 +40,10 @@ export const savedListingSchema = listingCardSchema.extend({
 });
 export type SavedListing = z.infer<typeof savedListingSchema>;
 
-export const deckQuerySchema = listingFiltersSchema.safeExtend({ ...pageQuerySchema.shape, sort: deckSortFilter });
+export const deckQuerySchema = listingFiltersSchema.safeExtend({
+  ...pageQuerySchema.shape,
+  sort: deckSortFilter,
+});
 export type DeckQuery = z.infer<typeof deckQuerySchema>;
 
 export const savedListingsQuerySchema = originSchema.safeExtend(pageQuerySchema.shape);

@@ -57,6 +57,9 @@ export async function listNewlyMatchedUserIds(
   return rows.map(({ id }) => id);
 }
 
-export async function queueSearchAlerts(database: Queryable, batch: SearchAlertBatch): Promise<void> {
+export async function queueSearchAlerts(
+  database: Queryable,
+  batch: SearchAlertBatch,
+): Promise<void> {
   await database.execute('SELECT queue_search_alerts($1)', [batch]);
 }

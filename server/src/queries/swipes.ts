@@ -58,7 +58,11 @@ export async function retractSwipe(
   );
 }
 
-export async function retractPasses(database: Queryable, userId: string, targetIds: string[]): Promise<void> {
+export async function retractPasses(
+  database: Queryable,
+  userId: string,
+  targetIds: string[],
+): Promise<void> {
   await database.execute(
     `WITH retracted AS (
        DELETE FROM swipes

@@ -2,7 +2,14 @@ import { getDateInZone } from '@semestay/contract/core';
 import { listingCardSchema } from '@semestay/contract/discovery';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createBooking } from '../../support/bookings';
-import { buildPath, buildQuiz, findDeckCard, listAllItems, listDeckIds, swipeListing } from '../../support/discovery';
+import {
+  buildPath,
+  buildQuiz,
+  findDeckCard,
+  listAllItems,
+  listDeckIds,
+  swipeListing,
+} from '../../support/discovery';
 import { createListing, uploadPhoto } from '../../support/listings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
@@ -140,11 +147,17 @@ describe('the area', async () => {
     );
   });
 
-  test.each(['distance', 'price', 'newest'])('is exactly radiusMiles with sort=%s', async (sort) => {
-    expect((await listTitles({ ...harvard, radiusMiles: 11.5, sort })).toSorted()).toEqual(
-      places.map(([title]) => title).filter((title) => title !== 'Cambridge, 12 mi').toSorted(),
-    );
-  });
+  test.each(['distance', 'price', 'newest'])(
+    'is exactly radiusMiles with sort=%s',
+    async (sort) => {
+      expect((await listTitles({ ...harvard, radiusMiles: 11.5, sort })).toSorted()).toEqual(
+        places
+          .map(([title]) => title)
+          .filter((title) => title !== 'Cambridge, 12 mi')
+          .toSorted(),
+      );
+    },
+  );
 
   test('ends at 100 miles for an origin without a city', async () => {
     await publishListing();

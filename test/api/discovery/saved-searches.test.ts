@@ -115,7 +115,11 @@ describe('an alert', () => {
   });
 
   test('is raised by new dates that cover the search', async () => {
-    await seeker.post('/saved-searches', { city: 'Austin, TX', from: '2027-12-01', to: '2028-05-31' });
+    await seeker.post('/saved-searches', {
+      city: 'Austin, TX',
+      from: '2027-12-01',
+      to: '2028-05-31',
+    });
     await editListing(await publishListing({ city: 'Austin, TX' }), { availableTo: '2028-05-31' });
     expect(await listAlerts()).toHaveLength(1);
   });
@@ -139,7 +143,9 @@ describe('an alert', () => {
 
   test('reaches everyone when the matches span several batches', async () => {
     const users = await Promise.all(
-      Array.from({ length: SEARCHES_PER_ALERT_BATCH + 5 }, () => createUser(server, { email: null })),
+      Array.from({ length: SEARCHES_PER_ALERT_BATCH + 5 }, () =>
+        createUser(server, { email: null }),
+      ),
     );
     await Promise.all(users.map((user) => user.post('/saved-searches', filters)));
     await publishListing();

@@ -4,7 +4,11 @@ import { getPublicProfile } from '../../workflows/people/public-profiles';
 import { countDeck, listDeck } from '../../workflows/search/deck';
 import { getDeckSuggestions } from '../../workflows/search/get-deck-suggestions';
 import { listPeople } from '../../workflows/search/list-people';
-import { countPassedPeople, restorePassedListings, restorePassedPeople } from '../../workflows/search/passes';
+import {
+  countPassedPeople,
+  restorePassedListings,
+  restorePassedPeople,
+} from '../../workflows/search/passes';
 import { getSavedListing, listSavedListings } from '../../workflows/search/read-saved-listings';
 import {
   getDigestSettings,
@@ -16,11 +20,7 @@ import {
   listSavedSearches,
   saveSearch,
 } from '../../workflows/search/saved-searches/saved-searches';
-import {
-  getLikeStatus,
-  recordSwipe,
-  undoSwipe,
-} from '../../workflows/search/swipes';
+import { getLikeStatus, recordSwipe, undoSwipe } from '../../workflows/search/swipes';
 import { sendPage } from '../pages/layout';
 import { defineRoute, type Route } from '../route';
 import { unsubscribePages } from '../unsubscribe-pages';

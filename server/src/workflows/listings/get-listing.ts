@@ -38,7 +38,11 @@ export async function getListing(
   return toListing(context, row, {
     maySeeAddress: isOwn || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
-    housemateFit: row.isBlocked ? null : isOwn ? null : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+    housemateFit: row.isBlocked
+      ? null
+      : isOwn
+        ? null
+        : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
   });
 }
 

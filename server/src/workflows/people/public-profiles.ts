@@ -1,8 +1,4 @@
-import {
-  compareQuizzes,
-  type PersonCard,
-  type PublicProfile,
-} from '@semestay/contract/discovery';
+import { compareQuizzes, type PersonCard, type PublicProfile } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import { findVisiblePerson, type PersonRow } from '../../queries/people';
 import { requireFound } from '../../refusal-error';

@@ -68,7 +68,12 @@ export function listWideningGroups(filters: ListingFilters): FilterWidening[][] 
   const removals = REMOVABLE_FILTERS.filter(([name]) => filters[name]).map(
     ([name, description]) => [{ description, changes: { [name]: undefined } }],
   );
-  return [listRadiusWidenings(filters), listPriceWidenings(filters), ...listDateWideningGroups(filters), ...removals];
+  return [
+    listRadiusWidenings(filters),
+    listPriceWidenings(filters),
+    ...listDateWideningGroups(filters),
+    ...removals,
+  ];
 }
 
 export function listPlaceRemovals({ city, lat }: ListingFilters): FilterWidening[] {

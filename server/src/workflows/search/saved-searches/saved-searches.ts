@@ -50,7 +50,12 @@ export async function saveSearch(
     await lockSearchDigest(transaction, userId);
     const savedSearch = await upsertSavedSearch(
       transaction,
-      { userId, cityId: city.id, filters: { ...filters, city: city.label }, now: context.clock.now() },
+      {
+        userId,
+        cityId: city.id,
+        filters: { ...filters, city: city.label },
+        now: context.clock.now(),
+      },
       buildSearchArea(filters, city),
     );
     if ((await countSavedSearches(transaction, userId)) > MAX_SAVED_SEARCHES) {

@@ -37,7 +37,11 @@ export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Pro
     const listing = await findAnnouncedListing(transaction, batch.listingId);
     if (!listing) return;
 
-    const savedSearches = await listNearbySavedSearches(transaction, batch, SEARCHES_PER_ALERT_BATCH);
+    const savedSearches = await listNearbySavedSearches(
+      transaction,
+      batch,
+      SEARCHES_PER_ALERT_BATCH,
+    );
     const searches = savedSearches.map(({ userId, filters, city }) =>
       buildListingSearch(userId, filters, city, context.clock.now()),
     );

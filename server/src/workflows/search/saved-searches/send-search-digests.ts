@@ -1,7 +1,12 @@
 import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../../context';
 import type { Mail } from '../../../ports/mailer';
-import { claimDueDigests, listAnnouncedListings, markDigestSent, type AnnouncedListing } from '../../../queries/search-digests';
+import {
+  claimDueDigests,
+  listAnnouncedListings,
+  markDigestSent,
+  type AnnouncedListing,
+} from '../../../queries/search-digests';
 import { queueMail } from '../../alerts/delivery';
 import { buildListingSearch } from '../resolve-listing-search';
 import { describeListing } from './send-search-alerts';
@@ -10,7 +15,11 @@ const DIGEST_INTERVAL_HOURS = 24;
 // A backlog is spread over several passes, so that it delays no other sweep.
 const DIGESTS_PER_PASS = 100;
 
-function buildDigestMail(context: Context, listings: AnnouncedListing[], unsubscribeToken: string): Omit<Mail, 'to'> {
+function buildDigestMail(
+  context: Context,
+  listings: AnnouncedListing[],
+  unsubscribeToken: string,
+): Omit<Mail, 'to'> {
   const { PUBLIC_URL } = context.settings;
   const unsubscribeUrl = `${PUBLIC_URL}/unsubscribe?token=${unsubscribeToken}`;
   const paragraphs = [
@@ -37,9 +46,16 @@ export function sendSearchDigests(context: Context): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     for (const digest of await claimDueDigests(transaction, sentBefore, DIGESTS_PER_PASS)) {
       const unfilteredSearch = buildListingSearch(digest.userId, {}, undefined, now);
-      const listings = await listAnnouncedListings(transaction, unfilteredSearch, digest.listingIds);
+      const listings = await listAnnouncedListings(
+        transaction,
+        unfilteredSearch,
+        digest.listingIds,
+      );
       if (!digest.email || listings.length === 0) continue;
-      await queueMail(transaction, { to: digest.email, ...buildDigestMail(context, listings, digest.unsubscribeToken) });
+      await queueMail(transaction, {
+        to: digest.email,
+        ...buildDigestMail(context, listings, digest.unsubscribeToken),
+      });
       await markDigestSent(transaction, digest.userId, now);
     }
   });
