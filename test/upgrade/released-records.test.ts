@@ -2,7 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { TEST_PASSWORD } from '../support/accounts';
 import { createApiClient } from '../support/api-client';
 import { readReleasedFile, released, replaceDeletedNames } from './released-data';
-import { startUpgradedServer } from './upgraded-server';
+import { getReleasedBooking, startUpgradedServer } from './upgraded-server';
 
 const server = await startUpgradedServer();
 afterAll(() => server.stop());
@@ -18,6 +18,22 @@ function omitDerivedFields({ nextCursor, ...body }) {
 
 test.each(responses)('$name reads as it did', async ({ token, path, body }) => {
   expect(await createApiClient(server.url, token).get(path)).toMatchObject(omitDerivedFields(body));
+});
+
+test.each([
+  ['declined', 'declined'],
+  ['cancelled', 'tenant'],
+  ['running', null],
+])('the booking %s has the closure cause %s', async (name, closureCause) => {
+  const { path, tenant } = getReleasedBooking(server, name);
+  expect(await tenant.get(path)).toMatchObject({ closureCause });
+});
+
+test('a released timeline addresses its reader and names the other party', async () => {
+  const { path, tenant, provider } = getReleasedBooking(server, 'depositDeducted');
+  expect((await provider.get(path)).timeline.map(({ text }) => text)).toContain(
+    `You deduct $80.00 and return $420.00. ${tenant.name} can contest this for 14 days.`,
+  );
 });
 
 test('every photo URL that the release gave out still opens', async () => {

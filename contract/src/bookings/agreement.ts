@@ -40,6 +40,8 @@ export const signatureInputSchema = z.object({
   consent: z
     .boolean('Tick the box to sign electronically.')
     .refine((isTicked) => isTicked, 'Tick the box to sign electronically.'),
+  /** The `bodySha256` of the text that the signer read. Another text is not signed. */
+  expectedSha256: z.hash('sha256', { error: 'Send the SHA-256 of the text.' }).optional(),
 });
 export type SignatureInput = z.infer<typeof signatureInputSchema>;
 

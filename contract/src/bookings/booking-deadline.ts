@@ -42,6 +42,7 @@ export function getBookingDeadline(booking: BookingFacts): BookingDeadline | nul
     };
   }
   const transition = getTimedTransition(booking);
-  const label = deadlineLabels[state];
+  const isUnsent = state === 'accepted' && !booking.hasAgreement;
+  const label = isUnsent ? 'Agreement to be sent by' : deadlineLabels[state];
   return transition && label ? { at: transition.dueAt.toISOString(), label } : null;
 }

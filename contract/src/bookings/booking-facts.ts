@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../core';
+import type { ClosureCause } from './booking-closure';
 import type { RentInstallment } from './rent-schedule';
 import type { BookingRole, BookingTiming } from './transitions';
 
@@ -13,6 +14,10 @@ export interface BookingFacts extends BookingTiming {
   hasAgreement: boolean;
   hasTenantSigned: boolean;
   hasProviderSigned: boolean;
+  moveInConfirmedAt: string | null;
+  closureCause: ClosureCause | null;
+  /** What goes back to the tenant. Null unless a paid booking was cancelled or refunded. */
+  refund: { owedCents: number; sentCents: number } | null;
   /** The oldest unpaid installment after the first, which may not be due yet. */
   nextRent: RentInstallment | null;
   /** A charge for the oldest unpaid amount has failed. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { formatCalendarDate, formatMoney } from '../core';
+import { closures } from './booking-closure';
 import { getDueRent, hasSigned, type BookingView } from './booking-facts';
-import { COUNTERPART } from './party-text';
+import { COUNTERPART, getTextForRole } from './party-text';
 import { getFirstPaymentCents } from './rent-schedule';
 import type { BookingState } from './transitions';
 
@@ -21,14 +22,7 @@ type Wording = [
   providerSentence?: string,
 ];
 
-function describeRequest({ booking, today }: BookingView): Wording {
-  if (today > booking.startDate) {
-    return [
-      'Start date passed',
-      'neutral',
-      'The start date has passed, so this request can no longer be accepted.',
-    ];
-  }
+function describeRequest(): Wording {
   return [
     'Awaiting answer',
     'note',
@@ -158,12 +152,35 @@ function describeStay(view: BookingView): Wording {
   const next = booking.nextRent
     ? `The next rent is ${formatMoney(booking.nextRent.amountCents)} on ${formatCalendarDate(booking.nextRent.dueDate)}.`
     : `Rent is paid through ${formatCalendarDate(booking.endDate)}.`;
+  if (!booking.moveInConfirmedAt) {
+    const start = `stay began on ${formatCalendarDate(booking.startDate)}, and the escrow is released.`;
+    return [
+      'Stay in progress',
+      'good',
+      `Your ${start} ${next}`,
+      `${COUNTERPART}’s ${start} ${next}`,
+    ];
+  }
   return [
     'Stay in progress',
     'good',
     `You have moved in. ${next}`,
     `${COUNTERPART} has moved in. ${next}`,
   ];
+}
+
+function describeRefund({ booking: { refund }, role }: BookingView): string {
+  if (!refund) return 'Nothing was charged.';
+  const tenant = role === 'tenant' ? 'you' : COUNTERPART;
+  return refund.owedCents > 0
+    ? `A refund of ${formatMoney(refund.owedCents)} is on its way to ${tenant}.`
+    : `${formatMoney(refund.sentCents)} was refunded to ${tenant}.`;
+}
+
+function describeClosure(view: BookingView): Wording {
+  // Only support's own UPDATE of the state leaves no cause.
+  const { title, label = title, text } = closures[view.booking.closureCause ?? 'support'];
+  return [label, 'neutral', `${getTextForRole(text, view.role)} ${describeRefund(view)}`];
 }
 
 const describersByState: Record<BookingState, (view: BookingView) => Wording> = {
@@ -174,21 +191,13 @@ const describersByState: Record<BookingState, (view: BookingView) => Wording> = 
   moved_in: describeStay,
   disputed: describeDispute,
   released: describeStay,
-  refunded: () => [
+  refunded: (view) => [
     'Full refund',
     'neutral',
-    'Support decided that you get a full refund.',
-    `Support decided that ${COUNTERPART} gets a full refund.`,
+    `Support decided on a full refund. ${describeRefund(view)}`,
   ],
-  declined: () => [
-    'Not accepted',
-    'neutral',
-    'This request was not accepted. Nothing was charged.',
-  ],
-  cancelled: (view) =>
-    view.booking.stayEndedAt
-      ? describeEndedStay(view)
-      : ['Booking cancelled', 'neutral', 'This booking was cancelled at no cost.'],
+  declined: describeClosure,
+  cancelled: (view) => (view.booking.stayEndedAt ? describeEndedStay(view) : describeClosure(view)),
 };
 
 export function getBookingStatus(view: BookingView): BookingStatus {

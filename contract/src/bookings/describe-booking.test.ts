@@ -14,6 +14,11 @@ const request: BookingFacts = {
   timeZone: 'America/Detroit',
   rentCents: 950_00,
   depositCents: 500_00,
+  agreementSentAt: null,
+  disputeWindowRestartedAt: null,
+  moveInConfirmedAt: null,
+  closureCause: null,
+  refund: null,
   hasAgreement: false,
   hasTenantSigned: false,
   hasProviderSigned: false,
@@ -112,4 +117,15 @@ test.each([
   ],
 ] as const)('the deadline for %s', (_name, facts, expected) => {
   expect(describeWith(facts).deadline?.at).toBe(expected);
+});
+
+test('a release without a confirmation does not say that the tenant moved in', () => {
+  expect(describeWith({ state: 'released' }).status.sentence).not.toContain('moved in');
+});
+
+test('a cancellation names a refund that is on its way', () => {
+  const refund = { owedCents: 1450_00, sentCents: 0 };
+  expect(describeWith({ state: 'cancelled', closureCause: 'tenant', refund }).status.sentence).toBe(
+    'You cancelled. A refund of $1,450.00 is on its way to you.',
+  );
 });

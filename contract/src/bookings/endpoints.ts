@@ -6,6 +6,7 @@ import {
   bookingRequestSchema,
   bookingScopeSchema,
   conditionPhotosInputSchema,
+  confirmationSchema,
   depositReturnInputSchema,
   disputeInputSchema,
   disputeReplyInputSchema,
@@ -71,22 +72,26 @@ export const bookingEndpoints = {
     ...bookingCommand,
     path: '/bookings/:id/accept',
     summary: 'Accept a request and reserve its spot; for a pair, both',
+    body: confirmationSchema,
   }),
   declineBooking: defineEndpoint({
     ...bookingCommand,
     path: '/bookings/:id/decline',
     summary: 'Decline a request; for a pair, both',
+    body: confirmationSchema,
   }),
   cancelBooking: defineEndpoint({
     ...bookingCommand,
     path: '/bookings/:id/cancel',
     summary: 'Cancel before the stay, with a full refund of any payment',
+    body: confirmationSchema,
   }),
   sendAgreement: defineEndpoint({
     method: 'post',
     path: '/bookings/:id/agreement',
     summary: 'Freeze the agreement and send it for signing',
     access: 'user',
+    body: confirmationSchema,
     response: agreementSchema,
   }),
   getAgreement: defineEndpoint({
@@ -167,6 +172,7 @@ export const bookingEndpoints = {
     ...bookingCommand,
     path: '/bookings/:id/deposit/pay',
     summary: "Retry the provider's failed charge for the deposit",
+    body: confirmationSchema,
   }),
   acceptDeductions: defineEndpoint({
     ...bookingCommand,

@@ -1,5 +1,6 @@
 export * from './agreement';
 export * from './booking-actions';
+export * from './booking-closure';
 export * from './booking-deadline';
 export * from './booking-facts';
 export * from './booking-status';

@@ -26,6 +26,9 @@ export const bookingRequestSchema = z
     note: createTextSchema({ maxLength: bookingLimits.noteLength }).default(''),
     /** Requests a second spot for the caller's partner in this team. */
     teamId: idSchema.optional(),
+    /** The amounts that the tenant saw. The request is refused when the listing's differ. */
+    expectedRentCents: centsSchema.optional(),
+    expectedDepositCents: centsSchema.optional(),
   })
   .superRefine(({ startDate, endDate }, context) => {
     if (meetsMinimumStay(startDate, endDate)) return;
@@ -37,6 +40,11 @@ export const bookingRequestSchema = z
     });
   });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
+
+export const confirmationSchema = z.object({
+  /** The booking's `revision` when the user confirmed. The command is refused once it differs. */
+  expectedRevision: z.hash('sha256', { error: 'Send the revision of the booking.' }).optional(),
+});
 
 /** `requests` await an answer, `past` are over with nothing owed, and `active` are the rest. */
 const bookingGroups = ['requests', 'active', 'past'] as const;

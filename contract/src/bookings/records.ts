@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, userSummarySchema } from '../core';
+import { closureCauses } from './booking-closure';
 import { depositStatuses } from './booking-facts';
 import { bookingDescriptionSchema } from './describe-booking';
 import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
@@ -7,6 +8,7 @@ import { rentInstallmentSchema } from './rent-schedule';
 import { bookingRoles, bookingStates } from './transitions';
 
 const roleSchema = z.enum(bookingRoles);
+const closureCauseSchema = z.enum(closureCauses).nullable();
 
 /** Ledger balances. `chargedCents` equals the sum of the other five. */
 const bookingMoneySchema = z.object({
@@ -35,6 +37,9 @@ export const bookingSummarySchema = bookingDescriptionSchema.extend({
   depositCents: z.int(),
   totalRentCents: z.int(),
   state: z.enum(bookingStates),
+  closureCause: closureCauseSchema,
+  /** Changes with the state, the terms, or anything else that a confirmation quotes. */
+  revision: z.string(),
   paymentIntentId: z.string().nullable(),
   moveInConfirmedAt: instantSchema.nullable(),
   stayEndedAt: instantSchema.nullable(),
@@ -52,7 +57,12 @@ export const bookingSummarySchema = bookingDescriptionSchema.extend({
   }),
   /** The other half of a request for two spots. */
   pair: z
-    .object({ bookingId: z.uuid(), partner: userSummarySchema, hasDroppedOut: z.boolean() })
+    .object({
+      bookingId: z.uuid(),
+      partner: userSummarySchema,
+      hasDroppedOut: z.boolean(),
+      closureCause: closureCauseSchema,
+    })
     .nullable(),
   hasAgreement: z.boolean(),
 });

@@ -14,6 +14,11 @@ export const bookingRefusals = {
   },
   ownListing: { status: 403, reason: 'own_listing', message: 'Nobody can book their own listing.' },
   wrongState: { status: 409, reason: 'wrong_state', message: 'That is not possible right now.' },
+  termsChanged: {
+    status: 409,
+    reason: 'terms_changed',
+    message: 'This booking changed a moment ago, so nothing was done. Check it before you confirm.',
+  },
   listingFull: {
     status: 409,
     reason: 'listing_full',

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { addCalendarDays, getStartOfDateInZone, type CalendarDate } from '../core';
 
@@ -27,7 +28,7 @@ interface BookingTransition {
   /** When the `timer` actor makes this transition. */
   deadline?: {
     hours: number;
-    after: 'state_change' | 'start_date';
+    getStart(booking: BookingTiming): Date;
     notAfterStartDate?: true;
   };
 }
@@ -36,13 +37,28 @@ export const REQUEST_TIMEOUT_DAYS = 7;
 const LAPSE_HOURS = 72;
 export const DISPUTE_WINDOW_HOURS = 72;
 
-const requestDeadline = { hours: REQUEST_TIMEOUT_DAYS * 24, after: 'state_change' } as const;
+function getStateChangeTime(booking: BookingTiming): Date {
+  return new Date(booking.stateChangedAt);
+}
+
+/** Sending the agreement starts a new period for signing it. */
+function getSigningStart({ agreementSentAt, stateChangedAt }: BookingTiming): Date {
+  return new Date(agreementSentAt ?? stateChangedAt);
+}
+
+function getDisputeWindowStart(booking: BookingTiming): Date {
+  const moveInAt = getStartOfDateInZone(booking.startDate, booking.timeZone);
+  return max([moveInAt, booking.disputeWindowRestartedAt ?? moveInAt]);
+}
+
 const lapseDeadline = {
   hours: LAPSE_HOURS,
-  after: 'state_change',
+  getStart: getStateChangeTime,
   notAfterStartDate: true,
 } as const;
-const disputeDeadline = { hours: DISPUTE_WINDOW_HOURS, after: 'start_date' } as const;
+const requestDeadline = { ...lapseDeadline, hours: REQUEST_TIMEOUT_DAYS * 24 };
+const signingDeadline = { ...lapseDeadline, getStart: getSigningStart };
+const disputeDeadline = { hours: DISPUTE_WINDOW_HOURS, getStart: getDisputeWindowStart };
 
 /** Every permitted change of state. The table `booking_transitions` must list the same pairs. */
 export const bookingTransitions: BookingTransition[] = [
@@ -54,7 +70,7 @@ export const bookingTransitions: BookingTransition[] = [
     from: 'accepted',
     to: 'cancelled',
     actors: ['tenant', 'provider', 'timer'],
-    deadline: lapseDeadline,
+    deadline: signingDeadline,
   },
   { from: 'signed', to: 'paid_escrow', actors: ['tenant'] },
   {
@@ -94,20 +110,21 @@ export interface BookingTiming {
   stateChangedAt: string;
   startDate: CalendarDate;
   timeZone: string;
+  agreementSentAt: string | null;
+  /** Set when the tenant could not use the window that opens on move-in day. */
+  disputeWindowRestartedAt: string | null;
 }
 
 /** The transition that the timer will make from the booking's state, if it has one. */
 export function getTimedTransition(
   booking: BookingTiming,
 ): { to: BookingState; dueAt: Date } | undefined {
-  const { state, stateChangedAt, startDate, timeZone } = booking;
+  const { state, startDate, timeZone } = booking;
   const transition = bookingTransitions.find(({ from, deadline }) => from === state && deadline);
   if (!transition?.deadline) return undefined;
 
-  const { hours, after, notAfterStartDate } = transition.deadline;
-  const origin =
-    after === 'start_date' ? getStartOfDateInZone(startDate, timeZone) : stateChangedAt;
-  const limits = [addHours(origin, hours)];
+  const { hours, getStart, notAfterStartDate } = transition.deadline;
+  const limits = [addHours(getStart(booking), hours)];
   if (notAfterStartDate) limits.push(getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone));
   return { to: transition.to, dueAt: min(limits) };
 }

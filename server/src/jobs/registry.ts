@@ -1,7 +1,9 @@
 import { eraseLateMessages, eraseLateMessagesJob } from '../workflows/accounts/delete-account';
 import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
+import { reissueAgreementsJob } from '../workflows/accounts/update-profile';
 import { deliverMail, deliverSms, sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
 import { deliverPush, sendPushJob } from '../workflows/alerts/pushes';
+import { reissueOutdatedAgreements } from '../workflows/bookings/agreements/agreements';
 import { sweepIdentityChecks } from '../workflows/bookings/identity/poll-identity-check';
 import { sweepBookings } from '../workflows/bookings/steps/sweep-bookings';
 import {
@@ -25,6 +27,7 @@ export const jobs: Job[] = [
   defineJob(sendMailJob, deliverMail),
   defineJob(sendSmsJob, deliverSms),
   defineJob(sendPushJob, deliverPush),
+  defineJob(reissueAgreementsJob, reissueOutdatedAgreements),
   defineJob(notifyTakedownJob, notifyTakedown),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
   defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),

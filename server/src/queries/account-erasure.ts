@@ -60,6 +60,11 @@ export async function eraseProviderListings(
      WHERE provider_id = $1 AND cities.id = city_id`,
     [providerId],
   );
+  await database.execute(
+    `UPDATE bookings SET home_terms = get_home_terms(listings)
+     FROM listings WHERE listings.id = listing_id AND bookings.provider_id = $1`,
+    [providerId],
+  );
 }
 
 export async function eraseSwipes(database: Queryable, userId: string): Promise<void> {

@@ -2,12 +2,8 @@ import type { Agreement, AgreementTerms, BookingRole } from '@semestay/contract/
 import type { LandlordConsent, RoomType } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
-/** What the agreement's text takes from the parties and the listing. */
-export interface AgreementSource {
-  tenantName: string;
-  providerName: string;
-  address: string;
-  countryCode: string;
+/** The listing's terms at the time of the request. */
+interface HomeTerms {
   roomType: RoomType;
   utilitiesIncluded: boolean;
   houseRules: string;
@@ -15,7 +11,16 @@ export interface AgreementSource {
   builtBefore1978: boolean | null;
 }
 
-export function selectAgreementSource(
+/** What the agreement's text takes from the parties, the listing and the request. */
+export interface AgreementSource {
+  tenantName: string;
+  providerName: string;
+  address: string;
+  countryCode: string;
+  homeTerms: HomeTerms;
+}
+
+export function getAgreementSource(
   transaction: Queryable,
   bookingId: string,
 ): Promise<AgreementSource> {
@@ -23,8 +28,7 @@ export function selectAgreementSource(
     `SELECT tenant.name AS tenant_name, provider.name AS provider_name,
             concat_ws(', ', listing.address_line, nullif(listing.unit, ''),
                       concat_ws(' ', city.label, nullif(listing.zip, ''))) AS address,
-            city.country_code, listing.room_type, listing.utilities_included, listing.house_rules,
-            listing.landlord_consent, listing.built_before_1978
+            city.country_code, booking.home_terms
      FROM bookings booking
      JOIN users tenant ON tenant.id = booking.tenant_id
      JOIN users provider ON provider.id = booking.provider_id
@@ -38,13 +42,33 @@ export function selectAgreementSource(
 export async function insertAgreement(
   transaction: Queryable,
   bookingId: string,
-  terms: AgreementTerms,
-  bodyText: string,
+  { terms, bodyText }: { terms: AgreementTerms; bodyText: string },
+  sentAt: Date,
 ): Promise<void> {
   await transaction.execute(
-    `INSERT INTO agreements (booking_id, terms, body_text, body_sha256)
-     VALUES ($1, $2, $3, encode(sha256(convert_to($3, 'UTF8')), 'hex'))`,
-    [bookingId, terms, bodyText],
+    `INSERT INTO agreements (booking_id, terms, body_text, body_sha256, sent_at)
+     VALUES ($1, $2, $3, encode(sha256(convert_to($3, 'UTF8')), 'hex'), $4)`,
+    [bookingId, terms, bodyText, sentAt],
+  );
+}
+
+export async function deleteUnlockedAgreement(
+  transaction: Queryable,
+  bookingId: string,
+): Promise<void> {
+  await transaction.execute('DELETE FROM agreements WHERE booking_id = $1 AND NOT locked', [
+    bookingId,
+  ]);
+}
+
+/** The bookings of `userId` whose agreement is, or is about to be, open for signing. */
+export function listAcceptedBookings(
+  database: Queryable,
+  userId: string,
+): Promise<{ id: string }[]> {
+  return database.queryRows(
+    "SELECT booking_id AS id FROM booking_parties WHERE user_id = $1 AND state = 'accepted'",
+    [userId],
   );
 }
 

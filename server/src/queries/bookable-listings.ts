@@ -6,6 +6,8 @@ export interface BookableListing {
   status: ListingStatus;
   availableFrom: CalendarDate;
   availableTo: CalendarDate;
+  priceCents: number;
+  depositCents: number;
   unfilledSpotCount: number;
   timeZone: string;
 }
@@ -27,7 +29,7 @@ export function lockBookableListing(
   listingId: string,
 ): Promise<BookableListing | undefined> {
   return transaction.queryOptionalRow(
-    `SELECT status, available_from, available_to,
+    `SELECT status, available_from, available_to, price_cents, deposit_cents,
             spots_total - spots_filled AS unfilled_spot_count,
             (SELECT time_zone FROM cities WHERE id = city_id) AS time_zone
      FROM listings

@@ -1,10 +1,11 @@
-import type { BookingFacts } from '@semestay/contract/bookings';
+import type { BookingFacts, ClosureCause } from '@semestay/contract/bookings';
 
 export interface BookingFactsRow extends BookingFacts {
   id: string;
   listingId: string;
   tenantId: string;
   providerId: string;
+  partnerClosureCause: ClosureCause | null;
 }
 
 /** The columns of `BookingFactsRow`. They need `bookings booking` and `FACT_JOINS`. */
@@ -13,7 +14,13 @@ export const FACT_COLUMNS = `
   booking.state_changed_at, booking.start_date, booking.end_date, booking.time_zone,
   booking.rent_cents, booking.deposit_cents, booking.auto_pay, booking.end_proposed_by,
   booking.stay_ended_at,
-  agreement.id IS NOT NULL AS has_agreement,
+  booking.move_in_confirmed_at, booking.closure_cause, booking.dispute_window_restarted_at,
+  (SELECT closure_cause FROM bookings WHERE id = booking.partner_booking_id) AS partner_closure_cause,
+  CASE WHEN booking.state IN ('cancelled', 'refunded') THEN (
+    SELECT json_build_object('owedCents', escrow_cents + owed_to_tenant_cents, 'sentCents', refunded_cents)
+    FROM get_ledger_balances(booking.id) WHERE charged_cents > 0
+  ) END AS refund,
+  agreement.id IS NOT NULL AS has_agreement, agreement.sent_at AS agreement_sent_at,
   agreement.tenant_signed_at IS NOT NULL AS has_tenant_signed,
   agreement.provider_signed_at IS NOT NULL AS has_provider_signed,
   next_rent.installment AS next_rent,

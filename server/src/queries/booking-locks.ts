@@ -11,6 +11,8 @@ export interface LockedBooking extends BookingFactsRow {
   processedAt: string;
   remindedAt: string | null;
   listingTitle: string;
+  /** A party's name has changed since the agreement, which is not locked yet, was sent. */
+  isAgreementOutdated: boolean;
   isProviderVerified: boolean;
   uncollectedDepositCents: number;
   failedRefundCount: number;
@@ -41,6 +43,11 @@ export function selectLockedBooking(
     `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN},
        booking.partner_booking_id, booking.processed_at, booking.reminded_at,
        (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
+       booking.state = 'accepted' AND EXISTS (
+         SELECT FROM users
+         WHERE (id = booking.tenant_id AND name <> agreement.terms ->> 'tenantName')
+            OR (id = booking.provider_id AND name <> agreement.terms ->> 'providerName')
+       ) AS is_agreement_outdated,
        (SELECT id_status = 'verified' FROM users WHERE id = booking.provider_id)
          AS is_provider_verified,
        coalesce(deposit.return_cents - deposit.collected_cents, 0) AS uncollected_deposit_cents,

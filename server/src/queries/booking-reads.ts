@@ -15,7 +15,6 @@ export interface BookingSummaryRow extends BookingFactsRow {
   threadId: string;
   note: string;
   paymentIntentId: string | null;
-  moveInConfirmedAt: string | null;
   createdAt: string;
   role: BookingRole;
   counterpart: UserSummaryRow;
@@ -27,8 +26,7 @@ export interface BookingSummaryRow extends BookingFactsRow {
 
 /** The columns of `BookingSummaryRow` for the user `$1`. They need `SUMMARY_JOINS`. */
 export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
-  booking.thread_id, booking.note, booking.payment_intent_id, booking.move_in_confirmed_at,
-  booking.created_at,
+  booking.thread_id, booking.note, booking.payment_intent_id, booking.created_at,
   CASE booking.tenant_id WHEN $1 THEN 'tenant' ELSE 'provider' END AS role,
   user_summary(counterpart, $1) AS counterpart,
   CASE WHEN find_blocker_snapshot(counterpart.id, $1) IS NULL THEN counterpart.quiz

@@ -1,4 +1,4 @@
-import type { BookingRole, BookingState } from '@semestay/contract/bookings';
+import type { BookingRole, BookingState, ClosureCause } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
@@ -13,7 +13,7 @@ export interface NewBooking {
   endDate: CalendarDate;
 }
 
-/** Copies the provider, rent, deposit and time zone from the listing. */
+/** Copies the provider, the time zone and every term from the listing. */
 export async function insertBooking(
   transaction: Queryable,
   booking: NewBooking,
@@ -23,11 +23,11 @@ export async function insertBooking(
   await transaction.execute(
     `INSERT INTO bookings (
        id, listing_id, tenant_id, thread_id, partner_booking_id, note, start_date, end_date,
-       provider_id, rent_cents, deposit_cents, time_zone,
+       provider_id, rent_cents, deposit_cents, time_zone, home_terms,
        state, state_changed_at, created_at, processed_at)
      SELECT $1, listing.id, $3, $4, $5, $6, $7, $8,
             listing.provider_id, listing.price_cents, listing.deposit_cents, city.time_zone,
-            'requested', $9, $9, $9
+            get_home_terms(listing), 'requested', $9, $9, $9
      FROM listings listing JOIN cities city ON city.id = listing.city_id
      WHERE listing.id = $2`,
     [id, listingId, tenantId, threadId, partnerBookingId, note, startDate, endDate, now],
@@ -38,17 +38,28 @@ export async function insertBooking(
 export async function updateBookingState(
   transaction: Queryable,
   bookingId: string,
-  state: BookingState,
+  { state, closureCause }: { state: BookingState; closureCause: ClosureCause | null },
   changedAt: Date,
 ): Promise<void> {
   await transaction.execute(
     `UPDATE bookings
-     SET state = $2, state_changed_at = $3,
+     SET state = $2, state_changed_at = $3, closure_cause = $4,
          move_in_confirmed_at = CASE WHEN $2 = 'moved_in'::booking_state
                                      THEN $3 ELSE move_in_confirmed_at END
      WHERE id = $1`,
-    [bookingId, state, changedAt],
+    [bookingId, state, changedAt, closureCause],
   );
+}
+
+export async function restartDisputeWindow(
+  transaction: Queryable,
+  bookingId: string,
+  restartedAt: Date,
+): Promise<void> {
+  await transaction.execute('UPDATE bookings SET dispute_window_restarted_at = $2 WHERE id = $1', [
+    bookingId,
+    restartedAt,
+  ]);
 }
 
 /** `reference` is the processor's, or null when the charge failed. */

@@ -48,6 +48,23 @@ describe('the text', () => {
     },
   );
 
+  test('has the terms of the request after a listing edit', async () => {
+    const listingOverrides = { utilitiesIncluded: true, houseRules: 'Guests are welcome' };
+    const { path, provider, listing } = await createBooking(server, {
+      state: 'accepted',
+      listingOverrides,
+    });
+    await provider.patch(`/listings/${listing.id}`, {
+      roomType: 'shared',
+      utilitiesIncluded: false,
+      houseRules: 'No guests',
+      landlordConsent: 'pending',
+      builtBefore1978: false,
+    });
+    const { bodyText } = await provider.post(`${path}/agreement`);
+    expect(bodyText).toBe(await getAgreementText(listingOverrides));
+  });
+
   test('is frozen when sent', async () => {
     const { path, tenant, provider, listing } = await createBooking(server, {
       state: 'agreement_sent',
@@ -115,5 +132,47 @@ describe('signing', () => {
     expect(JSON.stringify(await tenant.get(path))).not.toContain('Hill Street');
     await signAgreement(provider, id);
     expect((await tenant.get(path)).address).toBe('412 Hill Street, Ann Arbor, MI');
+  });
+});
+
+describe('a name change', () => {
+  test('reissues an agreement that is not locked, without its signatures', async () => {
+    const { id, path, tenant, provider } = await createBooking(server, { state: 'agreement_sent' });
+    await signAgreement(provider, id);
+    await tenant.patch('/me', { name: 'Alex Other' });
+    await server.runDueWork();
+    expect(await provider.get(`${path}/agreement`)).toMatchObject({
+      bodyText: expect.stringContaining('Alex Other (the tenant)'),
+      providerSignedAt: null,
+    });
+  });
+
+  test('keeps the old text from being locked before the job has run', async () => {
+    const { id, tenant, provider } = await createBooking(server, { state: 'agreement_sent' });
+    await signAgreement(provider, id);
+    await server.database.execute("UPDATE users SET name = 'Alex Other' WHERE id = $1", [
+      tenant.id,
+    ]);
+    expect(await signAgreement({ ...tenant, name: 'Alex Other' }, id)).toMatchObject({
+      terms: { tenantName: 'Alex Other' },
+      locked: false,
+    });
+  });
+
+  test('refuses a signature for the text that was read before it', async () => {
+    const { path, tenant, provider } = await createBooking(server, { state: 'agreement_sent' });
+    const { bodySha256 } = await provider.get(`${path}/agreement`);
+    await tenant.patch('/me', { name: 'Alex Other' });
+    const signature = { typedName: provider.name, consent: true, expectedSha256: bodySha256 };
+    const { body } = await provider.request('POST', `${path}/agreement/sign`, signature);
+    expect(body.reason).toBe('terms_changed');
+  });
+
+  test('leaves a locked agreement as it is', async () => {
+    const { path, tenant } = await createBooking(server, { state: 'signed' });
+    const signed = await tenant.get(`${path}/agreement`);
+    await tenant.patch('/me', { name: 'Alex Other' });
+    await server.runDueWork();
+    expect(await tenant.get(`${path}/agreement`)).toEqual(signed);
   });
 });

@@ -101,6 +101,57 @@ describe('a block or suspension', () => {
   });
 });
 
+describe('the terms that a user saw', () => {
+  test.each([[{ priceCents: 1100_00 }], [{ depositCents: 900_00 }]])(
+    'a request is refused after the edit %j',
+    async (edit) => {
+      const { provider, listing, sendRequest } = await prepareRequest();
+      await provider.patch(`/listings/${listing.id}`, edit);
+      expect(
+        await sendRequest({ expectedRentCents: 950_00, expectedDepositCents: 500_00 }),
+      ).toMatchObject({
+        status: 409,
+        body: { reason: 'terms_changed' },
+      });
+    },
+  );
+
+  test('a request with the current amounts is made', async () => {
+    const { sendRequest } = await prepareRequest();
+    const { body } = await sendRequest({ expectedRentCents: 950_00, expectedDepositCents: 500_00 });
+    expect(body.state).toBe('requested');
+  });
+
+  test('a cancellation confirmed before the payment is refused', async () => {
+    const { path, booking, tenant, provider } = await createBooking(server, { state: 'signed' });
+    await tenant.post(`${path}/charge`);
+    const { body } = await provider.request('POST', `${path}/cancel`, {
+      expectedRevision: booking.revision,
+    });
+    expect(body.reason).toBe('terms_changed');
+    expect((await provider.get(path)).state).toBe('paid_escrow');
+  });
+
+  test('a cancellation confirmed after the payment names its refund', async () => {
+    const { path, booking, tenant, provider } = await createBooking(server, {
+      state: 'paid_escrow',
+    });
+    await provider.post(`${path}/cancel`, { expectedRevision: booking.revision });
+    expect((await tenant.get(path)).status.sentence).toBe(
+      'Maya Chen cancelled. $1,450.00 was refunded to you.',
+    );
+  });
+});
+
+test("a request's note is the tenant's message in the chat", async () => {
+  const { provider, sendRequest } = await prepareRequest();
+  const { body: booking } = await sendRequest({ note: 'Hello from Seoul' });
+  expect((await provider.get(`/threads/${booking.threadId}/messages`)).items).toMatchObject([
+    { kind: 'booking' },
+    { kind: 'text', senderId: booking.tenantId, body: 'Hello from Seoul' },
+  ]);
+});
+
 describe('spots', () => {
   test('accepting more requests than spots is a 409', async () => {
     const { provider, listing } = await createBooking(server, { state: 'accepted' });

@@ -1,4 +1,8 @@
-import { bookingEndpoints as endpoints, type bookingSchema } from '@semestay/contract/bookings';
+import {
+  bookingEndpoints as endpoints,
+  confirmationSchema,
+  type bookingSchema,
+} from '@semestay/contract/bookings';
 import type { Endpoint } from '@semestay/contract/core';
 import type { z } from 'zod';
 import type { Context } from '../../context';
@@ -37,8 +41,14 @@ interface CommandEndpoint<Body> extends Endpoint {
   response: typeof bookingSchema;
 }
 
-function toBookingKey({ userId, params }: { userId: string; params: { id: string } }): BookingKey {
-  return { userId, bookingId: params.id };
+interface BookingRouteInput {
+  userId: string;
+  params: { id: string };
+  body: unknown;
+}
+
+function toBookingKey({ userId, params, body }: BookingRouteInput): BookingKey {
+  return { userId, bookingId: params.id, ...confirmationSchema.parse(body ?? {}) };
 }
 
 /** A route that changes one booking and answers with that booking. */

@@ -1,6 +1,7 @@
 import type { ProfilePatch, User } from '@semestay/contract/accounts';
 import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
+import { enqueueJob, type JobType } from '../../database/job-queue';
 import { findUser, updateUserProfile } from '../../queries/users';
 import { createFieldRefusal, requireFound } from '../../refusal-error';
 import { publishChange } from '../alerts/events/publish-change';
@@ -9,6 +10,8 @@ import { resolveOwnPhotoIds } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { getUser } from './get-user';
 import { lockAccount } from './lock-account';
+
+export const reissueAgreementsJob: JobType<{ userId: string }> = { name: 'reissue_agreements' };
 
 export function updateProfile(
   context: Context,
@@ -39,8 +42,11 @@ export function updateProfile(
         : null;
       user.roommateCityId = city && city.id;
     }
-    // An ID check holds only for the name that it was made with.
-    if (user.name !== storedUser.name) user.idStatus = 'none';
+    if (user.name !== storedUser.name) {
+      // An ID check holds only for the name that it was made with.
+      user.idStatus = 'none';
+      await enqueueJob(transaction, reissueAgreementsJob, { userId });
+    }
 
     await updateUserProfile(transaction, user);
     await publishChange(context, transaction, [userId], ['account']);

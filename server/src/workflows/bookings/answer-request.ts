@@ -2,6 +2,7 @@ import { bookingRefusals, COUNTERPART, joinSentences } from '@semestay/contract/
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import { RefusalError } from '../../refusal-error';
+import { closeBooking } from './close-booking';
 import { findPartnerChange } from './pair-partner';
 import { changeState, type ApplyChange, type BookingChange } from './steps/booking-change';
 import { performAction, type BookingKey } from './steps/perform-action';
@@ -35,18 +36,6 @@ async function reserveSpot(change: BookingChange): Promise<void> {
   });
 }
 
-async function declineSpot(change: BookingChange): Promise<void> {
-  await changeState(change, 'declined');
-  await recordEvent(change, {
-    title: 'Request declined',
-    text: {
-      tenant: `${COUNTERPART} did not accept your request. Nothing was charged.`,
-      provider: `You declined ${COUNTERPART}’s request.`,
-    },
-    topic: 'deadline',
-  });
-}
-
 export async function acceptBooking(context: Context, key: BookingKey): Promise<void> {
   try {
     await performAction(context, key, 'accept', (change) =>
@@ -60,6 +49,6 @@ export async function acceptBooking(context: Context, key: BookingKey): Promise<
 
 export function declineBooking(context: Context, key: BookingKey): Promise<void> {
   return performAction(context, key, 'decline', (change) =>
-    answerWholeRequest(change, declineSpot),
+    answerWholeRequest(change, (halfChange) => closeBooking(halfChange, 'declined')),
   );
 }

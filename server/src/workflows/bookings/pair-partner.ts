@@ -1,5 +1,13 @@
-import { describeBooking, getTimedTransition, isClosedState } from '@semestay/contract/bookings';
+import {
+  COUNTERPART,
+  describeBooking,
+  describePartnerClosure,
+  getTimedTransition,
+  isClosedState,
+  type ClosureCause,
+} from '@semestay/contract/bookings';
 import { selectLockedBooking } from '../../queries/booking-locks';
+import { referToUser } from '../alerts/text-references';
 import type { BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
@@ -10,22 +18,34 @@ export async function findPartnerChange(change: BookingChange): Promise<BookingC
   return { ...change, booking: await selectLockedBooking(change.transaction, partnerBookingId) };
 }
 
-/** Tells the teammate, whose own booking goes on, that `change` cancelled the other half. */
-export async function notifyPartnerOfDropOut(change: BookingChange): Promise<void> {
+/** The provider's answer to a request, and a deadline that the halves share, close both. */
+function isClosingToo({ booking, at }: BookingChange, cause: ClosureCause): boolean {
+  if (booking.state === 'requested') return cause !== 'tenant' && cause !== 'support';
+  const transition = getTimedTransition(booking);
+  return transition?.to === 'cancelled' && transition.dueAt <= at;
+}
+
+/** Tells the teammate, whose own booking goes on, who closed the other half. */
+export async function notifyPartnerOfClosure(
+  change: BookingChange,
+  cause: ClosureCause,
+): Promise<void> {
   const partnerChange = await findPartnerChange(change);
   if (!partnerChange) return;
   const { booking, at } = partnerChange;
-  const transition = getTimedTransition(booking);
-  const lapsesToo = transition?.to === 'cancelled' && transition.dueAt <= at;
-  if (isClosedState(booking.state) || lapsesToo) return;
+  if (isClosedState(booking.state) || isClosingToo(partnerChange, cause)) return;
 
+  const closure = describePartnerClosure(cause, {
+    partnerName: referToUser(change.booking.tenantId),
+    providerName: COUNTERPART,
+  });
   const canCancel = describeBooking(booking, 'tenant', at).actions.includes('cancel');
   await recordEvent(
     // The actor belongs to the other booking, so here the event has no acting party.
     { ...partnerChange, actor: 'timer' },
     {
-      title: 'Your teammate dropped out',
-      text: `Your teammate's booking was cancelled. Yours still stands${canCancel ? ', and you can cancel it for free' : ''}.`,
+      title: cause === 'tenant' ? 'Your teammate dropped out' : 'Your teammate’s booking ended',
+      text: `${closure} Your booking still stands${canCancel ? ', and you can cancel it for free' : ''}.`,
       topic: 'deadline',
       audience: 'tenant',
     },

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { bookingRefusals, type Booking, type BookingRequest } from '@semestay/contract/bookings';
+import {
+  bookingRefusals,
+  COUNTERPART,
+  joinSentences,
+  type Booking,
+  type BookingRequest,
+} from '@semestay/contract/bookings';
 import {
   formatCalendarDate,
   formatDateRange,
@@ -17,10 +23,13 @@ import {
 import { selectLockedBooking } from '../../queries/booking-locks';
 import { insertBooking, type NewBooking } from '../../queries/booking-writes';
 import { findActiveTeammateId } from '../../queries/teams';
+import type { ThreadKey } from '../../queries/thread-writes';
 import { createFieldRefusal, RefusalError, requireFound } from '../../refusal-error';
 import { assertNotBlocked } from '../accounts/assert-not-blocked';
 import { preventAccountDeletion } from '../accounts/lock-account';
+import { referToUser } from '../alerts/text-references';
 import { ensureThread } from '../chat/open-thread';
+import { postTextMessage } from '../chat/post-text-message';
 import { getBooking } from './get-booking';
 import { consumeRequestQuotas } from './request-quotas';
 import { alertParty, describeDeadline, recordEvent } from './steps/record-event';
@@ -50,6 +59,16 @@ function assertDatesFit(
   }
 }
 
+function assertTermsUnchanged(
+  { priceCents, depositCents }: BookableListing,
+  { expectedRentCents = priceCents, expectedDepositCents = depositCents }: BookingRequest,
+): void {
+  if (expectedRentCents === priceCents && expectedDepositCents === depositCents) return;
+  throw new RefusalError(bookingRefusals.termsChanged, {
+    message: `The price changed, so nothing was sent. It is now ${formatMoney(priceCents)} a month, with a ${formatMoney(depositCents)} deposit.`,
+  });
+}
+
 /** Locks the listing, checks that `tenantIds` may request it, and returns its provider's id. */
 async function admitRequest(
   context: Context,
@@ -67,6 +86,7 @@ async function admitRequest(
   if (listing.unfilledSpotCount < tenantIds.length)
     throw new RefusalError(bookingRefusals.listingFull);
   assertDatesFit(listing, request, context.clock.now());
+  assertTermsUnchanged(listing, request);
 
   if (await hasLiveBooking(transaction, request.listingId, tenantIds)) {
     const pairMessage = 'You or your teammate already have a request or booking for this place.';
@@ -83,11 +103,11 @@ async function requestSpot(
   spot: SpotRequest,
   at: Date,
 ): Promise<void> {
-  const { listingId, tenantId, providerId } = spot;
-  const threadId = await ensureThread(context, transaction, {
-    memberIds: [tenantId, providerId],
-    listingId,
-  });
+  const { listingId, tenantId, providerId, note } = spot;
+  const threadKey: ThreadKey = { memberIds: [tenantId, providerId], listingId };
+  const threadId = await ensureThread(context, transaction, threadKey);
+  if (note)
+    await postTextMessage(context, transaction, threadKey, { senderId: tenantId, body: note });
   await insertBooking(transaction, { ...spot, threadId }, at);
 
   const booking = await selectLockedBooking(transaction, spot.id);
@@ -95,12 +115,16 @@ async function requestSpot(
   const terms = `${formatDateRange(booking.startDate, booking.endDate)} at ${formatMoney(booking.rentCents)} a month.`;
   await recordEvent(change, {
     title: spot.partnerBookingId ? 'Request to book together' : 'Booking request',
-    text: `${terms} ${describeDeadline(booking)}`,
+    text: joinSentences(
+      { tenant: `Your request to ${COUNTERPART}:`, provider: `${COUNTERPART} asks to book` },
+      terms,
+      describeDeadline(booking),
+    ),
     topic: 'deadline',
   });
   if (tenantId !== spot.requesterId) {
     await alertParty(change, 'tenant', 'requested-by-teammate', {
-      title: 'Your teammate requested two spots',
+      title: `${referToUser(spot.requesterId)} requested two spots for you both`,
       text: `${terms} You sign and pay for your own spot, and can cancel for free until then.`,
       topic: 'deadline',
     });
@@ -124,12 +148,13 @@ export async function requestBooking(
     await consumeRequestQuotas(context, transaction, userId, request.listingId);
 
     const teammateBookingId = randomUUID();
+    const ownSpot = { id: bookingId, tenantId: userId, note: request.note };
     const spots = teammateId
       ? [
-          { id: bookingId, tenantId: userId, partnerBookingId: teammateBookingId },
-          { id: teammateBookingId, tenantId: teammateId, partnerBookingId: bookingId },
+          { ...ownSpot, partnerBookingId: teammateBookingId },
+          { id: teammateBookingId, tenantId: teammateId, partnerBookingId: bookingId, note: '' },
         ]
-      : [{ id: bookingId, tenantId: userId, partnerBookingId: null }];
+      : [{ ...ownSpot, partnerBookingId: null }];
     const now = context.clock.now();
     for (const spot of spots) {
       await requestSpot(

@@ -13,6 +13,7 @@ import type { Context } from '../../context';
 import type { BookingSummaryRow } from '../../queries/booking-reads';
 import { toUserSummary } from '../accounts/to-user-summary';
 import { buildCoverPhotoUrl } from '../media/photo-urls';
+import { getBookingRevision } from './booking-revision';
 
 /** The photos of an unpublished listing are not shown to a past applicant who never stayed. */
 function isCoverVisible({ listing, role, state, stayEndedAt }: BookingSummaryRow): boolean {
@@ -40,6 +41,8 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
     depositCents: row.depositCents,
     totalRentCents: sumAmounts(buildRentSchedule(row)),
     state: row.state,
+    closureCause: row.closureCause,
+    revision: getBookingRevision(row),
     paymentIntentId: row.paymentIntentId,
     moveInConfirmedAt: row.moveInConfirmedAt,
     stayEndedAt: row.stayEndedAt,
@@ -54,7 +57,11 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
       city,
       photoUrl: isCoverVisible(row) ? buildCoverPhotoUrl(context, coverId, status) : null,
     },
-    pair: row.pair && { ...row.pair, partner: toUserSummary(context, row.pair.partner) },
+    pair: row.pair && {
+      ...row.pair,
+      partner: toUserSummary(context, row.pair.partner),
+      closureCause: row.partnerClosureCause,
+    },
     hasAgreement: row.hasAgreement,
     ...description,
     status: { ...description.status, sentence },

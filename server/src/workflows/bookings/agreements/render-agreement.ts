@@ -57,7 +57,7 @@ function renderDeposit({ depositCents }: AgreementInput): Section {
   ];
 }
 
-function renderHouseRules({ houseRules }: AgreementInput): Section {
+function renderHouseRules(houseRules: string): Section {
   // Without blank lines, the provider's text cannot pass for a section of its own.
   const lines = houseRules.split(/[\r\n\u2028\u2029]/).filter((line) => line.trim() !== '');
   return ['House rules', ...(lines.length > 0 ? lines : ['The provider has set no house rules.'])];
@@ -66,7 +66,9 @@ function renderHouseRules({ houseRules }: AgreementInput): Section {
 /** The text that both parties sign. It is stored, so a change here affects only new agreements. */
 export function renderAgreement(input: AgreementInput): string {
   const retryDays = new Intl.ListFormat('en-GB').format(RENT_RETRY_DAYS.map(String));
-  const needsLeadPaintNotice = input.countryCode === 'US' && input.builtBefore1978 !== false;
+  const { roomType, utilitiesIncluded, houseRules, landlordConsent, builtBefore1978 } =
+    input.homeTerms;
+  const needsLeadPaintNotice = input.countryCode === 'US' && builtBefore1978 !== false;
   const sections: Section[] = [
     [
       'Parties',
@@ -74,7 +76,7 @@ export function renderAgreement(input: AgreementInput): string {
     ],
     [
       'Home',
-      `The provider rents out one spot (${roomTypeLabels[input.roomType].toLowerCase()}) at ${input.address}.`,
+      `The provider rents out one spot (${roomTypeLabels[roomType].toLowerCase()}) at ${input.address}.`,
     ],
     [
       'Dates',
@@ -92,12 +94,12 @@ export function renderAgreement(input: AgreementInput): string {
     ],
     [
       'Utilities',
-      input.utilitiesIncluded
+      utilitiesIncluded
         ? 'Utilities are included in the rent.'
         : 'Utilities are not included in the rent. The parties settle them between themselves.',
     ],
-    renderHouseRules(input),
-    ['Landlord consent', landlordConsentStatements[input.landlordConsent]],
+    renderHouseRules(houseRules),
+    ['Landlord consent', landlordConsentStatements[landlordConsent]],
     [
       'Cancellation',
       'Either party may cancel for free before the first payment. While that payment is in escrow, the tenant may cancel before the start date and the provider at any time, with a full refund. A running stay ends early when both parties agree or support rules so; it then ends with the period already paid.',

@@ -13,17 +13,26 @@ import {
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { Context } from '../../../context';
-import { saveSignature } from '../../../queries/agreements';
-import { selectIdentity } from '../../../queries/identity-checks';
-import { createFieldRefusal } from '../../../refusal-error';
+import { findAgreement, saveSignature } from '../../../queries/agreements';
+import { createFieldRefusal, RefusalError, requireFound } from '../../../refusal-error';
 import { changeState, getPartyId, type PartyChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { getAgreement } from './agreements';
 
-async function addSignature(change: PartyChange, typedName: string): Promise<void> {
+async function addSignature(
+  change: PartyChange,
+  { typedName, expectedSha256 }: SignatureInput,
+): Promise<void> {
   const { transaction, booking, actor, at } = change;
-  const { name } = await selectIdentity(transaction, getPartyId(booking, actor));
+  const { terms, bodySha256 } = requireFound(
+    await findAgreement(transaction, getPartyId(booking, actor), booking.id),
+  );
+  if (expectedSha256 && expectedSha256 !== bodySha256) {
+    const message = 'The agreement was reissued a moment ago. Read the new text, then sign it.';
+    throw new RefusalError(bookingRefusals.termsChanged, { message });
+  }
+  const name = terms[`${actor}Name`];
   if (!matchesProfileName(typedName, name)) {
     throw createFieldRefusal(bookingRefusals.nameMismatch, 'typedName', describeNameMismatch(name));
   }
@@ -59,8 +68,8 @@ async function addSignature(change: PartyChange, typedName: string): Promise<voi
 export async function signAgreement(
   context: Context,
   key: BookingKey,
-  { typedName }: SignatureInput,
+  signature: SignatureInput,
 ): Promise<Agreement> {
-  await performAction(context, key, 'sign', (change) => addSignature(change, typedName));
+  await performAction(context, key, 'sign', (change) => addSignature(change, signature));
   return getAgreement(context, key);
 }

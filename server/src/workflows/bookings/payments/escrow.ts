@@ -1,6 +1,8 @@
 import {
   buildRentSchedule,
+  COUNTERPART,
   getFirstPaymentCents,
+  joinSentences,
   PAYOUT_DELAY_DAYS,
 } from '@semestay/contract/bookings';
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
@@ -10,6 +12,7 @@ import type { PendingPayment } from '../../../queries/payments';
 import { insertPayouts } from '../../../queries/payouts';
 import { changeState, type BookingChange } from '../steps/booking-change';
 import { describeDeadline, recordEvent } from '../steps/record-event';
+import { openDisputeWindow } from './dispute-window';
 import { postToLedger, reservePayment } from './money-records';
 
 export function reserveFirstCharge(change: BookingChange): Promise<string> {
@@ -41,10 +44,18 @@ export async function applyFirstChargeResult(
     return;
   }
   await saveFirstChargeResult(transaction, booking.id, result.reference);
-  const paid = await changeState({ ...change, actor: 'tenant' }, 'paid_escrow');
+  const paid = await openDisputeWindow(
+    await changeState({ ...change, actor: 'tenant' }, 'paid_escrow'),
+  );
   await recordEvent(change, {
     title: 'Paid into escrow',
-    text: `${amount} is held until the tenant confirms move-in. ${describeDeadline(paid.booking)}`,
+    text: joinSentences(
+      {
+        tenant: `Your ${amount} is held until you confirm move-in.`,
+        provider: `${amount} is held until ${COUNTERPART} confirms move-in.`,
+      },
+      describeDeadline(paid.booking),
+    ),
     topic: 'money',
   });
 }

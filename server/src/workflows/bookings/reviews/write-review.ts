@@ -8,6 +8,7 @@ import {
 } from '../../../queries/reviews';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { notifyUser } from '../../alerts/notify-user';
+import { referToUser } from '../../alerts/text-references';
 import { getBookingReviews } from './read-reviews';
 import { getReviewRefusal, getReviewWindow } from './review-rules';
 
@@ -40,7 +41,7 @@ export async function writeReview(
       userId: stay.counterpartId,
       key: `review_written:${bookingId}`,
       category: 'booking',
-      title: `Your ${stay.role} wrote a review`,
+      title: `${referToUser(userId)} wrote a review`,
       body: isSecondReview
         ? 'Both reviews are now published.'
         : 'Write yours to see what they said.',

@@ -3,6 +3,7 @@ import {
   type BookingActor,
   type BookingRole,
   type BookingState,
+  type ClosureCause,
 } from '@semestay/contract/bookings';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
@@ -40,11 +41,12 @@ export function getPartyId(booking: LockedBooking, role: BookingRole): string {
 export async function changeState(
   change: BookingChange,
   state: BookingState,
+  closureCause: ClosureCause | null = null,
 ): Promise<BookingChange> {
   const { transaction, booking, actor, at } = change;
   if (!canTransition(booking.state, state, actor)) {
     throw new Error(`Booking ${booking.id}: ${actor} cannot change ${booking.state} to ${state}`);
   }
-  await updateBookingState(transaction, booking.id, state, at);
+  await updateBookingState(transaction, booking.id, { state, closureCause }, at);
   return { ...change, booking: { ...booking, state, stateChangedAt: at.toISOString() } };
 }

@@ -3,46 +3,36 @@ import {
   DISPUTE_WINDOW_HOURS,
   getTimedTransition,
   isStayRunning,
-  REQUEST_TIMEOUT_DAYS,
   type BookingState,
+  type ClosureCause,
 } from '@semestay/contract/bookings';
 import { addCalendarDays, formatMoney, getStartOfDateInZone } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
+import { closeBooking } from '../close-booking';
 import { finishStay } from '../finish-stay';
-import { notifyPartnerOfDropOut } from '../pair-partner';
 import { releaseEscrow } from '../payments/escrow';
 import { changeState, type BookingChange, type BookingStep } from './booking-change';
 import { recordEvent } from './record-event';
 
+function getLapseCause(booking: LockedBooking): ClosureCause {
+  if (booking.state === 'requested') return 'not_answered';
+  if (booking.state === 'signed') return 'not_paid';
+  if (!booking.hasAgreement) return 'not_sent';
+  if (booking.hasTenantSigned) return 'not_signed_by_provider';
+  return booking.hasProviderSigned ? 'not_signed_by_tenant' : 'not_signed';
+}
+
 async function applyTimedTransition(change: BookingChange, state: BookingState): Promise<void> {
   const { booking } = change;
+  if (state !== 'released') return closeBooking(change, getLapseCause(booking));
   await changeState(change, state);
-  if (state === 'declined') {
-    await recordEvent(change, {
-      title: 'Request expired',
-      text: `The request was not answered within ${REQUEST_TIMEOUT_DAYS} days. Nothing was charged.`,
-      topic: 'deadline',
-    });
-  } else if (state === 'cancelled') {
-    const cause =
-      booking.state === 'signed'
-        ? 'The first payment was not made'
-        : 'The agreement was not signed';
-    await recordEvent(change, {
-      title: 'Booking lapsed',
-      text: `${cause} in time, so the spot is open again. Nothing was charged.`,
-      topic: 'deadline',
-    });
-    await notifyPartnerOfDropOut(change);
-  } else {
-    await releaseEscrow(change);
-    const outcome = `No problem was reported within ${DISPUTE_WINDOW_HOURS} hours, so ${formatMoney(booking.money.escrowCents)} goes to`;
-    await recordEvent(change, {
-      title: 'Escrow released',
-      text: { tenant: `${outcome} ${COUNTERPART}.`, provider: `${outcome} you.` },
-      topic: 'money',
-    });
-  }
+  await releaseEscrow(change);
+  const outcome = `No problem was reported within ${DISPUTE_WINDOW_HOURS} hours, so ${formatMoney(booking.money.escrowCents)} goes to`;
+  await recordEvent(change, {
+    title: 'Escrow released',
+    text: { tenant: `${outcome} ${COUNTERPART}.`, provider: `${outcome} you.` },
+    topic: 'money',
+  });
 }
 
 /** The timer's transition from the contract's table, or the end of a running stay. */

@@ -9,6 +9,7 @@ import type { Context } from '../../../context';
 import { findBookingRole } from '../../../queries/booking-reads';
 import { resolveReferences } from '../../../queries/text-references';
 import { RefusalError, requireFound } from '../../../refusal-error';
+import { getBookingRevision } from '../booking-revision';
 import { advanceBookingToNow } from './advance-booking';
 import { getPartyId, type PartyChange } from './booking-change';
 import { addressText } from './record-event';
@@ -18,6 +19,8 @@ import { completeChange, getNextDueTime, lockBooking } from './run-due-steps';
 export interface BookingKey {
   userId: string;
   bookingId: string;
+  /** The revision that the user confirmed an action on. */
+  expectedRevision?: string;
 }
 
 function hasOutstandingWork({ booking, at }: PartyChange): boolean {
@@ -42,7 +45,7 @@ async function assertActionAllowed(change: PartyChange, action: BookingAction): 
  */
 export async function performAction<Result>(
   context: Context,
-  { userId, bookingId }: BookingKey,
+  { userId, bookingId, expectedRevision }: BookingKey,
   action: BookingAction,
   applyChange: (change: PartyChange) => Promise<Result>,
 ): Promise<Result> {
@@ -55,6 +58,9 @@ export async function performAction<Result>(
       const change = { context, transaction, booking, actor, at: context.clock.now() };
       if (hasOutstandingWork(change)) return undefined;
       await assertActionAllowed(change, action);
+      if (expectedRevision && expectedRevision !== getBookingRevision(booking)) {
+        throw new RefusalError(bookingRefusals.termsChanged);
+      }
       const result = await applyChange(change);
       return { result, booking: await completeChange(change) };
     });

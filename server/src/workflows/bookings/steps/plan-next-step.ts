@@ -2,6 +2,7 @@ import { compareAsc } from 'date-fns/compareAsc';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { LockedBooking } from '../../../queries/booking-locks';
+import { reissueAgreement } from '../agreements/issue-agreement';
 import { applyRuling } from '../apply-ruling';
 import { listDepositSteps } from '../deposits/deposit-steps';
 import {
@@ -32,10 +33,11 @@ function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined 
   return steps.sort((first, second) => compareAsc(first.dueAt, second.dueAt))[0];
 }
 
-/** Work caused from outside the booking: support's ruling, or the provider's verification. */
+/** Work caused from outside the booking: support's ruling, a new name or a passed ID check. */
 function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   const { pendingRuling } = booking;
   if (pendingRuling) return (change) => applyRuling({ ...change, actor: 'support' }, pendingRuling);
+  if (booking.isAgreementOutdated) return reissueAgreement;
   const heldPayout = findReleasableHeldPayout(booking);
   return heldPayout && ((change) => reserveTransfer(change, heldPayout));
 }

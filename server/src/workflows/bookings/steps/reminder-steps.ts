@@ -4,12 +4,7 @@ import {
   getBookingDeadline,
   type BookingRole,
 } from '@semestay/contract/bookings';
-import {
-  addCalendarDays,
-  formatCalendarDate,
-  formatMoney,
-  getStartOfDateInZone,
-} from '@semestay/contract/core';
+import { formatCalendarDate, formatMoney, getStartOfDateInZone } from '@semestay/contract/core';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import type { LockedBooking } from '../../../queries/booking-locks';
@@ -21,6 +16,7 @@ import { alertParty, describeDeadline, recordEvent } from './record-event';
 
 const DEADLINE_NOTICE_HOURS = 24;
 const RENT_NOTICE_HOURS = 48;
+const PAIR_WARNING = 'If this booking lapses, their teammate is told why and may cancel too.';
 
 interface Reminder extends BookingStep {
   /** After downtime, a reminder is dropped when the clock is already past this time. */
@@ -46,11 +42,17 @@ function listAwaitedRoles({ booking, at }: BookingChange): BookingRole[] {
   return bookingRoles.filter((role) => describeBooking(booking, role, at).mainAction !== null);
 }
 
+function canLapseAlone({ state, partnerBookingId, partnerClosureCause }: LockedBooking): boolean {
+  return state === 'accepted' && partnerBookingId !== null && partnerClosureCause === null;
+}
+
 async function remindAwaitedParties(change: BookingChange, title: string): Promise<void> {
   const { booking, at } = change;
   for (const role of listAwaitedRoles(change)) {
     const { status } = describeBooking(booking, role, at);
-    await sendReminder(change, role, title, `${status.sentence} ${describeDeadline(booking)}`);
+    const sentences = [status.sentence, describeDeadline(booking)];
+    if (role === 'provider' && canLapseAlone(booking)) sentences.push(PAIR_WARNING);
+    await sendReminder(change, role, title, sentences.join(' '));
   }
 }
 
@@ -71,15 +73,6 @@ function listDeadlineReminders(booking: LockedBooking): Reminder[] {
       dueAt: getStartOfDateInZone(startDate, timeZone),
       expiresAt,
       applyChange: (change) => remindAwaitedParties(change, 'Time to move in'),
-    });
-  }
-  if (state === 'requested') {
-    const text =
-      'Your request was not answered by its start date. Cancel it to ask for other dates.';
-    reminders.push({
-      dueAt: getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone),
-      expiresAt,
-      applyChange: (change) => sendReminder(change, 'tenant', 'Start date passed', text),
     });
   }
   return reminders;
@@ -103,9 +96,10 @@ function listRentReminders(booking: LockedBooking, period: UnpaidPayout): Remind
   return booking.autoPay ? [advanceNotice] : [advanceNotice, dueNotice];
 }
 
-/** Reminders that have not been sent, and that fall after the booking entered its state. */
+/** Reminders that have not been sent, and that fall after the event that set their deadline. */
 export function listReminderSteps(booking: LockedBooking): BookingStep[] {
-  const sentUntil = max([booking.stateChangedAt, booking.remindedAt ?? booking.stateChangedAt]);
+  const { stateChangedAt, agreementSentAt, remindedAt } = booking;
+  const sentUntil = max([stateChangedAt, agreementSentAt, remindedAt].filter((at) => at !== null));
   const reminders = [
     ...listDeadlineReminders(booking),
     ...listCurrentRentPeriods(booking).flatMap((period) => listRentReminders(booking, period)),

@@ -1,0 +1,102 @@
+import { COUNTERPART, wordForRole, type PartyText } from './party-text';
+import type { BookingRole } from './transitions';
+
+/** Why a booking ended before its stay. A role or `support` is the actor who cancelled it. */
+export const closureCauses = [
+  'tenant',
+  'provider',
+  'support',
+  'declined',
+  'not_answered',
+  'not_sent',
+  'not_signed',
+  'not_signed_by_tenant',
+  'not_signed_by_provider',
+  'not_paid',
+] as const;
+export type ClosureCause = (typeof closureCauses)[number];
+
+interface Closure {
+  state: 'declined' | 'cancelled';
+  /** The event's title. */
+  title: string;
+  /** The status label, where it is not `title`. */
+  label?: string;
+  text: PartyText;
+}
+
+const cancellation = { state: 'cancelled', title: 'Booking cancelled' } as const;
+const lapse = { state: 'cancelled', title: 'Booking lapsed' } as const;
+
+function describeMissedStep(role: BookingRole, step: string): PartyText {
+  return wordForRole(
+    role,
+    `You did not ${step} in time.`,
+    `${COUNTERPART} did not ${step} in time.`,
+  );
+}
+
+export const closures: Record<ClosureCause, Closure> = {
+  tenant: {
+    ...cancellation,
+    text: { tenant: 'You cancelled.', provider: `${COUNTERPART} cancelled.` },
+  },
+  provider: {
+    ...cancellation,
+    text: { tenant: `${COUNTERPART} cancelled.`, provider: 'You cancelled.' },
+  },
+  support: { ...cancellation, text: 'Semestay support cancelled this booking.' },
+  declined: {
+    state: 'declined',
+    title: 'Request declined',
+    label: 'Not accepted',
+    text: {
+      tenant: `${COUNTERPART} did not accept your request.`,
+      provider: `You declined ${COUNTERPART}’s request.`,
+    },
+  },
+  not_answered: {
+    state: 'declined',
+    title: 'Request expired',
+    text: describeMissedStep('provider', 'answer the request'),
+  },
+  not_sent: {
+    ...lapse,
+    label: 'Agreement not sent',
+    text: {
+      tenant: `The agreement was not sent in time by ${COUNTERPART}.`,
+      provider: `The agreement was not sent to ${COUNTERPART} in time.`,
+    },
+  },
+  not_signed: { ...lapse, text: 'The agreement was not signed in time by either of you.' },
+  not_signed_by_tenant: { ...lapse, text: describeMissedStep('tenant', 'sign the agreement') },
+  not_signed_by_provider: { ...lapse, text: describeMissedStep('provider', 'sign the agreement') },
+  not_paid: { ...lapse, text: describeMissedStep('tenant', 'make the first payment') },
+};
+
+/** Who ended the other half of a pair, and how. `providerName` starts a sentence. */
+export function describePartnerClosure(
+  cause: ClosureCause,
+  { partnerName, providerName }: { partnerName: string; providerName: string },
+): string {
+  switch (cause) {
+    case 'tenant':
+      return `${partnerName} dropped out.`;
+    case 'provider':
+      return `${providerName} cancelled ${partnerName}’s booking.`;
+    case 'support':
+      return `Semestay support cancelled ${partnerName}’s booking.`;
+    case 'not_sent':
+      return `${providerName} did not send ${partnerName}’s agreement in time.`;
+    case 'not_signed':
+      return `${providerName} and ${partnerName} did not sign their agreement in time.`;
+    case 'not_signed_by_tenant':
+      return `${partnerName} did not sign in time.`;
+    case 'not_signed_by_provider':
+      return `${providerName} did not sign ${partnerName}’s agreement in time.`;
+    case 'not_paid':
+      return `${partnerName} did not pay in time.`;
+    default:
+      return `${partnerName}’s request was not accepted.`;
+  }
+}

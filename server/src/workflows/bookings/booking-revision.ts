@@ -1,0 +1,18 @@
+import { hash } from 'node:crypto';
+import type { BookingFactsRow } from '../../queries/booking-facts';
+
+/** A digest of the facts that the app's confirmations quote. */
+export function getBookingRevision(booking: BookingFactsRow): string {
+  const { state, startDate, endDate, rentCents, depositCents } = booking;
+  const { depositStatus, partnerClosureCause } = booking;
+  const facts = [
+    state,
+    startDate,
+    endDate,
+    rentCents,
+    depositCents,
+    depositStatus,
+    partnerClosureCause,
+  ];
+  return hash('sha256', JSON.stringify(facts));
+}

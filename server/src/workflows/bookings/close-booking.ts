@@ -1,0 +1,35 @@
+import {
+  closures,
+  COUNTERPART,
+  joinSentences,
+  type ClosureCause,
+  type PartyText,
+} from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import { notifyPartnerOfClosure } from './pair-partner';
+import { returnEscrow } from './payments/escrow';
+import { changeState, type BookingChange } from './steps/booking-change';
+import { recordEvent } from './steps/record-event';
+
+function describeRefund(escrowCents: number): PartyText {
+  if (escrowCents === 0) return 'Nothing was charged.';
+  const amount = formatMoney(escrowCents);
+  return {
+    tenant: `You get all ${amount} back.`,
+    provider: `${COUNTERPART} gets all ${amount} back.`,
+  };
+}
+
+/** Ends a booking before its escrow is released, and refunds what was paid. */
+export async function closeBooking(change: BookingChange, cause: ClosureCause): Promise<void> {
+  const { state, title, text } = closures[cause];
+  const { escrowCents } = change.booking.money;
+  await changeState(change, state, cause);
+  if (escrowCents > 0) await returnEscrow(change);
+  await recordEvent(change, {
+    title,
+    text: joinSentences(text, describeRefund(escrowCents)),
+    topic: escrowCents > 0 ? 'money' : 'deadline',
+  });
+  await notifyPartnerOfClosure(change, cause);
+}
