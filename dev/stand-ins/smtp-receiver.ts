@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { ReceivedMessage } from './message-store';
 
@@ -11,7 +11,7 @@ export interface SmtpReceiver {
 
 /** A real SMTP server on loopback that passes each mail to `handleMessage`. */
 export async function startSmtpReceiver(
-  handleMessage: (message: ReceivedMessage) => Promise<void>,
+  handleMessage: (message: ReceivedMessage, mail: ParsedMail) => Promise<void>,
   port = 0,
 ): Promise<SmtpReceiver> {
   const smtpServer = new SMTPServer({
@@ -20,9 +20,10 @@ export async function startSmtpReceiver(
     closeTimeout: 500,
     onData(stream, { envelope }, acknowledge) {
       simpleParser(stream)
-        .then(async ({ subject = '', text = '' }) => {
+        .then(async (mail) => {
+          const { subject = '', text = '' } = mail;
           for (const { address } of envelope.rcptTo)
-            await handleMessage({ to: address, subject, text });
+            await handleMessage({ to: address, subject, text }, mail);
         })
         .then(() => acknowledge(), acknowledge);
     },

@@ -5,6 +5,7 @@ import type { Context } from './context';
 import { drainHttpServer, trackOpenSockets } from './lifecycle/drain-http-server';
 import { listenOnPort } from './lifecycle/listen-on-port';
 import { countJobsByState } from './queries/job-queue';
+import { listOldestCaseAges } from './queries/support-cases';
 
 export interface MetricsServer {
   /** Middleware for the public app. */
@@ -31,7 +32,7 @@ function registerStateGauge(
 
 /** Serves GET /metrics in the Prometheus format, on a port of its own. */
 export async function startMetricsServer(
-  { database, settings }: Context,
+  { database, settings, clock }: Context,
   countSockets: () => number,
 ): Promise<MetricsServer> {
   const registry = new Registry();
@@ -56,6 +57,17 @@ export async function startMetricsServer(
     registers: [registry],
     collect() {
       this.set(countSockets());
+    },
+  });
+  new Gauge({
+    name: 'semestay_oldest_open_case_age_seconds',
+    help: 'Age of the oldest case that awaits support, or 0 without one',
+    labelNames: ['kind'],
+    registers: [registry],
+    async collect() {
+      const ages = await listOldestCaseAges(database, clock.now()).catch(() => []);
+      this.reset();
+      for (const { kind, ageSeconds } of ages) this.set({ kind }, ageSeconds);
     },
   });
   const requestDuration = new Histogram({

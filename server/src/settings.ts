@@ -27,6 +27,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'expected an email address'),
   APP_SECRET: z.string().min(16, 'expected at least 16 characters'),
+  SUPPORT_RESPONSE_HOURS: z.coerce.number().int().min(2).max(720).default(48),
   SUPPORT_EMAIL: z.email().optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

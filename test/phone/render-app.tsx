@@ -45,6 +45,7 @@ beforeEach(() => {
   apiMock.onGet('/server-info').reply(200, {
     now: NOW,
     supportEmail: 'support@semestay.test',
+    supportResponseHours: 48,
     paymentMode: 'test',
     hasIdentityChecks: true,
     hasSms: true,

@@ -3,20 +3,25 @@ import { instantSchema } from '../core';
 import { getMessagePreview, type Message } from './messages';
 import { getDisplayName } from './threads';
 
-/** Whether each category raises banners and pushes. Mail and texts are not affected. */
-export const notificationSettingsSchema = z.object({
+/** Whether each category raises banners and pushes. Mail about a deadline or money always goes. */
+export const categorySwitchesSchema = z.object({
   message: z.boolean(),
   match: z.boolean(),
   booking: z.boolean(),
   money: z.boolean(),
   search: z.boolean(),
 });
+export type AlertCategory = keyof z.infer<typeof categorySwitchesSchema>;
+
+export const notificationSettingsSchema = categorySwitchesSchema.extend({
+  /** A mail or text about a message that stays unread. It also needs `message`. */
+  unreadReminder: z.boolean(),
+});
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
-export type AlertCategory = keyof NotificationSettings;
 
 export const alertSchema = z.object({
   id: z.uuid(),
-  category: notificationSettingsSchema.keyof(),
+  category: categorySwitchesSchema.keyof(),
   title: z.string(),
   body: z.string(),
   /** The app route that the alert opens, such as `/booking/<id>`. */

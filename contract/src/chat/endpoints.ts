@@ -10,6 +10,13 @@ import { activityItemSchema, notificationSettingsSchema, unreadCountsSchema } fr
 import { messageSchema } from './messages';
 import { inboxThreadSchema, threadSchema } from './threads';
 
+const INCOMPLETE_LINK = 'This link is incomplete. Open it again from the email.';
+
+const unsubscribeLinkSchema = z.object({
+  userId: z.guid(INCOMPLETE_LINK),
+  signature: z.string(INCOMPLETE_LINK),
+});
+
 export const chatEndpoints = {
   openThread: defineEndpoint({
     method: 'post',
@@ -77,6 +84,20 @@ export const chatEndpoints = {
     access: 'user',
     body: notificationSettingsSchema.partial(),
     response: notificationSettingsSchema,
+  }),
+  getUnreadUnsubscribePage: defineEndpoint({
+    method: 'get',
+    path: '/unsubscribe/messages',
+    summary: 'An HTML page that asks whether to stop mail about unread messages',
+    access: 'public',
+    query: unsubscribeLinkSchema,
+  }),
+  unsubscribeFromUnreadReminders: defineEndpoint({
+    method: 'post',
+    path: '/unsubscribe/messages',
+    summary: 'Stops mail about unread messages, and answers with an HTML page',
+    access: 'public',
+    query: unsubscribeLinkSchema,
   }),
   registerPush: defineEndpoint({
     method: 'put',

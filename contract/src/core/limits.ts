@@ -14,5 +14,7 @@ export const limits = {
   proposalsPerBookingPerDay: 20,
   newChatsPerDay: 50,
   reportsPerDay: 30,
+  unreadRemindersPerDay: 50,
+  supportMailsPerKindPerDay: 500,
   photosPerDay: 300,
 } as const;

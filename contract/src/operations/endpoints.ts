@@ -24,6 +24,8 @@ export const operationsEndpoints = {
     response: z.object({
       now: z.iso.datetime(),
       supportEmail: z.string(),
+      /** How soon support answers a reported problem. */
+      supportResponseHours: z.int(),
       paymentMode: z.enum(['live', 'test', 'not_set_up']),
       hasIdentityChecks: z.boolean(),
       hasSms: z.boolean(),

@@ -29,7 +29,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async sendMail({ to, subject, text, unsubscribeUrl }) {
+    async sendMail({ to, subject, text, unsubscribeUrl, attachments }) {
       await transport
         .sendMail({
           from,
@@ -37,6 +37,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
           subject,
           text,
           list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
+          headers: unsubscribeUrl ? { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' } : {},
+          attachments,
         })
         .catch(rethrowSmtpError);
     },

@@ -16,3 +16,15 @@ export const unsubscribePages = {
     status: 404,
   }),
 };
+
+export const unreadUnsubscribePages = {
+  question: buildMessagePage({
+    title: 'Stop emails about unread messages?',
+    text: 'Messages still reach you in the app.',
+    action: renderPostButton('Unsubscribe'),
+  }),
+  confirmation: buildMessagePage({
+    title: 'You’re unsubscribed',
+    text: 'You can switch these emails back on under Notifications in your profile.',
+  }),
+};

@@ -1,11 +1,17 @@
 import { eraseLateMessages, eraseLateMessagesJob } from '../workflows/accounts/delete-account';
+import {
+  notifyContactChange,
+  notifyContactChangeJob,
+} from '../workflows/accounts/notify-contact-change';
 import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
 import { reissueAgreementsJob } from '../workflows/accounts/update-profile';
 import { deliverMail, deliverSms, sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
 import { deliverPush, sendPushJob } from '../workflows/alerts/pushes';
 import { reissueOutdatedAgreements } from '../workflows/bookings/agreements/agreements';
+import { mailSupportCases } from '../workflows/alerts/mail-support-cases';
 import { sweepIdentityChecks } from '../workflows/bookings/identity/poll-identity-check';
 import { sweepBookings } from '../workflows/bookings/steps/sweep-bookings';
+import { sendUnreadReminders } from '../workflows/chat/unread-reminders';
 import {
   deletePhotoFiles,
   deletePhotoFilesJob,
@@ -31,6 +37,7 @@ export const jobs: Job[] = [
   defineJob(notifyTakedownJob, notifyTakedown),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
   defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),
+  defineJob(notifyContactChangeJob, notifyContactChange),
   defineJob(eraseLateMessagesJob, eraseLateMessages),
   defineJob(sendSearchAlertsJob, sendSearchAlerts),
 ];
@@ -46,4 +53,6 @@ export const sweeps: Sweep[] = [
   sweepBookings,
   eraseUnattachedPhotos,
   sendSearchDigests,
+  sendUnreadReminders,
+  mailSupportCases,
 ];

@@ -3,7 +3,9 @@ export interface Mail {
   subject: string;
   /** Mail is plain text only, so user input can never become markup. */
   text: string;
+  /** Set on optional mail. A POST to it unsubscribes at once, as RFC 8058 requires. */
   unsubscribeUrl?: string;
+  attachments?: { filename: string; contentType: string; content: string }[];
 }
 
 export interface Mailer {

@@ -71,6 +71,7 @@ export async function insertMessages(transaction: Queryable, rows: MessageRow[])
      UPDATE threads SET
        last_sequence = added.last_sequence,
        last_message_at = added.last_message_at,
+       unexamined_since = coalesce(unexamined_since, added.last_message_at),
        unread_count_a = unread_count_a + cardinality(array_remove(sender_ids, user_a)),
        unread_count_b = unread_count_b + cardinality(array_remove(sender_ids, user_b))
      FROM (

@@ -113,6 +113,7 @@ describe('notification settings', () => {
       booking: true,
       money: true,
       search: false,
+      unreadReminder: true,
     });
   });
 

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText, Badge } from '@/components/ui';
+import { useLinkConfirmation } from '@/components/links/useLinkConfirmation';
+import { Badge } from '@/components/ui';
+import { splitAtLinks } from '@/lib/web-links';
 import { mergeClasses } from '@/theme/merge-classes';
 import type { ChatRow } from './chat-rows';
+import { LinkedText, LinkRows } from './MessageLinks';
 import { MessageMeta } from './MessageMeta';
 import { MessagePhoto } from './MessagePhoto';
 import { SharedPlace } from './SharedPlace';
@@ -26,6 +29,8 @@ export function MessageBubble({ row, onShowOptions }: MessageBubbleProps): React
   const { kind, body, photoUrl, listingId } = row.content;
   const { surfaceClass, text, meta } = bubbleStyles[row.status ?? 'received'];
   const isOwn = row.status !== undefined;
+  const { confirmLink, linkSheet } = useLinkConfirmation();
+  const segments = splitAtLinks(body);
   if (kind === 'erased') return <Badge icon="trash-outline" label="Message deleted" />;
 
   return (
@@ -47,9 +52,11 @@ export function MessageBubble({ row, onShowOptions }: MessageBubbleProps): React
         onLongPress={onShowOptions}
         className="gap-0.5 px-3.5 py-2 active:opacity-70"
       >
-        {body ? <AppText color={text}>{body}</AppText> : null}
+        {body ? <LinkedText segments={segments} color={text} onOpenLink={confirmLink} /> : null}
         <MessageMeta row={row} color={meta} />
       </Pressable>
+      <LinkRows segments={segments} color={text} onOpenLink={confirmLink} />
+      {linkSheet}
     </View>
   );
 }

@@ -4,10 +4,20 @@ import {
   type Booking,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
+import { addHours } from 'date-fns/addHours';
 import type { ReactElement } from 'react';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { PhotoThumbnails } from '@/components/room-photos/PhotoThumbnails';
-import { AppText, Card, CardHeader, IconTile, Section, type IconName } from '@/components/ui';
+import {
+  AppText,
+  Card,
+  CardHeader,
+  IconTile,
+  Notice,
+  Section,
+  type IconName,
+} from '@/components/ui';
+import { useServerInfo, useServerNow } from '@/lib/api/server-info';
 import { formatInstantInZone } from '@/lib/format-instant';
 import type { Tone } from '@/theme/tones';
 
@@ -34,6 +44,18 @@ function Statement({ icon, tone, title, byline, text, photos = [] }: StatementPr
   );
 }
 
+function ExpectedAnswer(props: { openedAt: string; timeZone: string }): ReactElement | null {
+  const serverInfo = useServerInfo().data;
+  const now = useServerNow();
+  if (!serverInfo) return null;
+  const expectedAt = addHours(props.openedAt, serverInfo.supportResponseHours);
+  const message =
+    expectedAt > now
+      ? `Expect an answer from support by ${formatInstantInZone(expectedAt.toISOString(), props.timeZone)}.`
+      : `Support is taking longer than usual. You can write to ${serverInfo.supportEmail}.`;
+  return <Notice icon="help-buoy" message={message} />;
+}
+
 /** The ruling first, then the tenant's report and the provider's reply. */
 export function DisputeSection({ booking }: { booking: Booking }): ReactElement | null {
   const { dispute, role, timeZone } = booking;
@@ -47,6 +69,7 @@ export function DisputeSection({ booking }: { booking: Booking }): ReactElement 
 
   return (
     <Section title="Problem report">
+      {!ruling && <ExpectedAnswer openedAt={dispute.openedAt} timeZone={timeZone} />}
       {ruling && (
         <Statement
           icon="help-buoy"

@@ -9,7 +9,10 @@ import { getThread } from '../../workflows/chat/get-thread';
 import { listMessages } from '../../workflows/chat/list-messages';
 import { listThreads } from '../../workflows/chat/list-threads';
 import { openThread } from '../../workflows/chat/open-thread';
+import { assertUnsubscribeLink, stopUnreadReminders } from '../../workflows/chat/unread-reminders';
+import { sendPage } from '../pages/layout';
 import { defineRoute, type Route } from '../route';
+import { unreadUnsubscribePages } from '../unsubscribe-pages';
 
 export const chatRoutes: Route[] = [
   defineRoute(chatEndpoints.listThreads, (context, { userId, query }) =>
@@ -34,10 +37,22 @@ export const chatRoutes: Route[] = [
     markActivityRead(context, userId, params.id),
   ),
   defineRoute(chatEndpoints.getNotificationSettings, (context, { userId }) =>
-    getNotificationSettings(context, userId),
+    getNotificationSettings(context.database, userId),
   ),
   defineRoute(chatEndpoints.updateNotificationSettings, (context, { userId, body }) =>
     updateNotificationSettings(context, userId, body),
+  ),
+  defineRoute(chatEndpoints.getUnreadUnsubscribePage, (context, { query, response }) => {
+    assertUnsubscribeLink(context, query);
+    sendPage(response, unreadUnsubscribePages.question);
+  }),
+  defineRoute(
+    chatEndpoints.unsubscribeFromUnreadReminders,
+    async (context, { query, response }) => {
+      assertUnsubscribeLink(context, query);
+      await stopUnreadReminders(context, query.userId);
+      sendPage(response, unreadUnsubscribePages.confirmation);
+    },
   ),
   defineRoute(chatEndpoints.registerPush, (context, { userId, sessionId, body }) =>
     registerPush(context, { userId, sessionId, pushId: body.pushId }),

@@ -8,7 +8,7 @@ import { getServerInfo } from '../operations/server-status';
 export async function queueSecurityNotice(
   context: Context,
   transaction: Transaction,
-  account: Credentials,
+  account: Pick<Credentials, 'email' | 'phone'>,
   subject: string,
 ): Promise<void> {
   const text = `${subject}. If this was not you, write to ${getServerInfo(context).supportEmail} now.`;

@@ -1,5 +1,6 @@
 import type { NotificationSettings } from '@semestay/contract/chat';
 import type { Context } from '../../context';
+import type { Queryable } from '../../database/queryable';
 import {
   selectNotificationSettings,
   upsertNotificationSettings,
@@ -11,13 +12,14 @@ const DEFAULT_SETTINGS: NotificationSettings = {
   booking: true,
   money: true,
   search: true,
+  unreadReminder: true,
 };
 
 export async function getNotificationSettings(
-  context: Context,
+  database: Queryable,
   userId: string,
 ): Promise<NotificationSettings> {
-  const row = await selectNotificationSettings(context.database, userId);
+  const row = await selectNotificationSettings(database, userId);
   return { ...DEFAULT_SETTINGS, ...row?.categories };
 }
 

@@ -11,7 +11,7 @@ import { insertDispute, saveDisputeReply } from '../../queries/disputes';
 import { attachPhotos } from './attach-photos';
 import { changeState } from './steps/booking-change';
 import { performAction, type BookingKey } from './steps/perform-action';
-import { recordEvent } from './steps/record-event';
+import { alertParty, recordEvent } from './steps/record-event';
 
 export function openDispute(
   context: Context,
@@ -34,6 +34,11 @@ export function openDispute(
         `${formatMoney(booking.money.escrowCents)} stays in escrow until support decides.`,
       ),
       topic: 'money',
+    });
+    await alertParty(change, 'tenant', 'report-received', {
+      title: 'Support has your report',
+      text: `Expect an answer within ${context.settings.SUPPORT_RESPONSE_HOURS} hours. Your payment stays in escrow until support decides.`,
+      topic: 'deadline',
     });
   });
 }

@@ -21,6 +21,7 @@ export function getServerInfo(context: Context): ServerInfo {
   return {
     now: context.clock.now().toISOString(),
     supportEmail: SUPPORT_EMAIL ?? senderAddress,
+    supportResponseHours: context.settings.SUPPORT_RESPONSE_HOURS,
     paymentMode: context.paymentProcessor?.mode ?? 'not_set_up',
     hasIdentityChecks: context.identityVerifier !== undefined,
     hasSms: context.smsSender !== undefined,

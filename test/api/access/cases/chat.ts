@@ -1,12 +1,26 @@
+import { computeSignature } from '../../../../server/src/signatures';
 import { createConversation, sendAlert } from '../../../support/chat';
 import type { TestServer } from '../../../support/test-server';
 import { createUser } from '../../../support/users';
-import { ANY_USER, BOTH_PARTIES, defineCase, OWNER_ONLY, type RouteCases } from '../route-case';
+import {
+  ANY_USER,
+  BOTH_PARTIES,
+  defineCase,
+  OWNER_ONLY,
+  PUBLIC,
+  type RouteCases,
+} from '../route-case';
 import { defineOwnDataCase, prepareListingRequest } from '../scenarios';
 
 async function prepareThreadRequest(server: TestServer) {
   const { sender, recipient, threadId } = await createConversation(server);
   return { caller: sender, otherParty: recipient, id: threadId };
+}
+
+async function prepareUnsubscribe(server: TestServer) {
+  const { id: userId } = await createUser(server);
+  const signature = computeSignature(server.context, `unsubscribe-unread:${userId}`);
+  return { caller: server.api, query: { userId, signature } };
 }
 
 export const chatCases: RouteCases = {
@@ -27,5 +41,7 @@ export const chatCases: RouteCases = {
   'GET /me/unread-counts': defineOwnDataCase(),
   'GET /me/notification-settings': defineOwnDataCase(),
   'PATCH /me/notification-settings': defineOwnDataCase({ body: { match: false } }),
+  'GET /unsubscribe/messages': defineCase(PUBLIC, prepareUnsubscribe),
+  'POST /unsubscribe/messages': defineCase(PUBLIC, prepareUnsubscribe),
   'PUT /me/push-registration': defineOwnDataCase({ body: { pushId: 'device-1' } }),
 };

@@ -1,12 +1,13 @@
-import { notificationSettingsSchema } from '@semestay/contract/chat';
+import { categorySwitchesSchema } from '@semestay/contract/chat';
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { CategorySwitch } from '@/components/alerts/CategorySwitch';
+import { categoryStyles } from '@/components/alerts/alert-categories';
+import { NotificationSwitch } from '@/components/alerts/NotificationSwitch';
 import { ListGroup, Notice, QueryState, Screen, ScrollBody, SkeletonRows } from '@/components/ui';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useNotificationSettings } from '@/lib/api/alerts';
 
-const categories = notificationSettingsSchema.keyof().options;
+const categories = categorySwitchesSchema.keyof().options;
 
 export default function NotificationSettingsScreen(): ReactElement {
   const settingsQuery = useNotificationSettings();
@@ -28,9 +29,26 @@ export default function NotificationSettingsScreen(): ReactElement {
             )}
             <ListGroup title="Alert me about">
               {categories.map((category) => (
-                <CategorySwitch key={category} category={category} isOn={settings[category]} />
+                <NotificationSwitch
+                  key={category}
+                  name={category}
+                  isOn={settings[category]}
+                  {...categoryStyles[category]}
+                />
               ))}
             </ListGroup>
+            {settings.message && (
+              <ListGroup title="While I’m away">
+                <NotificationSwitch
+                  name="unreadReminder"
+                  isOn={settings.unreadReminder}
+                  icon="mail-unread"
+                  tone="note"
+                  label="Unread chats"
+                  description="One email after 15 minutes, or a text if you have no email address"
+                />
+              </ListGroup>
+            )}
             <Notice
               icon="mail"
               message="Anything with a deadline or money always reaches you by email too, or by text if your account has no email address."
