@@ -3,7 +3,7 @@ import { appendFile, cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createDatabaseIfMissing } from '../../dev/postgres';
 import { createBooking } from '../support/bookings';
 import { uploadPhoto } from '../support/listings';
@@ -31,7 +31,7 @@ async function downloadPhoto(url) {
   return Buffer.from(await response.arrayBuffer()).toString('base64');
 }
 
-const provider = await createUser(server, { name: 'Maya Chen' });
+const provider = await createUser(server, { name: 'Maya Chen', idStatus: 'verified' });
 const photoUrl = await uploadPhoto(provider);
 const fixture = await createBooking(server, {
   state: 'paid_escrow',
@@ -69,6 +69,35 @@ describe('a server on a restored backup', () => {
     const restoredUrl = photoUrl.replace(server.url, tenant.baseUrl);
     expect(await downloadPhoto(restoredUrl)).toBe(await downloadPhoto(photoUrl));
   });
+});
+
+test('a restored server repeats no payment that was made after the backup', async () => {
+  const afterJunePayout = '2027-06-20T16:00:00Z';
+  await server.setClock(afterJunePayout);
+  const restoredServer = await startTestServer({
+    overrideServices: (services) => ({
+      ...services,
+      paymentProcessor: server.context.paymentProcessor,
+    }),
+    async createDatabase() {
+      const database = reserveTestDatabase();
+      await createDatabaseIfMissing(database.url);
+      const environment = {
+        DATABASE_URL: database.url,
+        MEDIA_DIR: path.join(workDirectory, 'replay'),
+      };
+      await runScript('restore.sh', environment, [backupDirectory]);
+      return database;
+    },
+  });
+  onTestFinished(restoredServer.stop);
+  await restoredServer.setClock(afterJunePayout);
+
+  const statement = 'SELECT purpose, status, reference FROM payments ORDER BY sequence';
+  expect(await restoredServer.database.queryRows(statement)).toEqual(
+    await server.database.queryRows(statement),
+  );
+  expect(await server.listProcessorRecords(fixture.id)).toHaveLength(4);
 });
 
 test('restore refuses a database that has tables', async () => {

@@ -81,5 +81,5 @@ test('a stay ends early once both agree', async ({ server, openApp }) => {
   const providerPage = await openApp(provider, `/booking/${id}/end`);
   await confirmAction(providerPage, 'Agree to end the stay', 'Yes, end the stay');
 
-  await expectBookingStatus(tenantPage, 'The stay ends on Apr 30, 2027.');
+  await expectBookingStatus(tenantPage, 'Rent is paid through Apr 30, 2027.');
 });

@@ -19,6 +19,14 @@ export async function listPayoutStates(fixture: BookingFixture) {
   return (await listPayouts(fixture)).map((payout) => payout.state);
 }
 
+/** Such as "2027-05-01 95000 paid". */
+export async function listRentPeriods({ tenant, path }: BookingFixture) {
+  const { rentPeriods } = await tenant.get(path);
+  return rentPeriods.map(
+    ({ dueDate, amountCents, status }) => `${dueDate} ${amountCents} ${status}`,
+  );
+}
+
 export async function getBookingState({ tenant, path }: BookingFixture): Promise<string> {
   return (await tenant.get(path)).state;
 }

@@ -16,8 +16,20 @@ function omitDerivedFields({ nextCursor, ...body }) {
   return { ...storedFields, timeline: timeline.map(({ id, at }) => ({ id, at })) };
 }
 
+/** The fields that a migration converts, by path. */
+const convertedFields = {
+  [`/bookings/${released.bookings.endedAhead.id}`]: {
+    state: 'released',
+    stayEndedAt: null,
+    depositReturn: null,
+  },
+};
+
 test.each(responses)('$name reads as it did', async ({ token, path, body }) => {
-  expect(await createApiClient(server.url, token).get(path)).toMatchObject(omitDerivedFields(body));
+  expect(await createApiClient(server.url, token).get(path)).toMatchObject({
+    ...omitDerivedFields(body),
+    ...convertedFields[path],
+  });
 });
 
 test.each([

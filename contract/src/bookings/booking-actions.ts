@@ -24,8 +24,6 @@ function hasStarted({ booking, today }: BookingView): boolean {
 
 function canCancel(view: BookingView): boolean {
   const { state } = view.booking;
-  // A running stay is cancelled only when both agree: see `propose_end`.
-  if (state === 'released') return false;
   if (state === 'paid_escrow' && view.role === 'tenant') return !hasStarted(view);
   return canMoveTo(view, 'cancelled');
 }
@@ -131,6 +129,11 @@ const actionRules = {
     role: 'tenant',
     isAvailable: ({ booking }) =>
       ['paid_escrow', 'disputed'].includes(booking.state) || booking.nextRent !== null,
+  },
+  waive_rent: {
+    label: 'Waive rent',
+    role: 'provider',
+    isAvailable: (view) => getDueRent(view) !== null,
   },
   propose_end: {
     label: 'End the stay early',

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../core';
 import type { ClosureCause } from './booking-closure';
+import type { RentPeriod } from './rent-periods';
 import type { RentInstallment } from './rent-schedule';
 import type { BookingRole, BookingTiming } from './transitions';
 
@@ -18,7 +19,9 @@ export interface BookingFacts extends BookingTiming {
   closureCause: ClosureCause | null;
   /** What goes back to the tenant. Null unless a paid booking was cancelled or refunded. */
   refund: { owedCents: number; sentCents: number } | null;
-  /** The oldest unpaid installment after the first, which may not be due yet. */
+  /** In order, so a period's position is its `periodIndex`. */
+  rentPeriods: RentPeriod[];
+  /** The oldest unpaid rent of a stay that has begun. It may not be due yet. */
   nextRent: RentInstallment | null;
   /** A charge for the oldest unpaid amount has failed. */
   hasChargeFailed: boolean;

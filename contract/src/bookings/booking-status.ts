@@ -3,7 +3,8 @@ import { formatCalendarDate, formatMoney } from '../core';
 import { closures } from './booking-closure';
 import { getDueRent, hasSigned, type BookingView } from './booking-facts';
 import { COUNTERPART, getTextForRole } from './party-text';
-import { getFirstPaymentCents } from './rent-schedule';
+import { listOverdueRent } from './rent-periods';
+import { getFirstPaymentCents, sumAmounts, type RentInstallment } from './rent-schedule';
 import type { BookingState } from './transitions';
 
 export const bookingStatusSchema = z.object({
@@ -121,15 +122,27 @@ function describeEndedStay({ booking, today }: BookingView): Wording {
   }
 }
 
+function describeDueRent({ booking, today }: BookingView, dueRent: RentInstallment): Wording {
+  const dueDate = formatCalendarDate(dueRent.dueDate);
+  const overdueCents = sumAmounts(listOverdueRent(booking, today));
+  if (overdueCents > 0) {
+    const failure = booking.hasChargeFailed ? ' The last charge did not go through.' : '';
+    return [
+      'Rent overdue',
+      'bad',
+      `${formatMoney(overdueCents)} of rent is overdue since ${dueDate}.${failure}`,
+    ];
+  }
+  const rent = `${formatMoney(dueRent.amountCents)} rent for ${dueDate}`;
+  return booking.hasChargeFailed
+    ? ['Payment failed', 'bad', `The ${rent} did not go through.`]
+    : ['Rent due', 'caution', `The ${rent} is due.`];
+}
+
 function describeStay(view: BookingView): Wording {
   const { booking, role } = view;
   const dueRent = getDueRent(view);
-  if (dueRent) {
-    const rent = `${formatMoney(dueRent.amountCents)} rent for ${formatCalendarDate(dueRent.dueDate)}`;
-    return booking.hasChargeFailed
-      ? ['Payment failed', 'bad', `The ${rent} did not go through.`]
-      : ['Rent due', 'caution', `The ${rent} is due.`];
-  }
+  if (dueRent) return describeDueRent(view, dueRent);
   if (booking.stayEndedAt) return describeEndedStay(view);
   if (booking.endProposedBy === role) {
     return [

@@ -22,6 +22,7 @@ const request: BookingFacts = {
   hasAgreement: false,
   hasTenantSigned: false,
   hasProviderSigned: false,
+  rentPeriods: [],
   nextRent: null,
   hasChargeFailed: false,
   autoPay: true,

@@ -5,14 +5,17 @@ import {
   bookingListQuerySchema,
   bookingRequestSchema,
   bookingScopeSchema,
+  chargeInputSchema,
   conditionPhotosInputSchema,
   confirmationSchema,
   depositReturnInputSchema,
   disputeInputSchema,
   disputeReplyInputSchema,
+  rentReferenceSchema,
   statementInputSchema,
 } from './inputs';
 import {
+  depositChargeSchema,
   identityResultSchema,
   payoutListQuerySchema,
   payoutSchema,
@@ -112,9 +115,16 @@ export const bookingEndpoints = {
   chargeBooking: defineEndpoint({
     method: 'post',
     path: '/bookings/:id/charge',
-    summary: 'Pay the oldest amount due',
+    summary: 'Pay the oldest amount due, or report on the payment named by dueDate',
     access: 'user',
+    body: chargeInputSchema,
     response: chargeResultSchema,
+  }),
+  waiveRent: defineEndpoint({
+    ...bookingCommand,
+    path: '/bookings/:id/rent/waive',
+    summary: 'Give up one period of rent that is due',
+    body: rentReferenceSchema,
   }),
   setAutoPay: defineEndpoint({
     method: 'put',
@@ -144,7 +154,7 @@ export const bookingEndpoints = {
   proposeEnd: defineEndpoint({
     ...bookingCommand,
     path: '/bookings/:id/end/propose',
-    summary: 'Ask to end a running stay with the period already paid',
+    summary: 'Ask to end a running stay on the last day paid for, or today if that is later',
   }),
   agreeToEnd: defineEndpoint({
     ...bookingCommand,
@@ -192,6 +202,14 @@ export const bookingEndpoints = {
     access: 'user',
     query: payoutListQuerySchema,
     response: createPageSchema(payoutSchema),
+  }),
+  listDepositCharges: defineEndpoint({
+    method: 'get',
+    path: '/payouts/deposit-charges',
+    summary: 'What the caller was charged to return deposits, newest first',
+    access: 'user',
+    query: pageQuerySchema,
+    response: createPageSchema(depositChargeSchema),
   }),
   getPayoutSummary: defineEndpoint({
     method: 'get',

@@ -11,5 +11,6 @@ export * from './party-text';
 export * from './payouts';
 export * from './records';
 export * from './refusals';
+export * from './rent-periods';
 export * from './rent-schedule';
 export * from './transitions';

@@ -63,6 +63,16 @@ export const bookingListQuerySchema = pageQuerySchema.extend({
 });
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
 
+/** Names one payment by what the caller was shown. */
+export const rentReferenceSchema = z.object({
+  dueDate: calendarDateSchema,
+  // Not `centsSchema`: a first payment is the sum of two amounts.
+  amountCents: z.int('An amount is a whole number of cents.').min(1, 'Enter an amount above zero.'),
+});
+
+export const chargeInputSchema = rentReferenceSchema.partial();
+export type ChargeInput = z.infer<typeof chargeInputSchema>;
+
 export const disputeReasons = [
   'no_access',
   'not_as_described',

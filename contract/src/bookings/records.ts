@@ -4,6 +4,7 @@ import { closureCauses } from './booking-closure';
 import { depositStatuses } from './booking-facts';
 import { bookingDescriptionSchema } from './describe-booking';
 import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
+import { rentPeriodSchema } from './rent-periods';
 import { rentInstallmentSchema } from './rent-schedule';
 import { bookingRoles, bookingStates } from './transitions';
 
@@ -30,7 +31,6 @@ export const bookingSummarySchema = bookingDescriptionSchema.extend({
   providerId: z.uuid(),
   threadId: z.uuid(),
   startDate: z.iso.date(),
-  /** Moves to the last paid day when a stay ends early. */
   endDate: z.iso.date(),
   timeZone: z.string(),
   rentCents: z.int(),
@@ -83,6 +83,10 @@ const receiptSchema = z.object({
   id: z.uuid(),
   kind: z.enum(paymentKinds),
   title: z.string(),
+  /** What the money was for, as a phrase. */
+  purpose: z.string(),
+  payerName: z.string(),
+  recipientName: z.string(),
   amountCents: z.int(),
   lines: z.array(z.object({ label: z.string(), amountCents: z.int() })),
   /** The processor's reference. */
@@ -114,6 +118,8 @@ const depositReturnSchema = z.object({
   deductions: z.array(deductionSchema),
   /** What the tenant gets back in all. Zero while the status is `due`. */
   returnCents: z.int(),
+  /** The part that was charged to the provider. The rest comes from their payouts. */
+  chargedCents: z.int(),
   contestDetails: z.string().nullable(),
   rulingNote: z.string().nullable(),
   hasChargeFailed: z.boolean(),
@@ -131,9 +137,11 @@ export type ConditionPhoto = z.infer<typeof conditionPhotoSchema>;
 
 export const bookingSchema = bookingSummarySchema.extend({
   schedule: z.array(rentInstallmentSchema),
+  /** `schedule`, with each period's last day and status. */
+  rentPeriods: z.array(rentPeriodSchema),
   /** The `dueDate` of each installment that is paid. */
   paidDueDates: z.array(z.iso.date()),
-  /** The last day of the latest paid period: the stay's last day if it ended early now. */
+  /** The last day of the latest paid period. */
   paidThroughDate: z.iso.date().nullable(),
   autoPay: z.boolean(),
   endProposedBy: roleSchema.nullable(),

@@ -13,6 +13,7 @@ export const RENT_RETRY_DAYS = [1, 3, 5];
 export const PAYOUT_DELAY_DAYS = 2;
 
 const MIN_SUMMARIZED_RUN_LENGTH = 4;
+const MAX_MONTH_DAYS = 31;
 
 export const rentInstallmentSchema = z.object({ dueDate: z.iso.date(), amountCents: z.int() });
 export type RentInstallment = z.infer<typeof rentInstallmentSchema>;
@@ -24,23 +25,14 @@ export interface StayTerms {
   rentCents: number;
 }
 
-/** The last day of a rent period. Periods always count from `startDate`, so clamping never drifts. */
-function getPeriodEndDate(startDate: CalendarDate, periodIndex: number): CalendarDate {
-  return addCalendarDays(addCalendarMonths(startDate, periodIndex + 1), -1);
-}
-
-/** The last day of the stay that is covered once the period `periodIndex` is paid. */
-export function getPaidThroughDate(
-  { startDate, endDate }: StayTerms,
-  periodIndex: number,
-): CalendarDate {
-  const periodEndDate = getPeriodEndDate(startDate, periodIndex);
-  return periodEndDate < endDate ? periodEndDate : endDate;
+/** What the parties can agree to change. */
+export interface BookingTerms extends StayTerms {
+  depositCents: number;
 }
 
 /** The minimum stay is one whole rent period. */
 export function getEarliestEndDate(startDate: CalendarDate): CalendarDate {
-  return getPeriodEndDate(startDate, 0);
+  return addCalendarDays(addCalendarMonths(startDate, 1), -1);
 }
 
 export function meetsMinimumStay(startDate: CalendarDate, endDate: CalendarDate): boolean {
@@ -52,6 +44,7 @@ export function buildRentSchedule({ startDate, endDate, rentCents }: StayTerms):
   const schedule: RentInstallment[] = [];
   let dueDate = startDate;
   while (dueDate <= endDate) {
+    // Months always count from `startDate`, so clamping never drifts.
     const nextDueDate = addCalendarMonths(startDate, schedule.length + 1);
     const periodDayCount = countDaysBetween(dueDate, nextDueDate);
     const stayedDayCount = Math.min(periodDayCount, countDaysBetween(dueDate, endDate) + 1);
@@ -76,24 +69,33 @@ interface RentScheduleLine {
   paymentCount: number;
 }
 
-/** One line a payment, except that a long run of equal months becomes one line. */
-export function summarizeRentSchedule(schedule: RentInstallment[]): RentScheduleLine[] {
-  const lines = schedule.map(({ dueDate, amountCents }) => ({
+function continuesRun(previous: RentInstallment, next: RentInstallment): boolean {
+  const isNextMonth = countDaysBetween(previous.dueDate, next.dueDate) <= MAX_MONTH_DAYS;
+  return isNextMonth && previous.amountCents === next.amountCents;
+}
+
+function summarizeRun(run: RentInstallment[]): RentScheduleLine[] {
+  const [first, last] = [run[0], run.at(-1)];
+  if (first && last && run.length >= MIN_SUMMARIZED_RUN_LENGTH) {
+    const label = `Monthly, ${formatDateRange(first.dueDate, last.dueDate)}`;
+    return [{ label, amountCents: first.amountCents, paymentCount: run.length }];
+  }
+  return run.map(({ dueDate, amountCents }) => ({
     label: formatCalendarDate(dueDate),
     amountCents,
     paymentCount: 1,
   }));
-  // Only the last installment can differ, so a schedule has at most one run.
-  const [first] = schedule;
-  const run = schedule.filter(({ amountCents }) => amountCents === first?.amountCents);
-  const last = run[run.length - 1];
-  if (!first || !last || run.length < MIN_SUMMARIZED_RUN_LENGTH) return lines;
+}
 
-  const label = `Monthly, ${formatDateRange(first.dueDate, last.dueDate)}`;
-  return [
-    { label, amountCents: first.amountCents, paymentCount: run.length },
-    ...lines.slice(run.length),
-  ];
+/** One line a payment, except that a long run of equal months becomes one line. */
+export function summarizeRentSchedule(schedule: RentInstallment[]): RentScheduleLine[] {
+  const runs: RentInstallment[][] = [];
+  schedule.forEach((installment, index) => {
+    const previous = schedule[index - 1];
+    if (previous && continuesRun(previous, installment)) runs.at(-1)?.push(installment);
+    else runs.push([installment]);
+  });
+  return runs.flatMap(summarizeRun);
 }
 
 /** The payment that goes into escrow: the first month plus the deposit. */

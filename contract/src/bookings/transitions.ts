@@ -86,7 +86,7 @@ export const bookingTransitions: BookingTransition[] = [
   { from: 'moved_in', to: 'released', actors: ['tenant'] },
   { from: 'disputed', to: 'released', actors: ['support'] },
   { from: 'disputed', to: 'refunded', actors: ['support'] },
-  { from: 'released', to: 'cancelled', actors: ['tenant', 'provider', 'support'] },
+  { from: 'released', to: 'cancelled', actors: ['support'] },
 ];
 
 export function canTransition(from: BookingState, to: BookingState, actor: BookingActor): boolean {

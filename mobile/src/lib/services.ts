@@ -1,9 +1,11 @@
+import type { RentInstallment } from '@semestay/contract/bookings';
 import { createContext, use } from 'react';
 
 export type ChargeStatus = 'succeeded' | 'failed';
 
 export interface PaymentService {
-  createCharge(bookingId: string): Promise<ChargeStatus>;
+  /** `payment` is what the payer was shown. A repeat of it is never charged again. */
+  createCharge(bookingId: string, payment?: RentInstallment): Promise<ChargeStatus>;
   confirmRelease(bookingId: string): Promise<void>;
 }
 

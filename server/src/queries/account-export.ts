@@ -48,6 +48,11 @@ const statementsBySection = {
   payments: `
     SELECT booking_id, purpose, amount_cents, status, created_at FROM payments
     WHERE user_id = $1 AND ${IS_OWN_BOOKING}`,
+  rentPeriods: `
+    SELECT booking_id, due_date, end_date, amount_cents, status FROM rent_periods WHERE ${IS_OWN_BOOKING}`,
+  receipts: `
+    SELECT booking_id, title, receipts.purpose, lines, issued_at
+    FROM receipts JOIN payments ON payments.id = payment_id WHERE user_id = $1 AND ${IS_OWN_BOOKING}`,
   payouts: `
     SELECT booking_id, amount_cents, due_date, state, paid_at FROM payouts WHERE provider_id = $1`,
   identityChecks: 'SELECT checked_name FROM identity_checks WHERE user_id = $1',

@@ -3,18 +3,14 @@ import type {
   BookingRole,
   DepositReturn,
   Dispute,
+  Receipt,
   TimelineEntry,
 } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 import { MONEY_COLUMN } from './booking-facts';
 import type { PhotoPurpose } from './booking-photos';
 import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
-import type { PendingPayment } from './payments';
-
-export interface SucceededPayment extends PendingPayment {
-  reference: string;
-  at: string;
-}
+import { RECEIPTS_COLUMN } from './receipts';
 
 interface BookingPhotoRow {
   id: number;
@@ -32,7 +28,7 @@ export interface BookingDetailRow extends BookingSummaryRow {
   address: string | null;
   money: BookingMoney;
   timeline: TimelineEntry[];
-  payments: SucceededPayment[];
+  receipts: Receipt[];
   photos: BookingPhotoRow[];
   dispute: DisputeRow | null;
   depositReturn: DepositReturn | null;
@@ -44,7 +40,7 @@ export function findBookingDetail(
   bookingId: string,
 ): Promise<BookingDetailRow | undefined> {
   return database.queryOptionalRow(
-    `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN},
+    `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN}, ${RECEIPTS_COLUMN},
        CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'title', resolve_references(title, $1), 'text', resolve_references(text, $1),
@@ -54,11 +50,6 @@ export function findBookingDetail(
                  (booking.provider_id, provider_title, provider_text)
         ) wording (reader_id, title, text)
         WHERE booking_id = booking.id AND reader_id = $1 AND title IS NOT NULL) AS timeline,
-       (SELECT coalesce(json_agg(json_build_object(
-          'id', id, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
-          'userId', user_id, 'amountCents', amount_cents, 'reference', reference,
-          'at', format_instant(created_at)) ORDER BY sequence), '[]')
-        FROM payments WHERE booking_id = booking.id AND status = 'succeeded') AS payments,
        (SELECT coalesce(json_agg(json_build_object(
           'id', photo.id, 'purpose', purpose, 'addedBy', added_by, 'mediaId', media_id,
           'at', format_instant(photo.created_at)) ORDER BY photo.id), '[]')
@@ -74,6 +65,8 @@ export function findBookingDetail(
        CASE WHEN deposit.status IS NOT NULL THEN json_build_object(
          'status', deposit.status, 'deductions', deposit.deductions,
          'returnCents', deposit.return_cents, 'contestDetails', deposit.contest_details,
+         'chargedCents', (SELECT coalesce(sum(amount_cents), 0) FROM payments
+                          WHERE booking_id = booking.id AND purpose = 'deposit_charge' AND status = 'succeeded'),
          'rulingNote', deposit.ruling_note, 'hasChargeFailed', deposit.has_charge_failed)
        END AS deposit_return
      FROM bookings booking ${SUMMARY_JOINS}

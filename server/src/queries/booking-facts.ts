@@ -23,6 +23,11 @@ export const FACT_COLUMNS = `
   agreement.id IS NOT NULL AS has_agreement, agreement.sent_at AS agreement_sent_at,
   agreement.tenant_signed_at IS NOT NULL AS has_tenant_signed,
   agreement.provider_signed_at IS NOT NULL AS has_provider_signed,
+  (SELECT coalesce(json_agg(json_build_object(
+     'periodIndex', period_index, 'dueDate', due_date, 'endDate', period.end_date,
+     'amountCents', amount_cents, 'status', period.status,
+     'chargeFailedAt', format_instant(charge_failed_at)) ORDER BY period_index), '[]')
+   FROM rent_periods period WHERE booking_id = booking.id) AS rent_periods,
   next_rent.installment AS next_rent,
   coalesce(next_rent.has_failed, booking.has_first_charge_failed) AS has_charge_failed,
   (SELECT reply FROM disputes WHERE booking_id = booking.id) IS NOT NULL AS has_dispute_reply,
@@ -35,9 +40,11 @@ export const FACT_JOINS = `
   LEFT JOIN agreements agreement ON agreement.booking_id = booking.id
   LEFT JOIN deposit_returns deposit ON deposit.booking_id = booking.id
   LEFT JOIN LATERAL (
-    SELECT json_build_object('dueDate', rent_due_date, 'amountCents', rent_cents) AS installment,
+    SELECT json_build_object('dueDate', due_date, 'amountCents', amount_cents) AS installment,
            charge_failed_at IS NOT NULL AS has_failed
-    FROM payouts WHERE booking_id = booking.id AND payable_at IS NULL
+    FROM rent_periods
+    WHERE booking_id = booking.id AND status = 'due' AND amount_cents > 0
+      AND (booking.state = 'released' OR booking.stay_ended_at IS NOT NULL)
     ORDER BY period_index LIMIT 1
   ) next_rent ON true`;
 

@@ -18,7 +18,7 @@ export interface LockedBooking extends BookingFactsRow {
   failedRefundCount: number;
   refundFailedAt: string | null;
   money: BookingMoney;
-  /** In period order. */
+  /** Those whose rent is paid, in period order. */
   unpaidPayouts: UnpaidPayout[];
   pendingPayment: PendingPayment | null;
   pendingRuling: SupportRuling | null;
@@ -54,11 +54,11 @@ export function selectLockedBooking(
        failed_refunds.count AS failed_refund_count, failed_refunds.max AS refund_failed_at,
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'periodIndex', period_index, 'state', state, 'amountCents', amount_cents,
-          'depositCents', deposit_cents, 'rentDueDate', rent_due_date,
-          'chargeFailedAt', format_instant(charge_failed_at),
+          'depositCents', deposit_cents,
           'payableAt', format_instant(payable_at), 'escalateAt', format_instant(escalate_at),
           'failureCount', failure_count) ORDER BY period_index), '[]')
-        FROM payouts WHERE booking_id = booking.id AND state <> 'paid') AS unpaid_payouts,
+        FROM payouts
+        WHERE booking_id = booking.id AND state <> 'paid' AND payable_at IS NOT NULL) AS unpaid_payouts,
        (SELECT json_build_object(
           'id', id, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
           'userId', user_id, 'amountCents', amount_cents)

@@ -1,4 +1,9 @@
-import type { BookingRole, BookingState, ClosureCause } from '@semestay/contract/bookings';
+import type {
+  BookingRole,
+  BookingState,
+  BookingTerms,
+  ClosureCause,
+} from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
@@ -97,16 +102,24 @@ export async function updateEndProposal(
   ]);
 }
 
+export async function updateBookingTerms(
+  transaction: Queryable,
+  bookingId: string,
+  { startDate, endDate, rentCents, depositCents }: BookingTerms,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE bookings SET start_date = $2, end_date = $3, rent_cents = $4, deposit_cents = $5 WHERE id = $1',
+    [bookingId, startDate, endDate, rentCents, depositCents],
+  );
+}
+
 export async function markStayEnded(
   transaction: Queryable,
   bookingId: string,
-  endDate: CalendarDate,
   endedAt: Date,
 ): Promise<void> {
   await transaction.execute(
-    `UPDATE bookings
-     SET end_date = $2, stay_ended_at = coalesce(stay_ended_at, $3), end_proposed_by = NULL
-     WHERE id = $1`,
-    [bookingId, endDate, endedAt],
+    'UPDATE bookings SET stay_ended_at = $2, end_proposed_by = NULL WHERE id = $1',
+    [bookingId, endedAt],
   );
 }

@@ -82,6 +82,19 @@ export async function addCollectedDeposit(
   );
 }
 
+/** Marks the collected deposit as refunded, and returns the part that was not yet. */
+export async function takeUnrefundedDeposit(
+  transaction: Queryable,
+  bookingId: string,
+): Promise<number> {
+  const deposit = await transaction.queryOptionalRow<{ cents: number }>(
+    `WITH refund AS (UPDATE deposit_returns SET refunded_cents = collected_cents WHERE booking_id = $1)
+     SELECT collected_cents - refunded_cents AS cents FROM deposit_returns WHERE booking_id = $1`,
+    [bookingId],
+  );
+  return deposit?.cents ?? 0;
+}
+
 export async function updateDepositChargeFailed(
   transaction: Queryable,
   bookingId: string,

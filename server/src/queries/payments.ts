@@ -1,4 +1,4 @@
-import type { PaymentKind } from '@semestay/contract/bookings';
+import type { ChargeInput, PaymentKind } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 import type { PaymentResult } from '../ports/payment-processor';
 
@@ -26,8 +26,8 @@ export async function insertPendingPayment(
   createdAt: Date,
 ): Promise<string> {
   const payment = await transaction.queryRow<{ id: string }>(
-    `INSERT INTO payments (booking_id, purpose, period_index, user_id, amount_cents, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    `INSERT INTO payments (id, booking_id, purpose, period_index, user_id, amount_cents, created_at)
+     VALUES (derive_payment_id($1, $2, $3), $1, $2, $3, $4, $5, $6) RETURNING id`,
     [bookingId, purpose, periodIndex, userId, amountCents, createdAt],
   );
   return payment.id;
@@ -53,28 +53,20 @@ export function selectPaymentStatus(
   return database.queryRow('SELECT status FROM payments WHERE id = $1', [paymentId]);
 }
 
-export async function findPendingRentPaymentId(
+/** The tenant's pending charge that fits `input`, or with `dueDate` also a succeeded one. */
+export async function findRepeatedChargeId(
   database: Queryable,
   bookingId: string,
   tenantId: string,
+  { dueDate, amountCents }: ChargeInput,
 ): Promise<string | undefined> {
   const payment = await database.queryOptionalRow<{ id: string }>(
-    `SELECT id FROM payments
-     WHERE booking_id = $1 AND user_id = $2 AND status = 'pending'
-       AND purpose IN ('first_charge', 'rent_charge')`,
-    [bookingId, tenantId],
+    `SELECT payment.id FROM payments payment JOIN rent_periods period USING (booking_id, period_index)
+     WHERE booking_id = $1 AND payment.user_id = $2 AND payment.kind = 'charge'
+       AND (payment.status = 'pending' OR payment.status = 'succeeded' AND $3::date IS NOT NULL)
+       AND period.due_date = coalesce($3, period.due_date)
+       AND payment.amount_cents = coalesce($4::bigint, payment.amount_cents)`,
+    [bookingId, tenantId, dueDate, amountCents],
   );
   return payment?.id;
-}
-
-export async function selectLastPaidPeriodIndex(
-  transaction: Queryable,
-  bookingId: string,
-): Promise<number> {
-  const { periodIndex } = await transaction.queryRow<{ periodIndex: number }>(
-    `SELECT max(period_index) AS period_index FROM payments
-     WHERE booking_id = $1 AND kind = 'charge' AND status = 'succeeded'`,
-    [bookingId],
-  );
-  return periodIndex;
 }

@@ -1,25 +1,47 @@
-import type { Payout, PayoutListQuery, PayoutSummary } from '@semestay/contract/bookings';
+import type {
+  DepositCharge,
+  Payout,
+  PayoutListQuery,
+  PayoutSummary,
+} from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
+import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 
 type PayoutKey = [dueDate: CalendarDate, id: string];
+
+// In every statement, $1 is the provider's id. Those that read payouts take the time as $2.
+const TODAY = '($2::timestamptz AT TIME ZONE booking.time_zone)::date';
+
+const STAY_COLUMNS = `
+  (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
+  (SELECT user_summary(users, $1) ->> 'name' FROM users WHERE id = booking.tenant_id) AS tenant_name`;
+
+const FROM_PAYOUTS = `
+  FROM payouts payout
+  JOIN bookings booking ON booking.id = payout.booking_id
+  CROSS JOIN LATERAL (
+    SELECT (payout.paid_at AT TIME ZONE booking.time_zone)::date AS paid_date,
+           (SELECT due_date FROM rent_periods
+            WHERE booking_id = booking.id AND period_index = payout.period_index
+              AND payout.payable_at IS NULL AND due_date < ${TODAY}) AS rent_overdue_since
+  ) timing
+  WHERE payout.provider_id = $1`;
 
 const SELECT_PAYOUTS = `
   SELECT payout.id, payout.booking_id, payout.provider_id, payout.amount_cents, payout.rent_cents,
          payout.deposit_cents, payout.withheld_cents, payout.due_date, payout.state,
          payout.transfer_id, payout.paid_at, payout.payable_at IS NOT NULL AS is_funded,
-         (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
-         (SELECT user_summary(users, $1) ->> 'name' FROM users WHERE id = booking.tenant_id) AS tenant_name
-  FROM payouts payout JOIN bookings booking ON booking.id = payout.booking_id
-  WHERE payout.provider_id = $1`;
+         paid_date, rent_overdue_since, ${STAY_COLUMNS}
+  ${FROM_PAYOUTS}`;
 
 const EARLIEST_FIRST = `
-  AND (payout.due_date, payout.id) > (coalesce($2::date, '-infinity'), $3)
-  ORDER BY payout.due_date, payout.id LIMIT $4`;
+  AND (payout.due_date, payout.id) > (coalesce($3::date, '-infinity'), $4)
+  ORDER BY payout.due_date, payout.id LIMIT $5`;
 
 const LATEST_FIRST = `
-  AND (payout.due_date, payout.id) < (coalesce($2::date, 'infinity'), $3)
-  ORDER BY payout.due_date DESC, payout.id DESC LIMIT $4`;
+  AND (payout.due_date, payout.id) < (coalesce($3::date, 'infinity'), $4)
+  ORDER BY payout.due_date DESC, payout.id DESC LIMIT $5`;
 
 const statementsByGroup = {
   all: `${SELECT_PAYOUTS} ${EARLIEST_FIRST}`,
@@ -27,44 +49,75 @@ const statementsByGroup = {
   history: `${SELECT_PAYOUTS} AND payout.state = 'paid' ${LATEST_FIRST}`,
 };
 
-export function selectPayouts(
+export function listProviderPayouts(
   database: Queryable,
   providerId: string,
-  group: PayoutListQuery['group'],
-  cursorKey: PayoutKey | undefined,
-  rowCount: number,
+  now: Date,
+  page: { group: PayoutListQuery['group']; cursorKey: PayoutKey | undefined; rowCount: number },
 ): Promise<Payout[]> {
-  const [dueDate, id] = cursorKey ?? [];
-  return database.queryRows(statementsByGroup[group ?? 'all'], [providerId, dueDate, id, rowCount]);
+  const [dueDate, id] = page.cursorKey ?? [];
+  const statement = statementsByGroup[page.group ?? 'all'];
+  return database.queryRows(statement, [providerId, now, dueDate, id, page.rowCount]);
 }
 
-export function selectPayoutSummary(
+export function listProviderDepositCharges(
   database: Queryable,
   providerId: string,
-  today: CalendarDate,
+  beforeKey: TimeAndIdKey,
+  rowCount: number,
+): Promise<DepositCharge[]> {
+  return database.queryRows(
+    `SELECT payment.id, payment.booking_id, payment.amount_cents, receipt.issued_at AS charged_at,
+            (receipt.issued_at AT TIME ZONE booking.time_zone)::date AS charge_date, ${STAY_COLUMNS}
+     FROM bookings booking
+     JOIN payments payment ON payment.booking_id = booking.id AND payment.purpose = 'deposit_charge'
+     JOIN receipts receipt ON receipt.payment_id = payment.id
+     WHERE booking.provider_id = $1 AND (receipt.issued_at, payment.id) < ($2, $3)
+     ORDER BY receipt.issued_at DESC, payment.id DESC LIMIT $4`,
+    [providerId, ...beforeKey, rowCount],
+  );
+}
+
+export function getProviderPayoutSummary(
+  database: Queryable,
+  providerId: string,
+  now: Date,
 ): Promise<PayoutSummary> {
   return database.queryRow(
-    `SELECT (SELECT id_status FROM users WHERE id = $1) AS id_status,
+    `WITH own_payouts AS (
+       SELECT payout.state, payout.amount_cents, coalesce(paid_date, payout.due_date) AS date,
+              rent_overdue_since IS NOT NULL AS is_overdue
+       ${FROM_PAYOUTS}
+     ), next_payout AS (
+       SELECT date, sum(amount_cents) AS amount_cents, sum(amount_cents) FILTER (WHERE is_escrow) AS escrow_cents
+       FROM (
+         SELECT date, amount_cents, false AS is_escrow FROM own_payouts WHERE state = 'scheduled' AND NOT is_overdue
+         UNION ALL
+         SELECT greatest(start_date, ${TODAY}), rent_cents + deposit_cents, true
+         FROM bookings booking WHERE provider_id = $1 AND state = 'paid_escrow'
+       ) upcoming
+       GROUP BY date ORDER BY date LIMIT 1
+     )
+     SELECT (SELECT id_status FROM users WHERE id = $1) AS id_status,
        coalesce(sum(ledger.escrow_cents), 0) AS escrow_cents,
        coalesce(sum(ledger.owed_to_provider_cents), 0) AS owed_cents,
        coalesce(sum(ledger.paid_out_cents), 0) AS paid_out_cents,
-       (SELECT coalesce(sum(amount_cents), 0) FROM payouts WHERE provider_id = $1 AND state = 'held')
-         AS held_cents,
-       (SELECT json_build_object('dueDate', due_date, 'amountCents', sum(amount_cents))
-        FROM payouts
-        WHERE provider_id = $1 AND state = 'scheduled' AND (payable_at IS NOT NULL OR due_date >= $2)
-        GROUP BY due_date ORDER BY due_date LIMIT 1) AS next_payout,
+       coalesce(sum((SELECT sum(amount_cents) FROM payments
+                     WHERE booking_id = booking.id AND purpose = 'deposit_charge' AND status = 'succeeded')), 0)
+         AS deposit_charged_cents,
+       (SELECT coalesce(sum(amount_cents), 0) FROM own_payouts WHERE state = 'held') AS held_cents,
+       (SELECT coalesce(sum(amount_cents), 0) FROM own_payouts WHERE is_overdue) AS overdue_rent_cents,
+       (SELECT json_build_object('dueDate', date, 'amountCents', amount_cents) FROM next_payout) AS next_payout,
+       coalesce((SELECT escrow_cents FROM next_payout), 0) AS next_payout_escrow_cents,
        (SELECT coalesce(json_agg(months ORDER BY month), '[]') FROM (
-          SELECT to_char(due_date, 'YYYY-MM') AS month,
+          SELECT to_char(date, 'YYYY-MM') AS month,
                  coalesce(sum(amount_cents) FILTER (WHERE state = 'paid'), 0) AS "paidCents",
                  coalesce(sum(amount_cents) FILTER (WHERE state <> 'paid'), 0) AS "upcomingCents"
-          FROM payouts
-          WHERE provider_id = $1
-            AND due_date >= date_trunc('month', $2::timestamp) - interval '5 months'
-            AND due_date < date_trunc('month', $2::timestamp) + interval '7 months'
+          FROM own_payouts, date_trunc('month', $2 AT TIME ZONE 'UTC') this_month
+          WHERE date >= this_month - interval '5 months' AND date < this_month + interval '7 months'
           GROUP BY 1) months) AS months
      FROM bookings booking, get_ledger_balances(booking.id) ledger
      WHERE booking.provider_id = $1 AND booking.payment_intent_id IS NOT NULL`,
-    [providerId, today],
+    [providerId, now],
   );
 }

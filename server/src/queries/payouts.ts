@@ -1,4 +1,4 @@
-import type { PayoutState, RentInstallment } from '@semestay/contract/bookings';
+import { PAYOUT_DELAY_DAYS, type PayoutState } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
@@ -8,10 +8,7 @@ export interface UnpaidPayout {
   state: Exclude<PayoutState, 'paid'>;
   amountCents: number;
   depositCents: number;
-  rentDueDate: CalendarDate;
-  chargeFailedAt: string | null;
-  /** Null until the period's rent is charged. */
-  payableAt: string | null;
+  payableAt: string;
   escalateAt: string | null;
   failureCount: number;
 }
@@ -21,54 +18,51 @@ export interface PayoutTiming {
   dueDate: CalendarDate;
 }
 
-/** One payout for each installment above zero. The first includes the deposit and is funded. */
-export async function insertPayouts(
+/** The payout of the first period, which includes the deposit. */
+export async function insertFirstPayout(
   transaction: Queryable,
   bookingId: string,
-  plan: { schedule: RentInstallment[]; first: PayoutTiming; delayDays: number },
+  { payableAt, dueDate }: PayoutTiming,
 ): Promise<void> {
   await transaction.execute(
-    `INSERT INTO payouts (booking_id, provider_id, period_index, rent_due_date, rent_cents,
-                          deposit_cents, due_date, payable_at)
-     SELECT booking.id, booking.provider_id, rent.number - 1, rent.due_date, rent.cents,
-            CASE rent.number WHEN 1 THEN booking.deposit_cents ELSE 0 END,
-            CASE rent.number WHEN 1 THEN $4 ELSE rent.due_date + $6::integer END,
-            CASE rent.number WHEN 1 THEN $5::timestamptz END
-     FROM bookings booking,
-          unnest($2::date[], $3::integer[]) WITH ORDINALITY AS rent (due_date, cents, number)
-     WHERE booking.id = $1 AND rent.cents > 0`,
-    [
-      bookingId,
-      plan.schedule.map((installment) => installment.dueDate),
-      plan.schedule.map((installment) => installment.amountCents),
-      plan.first.dueDate,
-      plan.first.payableAt,
-      plan.delayDays,
-    ],
+    `INSERT INTO payouts (booking_id, provider_id, period_index, rent_cents, deposit_cents, due_date, payable_at)
+     SELECT id, provider_id, 0, rent_cents, deposit_cents, $2, $3 FROM bookings WHERE id = $1`,
+    [bookingId, dueDate, payableAt],
+  );
+}
+
+/** Leaves one unfunded payout for each unpaid rent period, and no other. */
+export async function syncScheduledPayouts(
+  transaction: Queryable,
+  bookingId: string,
+): Promise<void> {
+  await transaction.execute(
+    `WITH unpaid AS (
+       SELECT period_index, due_date, amount_cents FROM rent_periods
+       WHERE booking_id = $1 AND status = 'due' AND amount_cents > 0
+     ), deletion AS (
+       DELETE FROM payouts
+       WHERE booking_id = $1 AND payable_at IS NULL AND period_index NOT IN (SELECT period_index FROM unpaid)
+     )
+     INSERT INTO payouts (booking_id, provider_id, period_index, rent_cents, deposit_cents, due_date)
+     SELECT $1, (SELECT provider_id FROM bookings WHERE id = $1), period_index, amount_cents, 0,
+            due_date + $2::integer
+     FROM unpaid
+     ON CONFLICT (booking_id, period_index) DO UPDATE SET rent_cents = excluded.rent_cents`,
+    [bookingId, PAYOUT_DELAY_DAYS],
   );
 }
 
 export async function markPayoutFunded(
   transaction: Queryable,
-  payoutId: string,
+  bookingId: string,
+  periodIndex: number,
   { payableAt, dueDate }: PayoutTiming,
 ): Promise<void> {
-  await transaction.execute('UPDATE payouts SET payable_at = $2, due_date = $3 WHERE id = $1', [
-    payoutId,
-    payableAt,
-    dueDate,
-  ]);
-}
-
-export async function markRentChargeFailed(
-  transaction: Queryable,
-  payoutId: string,
-  failedAt: Date,
-): Promise<void> {
-  await transaction.execute('UPDATE payouts SET charge_failed_at = $2 WHERE id = $1', [
-    payoutId,
-    failedAt,
-  ]);
+  await transaction.execute(
+    'UPDATE payouts SET payable_at = $3, due_date = $4 WHERE booking_id = $1 AND period_index = $2',
+    [bookingId, periodIndex, payableAt, dueDate],
+  );
 }
 
 /** `escalateAt` is when the payout goes to support, or null when it has. */
@@ -121,13 +115,4 @@ export async function withholdFromPayout(
     'UPDATE payouts SET withheld_cents = withheld_cents + $2 WHERE id = $1',
     [payout.id, amountCents],
   );
-}
-
-export async function deleteUnchargedPayouts(
-  transaction: Queryable,
-  bookingId: string,
-): Promise<void> {
-  await transaction.execute('DELETE FROM payouts WHERE booking_id = $1 AND payable_at IS NULL', [
-    bookingId,
-  ]);
 }

@@ -3,7 +3,7 @@ import type { Queryable } from '../database/queryable';
 export type SupportRuling = { id: number; note: string | null } & (
   | { kind: 'dispute' | 'end_stay' }
   | { kind: 'deposit'; amountCents: number }
-  | { kind: 'refund_payout' | 'keep_holding'; periodIndex: number }
+  | { kind: 'refund_payout' | 'keep_holding' | 'waive_rent'; periodIndex: number }
 );
 
 export async function markRulingApplied(

@@ -29,6 +29,9 @@ test.each([
   ['TRUNCATE ledger_entries', 'append-only'],
   ['UPDATE booking_photos SET created_at = now()', 'append-only'],
   ['DELETE FROM booking_photos', 'append-only'],
+  ['UPDATE rent_periods SET amount_cents = 1', 'the period is paid'],
+  ['DELETE FROM rent_periods', 'the period is paid'],
+  ["UPDATE receipts SET lines = '[]'", 'append-only'],
   ["UPDATE payouts SET state = 'paid' WHERE period_index = 1", 'payout_follows_charge'],
 ])('%s is refused', async (statement, message) => {
   await expect(server.database.execute(statement)).rejects.toThrow(message);

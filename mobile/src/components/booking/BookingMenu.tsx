@@ -43,6 +43,14 @@ export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactEleme
       )}
       <ListGroup title="Help">
         <SupportRow bookingId={id} />
+        {actions.includes('waive_rent') && (
+          <ListRow
+            icon="gift"
+            tone="neutral"
+            label={bookingActionRules.waive_rent.label}
+            onPress={() => onAction('waive_rent')}
+          />
+        )}
         {actions.includes('propose_end') && (
           <ListRow
             icon="exit"

@@ -2,6 +2,9 @@ import {
   bookingActionRules,
   bookingEndpoints,
   DEPOSIT_RETURN_DAYS,
+  getEarlyEndDate,
+  listUnpaidRent,
+  planRentPeriods,
   sumAmounts,
   type Booking,
 } from '@semestay/contract/bookings';
@@ -35,14 +38,17 @@ function EarlyEndTerms({
   booking: Booking;
   lastDate: string;
 }): ReactElement {
-  const droppedRentCents = sumAmounts(booking.schedule.filter(({ dueDate }) => dueDate > lastDate));
+  const rentPeriods = planRentPeriods({ ...booking, endDate: lastDate }, booking.rentPeriods);
+  const droppedRentCents = booking.totalRentCents - sumAmounts(rentPeriods);
+  const owedCents = sumAmounts(listUnpaidRent({ ...booking, rentPeriods }));
   return (
     <Card variant="raised">
       <KeyValueRow
         label="Last day"
         value={formatCalendarDate(lastDate)}
-        description="The end of the period that is already paid"
+        description="The last day paid for, or the day you both agree if that is later"
       />
+      {owedCents > 0 && <KeyValueRow label="Rent still owed" value={formatMoney(owedCents)} />}
       <KeyValueRow
         label="Rent no longer due"
         value={formatMoney(droppedRentCents)}
@@ -58,7 +64,8 @@ function EarlyEndTerms({
 }
 
 export function EndStayView({ booking }: { booking: Booking }): ReactElement {
-  const { id, actions, paidThroughDate, status } = booking;
+  const { id, actions, status } = booking;
+  const lastDate = getEarlyEndDate(booking.rentPeriods, booking.today);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function sendAnswer(action: keyof typeof endpointsByAction): Promise<void> {
@@ -68,7 +75,7 @@ export function EndStayView({ booking }: { booking: Booking }): ReactElement {
 
   const answer = useMutation({ mutationFn: sendAnswer });
   const canPropose = actions.includes('propose_end');
-  if (!paidThroughDate || !(canPropose || actions.includes('dismiss_end'))) {
+  if (!(canPropose || actions.includes('dismiss_end'))) {
     return <UnavailableStep booking={booking} title={status.label} />;
   }
 
@@ -109,11 +116,11 @@ export function EndStayView({ booking }: { booking: Booking }): ReactElement {
           ? `A stay ends early only if you both agree. Nothing changes until ${getCounterpartName(booking)} says yes.`
           : status.sentence}
       </AppText>
-      <EarlyEndTerms booking={booking} lastDate={paidThroughDate} />
+      <EarlyEndTerms booking={booking} lastDate={lastDate} />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={`End the stay on ${formatCalendarDate(paidThroughDate)}?`}
+        title={`End the stay on ${formatCalendarDate(lastDate)}?`}
         message="No more rent is charged or paid out after that day. This can’t be undone."
         confirmLabel="Yes, end the stay"
         isDestructive

@@ -2,12 +2,14 @@ import {
   DEPOSIT_RETURN_DAYS,
   getFirstPaymentCents,
   type Booking,
+  type BookingRole,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, KeyValueRow, Section } from '@/components/ui';
+import { AppText, Card, Divider, KeyValueRow, Section } from '@/components/ui';
 import { tones, type Tone } from '@/theme/tones';
+import { getCounterpartName } from './party-names';
 
 interface Balance {
   label: string;
@@ -15,9 +17,14 @@ interface Balance {
   tone: Tone;
 }
 
-function listBalances({ money, role }: Booking): Balance[] {
-  const provider = role === 'provider' ? 'you' : 'the provider';
-  const tenant = role === 'tenant' ? 'you' : 'the tenant';
+function nameParty(booking: Booking, role: BookingRole): string {
+  return role === booking.role ? 'you' : getCounterpartName(booking);
+}
+
+function listBalances(booking: Booking): Balance[] {
+  const { money } = booking;
+  const provider = nameParty(booking, 'provider');
+  const tenant = nameParty(booking, 'tenant');
   const balances: Balance[] = [
     { label: 'In escrow', cents: money.escrowCents, tone: 'good' },
     { label: `Owed to ${provider}`, cents: money.owedToProviderCents, tone: 'caution' },
@@ -48,6 +55,25 @@ function describeReleasedDeposit({
   return `The ${formatMoney(depositCents)} deposit left escrow with the first month. ${payer} it back in the app within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`;
 }
 
+/** Who paid the money in. Until the provider is charged for the deposit, only the tenant has. */
+function PayerRows({ booking }: { booking: Booking }): ReactElement | null {
+  const providerCents = booking.depositReturn?.chargedCents;
+  if (!providerCents) return null;
+  return (
+    <>
+      <Divider />
+      <KeyValueRow
+        label={`Paid in by ${nameParty(booking, 'tenant')}`}
+        value={formatMoney(booking.money.chargedCents - providerCents)}
+      />
+      <KeyValueRow
+        label={`Deposit charged to ${nameParty(booking, 'provider')}`}
+        value={formatMoney(providerCents)}
+      />
+    </>
+  );
+}
+
 /** The booking's ledger balances. */
 export function MoneySection({ booking }: { booking: Booking }): ReactElement {
   const balances = listBalances(booking);
@@ -76,6 +102,7 @@ export function MoneySection({ booking }: { booking: Booking }): ReactElement {
             </View>
           </View>
         ))}
+        <PayerRows booking={booking} />
         {depositNote && (
           <AppText variant="caption" color="muted">
             {depositNote}

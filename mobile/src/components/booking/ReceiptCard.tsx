@@ -1,7 +1,7 @@
 import type { Booking, Receipt } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
-import { Card, CardHeader, Divider, IconTile, KeyValueRow } from '@/components/ui';
+import { AppText, Card, CardHeader, Divider, IconTile, KeyValueRow } from '@/components/ui';
 import { buildReceiptHtml } from '@/lib/documents/receipt-document';
 import { formatInstantInZone } from '@/lib/format-instant';
 import { SharePdfButton } from './SharePdfButton';
@@ -26,6 +26,9 @@ export function ReceiptCard({
         title={receipt.title}
         description={formatInstantInZone(receipt.at, booking.timeZone)}
       />
+      <AppText variant="label" color="muted" className="font-medium">
+        {receipt.purpose}. From {receipt.payerName} to {receipt.recipientName}.
+      </AppText>
       {receipt.lines.map(({ label, amountCents }, index) => (
         <KeyValueRow key={index} label={label} value={formatMoney(amountCents)} />
       ))}

@@ -2,30 +2,9 @@ import { bookingActionRules, bookingEndpoints, type Booking } from '@semestay/co
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import {
-  Badge,
-  Card,
-  Divider,
-  KeyValueRow,
-  Section,
-  showErrorToast,
-  SwitchRow,
-} from '@/components/ui';
+import { Card, KeyValueRow, Section, showErrorToast, SwitchRow } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
-import { RentScheduleRows } from './RentScheduleRows';
-
-const installmentGroups = [
-  { status: 'paid', label: 'Paid', tone: 'good', icon: 'checkmark-circle' },
-  { status: 'due', label: 'Due now', tone: 'caution', icon: 'time' },
-  { status: 'upcoming', label: 'Upcoming', tone: 'neutral', icon: 'calendar' },
-] as const;
-
-function getInstallmentStatus(booking: Booking, dueDate: string): 'paid' | 'due' | 'upcoming' {
-  const { paidDueDates, amountDue, today } = booking;
-  if (paidDueDates.includes(dueDate)) return 'paid';
-  return amountDue && (dueDate === amountDue.dueDate || dueDate <= today) ? 'due' : 'upcoming';
-}
+import { RentPeriodGroups } from './RentPeriodGroups';
 
 function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   const change = useMutation({
@@ -55,19 +34,7 @@ export function RentSection({ booking }: { booking: Booking }): ReactElement {
   return (
     <Section title="Rent" description={terms}>
       <Card role="group" aria-label="Rent schedule">
-        {installmentGroups.map(({ status, ...badge }) => {
-          const schedule = booking.schedule.filter(
-            ({ dueDate }) => getInstallmentStatus(booking, dueDate) === status,
-          );
-          if (schedule.length === 0) return null;
-          return (
-            <View key={status} role="group" aria-label={badge.label} className="gap-3">
-              <Badge {...badge} />
-              <RentScheduleRows schedule={schedule} />
-              <Divider />
-            </View>
-          );
-        })}
+        <RentPeriodGroups booking={booking} />
         <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} isTotal />
       </Card>
       {booking.actions.includes('set_auto_pay') && booking.schedule.length > 1 && (

@@ -18,6 +18,7 @@ function getActionPath(action: RoutedAction, bookingId: string): string {
     sign: `${bookingPath}/agreement`,
     pay: `${bookingPath}/checkout`,
     set_auto_pay: bookingPath,
+    waive_rent: `${bookingPath}/waive`,
     dispute: `${bookingPath}/report`,
     reply_to_dispute: `${bookingPath}/reply`,
     propose_end: `${bookingPath}/end`,

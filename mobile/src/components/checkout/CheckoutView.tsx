@@ -1,9 +1,10 @@
-import { type AmountDue, type Booking } from '@semestay/contract/bookings';
+import { listUnpaidRent, type AmountDue, type Booking } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useState, type ReactElement } from 'react';
 import { BookingPlaceRow } from '@/components/booking/BookingPlaceRow';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
 import { Deadline } from '@/components/booking/Deadline';
+import { OwedRentRow } from '@/components/booking/OwedRentRow';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { Button, Card, Notice, ScrollBody, Section } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
@@ -17,8 +18,24 @@ interface CheckoutViewProps {
   amountDue: AmountDue;
 }
 
-function LaterPayments({ booking, amountDue }: CheckoutViewProps): ReactElement | null {
-  const schedule = booking.schedule.filter(({ dueDate }) => dueDate > amountDue.dueDate);
+function OtherOwedRent({ booking, amountDue }: CheckoutViewProps): ReactElement | null {
+  const periods = listUnpaidRent(booking).filter(
+    ({ dueDate }) => dueDate > amountDue.dueDate && dueDate <= booking.today,
+  );
+  if (periods.length === 0) return null;
+  return (
+    <Section title="Also owed" description="You pay each one separately, oldest first.">
+      <Card>
+        {periods.map((period) => (
+          <OwedRentRow key={period.dueDate} rent={period} today={booking.today} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function LaterPayments({ booking }: { booking: Booking }): ReactElement | null {
+  const schedule = listUnpaidRent(booking).filter(({ dueDate }) => dueDate > booking.today);
   if (schedule.length === 0) return null;
   const description = booking.autoPay
     ? 'Charged automatically on each date. You can turn that off in your booking.'
@@ -36,7 +53,14 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
   const paymentMode = useServerInfo().data?.paymentMode;
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A refresh after a lost answer must not move the open sheet on to the next rent.
+  const [sheetPayment, setSheetPayment] = useState(amountDue);
   const isFirstPayment = amountDue.dueDate === booking.startDate;
+
+  function openSheet(): void {
+    setSheetPayment(amountDue);
+    setIsSheetOpen(true);
+  }
 
   const footer = (
     <>
@@ -54,7 +78,7 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
             : `Pay ${formatMoney(amountDue.amountCents)}`
         }
         isDisabled={!isOnline || paymentMode === 'not_set_up'}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
     </>
   );
@@ -64,7 +88,11 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
       <ScrollBody footer={footer}>
         {amountDue.hasFailed && <Notice tone="bad" message={booking.status.sentence} />}
         <BookingPlaceRow booking={booking} />
-        <AmountDueCard amountDue={amountDue} isFirstPayment={isFirstPayment} />
+        <AmountDueCard
+          amountDue={amountDue}
+          isFirstPayment={isFirstPayment}
+          today={booking.today}
+        />
         {isFirstPayment && (
           <>
             <Notice
@@ -76,13 +104,14 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
             <Deadline booking={booking} />
           </>
         )}
-        <LaterPayments booking={booking} amountDue={amountDue} />
+        <OtherOwedRent booking={booking} amountDue={amountDue} />
+        <LaterPayments booking={booking} />
       </ScrollBody>
       <PaymentSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         bookingId={booking.id}
-        amountCents={amountDue.amountCents}
+        payment={sheetPayment}
         isTestMode={paymentMode === 'test'}
       />
     </>

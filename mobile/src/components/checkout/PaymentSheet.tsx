@@ -1,3 +1,4 @@
+import type { RentInstallment } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -25,7 +26,7 @@ const paymentMethods = [
 
 interface PaymentSheetProps extends SheetControlProps {
   bookingId: string;
-  amountCents: number;
+  payment: RentInstallment;
   isTestMode: boolean;
 }
 
@@ -33,7 +34,7 @@ export function PaymentSheet({
   isOpen,
   onClose,
   bookingId,
-  amountCents,
+  payment: { dueDate, amountCents },
   isTestMode,
 }: PaymentSheetProps): ReactElement {
   const { paymentService } = useServices();
@@ -41,7 +42,9 @@ export function PaymentSheet({
   const [paymentMethod, setPaymentMethod] = useState<'card' | 'wallet'>('card');
   const charge = useMutation({
     mutationFn: async () => {
-      const status = await applyBookingChange(paymentService.createCharge(bookingId));
+      const status = await applyBookingChange(
+        paymentService.createCharge(bookingId, { dueDate, amountCents }),
+      );
       if (status === 'succeeded') finishPayment();
       return status;
     },

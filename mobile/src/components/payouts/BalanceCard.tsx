@@ -4,14 +4,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
 
-function describeNextPayout({ nextPayout, escrowCents, idStatus }: PayoutSummary): string {
+function describeNextPayout(summary: PayoutSummary): string {
+  const { nextPayout, nextPayoutEscrowCents, escrowCents, idStatus } = summary;
   if (!nextPayout) {
-    return escrowCents > 0
-      ? 'Escrow is released to you when your tenant moves in.'
-      : 'Nothing is scheduled.';
+    return escrowCents > 0 ? 'Escrow is released once support decides.' : 'Nothing is scheduled.';
   }
   const date = formatCalendarDate(nextPayout.dueDate, 'EEEE, MMM d, yyyy');
-  return idStatus === 'verified' ? date : `${date}, if your identity is verified`;
+  const conditions = [
+    nextPayoutEscrowCents > 0 && 'move-in is confirmed',
+    idStatus !== 'verified' && 'your identity is verified',
+  ].filter(Boolean);
+  return conditions.length > 0 ? `${date}, if ${conditions.join(' and ')}` : date;
 }
 
 export function BalanceCard({ summary }: { summary: PayoutSummary }): ReactElement {
@@ -29,7 +32,20 @@ export function BalanceCard({ summary }: { summary: PayoutSummary }): ReactEleme
       <Divider />
       <KeyValueRow label="In escrow" value={formatMoney(summary.escrowCents)} />
       <KeyValueRow label="Owed to you" value={formatMoney(summary.owedCents)} />
+      {summary.overdueRentCents > 0 && (
+        <KeyValueRow
+          label="Rent overdue"
+          value={formatMoney(summary.overdueRentCents)}
+          valueColor="bad"
+        />
+      )}
       <KeyValueRow label="Paid out so far" value={formatMoney(summary.paidOutCents)} />
+      {summary.depositChargedCents > 0 && (
+        <KeyValueRow
+          label="Deposits charged to you"
+          value={formatMoney(summary.depositChargedCents)}
+        />
+      )}
     </Card>
   );
 }

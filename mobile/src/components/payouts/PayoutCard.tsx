@@ -1,8 +1,7 @@
-import type { Payout } from '@semestay/contract/bookings';
+import type { DepositCharge, Payout } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, Card } from '@/components/ui';
 
@@ -13,39 +12,77 @@ const badgesByState = {
   failed: { label: 'Delayed', tone: 'bad', icon: 'alert-circle' },
 } as const;
 
-function describeTiming({ state, dueDate, paidAt, isFunded }: Payout): string {
-  if (paidAt) return `Sent on ${format(paidAt, 'MMM d, yyyy')}`;
+const overdueBadge = { label: 'Rent overdue', tone: 'bad', icon: 'alert-circle' } as const;
+const chargeBadge = { label: 'Deposit returned', icon: 'return-up-back' } as const;
+
+function describeTiming({ state, dueDate, paidDate, isFunded, rentOverdueSince }: Payout): string {
+  if (paidDate) return `Sent on ${formatCalendarDate(paidDate)}`;
+  if (rentOverdueSince) {
+    return `The rent is overdue since ${formatCalendarDate(rentOverdueSince)}. This goes out once it is paid.`;
+  }
   if (state === 'held') return 'Held until your identity is verified';
   if (state === 'failed') return 'The transfer did not go through. We keep trying.';
   const date = formatCalendarDate(dueDate);
   return isFunded ? `Goes out on ${date}` : `Goes out on ${date}, once the rent is paid`;
 }
 
-function describeAmounts({ rentCents, depositCents, withheldCents }: Payout): string {
+function describeAmounts({ rentCents, depositCents, withheldCents }: Payout): string | undefined {
+  if (depositCents === 0 && withheldCents === 0) return undefined;
   const parts = [`Rent ${formatMoney(rentCents)}`];
   if (depositCents > 0) parts.push(`+ deposit ${formatMoney(depositCents)}`);
   if (withheldCents > 0) parts.push(`− deposit returned ${formatMoney(withheldCents)}`);
   return parts.join(' ');
 }
 
-export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
+interface AmountCardProps {
+  record: Payout | DepositCharge;
+  amount: string;
+  badge: ComponentProps<typeof Badge>;
+  timing: string;
+  breakdown?: string;
+}
+
+function AmountCard({ record, amount, badge, timing, breakdown }: AmountCardProps): ReactElement {
   return (
-    <Card className="gap-1" onPress={() => router.push(`/booking/${payout.bookingId}`)}>
+    <Card className="gap-1" onPress={() => router.push(`/booking/${record.bookingId}`)}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="price">{formatMoney(payout.amountCents)}</AppText>
-        <Badge {...badgesByState[payout.state]} className="self-center" />
+        <AppText variant="price">{amount}</AppText>
+        <Badge {...badge} className="self-center" />
       </View>
       <AppText variant="label" className="font-medium">
-        {describeTiming(payout)}
+        {timing}
       </AppText>
-      {(payout.depositCents > 0 || payout.withheldCents > 0) && (
+      {breakdown && (
         <AppText variant="caption" color="muted">
-          {describeAmounts(payout)}
+          {breakdown}
         </AppText>
       )}
       <AppText variant="caption" color="muted" numberOfLines={2}>
-        {payout.tenantName || 'Your tenant'} · {payout.listingTitle}
+        {record.tenantName || 'Your tenant'} · {record.listingTitle}
       </AppText>
     </Card>
+  );
+}
+
+export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
+  return (
+    <AmountCard
+      record={payout}
+      amount={formatMoney(payout.amountCents)}
+      badge={payout.rentOverdueSince ? overdueBadge : badgesByState[payout.state]}
+      timing={describeTiming(payout)}
+      breakdown={describeAmounts(payout)}
+    />
+  );
+}
+
+export function DepositChargeCard({ charge }: { charge: DepositCharge }): ReactElement {
+  return (
+    <AmountCard
+      record={charge}
+      amount={`−${formatMoney(charge.amountCents)}`}
+      badge={chargeBadge}
+      timing={`Charged to you on ${formatCalendarDate(charge.chargeDate)}`}
+    />
   );
 }

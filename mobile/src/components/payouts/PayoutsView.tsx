@@ -7,13 +7,14 @@ import { refreshBookingQueries } from '@/lib/api/bookings';
 import { usePayouts, type PayoutGroup } from '@/lib/api/payouts';
 import { BalanceCard } from './BalanceCard';
 import { IdentityCard } from './IdentityCard';
-import { PayoutCard } from './PayoutCard';
+import { DepositChargeCard, PayoutCard } from './PayoutCard';
 import { PayoutChart } from './PayoutChart';
 
 const tabs = [
   { value: 'upcoming', label: 'Schedule' },
   { value: 'history', label: 'History' },
 ] as const;
+const depositsTab = { value: 'deposits', label: 'Deposits' } as const;
 
 export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactElement {
   const [group, setGroup] = useState<PayoutGroup>('upcoming');
@@ -27,7 +28,11 @@ export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactEleme
       <PayoutChart months={summary.months} />
       {isVerified && <IdentityCard summary={summary} />}
       <View className="-mx-4 -mt-2">
-        <SegmentedTabs tabs={tabs} value={group} onChange={setGroup} />
+        <SegmentedTabs
+          tabs={summary.depositChargedCents > 0 ? [...tabs, depositsTab] : tabs}
+          value={group}
+          onChange={setGroup}
+        />
       </View>
     </>
   );
@@ -37,8 +42,10 @@ export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactEleme
       query={query}
       onRefresh={refreshBookingQueries}
       header={header}
-      getKey={(payout) => payout.id}
-      renderItem={(payout) => <PayoutCard payout={payout} />}
+      getKey={({ id }) => id}
+      renderItem={(item) =>
+        'state' in item ? <PayoutCard payout={item} /> : <DepositChargeCard charge={item} />
+      }
       empty={
         <EmptyState
           illustration="wallet"

@@ -3,9 +3,10 @@ import type { IdentityService, PaymentService } from '../services';
 import { callEndpoint } from './client';
 
 export const apiPaymentService: PaymentService = {
-  async createCharge(bookingId) {
+  async createCharge(bookingId, payment) {
     const result = await callEndpoint(bookingEndpoints.chargeBooking, {
       params: { id: bookingId },
+      body: payment,
     });
     return result.status;
   },

@@ -1,5 +1,6 @@
 import {
   bookingEndpoints,
+  type DepositCharge,
   type Payout,
   type PayoutListQuery,
   type PayoutSummary,
@@ -9,7 +10,7 @@ import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { useScreenQuery } from './screen-query';
 
-export type PayoutGroup = NonNullable<PayoutListQuery['group']>;
+export type PayoutGroup = NonNullable<PayoutListQuery['group']> | 'deposits';
 
 export const payoutKeys = {
   all: ['payouts'] as const,
@@ -24,10 +25,13 @@ export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
   });
 }
 
-export function usePayouts(group: PayoutGroup): PagedQuery<Payout> {
-  return usePagedQuery({
+export function usePayouts(group: PayoutGroup): PagedQuery<Payout | DepositCharge> {
+  return usePagedQuery<Payout | DepositCharge>({
     queryKey: payoutKeys.list(group),
-    fetchPage: (cursor) => callEndpoint(bookingEndpoints.listPayouts, { query: { group, cursor } }),
+    fetchPage: (cursor) =>
+      group === 'deposits'
+        ? callEndpoint(bookingEndpoints.listDepositCharges, { query: { cursor } })
+        : callEndpoint(bookingEndpoints.listPayouts, { query: { group, cursor } }),
     placeholderData: keepPreviousData,
   });
 }

@@ -12,7 +12,9 @@ export function buildReceiptHtml(receipt: Receipt, booking: Booking): string {
       rows: [
         ['Place', `${listing.title}, ${address ?? listing.city}`],
         ['Stay', formatDateRange(startDate, endDate)],
-        [booking.role === 'tenant' ? 'Provider' : 'Tenant', booking.counterpart.name],
+        ['Paid by', receipt.payerName],
+        ['Paid to', receipt.recipientName],
+        ['Purpose', receipt.purpose],
         ['Date', formatInstantInZone(receipt.at, timeZone)],
         ['Reference', receipt.reference],
       ],

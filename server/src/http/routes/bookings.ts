@@ -29,7 +29,12 @@ import {
 import { countBookings, listBookings } from '../../workflows/bookings/list-bookings';
 import { agreeToEnd, dismissEnd, proposeEnd } from '../../workflows/bookings/negotiate-end';
 import { chargeBooking, setAutoPay } from '../../workflows/bookings/payments/charge-booking';
-import { getPayoutSummary, listPayouts } from '../../workflows/bookings/payments/read-payouts';
+import {
+  getPayoutSummary,
+  listDepositCharges,
+  listPayouts,
+} from '../../workflows/bookings/payments/read-payouts';
+import { waiveRent } from '../../workflows/bookings/payments/waive-rent';
 import { requestBooking } from '../../workflows/bookings/request-booking';
 import type { BookingKey } from '../../workflows/bookings/steps/perform-action';
 import { defineRoute, type Route } from '../route';
@@ -82,6 +87,7 @@ export const bookingRoutes: Route[] = [
   defineCommandRoute(endpoints.declineBooking, declineBooking),
   defineCommandRoute(endpoints.cancelBooking, cancelBooking),
   defineCommandRoute(endpoints.setAutoPay, setAutoPay),
+  defineCommandRoute(endpoints.waiveRent, waiveRent),
   defineCommandRoute(endpoints.confirmMoveIn, confirmMoveIn),
   defineCommandRoute(endpoints.openDispute, openDispute),
   defineCommandRoute(endpoints.replyToDispute, replyToDispute),
@@ -104,11 +110,14 @@ export const bookingRoutes: Route[] = [
     signAgreement(context, toBookingKey(input), input.body),
   ),
   defineRoute(endpoints.chargeBooking, (context, input) =>
-    chargeBooking(context, toBookingKey(input)),
+    chargeBooking(context, toBookingKey(input), input.body),
   ),
 
   defineRoute(endpoints.listPayouts, (context, { userId, query }) =>
     listPayouts(context, userId, query),
+  ),
+  defineRoute(endpoints.listDepositCharges, (context, { userId, query }) =>
+    listDepositCharges(context, userId, query),
   ),
   defineRoute(endpoints.getPayoutSummary, (context, { userId }) =>
     getPayoutSummary(context, userId),

@@ -1,24 +1,38 @@
+import {
+  COUNTERPART,
+  isStayRunning,
+  joinSentences,
+  wordForRole,
+  type BookingRole,
+  type PartyText,
+} from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { markDepositRefunded, settleDeposit } from '../../queries/deposit-returns';
 import { saveDisputeRuling } from '../../queries/disputes';
 import { markPayoutHeld, type UnpaidPayout } from '../../queries/payouts';
 import { markRulingApplied, type SupportRuling } from '../../queries/support-rulings';
-import { finishStayEarly } from './finish-stay';
+import { shortenStay } from './finish-stay';
 import { releaseEscrow, returnEscrow } from './payments/escrow';
 import { findUnpaidPayout } from './payments/money-records';
 import { getEscalationTime, recordPayoutEvent } from './payments/payout-steps';
 import { redirectPayoutToTenant } from './payments/refund-steps';
+import { describeWaiver, waivePeriod } from './payments/waive-rent';
 import type { BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
-function explainRuling(decision: string, { note }: SupportRuling): string {
-  return note ? `${decision} Support wrote: “${note}”` : decision;
+function explainRuling(decision: PartyText, { note }: SupportRuling): PartyText {
+  return note ? joinSentences(decision, `Support wrote: “${note}”`) : decision;
+}
+
+/** Ends `clause` with the party in `role`: "… to you." or "… to Maya Chen." */
+function nameRecipient(clause: string, role: BookingRole): PartyText {
+  return wordForRole(role, `${clause} to you.`, `${clause} to ${COUNTERPART}.`);
 }
 
 function announceRuling(
   change: BookingChange,
   ruling: SupportRuling,
-  decision: string,
+  decision: PartyText,
 ): Promise<void> {
   return recordEvent(change, {
     title: 'Support decided',
@@ -39,10 +53,10 @@ async function resolveDispute(change: BookingChange, ruling: SupportRuling): Pro
   );
   if (booking.state === 'released') {
     await releaseEscrow(change);
-    await announceRuling(change, ruling, `${amount} is released to the provider.`);
+    await announceRuling(change, ruling, nameRecipient(`${amount} is released`, 'provider'));
   } else {
     await returnEscrow(change);
-    await announceRuling(change, ruling, `${amount} is refunded to the tenant.`);
+    await announceRuling(change, ruling, nameRecipient(`${amount} is refunded`, 'tenant'));
   }
 }
 
@@ -57,7 +71,7 @@ async function refundHeldPayout(
   await announceRuling(
     change,
     ruling,
-    `A held payout of ${formatMoney(payout.amountCents)} is refunded to the tenant.`,
+    nameRecipient(`A held payout of ${formatMoney(payout.amountCents)} is refunded`, 'tenant'),
   );
 }
 
@@ -79,14 +93,23 @@ export async function applyRuling(change: BookingChange, ruling: SupportRuling):
     case 'dispute':
       return resolveDispute(change, ruling);
     case 'end_stay':
-      if (booking.state !== 'released') return;
-      return finishStayEarly(change, explainRuling('Support ended the stay.', ruling));
+      if (!isStayRunning(booking)) return;
+      return shortenStay(change, explainRuling('Support ended the stay.', ruling));
+    case 'waive_rent': {
+      const period = booking.rentPeriods[ruling.periodIndex];
+      if (period?.status !== 'due') return;
+      await waivePeriod(change, period);
+      return announceRuling(change, ruling, `Support ${describeWaiver(period)}`);
+    }
     case 'deposit':
       await settleDeposit(transaction, booking.id, ruling.amountCents, ruling.note);
       return announceRuling(
         change,
         ruling,
-        `The tenant gets ${formatMoney(ruling.amountCents)} of the deposit back in all.`,
+        nameRecipient(
+          `In all, ${formatMoney(ruling.amountCents)} of the deposit goes back`,
+          'tenant',
+        ),
       );
     case 'refund_payout':
     case 'keep_holding': {

@@ -1,46 +1,54 @@
-import { DEPOSIT_RETURN_DAYS, getPaidThroughDate } from '@semestay/contract/bookings';
-import { formatCalendarDate, formatMoney, type CalendarDate } from '@semestay/contract/core';
+import {
+  COUNTERPART,
+  DEPOSIT_RETURN_DAYS,
+  getEarlyEndDate,
+  joinSentences,
+  listUnpaidRent,
+  sumAmounts,
+  type PartyText,
+} from '@semestay/contract/bookings';
+import { formatCalendarDate, formatMoney, getDateInZone } from '@semestay/contract/core';
+import type { LockedBooking } from '../../queries/booking-locks';
 import { markStayEnded } from '../../queries/booking-writes';
 import { insertDueDeposit } from '../../queries/deposit-returns';
-import { selectLastPaidPeriodIndex } from '../../queries/payments';
-import { deleteUnchargedPayouts } from '../../queries/payouts';
-import { changeState, type BookingChange } from './steps/booking-change';
+import { changeTerms } from './change-terms';
+import type { BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
-/** Frees the spot and makes the deposit due. */
-async function closeStay(
-  change: BookingChange,
-  endDate: CalendarDate,
-  event: { title: string; text: string },
-): Promise<void> {
-  const { transaction, booking, at } = change;
-  await markStayEnded(transaction, booking.id, endDate, at);
-  let { text } = event;
-  if (booking.depositCents > 0 && booking.depositStatus === null) {
-    await insertDueDeposit(transaction, booking.id);
-    text += ` The provider returns the ${formatMoney(booking.depositCents)} deposit within ${DEPOSIT_RETURN_DAYS} days of the stay's end.`;
-  }
-  await recordEvent(change, { title: event.title, text, topic: 'deadline' });
+function describeOwedRent(booking: LockedBooking): string {
+  const owedCents = sumAmounts(listUnpaidRent(booking));
+  return owedCents > 0 ? `${formatMoney(owedCents)} of rent is still owed.` : '';
 }
 
-export function finishStay(change: BookingChange): Promise<void> {
-  const { endDate } = change.booking;
-  const text = `The last day was ${formatCalendarDate(endDate)}.`;
-  return closeStay(change, endDate, { title: 'Stay ended', text });
+/** Frees the spot and makes the deposit due. Returns what the parties are told about the money. */
+async function closeStay({ transaction, booking, at }: BookingChange): Promise<PartyText> {
+  await markStayEnded(transaction, booking.id, at);
+  if (booking.depositCents === 0 || booking.depositStatus !== null)
+    return describeOwedRent(booking);
+
+  await insertDueDeposit(transaction, booking.id);
+  const deposit = `${formatMoney(booking.depositCents)} deposit within ${DEPOSIT_RETURN_DAYS} days of the last day.`;
+  return joinSentences(describeOwedRent(booking), {
+    tenant: `${COUNTERPART} returns your ${deposit}`,
+    provider: `You return the ${deposit}`,
+  });
 }
 
-export async function findEarlyEndDate({
-  transaction,
-  booking,
-}: BookingChange): Promise<CalendarDate> {
-  return getPaidThroughDate(booking, await selectLastPaidPeriodIndex(transaction, booking.id));
+export async function finishStay(change: BookingChange): Promise<void> {
+  const lastDay = `The last day was ${formatCalendarDate(change.booking.endDate)}.`;
+  const text = joinSentences(lastDay, await closeStay(change));
+  await recordEvent(change, { title: 'Stay ended', text, topic: 'deadline' });
 }
 
-/** Cancels a stay with the period already paid. `cause` is a sentence that both parties read. */
-export async function finishStayEarly(change: BookingChange, cause: string): Promise<void> {
-  const endDate = await findEarlyEndDate(change);
-  await changeState(change, 'cancelled');
-  await deleteUnchargedPayouts(change.transaction, change.booking.id);
-  const text = `${cause} Its last day is ${formatCalendarDate(endDate)}, and no more rent is charged.`;
-  await closeStay(change, endDate, { title: 'Stay ended early', text });
+/** Moves the last day as early as it can be. The stay runs until then. */
+export async function shortenStay(change: BookingChange, cause: PartyText): Promise<void> {
+  const today = getDateInZone(change.at, change.booking.timeZone);
+  const endDate = getEarlyEndDate(change.booking.rentPeriods, today);
+  const { booking } = await changeTerms(change, { endDate });
+  const lastDay = `The last day is now ${formatCalendarDate(endDate)}, and no rent is due for later days.`;
+  await recordEvent(change, {
+    title: 'The stay ends early',
+    text: joinSentences(cause, lastDay, describeOwedRent(booking)),
+    topic: 'money',
+  });
 }

@@ -1,6 +1,6 @@
 import {
-  buildRentSchedule,
   getPaidThroughDate,
+  toInstallment,
   type Booking,
   type BookingRole,
   type ConditionPhoto,
@@ -10,7 +10,6 @@ import type { Context } from '../../context';
 import { findBookingDetail, type BookingDetailRow } from '../../queries/booking-details';
 import { requireFound } from '../../refusal-error';
 import { buildSignedPhotoUrl } from '../media/photo-urls';
-import { toReceipt } from './payments/to-receipt';
 import type { BookingKey } from './steps/perform-action';
 import { toBookingSummary } from './to-booking-summary';
 
@@ -40,24 +39,21 @@ export async function getBooking(
   { userId, bookingId }: BookingKey,
 ): Promise<Booking> {
   const row = requireFound(await findBookingDetail(context.database, userId, bookingId));
-  const schedule = buildRentSchedule(row);
-  const paidPeriodIndexes = row.payments
-    .filter((payment) => payment.kind === 'charge')
-    .flatMap((payment) => payment.periodIndex ?? []);
+  const { rentPeriods } = row;
   return {
     ...toBookingSummary(context, row),
-    schedule,
-    paidDueDates: paidPeriodIndexes.flatMap((periodIndex) => schedule[periodIndex]?.dueDate ?? []),
-    paidThroughDate:
-      paidPeriodIndexes.length > 0 ? getPaidThroughDate(row, Math.max(...paidPeriodIndexes)) : null,
+    schedule: rentPeriods.map(toInstallment),
+    rentPeriods,
+    paidDueDates: rentPeriods
+      .filter(({ status }) => status === 'paid')
+      .map(({ dueDate }) => dueDate),
+    paidThroughDate: getPaidThroughDate(rentPeriods),
     autoPay: row.autoPay,
     endProposedBy: row.endProposedBy,
     address: row.address,
     money: row.money,
     timeline: row.timeline,
-    receipts: row.payments
-      .filter((payment) => payment.userId === userId)
-      .map((payment) => toReceipt(payment, schedule, row.depositCents)),
+    receipts: row.receipts,
     dispute: toDispute(context, row),
     depositReturn: row.depositReturn,
     conditionPhotos: listConditionPhotos(context, row),

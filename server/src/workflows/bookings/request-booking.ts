@@ -3,6 +3,7 @@ import {
   bookingRefusals,
   COUNTERPART,
   joinSentences,
+  planRentPeriods,
   type Booking,
   type BookingRequest,
 } from '@semestay/contract/bookings';
@@ -22,6 +23,7 @@ import {
 } from '../../queries/bookable-listings';
 import { selectLockedBooking } from '../../queries/booking-locks';
 import { insertBooking, type NewBooking } from '../../queries/booking-writes';
+import { saveRentPeriods } from '../../queries/rent-periods';
 import { findActiveTeammateId } from '../../queries/teams';
 import type { ThreadKey } from '../../queries/thread-writes';
 import { createFieldRefusal, RefusalError, requireFound } from '../../refusal-error';
@@ -111,6 +113,7 @@ async function requestSpot(
   await insertBooking(transaction, { ...spot, threadId }, at);
 
   const booking = await selectLockedBooking(transaction, spot.id);
+  await saveRentPeriods(transaction, booking.id, planRentPeriods(booking));
   const change = { context, transaction, booking, actor: 'tenant', at } as const;
   const terms = `${formatDateRange(booking.startDate, booking.endDate)} at ${formatMoney(booking.rentCents)} a month.`;
   await recordEvent(change, {

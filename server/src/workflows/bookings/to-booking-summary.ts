@@ -1,5 +1,4 @@
 import {
-  buildRentSchedule,
   describeBooking,
   isClosedState,
   replaceCounterpart,
@@ -39,7 +38,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
     timeZone: row.timeZone,
     rentCents: row.rentCents,
     depositCents: row.depositCents,
-    totalRentCents: sumAmounts(buildRentSchedule(row)),
+    totalRentCents: sumAmounts(row.rentPeriods),
     state: row.state,
     closureCause: row.closureCause,
     revision: getBookingRevision(row),

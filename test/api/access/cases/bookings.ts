@@ -1,4 +1,9 @@
-import { createBooking, createEndedStay, type BookingFixture } from '../../../support/bookings';
+import {
+  createBooking,
+  createEndedStay,
+  createStayInArrears,
+  type BookingFixture,
+} from '../../../support/bookings';
 import { uploadPhoto } from '../../../support/listings';
 import type { TestServer } from '../../../support/test-server';
 import {
@@ -88,6 +93,10 @@ export const bookingCases: RouteCases = {
   'PUT /bookings/:id/auto-pay': defineBookingCase(ONE_PARTY, 'tenant', withState('released'), {
     autoPay: false,
   }),
+  'POST /bookings/:id/rent/waive': defineCase(ONE_PARTY, async (server) => {
+    const { id, tenant, provider, booking } = await createStayInArrears(server);
+    return { caller: provider, otherParty: tenant, id, body: booking.schedule[1] };
+  }),
   'POST /bookings/:id/confirm-move-in': defineBookingCase(ONE_PARTY, 'tenant', createStartedStay),
   'POST /bookings/:id/dispute': defineBookingCase(ONE_PARTY, 'tenant', createStartedStay, {
     details,
@@ -147,6 +156,7 @@ export const bookingCases: RouteCases = {
     rating: 5,
   }),
   'GET /payouts': defineOwnDataCase(),
+  'GET /payouts/deposit-charges': defineOwnDataCase(),
   'GET /payouts/summary': defineOwnDataCase(),
   'POST /identity/start': defineOwnDataCase(),
   'GET /identity/status': defineOwnDataCase(),

@@ -102,7 +102,7 @@ export function renderAgreement(input: AgreementInput): string {
     ['Landlord consent', landlordConsentStatements[landlordConsent]],
     [
       'Cancellation',
-      'Either party may cancel for free before the first payment. While that payment is in escrow, the tenant may cancel before the start date and the provider at any time, with a full refund. A running stay ends early when both parties agree or support rules so; it then ends with the period already paid.',
+      'Either party may cancel for free before the first payment. While that payment is in escrow, the tenant may cancel before the start date and the provider at any time, with a full refund. A running stay ends early when both parties agree or support rules so; its last day is then the last day paid for, or the day of that decision if it is later. Rent up to the last day stays owed, by the day.',
       'A signed agreement cannot be edited. To change it, cancel and book again.',
     ],
     ...(needsLeadPaintNotice ? [leadPaintSection] : []),

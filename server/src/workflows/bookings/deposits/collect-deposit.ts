@@ -1,8 +1,10 @@
+import { COUNTERPART } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { PaymentResult } from '../../../ports/payment-processor';
 import { addCollectedDeposit, updateDepositChargeFailed } from '../../../queries/deposit-returns';
 import type { PendingPayment } from '../../../queries/payments';
 import { reservePayment } from '../payments/money-records';
+import { recordPayoutEvent } from '../payments/payout-steps';
 import { redirectPayoutToTenant } from '../payments/refund-steps';
 import type { BookingChange } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
@@ -33,14 +35,20 @@ export async function applyDepositChargeResult(
   result: PaymentResult,
 ): Promise<void> {
   const { transaction, booking } = change;
+  const amount = formatMoney(payment.amountCents);
   if (result.status === 'succeeded') {
     await addCollectedDeposit(transaction, booking.id, payment.amountCents);
+    const text = `You were charged ${amount} to return the deposit to ${COUNTERPART}.`;
+    await recordPayoutEvent(change, 'Deposit charged', text);
     return;
   }
   await updateDepositChargeFailed(transaction, booking.id, true);
   await recordEvent(change, {
     title: 'Deposit delayed',
-    text: `The ${formatMoney(payment.amountCents)} charge to the provider did not go through. Support is following up, and the provider can try again.`,
+    text: {
+      tenant: `We could not collect ${amount} of your deposit from ${COUNTERPART}. Support is following up.`,
+      provider: `The ${amount} charge to return the deposit did not go through. You can try again.`,
+    },
     topic: 'money',
   });
 }

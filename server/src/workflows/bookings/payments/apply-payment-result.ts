@@ -10,6 +10,7 @@ import type { BookingChange } from '../steps/booking-change';
 import { applyFirstChargeResult } from './escrow';
 import { postToLedger } from './money-records';
 import { applyTransferResult } from './payout-steps';
+import { issueReceipt } from './receipts';
 import { applyRefundResult } from './refund-steps';
 import { applyRentChargeResult } from './rent-steps';
 
@@ -35,6 +36,7 @@ export async function applyPaymentResult(
   if (result.status === 'succeeded') {
     const posting = { from, to, amountCents: payment.amountCents, paymentId: payment.id };
     await postToLedger(change, posting);
+    await issueReceipt(change, payment);
   }
   await applyResult(change, payment, result);
 }

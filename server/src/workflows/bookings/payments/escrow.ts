@@ -1,15 +1,10 @@
-import {
-  buildRentSchedule,
-  COUNTERPART,
-  getFirstPaymentCents,
-  joinSentences,
-  PAYOUT_DELAY_DAYS,
-} from '@semestay/contract/bookings';
+import { COUNTERPART, getFirstPaymentCents, joinSentences } from '@semestay/contract/bookings';
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { PaymentResult } from '../../../ports/payment-processor';
 import { saveFirstChargeResult } from '../../../queries/booking-writes';
 import type { PendingPayment } from '../../../queries/payments';
-import { insertPayouts } from '../../../queries/payouts';
+import { insertFirstPayout, syncScheduledPayouts } from '../../../queries/payouts';
+import { updateRentStatus } from '../../../queries/rent-periods';
 import { changeState, type BookingChange } from '../steps/booking-change';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { openDisputeWindow } from './dispute-window';
@@ -44,6 +39,7 @@ export async function applyFirstChargeResult(
     return;
   }
   await saveFirstChargeResult(transaction, booking.id, result.reference);
+  await updateRentStatus(transaction, booking.id, 0, 'paid');
   const paid = await openDisputeWindow(
     await changeState({ ...change, actor: 'tenant' }, 'paid_escrow'),
   );
@@ -65,11 +61,9 @@ export async function releaseEscrow(change: BookingChange): Promise<void> {
   const { transaction, booking, at } = change;
   const amountCents = booking.money.escrowCents;
   await postToLedger(change, { from: 'escrow', to: 'owed_to_provider', amountCents });
-  await insertPayouts(transaction, booking.id, {
-    schedule: buildRentSchedule(booking),
-    first: { payableAt: at, dueDate: getDateInZone(at, booking.timeZone) },
-    delayDays: PAYOUT_DELAY_DAYS,
-  });
+  const dueDate = getDateInZone(at, booking.timeZone);
+  await insertFirstPayout(transaction, booking.id, { payableAt: at, dueDate });
+  await syncScheduledPayouts(transaction, booking.id);
 }
 
 /** Makes the escrow the tenant's again. The refund step then sends it. */

@@ -1,3 +1,4 @@
+import type { RentPeriod } from '@semestay/contract/bookings';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { insertPosting, type Posting } from '../../../queries/ledger';
@@ -31,7 +32,16 @@ export function findUnpaidPayout(
   return booking.unpaidPayouts.find((payout) => payout.periodIndex === periodIndex);
 }
 
-/** The payout that a pending rent charge funds, or that a pending transfer pays. */
+export function getRentPeriodOfPayment(
+  booking: LockedBooking,
+  payment: PendingPayment,
+): RentPeriod {
+  const period = booking.rentPeriods.find(({ periodIndex }) => periodIndex === payment.periodIndex);
+  if (!period) throw new Error(`Payment ${payment.id} has no rent period ${payment.periodIndex}`);
+  return period;
+}
+
+/** The payout that a pending transfer pays. */
 export function getPayoutOfPayment(booking: LockedBooking, payment: PendingPayment): UnpaidPayout {
   const payout = findUnpaidPayout(booking, payment.periodIndex);
   if (!payout)

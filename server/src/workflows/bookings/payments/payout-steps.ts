@@ -1,3 +1,4 @@
+import type { PartyText } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import type { PaymentResult } from '../../../ports/payment-processor';
@@ -22,7 +23,7 @@ export function getEscalationTime(heldAt: Date): Date {
 export function recordPayoutEvent(
   change: BookingChange,
   title: string,
-  text: string,
+  text: PartyText,
 ): Promise<void> {
   return recordEvent(change, {
     title,

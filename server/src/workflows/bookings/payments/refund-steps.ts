@@ -1,3 +1,4 @@
+import { COUNTERPART } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { PaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
@@ -46,7 +47,10 @@ export async function applyRefundResult(
 ): Promise<void> {
   const amount = formatMoney(payment.amountCents);
   if (result.status === 'succeeded') {
-    const text = `${amount} was refunded to the tenant.`;
+    const text = {
+      tenant: `${amount} was refunded to you.`,
+      provider: `${amount} was refunded to ${COUNTERPART}.`,
+    };
     await recordEvent(change, { title: 'Refund sent', text, topic: 'money' });
   } else if (change.booking.failedRefundCount === 0) {
     const text = `We could not send your ${amount} refund. It is still yours, and we keep trying.`;

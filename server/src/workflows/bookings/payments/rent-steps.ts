@@ -1,4 +1,11 @@
-import { PAYOUT_DELAY_DAYS, RENT_RETRY_DAYS } from '@semestay/contract/bookings';
+import {
+  COUNTERPART,
+  joinSentences,
+  listUnpaidRent,
+  PAYOUT_DELAY_DAYS,
+  RENT_RETRY_DAYS,
+  type RentPeriod,
+} from '@semestay/contract/bookings';
 import {
   addCalendarDays,
   formatCalendarDate,
@@ -11,39 +18,34 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { PaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import type { PendingPayment } from '../../../queries/payments';
-import {
-  markPayoutFunded,
-  markRentChargeFailed,
-  type PayoutTiming,
-  type UnpaidPayout,
-} from '../../../queries/payouts';
+import { markPayoutFunded, type PayoutTiming } from '../../../queries/payouts';
+import { markRentChargeFailed, updateRentStatus } from '../../../queries/rent-periods';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
-import { getPayoutOfPayment, reservePayment } from './money-records';
+import { getRentPeriodOfPayment, reservePayment } from './money-records';
 
-/** The uncharged periods that are already due, and the next one. Oldest first. */
-export function listCurrentRentPeriods(booking: LockedBooking): UnpaidPayout[] {
+/** The unpaid periods that are already due, and the next one, once the stay has begun. */
+export function listCurrentRentPeriods(booking: LockedBooking): RentPeriod[] {
+  // Support's ruling changes the state before the server has released the escrow.
+  if (!booking.nextRent || booking.money.escrowCents > 0) return [];
   const today = getDateInZone(new Date(booking.processedAt), booking.timeZone);
-  const uncharged = booking.unpaidPayouts.filter((payout) => payout.payableAt === null);
-  const dueCount = uncharged.filter((payout) => payout.rentDueDate <= today).length;
-  return uncharged.slice(0, dueCount + 1);
+  const unpaidPeriods = listUnpaidRent(booking);
+  const dueCount = unpaidPeriods.filter(({ dueDate }) => dueDate <= today).length;
+  return unpaidPeriods.slice(0, dueCount + 1);
 }
 
 /** The date of the period's next automatic charge: its due date, then each retry date. */
-function findNextChargeDate(
-  booking: LockedBooking,
-  period: UnpaidPayout,
-): CalendarDate | undefined {
+function findNextChargeDate(booking: LockedBooking, period: RentPeriod): CalendarDate | undefined {
   if (!booking.autoPay) return undefined;
-  if (!period.chargeFailedAt) return period.rentDueDate;
+  if (!period.chargeFailedAt) return period.dueDate;
   const failureDate = getDateInZone(new Date(period.chargeFailedAt), booking.timeZone);
-  const retryDates = RENT_RETRY_DAYS.map((days) => addCalendarDays(period.rentDueDate, days));
+  const retryDates = RENT_RETRY_DAYS.map((days) => addCalendarDays(period.dueDate, days));
   return retryDates.find((retryDate) => retryDate > failureDate);
 }
 
 export function reserveRentCharge(
   change: BookingChange,
-  { periodIndex, amountCents }: UnpaidPayout,
+  { periodIndex, amountCents }: RentPeriod,
 ): Promise<string> {
   const { booking } = change;
   return reservePayment(change, {
@@ -82,23 +84,28 @@ export async function applyRentChargeResult(
   result: PaymentResult,
 ): Promise<void> {
   const { transaction, booking, at } = change;
-  const period = getPayoutOfPayment(booking, payment);
-  const rent = `${formatMoney(payment.amountCents)} rent for ${formatCalendarDate(period.rentDueDate)}`;
+  const period = getRentPeriodOfPayment(booking, payment);
+  const rent = `${formatMoney(payment.amountCents)} rent for ${formatCalendarDate(period.dueDate)}`;
 
   if (result.status === 'succeeded') {
-    await markPayoutFunded(transaction, period.id, getPayoutTiming(at, booking.timeZone));
+    await updateRentStatus(transaction, booking.id, period.periodIndex, 'paid');
+    const timing = getPayoutTiming(at, booking.timeZone);
+    await markPayoutFunded(transaction, booking.id, period.periodIndex, timing);
     await recordEvent(change, { title: 'Rent paid', text: `The ${rent} is paid.`, topic: 'money' });
     return;
   }
 
-  await markRentChargeFailed(transaction, period.id, at);
+  await markRentChargeFailed(transaction, booking.id, period.periodIndex, at);
   const retryDate = findNextChargeDate(booking, { ...period, chargeFailedAt: at.toISOString() });
   const outlook = retryDate
-    ? `We try again on ${formatCalendarDate(retryDate)}, or the tenant can pay now.`
-    : 'It will not be tried again automatically. The tenant can pay now.';
+    ? `We try again on ${formatCalendarDate(retryDate)}.`
+    : 'It will not be tried again automatically.';
   await recordEvent(change, {
     title: 'Rent payment failed',
-    text: `The ${rent} did not go through. ${outlook}`,
+    text: joinSentences(`The ${rent} did not go through.`, outlook, {
+      tenant: 'You can pay now.',
+      provider: `${COUNTERPART} can pay now.`,
+    }),
     topic: 'money',
   });
 }

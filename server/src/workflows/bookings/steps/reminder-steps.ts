@@ -3,13 +3,13 @@ import {
   describeBooking,
   getBookingDeadline,
   type BookingRole,
+  type RentPeriod,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney, getStartOfDateInZone } from '@semestay/contract/core';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markReminded } from '../../../queries/booking-schedule';
-import type { UnpaidPayout } from '../../../queries/payouts';
 import { listCurrentRentPeriods } from '../payments/rent-steps';
 import type { BookingChange, BookingStep } from './booking-change';
 import { alertParty, describeDeadline, recordEvent } from './record-event';
@@ -78,11 +78,11 @@ function listDeadlineReminders(booking: LockedBooking): Reminder[] {
   return reminders;
 }
 
-function listRentReminders(booking: LockedBooking, period: UnpaidPayout): Reminder[] {
+function listRentReminders(booking: LockedBooking, period: RentPeriod): Reminder[] {
   if (period.chargeFailedAt) return [];
-  const dueAt = getStartOfDateInZone(period.rentDueDate, booking.timeZone);
+  const dueAt = getStartOfDateInZone(period.dueDate, booking.timeZone);
   const amount = formatMoney(period.amountCents);
-  const date = formatCalendarDate(period.rentDueDate);
+  const date = formatCalendarDate(period.dueDate);
   const text = `${amount} rent ${booking.autoPay ? 'will be charged' : 'is due'} on ${date}.`;
   const advanceNotice: Reminder = {
     dueAt: subHours(dueAt, RENT_NOTICE_HOURS),

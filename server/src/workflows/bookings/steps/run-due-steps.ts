@@ -37,6 +37,7 @@ function isActive(booking: LockedBooking): boolean {
   const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
   const isDepositOpen = booking.depositStatus !== null && booking.depositStatus !== 'settled';
   const isMoneyOwed =
+    booking.nextRent !== null ||
     booking.unpaidPayouts.length > 0 ||
     booking.money.owedToTenantCents > 0 ||
     booking.uncollectedDepositCents > 0;

@@ -1,0 +1,51 @@
+import type { RentPeriod } from '@semestay/contract/bookings';
+import type { Queryable } from '../database/queryable';
+
+/** Stores the dates and amounts of `periods`, and deletes any later period. Statuses are kept. */
+export async function saveRentPeriods(
+  transaction: Queryable,
+  bookingId: string,
+  periods: RentPeriod[],
+): Promise<void> {
+  await transaction.execute(
+    `WITH deletion AS (
+       DELETE FROM rent_periods WHERE booking_id = $1 AND period_index >= cardinality($2::date[])
+     )
+     INSERT INTO rent_periods (booking_id, period_index, due_date, end_date, amount_cents)
+     SELECT $1, position - 1, due_date, end_date, amount_cents
+     FROM unnest($2::date[], $3::date[], $4::integer[])
+       WITH ORDINALITY AS period (due_date, end_date, amount_cents, position)
+     ON CONFLICT (booking_id, period_index) DO UPDATE
+     SET due_date = excluded.due_date, end_date = excluded.end_date, amount_cents = excluded.amount_cents`,
+    [
+      bookingId,
+      periods.map(({ dueDate }) => dueDate),
+      periods.map(({ endDate }) => endDate),
+      periods.map(({ amountCents }) => amountCents),
+    ],
+  );
+}
+
+export async function updateRentStatus(
+  transaction: Queryable,
+  bookingId: string,
+  periodIndex: number,
+  status: RentPeriod['status'],
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE rent_periods SET status = $3 WHERE booking_id = $1 AND period_index = $2',
+    [bookingId, periodIndex, status],
+  );
+}
+
+export async function markRentChargeFailed(
+  transaction: Queryable,
+  bookingId: string,
+  periodIndex: number,
+  failedAt: Date,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE rent_periods SET charge_failed_at = $3 WHERE booking_id = $1 AND period_index = $2',
+    [bookingId, periodIndex, failedAt],
+  );
+}

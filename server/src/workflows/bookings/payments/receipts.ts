@@ -1,0 +1,86 @@
+import { getOtherRole, type BookingRole } from '@semestay/contract/bookings';
+import { formatCalendarDate, formatDateRange } from '@semestay/contract/core';
+import { takeUnrefundedDeposit } from '../../../queries/deposit-returns';
+import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
+import { insertReceipt, type NewReceipt } from '../../../queries/receipts';
+import { referToUser } from '../../alerts/text-references';
+import { getPartyId, type BookingChange } from '../steps/booking-change';
+import { getRentPeriodOfPayment } from './money-records';
+
+type Itemization = Pick<NewReceipt, 'purpose' | 'lines'>;
+
+function itemizeRent({ booking }: BookingChange, payment: PendingPayment): Itemization {
+  const { periodIndex, dueDate, endDate, amountCents } = getRentPeriodOfPayment(booking, payment);
+  const depositCents = periodIndex === 0 ? booking.depositCents : 0;
+  const withheldCents = amountCents + depositCents - payment.amountCents;
+  return {
+    purpose: `Rent for ${formatDateRange(dueDate, endDate)}${depositCents > 0 ? ', and the deposit' : ''}`,
+    lines: [
+      { label: `Rent from ${formatCalendarDate(dueDate)}`, amountCents },
+      { label: 'Deposit', amountCents: depositCents },
+      { label: 'Deposit returned to the tenant', amountCents: -withheldCents },
+    ],
+  };
+}
+
+function itemizeDepositCharge(
+  _change: BookingChange,
+  { amountCents }: PendingPayment,
+): Itemization {
+  return { purpose: 'Return of the deposit', lines: [{ label: 'Deposit return', amountCents }] };
+}
+
+async function itemizeRefund(
+  { transaction, booking }: BookingChange,
+  { amountCents }: PendingPayment,
+): Promise<Itemization> {
+  const isEscrowRefund = booking.state !== 'released' && booking.stayEndedAt === null;
+  const depositCents = isEscrowRefund
+    ? booking.depositCents
+    : await takeUnrefundedDeposit(transaction, booking.id);
+  const rentCents = amountCents - depositCents;
+  const subjects = [rentCents > 0 && 'rent', depositCents > 0 && 'the deposit'].filter(Boolean);
+  return {
+    purpose: `Refund of ${subjects.join(' and ')}`,
+    lines: [
+      { label: 'Rent refunded', amountCents: rentCents },
+      { label: 'Deposit refunded', amountCents: depositCents },
+    ],
+  };
+}
+
+interface ReceiptTemplate {
+  title: string;
+  payerRole: BookingRole;
+  itemizePayment(
+    change: BookingChange,
+    payment: PendingPayment,
+  ): Itemization | Promise<Itemization>;
+}
+
+const templatesByPurpose: Record<PaymentPurpose, ReceiptTemplate> = {
+  first_charge: { title: 'First payment', payerRole: 'tenant', itemizePayment: itemizeRent },
+  rent_charge: { title: 'Rent', payerRole: 'tenant', itemizePayment: itemizeRent },
+  payout: { title: 'Payout', payerRole: 'tenant', itemizePayment: itemizeRent },
+  deposit_charge: {
+    title: 'Deposit return',
+    payerRole: 'provider',
+    itemizePayment: itemizeDepositCharge,
+  },
+  refund: { title: 'Refund', payerRole: 'provider', itemizePayment: itemizeRefund },
+};
+
+/** Stores what a succeeded `payment` was for, so that a later change of terms cannot alter it. */
+export async function issueReceipt(change: BookingChange, payment: PendingPayment): Promise<void> {
+  const { transaction, booking, at } = change;
+  const { title, payerRole, itemizePayment } = templatesByPurpose[payment.purpose];
+  const { purpose, lines } = await itemizePayment(change, payment);
+  const receipt = {
+    title,
+    purpose,
+    payer: referToUser(getPartyId(booking, payerRole)),
+    recipient: referToUser(getPartyId(booking, getOtherRole(payerRole))),
+    lines: lines.filter(({ amountCents }) => amountCents !== 0),
+  };
+  await insertReceipt(transaction, payment.id, receipt, at);
+}
