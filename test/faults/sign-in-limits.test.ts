@@ -147,6 +147,42 @@ test('a known device is limited to ten guesses', async () => {
   });
 });
 
+async function resetPassword(email) {
+  const answer = await requestCode(server, '/auth/reset/request', { email });
+  await server.api.post('/auth/reset/confirm', { ...answer, password: NEW_PASSWORD });
+}
+
+test("one known device's guesses do not limit another", async () => {
+  const device = await createKnownDevice();
+  const body = { email: device.email, password: TEST_PASSWORD };
+  const { deviceToken } = await server.api.post('/auth/login', body);
+  await countOutcomes(10, '/auth/login', { ...device, password: 'wrong' });
+  expect(await postFrom(OTHER_ADDRESS, '/auth/login', { ...body, deviceToken })).toBe('accepted');
+});
+
+test("a password reset ends a known device's limit", async () => {
+  const device = await createKnownDevice();
+  await countOutcomes(10, '/auth/login', { ...device, password: 'wrong' });
+  await resetPassword(device.email);
+  const body = { ...device, password: NEW_PASSWORD };
+  expect(await postFrom(OTHER_ADDRESS, '/auth/login', body)).toBe('accepted');
+});
+
+test('a password reset ends the limit of an address that did not make it', async () => {
+  const { email } = await createUserWithPassword(server);
+  await guessPasswords(email, 10, () => OWNER_ADDRESS);
+  await resetPassword(email);
+  expect(await signInAsOwner(email, NEW_PASSWORD)).toBe('accepted');
+});
+
+test('a password reset voids earlier device tokens', async () => {
+  const device = await createKnownDevice();
+  await resetPassword(device.email);
+  await guessPasswords(device.email, 10);
+  const body = { ...device, password: 'wrong' };
+  expect(await postFrom(OTHER_ADDRESS, '/auth/login', body)).toBe('rate_limited');
+});
+
 test("another account's device token gives no further guess", async () => {
   const { deviceToken } = await createKnownDevice();
   const { email } = await createUserWithPassword(server);

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { hashNewPassword } from '../../server/src/workflows/accounts/passwords/password-hashing';
 import { updatePasswordHash } from '../../server/src/queries/credentials';
 import { createApiClient, type ApiClient } from './api-client';
@@ -9,7 +9,15 @@ export const TEST_PASSWORD = 'maple harbor lantern';
 export const NEW_PASSWORD = 'velvet canyon bicycle';
 
 export const generateEmail = (domain = 'example.com') => `${randomUUID().slice(0, 8)}@${domain}`;
-export const generatePhone = () => `+1${randomInt(201, 990)}55501${randomInt(10, 100)}`;
+
+const AREA_CODES = [212, 312, 415, 617, 734];
+let phoneCount = 0;
+
+export const generatePhone = () => {
+  // 555-0100 to 555-0199 are fictional in every area code.
+  const index = phoneCount++;
+  return `+1${AREA_CODES[Math.floor(index / 100) % AREA_CODES.length]}5550${100 + (index % 100)}`;
+};
 
 /** A user as from `createUser`, who can also sign in with TEST_PASSWORD. */
 export async function createUserWithPassword(...parameters: Parameters<typeof createUser>) {

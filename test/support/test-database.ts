@@ -9,10 +9,11 @@ import { migrationsDirectory } from '../../server/src/paths';
 
 const TEMPLATE_PREFIX = 'semestay_test_template_';
 
-// The schema, the place loader, and the modules that build its labels and search keys.
+// The schema, the data loaders, and the modules that build the places' labels and search keys.
 const templateSourceDirectories = [
   migrationsDirectory,
   path.join(migrationsDirectory, '../src/database/place-data'),
+  path.join(migrationsDirectory, '../src/database/school-data'),
   path.join(migrationsDirectory, '../src/place-names'),
 ];
 

@@ -14,6 +14,10 @@ test("keeps an email's apostrophe and plus tag", () => {
   expect(emailSchema.parse("o'test+home@example.com")).toBe("o'test+home@example.com");
 });
 
+test("reads an email's curly apostrophe as a straight one", () => {
+  expect(emailSchema.parse('o’test@example.com')).toBe("o'test@example.com");
+});
+
 test.each([
   'sam',
   'sam@example',
@@ -37,6 +41,14 @@ test.each([
 test.each([
   ['US', '(202) 555-0142', '+12025550142'],
   ['US', '1 202 555 0142', '+12025550142'],
+  ['US', '0044 7911 123456', '+447911123456'],
+  [undefined, '0044 7911 123456', '+447911123456'],
+  ['US', '011 44 7911 123456', '+447911123456'],
+  ['AU', '0011 44 7911 123456', '+447911123456'],
+  ['US', '+52 1 222 123 4568', '+522221234568'],
+  ['MX', '1 222 123 4568', '+522221234568'],
+  ['FR', '06 12 34 56 78', '+33612345678'],
+  ['EG', '٠١٠٠ ١٢٣ ٤٥٦٧', '+201001234567'],
   ['GB', '07700 900123', '+447700900123'],
   ['US', '+44 (0) 7700 900123', '+447700900123'],
 ])('with the country picker on %s, parses %j', (country, typed, expected) => {

@@ -1,4 +1,8 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import {
+  parsePhoneNumberFromString,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { normalizePastedText } from '../core';
 
@@ -6,11 +10,27 @@ const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z
   .string('Enter an email address.')
-  .overwrite(normalizePastedText)
+  .overwrite((typed) => normalizePastedText(typed).replace(/[‘’ʼ]/g, "'"))
   .toLowerCase()
   .min(1, { error: 'Enter an email address.', abort: true })
   .max(MAX_EMAIL_LENGTH, { error: 'That email address is too long.', abort: true })
   .check(z.email('Enter a full email address, such as sam@example.com.'));
+
+function parsePossibleNumber(
+  digits: string,
+  defaultCountry?: CountryCode,
+): PhoneNumber | undefined {
+  // Most countries write + as 00. Mexico dropped the 1 after its calling code in 2019.
+  const internationalDigits = digits.replace(/^00/, '+').replace(/^\+521(?=\d{10}$)/, '+52');
+  const nationalDigits = defaultCountry === 'MX' ? digits.replace(/^1(?=\d{10}$)/, '') : digits;
+  const readings = [nationalDigits, internationalDigits].map((text) =>
+    parsePhoneNumberFromString(text, { defaultCountry, extract: false }),
+  );
+  return (
+    readings.find((reading) => reading?.isValid()) ??
+    readings.find((reading) => reading?.isPossible())
+  );
+}
 
 /** Parses a typed number to E.164. Without `defaultCountry` it must start with a calling code. */
 export function createPhoneSchema(defaultCountry?: CountryCode): z.ZodType<string, string> {
@@ -23,15 +43,12 @@ export function createPhoneSchema(defaultCountry?: CountryCode): z.ZodType<strin
       abort: true,
     })
     .refine(
-      (typed) => defaultCountry !== undefined || typed.includes('+'),
+      (typed) => defaultCountry !== undefined || /\+|^\(?00/.test(typed),
       'Start with + and the country code, such as +1 202 555 0142.',
     )
     .transform((typed, context) => {
-      const phoneNumber = parsePhoneNumberFromString(typed.replace(/[^\d+]/g, ''), {
-        defaultCountry,
-        extract: false,
-      });
-      if (phoneNumber?.isPossible()) return phoneNumber.number;
+      const phoneNumber = parsePossibleNumber(typed.replace(/[^\d+]/g, ''), defaultCountry);
+      if (phoneNumber) return phoneNumber.number;
       context.addIssue({
         code: 'custom',
         message: 'That number is too short or too long for its country. Check the digits.',

@@ -66,6 +66,17 @@ export const meEndpoints = {
     body: codeAnswerSchema,
     response: userSchema,
   }),
+  removeContact: defineEndpoint({
+    method: 'delete',
+    path: '/me/contact',
+    summary: 'Removes the email address or the phone number. Answers 409 for the only contact',
+    access: 'user',
+    body: z.object({
+      kind: z.enum(['email', 'phone'], 'kind must be email or phone.'),
+      password: existingPasswordSchema,
+    }),
+    response: userSchema,
+  }),
   requestSchoolEmail: defineEndpoint({
     method: 'post',
     path: '/me/school-email',
@@ -80,6 +91,13 @@ export const meEndpoints = {
     summary: 'Confirms the code and grants the student badge',
     access: 'user',
     body: codeAnswerSchema,
+    response: userSchema,
+  }),
+  removeSchoolEmail: defineEndpoint({
+    method: 'delete',
+    path: '/me/school-email',
+    summary: 'Removes the school email address and the student badge',
+    access: 'user',
     response: userSchema,
   }),
   listSessions: defineEndpoint({

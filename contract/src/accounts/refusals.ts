@@ -40,7 +40,12 @@ export const accountRefusals = {
   unknownSchool: {
     status: 400,
     reason: 'unknown_school',
-    message: 'We don’t recognize that as a school address. Use the one your school gave you.',
+    message: 'We don’t recognize that as a student address. Use the one your school gave you.',
+  },
+  unusablePhone: {
+    status: 400,
+    reason: 'unusable_phone',
+    message: 'We can’t text premium-rate or satellite numbers. Use a mobile number.',
   },
   accountSuspended: {
     status: 403,
@@ -51,6 +56,11 @@ export const accountRefusals = {
     status: 409,
     reason: 'contact_in_use',
     message: 'That is already confirmed on another Semestay account.',
+  },
+  lastContact: {
+    status: 409,
+    reason: 'last_contact',
+    message: 'This is your only way to sign in. Add another before you remove it.',
   },
   activeBookings: {
     status: 409,

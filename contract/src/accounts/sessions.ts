@@ -6,7 +6,10 @@ import { userSchema } from './user';
 export const MAX_DEVICE_NAME_LENGTH = 80;
 
 export const knownDeviceSchema = z.object({
-  /** From this device's last sign-in. With it, other people's attempts cannot rate-limit the caller. */
+  /**
+   * From this device's last sign-in, and void once the password changes.
+   * With it, other people's attempts cannot rate-limit the caller.
+   */
   deviceToken: z.string().max(100).nullish(),
 });
 export type KnownDevice = z.infer<typeof knownDeviceSchema>;

@@ -36,13 +36,24 @@ export type User = z.infer<typeof userSchema>;
 
 const profileLimits = { name: 80, school: 120, bio: 500 } as const;
 
+/** A deleted account shows under this name, however it is spaced or capitalized. */
+function isReservedName(name: string): boolean {
+  return (
+    name
+      .normalize('NFKD')
+      .replace(/[\P{L}\p{Default_Ignorable_Code_Point}]/gu, '')
+      .toLowerCase() === 'deletedaccount'
+  );
+}
+
 export const profileSchema = z.object({
   name: createTextSchema({
     maxLength: profileLimits.name,
     requiredMessage: 'Enter your name.',
   })
     .refine((name) => /[^\s\p{Default_Ignorable_Code_Point}]/u.test(name), 'Enter your name.')
-    .refine((name) => !/\p{Cc}/u.test(name), 'Write your name on one line.'),
+    .refine((name) => !/\p{Cc}/u.test(name), 'Write your name on one line.')
+    .refine((name) => !isReservedName(name), 'That is not a name. Enter your own.'),
   school: createTextSchema({ maxLength: profileLimits.school }).nullable(),
   bio: createTextSchema({ maxLength: profileLimits.bio }),
   photoUrl: photoUrlSchema.nullable(),

@@ -32,7 +32,11 @@ const AMOUNT_PATTERNS = [
 ];
 
 function normalizeAmount(typed: string): string {
-  return normalizePastedText(typed).replace(/^(?:USD|US\$|\$)\s*|\s*(?:USD|\$)$/gi, '');
+  // U+066B and U+066C are the Arabic decimal and thousands separators.
+  return normalizePastedText(typed)
+    .replaceAll('\u066B', '.')
+    .replaceAll('\u066C', ',')
+    .replace(/^(?:USD|US\$|\$)\s*|\s*(?:USD|\$)$/gi, '');
 }
 
 function parseCents(amount: string): number | null {

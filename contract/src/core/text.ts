@@ -29,10 +29,19 @@ export function createTextSchema({ maxLength, requiredMessage }: TextRules): z.Z
     .meta({ maxLength });
 }
 
-/** Pasted text can hold full-width characters and invisible direction marks. */
+/** "٩" → "9". Unicode encodes the digits of each script as a run from 0 to 9, and runs may adjoin. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = Number(digit.codePointAt(0));
+  let offset = 0;
+  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
+/** Typed or pasted text can hold full-width characters, direction marks and digits of any script. */
 export function normalizePastedText(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .replace(/(?![0-9])\p{Nd}/gu, toAsciiDigit)
     .trim();
 }

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { migrationsDirectory } from '../paths';
 import { ensurePlaceData } from './place-data/ensure-place-data';
+import { ensureSchoolData } from './school-data/ensure-school-data';
 
 const MIGRATION_LOCK_ID = 7_240_001;
 
@@ -23,6 +24,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       log: (message) => logger.debug(message),
     });
     await ensurePlaceData(client, databaseUrl);
+    await ensureSchoolData(client);
   } finally {
     await client.end();
   }

@@ -1,4 +1,4 @@
-import type { ContactFields } from '@semestay/contract/accounts';
+import type { ContactFields, ContactKind } from '@semestay/contract/accounts';
 import type { Queryable } from '../database/queryable';
 
 export interface Credentials {
@@ -56,5 +56,18 @@ export async function updateContact(
   await database.execute(
     'UPDATE users SET email = coalesce($2, email), phone = coalesce($3, phone) WHERE id = $1',
     [userId, contact.email, contact.phone],
+  );
+}
+
+export async function clearContact(
+  database: Queryable,
+  userId: string,
+  kind: ContactKind,
+): Promise<void> {
+  await database.execute(
+    `UPDATE users
+     SET email = CASE WHEN $2 <> 'email' THEN email END, phone = CASE WHEN $2 <> 'phone' THEN phone END
+     WHERE id = $1`,
+    [userId, kind],
   );
 }

@@ -50,25 +50,84 @@ export function listSessionRows(
   );
 }
 
+export type SessionEndCause =
+  'password_changed' | 'signed_out_remotely' | 'account_deleted' | 'suspended' | 'idle';
+
 /** Selects all of a user's sessions unless one of the optional ids narrows it. */
-export interface SessionFilter {
+export interface SessionEnding {
   userId: string;
   onlySessionId?: string;
   exceptSessionId?: string;
+  /** Null when a device signs itself out. */
+  cause: SessionEndCause | null;
 }
 
 export function deleteSessions(
   database: Queryable,
-  filter: SessionFilter,
+  { userId, onlySessionId, exceptSessionId, cause }: SessionEnding,
 ): Promise<{ tokenHash: string }[]> {
   return database.queryRows(
-    `DELETE FROM sessions
-     WHERE user_id = $1 AND ($2::uuid IS NULL OR id = $2) AND id IS DISTINCT FROM $3
-     RETURNING token_hash`,
-    [filter.userId, filter.onlySessionId, filter.exceptSessionId],
+    `WITH deleted AS (
+       DELETE FROM sessions
+       WHERE user_id = $1 AND ($2::uuid IS NULL OR id = $2) AND id IS DISTINCT FROM $3
+       RETURNING token_hash, last_used_at
+     ), recorded AS (
+       INSERT INTO ended_sessions (token_hash, cause, last_used_at)
+       SELECT token_hash, $4, last_used_at FROM deleted WHERE $4::text IS NOT NULL
+     )
+     SELECT token_hash FROM deleted`,
+    [userId, onlySessionId, exceptSessionId, cause],
   );
 }
 
 export async function deleteIdleSessions(database: Queryable, idleCutoff: Date): Promise<void> {
-  await database.execute('DELETE FROM sessions WHERE last_used_at <= $1', [idleCutoff]);
+  await database.execute(
+    `WITH deleted AS (
+       DELETE FROM sessions WHERE last_used_at <= $1 RETURNING token_hash, last_used_at
+     )
+     INSERT INTO ended_sessions (token_hash, cause, last_used_at)
+     SELECT token_hash, 'idle', last_used_at FROM deleted`,
+    [idleCutoff],
+  );
+}
+
+/** For a token that `touchSession` refused. If its session is still stored, it was idle. */
+export function findSessionEnd(
+  database: Queryable,
+  tokenHash: string,
+): Promise<{ cause: SessionEndCause } | undefined> {
+  return database.queryOptionalRow(
+    `SELECT cause FROM ended_sessions WHERE token_hash = $1
+     UNION ALL
+     SELECT 'idle' FROM sessions WHERE token_hash = $1`,
+    [tokenHash],
+  );
+}
+
+export async function deleteSessionEnds(database: Queryable, lastUseCutoff: Date): Promise<void> {
+  await database.execute('DELETE FROM ended_sessions WHERE last_used_at < $1', [lastUseCutoff]);
+}
+
+export async function recordPasswordChange(
+  database: Queryable,
+  sessionId: string,
+  now: Date,
+): Promise<void> {
+  await database.execute('UPDATE sessions SET password_changed_at = $2 WHERE id = $1', [
+    sessionId,
+    now,
+  ]);
+}
+
+/** The password that the session set after `since`. Any later change would have ended the session. */
+export function findPasswordChange(
+  database: Queryable,
+  sessionId: string,
+  since: Date,
+): Promise<{ passwordHash: string | null } | undefined> {
+  return database.queryOptionalRow(
+    `SELECT password_hash FROM sessions JOIN users ON users.id = user_id
+     WHERE sessions.id = $1 AND password_changed_at > $2`,
+    [sessionId, since],
+  );
 }

@@ -69,12 +69,12 @@ export async function recordOnboarding(
 export async function updateSchoolEmail(
   database: Queryable,
   userId: string,
-  school: { email: string; name: string },
+  school: { email: string; name: string } | null,
 ): Promise<void> {
   await database.execute(
-    `UPDATE users SET school_email = $2, confirmed_school = $3, school = coalesce(school, $3)
+    `UPDATE users SET school_email = $2, confirmed_school = $3, school = coalesce(school, left($3, 120))
      WHERE id = $1`,
-    [userId, school.email, school.name],
+    [userId, school?.email, school?.name],
   );
 }
 

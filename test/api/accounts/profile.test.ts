@@ -60,6 +60,8 @@ test.each([
   ['name', { name: '\u200b' }],
   ['name', { name: 'Sam\nRivera' }],
   ['name', { name: 'a'.repeat(81) }],
+  ['name', { name: 'Deleted account' }],
+  ['name', { name: 'deleted\u200b  ACCOUNT.' }],
   ['bio', { bio: 'a\0b' }],
   ['quiz', { quiz: [1, 2, 3] }],
   ['quiz', { quiz: [0, 1, 2, 3, 4, 5, 6, 1] }],

@@ -1,4 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { withClient } from '../../../dev/postgres';
+import { ensureSchoolData } from '../../../server/src/database/school-data/ensure-school-data';
 import {
   advanceClock,
   createUserWithPassword,
@@ -10,7 +12,9 @@ import {
   signInDevice,
   TEST_PASSWORD,
 } from '../../support/accounts';
+import { queryAsSupport, readRunbookSections, runRunbookSection } from '../../support/runbook';
 import { startTestServer } from '../../support/test-server';
+import { createUser } from '../../support/users';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -55,6 +59,19 @@ describe('changing the password', () => {
     });
   });
 
+  test('succeeds again when its response was lost', async () => {
+    const user = await createUserWithPassword(server);
+    const body = { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD };
+    await user.post('/me/password', body);
+    expect((await user.request('POST', '/me/password', body)).status).toBe(204);
+  });
+
+  test('does not take the stored password in newPassword as proof', async () => {
+    const user = await createUserWithPassword(server);
+    const body = { currentPassword: 'wrong', newPassword: TEST_PASSWORD };
+    expect((await user.request('POST', '/me/password', body)).status).toBe(400);
+  });
+
   test('checks only ten guesses of the current password', async () => {
     const user = await createUserWithPassword(server);
     const responses = await Promise.all(
@@ -64,6 +81,13 @@ describe('changing the password', () => {
     );
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(3);
   });
+});
+
+test('a password reset notifies the owner', async () => {
+  const { email } = await createUser(server);
+  const answer = await requestCode(server, '/auth/reset/request', { email });
+  await server.api.post('/auth/reset/confirm', { ...answer, password: NEW_PASSWORD });
+  expect((await server.listMessages(email))[0].text).toContain('password was changed');
 });
 
 describe('changing a contact', () => {
@@ -145,6 +169,77 @@ describe('changing a contact', () => {
   });
 });
 
+describe('removing a contact', () => {
+  const createTwoContactUser = () => createUserWithPassword(server, { phone: generatePhone() });
+  const removeEmail = (user, password = TEST_PASSWORD) =>
+    user.request('DELETE', '/me/contact', { kind: 'email', password });
+
+  test('leaves only the other one to sign in with', async () => {
+    const { email, phone, ...user } = await createTwoContactUser();
+    await removeEmail(user);
+    expect([await getSignInStatus({ email }), await getSignInStatus({ phone })]).toEqual([
+      400, 200,
+    ]);
+  });
+
+  test('notifies the removed address', async () => {
+    const user = await createTwoContactUser();
+    await removeEmail(user);
+    expect((await server.listMessages(user.email))[0].text).toContain('email was removed');
+  });
+
+  test('is refused for the only contact', async () => {
+    expect((await removeEmail(await createUserWithPassword(server))).body.reason).toBe(
+      'last_contact',
+    );
+  });
+
+  test('keeps one contact when both are removed at once', async () => {
+    const user = await createTwoContactUser();
+    const responses = await Promise.all([
+      removeEmail(user),
+      user.request('DELETE', '/me/contact', { kind: 'phone', password: TEST_PASSWORD }),
+    ]);
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409]);
+  });
+});
+
+describe.each(['/auth/signup', '/me/contact'])('POST %s', (path) => {
+  test.each([
+    ['+1 0612345678', 'no such number'],
+    ['+1 900 555 0142', 'premium-rate'],
+    ['+33 8 99 12 34 56', 'premium-rate'],
+    ['+881 6 1234 5678', 'satellite'],
+  ])('refuses the phone %s', async (phone, cause) => {
+    const user = await createUserWithPassword(server);
+    const { body } = await user.request('POST', path, { phone, password: TEST_PASSWORD });
+    expect(body.fields.phone).toContain(cause);
+  });
+});
+
+describe('a signed-out device is told', () => {
+  test.each([
+    [
+      'Your password was changed',
+      (user) =>
+        user.post('/me/password', { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }),
+    ],
+    ['Another of your devices', (user) => user.delete('/me/sessions')],
+    ['This account was deleted', (user) => user.delete('/me', { password: TEST_PASSWORD })],
+    [
+      'This account is suspended',
+      (user) => queryAsSupport(server, `SELECT support.suspend_account('${user.id}', 'Scam.')`),
+    ],
+  ])('"%s"', async (message, endSession) => {
+    const user = await createUserWithPassword(server);
+    const otherDevice = await signInDevice(server, user.email);
+    await endSession(user);
+    await expect
+      .poll(async () => (await otherDevice.request('GET', '/me')).body)
+      .toEqual({ reason: 'unauthorized', message: expect.stringContaining(message) });
+  });
+});
+
 describe('the school email', () => {
   const confirmSchoolEmail = async (user, email) =>
     user.request(
@@ -167,6 +262,71 @@ describe('the school email', () => {
       reason: 'unknown_school',
       fields: { email: expect.any(String) },
     });
+  });
+
+  test.each([
+    ['sciencespo.fr', "Institut d'Etudes Politiques de Paris (Sciences Po)"],
+    ['torontomu.ca', 'Toronto Metropolitan University'],
+    ['tamu.edu', 'Texas A&M University'],
+    ['shenkar.ac.il', 'Shenkar School of Engineering & Design'],
+    ['buckeyemail.osu.edu', 'The Ohio State University'],
+    ['stanford.edu', 'Stanford University'],
+    ['cs.ox.ac.uk', 'University of Oxford'],
+    ['mail.utoronto.ca', 'University of Toronto'],
+    ['nyu.edu', 'New York University'],
+    ['berkeley.edu', 'University of California, Berkeley'],
+    ['columbia.edu', 'Columbia University'],
+    ['bu.edu', 'Boston University'],
+    ['iitb.ac.in', 'Indian Institute of Technology Bombay'],
+    ['students.example.ac.in', 'example.ac.in'],
+    ['harvard.example.edu', 'example.edu'],
+  ])('at %s earns the badge %s', async (domain, name) => {
+    const user = await createUser(server);
+    await confirmSchoolEmail(user, generateEmail(domain));
+    expect((await user.get('/me')).badges.confirmedSchool).toBe(name);
+  });
+
+  test.each([
+    'sam@alumni.stanford.edu',
+    'sam@alumni.example.edu',
+    'sam@umich.edu.example.com',
+    'umich.edu@example.com',
+    'sam@free.edu.tf',
+    'sam@australia.edu',
+    'sam@ac.in',
+  ])('%s is refused', async (email) => {
+    const { body } = await (
+      await createUser(server)
+    ).request('POST', '/me/school-email', { email });
+    expect(body.reason).toBe('unknown_school');
+  });
+
+  test('of a school that support added earns its badge', async () => {
+    await runRunbookSection(server, readRunbookSections('moderation.md').get('Adding a school'));
+    const user = await createUser(server);
+    await confirmSchoolEmail(user, generateEmail('college.example'));
+    expect((await user.get('/me')).badges.confirmedSchool).toBe('Example College');
+  });
+
+  test('can be removed with its badge', async () => {
+    const user = await createUser(server);
+    await confirmSchoolEmail(user, generateEmail('umich.edu'));
+    expect(await user.delete('/me/school-email')).toMatchObject({
+      schoolEmail: null,
+      badges: { confirmedSchool: null },
+    });
+  });
+
+  test('gets a readable name when a new school list is loaded', async () => {
+    const user = await createUser(server, { confirmedSchool: 'osu.edu' });
+    await server.database.execute("UPDATE users SET school_email = 'old@osu.edu' WHERE id = $1", [
+      user.id,
+    ]);
+    await server.database.execute(
+      "UPDATE school_domains SET list_version = '0' WHERE list_version > '0'",
+    );
+    await withClient(server.databaseUrl, ensureSchoolData);
+    expect((await user.get('/me')).badges.confirmedSchool).toBe('The Ohio State University');
   });
 
   test('earns only one account a badge, also under a plus tag', async () => {

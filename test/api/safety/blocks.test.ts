@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { createBooking } from '../../support/bookings';
+import { createBooking, createPairRequest } from '../../support/bookings';
 import { createThread } from '../../support/chat';
 import { createListing } from '../../support/listings';
 import { sendMessage } from '../../support/socket-client';
@@ -67,6 +67,14 @@ test('a live booking stays visible to both parties', async () => {
     [id],
     [id],
   ]);
+});
+
+test('a provider cannot accept a pair that includes someone they blocked', async () => {
+  const { provider, teammate, paths } = await createPairRequest(server);
+  await provider.post('/blocks', { userId: teammate.id });
+  const { body } = await provider.request('POST', `${paths[0]}/accept`);
+  expect(body.message).toContain('You blocked someone in this request');
+  expect((await provider.get(paths[0])).state).toBe('requested');
 });
 
 test('a user cannot block themself', async () => {

@@ -2,6 +2,7 @@ import { accountEndpoints as endpoints } from '@semestay/contract/accounts';
 import type { Request } from 'express';
 import {
   confirmContactChange,
+  removeContact,
   requestContactChange,
 } from '../../workflows/accounts/change-contact';
 import { resendCode } from '../../workflows/accounts/codes/resend-code';
@@ -23,6 +24,7 @@ import { confirmSignUp, requestSignUp } from '../../workflows/accounts/sign-in/s
 import { updateProfile } from '../../workflows/accounts/update-profile';
 import {
   confirmSchoolEmail,
+  removeSchoolEmail,
   requestSchoolEmail,
 } from '../../workflows/accounts/verify-school-email';
 import { defineRoute, type Route } from '../route';
@@ -46,11 +48,11 @@ export const accountRoutes: Route[] = [
   defineRoute(endpoints.requestPasswordReset, (context, { body, request }) =>
     requestPasswordReset(context, body, getIpAddress(request)),
   ),
-  defineRoute(endpoints.confirmPasswordReset, (context, { body, request }) =>
-    confirmPasswordReset(context, body, getIpAddress(request)),
+  defineRoute(endpoints.confirmPasswordReset, (context, { body }) =>
+    confirmPasswordReset(context, body),
   ),
   defineRoute(endpoints.signOut, (context, { userId, sessionId }) =>
-    endSession(context, userId, sessionId),
+    endSession(context, { userId, sessionId }, sessionId),
   ),
 
   defineRoute(endpoints.getMe, (context, { userId }) => getUser(context, context.database, userId)),
@@ -74,11 +76,17 @@ export const accountRoutes: Route[] = [
   defineRoute(endpoints.confirmContactChange, (context, { userId, body }) =>
     confirmContactChange(context, userId, body),
   ),
+  defineRoute(endpoints.removeContact, (context, { userId, body }) =>
+    removeContact(context, userId, body),
+  ),
   defineRoute(endpoints.requestSchoolEmail, (context, { userId, body, request }) =>
     requestSchoolEmail(context, userId, body.email, getIpAddress(request)),
   ),
   defineRoute(endpoints.confirmSchoolEmail, (context, { userId, body }) =>
     confirmSchoolEmail(context, userId, body),
+  ),
+  defineRoute(endpoints.removeSchoolEmail, (context, { userId }) =>
+    removeSchoolEmail(context, userId),
   ),
   defineRoute(endpoints.listSessions, (context, { userId, sessionId, query }) =>
     listSessions(context, { userId, sessionId }, query),
@@ -86,7 +94,7 @@ export const accountRoutes: Route[] = [
   defineRoute(endpoints.endOtherSessions, (context, { userId, sessionId }) =>
     endOtherSessions(context, userId, sessionId),
   ),
-  defineRoute(endpoints.endSession, (context, { userId, params }) =>
-    endSession(context, userId, params.id),
+  defineRoute(endpoints.endSession, (context, { userId, sessionId, params }) =>
+    endSession(context, { userId, sessionId }, params.id),
   ),
 ];

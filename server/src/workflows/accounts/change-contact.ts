@@ -6,13 +6,16 @@ import {
   type Challenge,
   type CodeAnswer,
   type ContactFields,
+  type ContactKind,
   type User,
 } from '@semestay/contract/accounts';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import { revokeCodes } from '../../queries/challenges';
-import { updateContact } from '../../queries/credentials';
+import { clearContact, updateContact } from '../../queries/credentials';
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
+import { publishChange } from '../alerts/events/publish-change';
+import { assertUsablePhone } from './assert-usable-phone';
 import { checkCode, redeemChallenge } from './codes/check-code';
 import { issueChallenge } from './codes/issue-challenge';
 import { getUser } from './get-user';
@@ -30,6 +33,7 @@ export async function requestContactChange(
   const kind = getContactKind(contact);
   const account = await confirmPassword(context, userId, request.password);
   if (account[kind] === contact) throw createFieldRefusal(accountRefusals.contactUnchanged, kind);
+  if (request.phone) assertUsablePhone(request.phone);
   return issueChallenge(
     context,
     { purpose: 'contact_change', contact, callerId: userId },
@@ -56,6 +60,27 @@ export async function confirmContactChange(
     await revokeCodes(transaction, userId);
     const subject = `Your Semestay account has a new ${contactLabels[kind].toLowerCase()}`;
     await queueSecurityNotice(context, transaction, account, subject);
+    return getUser(context, transaction, userId);
+  });
+}
+
+export async function removeContact(
+  context: Context,
+  userId: string,
+  { kind, password }: { kind: ContactKind; password: string },
+): Promise<User> {
+  await confirmPassword(context, userId, password);
+
+  return context.database.runTransaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId);
+    if (account[kind]) {
+      if (!account.email || !account.phone) throw new RefusalError(accountRefusals.lastContact);
+      await clearContact(transaction, userId, kind);
+      await revokeCodes(transaction, userId);
+      const subject = `Your ${contactLabels[kind].toLowerCase()} was removed from your Semestay account`;
+      await queueSecurityNotice(context, transaction, account, subject);
+      await publishChange(context, transaction, [userId], ['account']);
+    }
     return getUser(context, transaction, userId);
   });
 }

@@ -72,7 +72,7 @@ export async function deleteAccount(
 
     await eraseAccountData(transaction, userId, context.clock.now());
     await enqueueJob(transaction, eraseLateMessagesJob, { userId });
-    await endSessions(context, transaction, { userId });
+    await endSessions(context, transaction, { userId, cause: 'account_deleted' });
     await publishAccountDeletion(context, transaction, userId);
     await queueSecurityNotice(context, transaction, account, 'Your Semestay account was deleted');
   });

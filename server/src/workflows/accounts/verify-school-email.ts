@@ -6,13 +6,25 @@ import {
 } from '@semestay/contract/accounts';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
+import { findSchoolName } from '../../queries/schools';
 import { updateSchoolEmail } from '../../queries/users';
-import { RefusalError } from '../../refusal-error';
+import { createFieldRefusal, RefusalError } from '../../refusal-error';
+import { publishChange } from '../alerts/events/publish-change';
 import { checkCode, redeemChallenge } from './codes/check-code';
 import { issueChallenge } from './codes/issue-challenge';
 import { getUser } from './get-user';
 import { lockAccount } from './lock-account';
-import { resolveSchoolName } from './resolve-school-name';
+
+/** swot's stop list names only some of the American schools' alumni domains. */
+const ALUMNI_DOMAIN = /@(?:.+\.)?alum(?:ni|nae)?\.[^.]+\.edu$/;
+
+/** Returns the name of the school that issued `email`, or throws a 400 refusal. */
+async function resolveSchoolName(context: Context, email: string): Promise<string> {
+  const name = await findSchoolName(context.database, email);
+  if (!name || ALUMNI_DOMAIN.test(email))
+    throw createFieldRefusal(accountRefusals.unknownSchool, 'email');
+  return name;
+}
 
 /** sam+1@ and sam+2@ are one mailbox, which earns one account a badge. */
 function removeSubaddress(email: string): string {
@@ -25,7 +37,7 @@ export async function requestSchoolEmail(
   email: string,
   ipAddress: string,
 ): Promise<Challenge> {
-  await resolveSchoolName(email);
+  await resolveSchoolName(context, email);
   return issueChallenge(
     context,
     { purpose: 'school_email', contact: email, callerId: userId },
@@ -39,7 +51,10 @@ export async function confirmSchoolEmail(
   answer: CodeAnswer,
 ): Promise<User> {
   const { id, contact } = await checkCode(context, 'school_email', answer, userId);
-  const school = { email: removeSubaddress(contact), name: await resolveSchoolName(contact) };
+  const school = {
+    email: removeSubaddress(contact),
+    name: await resolveSchoolName(context, contact),
+  };
 
   return context.database.runTransaction(async (transaction) => {
     await lockAccount(transaction, userId);
@@ -48,6 +63,15 @@ export async function confirmSchoolEmail(
       const isDuplicate = isConstraintViolation(error, 'users_school_email_key');
       throw isDuplicate ? new RefusalError(accountRefusals.contactInUse) : error;
     });
+    return getUser(context, transaction, userId);
+  });
+}
+
+export function removeSchoolEmail(context: Context, userId: string): Promise<User> {
+  return context.database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, userId);
+    await updateSchoolEmail(transaction, userId, null);
+    await publishChange(context, transaction, [userId], ['account']);
     return getUser(context, transaction, userId);
   });
 }

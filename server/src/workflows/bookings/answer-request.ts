@@ -1,6 +1,8 @@
 import { bookingRefusals, COUNTERPART, joinSentences } from '@semestay/contract/bookings';
+import { safetyRefusals } from '@semestay/contract/safety';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
+import { canContactUser, selectBlockStatus } from '../../queries/blocks';
 import { RefusalError } from '../../refusal-error';
 import { closeBooking } from './close-booking';
 import { findPartnerChange } from './pair-partner';
@@ -21,7 +23,17 @@ export async function answerWholeRequest(
   await completeChange(partnerChange);
 }
 
+async function assertApplicantNotBlocked({ transaction, booking }: BookingChange): Promise<void> {
+  if (await canContactUser(transaction, booking.providerId, booking.tenantId)) return;
+  const { isBlocked } = await selectBlockStatus(transaction, booking.providerId, booking.tenantId);
+  const message = isBlocked
+    ? 'You blocked someone in this request. Decline it, or unblock them first.'
+    : 'Someone in this request is no longer available, so it can only be declined.';
+  throw new RefusalError(safetyRefusals.userUnavailable, { message });
+}
+
 async function reserveSpot(change: BookingChange): Promise<void> {
+  await assertApplicantNotBlocked(change);
   const accepted = await changeState(change, 'accepted');
   await recordEvent(change, {
     title: 'Request accepted',

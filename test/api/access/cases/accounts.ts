@@ -2,6 +2,7 @@ import {
   advanceClock,
   createUserWithPassword,
   generateEmail,
+  generatePhone,
   NEW_PASSWORD,
   requestCode,
   signInDevice,
@@ -73,6 +74,11 @@ export const accountCases: RouteCases = {
   })),
   'POST /me/contact': definePasswordCase(buildSignUp),
   'POST /me/contact/verify': defineCodeCase('/me/contact', buildSignUp),
+  'DELETE /me/contact': defineCase(NEEDS_SECRET, async (server) => ({
+    caller: await createUserWithPassword(server, { phone: generatePhone() }),
+    body: { kind: 'phone', password: TEST_PASSWORD },
+  })),
+  'DELETE /me/school-email': defineOwnDataCase(),
   'POST /me/school-email': defineCase(ANY_USER, async (server) => ({
     caller: await createUser(server),
     body: buildSchoolEmail(),

@@ -8,34 +8,26 @@ export interface AttemptLimit {
 
 interface AttemptSource {
   ipAddress: string;
-  /** The request holds a device token of the contact's account. */
-  isKnownDevice: boolean;
+  /** Set when the request holds a device token of the contact's account. */
+  deviceId?: string;
 }
 
 const PASSWORD_WINDOW_SECONDS = 15 * secondsInMinute;
 
 // A contact has two limits: a tight one for each IP address, and a wider one for all addresses
 // together. One address therefore cannot exhaust the attempts that the contact's owner needs.
-// The account's known devices have a limit of their own, which nobody else can exhaust.
+// Each known device has a limit of its own, which nobody else can exhaust.
 
-export function getContactSignInLimits(contact: string, ipAddress: string): AttemptLimit[] {
-  const windowSeconds = PASSWORD_WINDOW_SECONDS;
-  return [
-    { key: `sign_in ${contact} ${ipAddress}`, maxAttempts: 10, windowSeconds },
-    { key: `sign_in ${contact}`, maxAttempts: 25, windowSeconds },
-  ];
-}
-
+/** The keys include the salted `passwordHash`, so a new password starts every count afresh. */
 export function getSignInLimits(
-  contact: string,
-  { ipAddress, isKnownDevice }: AttemptSource,
+  { contact, passwordHash }: { contact: string; passwordHash?: string | null },
+  { ipAddress, deviceId }: AttemptSource,
 ): AttemptLimit[] {
   const windowSeconds = PASSWORD_WINDOW_SECONDS;
-  if (isKnownDevice) {
-    return [{ key: `known_device sign_in ${contact}`, maxAttempts: 10, windowSeconds }];
-  }
+  if (deviceId) return [{ key: `sign_in ${deviceId}`, maxAttempts: 10, windowSeconds }];
   return [
-    ...getContactSignInLimits(contact, ipAddress),
+    { key: `sign_in ${contact} ${passwordHash} ${ipAddress}`, maxAttempts: 10, windowSeconds },
+    { key: `sign_in ${contact} ${passwordHash}`, maxAttempts: 25, windowSeconds },
     // Generous, because a whole campus can share one address.
     { key: `sign_in_from ${ipAddress}`, maxAttempts: 1000, windowSeconds },
   ];
@@ -52,11 +44,15 @@ export function getPasswordCheckLimit(userId: string): AttemptLimit {
 
 export function getCodeRequestLimits(
   { purpose, contact }: { purpose: string; contact: string },
-  { ipAddress, isKnownDevice }: AttemptSource,
+  { ipAddress, deviceId }: AttemptSource,
 ): AttemptLimit[] {
   const windowSeconds = secondsInHour;
-  if (isKnownDevice) {
-    return [{ key: `known_device ${purpose} ${contact}`, maxAttempts: 5, windowSeconds }];
+  if (deviceId) {
+    return [
+      { key: `${purpose} ${deviceId}`, maxAttempts: 5, windowSeconds },
+      // Each sign-in makes a token, so the owner's devices also share a cap.
+      { key: `known_devices ${purpose} ${contact}`, maxAttempts: 12, windowSeconds },
+    ];
   }
   return [
     { key: `${purpose} ${contact} ${ipAddress}`, maxAttempts: 5, windowSeconds },

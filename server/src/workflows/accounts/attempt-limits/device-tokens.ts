@@ -1,25 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../context';
-import { findCredentialsByContact } from '../../../queries/credentials';
+import type { Credentials } from '../../../queries/credentials';
 import { computeSignature, isSignatureValid } from '../../../signatures';
 
-function buildSignedMessage(userId: string): string {
-  return `device:${userId}`;
+type TokenOwner = Pick<Credentials, 'userId' | 'passwordHash'>;
+
+/** It covers the salted `passwordHash`, so setting a password voids every earlier token. */
+function buildSignedMessage({ userId, passwordHash }: TokenOwner, deviceId: string): string {
+  return `device:${userId}:${passwordHash}:${deviceId}`;
 }
 
-/** Proves that a device has signed in to the account before. It grants no access. */
-export function createDeviceToken(context: Context, userId: string): string {
-  return computeSignature(context, buildSignedMessage(userId));
+/** Proves that one device has signed in to the account before. It grants no access. */
+export function createDeviceToken(context: Context, owner: TokenOwner): string {
+  const deviceId = randomUUID();
+  return `${deviceId}.${computeSignature(context, buildSignedMessage(owner, deviceId))}`;
 }
 
-/** Whether `deviceToken` was issued for the account that `contact` belongs to. */
-export async function isDeviceTokenValid(
+/** The device's id, if `deviceToken` is a valid token of `owner`. */
+export function findKnownDeviceId(
   context: Context,
-  contact: string,
+  owner: TokenOwner | undefined,
   deviceToken?: string | null,
-): Promise<boolean> {
-  if (!deviceToken) return false;
-  const owner = await findCredentialsByContact(context.database, contact);
-  return (
-    owner !== undefined && isSignatureValid(context, buildSignedMessage(owner.userId), deviceToken)
-  );
+): string | undefined {
+  const [deviceId, signature] = deviceToken?.split('.') ?? [];
+  if (!owner || !deviceId || !signature) return undefined;
+  return isSignatureValid(context, buildSignedMessage(owner, deviceId), signature)
+    ? deviceId
+    : undefined;
 }

@@ -21,7 +21,7 @@ import { RefusalError } from '../../../refusal-error';
 import { queueContactMessage } from '../../alerts/delivery';
 import { getAccountCodeLimit, getCodeRequestLimits } from '../attempt-limits/attempt-limits';
 import { releaseAttempt, reserveAttempt } from '../attempt-limits/attempts';
-import { isDeviceTokenValid } from '../attempt-limits/device-tokens';
+import { findKnownDeviceId } from '../attempt-limits/device-tokens';
 import { hashNewPassword } from '../passwords/password-hashing';
 import { buildCodeMessage, existingAccountMessage } from './challenge-messages';
 import { hashCode } from './check-code';
@@ -108,8 +108,9 @@ export async function issueChallenge(
   if (getContactKind(request.contact) === 'phone' && !context.smsSender) {
     throw new RefusalError(coreRefusals.smsNotSetUp);
   }
-  const isKnownDevice = await isDeviceTokenValid(context, request.contact, request.deviceToken);
-  const limits = getCodeRequestLimits(request, { ipAddress, isKnownDevice });
+  const owner = await findCredentialsByContact(context.database, request.contact);
+  const deviceId = findKnownDeviceId(context, owner, request.deviceToken);
+  const limits = getCodeRequestLimits(request, { ipAddress, deviceId });
   if (request.callerId) limits.push(getAccountCodeLimit(request.callerId));
 
   await reserveAttempt(context, limits);

@@ -10,13 +10,15 @@ import {
 import type { Context } from '../../../context';
 import { revokeCodes } from '../../../queries/challenges';
 import { updatePasswordHash } from '../../../queries/credentials';
-import { getContactSignInLimits, getPasswordCheckLimit } from '../attempt-limits/attempt-limits';
+import { getPasswordCheckLimit } from '../attempt-limits/attempt-limits';
 import { clearAttempts } from '../attempt-limits/attempts';
 import { checkCode, redeemChallenge } from '../codes/check-code';
 import { issueChallenge } from '../codes/issue-challenge';
 import { lockAccount } from '../lock-account';
+import { queueSecurityNotice } from '../queue-security-notice';
 import { endSessions } from '../sessions/manage-sessions';
 import { openSession } from '../sign-in/open-session';
+import { PASSWORD_CHANGED_SUBJECT } from './change-password';
 import { assertUncommonPassword, hashNewPassword } from './password-hashing';
 
 export function requestPasswordReset(
@@ -34,11 +36,10 @@ export function requestPasswordReset(
 export async function confirmPasswordReset(
   context: Context,
   request: CodeAnswer & DeviceDetails & { password: string },
-  ipAddress: string,
 ): Promise<SignInResult> {
   // In this order a refused password costs no attempt at the code, and a wrong code costs no hash.
   assertUncommonPassword(request.password);
-  const { id, userId, contact } = await checkCode(context, 'password_reset', request);
+  const { id, userId } = await checkCode(context, 'password_reset', request);
   if (userId === null) throw new Error(`Reset challenge ${id} has a code but no user_id.`);
   const passwordHash = await hashNewPassword(request.password);
 
@@ -47,12 +48,10 @@ export async function confirmPasswordReset(
     await redeemChallenge(transaction, id);
     await updatePasswordHash(transaction, userId, passwordHash);
     await revokeCodes(transaction, userId);
-    await endSessions(context, transaction, { userId });
-    return openSession(context, transaction, account, request);
+    await endSessions(context, transaction, { userId, cause: 'password_changed' });
+    await queueSecurityNotice(context, transaction, account, PASSWORD_CHANGED_SUBJECT);
+    return openSession(context, transaction, { ...account, passwordHash }, request);
   });
-  await clearAttempts(context, [
-    ...getContactSignInLimits(contact, ipAddress),
-    getPasswordCheckLimit(userId),
-  ]);
+  await clearAttempts(context, [getPasswordCheckLimit(userId)]);
   return signInResult;
 }

@@ -8,7 +8,7 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../../database/paging';
-import { deleteSessions, listSessionRows, type SessionFilter } from '../../../queries/sessions';
+import { deleteSessions, listSessionRows, type SessionEnding } from '../../../queries/sessions';
 import { RefusalError } from '../../../refusal-error';
 
 export async function listSessions(
@@ -35,9 +35,9 @@ export async function listSessions(
 export async function endSessions(
   context: Context,
   transaction: Transaction,
-  filter: SessionFilter,
+  ending: SessionEnding,
 ): Promise<number> {
-  const endedSessions = await deleteSessions(transaction, filter);
+  const endedSessions = await deleteSessions(transaction, ending);
   transaction.afterCommit(() => {
     for (const { tokenHash } of endedSessions) context.sessionCache.evict(tokenHash);
   });
@@ -46,11 +46,12 @@ export async function endSessions(
 
 export async function endSession(
   context: Context,
-  userId: string,
+  caller: { userId: string; sessionId: string },
   sessionId: string,
 ): Promise<void> {
+  const cause = sessionId === caller.sessionId ? null : 'signed_out_remotely';
   const endedCount = await context.database.runTransaction((transaction) =>
-    endSessions(context, transaction, { userId, onlySessionId: sessionId }),
+    endSessions(context, transaction, { userId: caller.userId, onlySessionId: sessionId, cause }),
   );
   if (endedCount === 0) throw new RefusalError(coreRefusals.notFound);
 }
@@ -61,6 +62,10 @@ export async function endOtherSessions(
   currentSessionId: string,
 ): Promise<void> {
   await context.database.runTransaction((transaction) =>
-    endSessions(context, transaction, { userId, exceptSessionId: currentSessionId }),
+    endSessions(context, transaction, {
+      userId,
+      exceptSessionId: currentSessionId,
+      cause: 'signed_out_remotely',
+    }),
   );
 }

@@ -4,7 +4,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../../context';
 import type { Queryable } from '../../../database/queryable';
-import { insertSession, touchSession, type Session } from '../../../queries/sessions';
+import {
+  findSessionEnd,
+  insertSession,
+  touchSession,
+  type Session,
+  type SessionEndCause,
+} from '../../../queries/sessions';
 import { selectStoredTokenHashes } from '../../../queries/socket-sessions';
 import { RefusalError } from '../../../refusal-error';
 
@@ -31,7 +37,16 @@ export async function createSession(
 
 const TOUCH_INTERVAL_MS = 10 * millisecondsInMinute;
 
-/** Returns the session of `token`, or throws a 401 refusal. */
+const messagesByEndCause: Record<SessionEndCause, string> = {
+  password_changed:
+    'Your password was changed. Sign in with the new one, or reset it if that wasn’t you.',
+  signed_out_remotely: 'Another of your devices signed this one out.',
+  account_deleted: 'This account was deleted.',
+  suspended: 'This account is suspended.',
+  idle: 'You haven’t used Semestay on this device for 30 days. Please sign in again.',
+};
+
+/** Returns the session of `token`, or throws a 401 refusal that says why it ended. */
 export async function authenticateToken(
   context: Context,
   token: string | undefined,
@@ -48,8 +63,12 @@ export async function authenticateToken(
   const session = await context.sessionCache.load(() =>
     touchSession(context.database, tokenHash, now, getIdleCutoff(now)),
   );
-  if (!session) throw new RefusalError(coreRefusals.unauthorized);
-  return session;
+  if (session) return session;
+
+  const end = await findSessionEnd(context.database, tokenHash);
+  throw new RefusalError(coreRefusals.unauthorized, {
+    message: end && messagesByEndCause[end.cause],
+  });
 }
 
 /** Those of `tokenHashes` whose session has not been ended. */

@@ -17,7 +17,7 @@ import { createSession } from '../sessions/session-tokens';
 export async function openSession(
   context: Context,
   transaction: Transaction,
-  { userId, isSuspended }: Pick<Credentials, 'userId' | 'isSuspended'>,
+  { userId, passwordHash, isSuspended }: Omit<Credentials, 'email' | 'phone'>,
   { deviceName, onboardedAt }: DeviceDetails,
 ): Promise<SignInResult> {
   if (isSuspended) {
@@ -34,7 +34,7 @@ export async function openSession(
   });
   return {
     token,
-    deviceToken: createDeviceToken(context, userId),
+    deviceToken: createDeviceToken(context, { userId, passwordHash }),
     user: await getUser(context, transaction, userId),
   };
 }

@@ -10,7 +10,7 @@ import { findCredentialsByContact, lockCredentials } from '../../../queries/cred
 import { RefusalError } from '../../../refusal-error';
 import { getSignInLimits } from '../attempt-limits/attempt-limits';
 import { releaseAttempt, reserveAttempt } from '../attempt-limits/attempts';
-import { isDeviceTokenValid } from '../attempt-limits/device-tokens';
+import { findKnownDeviceId } from '../attempt-limits/device-tokens';
 import { verifyPassword } from '../passwords/password-hashing';
 import { openSession } from './open-session';
 
@@ -20,11 +20,12 @@ export async function signIn(
   ipAddress: string,
 ): Promise<SignInResult> {
   const contact = getContact(request);
-  const isKnownDevice = await isDeviceTokenValid(context, contact, request.deviceToken);
-  const limits = getSignInLimits(contact, { ipAddress, isKnownDevice });
-  await reserveAttempt(context, limits);
   const credentials = await findCredentialsByContact(context.database, contact);
-  const isPasswordCorrect = await verifyPassword(request.password, credentials?.passwordHash);
+  const passwordHash = credentials?.passwordHash;
+  const deviceId = findKnownDeviceId(context, credentials, request.deviceToken);
+  const limits = getSignInLimits({ contact, passwordHash }, { ipAddress, deviceId });
+  await reserveAttempt(context, limits);
+  const isPasswordCorrect = await verifyPassword(request.password, passwordHash);
   if (!credentials || !isPasswordCorrect) throw new RefusalError(accountRefusals.wrongCredentials);
   await releaseAttempt(context, limits);
 

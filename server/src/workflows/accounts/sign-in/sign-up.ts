@@ -11,6 +11,7 @@ import {
 import type { Context } from '../../../context';
 import { insertUser } from '../../../queries/users';
 import { createFieldRefusal } from '../../../refusal-error';
+import { assertUsablePhone } from '../assert-usable-phone';
 import { checkCode, redeemChallenge } from '../codes/check-code';
 import { issueChallenge } from '../codes/issue-challenge';
 import { assertUncommonPassword } from '../passwords/password-hashing';
@@ -23,6 +24,7 @@ export async function requestSignUp(
 ): Promise<Challenge> {
   const contact = getContact(request);
   const { password } = request;
+  if (request.phone) assertUsablePhone(request.phone);
   assertUncommonPassword(password);
   return issueChallenge(context, { purpose: 'sign_up', contact, password }, ipAddress);
 }
@@ -44,6 +46,6 @@ export async function confirmSignUp(
       const message = 'This contact already has an account. Sign in instead.';
       throw createFieldRefusal(accountRefusals.codeExpired, 'code', message);
     }
-    return openSession(context, transaction, { userId, isSuspended: false }, request);
+    return openSession(context, transaction, { userId, passwordHash, isSuspended: false }, request);
   });
 }
