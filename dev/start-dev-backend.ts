@@ -32,7 +32,7 @@ export async function startDevBackend({
   publicHost,
   webApp,
 }: DevBackendOptions): Promise<DevBackend> {
-  const { PORT = '4000', DEV_CONSOLE_PORT = '4001' } = process.env;
+  const { PORT = '4000', DEV_CONSOLE_PORT = '4001', VENDOR_PAGES_PORT = '0' } = process.env;
   const hasDemoData = process.env.SEED !== 'off';
   const databaseUrl = getDevDatabaseUrl();
 
@@ -59,6 +59,7 @@ export async function startDevBackend({
         DATABASE_URL: databaseUrl,
         PORT,
       },
+      pageAddress: { host: publicHost, port: Number(VENDOR_PAGES_PORT) },
       seedData: hasDemoData ? seedDemoData : undefined,
     });
   });

@@ -2,6 +2,7 @@ import { createBaseServices } from '../server/src/adapters/create-base-services'
 import type { Services } from '../server/src/ports/services';
 import { parseSettings, type Settings } from '../server/src/settings';
 import { startServer, type RunningServer } from '../server/src/start-server';
+import type { PageAddress } from './stand-ins/pages/start-page-server';
 import { startStandIns, type StandIns } from './stand-ins/start-stand-ins';
 
 export interface DevServer extends RunningServer {
@@ -14,6 +15,8 @@ export interface DevServerOptions {
     PORT: string;
     MEDIA_DIR: string;
   };
+  /** Where the stand-ins serve their pages. The default is a free port on loopback. */
+  pageAddress?: PageAddress;
   /** Lets a test wrap or remove services. */
   overrideServices?: (services: Services) => Services;
   /** Runs before the server listens, so /health answers only once the data is complete. */
@@ -23,10 +26,11 @@ export interface DevServerOptions {
 /** Starts the real server with the stand-ins passed in. */
 export async function startDevServer({
   environment,
+  pageAddress,
   overrideServices = (services) => services,
   seedData,
 }: DevServerOptions): Promise<DevServer> {
-  const standIns = await startStandIns(environment.DATABASE_URL);
+  const standIns = await startStandIns(environment.DATABASE_URL, { pageAddress });
   const settings = parseSettings({
     PUBLIC_URL: `http://127.0.0.1:${environment.PORT}`,
     MAIL_FROM: 'Semestay <support@semestay.example>',

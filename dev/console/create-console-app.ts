@@ -7,7 +7,7 @@ import { parseInput } from '../../server/src/refusal-error';
 import { runDueWork, waitForJobs } from '../run-due-work';
 import { listProcessorRecords } from '../stand-ins/local-payment-processor';
 import { listMessages } from '../stand-ins/message-store';
-import { failureKinds, planFailure } from '../stand-ins/planned-failures';
+import { callKinds, planOutcome } from '../stand-ins/planned-outcomes';
 import type { DevServer } from '../start-dev-server';
 import type { SweepGroup } from './join-sweep-group';
 import { renderConsolePage, type ConsoleLinks } from './render-console-page';
@@ -22,7 +22,7 @@ const messageQuerySchema = z.object({
 const clockSchema = z.object({
   now: z.union([z.iso.datetime({ offset: true }), z.iso.date()], 'now must be an ISO 8601 time.'),
 });
-const failureSchema = z.object({ kind: z.enum(failureKinds) });
+const failureSchema = z.object({ kind: z.enum(callKinds) });
 
 export function createConsoleApp(
   server: DevServer,
@@ -59,7 +59,7 @@ export function createConsoleApp(
   });
   app.post('/processor/fail-next', async (request, response) => {
     const { kind } = parseInput(failureSchema, request.body);
-    await planFailure(database, kind);
+    await planOutcome(database, kind, 'failure');
     response.json({ kind });
   });
 

@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 import palette from '../../mobile/src/theme/palette.json' with { type: 'json' };
 import type { ProcessorRecord } from '../stand-ins/local-payment-processor';
 import type { ReceivedMessage } from '../stand-ins/message-store';
-import { failureKinds } from '../stand-ins/planned-failures';
+import { callKinds } from '../stand-ins/planned-outcomes';
 
 const MAX_ROW_COUNT = 40;
 const HOURS_BY_CLOCK_STEP = {
@@ -78,7 +78,7 @@ function renderClockSection(now: Date): string {
 }
 
 function renderPaymentSection(payments: ProcessorRecord[]): string {
-  const buttons = failureKinds.map((kind) => `<button data-kind="${kind}">${kind}</button>`);
+  const buttons = callKinds.map((kind) => `<button data-kind="${kind}">${kind}</button>`);
   return `<section>
     <h2>Payments</h2>
     <p class="hint">A charge fails when its cents end in 13. Or fail the next call once:</p>

@@ -5,7 +5,7 @@ import type {
   PaymentRequest,
   PaymentResult,
 } from '../../server/src/ports/payment-processor';
-import { consumePlannedFailure } from './planned-failures';
+import { consumePlannedOutcome } from './planned-outcomes';
 
 type PaymentKind = 'charge' | 'transfer' | 'refund';
 
@@ -36,7 +36,7 @@ async function findOrInsertPayment(
   if (earlierPayment) return earlierPayment;
 
   const isDeclined = kind === 'charge' && amountCents % 100 === DECLINED_CENTS;
-  const hasFailed = (await consumePlannedFailure(transaction, kind)) || isDeclined;
+  const hasFailed = (await consumePlannedOutcome(transaction, kind)) === 'failure' || isDeclined;
   return transaction.queryRow(
     `INSERT INTO stand_ins.payments
        (idempotency_key, kind, booking_id, user_id, amount_cents, has_succeeded)

@@ -26,13 +26,15 @@ export async function createStandInSchema(database: Database): Promise<void> {
       amount_cents bigint NOT NULL,
       has_succeeded boolean NOT NULL
     );
-    CREATE TABLE IF NOT EXISTS stand_ins.planned_failures (
+    CREATE TABLE IF NOT EXISTS stand_ins.planned_outcomes (
       id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-      kind text NOT NULL
+      kind text NOT NULL,
+      outcome text NOT NULL
     );
     CREATE TABLE IF NOT EXISTS stand_ins.identity_checks (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       outcome text NOT NULL
     );
+    ALTER TABLE stand_ins.identity_checks ADD COLUMN IF NOT EXISTS return_url text;
   `);
 }

@@ -7,6 +7,8 @@ import { createLocalIdentityVerifier } from './local-identity-verifier';
 import { createLocalPaymentProcessor } from './local-payment-processor';
 import { createLocalPushSender } from './local-push-sender';
 import { createLocalSmsSender, storeMessage } from './message-store';
+import { startPageServer, type PageAddress } from './pages/start-page-server';
+import { createVerifierPages } from './pages/verifier-pages';
 import { createStandInSchema } from './schema';
 import { startSmtpReceiver } from './smtp-receiver';
 
@@ -20,8 +22,15 @@ export interface StandIns {
   stop(): Promise<void>;
 }
 
+interface StandInOptions {
+  pageAddress?: PageAddress;
+}
+
 /** The stand-ins have connections of their own, as outside services would. */
-export async function startStandIns(databaseUrl: string): Promise<StandIns> {
+export async function startStandIns(
+  databaseUrl: string,
+  { pageAddress = { host: '127.0.0.1', port: 0 } }: StandInOptions = {},
+): Promise<StandIns> {
   const logger = createLogger('error');
   const database = createDatabase(createPool(databaseUrl, POOL_SIZE, logger));
   await createStandInSchema(database);
@@ -31,6 +40,7 @@ export async function startStandIns(databaseUrl: string): Promise<StandIns> {
   await listener.connect();
   await clock.loadOffset();
   const smtpReceiver = await startSmtpReceiver((message) => storeMessage(database, message));
+  const pageServer = await startPageServer([createVerifierPages(database)], pageAddress, logger);
 
   return {
     database,
@@ -41,9 +51,10 @@ export async function startStandIns(databaseUrl: string): Promise<StandIns> {
       smsSender: createLocalSmsSender(database),
       pushSender: createLocalPushSender(database),
       paymentProcessor: createLocalPaymentProcessor(database),
-      identityVerifier: createLocalIdentityVerifier(database),
+      identityVerifier: createLocalIdentityVerifier(database, pageServer.url),
     },
     async stop() {
+      pageServer.stop();
       await Promise.all([smtpReceiver.stop(), listener.close()]);
       await database.pool.end();
     },

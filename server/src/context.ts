@@ -4,6 +4,7 @@ import { NotificationListener } from './database/notification-listener';
 import { createLogger } from './logger';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
+import { VendorTasks } from './vendor-tasks';
 import { SessionCache } from './workflows/accounts/sessions/session-cache';
 import { UserEventBus } from './workflows/alerts/events/user-event-bus';
 
@@ -18,6 +19,7 @@ export interface Context extends Services {
   notificationListener: NotificationListener;
   sessionCache: SessionCache;
   userEventBus: UserEventBus;
+  vendorTasks: VendorTasks;
 }
 
 export function createContext(settings: Settings, services: Services): Context {
@@ -34,5 +36,6 @@ export function createContext(settings: Settings, services: Services): Context {
     notificationListener,
     sessionCache: new SessionCache(notificationListener),
     userEventBus: new UserEventBus(notificationListener, settings.APP_SECRET, logger),
+    vendorTasks: new VendorTasks(logger),
   };
 }

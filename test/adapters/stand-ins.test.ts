@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll } from 'vitest';
-import { createLocalIdentityVerifier } from '../../dev/stand-ins/local-identity-verifier';
 import { listProcessorRecords } from '../../dev/stand-ins/local-payment-processor';
 import { listPushes } from '../../dev/stand-ins/local-push-sender';
 import { listMessages } from '../../dev/stand-ins/message-store';
-import { planFailure } from '../../dev/stand-ins/planned-failures';
+import { planOutcome } from '../../dev/stand-ins/planned-outcomes';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
 import { createTestDatabase } from '../support/test-database';
+import { submitVendorPage } from '../support/vendor-pages';
 import { describeIdentityVerifier } from './identity-verifier-suite';
 import { describePaymentProcessor } from './payment-processor-suite';
 import { describePushSender } from './push-sender-suite';
@@ -14,11 +14,12 @@ import { describeSmsSender } from './sms-sender-suite';
 
 const testDatabase = await createTestDatabase();
 const { database, services, stop } = await startStandIns(testDatabase.url);
+const otherStandIns = await startStandIns(testDatabase.url);
 const stoppedStandIns = await startStandIns(testDatabase.url);
 await stoppedStandIns.stop();
 
 afterAll(async () => {
-  await stop();
+  await Promise.all([stop(), otherStandIns.stop()]);
   await testDatabase.drop();
 });
 
@@ -32,11 +33,9 @@ describePaymentProcessor('payment stand-in', {
 
 describeIdentityVerifier('identity stand-in', {
   verifier: services.identityVerifier,
-  otherVerifier: createLocalIdentityVerifier(database),
-  async startCheckWithOutcome(outcome) {
-    if (outcome === 'failed') await planFailure(database, 'identity');
-    return services.identityVerifier.startCheck({ userId: randomUUID(), name: 'Sam Rivera' });
-  },
+  otherVerifier: otherStandIns.services.identityVerifier,
+  prepareCheck: () => planOutcome(database, 'identity', 'approval'),
+  completePage: submitVendorPage,
 });
 
 describeSmsSender('SMS stand-in', {

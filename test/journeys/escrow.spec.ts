@@ -11,6 +11,7 @@ import {
   payAtCheckout,
 } from './booking-actions';
 import { expect, test } from './fixtures';
+import { completeIdentityCheck } from './payment-actions';
 
 const oneMonthFromToday = { startDate: '2027-04-01', endDate: '2027-04-30' };
 
@@ -59,6 +60,7 @@ test('acceptance 10: a payout is held until the provider verifies', async ({ ser
   const providerPage = await openApp(fixture.provider, '/payouts');
   await expect(providerPage.getByRole('button', { name: '$1,450.00 Held' })).toBeVisible();
   await pressButton(providerPage, 'Verify identity');
+  await completeIdentityCheck(providerPage);
 
   await expectScreenText(providerPage, 'Paid out so far$1,450.00');
   expect(await listPayoutStates(fixture)).toEqual(['paid']);

@@ -3,6 +3,7 @@ import type { TestServer } from '../support/test-server';
 import { expectBookingStatus, expectScreenText } from './booking-actions';
 import { expect, test } from './fixtures';
 import { createKeyboardDriver, type KeyboardDriver } from './keyboard-actions';
+import { chooseOnVendorPage } from './payment-actions';
 
 const LISTING_TITLE = 'Attic room on Hill Street';
 
@@ -111,6 +112,9 @@ test('two new accounts complete a sublease through the screens, by keyboard alon
     await provider.pressButton('Verify identity');
     await expectScreenText(provider.page, '$1,450.00 is held for you');
     await provider.pressButton('Verify identity');
+    await provider.activateControl('checkbox', /^I agree to this check/);
+    await provider.pressButton('Continue to the ID check');
+    await chooseOnVendorPage(provider.page, 'Pass the check');
     await expectScreenText(provider.page, 'Paid out so far$1,450.00');
   });
 

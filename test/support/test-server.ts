@@ -5,7 +5,11 @@ import getPort from 'get-port';
 import { runDueWork, waitForJobs } from '../../dev/run-due-work';
 import { listProcessorRecords } from '../../dev/stand-ins/local-payment-processor';
 import { listMessages } from '../../dev/stand-ins/message-store';
-import { planFailure, type FailureKind } from '../../dev/stand-ins/planned-failures';
+import {
+  planOutcome,
+  type CallKind,
+  type PlannedOutcome,
+} from '../../dev/stand-ins/planned-outcomes';
 import { startDevServer, type DevServerOptions } from '../../dev/start-dev-server';
 import { createApiClient } from './api-client';
 import { createTestDatabase } from './test-database';
@@ -75,7 +79,8 @@ export async function startTestServer({
       return records.filter((record) => !bookingId || record.bookingId === bookingId);
     },
 
-    failNext: (kind: FailureKind) => planFailure(database, kind),
+    failNext: (kind: CallKind) => planOutcome(database, kind, 'failure'),
+    planNext: (kind: CallKind, outcome: PlannedOutcome) => planOutcome(database, kind, outcome),
 
     async stop() {
       await devServer.stop();

@@ -16,7 +16,6 @@ import {
 } from './inputs';
 import {
   depositChargeSchema,
-  identityResultSchema,
   payoutListQuerySchema,
   payoutSchema,
   payoutSummarySchema,
@@ -217,19 +216,5 @@ export const bookingEndpoints = {
     summary: "The caller's balances, next payout and totals by month",
     access: 'user',
     response: payoutSummarySchema,
-  }),
-  startIdentityCheck: defineEndpoint({
-    method: 'post',
-    path: '/identity/start',
-    summary: 'Start the identity check, or start a failed one again',
-    access: 'user',
-    response: identityResultSchema,
-  }),
-  getIdentityStatus: defineEndpoint({
-    method: 'get',
-    path: '/identity/status',
-    summary: 'The status of the identity check',
-    access: 'user',
-    response: identityResultSchema,
   }),
 };

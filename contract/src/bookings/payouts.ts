@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, pageQuerySchema } from '../core';
-
-export const identityResultSchema = z.object({
-  status: z.enum(['none', 'pending', 'verified', 'failed']),
-});
-export type IdentityResult = z.infer<typeof identityResultSchema>;
-export type IdentityStatus = IdentityResult['status'];
+import { identityResultSchema } from './identity';
 
 export const payoutSchema = z.object({
   id: z.uuid(),

@@ -12,6 +12,7 @@ export const limits = {
   bookingRequestsPerDay: 30,
   bookingRequestsPerListingPerDay: 3,
   proposalsPerBookingPerDay: 20,
+  identityChecksPerDay: 10,
   newChatsPerDay: 50,
   reportsPerDay: 30,
   unreadRemindersPerDay: 50,

@@ -1,5 +1,5 @@
 import { accountEndpoints } from '../accounts';
-import { bookingEndpoints } from '../bookings';
+import { bookingEndpoints, identityEndpoints, vendorPageEndpoints } from '../bookings';
 import { chatEndpoints } from '../chat';
 import type { Endpoint } from '../core';
 import { discoveryEndpoints } from '../discovery';
@@ -16,6 +16,8 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   discovery: discoveryEndpoints,
   chat: chatEndpoints,
   bookings: bookingEndpoints,
+  identity: identityEndpoints,
+  payments: vendorPageEndpoints,
   teams: teamEndpoints,
   reviews: reviewEndpoints,
   safety: safetyEndpoints,

@@ -12,6 +12,7 @@ export interface PaymentService {
 export type IdentityStatus = 'none' | 'pending' | 'verified' | 'failed';
 
 export interface IdentityService {
+  /** Starts or continues a check on the verifier's page. The user must have agreed to it. */
   start(): Promise<IdentityStatus>;
   status(): Promise<IdentityStatus>;
 }

@@ -4,7 +4,7 @@ import { sweeps } from './registry';
 const SWEEP_INTERVAL_MS = 2_000;
 
 export interface Sweeper {
-  /** Runs every sweep once more, after the pass in progress. */
+  /** Runs every sweep once more, after the pass in progress, and waits for its vendor calls. */
   runSweeps(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -24,23 +24,24 @@ export function startSweeper(context: Context): Sweeper {
     }
   }
 
-  function runSweeps(): Promise<void> {
+  function queuePass(): Promise<void> {
     latestPass = latestPass.then(runPass);
     return latestPass;
   }
 
   async function runPeriodically(): Promise<void> {
-    await runSweeps();
+    await queuePass();
     if (!stopSignal.aborted) timer = setTimeout(runPeriodically, SWEEP_INTERVAL_MS);
   }
 
   void runPeriodically();
   return {
-    runSweeps,
-    stop() {
+    runSweeps: () => context.vendorTasks.repeatUntilIdle(queuePass),
+    async stop() {
       stopController.abort();
       clearTimeout(timer);
-      return latestPass;
+      await latestPass;
+      await context.vendorTasks.waitForIdle();
     },
   };
 }

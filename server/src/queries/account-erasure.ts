@@ -115,7 +115,8 @@ export async function eraseProfile(database: Queryable, userId: string, now: Dat
          password_hash = NULL, photo_id = NULL, school = NULL, school_email = NULL,
          confirmed_school = NULL, bio = '', quiz = DEFAULT, looking_for_roommates = false,
          roommate_city_id = NULL, roommate_from = NULL, roommate_to = NULL,
-         roommate_budget_cents = NULL, id_status = 'none', payout_account_id = NULL, push_id = NULL
+         roommate_budget_cents = NULL, id_status = 'none', id_consent_at = NULL,
+         payout_account_id = NULL, push_id = NULL
      WHERE id = $1`,
     [userId, now],
   );

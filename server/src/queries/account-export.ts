@@ -56,6 +56,7 @@ const statementsBySection = {
   payouts: `
     SELECT booking_id, amount_cents, due_date, state, paid_at FROM payouts WHERE provider_id = $1`,
   identityChecks: 'SELECT checked_name FROM identity_checks WHERE user_id = $1',
+  identityConsents: 'SELECT id_consent_at FROM users WHERE id = $1 AND id_consent_at IS NOT NULL',
   reviews: 'SELECT subject_id, rating, body, created_at FROM reviews WHERE author_id = $1',
   blocks: 'SELECT blocked_id, created_at FROM blocks WHERE blocker_id = $1',
   reports: `

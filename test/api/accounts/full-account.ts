@@ -65,7 +65,7 @@ export async function createFullAccount(server: TestServer) {
     school: ERASABLE_TEXT,
     photoUrl,
   });
-  await user.post('/identity/start');
+  await user.post('/identity/start', { consent: true });
   await user.post(
     '/me/school-email/verify',
     await requestCode(server, '/me/school-email', { email: schoolEmail }, user),

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/lib/connectivity';
 export function ConnectionNotice({
   activity,
 }: {
-  activity: 'Signing' | 'Paying';
+  activity: 'Signing' | 'Paying' | 'Verifying';
 }): ReactElement | null {
   const isOnline = useIsOnline();
   if (isOnline) return null;

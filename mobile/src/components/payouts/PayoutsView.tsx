@@ -2,11 +2,11 @@ import { PAYOUT_DELAY_DAYS, type PayoutSummary } from '@semestay/contract/bookin
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { IdentityCard } from '@/components/identity/IdentityCard';
 import { EmptyState, PagedList, SegmentedTabs } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
 import { usePayouts, type PayoutGroup } from '@/lib/api/payouts';
 import { BalanceCard } from './BalanceCard';
-import { IdentityCard } from './IdentityCard';
 import { DepositChargeCard, PayoutCard } from './PayoutCard';
 import { PayoutChart } from './PayoutChart';
 

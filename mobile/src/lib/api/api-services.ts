@@ -1,5 +1,6 @@
-import { bookingEndpoints } from '@semestay/contract/bookings';
+import { bookingEndpoints, identityEndpoints } from '@semestay/contract/bookings';
 import type { IdentityService, PaymentService } from '../services';
+import { client, openVendorPage } from '../vendor-page';
 import { callEndpoint } from './client';
 
 export const apiPaymentService: PaymentService = {
@@ -17,11 +18,14 @@ export const apiPaymentService: PaymentService = {
 
 export const apiIdentityService: IdentityService = {
   async start() {
-    const result = await callEndpoint(bookingEndpoints.startIdentityCheck);
+    const result = await callEndpoint(identityEndpoints.startIdentityCheck, {
+      body: { client, consent: true },
+    });
+    if (result.url) await openVendorPage(result.url);
     return result.status;
   },
   async status() {
-    const result = await callEndpoint(bookingEndpoints.getIdentityStatus);
+    const result = await callEndpoint(identityEndpoints.getIdentityStatus);
     return result.status;
   },
 };

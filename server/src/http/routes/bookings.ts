@@ -22,10 +22,6 @@ import {
 } from '../../workflows/bookings/deposits/review-deductions';
 import { openDispute, replyToDispute } from '../../workflows/bookings/dispute-booking';
 import { getBooking } from '../../workflows/bookings/get-booking';
-import {
-  getIdentityStatus,
-  startIdentityCheck,
-} from '../../workflows/bookings/identity/verify-identity';
 import { countBookings, listBookings } from '../../workflows/bookings/list-bookings';
 import { agreeToEnd, dismissEnd, proposeEnd } from '../../workflows/bookings/negotiate-end';
 import { chargeBooking, setAutoPay } from '../../workflows/bookings/payments/charge-booking';
@@ -121,11 +117,5 @@ export const bookingRoutes: Route[] = [
   ),
   defineRoute(endpoints.getPayoutSummary, (context, { userId }) =>
     getPayoutSummary(context, userId),
-  ),
-  defineRoute(endpoints.startIdentityCheck, (context, { userId }) =>
-    startIdentityCheck(context, userId),
-  ),
-  defineRoute(endpoints.getIdentityStatus, (context, { userId }) =>
-    getIdentityStatus(context, userId),
   ),
 ];

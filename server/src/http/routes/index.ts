@@ -3,8 +3,10 @@ import { accountRoutes } from './accounts';
 import { bookingRoutes } from './bookings';
 import { chatRoutes } from './chat';
 import { discoveryRoutes } from './discovery';
+import { identityRoutes } from './identity';
 import { listingRoutes } from './listings';
 import { operationsRoutes } from './operations';
+import { paymentRoutes } from './payments';
 import { reviewRoutes } from './reviews';
 import { safetyRoutes } from './safety';
 import { teamRoutes } from './teams';
@@ -15,6 +17,8 @@ export const routes: Route[] = [
   ...listingRoutes,
   ...accountRoutes,
   ...bookingRoutes,
+  ...identityRoutes,
+  ...paymentRoutes,
   ...teamRoutes,
   ...reviewRoutes,
   ...safetyRoutes,

@@ -5,6 +5,7 @@ import { bookingCases } from './bookings';
 import { chatCases } from './chat';
 import { discoveryCases } from './discovery';
 import { listingCases } from './listings';
+import { paymentCases } from './payments';
 import { safetyCases } from './safety';
 import { teamCases } from './teams';
 
@@ -19,5 +20,6 @@ export const routeCases: RouteCases = {
   ...chatCases,
   ...teamCases,
   ...safetyCases,
+  ...paymentCases,
   ...bookingCases,
 };

@@ -1,19 +1,18 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Context } from '../../../context';
-import type { IdentityCheckStatus, IdentityVerifier } from '../../../ports/identity-verifier';
+import type { IdentityCheckState, IdentityVerifier } from '../../../ports/identity-verifier';
 import { selectPaidBookings } from '../../../queries/booking-reads';
 import {
   deleteIdentityCheck,
+  listDueIdentityChecks,
   postponeIdentityCheck,
   saveIdentityResult,
-  selectDueIdentityChecks,
-  type IdentityCheckKey,
+  type IdentityCheck,
 } from '../../../queries/identity-checks';
 import { notifyUser } from '../../alerts/notify-user';
 import { advanceBookingToNow } from '../steps/advance-booking';
 import { withVendorTimeout } from '../with-vendor-timeout';
-
-const POLL_INTERVAL_MINUTES = 1;
 
 const alertsByStatus = {
   verified: { title: 'Identity verified', body: 'You can now receive payouts.' },
@@ -23,26 +22,27 @@ const alertsByStatus = {
   },
 };
 
-export function getNextPollTime(context: Context): Date {
-  return addMinutes(context.clock.now(), POLL_INTERVAL_MINUTES);
+/** One minute, and one more for each hour of the check's age. */
+export function getNextPollTime({ clock }: Context, { startedAt }: IdentityCheck): Date {
+  const now = clock.now();
+  return addMinutes(now, 1 + Math.max(0, differenceInHours(now, startedAt)));
 }
 
 /** Stores the check's result, if it has one, and pays the payouts that were held for it. */
-export async function pollIdentityCheck(
+export async function applyCheckState(
   context: Context,
-  verifier: IdentityVerifier,
-  check: IdentityCheckKey,
+  check: IdentityCheck,
+  { status }: IdentityCheckState,
 ): Promise<void> {
-  const { database, logger } = context;
+  const { database } = context;
   const { userId, checkId } = check;
-  const status = await withVendorTimeout(verifier.getCheckStatus(checkId)).catch(
-    (error: unknown): IdentityCheckStatus => {
-      logger.warn({ err: error, checkId }, 'Identity verifier gave no status');
-      return 'pending';
-    },
-  );
   if (status === 'pending') {
-    await postponeIdentityCheck(database, userId, getNextPollTime(context));
+    await postponeIdentityCheck(database, userId, getNextPollTime(context, check));
+    return;
+  }
+  if (status === 'expired') {
+    await saveIdentityResult(database, check, 'none');
+    await deleteIdentityCheck(database, check);
     return;
   }
 
@@ -65,20 +65,32 @@ export async function pollIdentityCheck(
   await deleteIdentityCheck(database, check);
 }
 
+export async function pollIdentityCheck(
+  context: Context,
+  verifier: IdentityVerifier,
+  check: IdentityCheck,
+): Promise<void> {
+  const { checkId } = check;
+  const state = await withVendorTimeout(verifier.getCheck(checkId)).catch(
+    (error: unknown): IdentityCheckState => {
+      context.logger.warn({ err: error, checkId }, 'Identity verifier gave no status');
+      return { status: 'pending', url: null };
+    },
+  );
+  await applyCheckState(context, check, state);
+}
+
 /** Resolves pending checks whether or not the app asks for their status. */
 export async function sweepIdentityChecks(
   context: Context,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  if (!context.identityVerifier) return;
-  for (const check of await selectDueIdentityChecks(context.database, context.clock.now())) {
-    if (stopSignal.aborted) return;
-    // A check that fails stays first in the list, so it must not end the loop.
-    await pollIdentityCheck(context, context.identityVerifier, check).catch((error: unknown) => {
-      context.logger.error(
-        { err: error, checkId: check.checkId },
-        'Polling an identity check failed',
-      );
-    });
+  const { identityVerifier, database, clock } = context;
+  if (!identityVerifier) return;
+  const runTask = context.vendorTasks.createRunner(stopSignal);
+  for (const check of await listDueIdentityChecks(database, clock.now())) {
+    await runTask(`identity:${check.checkId}`, () =>
+      pollIdentityCheck(context, identityVerifier, check),
+    );
   }
 }

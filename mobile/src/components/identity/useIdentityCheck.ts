@@ -1,6 +1,7 @@
-import type { IdentityStatus } from '@semestay/contract/bookings';
+import { identityEndpoints, type IdentityStatus } from '@semestay/contract/bookings';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { refreshBookingQueries } from '@/lib/api/bookings';
+import { callEndpoint } from '@/lib/api/client';
 import { meKey } from '@/lib/api/me';
 import { queryClient } from '@/lib/api/query-client';
 import { useServices } from '@/lib/services';
@@ -12,10 +13,8 @@ async function refreshIdentityQueries(): Promise<void> {
   await Promise.all([refreshBookingQueries(), queryClient.invalidateQueries({ queryKey: meKey })]);
 }
 
-/** Polls the IdentityService while `idStatus` is pending. The returned mutation starts a check. */
-export function useIdentityCheck(
-  idStatus: IdentityStatus,
-): UseMutationResult<IdentityStatus, Error, void> {
+/** Polls the IdentityService while `idStatus` is pending. */
+export function useIdentityPolling(idStatus: IdentityStatus): void {
   const { identityService } = useServices();
 
   useQuery({
@@ -29,9 +28,20 @@ export function useIdentityCheck(
     refetchInterval: POLL_INTERVAL_MS,
     meta: { persist: false },
   });
+}
 
+/** `new` first discards a check that is pending. */
+export function useStartIdentityCheck(): UseMutationResult<
+  IdentityStatus,
+  Error,
+  'new' | 'pending'
+> {
+  const { identityService } = useServices();
   return useMutation({
-    mutationFn: () => identityService.start(),
-    onSuccess: refreshIdentityQueries,
+    mutationFn: async (check) => {
+      if (check === 'new') await callEndpoint(identityEndpoints.cancelIdentityCheck);
+      return identityService.start();
+    },
+    onSettled: refreshIdentityQueries,
   });
 }

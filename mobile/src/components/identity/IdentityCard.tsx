@@ -1,5 +1,6 @@
 import type { IdentityStatus, PayoutSummary } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -13,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
 import type { Tone } from '@/theme/tones';
-import { useIdentityCheck } from './useIdentityCheck';
+import { useIdentityPolling, useStartIdentityCheck } from './useIdentityCheck';
 
 interface StatusContent {
   icon: IconName;
@@ -32,8 +33,8 @@ const contentByStatus: Record<IdentityStatus, StatusContent> = {
   pending: {
     icon: 'hourglass',
     tone: 'note',
-    title: 'Checking your identity',
-    message: 'This page updates as soon as the check is done.',
+    title: 'Identity check in progress',
+    message: 'If you finished it, the result appears here. If not, pick up where you left off.',
   },
   failed: {
     icon: 'alert-circle',
@@ -52,7 +53,8 @@ const contentByStatus: Record<IdentityStatus, StatusContent> = {
 export function IdentityCard({ summary }: { summary: PayoutSummary }): ReactElement {
   const { idStatus, heldCents } = summary;
   const { icon, tone, title, message } = contentByStatus[idStatus];
-  const identityCheck = useIdentityCheck(idStatus);
+  useIdentityPolling(idStatus);
+  const identityCheck = useStartIdentityCheck();
   const hasIdentityChecks = useServerInfo().data?.hasIdentityChecks ?? true;
   const canStart = idStatus === 'none' || idStatus === 'failed';
 
@@ -77,12 +79,26 @@ export function IdentityCard({ summary }: { summary: PayoutSummary }): ReactElem
       )}
       <ErrorNotice error={identityCheck.error} />
       {canStart && hasIdentityChecks && (
-        <Button
-          label="Verify identity"
-          size="small"
-          isLoading={identityCheck.isPending}
-          onPress={identityCheck.mutate}
-        />
+        <Button label="Verify identity" size="small" onPress={() => router.push('/identity')} />
+      )}
+      {idStatus === 'pending' && (
+        <>
+          {identityCheck.data === 'pending' && (
+            <Notice message="There is no result yet. We’ll tell you as soon as there is one." />
+          )}
+          <Button
+            label="Continue the check"
+            size="small"
+            isLoading={identityCheck.isPending}
+            onPress={() => identityCheck.mutate('pending')}
+          />
+          <Button
+            label="Start again"
+            variant="ghost"
+            size="small"
+            onPress={() => router.push('/identity')}
+          />
+        </>
       )}
     </Card>
   );
