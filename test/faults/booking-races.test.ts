@@ -1,9 +1,13 @@
+import { getEarliestEndDate } from '@semestay/contract/bookings';
+import { addCalendarMonths } from '@semestay/contract/core';
 import { afterAll, expect, test } from 'vitest';
 import { withClient } from '../../dev/postgres';
 import { shareBookingServer } from '../support/booking-server';
 import { createBooking, createPairRequest, setClockToDate } from '../support/bookings';
+import { createListing } from '../support/listings';
 import { getBookingState, listMoneyMoves, listPayoutStates } from '../support/money';
 import { startServerProcess } from '../support/server-process';
+import { createUser } from '../support/users';
 
 const server = await shareBookingServer();
 const child = await startServerProcess(server);
@@ -43,6 +47,23 @@ test('20 simultaneous accepts for the last spot let one through', async () => {
     paths.map((path, index) => postTo(index, provider, `${path}/accept`)),
   );
   expect(statuses.sort()).toEqual([200, ...Array(19).fill(409)]);
+});
+
+test('20 simultaneous accepts for four months of one spot let one through for each month', async () => {
+  const provider = await createUser(server);
+  const listing = await createListing(provider, { letRemainingDates: true });
+  const paths = [];
+  while (paths.length < 20) {
+    const startDate = addCalendarMonths('2027-05-01', paths.length % 4);
+    const endDate = getEarliestEndDate(startDate);
+    paths.push((await createBooking(server, { provider, listing, startDate, endDate })).path);
+  }
+  const statuses = await Promise.all(
+    paths.map((path, index) => postTo(index % 3, provider, `${path}/accept`)),
+  );
+  const acceptedMonths = statuses.flatMap((status, index) => (status === 200 ? index % 4 : []));
+  expect(acceptedMonths.sort()).toEqual([0, 1, 2, 3]);
+  expect(new Set(statuses)).toEqual(new Set([200, 409]));
 });
 
 test.each([0, 5, 10, 25, 1000, 1001])(

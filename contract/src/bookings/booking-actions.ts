@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../core';
-import { getDueRent, hasSigned, isStayRunning, type BookingView } from './booking-facts';
+import { getDueRent, hasRoom, hasSigned, isStayRunning, type BookingView } from './booking-facts';
 import { canTransition, getOtherRole, type BookingRole, type BookingState } from './transitions';
 
 /** Photos of the room can be added this many days after move-in, and before move-out. */
@@ -34,7 +34,7 @@ const actionRules = {
     label: 'Accept',
     role: 'provider',
     isAwaited: true,
-    isAvailable: (view) => canMoveTo(view, 'accepted') && view.today <= view.booking.startDate,
+    isAvailable: (view) => canMoveTo(view, 'accepted') && hasRoom(view.booking),
   },
   decline: {
     label: 'Decline',

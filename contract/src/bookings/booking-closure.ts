@@ -8,6 +8,10 @@ export const closureCauses = [
   'support',
   'declined',
   'not_answered',
+  'archived',
+  'dates_moved',
+  'filled',
+  'reserved',
   'not_sent',
   'not_signed',
   'not_signed_by_tenant',
@@ -26,6 +30,7 @@ interface Closure {
 }
 
 const cancellation = { state: 'cancelled', title: 'Booking cancelled' } as const;
+const unavailability = { state: 'declined', title: 'No longer available' } as const;
 const lapse = { state: 'cancelled', title: 'Booking lapsed' } as const;
 
 function describeMissedStep(role: BookingRole, step: string): PartyText {
@@ -59,6 +64,31 @@ export const closures: Record<ClosureCause, Closure> = {
     state: 'declined',
     title: 'Request expired',
     text: describeMissedStep('provider', 'answer the request'),
+  },
+  archived: {
+    ...unavailability,
+    text: {
+      tenant: `${COUNTERPART} is no longer offering this place.`,
+      provider: `The listing was archived, so ${COUNTERPART}’s request is declined.`,
+    },
+  },
+  dates_moved: {
+    ...unavailability,
+    text: {
+      tenant: `${COUNTERPART} changed the dates of this place, and they no longer cover yours.`,
+      provider: `Your new dates do not cover ${COUNTERPART}’s request, so it is declined.`,
+    },
+  },
+  filled: {
+    ...unavailability,
+    text: {
+      tenant: 'Others have booked this place, so it has no room on your dates.',
+      provider: `The place is filled on ${COUNTERPART}’s dates, so the request is declined.`,
+    },
+  },
+  reserved: {
+    ...unavailability,
+    text: 'The spots stayed reserved for others until this request expired.',
   },
   not_sent: {
     ...lapse,

@@ -7,6 +7,9 @@ import type { BookingRole, BookingTiming } from './transitions';
 export const depositStatuses = ['due', 'deductions_proposed', 'contested', 'settled'] as const;
 type DepositStatus = (typeof depositStatuses)[number];
 
+/** What keeps a request from being accepted. The first three decline it. */
+type RequestObstacle = 'archived' | 'dates_moved' | 'filled' | 'reserved' | 'remaining_dates_off';
+
 /** What the status wording, the allowed actions and the deadline depend on. */
 export interface BookingFacts extends BookingTiming {
   endDate: CalendarDate;
@@ -17,6 +20,7 @@ export interface BookingFacts extends BookingTiming {
   hasProviderSigned: boolean;
   moveInConfirmedAt: string | null;
   closureCause: ClosureCause | null;
+  requestObstacle: RequestObstacle | null;
   /** What goes back to the tenant. Null unless a paid booking was cancelled or refunded. */
   refund: { owedCents: number; sentCents: number } | null;
   /** In order, so a period's position is its `periodIndex`. */
@@ -45,6 +49,11 @@ export interface BookingView {
 
 export function isStayRunning(booking: BookingFacts): boolean {
   return booking.state === 'released' && booking.stayEndedAt === null;
+}
+
+/** Whether the listing can take a request, if need be by letting its remaining dates. */
+export function hasRoom({ requestObstacle }: BookingFacts): boolean {
+  return requestObstacle === null || requestObstacle === 'remaining_dates_off';
 }
 
 export function hasSigned(booking: BookingFacts, role: BookingRole): boolean {

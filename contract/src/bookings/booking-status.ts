@@ -23,7 +23,15 @@ type Wording = [
   providerSentence?: string,
 ];
 
-function describeRequest(): Wording {
+function describeRequest({ booking }: BookingView): Wording {
+  if (booking.requestObstacle === 'reserved') {
+    return [
+      'Reserved for others',
+      'note',
+      'The spots on your dates are reserved for others, who have not paid yet. Your request stays open in case one frees up.',
+      `The spots on these dates are reserved for others. You can accept ${COUNTERPART} if one frees up.`,
+    ];
+  }
   return [
     'Awaiting answer',
     'note',

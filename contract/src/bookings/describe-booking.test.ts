@@ -18,6 +18,7 @@ const request: BookingFacts = {
   disputeWindowRestartedAt: null,
   moveInConfirmedAt: null,
   closureCause: null,
+  requestObstacle: null,
   refund: null,
   hasAgreement: false,
   hasTenantSigned: false,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, defineEndpoint, pageQuerySchema } from '../core';
 import { agreementSchema, signatureInputSchema } from './agreement';
 import {
+  acceptanceSchema,
   bookingListQuerySchema,
   bookingRequestSchema,
   bookingScopeSchema,
@@ -74,7 +75,7 @@ export const bookingEndpoints = {
     ...bookingCommand,
     path: '/bookings/:id/accept',
     summary: 'Accept a request and reserve its spot; for a pair, both',
-    body: confirmationSchema,
+    body: acceptanceSchema,
   }),
   declineBooking: defineEndpoint({
     ...bookingCommand,

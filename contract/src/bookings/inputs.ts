@@ -46,6 +46,12 @@ export const confirmationSchema = z.object({
   expectedRevision: z.hash('sha256', { error: 'Send the revision of the booking.' }).optional(),
 });
 
+export const acceptanceSchema = confirmationSchema.extend({
+  /** True switches the listing's `letRemainingDates` on with the acceptance. */
+  letRemainingDates: z.boolean('Answer yes or no.').optional(),
+});
+export type Acceptance = z.infer<typeof acceptanceSchema>;
+
 /** `requests` await an answer, `past` are over with nothing owed, and `active` are the rest. */
 const bookingGroups = ['requests', 'active', 'past'] as const;
 export type BookingGroup = (typeof bookingGroups)[number];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, userSummarySchema } from '../core';
+import { dateRangeSchema, instantSchema, userSummarySchema } from '../core';
 import { closureCauses } from './booking-closure';
 import { depositStatuses } from './booking-facts';
 import { bookingDescriptionSchema } from './describe-booking';
@@ -22,6 +22,15 @@ const bookingMoneySchema = z.object({
   refundedCents: z.int(),
 });
 export type BookingMoney = z.infer<typeof bookingMoneySchema>;
+
+const remainingDatesOfferSchema = z.object({
+  /** The stretches of a month or more that would stay on offer, and their rent. */
+  dates: z.array(dateRangeSchema),
+  rentCents: z.int(),
+  /** The request fits only when spots are counted by the day. */
+  isRequired: z.boolean(),
+});
+export type RemainingDatesOffer = z.infer<typeof remainingDatesOfferSchema>;
 
 /** A row of a list, described for the caller. */
 export const bookingSummarySchema = bookingDescriptionSchema.extend({
@@ -65,6 +74,10 @@ export const bookingSummarySchema = bookingDescriptionSchema.extend({
     })
     .nullable(),
   hasAgreement: z.boolean(),
+  /** For the provider of a request: the other days on which its spot would be empty. */
+  emptyDates: z.array(dateRangeSchema),
+  /** For the provider of a request, while the listing does not let its remaining dates. */
+  remainingDatesOffer: remainingDatesOfferSchema.nullable(),
 });
 export type BookingSummary = z.infer<typeof bookingSummarySchema>;
 

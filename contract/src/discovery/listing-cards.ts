@@ -16,6 +16,7 @@ export const listingCardSchema = listingSchema
     depositCents: true,
     availableFrom: true,
     availableTo: true,
+    openDates: true,
     spotsTotal: true,
     spotsFilled: true,
     spotsOpen: true,

@@ -1,5 +1,5 @@
 import { meetsMinimumStay } from '../bookings/rent-schedule';
-import { addCalendarMonths, limits, type CalendarDate } from '../core';
+import { addCalendarMonths, limits, type CalendarDate, type DateRange } from '../core';
 
 interface Availability {
   availableFrom: CalendarDate;
@@ -12,6 +12,27 @@ export function hasBookableDates(
   today: CalendarDate,
 ): boolean {
   return meetsMinimumStay(availableFrom > today ? availableFrom : today, availableTo);
+}
+
+/** `dates` without the days before `today`. */
+export function dropPastDays(dates: DateRange[], today: CalendarDate): DateRange[] {
+  return dates
+    .filter(({ to }) => to >= today)
+    .map(({ from, to }) => ({ from: from > today ? from : today, to }));
+}
+
+/** The stretches of `dates` that still hold a minimum stay. */
+export function listBookableDates(dates: DateRange[], today: CalendarDate): DateRange[] {
+  return dropPastDays(dates, today).filter(({ from, to }) => meetsMinimumStay(from, to));
+}
+
+/** The dates to show for a listing: its open dates, or all of its dates when none is open. */
+export function listShownDates(
+  listing: Availability & { openDates: DateRange[] },
+): [DateRange, ...DateRange[]] {
+  const [first = { from: listing.availableFrom, to: listing.availableTo }, ...rest] =
+    listing.openDates;
+  return [first, ...rest];
 }
 
 /** The message to show beside `availableTo`, or null when the dates are valid. */

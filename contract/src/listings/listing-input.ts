@@ -49,6 +49,8 @@ export const listingFieldsSchema = z.object({
   availableFrom: calendarDateSchema,
   availableTo: calendarDateSchema,
   spotsTotal: z.int(spotsMessage).min(1, spotsMessage).max(listingLimits.spotCount, spotsMessage),
+  /** A booking holds a spot for its own days only, so the other days stay on offer. */
+  letRemainingDates: flagSchema,
   photos: z
     .array(photoUrlSchema, 'Send photos as a list of URLs.')
     .max(listingLimits.photoCount, `Add at most ${listingLimits.photoCount} photos.`),
@@ -91,6 +93,7 @@ export const listingDefaults = {
   zip: null,
   devicePosition: null,
   spotsTotal: 1,
+  letRemainingDates: false,
   furnished: false,
   utilitiesIncluded: false,
   petsAllowed: false,

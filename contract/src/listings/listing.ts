@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { calendarDateSchema, instantSchema, pageQuerySchema, userSummarySchema } from '../core';
+import {
+  calendarDateSchema,
+  dateRangeSchema,
+  instantSchema,
+  pageQuerySchema,
+  userSummarySchema,
+} from '../core';
 import {
   amenitySchema,
   landlordConsentSchema,
@@ -33,7 +39,11 @@ export const listingSchema = z.object({
   availableTo: calendarDateSchema,
   /** At least the minimum stay is left to book, by the server's clock. */
   hasBookableDates: z.boolean(),
+  /** The stretches of a month or more, from today on, with a spot that nobody holds. */
+  openDates: z.array(dateRangeSchema),
+  letRemainingDates: z.boolean(),
   spotsTotal: z.int(),
+  /** With `letRemainingDates`, this and `spotsOpen` are those of the emptiest bookable month. */
   spotsFilled: z.int(),
   /** Spots that are neither filled nor reserved by an accepted booking. */
   spotsOpen: z.int(),

@@ -1,9 +1,14 @@
-import { formatMoney } from '../core';
+import { formatDateRange, formatMoney, type DateRange } from '../core';
 import type { Listing } from './listing';
 
 /** "$950.00", or "$950.00 USD" for a listing outside the US. */
 export function formatListingAmount(cents: number, countryCode: string): string {
   return countryCode === 'US' ? formatMoney(cents) : `${formatMoney(cents)} USD`;
+}
+
+/** "May 1 – May 31, 2027 and Jul 1 – Aug 20, 2027" */
+export function formatDateRanges(dates: DateRange[]): string {
+  return dates.map(({ from, to }) => formatDateRange(from, to)).join(' and ');
 }
 
 export function formatOpenSpots({

@@ -30,6 +30,7 @@ export const teamListingSchema = listingSchema
     priceCents: true,
     availableFrom: true,
     availableTo: true,
+    openDates: true,
     spotsOpen: true,
     myBookingId: true,
   })

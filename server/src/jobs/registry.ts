@@ -10,8 +10,10 @@ import { deliverPush, sendPushJob } from '../workflows/alerts/pushes';
 import { reissueOutdatedAgreements } from '../workflows/bookings/agreements/agreements';
 import { mailSupportCases } from '../workflows/alerts/mail-support-cases';
 import { sweepIdentityChecks } from '../workflows/bookings/identity/poll-identity-check';
+import { reviewRequests, reviewRequestsJob } from '../workflows/bookings/review-requests';
 import { sweepBookings } from '../workflows/bookings/steps/sweep-bookings';
 import { sendUnreadReminders } from '../workflows/chat/unread-reminders';
+import { sweepSpotCounts } from '../workflows/listings/spots';
 import {
   deletePhotoFiles,
   deletePhotoFilesJob,
@@ -33,6 +35,7 @@ export const jobs: Job[] = [
   defineJob(sendMailJob, deliverMail),
   defineJob(sendSmsJob, deliverSms),
   defineJob(sendPushJob, deliverPush),
+  defineJob(reviewRequestsJob, reviewRequests),
   defineJob(reissueAgreementsJob, reissueOutdatedAgreements),
   defineJob(notifyTakedownJob, notifyTakedown),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
@@ -51,6 +54,7 @@ export const sweeps: Sweep[] = [
   // Before the bookings, so that overdue payouts are not held for a check that has passed.
   sweepIdentityChecks,
   sweepBookings,
+  sweepSpotCounts,
   eraseUnattachedPhotos,
   sendSearchDigests,
   sendUnreadReminders,

@@ -13,7 +13,7 @@ const statementsBySection = {
   listings: `
     SELECT listings.id, status, title, description, address_line, unit, zip, cities.label AS city,
            listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from,
-           available_to, spots_total, photo_ids, furnished, utilities_included, pets_allowed,
+           available_to, spots_total, let_remaining_dates, photo_ids, furnished, utilities_included, pets_allowed,
            provider_lives_here, amenities, house_rules, landlord_consent, built_before_1978,
            created_at
     FROM listings JOIN cities ON cities.id = city_id WHERE provider_id = $1`,

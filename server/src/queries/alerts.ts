@@ -75,7 +75,7 @@ export function selectUnreadCounts(database: Queryable, userId: string): Promise
         WHERE user_id = $1 AND unread_count > 0) AS message_count,
        (SELECT count(*) FROM alerts WHERE user_id = $1 AND NOT is_read) AS alert_count,
        (SELECT count(*) FROM bookings
-        WHERE provider_id = $1 AND state = 'requested') AS request_count`,
+        WHERE provider_id = $1 AND state = 'requested' AND awaits_provider) AS request_count`,
     [userId],
   );
 }

@@ -20,6 +20,7 @@ export const FACT_COLUMNS = `
     SELECT json_build_object('owedCents', escrow_cents + owed_to_tenant_cents, 'sentCents', refunded_cents)
     FROM get_ledger_balances(booking.id) WHERE charged_cents > 0
   ) END AS refund,
+  CASE WHEN booking.state = 'requested' THEN find_request_obstacle(booking) END AS request_obstacle,
   agreement.id IS NOT NULL AS has_agreement, agreement.sent_at AS agreement_sent_at,
   agreement.tenant_signed_at IS NOT NULL AS has_tenant_signed,
   agreement.provider_signed_at IS NOT NULL AS has_provider_signed,

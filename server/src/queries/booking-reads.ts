@@ -4,7 +4,7 @@ import type {
   BookingRole,
   BookingScope,
 } from '@semestay/contract/bookings';
-import type { CalendarDate } from '@semestay/contract/core';
+import type { CalendarDate, DateRange } from '@semestay/contract/core';
 import type { ListingStatus } from '@semestay/contract/listings';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
@@ -21,6 +21,10 @@ export interface BookingSummaryRow extends BookingFactsRow {
   counterpartQuiz: (number | null)[];
   ownQuiz: (number | null)[];
   listing: { title: string; city: string; coverId: string | null; status: ListingStatus };
+  /** Null unless the reader is the provider of a request, as are the two columns after it. */
+  emptyDates: DateRange[] | null;
+  listingPriceCents: number;
+  letRemainingDates: boolean;
   pair: { bookingId: string; partner: UserSummaryRow; hasDroppedOut: boolean } | null;
 }
 
@@ -32,6 +36,7 @@ export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
   CASE WHEN find_blocker_snapshot(counterpart.id, $1) IS NULL THEN counterpart.quiz
     ELSE array_fill(NULL::smallint, ARRAY[8]) END AS counterpart_quiz,
   (SELECT quiz FROM users WHERE id = $1) AS own_quiz,
+  vacancy.empty_dates, vacancy.listing_price_cents, vacancy.let_remaining_dates,
   (SELECT listing_summary(listings, $1) FROM listings WHERE id = booking.listing_id) AS listing,
   (SELECT json_build_object(
      'bookingId', partner.id,
@@ -40,6 +45,14 @@ export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
    FROM bookings partner WHERE partner.id = booking.partner_booking_id) AS pair`;
 
 export const SUMMARY_JOINS = `${FACT_JOINS}
+  LEFT JOIN LATERAL (
+    SELECT get_dates_with_room(listings, spots_total - 1, true)
+             - datemultirange(daterange(booking.start_date, booking.end_date, '[]')) AS empty_dates,
+           price_cents AS listing_price_cents, let_remaining_dates
+    FROM listings
+    WHERE id = booking.listing_id AND booking.state = 'requested' AND booking.provider_id = $1
+    LIMIT 1
+  ) vacancy ON true
   JOIN users counterpart ON counterpart.id =
     CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END`;
 

@@ -24,9 +24,12 @@ export function buildQuizColumns(listing: string, viewerId: string): string {
 }
 
 export interface ListingCardRow
-  extends Omit<ListingCard, 'photos' | 'distanceMiles' | 'housemateFit'>, HousemateQuizzes {
+  extends
+    Omit<ListingCard, 'photos' | 'openDates' | 'distanceMiles' | 'housemateFit'>,
+    HousemateQuizzes {
   photoIds: string[];
   freeDates: DateRange[];
+  timeZone: string;
   positionSource: Listing['positionSource'];
   coarseLat: number;
   coarseLng: number;
@@ -41,7 +44,8 @@ export const CARD_COLUMNS = `
   listing.furnished, listing.utilities_included, listing.pets_allowed,
   to_json(listing.photo_ids) AS photo_ids, listing.cover_placeholder,
   listing.position_source, listing.coarse_lat, listing.coarse_lng,
-  city.label AS city, city.country_code, user_summary(provider) -> 'badges' AS provider_badges,
+  city.label AS city, city.country_code, city.time_zone,
+  user_summary(provider) -> 'badges' AS provider_badges,
   ${buildQuizColumns('listing', 'viewer.id')}`;
 
 export const CARD_JOINS = `

@@ -6,11 +6,11 @@ const VALUE_COLUMNS = `
   status, title, description, address_line, unit, zip, city_id, position_source, lat, lng,
   room_type, price_cents, deposit_cents, available_from, available_to, spots_total, photo_ids,
   furnished, utilities_included, pets_allowed, provider_lives_here, amenities, house_rules,
-  landlord_consent, built_before_1978, coarse_lat, coarse_lng`;
+  landlord_consent, built_before_1978, let_remaining_dates, coarse_lat, coarse_lng`;
 
 const VALUE_PARAMETERS = `
   $1::listing_status, $2, $3, $4, $5, $6, $7, $8, $9::float8, $10::float8, $11, $12, $13, $14, $15,
-  $16, $17, $18, $19, $20, $21, $22, $23, $24, $25,
+  $16, $17, $18, $19, $20, $21, $22, $23, $24, $25, $26,
   round($9::float8 * 100) / 100, round($10::float8 * 100) / 100`;
 
 function toParameters(values: ListingValues): unknown[] {
@@ -40,6 +40,7 @@ function toParameters(values: ListingValues): unknown[] {
     values.houseRules,
     values.landlordConsent,
     values.builtBefore1978,
+    values.letRemainingDates,
   ];
 }
 
@@ -52,8 +53,8 @@ export function insertListing(
   return database.queryOptionalRow(
     `INSERT INTO listings (${VALUE_COLUMNS}, provider_id, client_id, created_at, updated_at,
                            published_at)
-     VALUES (${VALUE_PARAMETERS}, $26, $27, $28, $28,
-             CASE WHEN $1::listing_status = 'active' THEN $28::timestamptz END)
+     VALUES (${VALUE_PARAMETERS}, $27, $28, $29, $29,
+             CASE WHEN $1::listing_status = 'active' THEN $29::timestamptz END)
      ON CONFLICT DO NOTHING
      RETURNING id`,
     [...toParameters(values), providerId, clientId, now],
@@ -92,10 +93,10 @@ export async function updateListingValues(
   await database.execute(
     `UPDATE listings
      SET (${VALUE_COLUMNS}) = (${VALUE_PARAMETERS}),
-         updated_at = $27,
+         updated_at = $28,
          published_at = coalesce(
-           published_at, CASE WHEN $1::listing_status = 'active' THEN $27::timestamptz END)
-     WHERE id = $26 AND (${VALUE_COLUMNS}) IS DISTINCT FROM (${VALUE_PARAMETERS})`,
+           published_at, CASE WHEN $1::listing_status = 'active' THEN $28::timestamptz END)
+     WHERE id = $27 AND (${VALUE_COLUMNS}) IS DISTINCT FROM (${VALUE_PARAMETERS})`,
     [...toParameters(values), listingId, now],
   );
 }

@@ -1,3 +1,4 @@
+import type { DateRange } from '@semestay/contract/core';
 import type {
   Amenity,
   LandlordConsent,
@@ -32,6 +33,7 @@ export interface ListingValues extends ListingPosition {
   availableFrom: string;
   availableTo: string;
   spotsTotal: number;
+  letRemainingDates: boolean;
   photoIds: string[];
   furnished: boolean;
   utilitiesIncluded: boolean;
@@ -51,6 +53,7 @@ export interface ListingRow extends ListingValues {
   timeZone: string;
   spotsFilled: number;
   spotsReserved: number;
+  freeDates: DateRange[];
   coverPlaceholder: string | null;
   isTakenDown: boolean;
   createdAt: string;
@@ -73,7 +76,8 @@ export interface OwnListingRow extends ListingRow {
 const LISTING_COLUMNS = `
   listings.id, status, title, description, address_line, unit, zip, city_id, position_source,
   listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from, available_to,
-  spots_total, spots_filled, spots_reserved, photo_ids, cover_placeholder, furnished,
+  spots_total, spots_filled, spots_reserved, let_remaining_dates, free_dates,
+  photo_ids, cover_placeholder, furnished,
   utilities_included, pets_allowed, provider_lives_here, amenities, house_rules, landlord_consent,
   built_before_1978, taken_down_at IS NOT NULL AS is_taken_down, listings.created_at,
   listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone`;

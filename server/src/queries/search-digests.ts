@@ -1,3 +1,4 @@
+import type { DateRange } from '@semestay/contract/core';
 import type { ListingCard, SearchDigestSettings } from '@semestay/contract/discovery';
 import type { Transaction } from '../database/database';
 import type { Queryable } from '../database/queryable';
@@ -7,13 +8,15 @@ const MAX_LISTINGS_PER_DIGEST = 20;
 
 const ANNOUNCED_COLUMNS = `
   listing.id, listing.title, city.label AS city, city.country_code, listing.price_cents,
-  listing.available_from, listing.available_to`;
+  listing.free_dates`;
 const ANNOUNCED_TABLES = 'listings listing JOIN cities city ON city.id = listing.city_id';
 
-export type AnnouncedListing = Pick<
+export interface AnnouncedListing extends Pick<
   ListingCard,
-  'id' | 'title' | 'city' | 'countryCode' | 'priceCents' | 'availableFrom' | 'availableTo'
->;
+  'id' | 'title' | 'city' | 'countryCode' | 'priceCents'
+> {
+  freeDates: DateRange[];
+}
 
 export interface DueDigest {
   userId: string;

@@ -1,8 +1,11 @@
+import type { DateRange } from '@semestay/contract/core';
 import type { TeamListing } from '@semestay/contract/teams';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 
-interface TeamListingRow extends Omit<TeamListing, 'photoUrl'> {
+interface TeamListingRow extends Omit<TeamListing, 'photoUrl' | 'openDates'> {
+  freeDates: DateRange[];
+  timeZone: string;
   coverPhotoId: string | null;
   savedAt: string;
 }
@@ -18,6 +21,7 @@ export function selectTeamListings(
   return database.queryRows(
     `SELECT listings.id, listings.title, cities.label AS city, listings.price_cents,
             cities.country_code, listings.available_from, listings.available_to,
+            listings.free_dates, cities.time_zone,
             listings.spots_total - listings.spots_reserved - listings.spots_filled AS spots_open,
             (SELECT id FROM bookings
              WHERE listing_id = listings.id AND tenant_id = $2 AND is_live) AS my_booking_id,

@@ -7,6 +7,7 @@ const listing = {
   countryCode: 'US',
   availableFrom: '2027-05-01',
   availableTo: '2027-08-31',
+  openDates: [{ from: '2027-05-01', to: '2027-08-31' }],
 };
 
 test('sums the rent of the searched dates, with the last part-month prorated', () => {

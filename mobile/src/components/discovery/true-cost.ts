@@ -1,9 +1,10 @@
 import { buildRentSchedule, meetsMinimumStay, sumAmounts } from '@semestay/contract/bookings';
 import type { ListingCard, ListingFilters } from '@semestay/contract/discovery';
+import { listShownDates } from '@semestay/contract/listings';
 
 export type PricedListing = Pick<
   ListingCard,
-  'priceCents' | 'depositCents' | 'countryCode' | 'availableFrom' | 'availableTo'
+  'priceCents' | 'depositCents' | 'countryCode' | 'availableFrom' | 'availableTo' | 'openDates'
 >;
 
 /** The rent for the searched dates, or null when they are unset or cannot be booked at `listing`. */
@@ -12,7 +13,7 @@ export function computeTotalRent(
   { from, to }: ListingFilters,
 ): number | null {
   if (!from || !to || !meetsMinimumStay(from, to)) return null;
-  if (from < listing.availableFrom || to > listing.availableTo) return null;
+  if (!listShownDates(listing).some((dates) => dates.from <= from && to <= dates.to)) return null;
   return sumAmounts(
     buildRentSchedule({ startDate: from, endDate: to, rentCents: listing.priceCents }),
   );

@@ -22,6 +22,7 @@ export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement
     addressLine: null,
     unit: null,
     countryCode: isUsCity(fields.city) ? 'US' : UNKNOWN_COUNTRY_CODE,
+    openDates: [],
     spotsOpen: fields.spotsTotal,
     photos: editor.uploads.urls,
     coverPlaceholder: null,

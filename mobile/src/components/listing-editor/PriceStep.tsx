@@ -1,7 +1,14 @@
 import { listingLimits } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { DateRangeField, FormField, ListGroup, Stepper } from '@/components/ui';
+import {
+  DateRangeField,
+  FieldError,
+  FormField,
+  ListGroup,
+  Stepper,
+  SwitchRow,
+} from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
 import type { ListingForm } from './listing-form';
 
@@ -9,6 +16,7 @@ export function PriceStep({ form: { control } }: { form: ListingForm }): ReactEl
   const today = useToday();
   const dates = useController({ control, name: 'dates' });
   const spots = useController({ control, name: 'spotsTotal' });
+  const remainingDates = useController({ control, name: 'letRemainingDates' });
   const startDate = dates.field.value?.startDate ?? today;
 
   return (
@@ -39,7 +47,14 @@ export function PriceStep({ form: { control } }: { form: ListingForm }): ReactEl
           onChange={spots.field.onChange}
           error={spots.fieldState.error?.message}
         />
+        <SwitchRow
+          label="Let the remaining dates"
+          description="A booking takes only its own days. Any month or more that is left stays on offer."
+          value={remainingDates.field.value}
+          onChange={remainingDates.field.onChange}
+        />
       </ListGroup>
+      <FieldError message={remainingDates.fieldState.error?.message} />
     </>
   );
 }

@@ -22,7 +22,7 @@ export const editorSteps: [EditorStep, ...EditorStep[]] = [
     tabLabel: 'Price',
     title: 'Price and dates',
     description: 'Posting is free. Seekers see exactly the price you enter.',
-    fields: ['price', 'deposit', 'dates', 'spotsTotal'],
+    fields: ['price', 'deposit', 'dates', 'spotsTotal', 'letRemainingDates'],
   },
   {
     name: 'details',

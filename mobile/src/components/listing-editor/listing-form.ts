@@ -84,6 +84,7 @@ export function toFormValues(listing: Listing): ListingFormValues {
     deposit: formatAmountInput(listing.depositCents),
     dates: { startDate: listing.availableFrom, endDate: listing.availableTo },
     spotsTotal: listing.spotsTotal,
+    letRemainingDates: listing.letRemainingDates,
     title: listing.title,
     description: listing.description,
     furnished: listing.furnished,

@@ -57,7 +57,7 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
         isOpen={listingIdToArchive !== null}
         onClose={() => setListingIdToArchive(null)}
         title="Archive this listing?"
-        message="Seekers will no longer see it. Its bookings continue, and you can publish it again at any time."
+        message="Seekers will no longer see it, and unanswered requests are declined. Accepted bookings continue, and you can publish it again at any time."
         confirmLabel="Archive listing"
         onConfirm={() =>
           listingIdToArchive && updateListing(listingIdToArchive, { status: 'archived' })

@@ -15,6 +15,7 @@ export type DisplayedListing = Pick<
   | 'depositCents'
   | 'availableFrom'
   | 'availableTo'
+  | 'openDates'
   | 'spotsTotal'
   | 'spotsOpen'
   | 'photos'

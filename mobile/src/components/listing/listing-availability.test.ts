@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { formatAvailability } from './listing-availability';
 
-const listing = { availableFrom: '2027-05-15', availableTo: '2027-08-20' };
+const listing = { availableFrom: '2027-05-15', availableTo: '2027-08-20', openDates: [] };
 
 test.each([
   ['2027-05-14', 'May 15 – Aug 20, 2027'],
@@ -10,4 +10,14 @@ test.each([
   ['2027-08-21', 'May 15 – Aug 20, 2027'],
 ])('formats the availability on %s as "%s"', (today, expected) => {
   expect(formatAvailability(listing, today)).toBe(expected);
+});
+
+test('formats the first open dates, and mentions later ones', () => {
+  const openDates = [
+    { from: '2027-05-15', to: '2027-06-14' },
+    { from: '2027-07-20', to: '2027-08-20' },
+  ];
+  expect(formatAvailability({ ...listing, openDates }, '2027-04-01')).toBe(
+    'May 15 – Jun 14, 2027, and later',
+  );
 });

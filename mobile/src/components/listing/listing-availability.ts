@@ -1,5 +1,5 @@
 import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
-import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
+import { isPublishedStatus, listShownDates, type Listing } from '@semestay/contract/listings';
 
 /** Why a seeker cannot request this listing, or null when they can. */
 export function describeUnavailability(listing: Listing): string | null {
@@ -15,13 +15,15 @@ export function describeReservation({ spotsOpen }: Listing): string | null {
   return 'Every spot is reserved for now. You can still ask to book, in case one opens.';
 }
 
-/** "May 15 – Aug 20, 2027", or "Now – Aug 20, 2027" while `today` is within the listing's dates. */
+/** "May 15 – Aug 20, 2027", or "Now – Aug 20, 2027" while `today` is within the first open dates. */
 export function formatAvailability(
-  { availableFrom, availableTo }: Pick<Listing, 'availableFrom' | 'availableTo'>,
+  listing: Pick<Listing, 'availableFrom' | 'availableTo' | 'openDates'>,
   today: CalendarDate,
 ): string {
-  const isAvailableToday = availableFrom <= today && today <= availableTo;
-  return isAvailableToday
-    ? `Now – ${formatCalendarDate(availableTo)}`
-    : formatDateRange(availableFrom, availableTo);
+  const [{ from, to }, ...laterDates] = listShownDates(listing);
+  const isAvailableToday = from <= today && today <= to;
+  const firstDates = isAvailableToday
+    ? `Now – ${formatCalendarDate(to)}`
+    : formatDateRange(from, to);
+  return laterDates.length > 0 ? `${firstDates}, and later` : firstDates;
 }

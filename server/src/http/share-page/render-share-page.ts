@@ -1,9 +1,10 @@
-import { formatDateRange } from '@semestay/contract/core';
 import {
   amenityLabels,
+  formatDateRanges,
   formatListingAmount,
   formatOpenSpots,
   listFeatureLabels,
+  listShownDates,
   roomTypeLabels,
   type Listing,
 } from '@semestay/contract/listings';
@@ -29,7 +30,7 @@ function renderTextSection(heading: string, text: string): Html | undefined {
 export function renderSharePage(listing: Listing): Page {
   const price = formatListingAmount(listing.priceCents, listing.countryCode);
   const deposit = formatListingAmount(listing.depositCents, listing.countryCode);
-  const dates = formatDateRange(listing.availableFrom, listing.availableTo);
+  const dates = formatDateRanges(listShownDates(listing));
   const summary = `${roomTypeLabels[listing.roomType]} in ${listing.city}`;
   const amenities = listing.amenities.map((amenity) => amenityLabels[amenity]);
   const chipLabels = [dates, formatOpenSpots(listing), ...listFeatureLabels(listing), ...amenities];

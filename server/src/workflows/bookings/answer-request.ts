@@ -1,8 +1,14 @@
-import { bookingRefusals, COUNTERPART, joinSentences } from '@semestay/contract/bookings';
+import {
+  bookingRefusals,
+  COUNTERPART,
+  joinSentences,
+  type Acceptance,
+} from '@semestay/contract/bookings';
 import { safetyRefusals } from '@semestay/contract/safety';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import { canContactUser, selectBlockStatus } from '../../queries/blocks';
+import { enableRemainingDates } from '../../queries/listing-spots';
 import { RefusalError } from '../../refusal-error';
 import { closeBooking } from './close-booking';
 import { findPartnerChange } from './pair-partner';
@@ -48,11 +54,17 @@ async function reserveSpot(change: BookingChange): Promise<void> {
   });
 }
 
-export async function acceptBooking(context: Context, key: BookingKey): Promise<void> {
+export async function acceptBooking(
+  context: Context,
+  key: BookingKey,
+  { letRemainingDates }: Acceptance = {},
+): Promise<void> {
   try {
-    await performAction(context, key, 'accept', (change) =>
-      answerWholeRequest(change, reserveSpot),
-    );
+    await performAction(context, key, 'accept', async (change) => {
+      const { transaction, booking, at } = change;
+      if (letRemainingDates) await enableRemainingDates(transaction, booking.listingId, at);
+      await answerWholeRequest(change, reserveSpot);
+    });
   } catch (error) {
     if (!isConstraintViolation(error, 'spots_within_total')) throw error;
     throw new RefusalError(bookingRefusals.listingFull);

@@ -4,7 +4,7 @@ import type { BookingFactsRow } from '../../queries/booking-facts';
 /** A digest of the facts that the app's confirmations quote. */
 export function getBookingRevision(booking: BookingFactsRow): string {
   const { state, startDate, endDate, rentCents, depositCents } = booking;
-  const { depositStatus, partnerClosureCause } = booking;
+  const { depositStatus, partnerClosureCause, requestObstacle } = booking;
   const facts = [
     state,
     startDate,
@@ -13,6 +13,7 @@ export function getBookingRevision(booking: BookingFactsRow): string {
     depositCents,
     depositStatus,
     partnerClosureCause,
+    requestObstacle,
   ];
   return hash('sha256', JSON.stringify(facts));
 }

@@ -13,6 +13,7 @@ import {
   formatMoney,
   getDateInZone,
 } from '@semestay/contract/core';
+import { formatDateRanges } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import {
@@ -23,6 +24,7 @@ import {
 } from '../../queries/bookable-listings';
 import { selectLockedBooking } from '../../queries/booking-locks';
 import { insertBooking, type NewBooking } from '../../queries/booking-writes';
+import { listFilledDates } from '../../queries/listing-spots';
 import { saveRentPeriods } from '../../queries/rent-periods';
 import { findActiveTeammateId } from '../../queries/teams';
 import type { ThreadKey } from '../../queries/thread-writes';
@@ -61,6 +63,23 @@ function assertDatesFit(
   }
 }
 
+async function assertDatesUnfilled(
+  transaction: Transaction,
+  { listingId, startDate, endDate }: BookingRequest,
+  spotCount: number,
+): Promise<void> {
+  const filledDates = await listFilledDates(
+    transaction,
+    listingId,
+    { from: startDate, to: endDate },
+    spotCount,
+  );
+  if (filledDates.length === 0) return;
+  throw new RefusalError(bookingRefusals.listingFull, {
+    message: `This place is already booked ${formatDateRanges(filledDates)}. Choose other dates.`,
+  });
+}
+
 function assertTermsUnchanged(
   { priceCents, depositCents }: BookableListing,
   { expectedRentCents = priceCents, expectedDepositCents = depositCents }: BookingRequest,
@@ -88,6 +107,7 @@ async function admitRequest(
   if (listing.unfilledSpotCount < tenantIds.length)
     throw new RefusalError(bookingRefusals.listingFull);
   assertDatesFit(listing, request, context.clock.now());
+  await assertDatesUnfilled(transaction, request, tenantIds.length);
   assertTermsUnchanged(listing, request);
 
   if (await hasLiveBooking(transaction, request.listingId, tenantIds)) {

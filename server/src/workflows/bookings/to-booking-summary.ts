@@ -13,6 +13,7 @@ import type { BookingSummaryRow } from '../../queries/booking-reads';
 import { toUserSummary } from '../accounts/to-user-summary';
 import { buildCoverPhotoUrl } from '../media/photo-urls';
 import { getBookingRevision } from './booking-revision';
+import { describeRemainingDates } from './describe-remaining-dates';
 
 /** The photos of an unpublished listing are not shown to a past applicant who never stayed. */
 function isCoverVisible({ listing, role, state, stayEndedAt }: BookingSummaryRow): boolean {
@@ -62,6 +63,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
       closureCause: row.partnerClosureCause,
     },
     hasAgreement: row.hasAgreement,
+    ...describeRemainingDates(row, description.today),
     ...description,
     status: { ...description.status, sentence },
   };

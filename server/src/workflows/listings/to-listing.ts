@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { ListingRow } from '../../queries/listings';
 import { toUserSummary } from '../accounts/to-user-summary';
 import { buildListingPhotoUrl } from '../media/photo-urls';
+import { listOpenDates } from './list-open-dates';
 
 interface ViewerFacts {
   maySeeAddress: boolean;
@@ -16,6 +17,7 @@ export function toListing(
   row: ListingRow,
   { maySeeAddress, liveBookingId = null, housemateFit = null }: ViewerFacts,
 ): Listing {
+  const spotsOpen = row.spotsTotal - row.spotsFilled - row.spotsReserved;
   return {
     id: row.id,
     providerId: row.provider.id,
@@ -41,7 +43,9 @@ export function toListing(
     hasBookableDates: hasBookableDates(row, getDateInZone(context.clock.now(), row.timeZone)),
     spotsTotal: row.spotsTotal,
     spotsFilled: row.spotsFilled,
-    spotsOpen: row.spotsTotal - row.spotsFilled - row.spotsReserved,
+    spotsOpen,
+    openDates: listOpenDates(context, { ...row, spotsOpen }),
+    letRemainingDates: row.letRemainingDates,
     photos: row.photoIds.map((photoId) => buildListingPhotoUrl(context, photoId, row.status)),
     coverPlaceholder: row.coverPlaceholder,
     furnished: row.furnished,

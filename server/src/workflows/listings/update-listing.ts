@@ -21,6 +21,7 @@ import { resolveCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
 import { getListing, getVisibleListingRow } from './get-listing';
 import { resolvePosition } from './resolve-position';
+import { assertBookingsFit } from './spots';
 
 function findChangedAddressField(stored: ListingRow, edited: ListingValues): string | undefined {
   if (edited.cityId !== stored.cityId) return 'city';
@@ -54,11 +55,7 @@ async function assertEditAllowed(
   if (stored.isTakenDown && isPublishedStatus(edited.status)) {
     throw new RefusalError(listingRefusals.listingTakenDown);
   }
-  const takenSpotCount = stored.spotsFilled + stored.spotsReserved;
-  if (edited.spotsTotal < takenSpotCount) {
-    const message = `${takenSpotCount} spots are already taken, so offer at least ${takenSpotCount}.`;
-    throw createFieldRefusal(listingRefusals.spotsBelowTaken, 'spotsTotal', message);
-  }
+  await assertBookingsFit(transaction, stored, edited);
   const changedField = findChangedAddressField(stored, edited);
   if (changedField && (await hasLiveBookings(transaction, stored.id))) {
     throw createFieldRefusal(listingRefusals.addressLocked, changedField);

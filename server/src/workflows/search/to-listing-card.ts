@@ -2,6 +2,7 @@ import { computeHousemateFit, type ListingCard, type Origin } from '@semestay/co
 import { isPublishedStatus, measureMiles, toCardPhotoUrl } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { ListingCardRow } from '../../queries/listing-cards';
+import { listOpenDates } from '../listings/list-open-dates';
 import { buildPublicPhotoUrl } from '../media/photo-urls';
 
 function measureDistance(row: ListingCardRow, { lat, lng }: Origin): number | null {
@@ -27,6 +28,7 @@ export function toListingCard(context: Context, row: ListingCardRow, origin: Ori
     depositCents: row.depositCents,
     availableFrom: row.availableFrom,
     availableTo: row.availableTo,
+    openDates: listOpenDates(context, row),
     spotsTotal: row.spotsTotal,
     spotsFilled: row.spotsFilled,
     spotsOpen: row.spotsOpen,

@@ -15,6 +15,7 @@ import { changeState, type BookingChange, type BookingStep } from './booking-cha
 import { recordEvent } from './record-event';
 
 function getLapseCause(booking: LockedBooking): ClosureCause {
+  if (booking.requestObstacle === 'reserved') return 'reserved';
   if (booking.state === 'requested') return 'not_answered';
   if (booking.state === 'signed') return 'not_paid';
   if (!booking.hasAgreement) return 'not_sent';

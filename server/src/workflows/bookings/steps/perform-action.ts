@@ -32,6 +32,8 @@ async function assertActionAllowed(change: PartyChange, action: BookingAction): 
   const { transaction, booking, actor, at } = change;
   const { actions, status } = describeBooking(booking, actor, at);
   if (actions.includes(action)) return;
+  const isListingFull = booking.requestObstacle === 'reserved' || booking.closureCause === 'filled';
+  if (action === 'accept' && isListingFull) throw new RefusalError(bookingRefusals.listingFull);
   const { wrongState } = bookingRefusals;
   const text = addressText(booking, actor, `${wrongState.message} ${status.sentence}`);
   const message = await resolveReferences(transaction, text, getPartyId(booking, actor));

@@ -4,6 +4,7 @@ import { min } from 'date-fns/min';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { reissueAgreement } from '../agreements/issue-agreement';
 import { applyRuling } from '../apply-ruling';
+import { closeBooking } from '../close-booking';
 import { listDepositSteps } from '../deposits/deposit-steps';
 import {
   findReleasableHeldPayout,
@@ -33,10 +34,15 @@ function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined 
   return steps.sort((first, second) => compareAsc(first.dueAt, second.dueAt))[0];
 }
 
-/** Work caused from outside the booking: support's ruling, a new name or a passed ID check. */
+/** Work caused from outside the booking: support's ruling, a listing's change, a new name or an ID check. */
 function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   const { pendingRuling } = booking;
   if (pendingRuling) return (change) => applyRuling({ ...change, actor: 'support' }, pendingRuling);
+  const { requestObstacle } = booking;
+  if (requestObstacle === 'filled') return (change) => closeBooking(change, requestObstacle);
+  if (requestObstacle === 'archived' || requestObstacle === 'dates_moved') {
+    return (change) => closeBooking({ ...change, actor: 'provider' }, requestObstacle);
+  }
   if (booking.isAgreementOutdated) return reissueAgreement;
   const heldPayout = findReleasableHeldPayout(booking);
   return heldPayout && ((change) => reserveTransfer(change, heldPayout));

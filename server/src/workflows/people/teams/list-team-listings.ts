@@ -10,6 +10,7 @@ import {
 import { selectTeamListings } from '../../../queries/team-listings';
 import { findTeam } from '../../../queries/teams';
 import { requireFound } from '../../../refusal-error';
+import { listOpenDates } from '../../listings/list-open-dates';
 import { buildCoverPhotoUrl } from '../../media/photo-urls';
 
 export async function listTeamListings(
@@ -25,8 +26,9 @@ export async function listTeamListings(
     rows,
     limit,
     (row) => [row.savedAt, row.id],
-    ({ coverPhotoId, savedAt, ...listing }) => ({
+    ({ coverPhotoId, savedAt, freeDates, timeZone, ...listing }) => ({
       ...listing,
+      openDates: listOpenDates(context, { ...listing, freeDates, timeZone }),
       photoUrl: buildCoverPhotoUrl(context, coverPhotoId, 'active'),
     }),
   );

@@ -1,5 +1,4 @@
-import { formatDateRange } from '@semestay/contract/core';
-import { formatListingAmount } from '@semestay/contract/listings';
+import { formatDateRanges, formatListingAmount } from '@semestay/contract/listings';
 import type { Context } from '../../../context';
 import type { JobType } from '../../../database/job-queue';
 import {
@@ -22,7 +21,7 @@ export function describeListing(listing: AnnouncedListing): string {
   return [
     listing.title,
     `${formatListingAmount(listing.priceCents, listing.countryCode)} a month`,
-    formatDateRange(listing.availableFrom, listing.availableTo),
+    formatDateRanges(listing.freeDates),
   ].join(' · ');
 }
 
