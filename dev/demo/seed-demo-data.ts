@@ -6,7 +6,6 @@ import type { Settings } from '../../server/src/settings';
 import { createLocalPaymentProcessor } from '../stand-ins/local-payment-processor';
 import { bindToTransaction } from './bind-to-transaction';
 import { seedBookings } from './seed-bookings';
-import { seedCampuses } from './seed-campuses';
 import { seedConversations } from './seed-conversations';
 import { seedListings } from './seed-listings';
 import { seedPeople } from './seed-people';
@@ -19,7 +18,6 @@ async function seedIfEmpty(context: Context): Promise<void> {
   if (userCount > 0) return;
 
   console.log('Creating the demo data. This happens once.');
-  await seedCampuses(context);
   const users = await seedPeople(context);
   await seedSavedSearch(context, users);
   const state = { context, users, listings: await seedListings(context, users) };

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type pg from 'pg';
 import { getDevDatabaseUrl, replaceDatabaseName, withClient } from '../../dev/postgres';
 import { migrateDatabase } from '../../server/src/database/migrate';
+import { computePlaceDataVersion } from '../../server/src/database/place-data/source-files';
 import { createLogger } from '../../server/src/logger';
 import { migrationsDirectory } from '../../server/src/paths';
 
@@ -24,7 +25,7 @@ export function withAdminClient<Result>(work: (client: pg.Client) => Promise<Res
 }
 
 function hashTemplateSources() {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(computePlaceDataVersion());
   for (const directory of templateSourceDirectories) {
     for (const fileName of readdirSync(directory)) {
       hash.update(readFileSync(path.join(directory, fileName)));
@@ -33,15 +34,22 @@ function hashTemplateSources() {
   return hash.digest('hex').slice(0, 12);
 }
 
+/** What a database holds before it is migrated. */
+interface InitialContent {
+  name: string;
+  writeContent: (databaseUrl: string) => Promise<void>;
+}
+
 /** Migrating loads the place data, which takes seconds, so it is done once into a template. */
-async function ensureTemplate(client: pg.Client) {
-  const templateName = TEMPLATE_PREFIX + hashTemplateSources();
+async function ensureTemplate(client: pg.Client, content?: InitialContent) {
+  const templateName = `${TEMPLATE_PREFIX}${content?.name ?? 'empty'}_${hashTemplateSources()}`;
   await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
   const existing = await client.query('SELECT FROM pg_database WHERE datname = $1', [templateName]);
   if (existing.rowCount === 0) {
     const partialName = `${templateName}_partial`;
     await client.query(`DROP DATABASE IF EXISTS ${partialName} WITH (FORCE)`);
     await client.query(`CREATE DATABASE ${partialName} TEMPLATE template0 ENCODING 'UTF8'`);
+    await content?.writeContent(getDatabaseUrl(partialName));
     await migrateDatabase(getDatabaseUrl(partialName), createLogger('warn'));
     await client.query(`ALTER DATABASE ${partialName} RENAME TO ${templateName}`);
   }
@@ -61,10 +69,10 @@ export function reserveTestDatabase() {
 }
 
 /** A migrated throw-away database on the server that DATABASE_URL names. */
-export async function createTestDatabase() {
+export async function createTestDatabase(content?: InitialContent) {
   const database = reserveTestDatabase();
   await withAdminClient(async (client) => {
-    const templateName = await ensureTemplate(client);
+    const templateName = await ensureTemplate(client, content);
     await client.query(
       `CREATE DATABASE ${database.name} TEMPLATE ${templateName} STRATEGY FILE_COPY`,
     );

@@ -7,7 +7,7 @@ import { withClient } from '../../dev/postgres';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
 import { migrationsDirectory } from '../../server/src/paths';
 import { createApiClient } from '../support/api-client';
-import { reserveTestDatabase, withAdminClient } from '../support/test-database';
+import { createTestDatabase } from '../support/test-database';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { readReleasedFile, released, releasedChecksums, releaseDirectory } from './released-data';
 
@@ -43,16 +43,12 @@ async function advanceSequences(client: pg.Client) {
   }
 }
 
-async function createReleasedDatabase() {
-  const database = reserveTestDatabase();
-  await withAdminClient((client) =>
-    client.query(`CREATE DATABASE ${database.name} TEMPLATE template0 ENCODING 'UTF8'`),
-  );
-  const standIns = await startStandIns(database.url);
-  await standIns.clock.setTime(new Date(released.now));
+async function writeReleasedContent(databaseUrl: string) {
+  // This creates the stand-ins' schema, which holds some of the released rows.
+  const standIns = await startStandIns(databaseUrl);
   await standIns.stop();
-  await migrateJobQueue({ connectionString: database.url });
-  await withClient(database.url, async (client) => {
+  await migrateJobQueue({ connectionString: databaseUrl });
+  await withClient(databaseUrl, async (client) => {
     await runSqlMigrations({
       dbClient: client,
       dir: migrationsDirectory,
@@ -64,6 +60,16 @@ async function createReleasedDatabase() {
     await insertReleasedRows(client);
     await advanceSequences(client);
   });
+}
+
+async function createReleasedDatabase() {
+  const database = await createTestDatabase({
+    name: 'released',
+    writeContent: writeReleasedContent,
+  });
+  const standIns = await startStandIns(database.url);
+  await standIns.clock.setTime(new Date(released.now));
+  await standIns.stop();
   return database;
 }
 

@@ -34,7 +34,7 @@ export const listingEndpoints = {
   searchPlaces: defineEndpoint({
     method: 'get',
     path: '/places',
-    summary: 'The best-matching cities, US ZIP codes and campuses for a prefix, on one page',
+    summary: 'The best-matching cities, neighborhoods, US ZIP codes and campuses, on one page',
     access: 'public',
     query: placeQuerySchema,
     response: createPageSchema(placeSchema),

@@ -26,7 +26,7 @@ export function isUsCity(cityLabel: string): boolean {
   return /, [A-Z]{2}$/.test(cityLabel);
 }
 
-export const placeKindSchema = z.enum(['city', 'zip', 'campus']);
+export const placeKindSchema = z.enum(['city', 'zip', 'campus', 'neighborhood']);
 export type PlaceKind = z.infer<typeof placeKindSchema>;
 
 export const placeSchema = z.object({
@@ -42,18 +42,22 @@ export type Place = z.infer<typeof placeSchema>;
 export const placeQuerySchema = pageQuerySchema.extend({
   q: createTextSchema({ maxLength: 150 }).default(''),
   kind: placeKindSchema.optional(),
+  /** Places near this position, or else near this city, rank higher. */
+  ...positionQuerySchema.partial().shape,
+  city: typedCitySchema.optional(),
 });
 export type PlaceQuery = z.infer<typeof placeQuerySchema>;
 
 const CITY_RADIUS_KM = 50;
 const KM_PER_DEGREE = 111.195;
 
-/** Whether `position` is within 50 km of `cityCenter`. Planar distance is exact enough for that. */
+/** The planar distance, which is exact enough within a few hundred kilometres. */
+export function measureDistanceKm(from: Position, to: Position): number {
+  const longitudeScale = Math.cos((to.lat * Math.PI) / 180);
+  return Math.hypot(from.lat - to.lat, (from.lng - to.lng) * longitudeScale) * KM_PER_DEGREE;
+}
+
+/** Whether `position` is within 50 km of `cityCenter`. */
 export function isWithinCity(position: Position, cityCenter: Position): boolean {
-  const longitudeScale = Math.cos((cityCenter.lat * Math.PI) / 180);
-  const distanceDegrees = Math.hypot(
-    position.lat - cityCenter.lat,
-    (position.lng - cityCenter.lng) * longitudeScale,
-  );
-  return distanceDegrees * KM_PER_DEGREE <= CITY_RADIUS_KM;
+  return measureDistanceKm(position, cityCenter) <= CITY_RADIUS_KM;
 }

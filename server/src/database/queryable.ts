@@ -41,7 +41,7 @@ function buildRow<Row>(keys: string[], columns: unknown[]): Row {
   return row as Row;
 }
 
-export function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+export function createQueryable(client: pg.Pool | pg.ClientBase): Queryable {
   async function queryRows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const statement = getStatement(text);
     const result = await client.query({ name: statement.name, text, values, rowMode: 'array' });

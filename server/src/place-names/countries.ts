@@ -1,4 +1,5 @@
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+const displayNames = new Intl.DisplayNames('en', { type: 'region' });
+const namesByCountry: Record<string, string> = {};
 
 const ALIASES_BY_COUNTRY: Record<string, string[]> = {
   AE: ['UAE'],
@@ -16,7 +17,11 @@ const ALIASES_BY_COUNTRY: Record<string, string[]> = {
 };
 
 export function getCountryName(countryCode: string): string {
-  return countryNames.of(countryCode) ?? countryCode;
+  return (namesByCountry[countryCode] ??= displayNames.of(countryCode) ?? countryCode);
+}
+
+export function usesLatinScript(countryCode: string): boolean {
+  return new Intl.Locale('und', { region: countryCode }).maximize().script === 'Latn';
 }
 
 /** The ways to write a country: "US", "United States" and "USA". */

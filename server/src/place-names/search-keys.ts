@@ -1,20 +1,31 @@
-const ABBREVIATIONS = new Map([
-  ['saint', 'st'],
-  ['sainte', 'ste'],
-  ['fort', 'ft'],
-  ['mount', 'mt'],
-]);
-const EXPANSIONS = new Map([...ABBREVIATIONS].map(([word, abbreviation]) => [abbreviation, word]));
+const EXPANSIONS = new Map(
+  Object.entries({
+    st: 'saint',
+    ste: 'sainte',
+    ft: 'fort',
+    mt: 'mount',
+    n: 'north',
+    e: 'east',
+    s: 'south',
+    w: 'west',
+    u: 'university',
+    uni: 'university',
+    univ: 'university',
+  }),
+);
 
 // Unicode gives these letters no decomposition.
 const ASCII_LETTERS = new Map(
   Object.entries({ ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' }),
 );
 
+/** Most of the names that a load reads need no folding. */
+const PLAIN_WORDS = /^[A-Za-z]+( [A-Za-z]+)*$/;
 const STOP_WORDS = new Set(['the', 'of', 'at', 'in', 'and', 'for']);
 
 /** Lowercase words without accents or punctuation. */
 export function splitIntoWords(text: string): string[] {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ');
   const folded = text
     .normalize('NFKD')
     .toLowerCase()
@@ -23,33 +34,24 @@ export function splitIntoWords(text: string): string[] {
   return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+export function omitStopWords(words: string[]): string[] {
+  return words.filter((word) => !STOP_WORDS.has(word));
+}
+
 /** "São Paulo" → "saopaulo" */
 export function toSearchKey(text: string): string {
   return splitIntoWords(text).join('');
 }
 
-/** "St. Paul" → "stpaul" and "saintpaul" */
-export function buildNameKeys(name: string): string[] {
-  const words = splitIntoWords(name);
-  const joinWords = (replacements: Map<string, string>): string =>
-    words.map((word) => replacements.get(word) ?? word).join('');
-  return [...new Set([words.join(''), joinWords(ABBREVIATIONS), joinWords(EXPANSIONS)])];
-}
-
-function joinInitials(words: string[]): string {
-  return words.map((word) => (STOP_WORDS.has(word) ? '' : [...word][0])).join('');
-}
-
-/** "University of California, Berkeley" is found by any of its words, "UC Berkeley" and "UCB". */
-export function buildCampusKeys(name: string): string[] {
-  const words = splitIntoWords(name);
-  const keys = words.flatMap((word, index) => {
-    if (index > 0 && STOP_WORDS.has(word)) return [];
-    const remainingWords = words.slice(index);
-    const initials = joinInitials(words.slice(0, index));
-    // One initial followed by a word would match unrelated prefixes.
-    const shortForms = initials.length > 1 ? [initials + remainingWords.join('')] : [];
-    return [...buildNameKeys(remainingWords.join(' ')), ...shortForms];
-  });
-  return [...new Set([...keys, joinInitials(words)])];
+/**
+ * The key of `words` as written, and the key without abbreviations or stop words: "univofmich" and
+ * "universitymich". The last word stays as it is, because it may be a prefix or a state's code.
+ */
+export function buildSearchKeys(words: string[]): string[] {
+  const key = words.join('');
+  const expandedWords = omitStopWords(words.slice(0, -1)).map(
+    (word) => EXPANSIONS.get(word) ?? word,
+  );
+  const expandedKey = expandedWords.join('') + (words.at(-1) ?? '');
+  return expandedKey === key ? [key] : [key, expandedKey];
 }

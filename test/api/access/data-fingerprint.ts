@@ -3,7 +3,15 @@ import { waitForJobs } from '../../../dev/run-due-work';
 import type { TestServer } from '../../support/test-server';
 
 // Reference data is large and read-only. The others count refused attempts by design.
-const IGNORED_TABLES = ['cities', 'city_names', 'zip_codes', 'rate_limits', 'challenges'];
+const IGNORED_TABLES = [
+  'cities',
+  'neighborhoods',
+  'campuses',
+  'place_names',
+  'zip_codes',
+  'rate_limits',
+  'challenges',
+];
 
 /** Returns a function that hashes every table of user data, by table name. */
 export async function createFingerprintReader({ database, runDueWork }: TestServer) {

@@ -75,7 +75,7 @@ describe('after deletion', () => {
     );
     const tables = await database.queryRows(
       `SELECT tablename FROM pg_tables
-       WHERE schemaname = 'public' AND tablename NOT IN ('cities', 'city_names', 'zip_codes')`,
+       WHERE schemaname = 'public' AND tablename NOT IN ('cities', 'neighborhoods', 'campuses', 'place_names', 'zip_codes')`,
     );
     for (const { tablename } of tables) {
       const rowCount = await database.execute(

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { measureDistanceKm } from '@semestay/contract/listings';
+import { parse } from 'csv-parse/sync';
 import { afterAll, describe, expect, test } from 'vitest';
 import { importCampuses } from '../../../server/src/workflows/places/import-campuses';
 import { parseCampusCsv } from '../../../server/src/workflows/places/parse-campus-csv';
@@ -38,6 +41,10 @@ describe('a typed city', () => {
     ['Cambridge, UK', 'Cambridge, United Kingdom'],
     ['London, Ontario', 'London, ON, Canada'],
     ['Berlin', 'Berlin, Germany'],
+    ['서울', 'Seoul, South Korea'],
+    ['Harlem', 'Manhattan, NY'],
+    ['Allston, MA', 'Boston, MA'],
+    ['Westwood, CA', 'Westwood, CA'],
   ])('%j is %s', async (city, expectedLabel) => {
     expect((await createListing(user, { city })).city).toBe(expectedLabel);
   });
@@ -48,9 +55,12 @@ describe('a typed city', () => {
     expect(body.fields.city).toMatch(/Cambridge, United Kingdom.*Cambridge, MA/);
   });
 
-  test.each(['Nowhereville', 'Ann Arbor, OH', '%', ', ,'])('%j is unknown', async (city) => {
-    expect((await postListingIn(city)).body.reason).toBe('city_unknown');
-  });
+  test.each(['Nowhereville', 'Google', 'Ann Arbr', 'Ann Arbor, OH', '%', ', ,'])(
+    '%j is unknown',
+    async (city) => {
+      expect((await postListingIn(city)).body.reason).toBe('city_unknown');
+    },
+  );
 
   test("that is a city's label resolves to that city", async () => {
     const sample = await server.database.queryRows('SELECT * FROM cities WHERE id % 150 = 0');
@@ -71,6 +81,46 @@ describe('place search', () => {
     ['s', 'Shanghai, China'],
   ])('for %j ranks %s first', async (q, label) => {
     expect((await searchPlaces(q))[0]).toMatchObject({ kind: 'city', label });
+  });
+
+  test.each([
+    ['mich state', 'Michigan State University'],
+    ['univeristy of michigan', 'University of Michigan'],
+    ['Harlem', 'Harlem, Manhattan, NY'],
+    ['Cambridgeport', 'Cambridgeport, Cambridge, MA'],
+    ['cincinatti', 'Cincinnati, OH'],
+  ])('for %j ranks %s first', async (q, label) => {
+    expect((await searchPlaces(q))[0].label).toBe(label);
+  });
+
+  // Model-written, before the ranking was.
+  const queries = parse(readFileSync(`${import.meta.dirname}/place-queries.csv`), {
+    columns: true,
+    cast: true,
+  });
+
+  test.each(queries)(
+    'for $query ranks the intended $kind first',
+    async ({ query, kind, ...position }) => {
+      const [first] = await searchPlaces(query);
+      expect(first.kind).toBe(kind);
+      expect(measureDistanceKm(first, position)).toBeLessThan(kind === 'campus' ? 3 : 8);
+    },
+  );
+
+  test('ranks a whole name above a larger place that it is a prefix of', async () => {
+    expect((await searchPlaces('Kent'))[0].label).toBe('Kent, WA');
+  });
+
+  test.each([{ city: 'Boston, MA' }, { lat: 42.36, lng: -71.06 }])(
+    'near %j ranks the nearer namesake first',
+    async (origin) => {
+      expect((await searchPlaces('Portland', origin))[0].label).toBe('Portland, ME');
+    },
+  );
+
+  test('does not find a US city by a former name', async () => {
+    expect(JSON.stringify(await searchPlaces('Google'))).not.toContain('Topeka');
   });
 
   test('offers each of the Cambridges', async () => {
@@ -109,8 +159,8 @@ test('a position on the edge of a large city belongs to that city, not to a subu
 });
 
 describe('the campus import', () => {
-  const michigan = 'UNIVERSITY OF MICHIGAN-ANN ARBOR,ANN ARBOR,MI,42.277,-83.738';
-  const rice = 'Rice University,Houston,TX,29.717,-95.402';
+  const huron = 'COLLEGE OF HURON-ANN ARBOR,ANN ARBOR,MI,42.277,-83.738';
+  const bayou = 'Bayou Bend University,Houston,TX,29.717,-95.402';
 
   function importRows(...rows) {
     const text = ['name,city,state,latitude,longitude', ...rows].join('\n');
@@ -118,13 +168,13 @@ describe('the campus import', () => {
     return server.database.runTransaction((transaction) => importCampuses(transaction, records));
   }
 
-  test.each(['university of mich', 'Michigan', 'UM Ann Arbor', 'UMAA'])(
+  test.each(['college of hur', 'Huron Ann Arbor', 'CH Ann Arbor', 'CHAA'])(
     'makes %j find the campus',
     async (q) => {
-      await importRows(michigan);
+      await importRows(huron);
       expect(await searchPlaces(q)).toContainEqual({
         kind: 'campus',
-        label: 'University of Michigan-Ann Arbor',
+        label: 'College of Huron-Ann Arbor',
         city: 'Ann Arbor, MI',
         lat: 42.277,
         lng: -83.738,
@@ -133,17 +183,30 @@ describe('the campus import', () => {
   );
 
   test('merges a repeated campus however it is spelled', async () => {
-    await importRows(michigan);
-    const respelled = 'University of Michigan (Ann Arbor),Ann Arbor,Michigan,42.277,-83.738';
-    expect(await importRows(respelled, michigan)).toMatchObject({ addedCount: 0 });
+    await importRows(huron);
+    const respelled = 'College of Huron (Ann Arbor),Ann Arbor,Michigan,42.277,-83.738';
+    expect(await importRows(respelled, huron)).toMatchObject({ addedCount: 0 });
+  });
+
+  test.each([
+    'UNIVERSITY OF MICHIGAN-ANN ARBOR,ANN ARBOR,MI,42.277,-83.738',
+    'OHIO STATE UNIVERSITY-MAIN CAMPUS,COLUMBUS,OH,40,-83.01',
+    'CUNY HUNTER COLLEGE,NEW YORK,NY,40.77,-73.96',
+  ])('does not double the bundled campus %j', async (row) => {
+    expect(await importRows(row)).toMatchObject({ addedCount: 0 });
+  });
+
+  test('adds a branch of a bundled campus', async () => {
+    const branch = 'UNIVERSITY OF HOUSTON-CLEAR LAKE,HOUSTON,TX,29.58,-95.1';
+    expect(await importRows(branch)).toMatchObject({ addedCount: 1 });
   });
 
   test('refuses a longitude that lost its minus sign', async () => {
-    await expect(importRows(rice.replace('-95', '95'))).rejects.toThrow('Line 2: the position');
+    await expect(importRows(bayou.replace('-95', '95'))).rejects.toThrow('Line 2: the position');
   });
 
   test('loads nothing when a later row is invalid', async () => {
-    await expect(importRows(rice, michigan.replace('-83', '83'))).rejects.toThrow();
-    expect(await searchPlaces('rice university')).toEqual([]);
+    await expect(importRows(bayou, huron.replace('-83', '83'))).rejects.toThrow();
+    expect(await searchPlaces('bayou bend university')).toEqual([]);
   });
 });

@@ -8,6 +8,7 @@ const placeIcons: Record<PlaceKind, IconName> = {
   city: 'business-outline',
   zip: 'location-outline',
   campus: 'school-outline',
+  neighborhood: 'map-outline',
 };
 
 interface PlaceResultsProps {
@@ -37,7 +38,7 @@ export function PlaceResults({ searchText, kind, onSelect }: PlaceResultsProps):
             />
           ))}
           <AppText variant="caption" color="muted" className="pt-3">
-            Cities and ZIP codes from GeoNames (CC BY)
+            Cities, neighborhoods and ZIP codes from GeoNames (CC BY)
           </AppText>
         </View>
       )}

@@ -1,18 +1,22 @@
 import { isWithinCity } from '@semestay/contract/listings';
 import type { Queryable } from '../../database/queryable';
-import { buildCampusKeys, toSearchKey } from '../../place-names/search-keys';
-import { countCampuses, upsertCampus } from '../../queries/campuses';
-import { selectNearestCity, type City } from '../../queries/cities';
+import { isSameCampus, type Campus } from '../../place-names/campus-names';
+import { countCampuses, listCampuses, upsertCampuses } from '../../queries/campuses';
+import { selectNearestCity } from '../../queries/cities';
 import { formatCampusName } from './format-campus-name';
-import { matchCities } from './match-cities';
+import { matchPlaces } from './match-places';
 import { CampusFileError, type CampusRecord } from './parse-campus-csv';
 
 /** The named city, or the nearest one when that town is not in the bundled list. */
-async function findCampusCity(database: Queryable, record: CampusRecord): Promise<City> {
+async function resolveCampusCity(
+  database: Queryable,
+  record: CampusRecord,
+): Promise<Campus['city']> {
   const position = { lat: record.latitude, lng: record.longitude };
-  const namedCities = await matchCities(database, `${record.city}, ${record.state}`, 'exact');
+  const places = await matchPlaces(database, `${record.city}, ${record.state}`, 'exact');
+  const namedCities = places.filter((place) => place.kind !== 'campus');
   const namedCity = namedCities.find((city) => isWithinCity(position, city));
-  if (namedCity) return namedCity;
+  if (namedCity) return { ...namedCity, id: namedCity.cityId, name: namedCity.cityName };
 
   const nearestCity = await selectNearestCity(database, position);
   const isInAnotherCountry =
@@ -26,23 +30,25 @@ async function findCampusCity(database: Queryable, record: CampusRecord): Promis
   return nearestCity;
 }
 
-/** Records with the same name and city are one campus, whose position the last of them sets. */
+/** A record of a bundled campus changes nothing. One of an imported campus sets its position. */
 export async function importCampuses(
   transaction: Queryable,
   records: CampusRecord[],
 ): Promise<{ addedCount: number; totalCount: number }> {
   const previousCount = await countCampuses(transaction);
+  const bundled = await listCampuses(transaction, { isBundled: true });
+  const campuses: Campus[] = [];
   for (const record of records) {
-    const city = await findCampusCity(transaction, record);
-    await upsertCampus(transaction, {
+    const campus = {
       name: formatCampusName(record.name),
-      nameKey: toSearchKey(record.name),
-      searchKeys: buildCampusKeys(record.name),
-      cityId: city.id,
+      nicknames: [],
+      city: await resolveCampusCity(transaction, record),
       lat: record.latitude,
       lng: record.longitude,
-    });
+    };
+    if (!bundled.some((candidate) => isSameCampus(candidate, campus))) campuses.push(campus);
   }
+  await upsertCampuses(transaction, campuses, { isBundled: false });
   const totalCount = await countCampuses(transaction);
   return { addedCount: totalCount - previousCount, totalCount };
 }

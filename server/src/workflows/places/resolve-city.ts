@@ -1,32 +1,37 @@
-import { listingRefusals, type Place } from '@semestay/contract/listings';
+import { listingRefusals } from '@semestay/contract/listings';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../database/queryable';
 import { toSearchKey } from '../../place-names/search-keys';
-import type { City, NamedCity } from '../../queries/cities';
+import { getCity, type City } from '../../queries/cities';
+import type { PlaceMatch } from '../../queries/place-names';
 import { createFieldRefusal } from '../../refusal-error';
-import { matchCities } from './match-cities';
+import { matchPlaces, toPlace } from './match-places';
 
-export function toCityPlace({ label, lat, lng }: City): Place {
-  return { kind: 'city', label, city: label, lat, lng };
-}
-
-/** "Paris" means the capital of France, because every other Paris is this many times smaller. */
-const DOMINANCE_RATIO = 10;
+/** "Paris" means the capital of France, because it has ten times the population of every other Paris. */
+const DOMINANT_WEIGHT_LEAD = 1;
 const MAX_CHOICES = 6;
 
-// The city list is bundled and never changes, so entries need no expiry.
-const citiesByTypedText = new LRUCache<string, City>({ max: 2000 });
+export interface ResolvedCity extends City {
+  /** Set when the text named a neighborhood of the city, as "Allston, MA" does. */
+  neighborhood?: string;
+}
 
-/** `matches` is sorted by population, largest first. */
-function chooseCity(matches: NamedCity[], typedKey: string): City | undefined {
-  const labelMatch = matches.find((city) => toSearchKey(city.label) === typedKey);
+// A city keeps its id, label and position through every reload, so entries need no expiry.
+const citiesByTypedText = new LRUCache<string, ResolvedCity>({ max: 2000 });
+
+/** `matches` is sorted by weight, heaviest first. */
+function choosePlace(matches: PlaceMatch[], typedKey: string): PlaceMatch | undefined {
+  const labelMatches = matches.filter((place) => toSearchKey(toPlace(place).label) === typedKey);
+  const labelMatch = labelMatches.find((place) => place.kind === 'city') ?? labelMatches[0];
   if (labelMatch) return labelMatch;
 
   const [largest, ...others] = matches;
   if (!largest) return undefined;
-  // An alternate name, which is often a historical one, never competes with a larger city's own.
-  const runnerUp = others.find((city) => city.isPrimary || !largest.isPrimary);
-  const isDominant = !runnerUp || largest.population >= DOMINANCE_RATIO * runnerUp.population;
+  // An alternate name, which is often a historical one, never competes with a larger place's own.
+  const runnerUp = others.find(
+    (place) => place.cityId !== largest.cityId && (place.isPrimary || !largest.isPrimary),
+  );
+  const isDominant = !runnerUp || largest.weight - runnerUp.weight >= DOMINANT_WEIGHT_LEAD;
   return isDominant ? largest : undefined;
 }
 
@@ -35,20 +40,28 @@ export async function resolveCity(
   database: Queryable,
   typedCity: string,
   field = 'city',
-): Promise<City> {
+): Promise<ResolvedCity> {
   const cachedCity = citiesByTypedText.get(typedCity);
   if (cachedCity) return cachedCity;
 
-  const matches = await matchCities(database, typedCity, 'exact');
+  const places = await matchPlaces(database, typedCity, 'exact');
+  const matches = places.filter((place) => place.kind !== 'campus');
   if (matches.length === 0) throw createFieldRefusal(listingRefusals.cityUnknown, field);
 
-  const city = chooseCity(matches, toSearchKey(typedCity));
-  if (!city) {
+  const place = choosePlace(matches, toSearchKey(typedCity));
+  if (!place) {
     const { cityAmbiguous } = listingRefusals;
-    const choices = matches.slice(0, MAX_CHOICES).map((match) => match.label);
+    const choices = [...new Set(matches.map((match) => toPlace(match).label))].slice(
+      0,
+      MAX_CHOICES,
+    );
     const message = `${cityAmbiguous.message} Choose one: ${choices.join('; ')}.`;
     throw createFieldRefusal(cityAmbiguous, field, message);
   }
+  const city = {
+    ...(await getCity(database, place.cityId)),
+    neighborhood: place.kind === 'neighborhood' ? place.name : undefined,
+  };
   citiesByTypedText.set(typedCity, city);
   return city;
 }

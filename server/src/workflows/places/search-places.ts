@@ -2,40 +2,76 @@ import type { Page } from '@semestay/contract/core';
 import type { Place, PlaceQuery, Position } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
-import { toSearchKey } from '../../place-names/search-keys';
+import { buildSearchKeys, omitStopWords } from '../../place-names/search-keys';
 import { selectNearestCity } from '../../queries/cities';
-import { listPlacesByPrefix, listZipCodesByPrefix } from '../../queries/places';
-import { matchCities } from './match-cities';
-import { toCityPlace } from './resolve-city';
+import {
+  listCampusesByWords,
+  listPlacesByPrefix,
+  type NamedPlaceKind,
+  type PlaceMatch,
+} from '../../queries/place-names';
+import { listZipCodesByPrefix } from '../../queries/places';
+import { matchMisspelledPlaces, matchPlaces, parseTypedPlace } from './match-places';
+import { rankPlaces } from './rank-places';
+import { resolveCity } from './resolve-city';
 
 const ZIP_PREFIX = /^(\d{1,5})(?:-\d{0,4})?$/;
+/** Text that matches a place of 30,000 people or more is taken to have no typo. */
+const MIN_CONVINCING_WEIGHT = 4.5;
 
-async function listMatches(database: Queryable, { q, kind, limit }: PlaceQuery): Promise<Place[]> {
-  const includesKind = (candidate: Place['kind']): boolean => !kind || kind === candidate;
+async function findOrigin(
+  database: Queryable,
+  { lat, lng, city }: PlaceQuery,
+): Promise<Position | undefined> {
+  if (lat !== undefined && lng !== undefined) return { lat, lng };
+  return city === undefined ? undefined : resolveCity(database, city);
+}
 
+async function listNamedPlaces(
+  database: Queryable,
+  query: PlaceQuery,
+  kinds: NamedPlaceKind[],
+): Promise<Place[]> {
+  const words = parseTypedPlace(query.q);
+  if (words.length === 0) return [];
+  const campusWords = kinds.includes('campus') ? omitStopWords(words) : [];
+  const hasKind = (place: PlaceMatch): boolean => kinds.includes(place.kind);
+  // Ranking reorders the matches, and a place can match by several names.
+  const limit = query.limit * 2;
+
+  const [exact, byWords, ...byPrefix] = await Promise.all([
+    matchPlaces(database, query.q, 'prefix'),
+    campusWords.length > 0 ? listCampusesByWords(database, campusWords, query.limit) : [],
+    ...buildSearchKeys(words).map((prefix) =>
+      listPlacesByPrefix(database, prefix, { kinds, limit }),
+    ),
+  ]);
+  const matches = { exact: exact.filter(hasKind), prefix: byPrefix.flat(), words: byWords };
+  const isConvincing = [...matches.exact, ...matches.prefix].some(
+    (place) => place.weight >= MIN_CONVINCING_WEIGHT,
+  );
+  const misspelled = isConvincing ? [] : await matchMisspelledPlaces(database, words);
+  return rankPlaces(
+    { ...matches, typo: misspelled.filter(hasKind) },
+    await findOrigin(database, query),
+  );
+}
+
+async function listMatches(database: Queryable, query: PlaceQuery): Promise<Place[]> {
+  const { q, kind, limit } = query;
   const zipPrefix = ZIP_PREFIX.exec(q)?.[1];
-  if (zipPrefix && includesKind('zip')) return listZipCodesByPrefix(database, zipPrefix, limit);
-
-  const prefix = toSearchKey(q);
-  if (prefix === '') return [];
-  const places = await listPlacesByPrefix(database, prefix, {
-    cityLimit: includesKind('city') ? limit : 0,
-    campusLimit: includesKind('campus') ? limit : 0,
-  });
-
-  const mayHaveQualifier = q.includes(',') || !places.some((place) => place.kind === 'city');
-  if (!mayHaveQualifier || !includesKind('city')) return places;
-  const cities = await matchCities(database, q, 'prefix');
-  return [...cities.map(toCityPlace), ...places];
+  if (zipPrefix && (!kind || kind === 'zip'))
+    return listZipCodesByPrefix(database, zipPrefix, limit);
+  if (kind === 'zip') return [];
+  return listNamedPlaces(database, query, kind ? [kind] : ['city', 'neighborhood', 'campus']);
 }
 
 export async function searchPlaces(context: Context, query: PlaceQuery): Promise<Page<Place>> {
-  const matches = await listMatches(context.database, query);
-  // One place can match by several of its names.
-  const uniquePlaces = new Map(matches.map((place) => [place.label + place.city, place]));
-  return { items: [...uniquePlaces.values()].slice(0, query.limit), nextCursor: null };
+  const places = await listMatches(context.database, query);
+  return { items: places.slice(0, query.limit), nextCursor: null };
 }
 
 export async function getNearestCity(context: Context, position: Position): Promise<Place> {
-  return toCityPlace(await selectNearestCity(context.database, position));
+  const { label, lat, lng } = await selectNearestCity(context.database, position);
+  return { kind: 'city', label, city: label, lat, lng };
 }

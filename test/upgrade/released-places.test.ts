@@ -1,0 +1,27 @@
+import { afterAll, expect, test } from 'vitest';
+import { startUpgradedServer } from './upgraded-server';
+
+const server = await startUpgradedServer();
+afterAll(() => server.stop());
+
+async function searchLabels(q) {
+  const { items } = await server.api.get(`/places?${new URLSearchParams({ q })}`);
+  return items.map((place) => place.label);
+}
+
+test('the current place data is loaded', async () => {
+  expect(await searchLabels('Allston')).toContain('Allston, Boston, MA');
+});
+
+test('a stored city keeps its id and label', async () => {
+  const cities = await server.database.queryRows(
+    "SELECT id FROM cities WHERE label = 'Manhattan, NY'",
+  );
+  expect(cities).toEqual([{ id: 5125771 }]);
+});
+
+test('an imported campus that is now bundled is listed once', async () => {
+  expect(await searchLabels('university of california berkeley')).toEqual([
+    'University of California, Berkeley',
+  ]);
+});
