@@ -6,14 +6,14 @@ import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { Image } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
-import { getStepIndex } from '@/components/listing-editor/editor-steps';
 import { compressPhoto } from '@/lib/compress-photo';
-import { useListingDraftStore } from '@/store/listing-draft';
+import { LISTING_DRAFT_ID, listingDrafts } from '@/store/listing-draft';
+import { photoDrafts } from '@/store/photo-drafts';
 import { apiMock, renderApp, USER_ID } from './render-app';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: { manipulate: jest.fn() },
 }));
 jest.mock('expo-image-picker', () => ({
@@ -32,8 +32,9 @@ jest.mock('react-native-compressor', () => ({
 }));
 
 async function openEditorStep(stepName) {
-  const draft = { clientId: USER_ID, stepIndex: getStepIndex(stepName), values: {}, photoUrls: [] };
-  const storedDraft = JSON.stringify({ state: { draft }, version: 1 });
+  const draft = { clientId: USER_ID, stepName, values: {} };
+  const state = { [`${USER_ID}/${LISTING_DRAFT_ID}`]: draft };
+  const storedDraft = JSON.stringify({ state, version: 2 });
   await AsyncStorage.setItem('semestay.listing-draft', storedDraft);
   await renderApp('/listing/new');
 }
@@ -71,7 +72,7 @@ test('a picked HEIC photo is uploaded as a compressed JPEG', async () => {
   const url = 'https://api.semestay.test/media/1';
   apiMock.onPost('/media').reply(200, { id: '1', url });
   await pressAddPhotos({ granted: true });
-  await waitFor(() => expect(useListingDraftStore.getState().draft.photoUrls).toEqual([url]));
+  await waitFor(() => expect(photoDrafts.getDraft(LISTING_DRAFT_ID)).toMatchObject([{ url }]));
 
   expect(ImageCompressor.compress).toHaveBeenCalledWith(
     'file:///picked.heic',
@@ -98,6 +99,22 @@ test('a small HEIC photo that the compressor returns unchanged is converted', as
   expect(await compressPhoto('file:///picked.heic')).toBe('file:///scaled.jpeg');
 });
 
+test('a PNG stays a PNG, so that its transparent pixels do not turn black', async () => {
+  mockManipulator(800, 600);
+  expect(await compressPhoto('file:///floor-plan.png')).toBe('file:///scaled.png');
+});
+
+test('a draft of store version 1 keeps its step and its photos', async () => {
+  const photoUrls = ['https://api.semestay.test/media/1'];
+  const draft = { clientId: USER_ID, stepIndex: 3, values: {}, photoUrls };
+  await AsyncStorage.setItem(
+    'semestay.listing-draft',
+    JSON.stringify({ state: { draft }, version: 1 }),
+  );
+  await renderApp('/listing/new');
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeTruthy();
+});
+
 test('denied location access is explained and leaves the switch off', async () => {
   await switchOnDevicePosition({ granted: false });
   await screen.findByText('Location access is off');
@@ -107,7 +124,7 @@ test('denied location access is explained and leaves the switch off', async () =
 test("granted location access puts the device's position into the listing", async () => {
   await switchOnDevicePosition({ granted: true });
   await waitFor(() => {
-    const { devicePosition } = useListingDraftStore.getState().draft.values;
+    const { devicePosition } = listingDrafts.getDraft(LISTING_DRAFT_ID).values;
     expect(devicePosition).toEqual({ lat: 42.27, lng: -83.74 });
   });
 });

@@ -67,11 +67,25 @@ export const quizScale = [1, 2, 3, 4, 5] as const;
 const answerMessage = 'Each quiz answer is a whole number from 1 to 5.';
 const lengthMessage = `The quiz has ${quizTopics.length} answers. Use null for a skipped question.`;
 
+const answerSchema = z.int(answerMessage).min(1, answerMessage).max(5, answerMessage);
+
 export const quizSchema = z
-  .array(z.int(answerMessage).min(1, answerMessage).max(5, answerMessage).nullable(), lengthMessage)
+  .array(answerSchema.nullable(), lengthMessage)
   .length(quizTopics.length, lengthMessage);
 /** One answer per topic; null marks an unanswered question. */
 export type Quiz = z.infer<typeof quizSchema>;
+
+export const quizAnswersSchema = z.partialRecord(
+  z.enum(quizTopics.map((topic) => topic.key)),
+  answerSchema,
+  'Send quizAnswers as an object of topics and answers.',
+);
+/** Answers to some of the topics. */
+export type QuizAnswers = z.infer<typeof quizAnswersSchema>;
+
+export function applyQuizAnswers(quiz: Quiz, answers: QuizAnswers = {}): Quiz {
+  return quizTopics.map(({ key }, index) => answers[key] ?? quiz[index] ?? null);
+}
 
 export function countQuizAnswers(quiz: Quiz): number {
   return quiz.filter((answer) => answer !== null).length;

@@ -7,7 +7,7 @@ import {
   photoUrlSchema,
   userSummarySchema,
 } from '../core';
-import { quizSchema } from './quiz';
+import { quizAnswersSchema, quizSchema } from './quiz';
 
 const idStatusSchema = z.enum(['none', 'pending', 'verified', 'failed']);
 
@@ -66,5 +66,7 @@ export const profileSchema = z.object({
 });
 
 /** An omitted field keeps its value; null clears it. */
-export const profilePatchSchema = profileSchema.partial();
+export const profilePatchSchema = profileSchema
+  .extend({ quizAnswers: quizAnswersSchema })
+  .partial();
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;

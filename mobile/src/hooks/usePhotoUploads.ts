@@ -1,22 +1,22 @@
-import { toCardPhotoUrl } from '@semestay/contract/listings';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { showToast } from '@/components/ui';
 import { getErrorMessage, isTransientError } from '@/lib/api/errors';
 import { uploadPhoto } from '@/lib/api/media';
 import { compressPhoto } from '@/lib/compress-photo';
 import { pickPhotoUris } from '@/lib/photo-library';
+import {
+  createPickedPhoto,
+  createUploadedPhoto,
+  listUploadedUrls,
+  replacePhoto,
+  type PhotoUpload,
+  type UploadState,
+} from '@/lib/photo-uploads';
+import { getSignOutSignal } from '@/lib/sign-out-signal';
 
 const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 400;
-
-export type PhotoUpload = { id: string; previewUri: string } & UploadState;
-
-type UploadState =
-  | { status: 'uploading'; progress: number }
-  | { status: 'uploaded'; url: string }
-  | { status: 'failed'; errorMessage: string };
 
 export interface PhotoUploads {
   photos: PhotoUpload[];
@@ -40,17 +40,20 @@ interface PhotoUploadOptions {
   initialUrls?: string[];
 }
 
-function createUploadedPhoto(url: string): PhotoUpload {
-  return { id: randomUUID(), previewUri: toCardPhotoUrl(url), status: 'uploaded', url };
-}
+type PhotoListUpdate = (photos: PhotoUpload[]) => PhotoUpload[];
 
-function createPickedPhoto(uri: string): PhotoUpload {
-  return { id: randomUUID(), previewUri: uri, status: 'uploading', progress: 0 };
+/** Uploads that end with their screen. A draft's are kept by useDraftPhotoUploads. */
+export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptions): PhotoUploads {
+  const [photos, setPhotos] = useState(() => initialUrls.map(createUploadedPhoto));
+  return usePhotoList(maxCount, photos, setPhotos);
 }
 
 /** Picks, compresses and uploads photos. An upload is retried three times, then marked as failed. */
-export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptions): PhotoUploads {
-  const [photos, setPhotos] = useState(() => initialUrls.map(createUploadedPhoto));
+export function usePhotoList(
+  maxCount: number,
+  photos: PhotoUpload[],
+  setPhotos: (update: PhotoListUpdate) => void,
+): PhotoUploads {
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   // A scope runs its mutations in turn, so only one full-size photo is decoded at a time.
   const compression = useMutation({ mutationFn: compressPhoto, scope: { id: 'compression' } });
@@ -62,17 +65,18 @@ export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptio
 
   async function sendPhoto({ id, previewUri }: PhotoUpload): Promise<void> {
     function setUploadState(state: UploadState): void {
-      const changedPhoto = { id, previewUri, ...state };
-      setPhotos((current) => current.map((photo) => (photo.id === id ? changedPhoto : photo)));
+      setPhotos((current) => replacePhoto(current, { id, previewUri, ...state }));
     }
     const onProgress = (progress: number): void =>
       setUploadState({ status: 'uploading', progress });
 
+    // An upload that waits for its turn or a retry must not leave as the next account.
+    const signal = getSignOutSignal();
     onProgress(0);
     try {
       // A file that the device cannot decode goes as it is, and the server names its format.
       const uri = await compression.mutateAsync(previewUri).catch(() => previewUri);
-      const { url } = await upload.mutateAsync({ uri, onProgress });
+      const { url } = await upload.mutateAsync({ uri, signal, onProgress });
       setUploadState({ status: 'uploaded', url });
     } catch (error) {
       setUploadState({ status: 'failed', errorMessage: getErrorMessage(error) });
@@ -108,7 +112,7 @@ export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptio
 
   return {
     photos,
-    urls: photos.flatMap((photo) => (photo.status === 'uploaded' ? [photo.url] : [])),
+    urls: listUploadedUrls(photos),
     maxCount,
     isUploading: photos.some((photo) => photo.status === 'uploading'),
     hasFailed: photos.some((photo) => photo.status === 'failed'),
@@ -117,6 +121,6 @@ export function usePhotoUploads({ maxCount, initialUrls = [] }: PhotoUploadOptio
     retryPhoto: sendPhoto,
     removePhoto: ({ id }) => setPhotos((current) => current.filter((photo) => photo.id !== id)),
     movePhoto,
-    resetPhotos: (urls = []) => setPhotos(urls.map(createUploadedPhoto)),
+    resetPhotos: (urls = []) => setPhotos(() => urls.map(createUploadedPhoto)),
   };
 }

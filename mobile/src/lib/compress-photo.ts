@@ -1,30 +1,39 @@
 import { isRunningInExpoGo } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { Image, Platform } from 'react-native';
+import { Image } from 'react-native';
+import { isBrowser } from './browser';
 
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
+/** A phone's picker names each file by its real format. */
+const ALPHA_CAPABLE_FILE = /\.(png|webp|gif|avif|tiff)$/i;
 
 function getFileName(uri: string): string {
   return uri.replace(/.*\//, '');
 }
 
-async function compressWithManipulator(uri: string): Promise<string> {
+async function compressWithManipulator(uri: string, format: SaveFormat): Promise<string> {
   const { width, height } = await new Promise<{ width: number; height: number }>(
     (resolve, reject) => Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
   );
   const context = ImageManipulator.manipulate(uri);
+  if (isBrowser) context.extent({ width, height, backgroundColor: 'white' });
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync({ format, compress: JPEG_QUALITY });
   return result.uri;
 }
 
-/** A scaled-down JPEG copy of any photo that the device can decode, HEIC included. */
+/**
+ * A scaled-down copy of any photo that the device can decode, HEIC included.
+ * JPEG turns transparent pixels black. A browser paints them white first. A phone's libraries
+ * cannot, so it sends a PNG, which the server flattens.
+ */
 export async function compressPhoto(uri: string): Promise<string> {
-  if (Platform.OS !== 'web' && !isRunningInExpoGo()) {
+  if (ALPHA_CAPABLE_FILE.test(uri)) return compressWithManipulator(uri, SaveFormat.PNG);
+  if (!isBrowser && !isRunningInExpoGo()) {
     // The import throws where the native module is missing.
     const compressor = await import('react-native-compressor');
     const compressedUri = await compressor.Image.compress(uri, {
@@ -38,5 +47,5 @@ export async function compressPhoto(uri: string): Promise<string> {
     // The compressor returns the source file, in its own format, when the JPEG is no smaller.
     if (getFileName(compressedUri) !== getFileName(uri)) return compressedUri;
   }
-  return compressWithManipulator(uri);
+  return compressWithManipulator(uri, SaveFormat.JPEG);
 }

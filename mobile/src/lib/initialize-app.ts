@@ -1,7 +1,8 @@
 import { useAppearanceStore } from '@/store/appearance';
 import { useDeckFiltersStore } from '@/store/deck-filters';
-import { useListingDraftStore } from '@/store/listing-draft';
+import { loadDrafts } from '@/store/drafts';
 import { switchOutboxAccount } from '@/store/outbox';
+import { useSentCodeStore } from '@/store/sent-code';
 import { restoreSession, useSessionStore } from '@/store/session';
 import { useSwipesStore } from '@/store/swipes';
 import { httpClient } from './api/client';
@@ -16,7 +17,9 @@ export async function initializeApp(apiUrl: string): Promise<void> {
   await useAppearanceStore.persist.rehydrate();
   await useDeckFiltersStore.persist.rehydrate();
   await useSwipesStore.persist.rehydrate();
-  await useListingDraftStore.persist.rehydrate();
+  await useSessionStore.persist.rehydrate();
+  await loadDrafts();
+  await useSentCodeStore.persist.rehydrate();
   await restoreSession();
   await trackIncomingLinks();
 }

@@ -1,19 +1,4 @@
-import { create } from 'zustand';
-import { addSignOutListener } from './session';
+import { createDraftStore } from './draft-store';
 
-/** Unsent text by thread id, so that leaving a chat does not lose it. */
-const useChatDraftStore = create<Record<string, string>>(() => ({}));
-
-export function useDraft(threadId: string): string {
-  return useChatDraftStore((drafts) => drafts[threadId] ?? '');
-}
-
-export function getDraft(threadId: string): string {
-  return useChatDraftStore.getState()[threadId] ?? '';
-}
-
-export function setDraft(threadId: string, text: string): void {
-  useChatDraftStore.setState({ [threadId]: text });
-}
-
-addSignOutListener(() => useChatDraftStore.setState({}, true));
+/** Unsent text by thread id. The photos staged with it are in `photoDrafts`, under the same id. */
+export const chatDrafts = createDraftStore<string>({ name: 'semestay.chat-drafts', version: 1 });

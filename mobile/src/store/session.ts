@@ -54,10 +54,9 @@ export function useUserId(): string | null {
   return useSessionStore((state) => state.userId);
 }
 
-/** Loads the session and its cached data from the device, with no network request. */
+/** Loads the token and cached data of the stored session, with no network request. */
 export async function restoreSession(): Promise<void> {
   try {
-    await useSessionStore.persist.rehydrate();
     const { userId } = useSessionStore.getState();
     // The iOS keychain outlives an uninstall: a token with no userId is from an earlier install.
     if (!userId) await deleteToken();

@@ -1,11 +1,12 @@
 import { codeRules } from '@semestay/contract/accounts';
 import { normalizePastedText } from '@semestay/contract/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { AppText, FieldLayout } from '@/components/ui';
 import { getFieldBoxClass } from '@/components/ui/FieldLayout';
+import { updateSentCode } from '@/store/sent-code';
 import { mergeClasses } from '@/theme/merge-classes';
 import { ResendCodeButton } from './ResendCodeButton';
 
@@ -23,6 +24,11 @@ export function ChallengeCodeField({
   const { control, setValue, clearErrors, resetField } = useFormContext<{ code: string }>();
   const { field, fieldState } = useController({ control, name: 'code' });
   const error = fieldState.error?.message;
+
+  useEffect(() => {
+    updateSentCode({ isEntryOpen: true });
+    return () => updateSentCode({ isEntryOpen: false });
+  }, []);
 
   function changeCode(typed: string): void {
     const code = normalizePastedText(typed).replace(/\D/g, '').slice(0, codeRules.digitCount);
@@ -66,11 +72,7 @@ export function ChallengeCodeField({
           )}
         />
       </FieldLayout>
-      <ResendCodeButton
-        key={challengeId}
-        challengeId={challengeId}
-        onResent={() => resetField('code')}
-      />
+      <ResendCodeButton challengeId={challengeId} onResent={() => resetField('code')} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { clearSentCode } from '@/store/sent-code';
 import { ChallengeCodeField } from './ChallengeCodeField';
 import { ContactText } from './ContactText';
 import { CredentialScreen } from './CredentialScreen';
@@ -33,7 +34,10 @@ export function CodeEntryScreen({
   const schemaForm = useSchemaForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
-    onSubmit: ({ code }) => onConfirm({ challengeId, code }),
+    async onSubmit({ code }) {
+      await onConfirm({ challengeId, code });
+      clearSentCode();
+    },
   });
 
   return (

@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { navigateBack } from '@/lib/navigation';
+import { SentCodeNotice } from './SentCodeNotice';
 
 interface CredentialScreenProps<Input extends FieldValues, Output> {
   icon: IconName;
@@ -71,6 +72,7 @@ export function CredentialScreen<Input extends FieldValues, Output>({
           </AppText>
           <AppText color="muted">{description}</AppText>
         </View>
+        <SentCodeNotice />
         <FormProvider {...form}>{children}</FormProvider>
       </ScrollBody>
     </Screen>

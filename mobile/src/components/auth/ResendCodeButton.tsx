@@ -5,19 +5,17 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppText, Button, ErrorNotice, showToast } from '@/components/ui';
 import { resendCode } from '@/lib/api/auth';
+import { updateSentCode, useSentCodeStore } from '@/store/sent-code';
 
 /** Reads the clock at each tick, because timers pause while the user is in their mail app. */
-function useSecondsSinceMount(): number {
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+function useSecondsSinceSending(): number {
+  const sentAt = useSentCodeStore((state) => state.sentCode?.sentAt ?? 0);
+  const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const mountTime = Date.now();
-    const timer = setInterval(
-      () => setElapsedSeconds(differenceInSeconds(Date.now(), mountTime)),
-      500,
-    );
+    const timer = setInterval(() => setNow(Date.now()), 500);
     return () => clearInterval(timer);
   }, []);
-  return elapsedSeconds;
+  return differenceInSeconds(now, sentAt);
 }
 
 interface ResendCodeButtonProps {
@@ -25,13 +23,13 @@ interface ResendCodeButtonProps {
   onResent: () => void;
 }
 
-/** Give it `challengeId` as its key, so that each new code restarts the countdown. */
 export function ResendCodeButton({ challengeId, onResent }: ResendCodeButtonProps): ReactElement {
-  const waitSeconds = codeRules.resendDelaySeconds - useSecondsSinceMount();
+  const waitSeconds = codeRules.resendDelaySeconds - useSecondsSinceSending();
   const resend = useMutation({
     mutationFn: () => resendCode(challengeId),
     onSuccess: (challenge) => {
       router.setParams(challenge);
+      updateSentCode({ challengeId: challenge.challengeId, sentAt: Date.now() });
       showToast('A new code is on its way');
       onResent();
     },

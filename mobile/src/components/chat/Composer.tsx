@@ -1,20 +1,21 @@
 import { messageBodySchema } from '@semestay/contract/chat';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionBar, BareInput, FieldError, IconButton } from '@/components/ui';
-import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+import { useDraftPhotoUploads } from '@/hooks/useDraftPhotoUploads';
 import { getComposerKeyProps } from '@/lib/composer-keys';
-import { getDraft, setDraft, useDraft } from '@/store/chat-drafts';
+import { listUploadedUrls } from '@/lib/photo-uploads';
+import { chatDrafts } from '@/store/chat-drafts';
 import { enqueueMessage } from '@/store/outbox';
+import { photoDrafts } from '@/store/photo-drafts';
 import { SharePlaceButton } from './SharePlaceButton';
 import { StagedPhotos } from './StagedPhotos';
 
 const MAX_STAGED_PHOTOS = 6;
 
 export function Composer({ threadId }: { threadId: string }): ReactElement {
-  const text = useDraft(threadId);
-  const uploads = usePhotoUploads({ maxCount: MAX_STAGED_PHOTOS });
-  const sentPhotoUrls = useRef<string[]>([]);
+  const text = chatDrafts.useDraft(threadId) ?? '';
+  const uploads = useDraftPhotoUploads(threadId, MAX_STAGED_PHOTOS);
 
   const textError = messageBodySchema.safeParse(text).error?.issues[0]?.message;
   const hasContent = text.trim() !== '' || uploads.urls.length > 0;
@@ -23,10 +24,9 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
   // A second tap can come before the next render, so this reads only state that it clears at once.
   function sendDraft(): void {
     if (!canSend) return;
-    const body = getDraft(threadId).trim();
-    const photoUrls = uploads.urls.filter((url) => !sentPhotoUrls.current.includes(url));
-    setDraft(threadId, '');
-    sentPhotoUrls.current = uploads.urls;
+    const body = chatDrafts.getDraft(threadId)?.trim();
+    const photoUrls = listUploadedUrls(photoDrafts.getDraft(threadId));
+    chatDrafts.setDraft(threadId, undefined);
     uploads.resetPhotos();
 
     // The text becomes the caption of the last photo.
@@ -46,7 +46,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
             placeholder="Message"
             multiline
             value={text}
-            onChangeText={(value) => setDraft(threadId, value)}
+            onChangeText={(value) => chatDrafts.setDraft(threadId, value || undefined)}
             className="max-h-36 rounded-card px-4 web:[field-sizing:content]"
             {...getComposerKeyProps(sendDraft)}
           />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet, IconButton } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation';
-import { clearListingDraft, useListingDraftStore } from '@/store/listing-draft';
+import { clearListingDraft, useHasListingDraft } from '@/store/listing-draft';
 
 function discardDraft(): void {
   clearListingDraft();
@@ -9,7 +9,7 @@ function discardDraft(): void {
 }
 
 export function DiscardDraftButton(): ReactElement {
-  const hasDraft = useListingDraftStore((state) => state.draft !== null);
+  const hasDraft = useHasListingDraft();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

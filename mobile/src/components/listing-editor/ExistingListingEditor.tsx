@@ -1,8 +1,11 @@
-import type { Listing } from '@semestay/contract/listings';
+import { listingLimits, type Listing } from '@semestay/contract/listings';
 import { useState, type ReactElement } from 'react';
 import { Button, DiscardGuard, SegmentedTabs } from '@/components/ui';
+import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { updateListing } from '@/lib/api/listings';
-import { editorSteps, getStepIndex } from './editor-steps';
+import { hasPhotoChanges } from '@/lib/photo-uploads';
+import { pickChangedFields } from '@/lib/pick-changed-fields';
+import { editorSteps } from './editor-steps';
 import { EditorBody } from './EditorBody';
 import { toFormValues } from './listing-form';
 import { useListingEditor } from './useListingEditor';
@@ -18,23 +21,20 @@ export function ExistingListingEditor({
   listing,
   initialStepName,
 }: ExistingListingEditorProps): ReactElement {
-  const [initialState] = useState({
-    stepIndex: getStepIndex(initialStepName),
-    values: toFormValues(listing),
-    photoUrls: listing.photos,
+  // Later refetches change `listing`, but edits are measured against what the form opened with.
+  const [openedListing] = useState(listing);
+  const values = toFormValues(openedListing);
+  const uploads = usePhotoUploads({
+    maxCount: listingLimits.photoCount,
+    initialUrls: openedListing.photos,
   });
-  const editor = useListingEditor(initialState, (fields) => {
-    // Left out, the stored position is kept only as long as the street address is the same.
-    const isStoredPosition = fields.devicePosition?.lat === listing.lat;
-    return updateListing(listing.id, {
-      ...fields,
-      devicePosition: isStoredPosition ? undefined : fields.devicePosition,
-    });
+  const editor = useListingEditor({ stepName: initialStepName, values }, uploads, (fields) => {
+    const openedFields = { ...openedListing, devicePosition: values.devicePosition };
+    return updateListing(listing.id, pickChangedFields(fields, openedFields));
   });
-  const { form, uploads, isSaving } = editor;
+  const { form, isSaving } = editor;
   const { isDirty, isSubmitSuccessful } = form.formState;
-  const havePhotosChanged =
-    uploads.isUploading || uploads.urls.join() !== initialState.photoUrls.join();
+  const havePhotosChanged = hasPhotoChanges(uploads.photos, openedListing.photos);
 
   return (
     <>

@@ -1,12 +1,53 @@
-import type { ReactElement } from 'react';
+import { listingLimits } from '@semestay/contract/listings';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, IconButton, ProgressBar } from '@/components/ui';
+import { useDraftPhotoUploads } from '@/hooks/useDraftPhotoUploads';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { createListing } from '@/lib/api/listings';
-import { clearListingDraft, type ListingDraft } from '@/store/listing-draft';
+import {
+  clearListingDraft,
+  LISTING_DRAFT_ID,
+  listingDrafts,
+  type ListingDraft,
+} from '@/store/listing-draft';
 import { editorSteps } from './editor-steps';
 import { EditorBody } from './EditorBody';
+import { emptyListingForm } from './listing-form';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useListingEditor, type ListingEditor } from './useListingEditor';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+function restoreDraft(): ListingDraft {
+  const draft = listingDrafts.getDraft(LISTING_DRAFT_ID);
+  if (!draft) return { clientId: randomUUID(), stepName: 'place', values: emptyListingForm };
+  return { ...draft, values: { ...emptyListingForm, ...draft.values } };
+}
+
+function SaveActions({ editor }: { editor: ListingEditor }): ReactElement {
+  // These replace Continue, so the second tap of a double tap lands on one of them.
+  const isReady = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  return (
+    <>
+      <Button
+        label="Save draft"
+        variant="outline"
+        isDisabled={!isReady || editor.isSaving}
+        onPress={() => editor.saveListing('draft')}
+        className="grow px-3"
+      />
+      <Button
+        label="Publish"
+        isDisabled={!isReady}
+        isLoading={editor.isSaving}
+        onPress={() => editor.saveListing('active')}
+        className="grow"
+      />
+    </>
+  );
+}
 
 function StepActions({ editor }: { editor: ListingEditor }): ReactElement {
   const { stepIndex, isSaving } = editor;
@@ -24,28 +65,16 @@ function StepActions({ editor }: { editor: ListingEditor }): ReactElement {
       {stepIndex < editorSteps.length - 1 ? (
         <Button label="Continue" onPress={editor.openNextStep} className="grow" />
       ) : (
-        <>
-          <Button
-            label="Save draft"
-            variant="outline"
-            isDisabled={isSaving}
-            onPress={() => editor.saveListing('draft')}
-            className="grow px-3"
-          />
-          <Button
-            label="Publish"
-            isLoading={isSaving}
-            onPress={() => editor.saveListing('active')}
-            className="grow"
-          />
-        </>
+        <SaveActions editor={editor} />
       )}
     </View>
   );
 }
 
-export function NewListingEditor({ draft }: { draft: ListingDraft }): ReactElement {
-  const editor = useListingEditor(draft, async (fields) => {
+export function NewListingEditor(): ReactElement {
+  const [draft] = useState(restoreDraft);
+  const uploads = useDraftPhotoUploads(LISTING_DRAFT_ID, listingLimits.photoCount);
+  const editor = useListingEditor(draft, uploads, async (fields) => {
     const listing = await createListing({ ...fields, clientId: draft.clientId });
     clearListingDraft();
     return listing;

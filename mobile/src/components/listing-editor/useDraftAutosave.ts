@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { saveListingDraft } from '@/store/listing-draft';
 import type { ListingEditor } from './useListingEditor';
 
-/** Stores the draft whenever a field, the step or the photos change. */
+/** Stores the draft whenever a field or the step changes. */
 export function useDraftAutosave(clientId: string, editor: ListingEditor): void {
-  const { form, stepIndex, uploads } = editor;
+  const { form, step, stepIndex } = editor;
   const saveDraft = useEffectEvent(() => {
-    saveListingDraft({ clientId, stepIndex, values: form.getValues(), photoUrls: uploads.urls });
+    saveListingDraft({ clientId, stepName: step.name, values: form.getValues() });
   });
 
   useEffect(() => {
@@ -14,9 +14,8 @@ export function useDraftAutosave(clientId: string, editor: ListingEditor): void 
     return unsubscribe;
   }, [form]);
 
-  const photoKey = uploads.urls.join();
   useEffect(() => {
     // Merely opening the editor leaves no draft behind.
-    if (stepIndex > 0 || photoKey !== '') saveDraft();
-  }, [stepIndex, photoKey]);
+    if (stepIndex > 0) saveDraft();
+  }, [stepIndex]);
 }

@@ -1,6 +1,5 @@
 import {
   isPublishedStatus,
-  listingLimits,
   type Listing,
   type ListingChanges,
   type NewListing,
@@ -8,11 +7,15 @@ import {
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { showToast } from '@/components/ui';
-import { usePhotoUploads, type PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import type { ListingDraft } from '@/store/listing-draft';
 import { editorSteps, getStepIndex, type EditorStep } from './editor-steps';
-import { listingFieldAliases, listingFormSchema, type ListingForm } from './listing-form';
+import {
+  listingFieldAliases,
+  listingFormSchema,
+  type ListingForm,
+  type ListingFormValues,
+} from './listing-form';
 
 type RequestedStatus = ListingChanges['status'];
 
@@ -36,15 +39,12 @@ function showSavedListing({ status }: Listing, requestedStatus: RequestedStatus)
 }
 
 export function useListingEditor(
-  initialState: Omit<ListingDraft, 'clientId'>,
+  initialState: { stepName?: string; values: ListingFormValues },
+  uploads: PhotoUploads,
   writeListing: (fields: NewListing) => Promise<Listing>,
 ): ListingEditor {
-  const [stepIndex, openStep] = useState(initialState.stepIndex);
+  const [stepIndex, openStep] = useState(getStepIndex(initialState.stepName));
   const step = editorSteps[stepIndex] ?? editorSteps[0];
-  const uploads = usePhotoUploads({
-    maxCount: listingLimits.photoCount,
-    initialUrls: initialState.photoUrls,
-  });
   const requestedStatus = useRef<RequestedStatus>(undefined);
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: listingFormSchema,

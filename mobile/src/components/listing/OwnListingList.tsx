@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ConfirmSheet, EmptyState, Notice, PagedList } from '@/components/ui';
 import { updateListing, useOwnListings } from '@/lib/api/listings';
-import { useListingDraftStore } from '@/store/listing-draft';
+import { useHasListingDraft } from '@/store/listing-draft';
 import { OwnListingCard } from './OwnListingCard';
 
 export function openNewListing(): void {
@@ -31,7 +31,7 @@ const emptyStates: Record<ListingGroup, ComponentProps<typeof EmptyState>> = {
 
 export function OwnListingList({ group }: { group: ListingGroup }): ReactElement {
   const query = useOwnListings(group);
-  const hasUnfinishedListing = useListingDraftStore((state) => state.draft !== null);
+  const hasUnfinishedListing = useHasListingDraft();
   const [listingIdToArchive, setListingIdToArchive] = useState<string | null>(null);
 
   const unfinishedNotice = (

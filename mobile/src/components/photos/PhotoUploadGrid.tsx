@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, Icon, SpringPressable } from '@/components/ui';
-import type { PhotoUpload, PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUpload } from '@/lib/photo-uploads';
 import { PhotoButton } from './PhotoButton';
 import { PhotoUploadNotices } from './PhotoUploadNotices';
 import { PhotoUploadTile } from './PhotoUploadTile';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Photo, ProgressBar, SpringPressable } from '@/components/ui';
-import type { PhotoUpload, PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUpload } from '@/lib/photo-uploads';
 import { PhotoButton } from './PhotoButton';
 
 interface PhotoUploadTileProps {

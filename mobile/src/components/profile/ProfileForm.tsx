@@ -1,10 +1,13 @@
 import type { User } from '@semestay/contract/accounts';
 import { useState, type ReactElement } from 'react';
-import { DiscardGuard, FormField, Notice, ScrollBody, SubmitButton } from '@/components/ui';
+import { SendPhotosButton } from '@/components/room-photos/SendPhotosButton';
+import { DiscardGuard, FormField, Notice, ScrollBody } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateProfile } from '@/lib/api/me';
-import { pickChangedFields, profileFormSchema, toProfileFormValues } from './profile-form';
+import { hasPhotoChanges } from '@/lib/photo-uploads';
+import { pickChangedFields } from '@/lib/pick-changed-fields';
+import { profileFormSchema, toProfileFormValues } from './profile-form';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { RoommateFields } from './RoommateFields';
 
@@ -14,36 +17,39 @@ interface ProfileFormProps {
   onSaved: () => void;
 }
 
+function listPhotoUrls({ photoUrl }: User): string[] {
+  return photoUrl ? [photoUrl] : [];
+}
+
 /** A screen body, for Profile Setup and for Edit profile. */
 export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): ReactElement {
   const [savedUser, setSavedUser] = useState(user);
-  const uploads = usePhotoUploads({
-    maxCount: 1,
-    initialUrls: user.photoUrl ? [user.photoUrl] : [],
-  });
-  // The saved photo stays until its replacement has uploaded.
-  const photoUrl = uploads.photos.length > 0 ? (uploads.urls[0] ?? savedUser.photoUrl) : null;
+  const uploads = usePhotoUploads({ maxCount: 1, initialUrls: listPhotoUrls(user) });
 
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: profileFormSchema,
     defaultValues: toProfileFormValues(user),
     onSubmit: async (fields) => {
-      setSavedUser(await updateProfile(pickChangedFields({ ...fields, photoUrl }, savedUser)));
-      form.reset(form.getValues());
+      const patch = { ...fields, photoUrl: uploads.urls[0] ?? null };
+      const updatedUser = await updateProfile(pickChangedFields(patch, savedUser));
+      setSavedUser(updatedUser);
+      form.reset(toProfileFormValues(updatedUser));
+      uploads.resetPhotos(listPhotoUrls(updatedUser));
       onSaved();
     },
   });
   const { control } = form;
   const name = form.watch('name');
-  const isDirty = form.formState.isDirty || photoUrl !== savedUser.photoUrl;
+  const isDirty =
+    form.formState.isDirty || hasPhotoChanges(uploads.photos, listPhotoUrls(savedUser));
   const willResetIdCheck = user.badges.idVerified && name.trim() !== user.name;
 
   const footer = (
-    <SubmitButton
+    <SendPhotosButton
+      uploads={uploads}
       label={submitLabel}
       error={submitError}
       isLoading={isSubmitting}
-      isDisabled={uploads.isUploading}
       onPress={submit}
     />
   );

@@ -1,4 +1,10 @@
-import { countQuizAnswers, quizTopics, type Quiz } from '@semestay/contract/accounts';
+import {
+  applyQuizAnswers,
+  countQuizAnswers,
+  quizTopics,
+  type Quiz,
+  type QuizAnswers,
+} from '@semestay/contract/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,15 +20,16 @@ interface QuizFormProps {
 
 /** A screen body: the eight questions under a pinned progress bar. */
 export function QuizForm({ savedQuiz, submitLabel, onSaved }: QuizFormProps): ReactElement {
-  const [quiz, setQuiz] = useState(savedQuiz);
-  const save = useMutation({ mutationFn: () => updateProfile({ quiz }), onSuccess: onSaved });
+  // Holds only what is chosen here, so that answers from another device show and are kept.
+  const [quizAnswers, setQuizAnswers] = useState<QuizAnswers>({});
+  const quiz = applyQuizAnswers(savedQuiz, quizAnswers);
+  const save = useMutation({
+    mutationFn: () => updateProfile({ quizAnswers }),
+    onSuccess: onSaved,
+  });
   const isChanged = quiz.some((answer, index) => answer !== savedQuiz[index]);
   const answerCount = countQuizAnswers(quiz);
   const progressLabel = `${answerCount} of ${quizTopics.length} answered`;
-
-  function setAnswer(topicIndex: number, newAnswer: number): void {
-    setQuiz(quiz.map((answer, index) => (index === topicIndex ? newAnswer : answer)));
-  }
 
   const footer = (
     <SubmitButton
@@ -49,7 +56,7 @@ export function QuizForm({ savedQuiz, submitLabel, onSaved }: QuizFormProps): Re
             key={topic.key}
             topic={topic}
             answer={quiz[index]}
-            onChange={(answer) => setAnswer(index, answer)}
+            onChange={(answer) => setQuizAnswers({ ...quizAnswers, [topic.key]: answer })}
           />
         ))}
       </ScrollBody>

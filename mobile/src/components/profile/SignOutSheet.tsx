@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet, type SheetControlProps } from '@/components/ui';
 import { signOut } from '@/lib/api/auth';
+import { UnsentNotice } from './UnsentNotice';
 
 export function SignOutSheet(props: SheetControlProps): ReactElement {
   return (
@@ -10,6 +11,8 @@ export function SignOutSheet(props: SheetControlProps): ReactElement {
       message="Your places, chats and bookings stay in your account for when you sign in again."
       confirmLabel="Sign out"
       onConfirm={signOut}
-    />
+    >
+      <UnsentNotice />
+    </ConfirmSheet>
   );
 }

@@ -33,10 +33,3 @@ export function toProfileFormValues(user: User): ProfileFormValues {
     roommateBudget: budgetCents === null ? '' : formatAmountInput(budgetCents),
   };
 }
-
-/** Sending only these keeps a form that opened on cached data from undoing newer edits. */
-export function pickChangedFields(patch: ProfilePatch, user: User): ProfilePatch {
-  return Object.fromEntries(
-    Object.entries(patch).filter(([field, value]) => value !== user[field as keyof ProfilePatch]),
-  );
-}

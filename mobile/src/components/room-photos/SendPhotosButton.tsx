@@ -6,7 +6,7 @@ interface SendPhotosButtonProps extends ComponentProps<typeof SubmitButton> {
   uploads: PhotoUploads;
 }
 
-/** Stays disabled until every picked photo is uploaded, so that no evidence is dropped silently. */
+/** Stays disabled until every picked photo is uploaded, so that none is dropped silently. */
 export function SendPhotosButton({
   uploads,
   label,

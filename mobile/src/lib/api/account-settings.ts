@@ -7,6 +7,7 @@ import {
 } from '@semestay/contract/accounts';
 import type { EndpointBody, Page } from '@semestay/contract/core';
 import { type UseQueryResult } from '@tanstack/react-query';
+import { clearDrafts } from '@/store/drafts';
 import { clearOutbox } from '@/store/outbox';
 import { endSession } from '@/store/session';
 import { saveJsonFile } from '../save-json-file';
@@ -73,5 +74,6 @@ export function useDeletionBlockers(): UseQueryResult<Page<DeletionBlocker>> {
 export async function deleteAccount(password: string): Promise<void> {
   await callEndpoint(accountEndpoints.deleteMe, { body: { password } });
   clearOutbox();
+  clearDrafts();
   await endSession();
 }

@@ -30,7 +30,7 @@ export function useListing(listingId: string): UseQueryResult<Listing> {
   });
 }
 
-/** Never a cached copy: saving one would undo edits made on another device. */
+/** Never a cached copy, which would lack the edits made on another device. */
 export function useEditableListing(listingId: string): UseQueryResult<Listing> {
   return useScreenQuery({
     queryKey: [...listingKeys.detail(listingId), 'editable'],

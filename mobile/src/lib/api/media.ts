@@ -16,15 +16,24 @@ async function buildPhotoForm(uri: string): Promise<FormData> {
 
 interface PhotoUploadRequest {
   uri: string;
+  signal: AbortSignal;
   /** Receives the uploaded fraction, from 0 to 1. */
   onProgress: (progress: number) => void;
 }
 
-export async function uploadPhoto({ uri, onProgress }: PhotoUploadRequest): Promise<UploadedPhoto> {
+export async function uploadPhoto({
+  uri,
+  signal,
+  onProgress,
+}: PhotoUploadRequest): Promise<UploadedPhoto> {
   const response = await httpClient.postForm<UploadedPhoto>(
     listingEndpoints.uploadPhoto.path,
     await buildPhotoForm(uri),
-    { timeout: UPLOAD_TIMEOUT_MS, onUploadProgress: ({ progress = 0 }) => onProgress(progress) },
+    {
+      signal,
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    },
   );
   return response.data;
 }

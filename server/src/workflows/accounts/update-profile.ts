@@ -1,4 +1,4 @@
-import type { ProfilePatch, User } from '@semestay/contract/accounts';
+import { applyQuizAnswers, type ProfilePatch, type User } from '@semestay/contract/accounts';
 import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { enqueueJob, type JobType } from '../../database/job-queue';
@@ -16,12 +16,13 @@ export const reissueAgreementsJob: JobType<{ userId: string }> = { name: 'reissu
 export function updateProfile(
   context: Context,
   userId: string,
-  { photoUrl, roommateCity, ...fields }: ProfilePatch,
+  { photoUrl, roommateCity, quizAnswers, ...fields }: ProfilePatch,
 ): Promise<User> {
   return context.database.runTransaction(async (transaction) => {
     await lockAccount(transaction, userId);
     const storedUser = requireFound(await findUser(transaction, userId));
     const user = { ...storedUser, ...fields };
+    user.quiz = applyQuizAnswers(user.quiz, quizAnswers);
 
     if (user.roommateFrom && user.roommateTo && user.roommateTo < user.roommateFrom) {
       const message = 'The last day cannot be before the first day.';

@@ -12,7 +12,7 @@ function closeEditor(): void {
 export default function EditProfileScreen(): ReactElement {
   return (
     <Screen title="Edit profile" backHref="/profile">
-      <AccountQueryState>
+      <AccountQueryState isFresh>
         {(user) => <ProfileForm user={user} submitLabel="Save" onSaved={closeEditor} />}
       </AccountQueryState>
     </Screen>

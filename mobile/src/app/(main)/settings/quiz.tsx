@@ -12,7 +12,7 @@ function closeQuiz(): void {
 export default function QuizScreen(): ReactElement {
   return (
     <Screen title="Lifestyle quiz" backHref="/profile">
-      <AccountQueryState>
+      <AccountQueryState isFresh>
         {(user) => <QuizForm savedQuiz={user.quiz} submitLabel="Save" onSaved={closeQuiz} />}
       </AccountQueryState>
     </Screen>

@@ -1,0 +1,30 @@
+import { toCardPhotoUrl } from '@semestay/contract/listings';
+import { randomUUID } from 'expo-crypto';
+
+export type UploadState =
+  | { status: 'uploading'; progress: number }
+  | { status: 'uploaded'; url: string }
+  | { status: 'failed'; errorMessage: string };
+
+export type PhotoUpload = { id: string; previewUri: string } & UploadState;
+
+export function createUploadedPhoto(url: string): PhotoUpload {
+  return { id: randomUUID(), previewUri: toCardPhotoUrl(url), status: 'uploaded', url };
+}
+
+export function createPickedPhoto(uri: string): PhotoUpload {
+  return { id: randomUUID(), previewUri: uri, status: 'uploading', progress: 0 };
+}
+
+/** Has no effect once the photo with that id has been removed. */
+export function replacePhoto(photos: PhotoUpload[], changedPhoto: PhotoUpload): PhotoUpload[] {
+  return photos.map((photo) => (photo.id === changedPhoto.id ? changedPhoto : photo));
+}
+
+export function listUploadedUrls(photos: PhotoUpload[] = []): string[] {
+  return photos.flatMap((photo) => (photo.status === 'uploaded' ? [photo.url] : []));
+}
+
+export function hasPhotoChanges(photos: PhotoUpload[], savedUrls: string[]): boolean {
+  return photos.length !== savedUrls.length || listUploadedUrls(photos).join() !== savedUrls.join();
+}
