@@ -26,3 +26,9 @@ export async function runRunbookSection(server: TestServer, section: string, var
   await server.runDueWork();
   return results;
 }
+
+/** Calls a support function that takes an id and a reason, and lets the server apply it. */
+export async function callSupportFunction(server: TestServer, name: string, id: string) {
+  await queryAsSupport(server, `SELECT support.${name}('${id}', 'Checked by support.')`);
+  await server.runDueWork();
+}

@@ -11,6 +11,8 @@ interface ActionRule {
   role?: BookingRole;
   /** The booking waits for this action, so it can be a screen's main action. */
   isAwaited?: true;
+  /** The action is unavailable while the booking is paused. */
+  isPausable?: true;
   isAvailable(view: BookingView): boolean;
 }
 
@@ -55,12 +57,14 @@ const actionRules = {
   },
   pay: {
     label: 'Pay now',
+    isPausable: true,
     role: 'tenant',
     isAwaited: true,
     isAvailable: (view) => canMoveTo(view, 'paid_escrow') || getDueRent(view) !== null,
   },
   confirm_move_in: {
     label: 'Confirm move-in',
+    isPausable: true,
     role: 'tenant',
     isAwaited: true,
     isAvailable: (view) => canMoveTo(view, 'moved_in') && hasStarted(view),
@@ -137,6 +141,7 @@ const actionRules = {
   },
   propose_end: {
     label: 'End the stay early',
+    isPausable: true,
     isAvailable: ({ booking }) => isStayRunning(booking) && booking.endProposedBy === null,
   },
   cancel: { label: 'Cancel booking', isAvailable: canCancel },
@@ -151,7 +156,9 @@ export function isActionForRole(action: BookingAction, role: BookingRole): boole
 }
 
 export function listAllowedActions(view: BookingView): BookingAction[] {
-  return bookingActions.filter(
-    (action) => isActionForRole(action, view.role) && bookingActionRules[action].isAvailable(view),
-  );
+  return bookingActions.filter((action) => {
+    const rule = bookingActionRules[action];
+    if (rule.isPausable && view.booking.pausedAt) return false;
+    return isActionForRole(action, view.role) && rule.isAvailable(view);
+  });
 }

@@ -6,6 +6,8 @@ export const closureCauses = [
   'tenant',
   'provider',
   'support',
+  'account_suspended',
+  'taken_down',
   'declined',
   'not_answered',
   'archived',
@@ -51,6 +53,17 @@ export const closures: Record<ClosureCause, Closure> = {
     text: { tenant: `${COUNTERPART} cancelled.`, provider: 'You cancelled.' },
   },
   support: { ...cancellation, text: 'Semestay support cancelled this booking.' },
+  account_suspended: {
+    ...cancellation,
+    text: 'Semestay support suspended an account on this booking, so it cannot go ahead. Never send money outside the app.',
+  },
+  taken_down: {
+    ...cancellation,
+    text: {
+      tenant: 'Semestay support took this listing down. Never send money outside the app.',
+      provider: 'Semestay support took your listing down.',
+    },
+  },
   declined: {
     state: 'declined',
     title: 'Request declined',
@@ -115,6 +128,8 @@ export function describePartnerClosure(
     case 'provider':
       return `${providerName} cancelled ${partnerName}’s booking.`;
     case 'support':
+    case 'account_suspended':
+    case 'taken_down':
       return `Semestay support cancelled ${partnerName}’s booking.`;
     case 'not_sent':
       return `${providerName} did not send ${partnerName}’s agreement in time.`;

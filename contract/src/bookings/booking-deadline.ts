@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
 import { addCalendarDays, getDateInZone, getStartOfDateInZone } from '../core';
 import type { BookingFacts } from './booking-facts';
 import { getTimedTransition, type BookingState } from './transitions';
@@ -19,16 +20,19 @@ const deadlineLabels: Partial<Record<BookingState, string>> = {
   paid_escrow: 'Escrow is released automatically on',
 };
 
-function getDepositDeadline({ endDate, timeZone }: BookingFacts, stayEndedAt: string): Date {
-  // An early end with rent in arrears puts endDate in the past. The provider keeps all the days.
-  const dayBeforeEnd = addCalendarDays(getDateInZone(new Date(stayEndedAt), timeZone), -1);
-  const lastDate = dayBeforeEnd > endDate ? dayBeforeEnd : endDate;
+function getDepositDeadline(booking: BookingFacts, stayEndedAt: string): Date {
+  const { endDate, timeZone, resumedAt, closureCause } = booking;
+  const dueSince = max([stayEndedAt, resumedAt ?? stayEndedAt]);
+  const dayBefore = addCalendarDays(getDateInZone(dueSince, timeZone), -1);
+  // A stay that support cancels is over before its `endDate`.
+  const lastDate = dayBefore > endDate || closureCause ? dayBefore : endDate;
   return getStartOfDateInZone(addCalendarDays(lastDate, DEPOSIT_RETURN_DAYS), timeZone);
 }
 
 /** When the booking moves on by itself if nobody acts. */
 export function getBookingDeadline(booking: BookingFacts): BookingDeadline | null {
-  const { state, stayEndedAt, depositStatus, deductionsProposedAt } = booking;
+  const { state, stayEndedAt, depositStatus, deductionsProposedAt, resumedAt } = booking;
+  if (booking.pausedAt) return null;
   if (depositStatus === 'due' && stayEndedAt) {
     return {
       at: getDepositDeadline(booking, stayEndedAt).toISOString(),
@@ -36,8 +40,9 @@ export function getBookingDeadline(booking: BookingFacts): BookingDeadline | nul
     };
   }
   if (depositStatus === 'deductions_proposed' && deductionsProposedAt) {
+    const reviewStart = max([deductionsProposedAt, resumedAt ?? deductionsProposedAt]);
     return {
-      at: addHours(deductionsProposedAt, DEDUCTION_REVIEW_DAYS * 24).toISOString(),
+      at: addHours(reviewStart, DEDUCTION_REVIEW_DAYS * 24).toISOString(),
       label: 'Deductions can be contested until',
     };
   }

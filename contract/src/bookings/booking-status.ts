@@ -97,9 +97,12 @@ function describeDispute({ booking }: BookingView): Wording {
   ];
 }
 
-function describeEndedStay({ booking, today }: BookingView): Wording {
+function describeEndedStay(view: BookingView): Wording {
+  const { booking, today } = view;
   const deposit = formatMoney(booking.depositCents);
-  const ending = `The stay ${today > booking.endDate ? 'ended' : 'ends'} on ${formatCalendarDate(booking.endDate)}.`;
+  const ending = booking.closureCause
+    ? 'Semestay support cancelled this stay.'
+    : `The stay ${today > booking.endDate ? 'ended' : 'ends'} on ${formatCalendarDate(booking.endDate)}.`;
   if (booking.hasDepositChargeFailed) {
     return [
       'Deposit delayed',
@@ -126,6 +129,7 @@ function describeEndedStay({ booking, today }: BookingView): Wording {
     case 'contested':
       return ['Under review', 'caution', 'Support is reviewing the deductions from the deposit.'];
     default:
+      if (booking.closureCause) return describeClosure(view);
       return [booking.state === 'cancelled' ? 'Ended early' : 'Stay complete', 'neutral', ending];
   }
 }
@@ -192,6 +196,7 @@ function describeStay(view: BookingView): Wording {
 
 function describeRefund({ booking: { refund }, role }: BookingView): string {
   if (!refund) return 'Nothing was charged.';
+  if (refund.owedCents + refund.sentCents === 0) return 'No money was left to refund.';
   const tenant = role === 'tenant' ? 'you' : COUNTERPART;
   return refund.owedCents > 0
     ? `A refund of ${formatMoney(refund.owedCents)} is on its way to ${tenant}.`
@@ -202,6 +207,18 @@ function describeClosure(view: BookingView): Wording {
   // Only support's own UPDATE of the state leaves no cause.
   const { title, label = title, text } = closures[view.booking.closureCause ?? 'support'];
   return [label, 'neutral', `${getTextForRole(text, view.role)} ${describeRefund(view)}`];
+}
+
+function describePause({ booking }: BookingView): Wording {
+  const escrow =
+    booking.state === 'paid_escrow'
+      ? ` ${formatMoney(getFirstPaymentCents(booking))} stays in escrow.`
+      : '';
+  return [
+    'Booking paused',
+    'caution',
+    `${COUNTERPART}’s account is suspended, so nothing is charged or released for now.${escrow}`,
+  ];
 }
 
 const describersByState: Record<BookingState, (view: BookingView) => Wording> = {
@@ -222,7 +239,10 @@ const describersByState: Record<BookingState, (view: BookingView) => Wording> = 
 };
 
 export function getBookingStatus(view: BookingView): BookingStatus {
-  const [label, tone, tenantSentence, providerSentence = tenantSentence] =
-    describersByState[view.booking.state](view);
+  const { state, pausedAt } = view.booking;
+  const isPaused = pausedAt !== null && (state === 'paid_escrow' || state === 'released');
+  const [label, tone, tenantSentence, providerSentence = tenantSentence] = isPaused
+    ? describePause(view)
+    : describersByState[state](view);
   return { label, tone, sentence: view.role === 'tenant' ? tenantSentence : providerSentence };
 }

@@ -23,6 +23,8 @@ const request: BookingFacts = {
   hasAgreement: false,
   hasTenantSigned: false,
   hasProviderSigned: false,
+  pausedAt: null,
+  resumedAt: null,
   rentPeriods: [],
   nextRent: null,
   hasChargeFailed: false,

@@ -48,7 +48,11 @@ function getSigningStart({ agreementSentAt, stateChangedAt }: BookingTiming): Da
 
 function getDisputeWindowStart(booking: BookingTiming): Date {
   const moveInAt = getStartOfDateInZone(booking.startDate, booking.timeZone);
-  return max([moveInAt, booking.disputeWindowRestartedAt ?? moveInAt]);
+  return max([
+    moveInAt,
+    booking.disputeWindowRestartedAt ?? moveInAt,
+    booking.resumedAt ?? moveInAt,
+  ]);
 }
 
 const lapseDeadline = {
@@ -64,25 +68,25 @@ const disputeDeadline = { hours: DISPUTE_WINDOW_HOURS, getStart: getDisputeWindo
 export const bookingTransitions: BookingTransition[] = [
   { from: 'requested', to: 'accepted', actors: ['provider'] },
   { from: 'requested', to: 'declined', actors: ['provider', 'timer'], deadline: requestDeadline },
-  { from: 'requested', to: 'cancelled', actors: ['tenant', 'provider'] },
+  { from: 'requested', to: 'cancelled', actors: ['tenant', 'provider', 'support'] },
   { from: 'accepted', to: 'signed', actors: ['tenant', 'provider'] },
   {
     from: 'accepted',
     to: 'cancelled',
-    actors: ['tenant', 'provider', 'timer'],
+    actors: ['tenant', 'provider', 'timer', 'support'],
     deadline: signingDeadline,
   },
   { from: 'signed', to: 'paid_escrow', actors: ['tenant'] },
   {
     from: 'signed',
     to: 'cancelled',
-    actors: ['tenant', 'provider', 'timer'],
+    actors: ['tenant', 'provider', 'timer', 'support'],
     deadline: lapseDeadline,
   },
   { from: 'paid_escrow', to: 'moved_in', actors: ['tenant'] },
   { from: 'paid_escrow', to: 'disputed', actors: ['tenant'] },
   { from: 'paid_escrow', to: 'released', actors: ['timer'], deadline: disputeDeadline },
-  { from: 'paid_escrow', to: 'cancelled', actors: ['tenant', 'provider'] },
+  { from: 'paid_escrow', to: 'cancelled', actors: ['tenant', 'provider', 'support'] },
   { from: 'moved_in', to: 'released', actors: ['tenant'] },
   { from: 'disputed', to: 'released', actors: ['support'] },
   { from: 'disputed', to: 'refunded', actors: ['support'] },
@@ -101,6 +105,11 @@ export function isClosedState(state: BookingState): boolean {
   return !bookingTransitions.some((transition) => transition.from === state);
 }
 
+/** The booking is live, and its first payment is still to come. */
+export function isUnpaidState(state: BookingState): boolean {
+  return state === 'requested' || state === 'accepted' || state === 'signed';
+}
+
 export function getOtherRole(role: BookingRole): BookingRole {
   return role === 'tenant' ? 'provider' : 'tenant';
 }
@@ -113,6 +122,10 @@ export interface BookingTiming {
   agreementSentAt: string | null;
   /** Set when the tenant could not use the window that opens on move-in day. */
   disputeWindowRestartedAt: string | null;
+  /** Set while a party is suspended. No deadline runs and no rent is charged. */
+  pausedAt: string | null;
+  /** Every window starts afresh at this time. */
+  resumedAt: string | null;
 }
 
 /** The transition that the timer will make from the booking's state, if it has one. */
@@ -121,7 +134,7 @@ export function getTimedTransition(
 ): { to: BookingState; dueAt: Date } | undefined {
   const { state, startDate, timeZone } = booking;
   const transition = bookingTransitions.find(({ from, deadline }) => from === state && deadline);
-  if (!transition?.deadline) return undefined;
+  if (!transition?.deadline || booking.pausedAt) return undefined;
 
   const { hours, getStart, notAfterStartDate } = transition.deadline;
   const limits = [addHours(getStart(booking), hours)];

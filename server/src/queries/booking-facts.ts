@@ -13,7 +13,7 @@ export const FACT_COLUMNS = `
   booking.id, booking.listing_id, booking.tenant_id, booking.provider_id, booking.state,
   booking.state_changed_at, booking.start_date, booking.end_date, booking.time_zone,
   booking.rent_cents, booking.deposit_cents, booking.auto_pay, booking.end_proposed_by,
-  booking.stay_ended_at,
+  booking.stay_ended_at, booking.paused_at, booking.resumed_at,
   booking.move_in_confirmed_at, booking.closure_cause, booking.dispute_window_restarted_at,
   (SELECT closure_cause FROM bookings WHERE id = booking.partner_booking_id) AS partner_closure_cause,
   CASE WHEN booking.state IN ('cancelled', 'refunded') THEN (

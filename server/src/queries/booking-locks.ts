@@ -1,4 +1,4 @@
-import type { BookingMoney } from '@semestay/contract/bookings';
+import type { BookingMoney, BookingRole } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 import { FACT_COLUMNS, FACT_JOINS, MONEY_COLUMN, type BookingFactsRow } from './booking-facts';
 import type { PendingPayment } from './payments';
@@ -14,6 +14,7 @@ export interface LockedBooking extends BookingFactsRow {
   /** A party's name has changed since the agreement, which is not locked yet, was sent. */
   isAgreementOutdated: boolean;
   isProviderVerified: boolean;
+  suspendedRoles: BookingRole[];
   uncollectedDepositCents: number;
   failedRefundCount: number;
   refundFailedAt: string | null;
@@ -50,6 +51,8 @@ export function selectLockedBooking(
        ) AS is_agreement_outdated,
        (SELECT id_status = 'verified' FROM users WHERE id = booking.provider_id)
          AS is_provider_verified,
+       ARRAY(SELECT CASE id WHEN booking.tenant_id THEN 'tenant' ELSE 'provider' END FROM users
+             WHERE id IN (booking.tenant_id, booking.provider_id) AND suspended_at IS NOT NULL) AS suspended_roles,
        coalesce(deposit.return_cents - deposit.collected_cents, 0) AS uncollected_deposit_cents,
        failed_refunds.count AS failed_refund_count, failed_refunds.max AS refund_failed_at,
        (SELECT coalesce(json_agg(json_build_object(

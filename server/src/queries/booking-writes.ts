@@ -113,6 +113,28 @@ export async function updateBookingTerms(
   );
 }
 
+export async function markPaused(
+  transaction: Queryable,
+  bookingId: string,
+  pausedAt: Date,
+): Promise<void> {
+  await transaction.execute('UPDATE bookings SET paused_at = $2 WHERE id = $1', [
+    bookingId,
+    pausedAt,
+  ]);
+}
+
+export async function markResumed(
+  transaction: Queryable,
+  bookingId: string,
+  resumedAt: Date,
+): Promise<void> {
+  await transaction.execute('UPDATE bookings SET paused_at = NULL, resumed_at = $2 WHERE id = $1', [
+    bookingId,
+    resumedAt,
+  ]);
+}
+
 export async function markStayEnded(
   transaction: Queryable,
   bookingId: string,

@@ -94,7 +94,7 @@ export function getProviderPayoutSummary(
          SELECT date, amount_cents, false AS is_escrow FROM own_payouts WHERE state = 'scheduled' AND NOT is_overdue
          UNION ALL
          SELECT greatest(start_date, ${TODAY}), rent_cents + deposit_cents, true
-         FROM bookings booking WHERE provider_id = $1 AND state = 'paid_escrow'
+         FROM bookings booking WHERE provider_id = $1 AND state = 'paid_escrow' AND paused_at IS NULL
        ) upcoming
        GROUP BY date ORDER BY date LIMIT 1
      )

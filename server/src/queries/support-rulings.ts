@@ -1,7 +1,7 @@
 import type { Queryable } from '../database/queryable';
 
 export type SupportRuling = { id: number; note: string | null } & (
-  | { kind: 'dispute' | 'end_stay' }
+  | { kind: 'dispute' | 'end_stay' | 'cancel_booking' | 'takedown' | 'retry_deposit' }
   | { kind: 'deposit'; amountCents: number }
   | { kind: 'refund_payout' | 'keep_holding' | 'waive_rent'; periodIndex: number }
 );

@@ -1,21 +1,24 @@
 import {
   COUNTERPART,
   isStayRunning,
+  isUnpaidState,
   joinSentences,
   wordForRole,
   type BookingRole,
   type PartyText,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
-import { markDepositRefunded, settleDeposit } from '../../queries/deposit-returns';
+import { settleDeposit, updateDepositChargeFailed } from '../../queries/deposit-returns';
 import { saveDisputeRuling } from '../../queries/disputes';
 import { markPayoutHeld, type UnpaidPayout } from '../../queries/payouts';
 import { markRulingApplied, type SupportRuling } from '../../queries/support-rulings';
-import { shortenStay } from './finish-stay';
+import { closeBooking } from './close-booking';
+import { cancelStay, shortenStay } from './finish-stay';
+import { applyTakedown } from './moderation-steps';
 import { releaseEscrow, returnEscrow } from './payments/escrow';
 import { findUnpaidPayout } from './payments/money-records';
 import { getEscalationTime, recordPayoutEvent } from './payments/payout-steps';
-import { redirectPayoutToTenant } from './payments/refund-steps';
+import { refundPayout } from './payments/refund-steps';
 import { describeWaiver, waivePeriod } from './payments/waive-rent';
 import type { BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
@@ -65,9 +68,7 @@ async function refundHeldPayout(
   ruling: SupportRuling,
   payout: UnpaidPayout,
 ): Promise<void> {
-  await redirectPayoutToTenant(change, payout, payout.amountCents);
-  if (payout.depositCents > 0)
-    await markDepositRefunded(change.transaction, change.booking.id, payout.depositCents);
+  await refundPayout(change, payout);
   await announceRuling(
     change,
     ruling,
@@ -81,8 +82,17 @@ async function extendHold(
   payout: UnpaidPayout,
 ): Promise<void> {
   await markPayoutHeld(change.transaction, payout.id, getEscalationTime(change.at));
-  const decision = `${formatMoney(payout.amountCents)} stays held until you verify your identity.`;
+  const decision = `${formatMoney(payout.amountCents)} stays held for now.`;
   await recordPayoutEvent(change, 'Support decided', explainRuling(decision, ruling));
+}
+
+async function cancelLiveBooking(change: BookingChange, ruling: SupportRuling): Promise<void> {
+  const { booking } = change;
+  const reason = explainRuling('', ruling);
+  if (isStayRunning(booking)) await cancelStay(change, reason);
+  else if (isUnpaidState(booking.state) || booking.state === 'paid_escrow') {
+    await closeBooking(change, 'support', reason);
+  }
 }
 
 /** A ruling that an earlier ruling or payment has made obsolete changes nothing. */
@@ -95,6 +105,12 @@ export async function applyRuling(change: BookingChange, ruling: SupportRuling):
     case 'end_stay':
       if (!isStayRunning(booking)) return;
       return shortenStay(change, explainRuling('Support ended the stay.', ruling));
+    case 'cancel_booking':
+      return cancelLiveBooking(change, ruling);
+    case 'takedown':
+      return applyTakedown(change);
+    case 'retry_deposit':
+      return updateDepositChargeFailed(transaction, booking.id, false);
     case 'waive_rent': {
       const period = booking.rentPeriods[ruling.periodIndex];
       if (period?.status !== 'due') return;

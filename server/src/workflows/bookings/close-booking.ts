@@ -21,14 +21,18 @@ function describeRefund(escrowCents: number): PartyText {
 }
 
 /** Ends a booking before its escrow is released, and refunds what was paid. */
-export async function closeBooking(change: BookingChange, cause: ClosureCause): Promise<void> {
+export async function closeBooking(
+  change: BookingChange,
+  cause: ClosureCause,
+  reason: PartyText = '',
+): Promise<void> {
   const { state, title, text } = closures[cause];
   const { escrowCents } = change.booking.money;
   await changeState(change, state, cause);
   if (escrowCents > 0) await returnEscrow(change);
   await recordEvent(change, {
     title,
-    text: joinSentences(text, describeRefund(escrowCents)),
+    text: joinSentences(text, describeRefund(escrowCents), reason),
     topic: escrowCents > 0 ? 'money' : 'deadline',
   });
   await notifyPartnerOfClosure(change, cause);

@@ -12,7 +12,8 @@ import type { LockedBooking } from '../../queries/booking-locks';
 import { markStayEnded } from '../../queries/booking-writes';
 import { insertDueDeposit } from '../../queries/deposit-returns';
 import { changeTerms } from './change-terms';
-import type { BookingChange } from './steps/booking-change';
+import { refundPayout } from './payments/refund-steps';
+import { changeState, type BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
 function describeOwedRent(booking: LockedBooking): string {
@@ -40,12 +41,39 @@ export async function finishStay(change: BookingChange): Promise<void> {
   await recordEvent(change, { title: 'Stay ended', text, topic: 'deadline' });
 }
 
-/** Moves the last day as early as it can be. The stay runs until then. */
-export async function shortenStay(change: BookingChange, cause: PartyText): Promise<void> {
+function moveToEarliestEnd(change: BookingChange): Promise<BookingChange> {
   const today = getDateInZone(change.at, change.booking.timeZone);
   const endDate = getEarlyEndDate(change.booking.rentPeriods, today);
-  const { booking } = await changeTerms(change, { endDate });
-  const lastDay = `The last day is now ${formatCalendarDate(endDate)}, and no rent is due for later days.`;
+  // A ruling goes ahead of an overdue end of the stay, which it must not postpone.
+  return changeTerms(change, endDate < change.booking.endDate ? { endDate } : {});
+}
+
+/** Ends a running stay at once, and refunds every payout that the provider has not received. */
+export async function cancelStay(change: BookingChange, reason: PartyText): Promise<void> {
+  const { unpaidPayouts, depositStatus } = change.booking;
+  const cancelled = await changeState(await moveToEarliestEnd(change), 'cancelled', 'support');
+  for (const payout of unpaidPayouts) await refundPayout(change, payout);
+
+  const isDepositRefunded = unpaidPayouts.some(({ depositCents }) => depositCents > 0);
+  const booking = {
+    ...cancelled.booking,
+    depositStatus: isDepositRefunded ? 'settled' : depositStatus,
+  } as const;
+  const heldCents = sumAmounts(unpaidPayouts);
+  const refund = `The ${formatMoney(heldCents)} that Semestay still holds is refunded to`;
+  const text = joinSentences(
+    'Semestay support cancelled this stay.',
+    heldCents > 0 ? { tenant: `${refund} you.`, provider: `${refund} ${COUNTERPART}.` } : '',
+    await closeStay({ ...change, booking }),
+    reason,
+  );
+  await recordEvent(change, { title: 'Booking cancelled', text, topic: 'money' });
+}
+
+/** Moves the last day as early as it can be. The stay runs until then. */
+export async function shortenStay(change: BookingChange, cause: PartyText): Promise<void> {
+  const { booking } = await moveToEarliestEnd(change);
+  const lastDay = `The last day is now ${formatCalendarDate(booking.endDate)}, and no rent is due for later days.`;
   await recordEvent(change, {
     title: 'The stay ends early',
     text: joinSentences(cause, lastDay, describeOwedRent(booking)),

@@ -4,6 +4,7 @@ import {
   describePartnerClosure,
   getTimedTransition,
   isClosedState,
+  isUnpaidState,
   type ClosureCause,
 } from '@semestay/contract/bookings';
 import { selectLockedBooking } from '../../queries/booking-locks';
@@ -20,6 +21,8 @@ export async function findPartnerChange(change: BookingChange): Promise<BookingC
 
 /** The provider's answer to a request, and a deadline that the halves share, close both. */
 function isClosingToo({ booking, at }: BookingChange, cause: ClosureCause): boolean {
+  if (cause === 'taken_down') return isUnpaidState(booking.state);
+  if (cause === 'account_suspended') return booking.suspendedRoles.length > 0;
   if (booking.state === 'requested') return cause !== 'tenant' && cause !== 'support';
   const transition = getTimedTransition(booking);
   return transition?.to === 'cancelled' && transition.dueAt <= at;

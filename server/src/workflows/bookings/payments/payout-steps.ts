@@ -47,25 +47,35 @@ export function reserveTransfer(
   });
 }
 
+function canReceivePayouts(booking: LockedBooking): boolean {
+  return booking.isProviderVerified && !booking.suspendedRoles.includes('provider');
+}
+
+function describeHold(booking: LockedBooking): string {
+  return booking.suspendedRoles.includes('provider')
+    ? 'It is held while your account is suspended.'
+    : 'Verify your identity to receive it.';
+}
+
 async function holdPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
   await markPayoutHeld(change.transaction, payout.id, getEscalationTime(change.at));
-  const text = `${formatMoney(payout.amountCents)} is waiting for you. Verify your identity to receive it.`;
+  const text = `${formatMoney(payout.amountCents)} is waiting for you. ${describeHold(change.booking)}`;
   await recordPayoutEvent(change, 'Payout held', text);
 }
 
 async function escalatePayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
   await markPayoutHeld(change.transaction, payout.id, null);
-  const text = `${formatMoney(payout.amountCents)} has been held for ${MAX_HOLD_DAYS} days, so support will review it. Verify your identity to receive it.`;
+  const text = `${formatMoney(payout.amountCents)} has been held for ${MAX_HOLD_DAYS} days, so support will review it. ${describeHold(change.booking)}`;
   await recordPayoutEvent(change, 'Payout still held', text);
 }
 
 export function findReleasableHeldPayout(booking: LockedBooking): UnpaidPayout | undefined {
-  if (!booking.isProviderVerified) return undefined;
+  if (!canReceivePayouts(booking)) return undefined;
   return booking.unpaidPayouts.find((payout) => payout.state === 'held');
 }
 
 export function listPayoutSteps(booking: LockedBooking): BookingStep[] {
-  const payOrHold = booking.isProviderVerified ? reserveTransfer : holdPayout;
+  const payOrHold = canReceivePayouts(booking) ? reserveTransfer : holdPayout;
   return booking.unpaidPayouts.flatMap((payout) => {
     const isHeld = payout.state === 'held';
     const dueAt = isHeld ? payout.escalateAt : payout.payableAt;

@@ -2,6 +2,7 @@ import { COUNTERPART } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { PaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
+import { markDepositRefunded } from '../../../queries/deposit-returns';
 import type { PendingPayment } from '../../../queries/payments';
 import { withholdFromPayout, type UnpaidPayout } from '../../../queries/payouts';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
@@ -19,6 +20,14 @@ export async function redirectPayoutToTenant(
   await postToLedger(change, { from: 'owed_to_provider', to: 'owed_to_tenant', amountCents });
 }
 
+/** Makes a whole unpaid payout the tenant's. The first one settles the deposit that it includes. */
+export async function refundPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
+  await redirectPayoutToTenant(change, payout, payout.amountCents);
+  if (payout.depositCents > 0) {
+    await markDepositRefunded(change.transaction, change.booking.id, payout.depositCents);
+  }
+}
+
 function reserveRefund(change: BookingChange): Promise<string> {
   const { booking } = change;
   const amountCents = booking.money.owedToTenantCents;
@@ -33,7 +42,7 @@ function reserveRefund(change: BookingChange): Promise<string> {
 /** Whatever the ledger says is owed to the tenant is refunded, whatever its cause. */
 export function listRefundSteps(booking: LockedBooking): BookingStep[] {
   const { money, refundFailedAt, failedRefundCount, processedAt } = booking;
-  if (money.owedToTenantCents === 0) return [];
+  if (money.owedToTenantCents === 0 || booking.suspendedRoles.includes('tenant')) return [];
   const dueAt = refundFailedAt
     ? getRetryTime(refundFailedAt, failedRefundCount)
     : new Date(processedAt);

@@ -26,6 +26,7 @@ import { getRentPeriodOfPayment, reservePayment } from './money-records';
 
 /** The unpaid periods that are already due, and the next one, once the stay has begun. */
 export function listCurrentRentPeriods(booking: LockedBooking): RentPeriod[] {
+  if (booking.pausedAt) return [];
   // Support's ruling changes the state before the server has released the escrow.
   if (!booking.nextRent || booking.money.escrowCents > 0) return [];
   const today = getDateInZone(new Date(booking.processedAt), booking.timeZone);
@@ -39,7 +40,10 @@ function findNextChargeDate(booking: LockedBooking, period: RentPeriod): Calenda
   if (!booking.autoPay) return undefined;
   if (!period.chargeFailedAt) return period.dueDate;
   const failureDate = getDateInZone(new Date(period.chargeFailedAt), booking.timeZone);
-  const retryDates = RENT_RETRY_DAYS.map((days) => addCalendarDays(period.dueDate, days));
+  const resumedDate =
+    booking.resumedAt && getDateInZone(new Date(booking.resumedAt), booking.timeZone);
+  const firstDate = resumedDate && resumedDate > period.dueDate ? resumedDate : period.dueDate;
+  const retryDates = RENT_RETRY_DAYS.map((days) => addCalendarDays(firstDate, days));
   return retryDates.find((retryDate) => retryDate > failureDate);
 }
 

@@ -6,6 +6,7 @@ import { reissueAgreement } from '../agreements/issue-agreement';
 import { applyRuling } from '../apply-ruling';
 import { closeBooking } from '../close-booking';
 import { listDepositSteps } from '../deposits/deposit-steps';
+import { findSuspensionChange } from '../moderation-steps';
 import {
   findReleasableHeldPayout,
   listPayoutSteps,
@@ -34,10 +35,12 @@ function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined 
   return steps.sort((first, second) => compareAsc(first.dueAt, second.dueAt))[0];
 }
 
-/** Work caused from outside the booking: support's ruling, a listing's change, a new name or an ID check. */
+/** Work caused from outside the booking: by support, a listing's change, a new name or an ID check. */
 function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   const { pendingRuling } = booking;
   if (pendingRuling) return (change) => applyRuling({ ...change, actor: 'support' }, pendingRuling);
+  const suspensionChange = findSuspensionChange(booking);
+  if (suspensionChange) return suspensionChange;
   const { requestObstacle } = booking;
   if (requestObstacle === 'filled') return (change) => closeBooking(change, requestObstacle);
   if (requestObstacle === 'archived' || requestObstacle === 'dates_moved') {

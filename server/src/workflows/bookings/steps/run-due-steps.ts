@@ -1,4 +1,4 @@
-import { describeBooking, isClosedState } from '@semestay/contract/bookings';
+import { describeBooking } from '@semestay/contract/bookings';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../../../queries/booking-locks';
 import { saveBookingSchedule } from '../../../queries/booking-schedule';
 import type { BookingChange } from './booking-change';
+import { isActive } from './is-active';
 import { planNextStep } from './plan-next-step';
 
 export interface StepHorizon {
@@ -31,17 +32,6 @@ export async function reloadBooking({
   at,
 }: BookingChange): Promise<LockedBooking> {
   return { ...(await selectLockedBooking(transaction, booking.id)), processedAt: at.toISOString() };
-}
-
-function isActive(booking: LockedBooking): boolean {
-  const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
-  const isDepositOpen = booking.depositStatus !== null && booking.depositStatus !== 'settled';
-  const isMoneyOwed =
-    booking.nextRent !== null ||
-    booking.unpaidPayouts.length > 0 ||
-    booking.money.owedToTenantCents > 0 ||
-    booking.uncollectedDepositCents > 0;
-  return isLive || isDepositOpen || isMoneyOwed;
 }
 
 /** A pending payment is due at once, so that any process's sweep completes it after a crash. */

@@ -1,0 +1,14 @@
+import { isClosedState } from '@semestay/contract/bookings';
+import type { LockedBooking } from '../../../queries/booking-locks';
+
+/** Whether `booking` is live, or some of its money is still owed. */
+export function isActive(booking: LockedBooking): boolean {
+  const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
+  const isDepositOpen = booking.depositStatus !== null && booking.depositStatus !== 'settled';
+  const isMoneyOwed =
+    booking.nextRent !== null ||
+    booking.unpaidPayouts.length > 0 ||
+    booking.money.owedToTenantCents > 0 ||
+    booking.uncollectedDepositCents > 0;
+  return isLive || isDepositOpen || isMoneyOwed;
+}
