@@ -46,6 +46,7 @@ export async function signUpThroughScreens(
   await enterCode(page, server, email);
   await getField(page, 'Full name').fill(name);
   await pressButton(page, 'Continue');
+  await pressButton(page, 'Next');
   await pressButton(page, 'Finish');
   await expect(page).not.toHaveURL(/profile-setup/);
   return { name, email };

@@ -34,10 +34,21 @@ export async function applyFilters(page: Page, buttonName: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-/** Chooses a place through the search pill. */
-export async function searchPlace(page: Page, typedText: string, placeName: string) {
-  await page.getByRole('button', { name: /^Anywhere/ }).click();
+/** Chooses a place through the search pill, or through the button named `opener`. */
+export async function searchPlace(
+  page: Page,
+  typedText: string,
+  placeName: string,
+  opener = /^Anywhere/,
+) {
+  await page.getByRole('button', { name: opener }).click();
   await page.getByRole('textbox', { name: 'City, campus or ZIP code' }).fill(typedText);
   await page.getByRole('dialog').getByRole('button', { name: placeName }).first().click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export async function reloadWithFilters(page: Page, listingFilters: object, view = 'deck') {
+  const stored = JSON.stringify({ state: { listingFilters, view }, version: 2 });
+  await page.addInitScript((value) => localStorage.setItem('semestay.deck-filters', value), stored);
+  await page.reload();
 }

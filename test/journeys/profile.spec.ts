@@ -37,6 +37,7 @@ test('Profile Setup stores the photo, the roommate search and the quiz', async (
       .getByRole('radio', { name: String(answer) })
       .click();
   }
+  await pressButton(page, 'Next');
   await pressButton(page, 'Finish');
 
   await expectSwipeTab(page);

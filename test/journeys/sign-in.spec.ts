@@ -56,7 +56,8 @@ test('acceptance 2: an account made with phone signs in', async ({ server, openA
   await enterCode(page, server, '+12025550142');
   await getField(page, 'Full name').fill('Sam Rivera');
   await pressButton(page, 'Continue');
-  await pressButton(page, 'Finish');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Skip for now');
   await signOutThroughScreens(page);
 
   await fillPhoneAndPassword(page, '+1 202 555 0142');

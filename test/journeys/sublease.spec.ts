@@ -20,6 +20,7 @@ async function signUp(driver: KeyboardDriver, server: TestServer, name: string) 
   await driver.typeText('Code', await readCode(server, email));
   await driver.typeText('Full name', name);
   await driver.pressButton('Continue');
+  await driver.pressButton('Next');
   await driver.pressButton('Finish');
 }
 

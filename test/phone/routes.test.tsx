@@ -23,6 +23,7 @@ const sessionsByPath = {
 
 const queriesByPath = {
   '/verify': `?challengeId=${RECORD_ID}&contact=zoe@example.com`,
+  '/split-stay': `?firstId=${RECORD_ID}&secondId=${RECORD_ID}&startDate=2027-05-15&movingDate=2027-07-01&endDate=2027-08-20`,
   '/saved/compare': `?ids=${RECORD_ID}`,
 };
 

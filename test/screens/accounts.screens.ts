@@ -46,6 +46,16 @@ defineScreens([
   { name: 'reset-code', setup: setUpSignedOut(`/reset?${challengeQuery}`) },
   { name: 'profile-setup', setup: openAsNewUser('/profile-setup', { name: '' }) },
   {
+    name: 'profile-setup-plans',
+    setup: openAsNewUser('/profile-setup', { name: '' }),
+    async steps(page) {
+      await getField(page, 'Full name').fill('Ana Silva');
+      await pressButton(page, 'Continue');
+      await pressButton(page, 'Next');
+      await page.getByRole('button', { name: 'Skip for now' }).waitFor();
+    },
+  },
+  {
     name: 'profile',
     hasQueryStates: true,
     setup: openAsNewUser('/profile', {

@@ -1,6 +1,11 @@
 import { renderPortrait } from '../../dev/demo/illustrations/portraits';
 import { renderRoom } from '../../dev/demo/illustrations/rooms';
-import { holdTopCard, openFilters, pressDeckButton } from '../journeys/deck-actions';
+import {
+  holdTopCard,
+  openFilters,
+  pressDeckButton,
+  reloadWithFilters,
+} from '../journeys/deck-actions';
 import { createBooking } from '../support/bookings';
 import { buildQuiz, swipeListing, swipePerson, toIds } from '../support/discovery';
 import { createListing, uploadPhoto } from '../support/listings';
@@ -34,18 +39,37 @@ function openAsViewer(path) {
   return async (server) => ({ user: await createViewer(server), path });
 }
 
-function reloadWithFilters(listingFilters) {
-  return async (page) => {
-    const stored = JSON.stringify({ state: { listingFilters }, version: 1 });
-    await page.evaluate((value) => localStorage.setItem('semestay.deck-filters', value), stored);
-    await page.reload();
-  };
+function searchWith(listingFilters, view?) {
+  return (page) => reloadWithFilters(page, listingFilters, view);
+}
+
+const nearFitSearch = { city: 'Madison, WI', from: '2027-05-15', to: '2027-08-20' };
+
+async function openNearFits(server) {
+  const provider = await createUser(server, { name: 'Ingrid Nilsen' });
+  await server.database.execute("UPDATE listings SET status = 'archived' WHERE lng < -89");
+  const inputs = [
+    { title: 'Lake-view room on the isthmus', availableTo: '2027-06-30', priceCents: 780_00 },
+    { title: 'Studio near the Capitol', availableFrom: '2027-05-24', zip: '53715' },
+  ];
+  for (const [index, input] of inputs.entries()) {
+    const photos = [await uploadPhoto(provider, await renderRoom('bedroom', index + 2))];
+    await createListing(provider, { city: nearFitSearch.city, zip: '53703', photos, ...input });
+  }
+  return { user: await createViewer(server), path: '/' };
+}
+
+async function openSplitStay(page) {
+  await reloadWithFilters(page, nearFitSearch);
+  await page.getByRole('button', { name: /Move on/ }).click();
+  await page.getByRole('button', { name: 'Request both' }).waitFor();
 }
 
 async function publishListings(server) {
   const provider = await createUser(server, { name: 'Maya Chen', quiz: buildQuiz(3), ...badges });
   const uploadRoom = async (variant) => [
     await uploadPhoto(provider, await renderRoom('bedroom', variant)),
+    await uploadPhoto(provider, await renderRoom('kitchen', variant)),
   ];
   const inputs = [
     { title: 'Altbau room by the canal', city: 'Berlin, Germany', priceCents: 1250_00 },
@@ -92,27 +116,35 @@ defineScreens([
     name: 'swipe',
     hasQueryStates: true,
     setup: openAsViewer('/'),
-    steps: reloadWithFilters(searchFilters),
+    steps: searchWith(searchFilters),
   },
   { name: 'swipe-dragging', setup: openAsViewer('/'), steps: (page) => holdTopCard(page, 130) },
   {
     name: 'swipe-no-photo',
     setup: openAsViewer('/'),
-    steps: reloadWithFilters({ city: 'Berlin, Germany' }),
+    steps: searchWith({ city: 'Berlin, Germany' }),
   },
   {
     name: 'swipe-empty',
     setup: openAsViewer('/'),
-    steps: reloadWithFilters({ ...searchFilters, maxPrice: 900_00 }),
+    steps: searchWith({ ...searchFilters, maxPrice: 900_00 }),
   },
   {
     name: 'swipe-filters',
     setup: openAsViewer('/'),
     async steps(page) {
-      await reloadWithFilters(searchFilters)(page);
+      await reloadWithFilters(page, searchFilters);
       await openFilters(page);
     },
   },
+  {
+    name: 'swipe-list',
+    hasQueryStates: true,
+    setup: openAsViewer('/'),
+    steps: searchWith(searchFilters, 'list'),
+  },
+  { name: 'swipe-near-fits', setup: openNearFits, steps: searchWith(nearFitSearch) },
+  { name: 'split-stay', hasQueryStates: true, setup: openNearFits, steps: openSplitStay },
   {
     name: 'saved',
     hasQueryStates: true,
@@ -125,7 +157,7 @@ defineScreens([
       user: await saveListings(server),
       path: `/saved/compare?ids=${toIds(listings)}`,
     }),
-    steps: reloadWithFilters(searchFilters),
+    steps: searchWith(searchFilters),
   },
   {
     name: 'searches',

@@ -14,5 +14,6 @@ export * from './records';
 export * from './refusals';
 export * from './rent-periods';
 export * from './rent-schedule';
+export * from './split-stays';
 export * from './transitions';
 export * from './vendor-pages';

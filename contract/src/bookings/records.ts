@@ -165,6 +165,15 @@ export const bookingSchema = bookingSummarySchema.extend({
   timeline: z.array(timelineEntrySchema),
   /** The caller's own completed payments, oldest first. */
   receipts: z.array(receiptSchema),
+  /** For the tenant: the other of two sublets that they requested back to back. */
+  otherStay: z
+    .object({
+      id: z.uuid(),
+      startDate: z.iso.date(),
+      endDate: z.iso.date(),
+      hasFallenThrough: z.boolean(),
+    })
+    .nullable(),
   dispute: disputeSchema.nullable(),
   depositReturn: depositReturnSchema.nullable(),
   conditionPhotos: z.array(conditionPhotoSchema),

@@ -39,6 +39,14 @@ export function meetsMinimumStay(startDate: CalendarDate, endDate: CalendarDate)
   return endDate >= getEarliestEndDate(startDate);
 }
 
+/** The last start date that leaves the minimum stay before `endDate`. */
+export function getLatestStartDate(endDate: CalendarDate): CalendarDate {
+  // No month is shorter than 28 days.
+  let startDate = addCalendarDays(endDate, -27);
+  while (!meetsMinimumStay(startDate, endDate)) startDate = addCalendarDays(startDate, -1);
+  return startDate;
+}
+
 /** Rent only, first month included. A last part-period is prorated by days and rounded down. */
 export function buildRentSchedule({ startDate, endDate, rentCents }: StayTerms): RentInstallment[] {
   const schedule: RentInstallment[] = [];
@@ -59,6 +67,10 @@ export function buildRentSchedule({ startDate, endDate, rentCents }: StayTerms):
 
 export function sumAmounts(items: readonly { amountCents: number }[]): number {
   return items.reduce((total, item) => total + item.amountCents, 0);
+}
+
+export function sumRent(terms: StayTerms): number {
+  return sumAmounts(buildRentSchedule(terms));
 }
 
 interface RentScheduleLine {

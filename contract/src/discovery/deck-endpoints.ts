@@ -8,6 +8,7 @@ import {
   savedListingSchema,
   savedListingsQuerySchema,
 } from './listing-cards';
+import { nearFitsSchema } from './near-fits';
 import { peopleQuerySchema, personCardSchema, publicProfileSchema } from './people';
 
 export const deckEndpoints = {
@@ -34,6 +35,14 @@ export const deckEndpoints = {
     access: 'user',
     query: listingFiltersSchema,
     response: deckSuggestionsSchema,
+  }),
+  getNearFits: defineEndpoint({
+    method: 'get',
+    path: '/deck/near-fits',
+    summary: 'Places that miss a few of the searched days, and pairs that cover them back to back',
+    access: 'user',
+    query: listingFiltersSchema,
+    response: nearFitsSchema,
   }),
   restorePassedListings: defineEndpoint({
     method: 'delete',

@@ -2,6 +2,7 @@ export * from './compatibility';
 export * from './endpoints';
 export * from './filters';
 export * from './listing-cards';
+export * from './near-fits';
 export * from './people';
 export * from './refusals';
 export * from './saved-searches';

@@ -1,5 +1,10 @@
 import { accountEndpoints } from '../accounts';
-import { bookingEndpoints, identityEndpoints, vendorPageEndpoints } from '../bookings';
+import {
+  bookingEndpoints,
+  identityEndpoints,
+  vendorPageEndpoints,
+  splitStayEndpoints,
+} from '../bookings';
 import { chatEndpoints } from '../chat';
 import type { Endpoint } from '../core';
 import { discoveryEndpoints } from '../discovery';
@@ -19,6 +24,7 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   identity: identityEndpoints,
   payments: vendorPageEndpoints,
   teams: teamEndpoints,
+  splitStays: splitStayEndpoints,
   reviews: reviewEndpoints,
   safety: safetyEndpoints,
   operations: operationsEndpoints,

@@ -1,15 +1,25 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { PlansForm } from '@/components/profile/PlansForm';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 import { QuizForm } from '@/components/profile/QuizForm';
 import { SignOutSheet } from '@/components/profile/SignOutSheet';
 import { AccountQueryState } from '@/components/settings/AccountQueryState';
 import { Screen } from '@/components/ui';
-import { finishProfileSetup } from '@/store/session';
 
 export default function ProfileSetupScreen(): ReactElement {
-  const { step } = useLocalSearchParams<{ step?: 'quiz' }>();
+  const { step } = useLocalSearchParams<{ step?: 'quiz' | 'plans' }>();
   const [isSigningOut, setIsSigningOut] = useState(false);
+
+  if (step === 'plans') {
+    return (
+      <Screen title="What are your plans?" backHref="/profile-setup?step=quiz">
+        <AccountQueryState>
+          {(user) => (user.name ? <PlansForm user={user} /> : <Redirect href="/profile-setup" />)}
+        </AccountQueryState>
+      </Screen>
+    );
+  }
 
   if (step === 'quiz') {
     return (
@@ -17,7 +27,11 @@ export default function ProfileSetupScreen(): ReactElement {
         <AccountQueryState>
           {(user) =>
             user.name ? (
-              <QuizForm savedQuiz={user.quiz} submitLabel="Finish" onSaved={finishProfileSetup} />
+              <QuizForm
+                savedQuiz={user.quiz}
+                submitLabel="Next"
+                onSaved={() => router.push('/profile-setup?step=plans')}
+              />
             ) : (
               <Redirect href="/profile-setup" />
             )

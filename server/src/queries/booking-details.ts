@@ -11,6 +11,7 @@ import { MONEY_COLUMN } from './booking-facts';
 import type { PhotoPurpose } from './booking-photos';
 import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
 import { RECEIPTS_COLUMN } from './receipts';
+import { OTHER_STAY_COLUMN, type OtherStayRow } from './split-stays';
 
 interface BookingPhotoRow {
   id: number;
@@ -30,6 +31,7 @@ export interface BookingDetailRow extends BookingSummaryRow {
   timeline: TimelineEntry[];
   receipts: Receipt[];
   photos: BookingPhotoRow[];
+  otherStay: OtherStayRow | null;
   dispute: DisputeRow | null;
   depositReturn: DepositReturn | null;
 }
@@ -55,6 +57,7 @@ export function findBookingDetail(
           'at', format_instant(photo.created_at)) ORDER BY photo.id), '[]')
         FROM booking_photos photo JOIN media ON media.id = photo.media_id
         WHERE booking_id = booking.id) AS photos,
+       ${OTHER_STAY_COLUMN},
        (SELECT json_build_object(
           'reason', reason, 'details', details, 'openedAt', format_instant(opened_at),
           'reply', CASE WHEN reply IS NOT NULL THEN json_build_object(

@@ -1,4 +1,5 @@
 import type { DeckSort } from '@semestay/contract/discovery';
+import { MAX_TIME_AND_ID_KEY } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 import { CARD_COLUMNS, CARD_JOINS, type ListingCardRow } from './listing-cards';
 import {
@@ -15,8 +16,8 @@ const CITY_CELLS = `
   SELECT id, city_id, (earth_point <-> origin) + city_radius_miles AS distance FROM listing_cells
   WHERE city_radius_miles IS NOT NULL AND (
     city_id = search."cityId"
-    OR cube_enlarge(earth_point, city_radius_miles, 3) && cube_enlarge(origin, search."radiusMiles", 3)
-      AND (earth_point <-> origin) <= search."radiusMiles" + city_radius_miles
+    OR (earth_point <-> origin) <= search."radiusMiles" + city_radius_miles
+      AND cube_enlarge(earth_point, city_radius_miles, 3) && cube_enlarge(origin, search."radiusMiles", 3)
   )`;
 
 /** Every cell of the area. Its parts come sorted from their indexes, so a page reads only the nearest. */
@@ -56,12 +57,23 @@ function chooseScope(search: ListingSearch, sort?: DeckSort): Scope {
   return sort === 'distance' ? BY_CELL : BY_CITY;
 }
 
+/** A near fit stays on offer when it is saved, and leaves when it is passed or requested. */
+const IS_NEAR_FIT = `
+  NOT listing.free_dates @> search."uncoveredDates"
+  AND listing.id <> ALL (ARRAY(SELECT listing_id FROM bookings WHERE tenant_id = viewer.id AND is_live))
+  AND (SELECT direction = 'pass' FROM swipes WHERE user_id = viewer.id AND target_id = listing.id)
+    IS NOT TRUE`;
+
 function buildDeckCondition(search: ListingSearch, scope: Scope): string {
   const matches = search.q || search.amenities ? MATCHES_SEARCH : MATCHES_INDEXED_FILTERS;
-  return `${scope.condition} AND ${IS_UNSWIPED} AND ${matches}`;
+  return `${scope.condition} AND ${search.uncoveredDates ? IS_NEAR_FIT : IS_UNSWIPED} AND ${matches}`;
 }
 
-export type DeckSortKey = [rank: number, publishedAt: string, id: string];
+interface DeckPage {
+  sort?: DeckSort;
+  afterKey?: [rank: number, publishedAt: string, id: string];
+  rowLimit: number;
+}
 
 export interface DeckRow extends ListingCardRow {
   rank: number;
@@ -71,15 +83,16 @@ export interface DeckRow extends ListingCardRow {
 const PAGE_TYPES = { rank: 'float8', publishedAt: 'timestamptz', id: 'uuid', rowLimit: 'integer' };
 const SEARCH_AND_PAGE = `${declareSearch('$1')}, ${declareRecord('page', '$2', PAGE_TYPES)}`;
 
-/** `sort` may be "distance" only for a search with an origin. */
+/** Without an origin, a sort by distance gives the newest first. */
 export function listDeckRows(
   database: Queryable,
   search: ListingSearch,
-  sort: DeckSort,
-  [rank, publishedAt, id]: DeckSortKey,
-  rowLimit: number,
+  { sort: requestedSort = 'distance', afterKey = [0, ...MAX_TIME_AND_ID_KEY], rowLimit }: DeckPage,
 ): Promise<DeckRow[]> {
+  const sort = requestedSort === 'distance' && search.lat === undefined ? 'newest' : requestedSort;
+  const [rank, publishedAt, id] = afterKey;
   const scope = chooseScope(search, sort);
+  // The rank ascends and the rest of the key descends, so they swap sides in the row comparison.
   return database.queryRows(
     `SELECT ${CARD_COLUMNS}, result.rank, result.published_at
      FROM ${SEARCH_AND_PAGE}, LATERAL (

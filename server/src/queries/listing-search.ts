@@ -13,10 +13,14 @@ export interface SearchArea {
 export interface ListingSearch extends SearchArea {
   viewerId: string;
   now: Date;
-  /** The last day of the shortest stay, for each date that is today somewhere. */
-  earliestEndDates: Record<CalendarDate, CalendarDate>;
+  /** Each date that may be today in some time zone. */
+  localDates: CalendarDate[];
+  /** For each of `localDates`, the last day of the shortest stay that starts then. */
+  earliestEndDates: CalendarDate[];
   /** A PostgreSQL daterange that must be free throughout. */
   dates?: string;
+  /** For near fits: a daterange that must not be free throughout. */
+  uncoveredDates?: string;
   maxPrice?: number;
   roomType?: RoomType;
   minSpots?: number;
@@ -32,12 +36,14 @@ export interface ListingSearch extends SearchArea {
 const SEARCH_FIELD_TYPES: Record<keyof ListingSearch, string> = {
   viewerId: 'uuid',
   now: 'timestamptz',
-  earliestEndDates: 'jsonb',
+  localDates: 'date[]',
+  earliestEndDates: 'date[]',
   cityId: 'integer',
   lat: 'float8',
   lng: 'float8',
   radiusMiles: 'float8',
   dates: 'daterange',
+  uncoveredDates: 'daterange',
   maxPrice: 'integer',
   roomType: 'room_type',
   minSpots: 'integer',
@@ -80,9 +86,12 @@ const FITS_FILTERS = `coalesce(
   true
 )`;
 
-const HAS_BOOKABLE_DATES = `upper(listing.free_dates) > (
-  SELECT (search."earliestEndDates" ->> (search.now AT TIME ZONE time_zone)::date::text)::date
-  FROM cities WHERE id = listing.city_id
+// Only a listing in its last bookable days needs its time zone looked up.
+const HAS_BOOKABLE_DATES = `(
+  upper(listing.free_dates) > ALL (search."earliestEndDates") OR upper(listing.free_dates) > (
+    SELECT search."earliestEndDates"[array_position(search."localDates", (search.now AT TIME ZONE time_zone)::date)]
+    FROM cities WHERE id = listing.city_id
+  )
 )`;
 
 const HAS_VISIBLE_PROVIDER = `
@@ -106,5 +115,5 @@ export const MATCHES_SEARCH = `${MATCHES_INDEXED_FILTERS} AND coalesce(
 )`;
 
 export const IS_UNSWIPED = `(
-  SELECT target_id FROM swipes WHERE user_id = viewer.id AND target_id = listing.id
-) IS NULL`;
+  SELECT true FROM swipes WHERE user_id = viewer.id AND target_id = listing.id
+) IS NOT TRUE`;

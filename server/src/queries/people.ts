@@ -68,7 +68,7 @@ export interface RankedPersonRow extends PersonRow {
   quizDistance: number | null;
 }
 
-/** The people with a score, ordered by quiz distance and then by id. */
+/** The people with a score, ordered by quiz distance, which the index gives, and then by id. */
 export function listScoredPeople(
   database: Queryable,
   search: PeopleSearch,
@@ -78,10 +78,14 @@ export function listScoredPeople(
   return database.queryRows(
     `SELECT ${PERSON_COLUMNS}, result.quiz_distance
      FROM ${SEARCH_AND_PAGE}, LATERAL (
-       SELECT person.id, person.quiz_point <#> viewer.quiz_point AS quiz_distance FROM users person
-       WHERE viewer.quiz_point IS NOT NULL AND ${IS_IN_DECK}
-         AND (person.quiz_point <#> viewer.quiz_point, person.id) > (page."quizDistance", page.id)
-       ORDER BY quiz_distance, person.id
+       SELECT nearest.id, quiz_distance FROM (
+         SELECT person.id, person.quiz_point <#> viewer.quiz_point AS quiz_distance FROM users person
+         WHERE viewer.quiz_point IS NOT NULL AND ${IS_IN_DECK}
+           AND (person.quiz_point <#> viewer.quiz_point, person.id) > (page."quizDistance", page.id)
+         ORDER BY quiz_distance
+         FETCH FIRST (page."rowLimit") ROWS WITH TIES
+       ) nearest
+       ORDER BY quiz_distance, nearest.id
        LIMIT page."rowLimit"
      ) result JOIN (${PERSON_TABLES}) ON person.id = result.id
      ORDER BY result.quiz_distance, result.id`,

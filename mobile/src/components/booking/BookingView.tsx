@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DepositSection } from '@/components/deposit/DepositSection';
 import { DisputeSection } from '@/components/dispute/DisputeSection';
 import { StayReviews } from '@/components/reviews/StayReviews';
+import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
 import { BookingActionButtons } from './BookingActionButtons';
@@ -85,6 +86,7 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
       >
         <StatusSummary booking={booking} />
         <PairNotice booking={booking} />
+        <SplitStayNotice booking={booking} />
         <DisputeSection booking={booking} />
         <DepositSection booking={booking} />
         {booking.stayEndedAt && <StayReviews booking={booking} />}

@@ -45,7 +45,9 @@ function DeckContent<Card extends DeckItem>({
   const { cards, swipeCard, undoLastSwipe } = useDeckCards(deckQuery, definition.targetType);
   // A swipe is stored at once. Its card stays mounted only to animate away.
   const [exits, setExits] = useState<{ card: Card; position: SwipeDirection }[]>([]);
-  usePhotoPrefetch(cards.slice(0, PREFETCHED_PHOTO_COUNT).map(definition.getPhotoUrl));
+  usePhotoPrefetch(
+    cards.slice(0, PREFETCHED_PHOTO_COUNT).map((card) => definition.listPhotoUrls(card)[0]),
+  );
 
   const handleSwipe = useCallback(
     (card: Card, direction: SwipeDirection) => {

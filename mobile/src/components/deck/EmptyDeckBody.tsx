@@ -11,7 +11,7 @@ interface EmptyDeckBodyProps {
 export function EmptyDeckBody({ onRefresh, children }: EmptyDeckBodyProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerClassName="grow">
+    <ScrollView refreshControl={refreshControl} contentContainerClassName="grow px-4 pt-2">
       {children}
     </ScrollView>
   );

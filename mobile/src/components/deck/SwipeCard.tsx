@@ -1,6 +1,6 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
-import { memo, useCallback, useEffect, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +14,7 @@ import type { DeckItem } from '@/lib/api/deck-query';
 import { compositorLayerStyle } from '@/lib/compositor-layer';
 import { motion, radii } from '@/theme/tokens';
 import type { DeckDefinition } from './deck-definition';
+import { PhotoControls } from './PhotoControls';
 import { SwipeStamp } from './SwipeStamp';
 import { useCardDrag } from './useCardDrag';
 
@@ -38,7 +39,7 @@ interface SwipeCardProps<Card> {
 }
 
 function SwipeCardView<Card extends DeckItem>({
-  definition: { CardFace, likeLabel, getHref },
+  definition: { CardFace, likeLabel, listPhotoUrls, getHref },
   card,
   position,
   onSwipe,
@@ -47,6 +48,10 @@ function SwipeCardView<Card extends DeckItem>({
   const isTop = position === 'top';
   const isBehind = position === 'behind';
   const cardId = card.id;
+  const photoUrls = listPhotoUrls(card);
+  const [chosenIndex, setChosenIndex] = useState(0);
+  // A refetch can bring the card back with fewer photos.
+  const photoIndex = chosenIndex < photoUrls.length ? chosenIndex : 0;
   const exitDistance = useWindowDimensions().width * 1.2;
   const { gesture, offsetX, hasDragged } = useCardDrag(
     useCallback((direction) => onSwipe(card, direction), [card, onSwipe]),
@@ -73,8 +78,8 @@ function SwipeCardView<Card extends DeckItem>({
   }));
 
   // A browser also reports a press at the end of a mouse drag.
-  function handlePress(): void {
-    if (!hasDragged.get()) router.push(getHref(card));
+  function handlePress(action: () => void): void {
+    if (!hasDragged.get()) action();
     hasDragged.set(false);
   }
 
@@ -88,13 +93,20 @@ function SwipeCardView<Card extends DeckItem>({
           role="button"
           testID={isTop ? 'top-card' : undefined}
           disabled={!isTop}
-          onPress={handlePress}
+          onPress={() => handlePress(() => router.push(getHref(card)))}
           style={styles.surface}
         >
-          <CardFace card={card} />
+          <CardFace card={card} photoIndex={photoIndex} />
           <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
           <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
         </Pressable>
+        {isTop && photoUrls.length > 1 && (
+          <PhotoControls
+            photoUrls={photoUrls}
+            photoIndex={photoIndex}
+            onChange={(index) => handlePress(() => setChosenIndex(index))}
+          />
+        )}
       </Animated.View>
     </GestureDetector>
   );

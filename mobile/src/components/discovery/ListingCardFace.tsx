@@ -15,8 +15,10 @@ export const TodayContext = createContext<CalendarDate>('');
 
 export const ListingCardFace = memo(function ListingCardFace({
   card,
+  photoIndex,
 }: {
   card: ListingCard;
+  photoIndex: number;
 }): ReactElement {
   const today = use(TodayContext);
   const filters = useListingFilters();
@@ -24,7 +26,7 @@ export const ListingCardFace = memo(function ListingCardFace({
 
   return (
     <CardLayout
-      photoUrl={card.photos[0]}
+      photoUrl={card.photos[photoIndex]}
       thumbhash={card.coverPlaceholder}
       fallbackIllustration="home"
       badges={card.providerBadges}

@@ -2,17 +2,20 @@ import type { ListingCard } from '@semestay/contract/discovery';
 import type { ReactElement } from 'react';
 import { Deck } from '@/components/deck/Deck';
 import type { DeckDefinition } from '@/components/deck/deck-definition';
-import { useListingDeck } from '@/lib/api/deck';
+import { EmptyDeckBody } from '@/components/deck/EmptyDeckBody';
+import { describeRadius } from '@/components/filters/filter-wording';
+import { refreshListingDeck, useListingDeck } from '@/lib/api/deck';
 import { useToday } from '@/lib/api/server-info';
 import { useListingFilters } from '@/store/deck-filters';
-import { EmptyListingDeck } from './EmptyListingDeck';
+import { EndOfResults } from './EndOfResults';
 import { ListingCardFace, TodayContext } from './ListingCardFace';
+import { ResultsBar } from './ResultsBar';
 
 const definition: DeckDefinition<ListingCard> = {
   targetType: 'listing',
   likeLabel: 'Save',
   CardFace: ListingCardFace,
-  getPhotoUrl: (card) => card.photos[0],
+  listPhotoUrls: (card) => card.photos,
   getHref: (card) => `/listing/${card.id}`,
 };
 
@@ -22,11 +25,18 @@ export function ListingDeck({ onEditFilters }: { onEditFilters: () => void }): R
   const today = useToday();
   return (
     <TodayContext value={today}>
+      <ResultsBar
+        summary={`${filters.city ? 'Nearest' : 'Newest'} first · ${describeRadius(filters)}`}
+      />
       <Deck
         key={JSON.stringify(filters)}
         definition={definition}
         deckQuery={deckQuery}
-        empty={<EmptyListingDeck onEditFilters={onEditFilters} />}
+        empty={
+          <EmptyDeckBody onRefresh={refreshListingDeck}>
+            <EndOfResults onEditFilters={onEditFilters} />
+          </EmptyDeckBody>
+        }
       />
     </TodayContext>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { listFilterLabels, summarizeFilters } from '@/components/filters/filter-wording';
-import { toPlaceFilters } from '@/components/filters/place-filters';
+import { getPlaceName, toSearchPlace } from '@/components/filters/place-filters';
 import { PlacePickerSheet } from '@/components/places/PlacePickerSheet';
 import { IconButton, SearchPill } from '@/components/ui';
 import { setListingFilters, useListingFilters } from '@/store/deck-filters';
@@ -14,7 +14,7 @@ export function SearchHeader({ onEditFilters }: { onEditFilters: () => void }): 
   return (
     <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
       <SearchPill
-        title={filters.originLabel ?? filters.city ?? 'Anywhere'}
+        title={getPlaceName(filters) ?? 'Anywhere'}
         subtitle={summarizeFilters(filters)}
         onPress={() => setIsPickingPlace(true)}
       />
@@ -29,7 +29,7 @@ export function SearchHeader({ onEditFilters }: { onEditFilters: () => void }): 
         mode="anywhere"
         isOpen={isPickingPlace}
         onClose={() => setIsPickingPlace(false)}
-        onSelect={(place) => setListingFilters({ ...filters, ...toPlaceFilters(place) })}
+        onSelect={(place) => setListingFilters({ ...filters, ...toSearchPlace(place) })}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { DeckCount, ListingCard } from '@semestay/contract/discovery';
+import type { ListingCard } from '@semestay/contract/discovery';
 
 const MAX_MILES_WITH_DECIMAL = 10;
 
@@ -17,8 +17,4 @@ export function describeLocation(
   const [cityName] = city.split(',');
   if (distanceMiles === null) return `In ${cityName}`;
   return `${formatMiles(distanceMiles)} from ${originLabel ?? `central ${cityName}`}`;
-}
-
-export function formatDeckCount({ count, isCapped }: DeckCount): string {
-  return isCapped ? `${count}+` : String(count);
 }

@@ -1,25 +1,15 @@
-import { meetsMinimumStay } from '@semestay/contract/bookings';
-import type { DeckCount } from '@semestay/contract/discovery';
+import { MAX_SEARCH_WORDS_LENGTH, type DeckCount } from '@semestay/contract/discovery';
 import { listingLimits, roomTypeLabels, roomTypeSchema } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
-import { formatDeckCount } from '@/components/discovery/listing-wording';
-import {
-  Chip,
-  ChipRow,
-  Field,
-  FieldLayout,
-  RadioGroup,
-  Stepper,
-  type SheetControlProps,
-} from '@/components/ui';
+import { formatPlaceCount } from '@/components/discovery/deck-count-wording';
+import { Field, RadioGroup, Stepper, type SheetControlProps } from '@/components/ui';
 import { refreshListingDeck, useDeckCount } from '@/lib/api/deck';
 import { setListingFilters, useListingFilters, type DeckFilters } from '@/store/deck-filters';
-import { featureFilters } from './filter-wording';
 import { FilterSheet } from './FilterSheet';
-import { OriginField } from './OriginField';
-import { toCityFilters } from './place-filters';
+import { MustHaveChips } from './MustHaveChips';
+import { PlaceFilterField, RadiusFilterField } from './PlaceFilterFields';
 import { SaveSearchButton } from './SaveSearchButton';
-import { CityFilterField, DatesFilterField, VerifiedOnlySwitch } from './SharedFilterFields';
+import { DatesFilterField, getStayDatesError, VerifiedOnlySwitch } from './SharedFilterFields';
 import { useAmountDraft, useFilterDraft } from './useFilterDraft';
 
 const roomTypeOptions = [
@@ -28,20 +18,15 @@ const roomTypeOptions = [
 ];
 
 function getApplyLabel(deckCount: DeckCount | undefined): string {
-  if (!deckCount) return 'Show places';
-  return `Show ${formatDeckCount(deckCount)} ${deckCount.count === 1 ? 'place' : 'places'}`;
-}
-
-function getDatesError({ from, to }: DeckFilters): string | undefined {
-  return from && to && !meetsMinimumStay(from, to) ? 'The shortest stay is one month.' : undefined;
+  return `Show ${deckCount ? formatPlaceCount(deckCount) : 'places'}`;
 }
 
 export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
   const appliedFilters = useListingFilters();
   const [draft, setDraft] = useFilterDraft(appliedFilters, isOpen);
   const maxPrice = useAmountDraft(appliedFilters.maxPrice, isOpen);
-  const filters = { ...draft, maxPrice: maxPrice.cents };
-  const datesError = getDatesError(draft);
+  const filters = { ...draft, maxPrice: maxPrice.cents, q: draft.q?.trim() || undefined };
+  const datesError = getStayDatesError(draft);
   const isValid = !datesError && !maxPrice.fieldProps.error;
   const deckCount = useDeckCount(filters, isOpen && isValid);
 
@@ -67,8 +52,8 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
       onApply={applyDraft}
       onReset={resetDraft}
     >
-      <CityFilterField value={draft.city} onChange={(city) => updateDraft(toCityFilters(city))} />
-      <OriginField filters={draft} onChange={updateDraft} />
+      <PlaceFilterField value={draft} onChange={updateDraft} />
+      <RadiusFilterField value={draft} onChange={updateDraft} />
       <DatesFilterField value={draft} onChange={updateDraft} error={datesError} />
       <Field
         label="Maximum price a month"
@@ -83,18 +68,16 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
         value={draft.roomType}
         onChange={(roomType) => updateDraft({ roomType })}
       />
-      <FieldLayout label="Must have">
-        <ChipRow>
-          {featureFilters.map(({ name, ...chip }) => (
-            <Chip
-              key={name}
-              isSelected={draft[name] ?? false}
-              onPress={() => updateDraft({ [name]: draft[name] ? undefined : true })}
-              {...chip}
-            />
-          ))}
-        </ChipRow>
-      </FieldLayout>
+      <Field
+        label="Words in the listing"
+        icon="search"
+        placeholder="Balcony, quiet, garden"
+        autoCapitalize="none"
+        maxLength={MAX_SEARCH_WORDS_LENGTH}
+        value={draft.q ?? ''}
+        onChangeText={(q) => updateDraft({ q })}
+      />
+      <MustHaveChips value={draft} onChange={updateDraft} />
       <Stepper
         icon="people"
         label="Open spots"

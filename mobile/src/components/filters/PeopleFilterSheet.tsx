@@ -1,10 +1,11 @@
-import { peopleFiltersSchema, type PeopleFilters } from '@semestay/contract/discovery';
+import { peopleFiltersSchema } from '@semestay/contract/discovery';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Field, type SheetControlProps } from '@/components/ui';
-import { setPeopleFilters, usePeopleFilters } from '@/store/deck-filters';
+import { setPeopleFilters, usePeopleFilters, type PeopleDeckFilters } from '@/store/deck-filters';
 import { FilterSheet } from './FilterSheet';
-import { CityFilterField, DatesFilterField, VerifiedOnlySwitch } from './SharedFilterFields';
+import { PlaceFilterField, RadiusFilterField } from './PlaceFilterFields';
+import { DatesFilterField, VerifiedOnlySwitch } from './SharedFilterFields';
 import { useAmountDraft, useFilterDraft } from './useFilterDraft';
 
 const budgetFieldProps = { kind: 'amount', placeholder: 'Any', className: 'flex-1' } as const;
@@ -18,7 +19,7 @@ export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): React
   const maxBudgetError =
     maxBudget.fieldProps.error ?? peopleFiltersSchema.safeParse(filters).error?.issues[0]?.message;
 
-  const updateDraft = (changes: PeopleFilters): void => setDraft({ ...draft, ...changes });
+  const updateDraft = (changes: PeopleDeckFilters): void => setDraft({ ...draft, ...changes });
 
   function resetDraft(): void {
     setDraft({});
@@ -35,7 +36,8 @@ export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): React
       onApply={() => setPeopleFilters(filters)}
       onReset={resetDraft}
     >
-      <CityFilterField value={draft.city} onChange={(city) => updateDraft({ city })} />
+      <PlaceFilterField value={draft} onChange={updateDraft} />
+      <RadiusFilterField value={draft} onChange={updateDraft} />
       <DatesFilterField value={draft} onChange={updateDraft} />
       <View className="flex-row gap-3">
         <Field label="Lowest budget" {...budgetFieldProps} {...minBudget.fieldProps} />

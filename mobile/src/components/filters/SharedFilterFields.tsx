@@ -1,57 +1,16 @@
+import { meetsMinimumStay } from '@semestay/contract/bookings';
 import type { ListingFilters } from '@semestay/contract/discovery';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { CityField } from '@/components/places/CityField';
-import { DateRangeField, IconButton, SwitchRow } from '@/components/ui';
+import type { ReactElement } from 'react';
+import { DateRangeField, SwitchRow } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
 
-interface FilterFieldProps<Value> {
+export interface FilterFieldProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
 
-interface ClearableFieldProps {
-  clearLabel: string;
-  hasValue: boolean;
-  onClear: () => void;
-  children: ReactNode;
-}
-
-export function ClearableField({
-  clearLabel,
-  hasValue,
-  onClear,
-  children,
-}: ClearableFieldProps): ReactElement {
-  return (
-    <View className="flex-row items-end gap-2">
-      <View className="flex-1">{children}</View>
-      {hasValue && (
-        <IconButton
-          icon="close"
-          label={clearLabel}
-          size="small"
-          className="mb-1.5"
-          onPress={onClear}
-        />
-      )}
-    </View>
-  );
-}
-
-export function CityFilterField({
-  value,
-  onChange,
-}: FilterFieldProps<string | undefined>): ReactElement {
-  return (
-    <ClearableField
-      clearLabel="Search every city"
-      hasValue={Boolean(value)}
-      onClear={() => onChange(undefined)}
-    >
-      <CityField placeholder="Anywhere" value={value} onChange={onChange} />
-    </ClearableField>
-  );
+export function getStayDatesError({ from, to }: ListingFilters): string | undefined {
+  return from && to && !meetsMinimumStay(from, to) ? 'The shortest stay is one month.' : undefined;
 }
 
 export function DatesFilterField({

@@ -1,6 +1,6 @@
 import { formatDateRange, formatMoney } from '@semestay/contract/core';
-import type { ListingFilters, PeopleFilters } from '@semestay/contract/discovery';
-import { roomTypeLabels } from '@semestay/contract/listings';
+import type { ListingFilters, PeopleFilters, PlaceFilters } from '@semestay/contract/discovery';
+import { amenityLabels, roomTypeLabels } from '@semestay/contract/listings';
 
 export const featureFilters = [
   { name: 'furnished', label: 'Furnished', icon: 'bed-outline' },
@@ -10,15 +10,33 @@ export const featureFilters = [
 
 /** One label for each filter that is on, apart from the location. */
 export function listFilterLabels(filters: ListingFilters): string[] {
-  const { from, to, maxPrice, roomType, minSpots, verifiedOnly } = filters;
+  const {
+    from,
+    to,
+    maxPrice,
+    roomType,
+    minSpots,
+    verifiedOnly,
+    sameGender,
+    q,
+    amenities = [],
+  } = filters;
   return [
     from && to && formatDateRange(from, to),
     maxPrice !== undefined && `Up to ${formatMoney(maxPrice)}`,
     roomType && roomTypeLabels[roomType],
     minSpots && `${minSpots}+ open spots`,
     ...featureFilters.map(({ name, label }) => filters[name] && label),
+    ...amenities.map((amenity) => amenityLabels[amenity]),
+    q && `“${q}”`,
     verifiedOnly && 'Verified only',
+    sameGender && 'Only for my gender',
   ].filter((label) => typeof label === 'string');
+}
+
+export function describeRadius({ city, radiusMiles }: PlaceFilters): string {
+  if (radiusMiles) return `Within ${radiusMiles} ${radiusMiles === 1 ? 'mile' : 'miles'}`;
+  return city ? `${city.split(',')[0]} and nearby` : 'Every city';
 }
 
 export function summarizeFilters(filters: ListingFilters): string {
@@ -31,7 +49,8 @@ export function countPeopleFilters({
   minBudget,
   maxBudget,
   verifiedOnly,
+  sameGender,
 }: PeopleFilters): number {
   const hasBudget = minBudget !== undefined || maxBudget !== undefined;
-  return [city, from, hasBudget, verifiedOnly].filter(Boolean).length;
+  return [city, from, hasBudget, verifiedOnly, sameGender].filter(Boolean).length;
 }

@@ -2,11 +2,9 @@ import type { PersonCard } from '@semestay/contract/discovery';
 import type { ReactElement } from 'react';
 import { Deck } from '@/components/deck/Deck';
 import type { DeckDefinition } from '@/components/deck/deck-definition';
-import { EmptyDeckBody } from '@/components/deck/EmptyDeckBody';
-import { countPeopleFilters } from '@/components/filters/filter-wording';
-import { EmptyState } from '@/components/ui';
 import { usePeopleDeck } from '@/lib/api/people';
-import { setPeopleFilters, usePeopleFilters } from '@/store/deck-filters';
+import { usePeopleFilters } from '@/store/deck-filters';
+import { EndOfPeople } from './EndOfPeople';
 import { getPortraitUrl } from './person-facts';
 import { PersonCardFace } from './PersonCardFace';
 
@@ -14,35 +12,19 @@ const definition: DeckDefinition<PersonCard> = {
   targetType: 'user',
   likeLabel: 'Like',
   CardFace: PersonCardFace,
-  getPhotoUrl: getPortraitUrl,
+  listPhotoUrls: (card) => [getPortraitUrl(card)].filter((url) => url !== undefined),
   getHref: (card) => `/person/${card.id}`,
 };
 
 export function PeopleDeck(): ReactElement {
   const filters = usePeopleFilters();
   const deckQuery = usePeopleDeck(filters);
-  const { refetch } = deckQuery.query;
-
-  const empty = (
-    <EmptyDeckBody onRefresh={refetch}>
-      <EmptyState
-        illustration="people"
-        title="No more people for now"
-        message="When someone likes you back, a chat opens in your Inbox."
-        action={
-          countPeopleFilters(filters) > 0
-            ? { label: 'Show everyone', onPress: () => setPeopleFilters({}) }
-            : { label: 'Look again', onPress: refetch }
-        }
-      />
-    </EmptyDeckBody>
-  );
   return (
     <Deck
       key={JSON.stringify(filters)}
       definition={definition}
       deckQuery={deckQuery}
-      empty={empty}
+      empty={<EndOfPeople />}
     />
   );
 }

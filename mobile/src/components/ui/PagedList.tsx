@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   skeleton?: ReactElement;
   /** Scrolls with the list, and also shows above `empty`. */
   header?: ReactElement;
+  /** Follows the last item of the last page. */
+  footer?: ReactElement;
   /** The space between items, in points. */
   gap?: number;
   /** What a pull refreshes. The default is `query` alone. */
@@ -34,14 +36,16 @@ export function PagedList<Item>({
   empty,
   skeleton,
   header,
+  footer,
   gap = 12,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
 
-  const footer = (
+  const listFooter = (
     <View>
+      {!query.hasNextPage && footer}
       {query.isFetchingNextPage && <Spinner />}
       {query.isFetchNextPageError && !query.isFetching && (
         <Button
@@ -72,7 +76,7 @@ export function PagedList<Item>({
                 <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
               )}
               ListHeaderComponent={header && <View className="gap-4 pb-4">{header}</View>}
-              ListFooterComponent={footer}
+              ListFooterComponent={listFooter}
               onEndReached={() => loadNextPage(query)}
               refreshControl={refreshControl}
               keyboardShouldPersistTaps="handled"

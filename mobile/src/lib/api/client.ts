@@ -15,7 +15,11 @@ import { ApiError, unreachableRefusal } from './errors';
 const REQUEST_TIMEOUT_MS = 20_000;
 
 /** Sends the bearer token and rejects with an ApiError. JSON routes go through callEndpoint. */
-export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  // A list repeats its name, without brackets.
+  paramsSerializer: { indexes: null },
+});
 
 function getAuthorizationHeader(): string | null {
   const { token } = useSessionStore.getState();

@@ -13,6 +13,9 @@ export interface DeckQuery<Card> {
   loadMoreCards: () => void;
 }
 
+/** For counts, which every swipe changes. */
+export const uncachedOptions = { gcTime: 0, meta: { persist: false } };
+
 /** Shrinks the cached deck to one page of unswiped cards, so that it stays cheap to persist. */
 function compactCachedDeck(queryKey: QueryKey): void {
   const { swipedIds } = useSwipesStore.getState();

@@ -1,25 +1,28 @@
 import {
   discoveryEndpoints,
   type DeckCount,
+  type DeckSort,
   type DeckSuggestions,
   type ListingCard,
+  type NearFits,
 } from '@semestay/contract/discovery';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { DeckFilters } from '@/store/deck-filters';
-import { useHasQueuedSwipes } from '@/store/swipes';
+import { useHasQueuedSwipes, useSwipesStore } from '@/store/swipes';
 import { callEndpoint } from './client';
-import { useDeckQuery, type DeckQuery } from './deck-query';
+import { uncachedOptions, useDeckQuery, type DeckQuery } from './deck-query';
+import type { PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const deckKeys = {
   all: ['deck'],
   cards: ['deck', 'cards'],
+  list: ['deck', 'list'],
+  nearFits: ['deck', 'near-fits'],
   count: ['deck', 'count'],
   suggestions: ['deck', 'suggestions'],
 } as const;
-
-// Every swipe changes the counts, so none is kept.
-const uncachedOptions = { gcTime: 0, meta: { persist: false } };
 
 export function useListingDeck({ originLabel, ...filters }: DeckFilters): DeckQuery<ListingCard> {
   return useDeckQuery(deckKeys.cards, filters, (cursor) =>
@@ -27,12 +30,34 @@ export function useListingDeck({ originLabel, ...filters }: DeckFilters): DeckQu
   );
 }
 
+/** The deck as a list. A place leaves it as soon as it is saved. */
+export function useListingList(
+  { originLabel, ...filters }: DeckFilters,
+  sort: DeckSort,
+): PagedQuery<ListingCard> {
+  const swipedIds = useSwipesStore((state) => state.swipedIds);
+  const { query } = useDeckQuery(deckKeys.list, { ...filters, sort }, (cursor) =>
+    callEndpoint(discoveryEndpoints.listDeck, { query: { ...filters, sort, cursor } }),
+  );
+  if (!query.data) return query;
+  return { ...query, data: query.data.filter(({ id }) => !swipedIds.includes(id)) };
+}
+
+export function useNearFits({ originLabel, ...query }: DeckFilters): UseQueryResult<NearFits> {
+  return useScreenQuery({
+    queryKey: [...deckKeys.nearFits, query],
+    queryFn: () => callEndpoint(discoveryEndpoints.getNearFits, { query }),
+    enabled: Boolean(query.from && query.to),
+    ...uncachedOptions,
+  });
+}
+
 export function useDeckCount(
   { originLabel, ...query }: DeckFilters,
   isEnabled: boolean,
 ): UseQueryResult<DeckCount> {
   const hasQueuedSwipes = useHasQueuedSwipes(isEnabled);
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...deckKeys.count, query],
     queryFn: ({ signal }) => callEndpoint(discoveryEndpoints.countDeck, { query, signal }),
     enabled: isEnabled && !hasQueuedSwipes,
@@ -47,7 +72,7 @@ export function useDeckSuggestions({
   ...query
 }: DeckFilters): UseQueryResult<DeckSuggestions> {
   const hasQueuedSwipes = useHasQueuedSwipes();
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...deckKeys.suggestions, query],
     queryFn: () => callEndpoint(discoveryEndpoints.getDeckSuggestions, { query }),
     enabled: !hasQueuedSwipes,
@@ -59,7 +84,7 @@ export function refreshListingDeck(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: deckKeys.all });
 }
 
-export async function restorePassedListings(): Promise<void> {
-  await callEndpoint(discoveryEndpoints.restorePassedListings);
+export async function restorePassedListings({ originLabel, ...query }: DeckFilters): Promise<void> {
+  await callEndpoint(discoveryEndpoints.restorePassedListings, { query });
   await refreshListingDeck();
 }

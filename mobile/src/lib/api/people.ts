@@ -1,22 +1,56 @@
 import {
   discoveryEndpoints,
-  type PeopleFilters,
+  type DeckCount,
   type PersonCard,
   type PublicProfile,
 } from '@semestay/contract/discovery';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PeopleDeckFilters } from '@/store/deck-filters';
+import { useHasQueuedSwipes } from '@/store/swipes';
 import { callEndpoint } from './client';
-import { useDeckQuery, type DeckQuery } from './deck-query';
+import { uncachedOptions, useDeckQuery, type DeckQuery } from './deck-query';
+import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const peopleKeys = {
+  all: ['people'],
   cards: ['people', 'cards'],
+  passes: ['people', 'passes'],
   profiles: ['people', 'profiles'],
 } as const;
 
-export function usePeopleDeck(filters: PeopleFilters): DeckQuery<PersonCard> {
+export function usePeopleDeck({
+  originLabel,
+  ...filters
+}: PeopleDeckFilters): DeckQuery<PersonCard> {
   return useDeckQuery(peopleKeys.cards, filters, (cursor) =>
     callEndpoint(discoveryEndpoints.listPeople, { query: { ...filters, cursor } }),
   );
+}
+
+/** Waits until the server has every swipe, so that the count is exact. */
+export function usePassedPeopleCount({
+  originLabel,
+  ...query
+}: PeopleDeckFilters): UseQueryResult<DeckCount> {
+  return useScreenQuery({
+    queryKey: [...peopleKeys.passes, query],
+    queryFn: () => callEndpoint(discoveryEndpoints.countPassedPeople, { query }),
+    enabled: !useHasQueuedSwipes(),
+    ...uncachedOptions,
+  });
+}
+
+export function refreshPeople(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: peopleKeys.all });
+}
+
+export async function restorePassedPeople({
+  originLabel,
+  ...query
+}: PeopleDeckFilters): Promise<void> {
+  await callEndpoint(discoveryEndpoints.restorePassedPeople, { query });
+  await refreshPeople();
 }
 
 export function usePublicProfile(id: string): UseQueryResult<PublicProfile> {

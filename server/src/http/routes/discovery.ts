@@ -4,6 +4,7 @@ import { getPublicProfile } from '../../workflows/people/public-profiles';
 import { countDeck, listDeck } from '../../workflows/search/deck';
 import { getDeckSuggestions } from '../../workflows/search/get-deck-suggestions';
 import { listPeople } from '../../workflows/search/list-people';
+import { getNearFits } from '../../workflows/search/near-fits';
 import {
   countPassedPeople,
   restorePassedListings,
@@ -32,6 +33,9 @@ export const discoveryRoutes: Route[] = [
   ),
   defineRoute(endpoints.getDeckSuggestions, (context, { userId, query }) =>
     getDeckSuggestions(context, userId, query),
+  ),
+  defineRoute(endpoints.getNearFits, (context, { userId, query }) =>
+    getNearFits(context, userId, query),
   ),
   defineRoute(endpoints.restorePassedListings, (context, { userId, query }) =>
     restorePassedListings(context, userId, query),

@@ -9,6 +9,7 @@ import { operationsRoutes } from './operations';
 import { paymentRoutes } from './payments';
 import { reviewRoutes } from './reviews';
 import { safetyRoutes } from './safety';
+import { splitStayRoutes } from './split-stays';
 import { teamRoutes } from './teams';
 
 export const routes: Route[] = [
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...identityRoutes,
   ...paymentRoutes,
   ...teamRoutes,
+  ...splitStayRoutes,
   ...reviewRoutes,
   ...safetyRoutes,
   ...operationsRoutes,

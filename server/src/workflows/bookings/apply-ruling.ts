@@ -20,6 +20,7 @@ import { findUnpaidPayout } from './payments/money-records';
 import { getEscalationTime, recordPayoutEvent } from './payments/payout-steps';
 import { refundPayout } from './payments/refund-steps';
 import { describeWaiver, waivePeriod } from './payments/waive-rent';
+import { alertAboutOtherStay } from './split-stays/alert-about-other-stay';
 import type { BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
@@ -60,6 +61,7 @@ async function resolveDispute(change: BookingChange, ruling: SupportRuling): Pro
   } else {
     await returnEscrow(change);
     await announceRuling(change, ruling, nameRecipient(`${amount} is refunded`, 'tenant'));
+    await alertAboutOtherStay(change);
   }
 }
 

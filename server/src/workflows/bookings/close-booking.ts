@@ -8,6 +8,7 @@ import {
 import { formatMoney } from '@semestay/contract/core';
 import { notifyPartnerOfClosure } from './pair-partner';
 import { returnEscrow } from './payments/escrow';
+import { alertAboutOtherStay } from './split-stays/alert-about-other-stay';
 import { changeState, type BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
@@ -36,4 +37,5 @@ export async function closeBooking(
     topic: escrowCents > 0 ? 'money' : 'deadline',
   });
   await notifyPartnerOfClosure(change, cause);
+  await alertAboutOtherStay(change);
 }

@@ -1,5 +1,6 @@
 import {
   getPaidThroughDate,
+  isClosedState,
   toInstallment,
   type Booking,
   type BookingRole,
@@ -34,6 +35,15 @@ function listConditionPhotos(context: Context, { photos }: BookingDetailRow): Co
   );
 }
 
+function toOtherStay(
+  { otherStay, tenantId }: BookingDetailRow,
+  userId: string,
+): Booking['otherStay'] {
+  if (!otherStay || tenantId !== userId) return null;
+  const { state, ...stay } = otherStay;
+  return { ...stay, hasFallenThrough: isClosedState(state) };
+}
+
 export async function getBooking(
   context: Context,
   { userId, bookingId }: BookingKey,
@@ -54,6 +64,7 @@ export async function getBooking(
     money: row.money,
     timeline: row.timeline,
     receipts: row.receipts,
+    otherStay: toOtherStay(row, userId),
     dispute: toDispute(context, row),
     depositReturn: row.depositReturn,
     conditionPhotos: listConditionPhotos(context, row),

@@ -155,38 +155,47 @@ async function requestSpot(
   await completeChange(change);
 }
 
-/** With `teamId`, also requests a spot for the teammate: two bookings that name each other. */
+/** Returns the booking's id. With `teamId`, a second booking holds the teammate's spot. */
+export async function storeRequest(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  request: BookingRequest,
+): Promise<string> {
+  const bookingId = randomUUID();
+  const teammateId =
+    request.teamId && requireFound(await findActiveTeammateId(transaction, request.teamId, userId));
+  const tenantIds = teammateId ? [userId, teammateId] : [userId];
+  const providerId = await admitRequest(context, transaction, request, tenantIds);
+  await consumeRequestQuotas(context, transaction, userId, request.listingId);
+
+  const teammateBookingId = randomUUID();
+  const ownSpot = { id: bookingId, tenantId: userId, note: request.note };
+  const spots = teammateId
+    ? [
+        { ...ownSpot, partnerBookingId: teammateBookingId },
+        { id: teammateBookingId, tenantId: teammateId, partnerBookingId: bookingId, note: '' },
+      ]
+    : [{ ...ownSpot, partnerBookingId: null }];
+  const now = context.clock.now();
+  for (const spot of spots) {
+    await requestSpot(
+      context,
+      transaction,
+      { ...request, ...spot, providerId, requesterId: userId },
+      now,
+    );
+  }
+  return bookingId;
+}
+
 export async function requestBooking(
   context: Context,
   userId: string,
   request: BookingRequest,
 ): Promise<Booking> {
-  const bookingId = randomUUID();
-  await context.database.runTransaction(async (transaction) => {
-    const teammateId =
-      request.teamId &&
-      requireFound(await findActiveTeammateId(transaction, request.teamId, userId));
-    const tenantIds = teammateId ? [userId, teammateId] : [userId];
-    const providerId = await admitRequest(context, transaction, request, tenantIds);
-    await consumeRequestQuotas(context, transaction, userId, request.listingId);
-
-    const teammateBookingId = randomUUID();
-    const ownSpot = { id: bookingId, tenantId: userId, note: request.note };
-    const spots = teammateId
-      ? [
-          { ...ownSpot, partnerBookingId: teammateBookingId },
-          { id: teammateBookingId, tenantId: teammateId, partnerBookingId: bookingId, note: '' },
-        ]
-      : [{ ...ownSpot, partnerBookingId: null }];
-    const now = context.clock.now();
-    for (const spot of spots) {
-      await requestSpot(
-        context,
-        transaction,
-        { ...request, ...spot, providerId, requesterId: userId },
-        now,
-      );
-    }
-  });
+  const bookingId = await context.database.runTransaction((transaction) =>
+    storeRequest(context, transaction, userId, request),
+  );
   return getBooking(context, { userId, bookingId });
 }

@@ -8,32 +8,25 @@ import {
 } from '@semestay/contract/discovery';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import {
-  buildPage,
-  decodeCursor,
-  MAX_TIME_AND_ID_KEY,
-  timeAndIdKeySchema,
-} from '../../database/paging';
-import { countDeckRows, listDeckRows, type DeckSortKey } from '../../queries/deck';
+import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../database/paging';
+import { countDeckRows, listDeckRows } from '../../queries/deck';
 import { resolveListingSearch } from './resolve-listing-search';
 import { toListingCard } from './to-listing-card';
 
 const sortKeySchema = z.tuple([z.number(), ...timeAndIdKeySchema.def.items]);
-const FIRST_SORT_KEY: DeckSortKey = [0, ...MAX_TIME_AND_ID_KEY];
 
 export async function listDeck(
   context: Context,
   userId: string,
-  { cursor, limit, sort = 'distance', ...filters }: DeckQuery,
+  { cursor, limit, sort, ...filters }: DeckQuery,
 ): Promise<Page<ListingCard>> {
   const search = await resolveListingSearch(context, userId, filters);
-  const rows = await listDeckRows(
-    context.database,
-    search,
-    sort === 'distance' && search.lat === undefined ? 'newest' : sort,
-    decodeCursor(cursor, sortKeySchema) ?? FIRST_SORT_KEY,
-    limit + 1,
-  );
+  const afterKey = decodeCursor(cursor, sortKeySchema);
+  const rows = await listDeckRows(context.database, search, {
+    sort,
+    afterKey,
+    rowLimit: limit + 1,
+  });
   return buildPage(
     rows,
     limit,

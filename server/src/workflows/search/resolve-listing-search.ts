@@ -1,17 +1,17 @@
 import { getEarliestEndDate } from '@semestay/contract/bookings';
-import { addCalendarDays, getDateInZone, type CalendarDate } from '@semestay/contract/core';
+import {
+  addCalendarDays,
+  getDateInZone,
+  type CalendarDate,
+  type DateRange,
+} from '@semestay/contract/core';
 import { skipPastDays, type ListingFilters } from '@semestay/contract/discovery';
 import type { Context } from '../../context';
 import type { City } from '../../queries/cities';
 import type { ListingSearch } from '../../queries/listing-search';
 import { buildSearchArea, resolveSearchedCity, type SearchedCity } from './search-area';
 
-function mapEarliestEndDates(now: Date): ListingSearch['earliestEndDates'] {
-  const localDates = [-1, 0, 1].map((days) => addCalendarDays(getDateInZone(now, 'UTC'), days));
-  return Object.fromEntries(localDates.map((date) => [date, getEarliestEndDate(date)]));
-}
-
-export function toSqlDateRange(from: CalendarDate, to: CalendarDate): string {
+export function toSqlDateRange({ from, to }: DateRange): string {
   return `[${from},${to}]`;
 }
 
@@ -26,14 +26,16 @@ export function buildListingSearch(
   now: Date,
 ): ListingSearch {
   const { from, to } = skipPastDays(filters, getSearchToday(now, city));
+  const localDates = [-1, 0, 1].map((days) => addCalendarDays(getDateInZone(now, 'UTC'), days));
   const firstDate = from ?? to;
   return {
     ...filters,
     ...buildSearchArea(filters, city),
     viewerId,
     now,
-    earliestEndDates: mapEarliestEndDates(now),
-    dates: firstDate && toSqlDateRange(firstDate, to ?? firstDate),
+    localDates,
+    earliestEndDates: localDates.map(getEarliestEndDate),
+    dates: firstDate && toSqlDateRange({ from: firstDate, to: to ?? firstDate }),
   };
 }
 

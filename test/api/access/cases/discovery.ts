@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { TestServer } from '../../../support/test-server';
 import { createUser } from '../../../support/users';
 import { ANY_USER, defineCase, OWNER_ONLY, PUBLIC, type RouteCases } from '../route-case';
-import { defineOwnDataCase, prepareListingRequest, preparePersonRequest } from '../scenarios';
+import {
+  defineOwnDataCase,
+  getRelativeDate,
+  prepareListingRequest,
+  preparePersonRequest,
+} from '../scenarios';
 
 const filters = { city: 'Ann Arbor, MI' };
 
@@ -19,6 +24,16 @@ async function prepareSavedListing(server: TestServer) {
   const { caller, id, body } = await prepareSwipe(server);
   await caller.post('/swipes', body);
   return { caller, id };
+}
+
+async function prepareSplitStay(server: TestServer) {
+  const buildRequest = async (firstDay: number, lastDay: number) => ({
+    listingId: (await prepareListingRequest(server)).id,
+    startDate: getRelativeDate(server, firstDay),
+    endDate: getRelativeDate(server, lastDay),
+  });
+  const body = { first: await buildRequest(10, 49), second: await buildRequest(50, 90) };
+  return { caller: await createUser(server), body };
 }
 
 async function prepareSavedSearch(server: TestServer) {
@@ -40,6 +55,10 @@ export const discoveryCases: RouteCases = {
   'GET /listings': defineOwnDataCase({ query: filters }),
   'GET /deck/count': defineOwnDataCase({ query: filters }),
   'GET /deck/suggestions': defineOwnDataCase({ query: filters }),
+  'GET /deck/near-fits': defineOwnDataCase({
+    query: { ...filters, from: '2030-05-15', to: '2030-08-20' },
+  }),
+  'POST /split-stays': defineCase(ANY_USER, prepareSplitStay),
   'DELETE /deck/passes': defineOwnDataCase(),
   'GET /deck/people/passes': defineOwnDataCase({ query: filters }),
   'DELETE /deck/people/passes': defineOwnDataCase(),

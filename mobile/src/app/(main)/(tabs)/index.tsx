@@ -1,18 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { BookingAttentionStrip } from '@/components/booking/BookingAttentionStrip';
 import { ListingDeck } from '@/components/discovery/ListingDeck';
+import { ListingList } from '@/components/discovery/ListingList';
 import { SearchHeader } from '@/components/discovery/SearchHeader';
 import { ListingFilterSheet } from '@/components/filters/ListingFilterSheet';
 import { TabScreen } from '@/components/ui';
+import { useDeckFiltersStore } from '@/store/deck-filters';
 
 export default function SwipeScreen(): ReactElement {
   const [isEditingFilters, setIsEditingFilters] = useState(false);
   const openFilters = (): void => setIsEditingFilters(true);
+  const Results = useDeckFiltersStore((state) => state.view) === 'list' ? ListingList : ListingDeck;
 
   return (
     <TabScreen title="Swipe" header={<SearchHeader onEditFilters={openFilters} />}>
       <BookingAttentionStrip className="mx-4 mt-2" />
-      <ListingDeck onEditFilters={openFilters} />
+      <Results onEditFilters={openFilters} />
       <ListingFilterSheet isOpen={isEditingFilters} onClose={() => setIsEditingFilters(false)} />
     </TabScreen>
   );

@@ -14,7 +14,7 @@ import {
 } from '../../../queries/search-digests';
 import { notifyUser } from '../../alerts/notify-user';
 import { referToListing } from '../../alerts/text-references';
-import { buildListingSearch } from '../resolve-listing-search';
+import { buildListingSearch, getSearchToday } from '../resolve-listing-search';
 
 /** "Sunny room · $950.00 a month · May 15 – Aug 20, 2027" */
 export function describeListing(listing: AnnouncedListing): string {
@@ -41,9 +41,10 @@ export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Pro
       batch,
       SEARCHES_PER_ALERT_BATCH,
     );
-    const searches = savedSearches.map(({ userId, filters, city }) =>
-      buildListingSearch(userId, filters, city, context.clock.now()),
-    );
+    const now = context.clock.now();
+    const searches = savedSearches
+      .filter(({ filters, city }) => !filters.to || filters.to >= getSearchToday(now, city))
+      .map(({ userId, filters, city }) => buildListingSearch(userId, filters, city, now));
     const key = `search:${listing.id}`;
     const userIds = await listNewlyMatchedUserIds(transaction, searches, batch, key);
     for (const userId of userIds) {

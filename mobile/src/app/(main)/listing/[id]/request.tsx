@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RequestView } from '@/components/request/RequestView';
+import { RequestForm } from '@/components/request/RequestForm';
+import { RequestGuard } from '@/components/request/RequestGuard';
 import { QueryState, Screen, SkeletonPage } from '@/components/ui';
 import { useListing } from '@/lib/api/listings';
 
@@ -10,7 +11,11 @@ export default function RequestToBookScreen(): ReactElement {
   return (
     <Screen title="Request to book" backHref={`/listing/${id}`}>
       <QueryState query={query} skeleton={<SkeletonPage />}>
-        {(listing) => <RequestView listing={listing} teamId={teamId} />}
+        {(listing) => (
+          <RequestGuard listings={[listing]}>
+            <RequestForm listing={listing} teamId={teamId} />
+          </RequestGuard>
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,21 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { EmptyDeckBody } from '@/components/deck/EmptyDeckBody';
 import { SaveSearchButton } from '@/components/filters/SaveSearchButton';
 import { Button, EmptyState, showErrorToast } from '@/components/ui';
-import { refreshListingDeck, restorePassedListings, useDeckSuggestions } from '@/lib/api/deck';
+import { restorePassedListings, useDeckSuggestions } from '@/lib/api/deck';
 import { setListingFilters, useListingFilters } from '@/store/deck-filters';
-import { formatDeckCount } from './listing-wording';
+import { formatDeckCount } from './deck-count-wording';
+import { NearFits } from './NearFits';
 
 const MAX_SHOWN_WIDENINGS = 3;
 
-export function EmptyListingDeck({ onEditFilters }: { onEditFilters: () => void }): ReactElement {
+/** Follows the last card: what nearly fits, and ways to widen the search. */
+export function EndOfResults({ onEditFilters }: { onEditFilters: () => void }): ReactElement {
   const filters = useListingFilters();
   const { widenings = [], passed } = useDeckSuggestions(filters).data ?? {};
   const restoring = useMutation({ mutationFn: restorePassedListings, onError: showErrorToast });
 
   return (
-    <EmptyDeckBody onRefresh={refreshListingDeck}>
+    <>
+      <NearFits />
       <EmptyState illustration="search" title="No more places – widen filters">
         {widenings.slice(0, MAX_SHOWN_WIDENINGS).map((widening, index) => (
           <Button
@@ -24,7 +26,10 @@ export function EmptyListingDeck({ onEditFilters }: { onEditFilters: () => void 
             variant={index === 0 ? 'solid' : 'soft'}
             size="small"
             onPress={() =>
-              setListingFilters({ ...widening.filters, originLabel: filters.originLabel })
+              setListingFilters({
+                ...widening.filters,
+                originLabel: widening.filters.city && filters.originLabel,
+              })
             }
           />
         ))}
@@ -38,11 +43,11 @@ export function EmptyListingDeck({ onEditFilters }: { onEditFilters: () => void 
             variant="outline"
             size="small"
             isLoading={restoring.isPending}
-            onPress={restoring.mutate}
+            onPress={() => restoring.mutate(filters)}
           />
         )}
         <SaveSearchButton filters={filters} />
       </EmptyState>
-    </EmptyDeckBody>
+    </>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { describeUnavailability } from '@/components/listing/listing-availability';
 import { EmptyState, ScrollBody } from '@/components/ui';
 import { useUserId } from '@/store/session';
-import { RequestForm } from './RequestForm';
 
 interface RequestBlocker {
   title: string;
@@ -37,15 +36,17 @@ function findRequestBlocker(listing: Listing, userId: string | null): RequestBlo
   return null;
 }
 
-export function RequestView({
-  listing,
-  teamId,
+/** Renders `children` while every one of `listings` can be requested, and otherwise says why not. */
+export function RequestGuard({
+  listings,
+  children,
 }: {
-  listing: Listing;
-  teamId?: string;
+  listings: Listing[];
+  children: ReactElement;
 }): ReactElement {
-  const blocker = findRequestBlocker(listing, useUserId());
-  if (!blocker) return <RequestForm listing={listing} teamId={teamId} />;
+  const userId = useUserId();
+  const blocker = listings.map((listing) => findRequestBlocker(listing, userId)).find(Boolean);
+  if (!blocker) return children;
   return (
     <ScrollBody>
       <EmptyState

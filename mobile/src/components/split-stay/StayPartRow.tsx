@@ -1,0 +1,52 @@
+import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
+import type { Listing } from '@semestay/contract/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ListingRow } from '@/components/listing/ListingRow';
+import { AppText, Icon } from '@/components/ui';
+
+interface StayPartRowProps {
+  part: {
+    listing: Pick<Listing, 'title' | 'photos' | 'priceCents' | 'countryCode'>;
+    startDate: CalendarDate;
+    endDate: CalendarDate;
+  };
+}
+
+export function StayPartRow({
+  part: { listing, startDate, endDate },
+}: StayPartRowProps): ReactElement {
+  return (
+    <ListingRow
+      title={listing.title}
+      photoUrl={listing.photos[0]}
+      priceCents={listing.priceCents}
+      countryCode={listing.countryCode}
+      description={formatDateRange(startDate, endDate)}
+    />
+  );
+}
+
+interface MovingDayRowProps {
+  date: CalendarDate;
+  /** Null when a place is known only by its city. */
+  distanceMiles?: number | null;
+}
+
+function describeMove(distanceMiles: number | null): string {
+  if (distanceMiles === null) return 'ask how far apart';
+  // Both positions are approximate, so a fraction would claim too much.
+  return `about ${Math.max(1, Math.round(distanceMiles))} mi apart`;
+}
+
+export function MovingDayRow({ date, distanceMiles }: MovingDayRowProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2 rounded-tile bg-accent-wash px-3 py-2">
+      <Icon name="arrow-down" size={16} color="accent" />
+      <AppText variant="label" color="accent" className="shrink">
+        Move on {formatCalendarDate(date, 'EEE, MMM d')}
+        {distanceMiles !== undefined && ` · ${describeMove(distanceMiles)}`}
+      </AppText>
+    </View>
+  );
+}
