@@ -32,6 +32,14 @@ const agreement = {
   locked: true,
 };
 
+const landlordAnswer = {
+  ...agreement.terms,
+  outcome: 'approved',
+  typedName: 'Pat <Owner>',
+  email: 'pat@example.com',
+  answeredAt: '2027-04-01T14:45:00.000Z',
+};
+
 async function openAgreement(overrides = {}) {
   apiMock.onGet(`/bookings/${BOOKING_ID}/agreement`).reply(200, { ...agreement, ...overrides });
   apiMock.onGet(`/bookings/${BOOKING_ID}`).reply(200, {
@@ -41,6 +49,7 @@ async function openAgreement(overrides = {}) {
     hasAgreement: true,
     status: { label: 'Awaiting signature', tone: 'note', sentence: 'You have signed.' },
     actions: [],
+    landlordConsent: { status: 'approved', openRequest: null, answers: [landlordAnswer] },
   });
   await renderApp(`/booking/${BOOKING_ID}/agreement`);
 }
@@ -71,6 +80,10 @@ test('prints the account, typed name, time and hash of each signature', async ()
   const html = await getPrintedHtml();
   const { terms, bodyText, locked, ...signatureFields } = agreement;
   for (const value of Object.values(signatureFields)) expect(html).toContain(value);
+});
+
+test("prints the landlord's answer", async () => {
+  expect(await getPrintedHtml()).toMatch(/approved.*Pat &lt;Owner&gt;.*pat@example.com.*T14:45/);
 });
 
 test('prints markup in the agreement as text', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createBooking } from '../support/bookings';
 import { createListing, uploadPhoto } from '../support/listings';
+import { askLandlord } from '../support/move-in';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
 
@@ -8,6 +10,9 @@ const openPublicPage = (preparePath) => async (server) => ({
   path: await preparePath(server),
   isPublicPage: true,
 });
+
+const requestConsent = async (server) =>
+  askLandlord(server, await createBooking(server, { state: 'accepted' }), 'pat@example.com');
 
 defineScreens([
   {
@@ -19,5 +24,17 @@ defineScreens([
     }),
   },
   { name: 'page-unsubscribe', setup: openPublicPage(() => `/unsubscribe?token=${randomUUID()}`) },
+  {
+    name: 'page-landlord',
+    setup: openPublicPage(async (server) => (await requestConsent(server)).linkPath),
+  },
+  {
+    name: 'page-landlord-answered',
+    setup: openPublicPage(async (server) => {
+      const { linkPath, sendAnswer } = await requestConsent(server);
+      await sendAnswer();
+      return linkPath;
+    }),
+  },
   { name: 'page-not-found', setup: openPublicPage(() => '/unknown') },
 ]);

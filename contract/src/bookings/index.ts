@@ -1,4 +1,5 @@
 export * from './agreement';
+export * from './arrival-instructions';
 export * from './booking-actions';
 export * from './booking-closure';
 export * from './booking-deadline';
@@ -8,6 +9,8 @@ export * from './describe-booking';
 export * from './endpoints';
 export * from './identity';
 export * from './inputs';
+export * from './landlord-consent';
+export * from './move-in-endpoints';
 export * from './party-text';
 export * from './payouts';
 export * from './records';

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { dateRangeSchema, instantSchema, userSummarySchema } from '../core';
+import { arrivalInstructionsSchema } from './arrival-instructions';
 import { closureCauses } from './booking-closure';
 import { depositStatuses } from './booking-facts';
 import { bookingDescriptionSchema } from './describe-booking';
 import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
+import { consentRecordSchema } from './landlord-consent';
 import { rentPeriodSchema } from './rent-periods';
 import { rentInstallmentSchema } from './rent-schedule';
 import { bookingRoles, bookingStates } from './transitions';
@@ -160,6 +162,9 @@ export const bookingSchema = bookingSummarySchema.extend({
   endProposedBy: roleSchema.nullable(),
   /** The street address, once both have signed. */
   address: z.string().nullable(),
+  landlordConsent: consentRecordSchema,
+  /** The tenant gets them from payment until the stay ends. */
+  arrivalInstructions: arrivalInstructionsSchema.nullable(),
   money: bookingMoneySchema,
   /** Oldest first. */
   timeline: z.array(timelineEntrySchema),

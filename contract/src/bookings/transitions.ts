@@ -19,7 +19,7 @@ export type BookingState = (typeof bookingStates)[number];
 
 export const bookingRoles = ['tenant', 'provider'] as const;
 export type BookingRole = (typeof bookingRoles)[number];
-export type BookingActor = BookingRole | 'timer' | 'support';
+export type BookingActor = BookingRole | 'timer' | 'support' | 'landlord';
 
 interface BookingTransition {
   from: BookingState;

@@ -2,6 +2,7 @@ import { accountEndpoints } from '../accounts';
 import {
   bookingEndpoints,
   identityEndpoints,
+  moveInEndpoints,
   vendorPageEndpoints,
   splitStayEndpoints,
 } from '../bookings';
@@ -23,6 +24,7 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   bookings: bookingEndpoints,
   identity: identityEndpoints,
   payments: vendorPageEndpoints,
+  moveIn: moveInEndpoints,
   teams: teamEndpoints,
   splitStays: splitStayEndpoints,
   reviews: reviewEndpoints,

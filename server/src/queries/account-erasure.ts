@@ -40,6 +40,21 @@ export async function eraseUnsignedAgreements(database: Queryable, userId: strin
   );
 }
 
+/** A landlord's answer stays where it belongs to a signed agreement. */
+export async function eraseMoveInRecords(database: Queryable, userId: string): Promise<void> {
+  await database.execute(
+    `WITH own AS (SELECT booking_id FROM booking_parties WHERE user_id = $1), instructions AS (
+       DELETE FROM arrival_instructions WHERE booking_id IN (SELECT booking_id FROM own)
+     )
+     DELETE FROM landlord_requests request
+     WHERE booking_id IN (SELECT booking_id FROM own) AND (
+       answer IS NULL
+       OR NOT EXISTS (SELECT FROM agreements WHERE booking_id = request.booking_id AND locked)
+     )`,
+    [userId],
+  );
+}
+
 /** The ratings stay, and still count for the people who were rated. */
 export async function eraseReviewTexts(database: Queryable, userId: string): Promise<void> {
   await database.execute("UPDATE reviews SET body = '' WHERE author_id = $1", [userId]);

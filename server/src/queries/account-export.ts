@@ -39,6 +39,11 @@ const statementsBySection = {
     SELECT booking_id, body_text, body_sha256, tenant_signed_name, tenant_signed_at,
            provider_signed_name, provider_signed_at
     FROM agreements WHERE locked AND ${IS_OWN_BOOKING}`,
+  landlordRequests: `
+    SELECT booking_id, email, sent_at, answer FROM landlord_requests WHERE ${IS_OWN_BOOKING} ORDER BY id`,
+  arrivalInstructions: `
+    SELECT booking_id, instructions FROM arrival_instructions
+    JOIN bookings ON bookings.id = booking_id WHERE provider_id = $1`,
   disputes: `
     SELECT booking_id, reason, details, opened_at, reply, outcome, ruling_note
     FROM disputes WHERE ${IS_OWN_BOOKING}`,

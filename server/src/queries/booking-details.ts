@@ -1,4 +1,5 @@
 import type {
+  ArrivalInstructions,
   BookingMoney,
   BookingRole,
   DepositReturn,
@@ -7,9 +8,11 @@ import type {
   TimelineEntry,
 } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
+import { ARRIVAL_COLUMN } from './arrival-instructions';
 import { MONEY_COLUMN } from './booking-facts';
 import type { PhotoPurpose } from './booking-photos';
 import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
+import { CONSENT_COLUMNS, type ConsentColumns } from './landlord-requests';
 import { RECEIPTS_COLUMN } from './receipts';
 import { OTHER_STAY_COLUMN, type OtherStayRow } from './split-stays';
 
@@ -25,7 +28,8 @@ interface DisputeRow extends Omit<Dispute, 'photos' | 'reply'> {
   reply: { details: string; at: string } | null;
 }
 
-export interface BookingDetailRow extends BookingSummaryRow {
+export interface BookingDetailRow extends BookingSummaryRow, ConsentColumns {
+  arrivalInstructions: ArrivalInstructions | null;
   address: string | null;
   money: BookingMoney;
   timeline: TimelineEntry[];
@@ -44,6 +48,7 @@ export function findBookingDetail(
   return database.queryOptionalRow(
     `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN}, ${RECEIPTS_COLUMN},
        CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
+       ${CONSENT_COLUMNS}, ${ARRIVAL_COLUMN},
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'title', resolve_references(title, $1), 'text', resolve_references(text, $1),
           'at', format_instant(created_at)) ORDER BY id), '[]')

@@ -1,11 +1,14 @@
 import type { AgreementTerms } from '@semestay/contract/bookings';
 import { formatDateRange, formatMoney } from '@semestay/contract/core';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
 import { AGREEMENT_TITLE, parseAgreementText } from '@/lib/documents/agreement-document';
 
-export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
+export function KeyTerms({
+  terms,
+  children,
+}: PropsWithChildren<{ terms: AgreementTerms }>): ReactElement {
   return (
     <Card variant="raised">
       <View className="gap-1">
@@ -20,6 +23,7 @@ export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
       <KeyValueRow label="Dates" value={formatDateRange(terms.startDate, terms.endDate)} />
       <KeyValueRow label="Monthly rent" value={`${formatMoney(terms.rentCents)} USD`} />
       <KeyValueRow label="Deposit" value={`${formatMoney(terms.depositCents)} USD`} />
+      {children}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { BookingActionButtons } from '@/components/booking/BookingActionButtons'
 import { Deadline } from '@/components/booking/Deadline';
 import { SharePdfButton } from '@/components/booking/SharePdfButton';
 import { useBookingActions } from '@/components/booking/useBookingActions';
+import { ConsentWarning } from '@/components/move-in/LandlordConsent';
 import { Notice, QueryState, ScrollBody, Section, SkeletonPage } from '@/components/ui';
 import { useAgreement } from '@/lib/api/agreements';
 import { refreshBookingQueries } from '@/lib/api/bookings';
@@ -67,7 +68,7 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
       )}
       <SharePdfButton
         documentName={AGREEMENT_TITLE}
-        buildHtml={() => buildAgreementHtml(agreement, booking.timeZone)}
+        buildHtml={() => buildAgreementHtml(agreement, booking)}
       />
     </>
   );
@@ -85,7 +86,9 @@ export function AgreementView({ booking }: { booking: Booking }): ReactElement {
           }
         >
           <SigningStatus agreement={agreement} booking={booking} />
-          <KeyTerms terms={agreement.terms} />
+          <KeyTerms terms={agreement.terms}>
+            <ConsentWarning booking={booking} />
+          </KeyTerms>
           <AgreementText bodyText={agreement.bodyText} />
           <Signatures agreement={agreement} booking={booking} />
         </ScrollBody>

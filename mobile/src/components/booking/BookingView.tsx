@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DepositSection } from '@/components/deposit/DepositSection';
 import { DisputeSection } from '@/components/dispute/DisputeSection';
+import { ArrivalSection } from '@/components/move-in/ArrivalSection';
+import { ConsentSection } from '@/components/move-in/LandlordConsent';
 import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
@@ -91,6 +93,8 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
         <DepositSection booking={booking} />
         {booking.stayEndedAt && <StayReviews booking={booking} />}
         <PlaceAndPerson booking={booking} />
+        <ArrivalSection booking={booking} />
+        <ConsentSection booking={booking} />
         <MoneySection booking={booking} />
         {hasRent && <RentSection booking={booking} />}
         <Timeline booking={booking} />

@@ -6,6 +6,7 @@ import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
 import { Deadline } from '@/components/booking/Deadline';
 import { OwedRentRow } from '@/components/booking/OwedRentRow';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
+import { ConsentWarning } from '@/components/move-in/LandlordConsent';
 import { Button, Card, Notice, ScrollBody, Section } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
 import { useIsOnline } from '@/lib/connectivity';
@@ -88,6 +89,7 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
       <ScrollBody footer={footer}>
         {amountDue.hasFailed && <Notice tone="bad" message={booking.status.sentence} />}
         <BookingPlaceRow booking={booking} />
+        {isFirstPayment && <ConsentWarning booking={booking} />}
         <AmountDueCard
           amountDue={amountDue}
           isFirstPayment={isFirstPayment}

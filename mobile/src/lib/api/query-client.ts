@@ -5,18 +5,19 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
-import { millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import { isTransientError } from './errors';
 import { serializeQueryCache } from './serialize-query-cache';
 
 /** Increment when the shape of a cached response changes; older caches are then discarded. */
 const CACHE_VERSION = 2;
-const CACHE_MAX_AGE_MS = millisecondsInWeek;
+/** As long as an idle session, so that a tenant who lands without data has the door code. */
+const CACHE_MAX_AGE_MS = 30 * millisecondsInDay;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      gcTime: CACHE_MAX_AGE_MS,
+      gcTime: millisecondsInWeek,
       retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
       retryDelay: 500,
     },

@@ -1,5 +1,6 @@
-import type { Agreement, BookingRole } from '@semestay/contract/bookings';
+import type { Agreement, Booking, BookingRole } from '@semestay/contract/bookings';
 import { formatInstantInZone } from '../format-instant';
+import { buildConsentSections } from './consent-sections';
 import { buildDocumentHtml, type DocumentSection } from './document-html';
 
 export const AGREEMENT_TITLE = 'Rental agreement';
@@ -48,11 +49,13 @@ function buildSignatureSection(
   };
 }
 
-export function buildAgreementHtml(agreement: Agreement, timeZone: string): string {
+export function buildAgreementHtml(agreement: Agreement, booking: Booking): string {
+  const { timeZone } = booking;
   return buildDocumentHtml(`Semestay agreement, ${agreement.terms.listingTitle}`, [
     { heading: AGREEMENT_TITLE },
     ...parseAgreementText(agreement.bodyText),
     buildSignatureSection(agreement, 'tenant', timeZone),
     buildSignatureSection(agreement, 'provider', timeZone),
+    ...buildConsentSections(booking),
   ]);
 }

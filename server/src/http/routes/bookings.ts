@@ -53,7 +53,7 @@ function toBookingKey({ userId, params, body }: BookingRouteInput): BookingKey {
 }
 
 /** A route that changes one booking and answers with that booking. */
-function defineCommandRoute<Body>(
+export function defineCommandRoute<Body>(
   endpoint: CommandEndpoint<Body>,
   runCommand: (context: Context, key: BookingKey, body: Body) => Promise<void>,
 ): Route {

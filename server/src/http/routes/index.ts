@@ -5,6 +5,7 @@ import { chatRoutes } from './chat';
 import { discoveryRoutes } from './discovery';
 import { identityRoutes } from './identity';
 import { listingRoutes } from './listings';
+import { moveInRoutes } from './move-in';
 import { operationsRoutes } from './operations';
 import { paymentRoutes } from './payments';
 import { reviewRoutes } from './reviews';
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...identityRoutes,
   ...paymentRoutes,
+  ...moveInRoutes,
   ...teamRoutes,
   ...splitStayRoutes,
   ...reviewRoutes,

@@ -11,6 +11,8 @@ import type { Context } from '../../context';
 import { findBookingDetail, type BookingDetailRow } from '../../queries/booking-details';
 import { requireFound } from '../../refusal-error';
 import { buildSignedPhotoUrl } from '../media/photo-urls';
+import { getVisibleInstructions } from './move-in/arrival-instructions';
+import { toConsentRecord } from './move-in/ask-landlord';
 import type { BookingKey } from './steps/perform-action';
 import { toBookingSummary } from './to-booking-summary';
 
@@ -61,6 +63,8 @@ export async function getBooking(
     autoPay: row.autoPay,
     endProposedBy: row.endProposedBy,
     address: row.address,
+    landlordConsent: toConsentRecord(context, row),
+    arrivalInstructions: getVisibleInstructions(row),
     money: row.money,
     timeline: row.timeline,
     receipts: row.receipts,

@@ -6,6 +6,7 @@ import { chatCases } from './chat';
 import { discoveryCases } from './discovery';
 import { listingCases } from './listings';
 import { paymentCases } from './payments';
+import { moveInCases } from './move-in';
 import { safetyCases } from './safety';
 import { teamCases } from './teams';
 
@@ -21,5 +22,6 @@ export const routeCases: RouteCases = {
   ...teamCases,
   ...safetyCases,
   ...paymentCases,
+  ...moveInCases,
   ...bookingCases,
 };

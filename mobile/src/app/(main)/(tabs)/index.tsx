@@ -4,6 +4,7 @@ import { ListingDeck } from '@/components/discovery/ListingDeck';
 import { ListingList } from '@/components/discovery/ListingList';
 import { SearchHeader } from '@/components/discovery/SearchHeader';
 import { ListingFilterSheet } from '@/components/filters/ListingFilterSheet';
+import { StayStrip } from '@/components/move-in/StayStrip';
 import { TabScreen } from '@/components/ui';
 import { useDeckFiltersStore } from '@/store/deck-filters';
 
@@ -14,6 +15,7 @@ export default function SwipeScreen(): ReactElement {
 
   return (
     <TabScreen title="Swipe" header={<SearchHeader onEditFilters={openFilters} />}>
+      <StayStrip />
       <BookingAttentionStrip className="mx-4 mt-2" />
       <Results onEditFilters={openFilters} />
       <ListingFilterSheet isOpen={isEditingFilters} onClose={() => setIsEditingFilters(false)} />

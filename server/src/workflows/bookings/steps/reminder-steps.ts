@@ -10,6 +10,7 @@ import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markReminded } from '../../../queries/booking-schedule';
+import { listArrivalReminders } from '../move-in/arrival-instructions';
 import { listCurrentRentPeriods } from '../payments/rent-steps';
 import type { BookingChange, BookingStep } from './booking-change';
 import { alertParty, describeDeadline, recordEvent } from './record-event';
@@ -18,7 +19,7 @@ const DEADLINE_NOTICE_HOURS = 24;
 const RENT_NOTICE_HOURS = 48;
 const PAIR_WARNING = 'If this booking lapses, their teammate is told why and may cancel too.';
 
-interface Reminder extends BookingStep {
+export interface Reminder extends BookingStep {
   /** After downtime, a reminder is dropped when the clock is already past this time. */
   expiresAt?: Date;
 }
@@ -101,6 +102,7 @@ export function listReminderSteps(booking: LockedBooking): BookingStep[] {
   const { stateChangedAt, agreementSentAt, remindedAt } = booking;
   const sentUntil = max([stateChangedAt, agreementSentAt, remindedAt].filter((at) => at !== null));
   const reminders = [
+    ...listArrivalReminders(booking),
     ...listDeadlineReminders(booking),
     ...listCurrentRentPeriods(booking).flatMap((period) => listRentReminders(booking, period)),
   ];

@@ -1,0 +1,63 @@
+import {
+  LANDLORD_LINK_DAYS,
+  landlordRequestSchema,
+  moveInEndpoints,
+  type Booking,
+} from '@semestay/contract/bookings';
+import { formatDateRange } from '@semestay/contract/core';
+import type { ReactElement } from 'react';
+import { BookingPlaceRow } from '@/components/booking/BookingPlaceRow';
+import { getCounterpartName } from '@/components/booking/party-names';
+import { AppText, FormField, Notice, ScrollBody, showToast, SubmitButton } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { navigateBack } from '@/lib/navigation';
+
+export function AskLandlordForm({ booking }: { booking: Booking }): ReactElement {
+  const { id, startDate, endDate, landlordConsent } = booking;
+  const lastAsked = landlordConsent.openRequest ?? landlordConsent.answers.at(-1);
+  const tenantName = getCounterpartName(booking);
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: landlordRequestSchema,
+    defaultValues: { email: lastAsked?.email ?? '' },
+    onSubmit: async (request) => {
+      await sendBookingCommand(moveInEndpoints.askLandlord, { id }, request);
+      showToast('Request sent');
+      navigateBack(`/booking/${id}`);
+    },
+  });
+
+  return (
+    <ScrollBody
+      footer={
+        <SubmitButton
+          label="Send request"
+          error={submitError}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <BookingPlaceRow booking={booking} />
+      <AppText color="muted">
+        We email your landlord a link. With no account, they approve by typing their name, or
+        decline. You and {tenantName} are told either way.
+      </AppText>
+      <FormField
+        control={form.control}
+        name="email"
+        label="Landlord’s email"
+        kind="email"
+        autoComplete="off"
+        hint={`${tenantName} sees this address too. The link works for ${LANDLORD_LINK_DAYS} days.`}
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      <Notice
+        icon="eye"
+        title="What your landlord sees"
+        message={`Both your names, the address, and the dates ${formatDateRange(startDate, endDate)}. Not the rent.`}
+      />
+    </ScrollBody>
+  );
+}

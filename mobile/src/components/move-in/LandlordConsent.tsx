@@ -1,0 +1,73 @@
+import { isAcceptedAndLive, type Booking } from '@semestay/contract/bookings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { getCounterpartName } from '@/components/booking/party-names';
+import { AppText, Button, Card, CardHeader, IconTile, Notice, Section } from '@/components/ui';
+import { formatInstantInZone } from '@/lib/format-instant';
+import { describeAnswer, describeConsent } from './consent-wording';
+
+interface ConsentProps {
+  booking: Booking;
+}
+
+function getAskAction(booking: Booking): { label: string; onPress: () => void } | undefined {
+  const { status, openRequest, answers } = booking.landlordConsent;
+  const canAsk = booking.role === 'provider' && isAcceptedAndLive(booking) && status !== 'approved';
+  if (!canAsk) return undefined;
+  return {
+    label: openRequest || answers.length > 0 ? 'Ask your landlord again' : 'Ask your landlord',
+    onPress: () => router.navigate(`/booking/${booking.id}/landlord`),
+  };
+}
+
+function describeNextStep(booking: Booking): string {
+  if (booking.landlordConsent.openRequest) return 'A request is awaiting the landlord’s answer.';
+  if (booking.role === 'provider') return '';
+  return `${getCounterpartName(booking)} can ask the landlord from this booking.`;
+}
+
+/** For the screens that sign and pay. It renders nothing unless consent is missing. */
+export function ConsentWarning({ booking }: ConsentProps): ReactElement | null {
+  const { status } = booking.landlordConsent;
+  if (!isAcceptedAndLive(booking) || status === 'approved' || status === 'not_needed') return null;
+  const { tone, title, message } = describeConsent(booking);
+  return (
+    <Notice
+      tone={tone}
+      title={title}
+      message={`${message} ${describeNextStep(booking)}`.trim()}
+      action={getAskAction(booking)}
+    />
+  );
+}
+
+export function ConsentSection({ booking }: ConsentProps): ReactElement | null {
+  const { openRequest, answers } = booking.landlordConsent;
+  const isLive = isAcceptedAndLive(booking);
+  if (!isLive && answers.length === 0) return null;
+  const { tone, title, message } = describeConsent(booking);
+  const askAction = getAskAction(booking);
+  const history = answers.map((answer) => describeAnswer(answer, booking));
+  if (isLive && openRequest) {
+    const time = formatInstantInZone(openRequest.sentAt, booking.timeZone);
+    history.push(`Awaiting an answer from ${openRequest.email}, asked ${time}.`);
+  }
+
+  return (
+    <Section title="Landlord consent">
+      <Card role="group" aria-label="Landlord consent">
+        <CardHeader
+          leading={<IconTile icon="document-text" tone={tone} />}
+          title={title}
+          description={message}
+        />
+        {history.map((line, index) => (
+          <AppText key={index} variant="label" className="font-regular">
+            {line}
+          </AppText>
+        ))}
+        {askAction && <Button {...askAction} variant="soft" size="small" />}
+      </Card>
+    </Section>
+  );
+}
