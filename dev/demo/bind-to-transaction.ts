@@ -18,8 +18,8 @@ export function bindToTransaction(database: Database, transaction: Transaction):
     execute: (text, values) => enqueueStatement(() => transaction.execute(text, values)),
   };
   return {
+    ...database,
     ...serialTransaction,
-    pool: database.pool,
     runTransaction: (work) => work(serialTransaction),
   };
 }

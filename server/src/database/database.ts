@@ -1,10 +1,12 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { createQueryable, type Queryable } from './queryable';
+import { createLockRetrier } from './lock-retries';
+import { createQueryable, type Queryable, type QueryClient } from './queryable';
 import { typeParsers } from './type-parsers';
 
-const DEADLOCK_DETECTED = '40P01';
-const MAX_TRANSACTION_ATTEMPTS = 3;
+/** A statement that waits longer for a lock gives its connection back, and is retried. */
+const LOCK_TIMEOUT_MS = 200;
+const POOL_SHARE_FOR_LOCK_RETRIES = 0.3;
 
 export interface Transaction extends Queryable {
   /** Runs `callback` once the transaction has committed, and never after a rollback. */
@@ -15,14 +17,30 @@ type TransactionWork<Result> = (transaction: Transaction) => Promise<Result>;
 
 export interface Database extends Queryable {
   readonly pool: pg.Pool;
+  /** `pool` with lock retries, for a library that sends its own statements. */
+  readonly client: QueryClient;
   /**
    * `work` must query through `transaction` only: a second connection can deadlock the pool.
-   * It runs again if PostgreSQL aborts it to end a deadlock, so other effects go in `afterCommit`.
+   * It runs again after a lock timeout or a deadlock, so other effects go in `afterCommit`.
    */
   runTransaction<Result>(work: TransactionWork<Result>): Promise<Result>;
 }
 
-/** `timeoutMs` limits the wait for a connection, and for each statement. Unset, there is no limit. */
+/**
+ * PostgreSQL cancels a statement, and ends an idle transaction, after `timeoutMs`. The driver's own
+ * timeouts cancel nothing, so they are longer and only detect a server that has gone silent.
+ */
+function buildTimeouts(timeoutMs: number): pg.PoolConfig {
+  return {
+    lock_timeout: LOCK_TIMEOUT_MS,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
+    connectionTimeoutMillis: 2 * timeoutMs,
+    query_timeout: 2 * timeoutMs,
+  };
+}
+
+/** Without `timeoutMs`, nothing times out. */
 export function createPool(
   databaseUrl: string,
   poolSize: number,
@@ -33,8 +51,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     types: typeParsers,
-    connectionTimeoutMillis: timeoutMs,
-    query_timeout: timeoutMs,
+    ...(timeoutMs && buildTimeouts(timeoutMs)),
     // Compiling a plan takes far longer than any of these statements runs.
     onConnect: (client) => client.query('SET jit = off'),
   });
@@ -74,18 +91,12 @@ async function attemptTransaction<Result>(
 }
 
 export function createDatabase(pool: pg.Pool): Database {
+  const runWithLockRetries = createLockRetrier(Math.ceil(pool.options.max * POOL_SHARE_FOR_LOCK_RETRIES));
+  const client: QueryClient = { query: (config) => runWithLockRetries(() => pool.query(config)) };
   return {
-    ...createQueryable(pool),
+    ...createQueryable(client),
     pool,
-    async runTransaction(work) {
-      for (let attempt = 1; ; attempt += 1) {
-        try {
-          return await attemptTransaction(pool, work);
-        } catch (error) {
-          const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
-          if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
-        }
-      }
-    },
+    client,
+    runTransaction: (work) => runWithLockRetries(() => attemptTransaction(pool, work)),
   };
 }

@@ -13,6 +13,10 @@ export interface Queryable {
   execute(text: string, values?: unknown[]): Promise<number>;
 }
 
+export interface QueryClient {
+  query(config: pg.QueryConfig | pg.QueryArrayConfig): Promise<pg.QueryResult>;
+}
+
 interface Statement {
   name: string;
   rowKeys?: string[];
@@ -41,7 +45,7 @@ function buildRow<Row>(keys: string[], columns: unknown[]): Row {
   return row as Row;
 }
 
-export function createQueryable(client: pg.Pool | pg.ClientBase): Queryable {
+export function createQueryable(client: QueryClient): Queryable {
   async function queryRows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const statement = getStatement(text);
     const result = await client.query({ name: statement.name, text, values, rowMode: 'array' });

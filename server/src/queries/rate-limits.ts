@@ -7,7 +7,7 @@ export function createSharedLimiter(
   limit: { maxAttempts: number; windowSeconds: number },
 ): RateLimiterPostgres {
   return new RateLimiterPostgres({
-    storeClient: database.pool,
+    storeClient: database.client,
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,

@@ -6,7 +6,8 @@ import { storeMessageBatch, type DraftOutcome, type MessageDraft } from './store
 const MAX_BATCH_SIZE = 250;
 /** With two, this process prepares one batch while PostgreSQL writes the other. */
 const MAX_CONCURRENT_BATCHES = 2;
-const LOCK_RETRY_DELAY_MS = 5;
+const FIRST_RETRY_DELAY_MS = 5;
+const MAX_RETRY_DELAY_MS = 1_000;
 
 interface QueuedDraft {
   draft: MessageDraft;
@@ -22,7 +23,15 @@ export class MessageBatcher {
   constructor(private readonly context: Context) {}
 
   /** Concurrent calls have no order. A caller that needs one awaits each call. */
-  storeDraft(draft: MessageDraft): Promise<DraftOutcome> {
+  async storeDraft(draft: MessageDraft): Promise<DraftOutcome> {
+    for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs *= 2) {
+      const outcome = await this.enqueueDraft(draft);
+      if (outcome.status !== 'deferred') return outcome;
+      await sleep(Math.min(delayMs, MAX_RETRY_DELAY_MS));
+    }
+  }
+
+  private enqueueDraft(draft: MessageDraft): Promise<DraftOutcome> {
     return new Promise((resolve, reject) => {
       this.queue.push({ draft, resolve, reject });
       if (this.workerCount < MAX_CONCURRENT_BATCHES) void this.runWorker();
@@ -32,29 +41,22 @@ export class MessageBatcher {
   private async runWorker(): Promise<void> {
     this.workerCount += 1;
     await yieldToEventLoop();
-    while (this.queue.length > 0) {
-      const batch = this.queue.splice(0, MAX_BATCH_SIZE);
-      const deferred = await this.settleBatch(batch);
-      this.queue.unshift(...deferred);
-      if (deferred.length === batch.length) await sleep(LOCK_RETRY_DELAY_MS);
-    }
+    while (this.queue.length > 0) await this.settleBatch(this.queue.splice(0, MAX_BATCH_SIZE));
     this.workerCount -= 1;
   }
 
-  /** Returns the entries that must be tried again. */
-  private async settleBatch(batch: QueuedDraft[]): Promise<QueuedDraft[]> {
+  private async settleBatch(batch: QueuedDraft[]): Promise<void> {
     try {
       const drafts = batch.map(({ draft }) => draft);
       const outcomes = await storeMessageBatch(this.context, drafts);
-      outcomes.forEach((outcome, index) => {
-        if (outcome.status !== 'deferred') batch[index]?.resolve(outcome);
-      });
-      return batch.filter((_entry, index) => outcomes[index]?.status === 'deferred');
+      outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
     } catch (error) {
       // One client id was sent to two threads at once. The retry finds it as a duplicate.
-      if (isConstraintViolation(error, 'messages_sender_id_client_id_key')) return batch;
-      for (const entry of batch) entry.reject(error);
-      return [];
+      const isDuplicate = isConstraintViolation(error, 'messages_sender_id_client_id_key');
+      for (const entry of batch) {
+        if (isDuplicate) entry.resolve({ status: 'deferred' });
+        else entry.reject(error);
+      }
     }
   }
 }
