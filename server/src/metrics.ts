@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import express, { type RequestHandler } from 'express';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from './context';
 import { drainHttpServer, trackOpenSockets } from './lifecycle/drain-http-server';
 import { listenOnPort } from './lifecycle/listen-on-port';
@@ -77,6 +77,12 @@ export async function startMetricsServer(
     buckets: [0.005, 0.025, 0.1, 0.25, 1, 5],
     registers: [registry],
   });
+  const refusals = new Counter({
+    name: 'semestay_refusals_total',
+    help: 'Refused HTTP requests',
+    labelNames: ['reason'],
+    registers: [registry],
+  });
 
   const app = express().get('/metrics', async (_request, response) => {
     response.type(registry.contentType).send(await registry.metrics());
@@ -95,6 +101,8 @@ export async function startMetricsServer(
         // The route pattern holds no id, so the number of series is bounded.
         const route = String(request.route?.path ?? 'other');
         stopTimer({ method: request.method, route, status: response.statusCode });
+        const reason: string | undefined = response.locals.refusalReason;
+        if (reason) refusals.inc({ reason });
       });
       next();
     },

@@ -7,6 +7,9 @@ export const limits = {
   amountCents: 100_000_00,
   yearsAhead: 50,
   writesPerAccountPerMinute: 600,
+  openReadsPerAccount: 40,
+  /** A whole campus can share one address. */
+  openReadsPerAddress: 400,
   activeListings: 50,
   newListingsPerDay: 20,
   bookingRequestsPerDay: 30,

@@ -13,6 +13,7 @@ export const listingEndpoints = {
   getPhoto: defineEndpoint({
     method: 'get',
     path: '/media/:id',
+    isExemptFromReadLimit: true,
     summary: 'A photo file. It needs a signed URL unless it is on a published listing or a profile',
     access: 'public',
     query: photoQuerySchema,

@@ -18,6 +18,7 @@ export const handleError: ErrorRequestHandler = (error, request, response, _next
   const refusalError = toRefusalError(error);
   const { status, refusal } = refusalError;
   if (status === 500) request.log.error({ err: error }, 'Request failed');
+  response.locals.refusalReason = refusal.reason;
   if (response.headersSent) response.destroy();
   // Only a browser that is opening a page ranks HTML above JSON.
   else if (request.accepts('json', 'html') === 'html')

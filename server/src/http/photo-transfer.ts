@@ -17,17 +17,25 @@ const parseUpload = promisify(
   }).single('file'),
 );
 
-/** Passes the path of the uploaded file to `handleFile`, and removes the file afterwards. */
+/**
+ * Passes the path of the uploaded file to `handleFile`, and removes the file afterwards.
+ * `signal` aborts when the client disconnects.
+ */
 export async function receivePhotoFile<Result>(
   request: Request,
   response: Response,
-  handleFile: (filePath: string) => Promise<Result>,
+  handleFile: (filePath: string, signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
+  const disconnection = new AbortController();
+  response.once('close', () => disconnection.abort(new RefusalError(listingRefusals.photoMissing)));
   try {
     await parseUpload(request, response);
   } catch (error) {
     const isDiskError = error instanceof Error && 'syscall' in error;
-    if (isDiskError) throw error;
+    if (isDiskError) {
+ request.log.warn({ reason: String(error) }, 'Could not write an upload to a temporary file');
+ throw new RefusalError(listingRefusals.photoStorageUnavailable);
+}
     const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
     throw new RefusalError(
       isTooLarge ? listingRefusals.photoTooLarge : listingRefusals.photoMissing,
@@ -35,7 +43,7 @@ export async function receivePhotoFile<Result>(
   }
   if (!request.file) throw new RefusalError(listingRefusals.photoMissing);
   try {
-    return await handleFile(request.file.path);
+    return await handleFile(request.file.path, disconnection.signal);
   } finally {
     await rm(request.file.path, { force: true });
   }

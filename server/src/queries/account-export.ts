@@ -1,5 +1,4 @@
-import type { Queryable } from '../database/queryable';
-import type { MessageRow } from './messages';
+import type { Transaction } from '../database/database';
 
 const IS_OWN_BOOKING = 'booking_id IN (SELECT booking_id FROM booking_parties WHERE user_id = $1)';
 
@@ -9,6 +8,10 @@ const IS_OWN_BOOKING = 'booking_id IN (SELECT booking_id FROM booking_parties WH
  */
 const statementsBySection = {
   devices: 'SELECT device_name, created_at, last_used_at FROM sessions WHERE user_id = $1',
+  messages: `
+    SELECT id, thread_id, body, photo_id, sent_at FROM messages
+    WHERE sender_id = $1 AND kind <> 'booking'
+    ORDER BY sent_at, sequence`,
   photos: 'SELECT id, created_at FROM media WHERE owner_id = $1',
   listings: `
     SELECT listings.id, status, title, description, address_line, unit, zip, cities.label AS city,
@@ -68,26 +71,23 @@ const statementsBySection = {
     SELECT target_type, target_id, reason, details, created_at FROM reports WHERE reporter_id = $1`,
 };
 
-type AccountRecords = Record<string, Record<string, unknown>[]>;
+const ROWS_PER_BATCH = 200;
 
-export async function selectAccountRecords(
-  database: Queryable,
+export type ExportSection = keyof typeof statementsBySection;
+export type ExportRow = Record<string, unknown>;
+
+export const exportSections = Object.keys(statementsBySection) as ExportSection[];
+
+/** Reads through a cursor, so that one batch is in memory at a time. No batch is empty. */
+export async function* readSectionBatches(
+  transaction: Transaction,
+  section: ExportSection,
   userId: string,
-): Promise<AccountRecords> {
-  const records: AccountRecords = {};
-  for (const [section, statement] of Object.entries(statementsBySection)) {
-    records[section] = await database.queryRows(statement, [userId]);
+): AsyncGenerator<ExportRow[]> {
+  await transaction.execute(`DECLARE "${section}" NO SCROLL CURSOR FOR ${statementsBySection[section]}`, [userId]);
+  while (true) {
+    const rows = await transaction.queryRows<ExportRow>(`FETCH ${ROWS_PER_BATCH} FROM "${section}"`);
+    if (rows.length > 0) yield rows;
+    if (rows.length < ROWS_PER_BATCH) return;
   }
-  return records;
-}
-
-type SentMessageRow = Pick<MessageRow, 'id' | 'threadId' | 'body' | 'photoId' | 'sentAt'>;
-
-export function selectSentMessages(database: Queryable, userId: string): Promise<SentMessageRow[]> {
-  return database.queryRows(
-    `SELECT id, thread_id, body, photo_id, sent_at FROM messages
-     WHERE sender_id = $1 AND kind <> 'booking'
-     ORDER BY sent_at, sequence`,
-    [userId],
-  );
 }

@@ -67,6 +67,10 @@ export async function isMediaPublic(database: Queryable, mediaId: string): Promi
   return rowCount > 0;
 }
 
+export async function deleteMedia(database: Queryable, mediaId: string): Promise<void> {
+  await database.execute('DELETE FROM media WHERE id = $1', [mediaId]);
+}
+
 export function deleteOwnerMedia(database: Queryable, ownerId: string): Promise<string[]> {
   return database
     .queryRows<{ id: string }>('DELETE FROM media WHERE owner_id = $1 RETURNING id', [ownerId])

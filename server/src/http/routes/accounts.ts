@@ -7,7 +7,6 @@ import {
 } from '../../workflows/accounts/change-contact';
 import { resendCode } from '../../workflows/accounts/codes/resend-code';
 import { deleteAccount, listActiveBookings } from '../../workflows/accounts/delete-account';
-import { exportAccountData } from '../../workflows/accounts/export-account-data';
 import { getUser } from '../../workflows/accounts/get-user';
 import { changePassword } from '../../workflows/accounts/passwords/change-password';
 import {
@@ -28,6 +27,7 @@ import {
   requestSchoolEmail,
 } from '../../workflows/accounts/verify-school-email';
 import { defineRoute, type Route } from '../route';
+import { sendAccountExport } from '../send-account-export';
 
 /** `request.ip` is undefined once the client has disconnected. */
 function getIpAddress(request: Request): string {
@@ -66,7 +66,7 @@ export const accountRoutes: Route[] = [
     items: await listActiveBookings(context.database, userId),
     nextCursor: null,
   })),
-  defineRoute(endpoints.exportMyData, (context, { userId }) => exportAccountData(context, userId)),
+  defineRoute(endpoints.exportMyData, (context, { userId, response }) => sendAccountExport(context, userId, response)),
   defineRoute(endpoints.changePassword, (context, { userId, sessionId, body }) =>
     changePassword(context, { userId, sessionId }, body),
   ),

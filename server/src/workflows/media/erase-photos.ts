@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { enqueueJob, type JobType } from '../../database/job-queue';
 import type { Queryable } from '../../database/queryable';
-import { deleteOwnerMedia, deleteUnattachedMedia, markMediaDetached } from '../../queries/media';
+import { deleteMedia, deleteOwnerMedia, deleteUnattachedMedia, markMediaDetached } from '../../queries/media';
 import { getPhotoFileKey } from './photo-files';
 
 /** Long enough for a draft in the editor or a queued message to be taken up again. */
@@ -13,6 +13,11 @@ export const deletePhotoFilesJob: JobType<{ mediaIds: string[] }> = { name: 'del
 
 async function queueFileDeletion(transaction: Queryable, mediaIds: string[]): Promise<void> {
   if (mediaIds.length > 0) await enqueueJob(transaction, deletePhotoFilesJob, { mediaIds });
+}
+
+export async function erasePhoto(transaction: Queryable, mediaId: string): Promise<void> {
+  await deleteMedia(transaction, mediaId);
+  await queueFileDeletion(transaction, [mediaId]);
 }
 
 /** Deletes all of a user's photos. Their files go once `transaction` has committed. */

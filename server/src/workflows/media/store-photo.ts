@@ -1,34 +1,51 @@
-import { photoSizeSchema, type UploadedPhoto } from '@semestay/contract/listings';
+import { limits } from '@semestay/contract/core';
+import { listingRefusals, photoSizeSchema, type UploadedPhoto } from '@semestay/contract/listings';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
+import { KeyedQueue } from '../../keyed-queue';
 import { insertMedia } from '../../queries/media';
+import { RefusalError } from '../../refusal-error';
+import { consumeQuota } from '../operations/quotas';
 import { decodePhoto, type PhotoSource } from './decode-photo';
-import { encodePhoto } from './encode-photo';
+import { encodePhoto, type EncodedPhoto } from './encode-photo';
+import { erasePhoto } from './erase-photos';
 import { getPhotoFileKey } from './photo-files';
 import { buildSignedPhotoUrl } from './photo-urls';
 
 // A progressive 50-megapixel JPEG takes 150 MB or more to decode. Other uploads wait on disk.
-const limitProcessing = pLimit(1);
+const limitProcessing = pLimit(2);
+// An account has one upload in `limitProcessing` at a time, so accounts take turns.
+const uploadsByAccount = new KeyedQueue(1);
 
+async function writePhotoFiles(context: Context, mediaId: string, files: EncodedPhoto['files']): Promise<void> {
+  try {
+    for (const size of photoSizeSchema.options) {
+      await context.fileStore.writeFile(getPhotoFileKey(mediaId, size), files[size]);
+    }
+  } catch (error) {
+    context.logger.warn({ reason: String(error) }, 'Could not write a photo to MEDIA_DIR');
+    await context.database.runTransaction((transaction) => erasePhoto(transaction, mediaId));
+    throw new RefusalError(listingRefusals.photoStorageUnavailable);
+  }
+}
+
+/** Stores nothing if `signal` aborts while the upload waits or is being encoded. */
 export async function storePhoto(
   context: Context,
   userId: string,
   source: PhotoSource,
+  signal?: AbortSignal,
 ): Promise<UploadedPhoto> {
-  const { files, placeholder, perceptualHash } = await limitProcessing(async () =>
-    encodePhoto(await decodePhoto(source)),
-  );
-  // The row comes first: after a crash, the sweep of unattached uploads finds the files by it.
-  const id = await insertMedia(context.database, {
-    ownerId: userId,
-    placeholder,
-    perceptualHash,
-    now: context.clock.now(),
+  const { database, clock } = context;
+  const { files, placeholder, perceptualHash } = await uploadsByAccount.runTask(userId, async () => {
+    signal?.throwIfAborted();
+    await consumeQuota(context, database, { noun: 'photos', maxCount: limits.photosPerDay, subjectIds: [userId] });
+    return limitProcessing(async () => encodePhoto(await decodePhoto(source)));
   });
-  await Promise.all(
-    photoSizeSchema.options.map((size) =>
-      context.fileStore.writeFile(getPhotoFileKey(id, size), files[size]),
-    ),
-  );
+  signal?.throwIfAborted();
+
+  // The row comes first: after a crash, the sweep of unattached uploads finds the files by it.
+  const id = await insertMedia(database, { ownerId: userId, placeholder, perceptualHash, now: clock.now() });
+  await writePhotoFiles(context, id, files);
   return { id, url: buildSignedPhotoUrl(context, id) };
 }
