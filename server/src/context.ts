@@ -8,6 +8,8 @@ import { VendorTasks } from './vendor-tasks';
 import { SessionCache } from './workflows/accounts/sessions/session-cache';
 import { UserEventBus } from './workflows/alerts/events/user-event-bus';
 
+const DATABASE_TIMEOUT_MS = 10_000;
+
 /** Everything a workflow may use. Each workflow takes it as its first argument. */
 export interface Context extends Services {
   settings: Settings;
@@ -22,7 +24,7 @@ export interface Context extends Services {
 export function createContext(settings: Settings, services: Services): Context {
   const logger = createLogger(settings.LOG_LEVEL);
   const database = createDatabase(
-    createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger, settings.DATABASE_TIMEOUT_MS),
+    createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger, DATABASE_TIMEOUT_MS),
   );
   const notificationListener = new NotificationListener(settings.DATABASE_URL, logger);
   return {

@@ -30,7 +30,6 @@ const environmentSchema = z.object({
   SUPPORT_RESPONSE_HOURS: z.coerce.number().int().min(2).max(720).default(48),
   SUPPORT_EMAIL: z.email().optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
-  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1000).default(10_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   HOST: z.string().optional(),
   METRICS_PORT: portSchema.optional(),

@@ -85,6 +85,7 @@ export async function startServerProcess(
     /** Sends SIGTERM and resolves with the exit code. */
     stop: () => child.stop(),
     kill: () => child.stop('SIGKILL'),
+    suspend: () => process.kill(child.pid, 'SIGSTOP'),
     /** Stops the process if it is running, then starts it on the same port. */
     async restart(extraEnvironment?: Record<string, string>) {
       await child.stop();

@@ -45,13 +45,16 @@ function parsePathIds(params: Request['params']): Record<string, string> {
   return ids;
 }
 
-/** Binds `endpoint` to a handler that receives validated input and returns the response record. */
+/**
+ * Binds `endpoint` to a handler that receives validated input. It returns the record, or `response`
+ * if it has streamed the record itself.
+ */
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
   handleInput: (
     context: Context,
     input: RouteInput<E>,
-  ) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
+  ) => EndpointResponse<E> | Promise<EndpointResponse<E> | Response>,
 ): Route {
   return {
     endpoint,

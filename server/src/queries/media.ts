@@ -30,27 +30,27 @@ export function findOwnMedia(
   ]);
 }
 
-/** Returns how many of `mediaIds` belong to `ownerId`. */
-export function markMediaAttached(
-  database: Queryable,
-  ownerId: string,
-  mediaIds: string[],
-): Promise<number> {
-  return database.execute(
-    'UPDATE media SET is_attached = true WHERE id = ANY ($2) AND owner_id = $1',
-    [ownerId, mediaIds],
-  );
-}
 
-export async function markMediaDetached(
+
+/**
+ * Attaches `attachedIds`, detaches the others of `replacedIds`, and returns how many of
+ * `attachedIds` belong to `ownerId`. Rows are locked in id order, so two calls cannot deadlock.
+ */
+export async function updateMediaAttachment(
   database: Queryable,
-  mediaIds: string[],
-  now: Date,
-): Promise<void> {
-  await database.execute(
-    'UPDATE media SET is_attached = false, detached_at = $2 WHERE id = ANY ($1)',
-    [mediaIds, now],
+  change: { ownerId: string; attachedIds: string[]; replacedIds: string[]; now: Date },
+): Promise<number> {
+  const rows = await database.queryRows<{ isAttached: boolean }>(
+    `UPDATE media
+     SET is_attached = id = ANY ($2), detached_at = CASE WHEN id <> ALL ($2) THEN $4::timestamptz END
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM media WHERE id = ANY ($2::uuid[] || $3::uuid[]) AND owner_id = $1
+       ORDER BY id FOR NO KEY UPDATE
+     ))
+     RETURNING is_attached`,
+    [change.ownerId, change.attachedIds, change.replacedIds, change.now],
   );
+  return rows.filter((row) => row.isAttached).length;
 }
 
 /** Derived on each read, so that no way of changing a listing's status can leave it stale. */

@@ -29,3 +29,27 @@ export async function deleteExpiredQuotaUsage(database: Queryable, now: Date): P
     [now],
   );
 }
+
+/** What support has set for the account. Null stands for the default. */
+interface ListingQuotaOverrides {
+  dailyListingQuota: number | null;
+  activeListingQuota: number | null;
+}
+
+/** Serializes the quota checks of one provider until `transaction` ends. */
+export function lockListingQuotas(transaction: Queryable, providerId: string): Promise<ListingQuotaOverrides> {
+  return transaction.queryRow(
+    `SELECT daily_listing_quota, active_listing_quota
+     FROM users, pg_advisory_xact_lock(hashtextextended('listing_quota:' || id, 0))
+     WHERE id = $1`,
+    [providerId],
+  );
+}
+
+export async function countPublishedListings(database: Queryable, providerId: string): Promise<number> {
+  const { count } = await database.queryRow<{ count: number }>(
+    "SELECT count(*) FROM listings WHERE provider_id = $1 AND status IN ('active', 'filled')",
+    [providerId],
+  );
+  return count;
+}

@@ -1,4 +1,4 @@
-import type { Refusal } from '@semestay/contract/core';
+import { coreRefusals, type Refusal } from '@semestay/contract/core';
 
 /** No refusal arrived: the device is offline, the request timed out, or a proxy answered. */
 export const unreachableRefusal = {
@@ -28,7 +28,7 @@ export function isRefusal(error: unknown, refusal: { reason: string }): boolean 
 
 /** Whether the same request may succeed when repeated. */
 export function isTransientError(error: unknown): boolean {
-  if (!(error instanceof ApiError)) return false;
+  if (!(error instanceof ApiError) || isRefusal(error, coreRefusals.quotaExceeded)) return false;
   return error.status === null || error.status === 429 || error.status >= 500;
 }
 

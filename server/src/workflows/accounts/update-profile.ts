@@ -5,8 +5,7 @@ import { enqueueJob, type JobType } from '../../database/job-queue';
 import { findUser, updateUserProfile } from '../../queries/users';
 import { createFieldRefusal, requireFound } from '../../refusal-error';
 import { publishChange } from '../alerts/events/publish-change';
-import { detachRemovedPhotos } from '../media/erase-photos';
-import { resolveOwnPhotoIds } from '../media/own-photos';
+import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { getUser } from './get-user';
 import { lockAccount } from './lock-account';
@@ -29,12 +28,7 @@ export function updateProfile(
       throw createFieldRefusal(coreRefusals.invalidInput, 'roommateTo', message);
     }
     if (photoUrl !== undefined) {
-      const photoIds = photoUrl
-        ? await resolveOwnPhotoIds(transaction, userId, [photoUrl], 'photoUrl')
-        : [];
-      if (storedUser.photoId) {
-        await detachRemovedPhotos(context, transaction, [storedUser.photoId], photoIds);
-      }
+      const photoIds = await attachOwnPhotos(context, transaction, { ownerId: userId, urls: photoUrl ? [photoUrl] : [], replacedIds: storedUser.photoId ? [storedUser.photoId] : [], field: 'photoUrl' });
       user.photoId = photoIds[0] ?? null;
     }
     if (roommateCity !== undefined) {

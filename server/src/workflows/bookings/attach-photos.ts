@@ -7,7 +7,7 @@ import {
   type PhotoPurpose,
 } from '../../queries/booking-photos';
 import { createFieldRefusal } from '../../refusal-error';
-import { resolveOwnPhotoIds } from '../media/own-photos';
+import { attachOwnPhotos } from '../media/own-photos';
 import { getPartyId, type PartyChange } from './steps/booking-change';
 import { performAction, type BookingKey } from './steps/perform-action';
 import { recordEvent } from './steps/record-event';
@@ -16,11 +16,11 @@ const MAX_PHOTOS_PER_PARTY = 36;
 
 /** Adds the actor's own uploads to the booking for good. Returns how many were new to it. */
 export async function attachPhotos(
-  { transaction, booking, actor, at }: PartyChange,
+  { context, transaction, booking, actor, at }: PartyChange,
   purpose: PhotoPurpose,
   urls: string[],
 ): Promise<number> {
-  const mediaIds = await resolveOwnPhotoIds(transaction, getPartyId(booking, actor), urls);
+  const mediaIds = await attachOwnPhotos(context, transaction, { ownerId: getPartyId(booking, actor), urls });
   const photoSet = { bookingId: booking.id, purpose, addedBy: actor };
   const addedCount = await insertBookingPhotos(transaction, photoSet, mediaIds, at);
   if ((await countBookingPhotos(transaction, photoSet)) > MAX_PHOTOS_PER_PARTY) {

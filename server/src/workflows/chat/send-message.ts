@@ -2,7 +2,7 @@ import { chatRefusals, type InboundEventData, type Message } from '@semestay/con
 import type { Context } from '../../context';
 import { selectListingContact } from '../../queries/threads';
 import { RefusalError } from '../../refusal-error';
-import { resolveOwnPhotoIds } from '../media/own-photos';
+import { attachOwnPhotos } from '../media/own-photos';
 import type { MessageBatcher } from './message-batcher';
 
 /**
@@ -16,7 +16,7 @@ export async function sendMessage(
   { clientId, threadId, body, photoUrl, listingId }: InboundEventData<'message:send'>,
 ): Promise<Message | undefined> {
   const [photoId] = photoUrl
-    ? await resolveOwnPhotoIds(context.database, senderId, [photoUrl], 'photoUrl')
+    ? await attachOwnPhotos(context, context.database, { ownerId: senderId, urls: [photoUrl], field: 'photoUrl' })
     : [];
   if (listingId) await assertShareable(context, listingId);
 

@@ -5,10 +5,11 @@ import { getListingByClientId, insertListing } from '../../queries/listing-write
 import type { ListingValues } from '../../queries/listings';
 import { preventAccountDeletion } from '../accounts/lock-account';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
-import { resolveOwnPhotoIds } from '../media/own-photos';
+import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
 import { getListing } from './get-listing';
+import { assertListingQuotas } from './listing-quotas';
 import { resolvePosition } from './resolve-position';
 import { updateListing } from './update-listing';
 
@@ -30,12 +31,14 @@ export async function createListing(
       ...input,
       ...(await resolvePosition(transaction, city, zip, devicePosition)),
       cityId: city.id,
-      photoIds: await resolveOwnPhotoIds(transaction, userId, photos),
+      photoIds: await attachOwnPhotos(context, transaction, { ownerId: userId, urls: photos }),
     };
     assertValidDates(values, now, city.timeZone);
 
     const row = await insertListing(transaction, values, { providerId: userId, clientId, now });
-    if (row && photos.length > 0) {
+    if (!row) return undefined;
+    await assertListingQuotas(context, transaction, userId, null, values.status);
+    if (photos.length > 0) {
       await enqueueJob(transaction, flagReusedPhotosJob, { listingId: row.id });
     }
     return row;

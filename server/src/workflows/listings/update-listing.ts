@@ -14,12 +14,12 @@ import { lockOwnListing, updateListingValues } from '../../queries/listing-write
 import { hasLiveBookings, type ListingRow, type ListingValues } from '../../queries/listings';
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
 import { publishListingChange } from '../alerts/events/publish-change';
-import { detachRemovedPhotos } from '../media/erase-photos';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
-import { resolveOwnPhotoIds } from '../media/own-photos';
+import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
 import { getListing, getVisibleListingRow } from './get-listing';
+import { assertListingQuotas } from './listing-quotas';
 import { resolvePosition } from './resolve-position';
 import { assertBookingsFit } from './spots';
 
@@ -29,13 +29,14 @@ function findChangedAddressField(stored: ListingRow, edited: ListingValues): str
 }
 
 async function applyChanges(
+  context: Context,
   transaction: Queryable,
   stored: ListingRow,
   { photos, devicePosition, ...fields }: ListingChanges,
   city: City,
 ): Promise<ListingValues> {
   const photoIds = photos
-    ? await resolveOwnPhotoIds(transaction, stored.provider.id, photos)
+    ? await attachOwnPhotos(context, transaction, { ownerId: stored.provider.id, urls: photos, replacedIds: stored.photoIds })
     : stored.photoIds;
   const edited = { ...stored, ...fields, photoIds, cityId: city.id };
 
@@ -77,13 +78,13 @@ export async function updateListing(
     const city = await (changes.city === undefined
       ? getCity(transaction, stored.cityId)
       : resolveCity(transaction, changes.city));
-    const edited = await applyChanges(transaction, stored, changes, city);
+    const edited = await applyChanges(context, transaction, stored, changes, city);
     assertValidDates(edited, now, city.timeZone);
     await assertEditAllowed(transaction, stored, edited);
 
     await updateListingValues(transaction, listingId, edited, now);
+    await assertListingQuotas(context, transaction, userId, stored.status, edited.status);
     if (!isDeepStrictEqual(edited.photoIds, stored.photoIds)) {
-      await detachRemovedPhotos(context, transaction, stored.photoIds, edited.photoIds);
       await enqueueJob(transaction, flagReusedPhotosJob, { listingId });
     }
     await publishListingChange(context, transaction, listingId);

@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { enqueueJob, type JobType } from '../../database/job-queue';
 import type { Queryable } from '../../database/queryable';
-import { deleteMedia, deleteOwnerMedia, deleteUnattachedMedia, markMediaDetached } from '../../queries/media';
+import { deleteMedia, deleteOwnerMedia, deleteUnattachedMedia } from '../../queries/media';
 import { getPhotoFileKey } from './photo-files';
 
 /** Long enough for a draft in the editor or a queued message to be taken up again. */
@@ -25,16 +25,6 @@ export async function eraseUserPhotos(transaction: Queryable, userId: string): P
   await queueFileDeletion(transaction, await deleteOwnerMedia(transaction, userId));
 }
 
-/** Starts the retention period of each photo in `storedIds` that `editedIds` no longer holds. */
-export async function detachRemovedPhotos(
-  context: Context,
-  transaction: Queryable,
-  storedIds: string[],
-  editedIds: string[],
-): Promise<void> {
-  const removedIds = storedIds.filter((mediaId) => !editedIds.includes(mediaId));
-  if (removedIds.length > 0) await markMediaDetached(transaction, removedIds, context.clock.now());
-}
 
 export function eraseUnattachedPhotos(context: Context): Promise<void> {
   const cutoff = subHours(context.clock.now(), UNATTACHED_RETENTION_HOURS);

@@ -1,0 +1,119 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { limits } from '@semestay/contract/core';
+import getPort from 'get-port';
+import { afterAll, describe, expect, test, vi } from 'vitest';
+import { withClient } from '../../dev/postgres';
+import { createConversation } from '../support/chat';
+import { buildPhotoForm, generatePhoto, uploadPhoto } from '../support/listings';
+import { startTestServer } from '../support/test-server';
+import { createUser } from '../support/users';
+
+const metricsPort = await getPort();
+const server = await startTestServer({ environment: { METRICS_PORT: String(metricsPort) } });
+afterAll(server.stop);
+
+async function countPhotos(user) {
+  const { count } = await server.database.queryRow('SELECT count(*) FROM media WHERE owner_id = $1', [user.id]);
+  return count;
+}
+
+describe('an export of 20 MB', async () => {
+  const MESSAGE_COUNT = 10_000;
+  const { sender, threadId } = await createConversation(server);
+  await server.database.execute(
+    `INSERT INTO messages (thread_id, sequence, sender_id, client_id, body, sent_at)
+     SELECT $1, sequence, $2, gen_random_uuid(), repeat('a', 2000), now()
+     FROM generate_series(1, ${MESSAGE_COUNT}) sequence`,
+    [threadId, sender.id],
+  );
+
+  /** Resolves with a response whose body is left unread. */
+  async function startStalledDownload() {
+    const request = get(`${server.url}/me/export`, { headers: { Authorization: `Bearer ${sender.token}` } });
+    const [response] = await once(request, 'response');
+    return response;
+  }
+
+  test('is whole', async () => {
+    expect((await sender.get('/me/export')).records.messages).toHaveLength(MESSAGE_COUNT);
+  });
+
+  test('runs once at a time for an account', async () => {
+    const download = await startStalledDownload();
+    expect(await sender.request('GET', '/me/export')).toMatchObject({ status: 429, body: { reason: 'export_in_progress' } });
+    download.destroy();
+    await expect.poll(async () => (await sender.request('GET', '/me/export')).status).toBe(200);
+  });
+});
+
+test("one account's 50 slow reads neither fill the pool nor all get in", async () => {
+  const [user, bystander] = [await createUser(server), await createUser(server)];
+  const statuses = [];
+  const reads = await withClient(server.databaseUrl, async (client) => {
+    await client.query('BEGIN; LOCK matches');
+    const reads = Array.from({ length: 50 }, async () => statuses.push((await user.request('GET', '/matches')).status));
+    await expect.poll(() => statuses).toEqual(Array(50 - limits.openReadsPerAccount).fill(429));
+    expect(await bystander.get('/me')).toMatchObject({ id: bystander.id });
+    return reads;
+  });
+  await Promise.all(reads);
+});
+
+describe('twenty large uploads of one account', async () => {
+  const UPLOAD_COUNT = 20;
+  const largePhoto = await generatePhoto('large', 3000, 2000);
+
+  function startUploads(user, signal: AbortSignal) {
+    return Array.from({ length: UPLOAD_COUNT }, () =>
+      fetch(`${server.url}/media`, {
+        method: 'POST',
+        headers: { Authorization: `Bearer ${user.token}` },
+        body: buildPhotoForm(largePhoto),
+        signal,
+      }).catch(() => undefined),
+    );
+  }
+
+  test("do not go before another account's upload", async ({ onTestFinished }) => {
+    const [user, bystander] = [await createUser(server), await createUser(server)];
+    const connection = new AbortController();
+    onTestFinished(() => connection.abort());
+    await Promise.race(startUploads(user, connection.signal));
+
+    await uploadPhoto(bystander);
+
+    expect(await countPhotos(user)).toBeLessThan(UPLOAD_COUNT / 2);
+  });
+
+  test('are dropped when the client disconnects', async () => {
+    const user = await createUser(server);
+    const connection = new AbortController();
+    await Promise.race(startUploads(user, connection.signal));
+
+    connection.abort();
+    await uploadPhoto(user);
+
+    expect(await countPhotos(user)).toBeLessThan(UPLOAD_COUNT / 2);
+  });
+});
+
+describe('an upload to a full photo directory', async () => {
+  const user = await createUser(server);
+  const diskError = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  vi.spyOn(server.context.fileStore, 'writeFile').mockRejectedValueOnce(diskError);
+  const response = await user.request('POST', '/media', buildPhotoForm(await generatePhoto()));
+
+  test('answers 503 with a reason', () => {
+    expect(response).toMatchObject({ status: 503, body: { reason: 'photo_storage_unavailable' } });
+  });
+
+  test('leaves no row', async () => {
+    expect(await countPhotos(user)).toBe(0);
+  });
+
+  test('is counted in the metrics', async () => {
+    const metrics = await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
+    expect(metrics).toContain('semestay_refusals_total{reason="photo_storage_unavailable"} 1');
+  });
+});

@@ -1,0 +1,88 @@
+import { limits } from '@semestay/contract/core';
+import { afterAll, expect, test } from 'vitest';
+import { consumeQuota } from '../../server/src/workflows/operations/quotas';
+import { advanceClock } from '../support/accounts';
+import { buildPhotoForm, createListing, generatePhoto, listingInput, uploadPhoto } from '../support/listings';
+import { readRunbookSections, runRunbookSection } from '../support/runbook';
+import { startTestServer } from '../support/test-server';
+import { createUser } from '../support/users';
+
+const server = await startTestServer({
+  overrideServices: (services) => ({ ...services, mailer: { ...services.mailer, sendMail: async () => undefined } }),
+});
+afterAll(server.stop);
+
+const agent = await createUser(server);
+const listings = [];
+for (let count = 0; count <= limits.newChatsPerDay; count += 1) listings.push(await createListing(agent));
+
+const dates = { startDate: '2027-05-15', endDate: '2027-08-20' };
+const buildRefusal = (text: string) => ({
+  status: 429,
+  body: { reason: 'quota_exceeded', message: expect.stringContaining(text) },
+});
+
+async function createProviderAtQuota() {
+  const provider = await createUser(server, { listingQuota: 1 });
+  return { provider, listing: await createListing(provider) };
+}
+
+test('of 25 simultaneous new listings, 20 are stored', async () => {
+  const provider = await createUser(server, { listingQuota: null });
+  const responses = await Promise.all(Array.from({ length: 25 }, () => provider.request('POST', '/listings', listingInput)));
+  expect(responses.filter(({ status }) => status !== 200)).toMatchObject(Array(5).fill(buildRefusal('20 new listings')));
+});
+
+test('the daily quota opens again after 24 hours', async () => {
+  const { provider } = await createProviderAtQuota();
+  await advanceClock(server, 24 * 3600);
+  expect(await createListing(provider, { status: 'draft' })).toMatchObject({ status: 'draft' });
+});
+
+test('publishing a draft counts against the active listings', async () => {
+  const { provider } = await createProviderAtQuota();
+  await advanceClock(server, 24 * 3600);
+  const draft = await createListing(provider, { status: 'draft' });
+  expect(await provider.request('PATCH', `/listings/${draft.id}`, { status: 'active' })).toMatchObject(buildRefusal('1 active listings'));
+});
+
+test('a listing can be edited at the quota', async () => {
+  const { provider, listing } = await createProviderAtQuota();
+  const changes = { title: 'Edited', status: 'active' };
+  expect(await provider.patch(`/listings/${listing.id}`, changes)).toMatchObject(changes);
+});
+
+test("support raises an account's listing quota", async () => {
+  const { provider } = await createProviderAtQuota();
+  const section = readRunbookSections('moderation.md').get('Raising a listing quota');
+  await runRunbookSection(server, section, { user_id: provider.id });
+  expect(await createListing(provider)).toMatchObject({ status: 'active' });
+});
+
+test('requesting and cancelling one listing is refused the fourth time', async () => {
+  const tenant = await createUser(server);
+  const request = { listingId: listings[0].id, ...dates };
+  for (let count = 0; count < 3; count += 1) {
+    const { id } = await tenant.post('/bookings', request);
+    await tenant.post(`/bookings/${id}/cancel`);
+  }
+  expect(await tenant.request('POST', '/bookings', request)).toMatchObject(buildRefusal('3 requests for one place'));
+});
+
+test.each([
+  [30, 'booking requests', '/bookings', (listingId) => ({ listingId, ...dates })],
+  [50, 'new chats', '/threads', (listingId) => ({ listingId })],
+  [30, 'reports', '/reports', (targetId) => ({ targetType: 'listing', targetId, reason: 'scam' })],
+])('an account gets %i %s a day', async (maxCount, noun, path, buildBody) => {
+  const user = await createUser(server);
+  for (const { id } of listings.slice(0, maxCount)) await user.post(path, buildBody(id));
+  expect(await user.request('POST', path, buildBody(listings[maxCount].id))).toMatchObject(buildRefusal(`${maxCount} ${noun}`));
+});
+
+test('an account gets 300 photos a day', async () => {
+  const user = await createUser(server);
+  const quota = { noun: 'photos', maxCount: 300, subjectIds: [user.id] };
+  for (let count = 0; count < 299; count += 1) await consumeQuota(server.context, server.database, quota);
+  await uploadPhoto(user);
+  expect(await user.request('POST', '/media', buildPhotoForm(await generatePhoto()))).toMatchObject(buildRefusal('300 photos'));
+});
