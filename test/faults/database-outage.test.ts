@@ -55,14 +55,20 @@ test.each([
   expect(response).toMatchObject({ status: 503, body: { reason: 'database_unavailable' } });
 });
 
-test('PostgreSQL cancels a slow write, so it cannot commit after its 503', async ({ onTestFinished }) => {
+test('PostgreSQL cancels a slow write, so it cannot commit after its 503', async ({
+  onTestFinished,
+}) => {
   const user = await createUser(server);
   const database = createDatabase(createPool(server.databaseUrl, 1, server.context.logger, 500));
   onTestFinished(() => database.pool.end());
 
-  const result = database.execute("UPDATE users SET bio = 'Late' FROM pg_sleep(60) WHERE id = $1", [user.id]);
+  const result = database.execute("UPDATE users SET bio = 'Late' FROM pg_sleep(60) WHERE id = $1", [
+    user.id,
+  ]);
 
-  await expect(result).rejects.toSatisfy((error) => error.code === '57014' && isDatabaseOutage(error));
+  await expect(result).rejects.toSatisfy(
+    (error) => error.code === '57014' && isDatabaseOutage(error),
+  );
 });
 
 test('both transactions of a deadlock complete', async () => {

@@ -14,7 +14,10 @@ const server = await startTestServer({ environment: { METRICS_PORT: String(metri
 afterAll(server.stop);
 
 async function countPhotos(user) {
-  const { count } = await server.database.queryRow('SELECT count(*) FROM media WHERE owner_id = $1', [user.id]);
+  const { count } = await server.database.queryRow(
+    'SELECT count(*) FROM media WHERE owner_id = $1',
+    [user.id],
+  );
   return count;
 }
 
@@ -30,7 +33,9 @@ describe('an export of 20 MB', async () => {
 
   /** Resolves with a response whose body is left unread. */
   async function startStalledDownload() {
-    const request = get(`${server.url}/me/export`, { headers: { Authorization: `Bearer ${sender.token}` } });
+    const request = get(`${server.url}/me/export`, {
+      headers: { Authorization: `Bearer ${sender.token}` },
+    });
     const [response] = await once(request, 'response');
     return response;
   }
@@ -41,7 +46,10 @@ describe('an export of 20 MB', async () => {
 
   test('runs once at a time for an account', async () => {
     const download = await startStalledDownload();
-    expect(await sender.request('GET', '/me/export')).toMatchObject({ status: 429, body: { reason: 'export_in_progress' } });
+    expect(await sender.request('GET', '/me/export')).toMatchObject({
+      status: 429,
+      body: { reason: 'export_in_progress' },
+    });
     download.destroy();
     await expect.poll(async () => (await sender.request('GET', '/me/export')).status).toBe(200);
   });
@@ -52,7 +60,9 @@ test("one account's 50 slow reads neither fill the pool nor all get in", async (
   const statuses = [];
   const reads = await withClient(server.databaseUrl, async (client) => {
     await client.query('BEGIN; LOCK matches');
-    const reads = Array.from({ length: 50 }, async () => statuses.push((await user.request('GET', '/matches')).status));
+    const reads = Array.from({ length: 50 }, async () =>
+      statuses.push((await user.request('GET', '/matches')).status),
+    );
     await expect.poll(() => statuses).toEqual(Array(50 - limits.openReadsPerAccount).fill(429));
     expect(await bystander.get('/me')).toMatchObject({ id: bystander.id });
     return reads;

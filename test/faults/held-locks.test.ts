@@ -30,8 +30,12 @@ async function stopDuringEdit(serverProcess, provider, listing) {
            CREATE TRIGGER delay_edit BEFORE UPDATE ON listings
            FOR EACH ROW WHEN (NEW.title = 'Delayed') EXECUTE FUNCTION delay_edit()`,
   });
-  serverProcess.connectUser(provider).patch(`/listings/${listing.id}`, { title: 'Delayed' }).catch(() => undefined);
-  const statement = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'";
+  serverProcess
+    .connectUser(provider)
+    .patch(`/listings/${listing.id}`, { title: 'Delayed' })
+    .catch(() => undefined);
+  const statement =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'";
   await expect.poll(() => server.database.execute(statement)).toBe(1);
   serverProcess.suspend();
 }
@@ -46,7 +50,9 @@ test('a process stopped during an edit delays that listing alone', async ({ onTe
 
   const answers = [];
   const request = { listingId: listing.id, startDate: '2027-05-15', endDate: '2027-08-20' };
-  const requests = tenants.map(async (tenant) => answers.push((await tenant.post('/bookings', request)).state));
+  const requests = tenants.map(async (tenant) =>
+    answers.push((await tenant.post('/bookings', request)).state),
+  );
   await expect.poll(countLockWaiters).toBeGreaterThan(0);
   answers.push((await server.api.get('/health')).status);
   answers.push((await provider.patch(`/listings/${otherListing.id}`, { title: 'Edited' })).title);
@@ -73,11 +79,19 @@ test('PostgreSQL ends an idle transaction, which frees its locks', async ({ onTe
 test('a message for a locked thread is retried with backoff', async () => {
   const { sender, threadId } = await createConversation(server);
   const runTransaction = vi.fn(server.database.runTransaction);
-  const batcher = new MessageBatcher({ ...server.context, database: { ...server.database, runTransaction } });
+  const batcher = new MessageBatcher({
+    ...server.context,
+    database: { ...server.database, runTransaction },
+  });
 
   const { outcome } = await withClient(server.databaseUrl, async (client) => {
     await client.query(`BEGIN; SELECT FROM threads WHERE id = '${threadId}' FOR UPDATE`);
-    const outcome = batcher.storeDraft({ senderId: sender.id, clientId: randomUUID(), threadId, body: 'Hello' });
+    const outcome = batcher.storeDraft({
+      senderId: sender.id,
+      clientId: randomUUID(),
+      threadId,
+      body: 'Hello',
+    });
     await sleep(1000);
     return { outcome };
   });
@@ -86,7 +100,9 @@ test('a message for a locked thread is retried with backoff', async () => {
   expect(runTransaction.mock.calls.length).toBeLessThan(15);
 });
 
-test('moving photos between a profile and listings at once causes no deadlock', async ({ onTestFinished }) => {
+test('moving photos between a profile and listings at once causes no deadlock', async ({
+  onTestFinished,
+}) => {
   // Without a lock timeout, only a deadlock makes a transaction run again.
   const database = createDatabase(createPool(server.databaseUrl, 4, server.context.logger));
   onTestFinished(() => database.pool.end());
@@ -95,16 +111,23 @@ test('moving photos between a profile and listings at once causes no deadlock', 
     errors.push(error);
     throw error;
   };
-  const runTransaction = (work) => database.runTransaction((transaction) => work(transaction).catch(recordError));
+  const runTransaction = (work) =>
+    database.runTransaction((transaction) => work(transaction).catch(recordError));
   const context = { ...server.context, database: { ...database, runTransaction } };
   const user = await createUser(server);
   const photos = [await uploadPhoto(user), await uploadPhoto(user)];
-  const listings = [await createListing(user), await createListing(user), await createListing(user)];
+  const listings = [
+    await createListing(user),
+    await createListing(user),
+    await createListing(user),
+  ];
 
   for (let round = 0; round < 20; round += 1) {
     await Promise.all([
       updateProfile(context, user.id, { photoUrl: photos[round % 2] }),
-      ...listings.map(({ id }, index) => updateListing(context, user.id, id, { photos: [photos[(round + index) % 2]] })),
+      ...listings.map(({ id }, index) =>
+        updateListing(context, user.id, id, { photos: [photos[(round + index) % 2]] }),
+      ),
     ]);
   }
 

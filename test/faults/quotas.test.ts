@@ -2,19 +2,29 @@ import { limits } from '@semestay/contract/core';
 import { afterAll, expect, test } from 'vitest';
 import { consumeQuota } from '../../server/src/workflows/operations/quotas';
 import { advanceClock } from '../support/accounts';
-import { buildPhotoForm, createListing, generatePhoto, listingInput, uploadPhoto } from '../support/listings';
+import {
+  buildPhotoForm,
+  createListing,
+  generatePhoto,
+  listingInput,
+  uploadPhoto,
+} from '../support/listings';
 import { readRunbookSections, runRunbookSection } from '../support/runbook';
 import { startTestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 
 const server = await startTestServer({
-  overrideServices: (services) => ({ ...services, mailer: { ...services.mailer, sendMail: async () => undefined } }),
+  overrideServices: (services) => ({
+    ...services,
+    mailer: { ...services.mailer, sendMail: async () => undefined },
+  }),
 });
 afterAll(server.stop);
 
 const agent = await createUser(server);
 const listings = [];
-for (let count = 0; count <= limits.newChatsPerDay; count += 1) listings.push(await createListing(agent));
+for (let count = 0; count <= limits.newChatsPerDay; count += 1)
+  listings.push(await createListing(agent));
 
 const dates = { startDate: '2027-05-15', endDate: '2027-08-20' };
 const buildRefusal = (text: string) => ({
@@ -29,8 +39,12 @@ async function createProviderAtQuota() {
 
 test('of 25 simultaneous new listings, 20 are stored', async () => {
   const provider = await createUser(server, { listingQuota: null });
-  const responses = await Promise.all(Array.from({ length: 25 }, () => provider.request('POST', '/listings', listingInput)));
-  expect(responses.filter(({ status }) => status !== 200)).toMatchObject(Array(5).fill(buildRefusal('20 new listings')));
+  const responses = await Promise.all(
+    Array.from({ length: 25 }, () => provider.request('POST', '/listings', listingInput)),
+  );
+  expect(responses.filter(({ status }) => status !== 200)).toMatchObject(
+    Array(5).fill(buildRefusal('20 new listings')),
+  );
 });
 
 test('the daily quota opens again after 24 hours', async () => {
@@ -43,7 +57,9 @@ test('publishing a draft counts against the active listings', async () => {
   const { provider } = await createProviderAtQuota();
   await advanceClock(server, 24 * 3600);
   const draft = await createListing(provider, { status: 'draft' });
-  expect(await provider.request('PATCH', `/listings/${draft.id}`, { status: 'active' })).toMatchObject(buildRefusal('1 active listings'));
+  expect(
+    await provider.request('PATCH', `/listings/${draft.id}`, { status: 'active' }),
+  ).toMatchObject(buildRefusal('1 active listings'));
 });
 
 test('a listing can be edited at the quota', async () => {
@@ -66,7 +82,9 @@ test('requesting and cancelling one listing is refused the fourth time', async (
     const { id } = await tenant.post('/bookings', request);
     await tenant.post(`/bookings/${id}/cancel`);
   }
-  expect(await tenant.request('POST', '/bookings', request)).toMatchObject(buildRefusal('3 requests for one place'));
+  expect(await tenant.request('POST', '/bookings', request)).toMatchObject(
+    buildRefusal('3 requests for one place'),
+  );
 });
 
 test.each([
@@ -76,13 +94,18 @@ test.each([
 ])('an account gets %i %s a day', async (maxCount, noun, path, buildBody) => {
   const user = await createUser(server);
   for (const { id } of listings.slice(0, maxCount)) await user.post(path, buildBody(id));
-  expect(await user.request('POST', path, buildBody(listings[maxCount].id))).toMatchObject(buildRefusal(`${maxCount} ${noun}`));
+  expect(await user.request('POST', path, buildBody(listings[maxCount].id))).toMatchObject(
+    buildRefusal(`${maxCount} ${noun}`),
+  );
 });
 
 test('an account gets 300 photos a day', async () => {
   const user = await createUser(server);
   const quota = { noun: 'photos', maxCount: 300, subjectIds: [user.id] };
-  for (let count = 0; count < 299; count += 1) await consumeQuota(server.context, server.database, quota);
+  for (let count = 0; count < 299; count += 1)
+    await consumeQuota(server.context, server.database, quota);
   await uploadPhoto(user);
-  expect(await user.request('POST', '/media', buildPhotoForm(await generatePhoto()))).toMatchObject(buildRefusal('300 photos'));
+  expect(await user.request('POST', '/media', buildPhotoForm(await generatePhoto()))).toMatchObject(
+    buildRefusal('300 photos'),
+  );
 });

@@ -62,7 +62,11 @@ export const accountRefusals = {
     reason: 'last_contact',
     message: 'This is your only way to sign in. Add another before you remove it.',
   },
-  exportInProgress: { status: 429, reason: 'export_in_progress', message: 'Your data is already being downloaded. Try again when that has finished.' },
+  exportInProgress: {
+    status: 429,
+    reason: 'export_in_progress',
+    message: 'Your data is already being downloaded. Try again when that has finished.',
+  },
   activeBookings: {
     status: 409,
     reason: 'active_bookings',

@@ -11,7 +11,11 @@ export const listingRefusals = {
     reason: 'photo_format_unsupported',
     message: 'This file is not a photo. Use a JPEG, PNG or WebP photo.',
   },
-  photoStorageUnavailable: { status: 503, reason: 'photo_storage_unavailable', message: 'We cannot store photos right now. Try again in a few minutes.' },
+  photoStorageUnavailable: {
+    status: 503,
+    reason: 'photo_storage_unavailable',
+    message: 'We cannot store photos right now. Try again in a few minutes.',
+  },
   photoDamaged: {
     status: 400,
     reason: 'photo_damaged',

@@ -91,7 +91,9 @@ async function attemptTransaction<Result>(
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  const runWithLockRetries = createLockRetrier(Math.ceil(pool.options.max * POOL_SHARE_FOR_LOCK_RETRIES));
+  const runWithLockRetries = createLockRetrier(
+    Math.ceil(pool.options.max * POOL_SHARE_FOR_LOCK_RETRIES),
+  );
   const client: QueryClient = { query: (config) => runWithLockRetries(() => pool.query(config)) };
   return {
     ...createQueryable(client),

@@ -9,7 +9,10 @@ const CONCURRENT_READS_PER_CALLER = 3;
 /** Limits what one account, or one address without an account, can ask of this process. */
 export class CallerLimits {
   private readonly reads = new KeyedQueue(CONCURRENT_READS_PER_CALLER);
-  private readonly writes = new RateLimiterMemory({ points: limits.writesPerAccountPerMinute, duration: 60 });
+  private readonly writes = new RateLimiterMemory({
+    points: limits.writesPerAccountPerMinute,
+    duration: 60,
+  });
 
   /** Runs `handleRequest` in the caller's turn, or throws a 429 refusal. */
   admitRequest(endpoint: Endpoint, callerKey: string, handleRequest: () => unknown): unknown {
@@ -20,7 +23,8 @@ export class CallerLimits {
     if (endpoint.isExemptFromReadLimit) return handleRequest();
 
     const maxOpenReads = isSignedIn ? limits.openReadsPerAccount : limits.openReadsPerAddress;
-    if (this.reads.countTasks(callerKey) >= maxOpenReads) throw new RefusalError(coreRefusals.rateLimited);
+    if (this.reads.countTasks(callerKey) >= maxOpenReads)
+      throw new RefusalError(coreRefusals.rateLimited);
     return this.reads.runTask(callerKey, handleRequest);
   }
 

@@ -23,7 +23,11 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
     if (acceptsForm) bodyParsers.push(parseFormBody);
     app[method](path, ...bodyParsers, async (request, response) => {
       const caller = access === 'user' ? await authenticateCaller(context, request) : undefined;
-      const record = await callerLimits.admitRequest(route.endpoint, caller?.userId ?? String(request.ip), () => route.handleRequest(context, caller, request, response));
+      const record = await callerLimits.admitRequest(
+        route.endpoint,
+        caller?.userId ?? String(request.ip),
+        () => route.handleRequest(context, caller, request, response),
+      );
       if (response.headersSent) return;
       response.setHeader('Cache-Control', 'no-store');
       if (record === undefined) response.status(204).end();

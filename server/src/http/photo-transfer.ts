@@ -33,9 +33,9 @@ export async function receivePhotoFile<Result>(
   } catch (error) {
     const isDiskError = error instanceof Error && 'syscall' in error;
     if (isDiskError) {
- request.log.warn({ reason: String(error) }, 'Could not write an upload to a temporary file');
- throw new RefusalError(listingRefusals.photoStorageUnavailable);
-}
+      request.log.warn({ reason: String(error) }, 'Could not write an upload to a temporary file');
+      throw new RefusalError(listingRefusals.photoStorageUnavailable);
+    }
     const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
     throw new RefusalError(
       isTooLarge ? listingRefusals.photoTooLarge : listingRefusals.photoMissing,

@@ -34,8 +34,13 @@ async function streamExport(context: Context, userId: string, response: Response
   }
 }
 
-export async function sendAccountExport(context: Context, userId: string, response: Response): Promise<Response> {
-  if (exportsByAccount.countTasks(userId) > 0) throw new RefusalError(accountRefusals.exportInProgress);
+export async function sendAccountExport(
+  context: Context,
+  userId: string,
+  response: Response,
+): Promise<Response> {
+  if (exportsByAccount.countTasks(userId) > 0)
+    throw new RefusalError(accountRefusals.exportInProgress);
   await exportsByAccount.runTask(userId, () => streamExport(context, userId, response));
   return response;
 }

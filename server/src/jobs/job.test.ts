@@ -1,7 +1,9 @@
 import { expect, test, vi } from 'vitest';
 import { defineJob } from './job';
 
-test('a hung job fails before the two minutes after which its process is unlocked', async ({ onTestFinished }) => {
+test('a hung job fails before the two minutes after which its process is unlocked', async ({
+  onTestFinished,
+}) => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const job = defineJob({ name: 'hung' }, () => new Promise(() => undefined));

@@ -13,7 +13,11 @@ export function defineJob<Payload>(
   jobType: JobType<Payload>,
   handlePayload: (context: Context, payload: Payload) => Promise<void>,
 ): Job {
-  return { name: jobType.name, handlePayload: (context, payload: Payload) => pTimeout(handlePayload(context, payload), { milliseconds: JOB_TIMEOUT_MS }) };
+  return {
+    name: jobType.name,
+    handlePayload: (context, payload: Payload) =>
+      pTimeout(handlePayload(context, payload), { milliseconds: JOB_TIMEOUT_MS }),
+  };
 }
 
 /**

@@ -84,9 +84,14 @@ export async function* readSectionBatches(
   section: ExportSection,
   userId: string,
 ): AsyncGenerator<ExportRow[]> {
-  await transaction.execute(`DECLARE "${section}" NO SCROLL CURSOR FOR ${statementsBySection[section]}`, [userId]);
+  await transaction.execute(
+    `DECLARE "${section}" NO SCROLL CURSOR FOR ${statementsBySection[section]}`,
+    [userId],
+  );
   while (true) {
-    const rows = await transaction.queryRows<ExportRow>(`FETCH ${ROWS_PER_BATCH} FROM "${section}"`);
+    const rows = await transaction.queryRows<ExportRow>(
+      `FETCH ${ROWS_PER_BATCH} FROM "${section}"`,
+    );
     if (rows.length > 0) yield rows;
     if (rows.length < ROWS_PER_BATCH) return;
   }

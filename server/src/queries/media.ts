@@ -30,8 +30,6 @@ export function findOwnMedia(
   ]);
 }
 
-
-
 /**
  * Attaches `attachedIds`, detaches the others of `replacedIds`, and returns how many of
  * `attachedIds` belong to `ownerId`. Rows are locked in id order, so two calls cannot deadlock.

@@ -37,7 +37,10 @@ interface ListingQuotaOverrides {
 }
 
 /** Serializes the quota checks of one provider until `transaction` ends. */
-export function lockListingQuotas(transaction: Queryable, providerId: string): Promise<ListingQuotaOverrides> {
+export function lockListingQuotas(
+  transaction: Queryable,
+  providerId: string,
+): Promise<ListingQuotaOverrides> {
   return transaction.queryRow(
     `SELECT daily_listing_quota, active_listing_quota
      FROM users, pg_advisory_xact_lock(hashtextextended('listing_quota:' || id, 0))
@@ -46,7 +49,10 @@ export function lockListingQuotas(transaction: Queryable, providerId: string): P
   );
 }
 
-export async function countPublishedListings(database: Queryable, providerId: string): Promise<number> {
+export async function countPublishedListings(
+  database: Queryable,
+  providerId: string,
+): Promise<number> {
   const { count } = await database.queryRow<{ count: number }>(
     "SELECT count(*) FROM listings WHERE provider_id = $1 AND status IN ('active', 'filled')",
     [providerId],

@@ -66,7 +66,9 @@ export const accountRoutes: Route[] = [
     items: await listActiveBookings(context.database, userId),
     nextCursor: null,
   })),
-  defineRoute(endpoints.exportMyData, (context, { userId, response }) => sendAccountExport(context, userId, response)),
+  defineRoute(endpoints.exportMyData, (context, { userId, response }) =>
+    sendAccountExport(context, userId, response),
+  ),
   defineRoute(endpoints.changePassword, (context, { userId, sessionId, body }) =>
     changePassword(context, { userId, sessionId }, body),
   ),

@@ -17,7 +17,9 @@ export const listingRoutes: Route[] = [
     sendPhotoFile(response, await getPhotoPath(context, params.id, query)),
   ),
   defineRoute(listingEndpoints.uploadPhoto, (context, { userId, request, response }) =>
-    receivePhotoFile(request, response, (filePath, signal) => storePhoto(context, userId, filePath, signal)),
+    receivePhotoFile(request, response, (filePath, signal) =>
+      storePhoto(context, userId, filePath, signal),
+    ),
   ),
   defineRoute(listingEndpoints.getOwnPhotoUrl, (context, { userId, params }) =>
     getOwnPhotoUrl(context, userId, params.id),

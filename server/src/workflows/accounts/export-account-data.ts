@@ -10,8 +10,15 @@ import { getUser } from './get-user';
 const limitExports = pLimit(2);
 
 /** The JSON text of a `DataExport`, in chunks. */
-async function* serializeAccountData(context: Context, transaction: Transaction, userId: string): AsyncGenerator<string> {
-  const addPhotoUrl = (photo: ExportRow): ExportRow => ({ ...photo, url: buildSignedPhotoUrl(context, String(photo.id)) });
+async function* serializeAccountData(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+): AsyncGenerator<string> {
+  const addPhotoUrl = (photo: ExportRow): ExportRow => ({
+    ...photo,
+    url: buildSignedPhotoUrl(context, String(photo.id)),
+  });
   const profile: DataExport['profile'] = await getUser(context, transaction, userId);
 
   yield `{"exportedAt":${JSON.stringify(context.clock.now())},"profile":${JSON.stringify(profile)},"records":{`;
@@ -35,6 +42,8 @@ export function exportAccountData(
   writeChunks: (chunks: AsyncIterable<string>) => Promise<void>,
 ): Promise<void> {
   return limitExports(() =>
-    context.database.runTransaction((transaction) => writeChunks(serializeAccountData(context, transaction, userId))),
+    context.database.runTransaction((transaction) =>
+      writeChunks(serializeAccountData(context, transaction, userId)),
+    ),
   );
 }

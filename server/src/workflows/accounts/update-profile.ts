@@ -28,7 +28,12 @@ export function updateProfile(
       throw createFieldRefusal(coreRefusals.invalidInput, 'roommateTo', message);
     }
     if (photoUrl !== undefined) {
-      const photoIds = await attachOwnPhotos(context, transaction, { ownerId: userId, urls: photoUrl ? [photoUrl] : [], replacedIds: storedUser.photoId ? [storedUser.photoId] : [], field: 'photoUrl' });
+      const photoIds = await attachOwnPhotos(context, transaction, {
+        ownerId: userId,
+        urls: photoUrl ? [photoUrl] : [],
+        replacedIds: storedUser.photoId ? [storedUser.photoId] : [],
+        field: 'photoUrl',
+      });
       user.photoId = photoIds[0] ?? null;
     }
     if (roommateCity !== undefined) {

@@ -20,7 +20,10 @@ export async function attachPhotos(
   purpose: PhotoPurpose,
   urls: string[],
 ): Promise<number> {
-  const mediaIds = await attachOwnPhotos(context, transaction, { ownerId: getPartyId(booking, actor), urls });
+  const mediaIds = await attachOwnPhotos(context, transaction, {
+    ownerId: getPartyId(booking, actor),
+    urls,
+  });
   const photoSet = { bookingId: booking.id, purpose, addedBy: actor };
   const addedCount = await insertBookingPhotos(transaction, photoSet, mediaIds, at);
   if ((await countBookingPhotos(transaction, photoSet)) > MAX_PHOTOS_PER_PARTY) {

@@ -16,7 +16,11 @@ export async function sendMessage(
   { clientId, threadId, body, photoUrl, listingId }: InboundEventData<'message:send'>,
 ): Promise<Message | undefined> {
   const [photoId] = photoUrl
-    ? await attachOwnPhotos(context, context.database, { ownerId: senderId, urls: [photoUrl], field: 'photoUrl' })
+    ? await attachOwnPhotos(context, context.database, {
+        ownerId: senderId,
+        urls: [photoUrl],
+        field: 'photoUrl',
+      })
     : [];
   if (listingId) await assertShareable(context, listingId);
 

@@ -15,7 +15,8 @@ export async function assertListingQuotas(
   status: ListingStatus,
 ): Promise<void> {
   const isNew = previousStatus === null;
-  const isNewlyPublished = isPublishedStatus(status) && (isNew || !isPublishedStatus(previousStatus));
+  const isNewlyPublished =
+    isPublishedStatus(status) && (isNew || !isPublishedStatus(previousStatus));
   if (!isNew && !isNewlyPublished) return;
 
   const overrides = await lockListingQuotas(transaction, providerId);
@@ -27,7 +28,10 @@ export async function assertListingQuotas(
     });
   }
   const maxActiveCount = overrides.activeListingQuota ?? limits.activeListings;
-  if (isNewlyPublished && (await countPublishedListings(transaction, providerId)) > maxActiveCount) {
+  if (
+    isNewlyPublished &&
+    (await countPublishedListings(transaction, providerId)) > maxActiveCount
+  ) {
     throw new RefusalError(coreRefusals.quotaExceeded, {
       message: `You have reached the limit of ${maxActiveCount} active listings. Archive one, or ask support for a higher limit.`,
     });

@@ -36,7 +36,11 @@ async function applyChanges(
   city: City,
 ): Promise<ListingValues> {
   const photoIds = photos
-    ? await attachOwnPhotos(context, transaction, { ownerId: stored.provider.id, urls: photos, replacedIds: stored.photoIds })
+    ? await attachOwnPhotos(context, transaction, {
+        ownerId: stored.provider.id,
+        urls: photos,
+        replacedIds: stored.photoIds,
+      })
     : stored.photoIds;
   const edited = { ...stored, ...fields, photoIds, cityId: city.id };
 

@@ -25,7 +25,6 @@ export async function eraseUserPhotos(transaction: Queryable, userId: string): P
   await queueFileDeletion(transaction, await deleteOwnerMedia(transaction, userId));
 }
 
-
 export function eraseUnattachedPhotos(context: Context): Promise<void> {
   const cutoff = subHours(context.clock.now(), UNATTACHED_RETENTION_HOURS);
   return context.database.runTransaction(async (transaction) => {

@@ -7,7 +7,6 @@ import { buildSignedPhotoUrl } from './photo-urls';
 
 const MEDIA_URL = /^https?:\/\/[^?#]+\/media\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})(?:\?|$)/;
 
-
 interface PhotoSelection {
   ownerId: string;
   urls: string[];

@@ -17,7 +17,11 @@ const limitProcessing = pLimit(2);
 // An account has one upload in `limitProcessing` at a time, so accounts take turns.
 const uploadsByAccount = new KeyedQueue(1);
 
-async function writePhotoFiles(context: Context, mediaId: string, files: EncodedPhoto['files']): Promise<void> {
+async function writePhotoFiles(
+  context: Context,
+  mediaId: string,
+  files: EncodedPhoto['files'],
+): Promise<void> {
   try {
     for (const size of photoSizeSchema.options) {
       await context.fileStore.writeFile(getPhotoFileKey(mediaId, size), files[size]);
@@ -37,15 +41,27 @@ export async function storePhoto(
   signal?: AbortSignal,
 ): Promise<UploadedPhoto> {
   const { database, clock } = context;
-  const { files, placeholder, perceptualHash } = await uploadsByAccount.runTask(userId, async () => {
-    signal?.throwIfAborted();
-    await consumeQuota(context, database, { noun: 'photos', maxCount: limits.photosPerDay, subjectIds: [userId] });
-    return limitProcessing(async () => encodePhoto(await decodePhoto(source)));
-  });
+  const { files, placeholder, perceptualHash } = await uploadsByAccount.runTask(
+    userId,
+    async () => {
+      signal?.throwIfAborted();
+      await consumeQuota(context, database, {
+        noun: 'photos',
+        maxCount: limits.photosPerDay,
+        subjectIds: [userId],
+      });
+      return limitProcessing(async () => encodePhoto(await decodePhoto(source)));
+    },
+  );
   signal?.throwIfAborted();
 
   // The row comes first: after a crash, the sweep of unattached uploads finds the files by it.
-  const id = await insertMedia(database, { ownerId: userId, placeholder, perceptualHash, now: clock.now() });
+  const id = await insertMedia(database, {
+    ownerId: userId,
+    placeholder,
+    perceptualHash,
+    now: clock.now(),
+  });
   await writePhotoFiles(context, id, files);
   return { id, url: buildSignedPhotoUrl(context, id) };
 }
