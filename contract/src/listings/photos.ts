@@ -7,6 +7,8 @@ export const photoQuerySchema = z.object({
   size: photoSizeSchema.default('full'),
   expires: z.string().max(20).optional(),
   signature: z.string().max(100).optional(),
+  /** From a path in `support.open_reports`. */
+  reportToken: z.uuid('reportToken must be a UUID.').optional(),
 });
 export type PhotoQuery = z.infer<typeof photoQuerySchema>;
 

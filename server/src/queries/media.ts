@@ -91,6 +91,8 @@ export function deleteUnattachedMedia(database: Queryable, cutoff: Date): Promis
            WHERE user_id = owner_id AND media_id = media.id
          ) AS is_used
          FROM media WHERE NOT is_attached AND coalesce(detached_at, created_at) < $1
+           AND NOT EXISTS (SELECT FROM reports WHERE reported_user_id = owner_id
+                             AND media.id = ANY (photo_ids) AND closed_at IS NULL)
          LIMIT 1000 FOR UPDATE SKIP LOCKED
        ), reattached AS (
          UPDATE media SET is_attached = true

@@ -1,7 +1,9 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { createUserWithPassword, TEST_PASSWORD } from '../../support/accounts';
+import { createConversation } from '../../support/chat';
 import { createListing, generatePhoto, uploadPhoto } from '../../support/listings';
 import { queryAsSupport, readRunbookSections, runRunbookSection } from '../../support/runbook';
+import { sendMessage } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -47,6 +49,34 @@ describe('a report', () => {
     const [report] = await listReports(listing.id);
     await runSection('Reports', report);
     expect(await listReports(listing.id)).toEqual([]);
+  });
+});
+
+describe('a reported chat photo', () => {
+  async function reportChatPhoto() {
+    const { sender, recipient, threadId } = await createConversation(server);
+    const { id } = await sendMessage(sender, threadId, '', { photoUrl: await uploadPhoto(sender) });
+    await recipient.post('/reports', { targetType: 'message', targetId: id, reason: 'scam', details: '' });
+    const [report] = await listReports(id);
+    return { sender, report, photoUrl: new URL(report.photo_paths[0], server.url) };
+  }
+
+  test('opens for support', async () => {
+    const { report, photoUrl } = await reportChatPhoto();
+    expect(report.content).toBe('[Photo]');
+    expect((await fetch(photoUrl)).status).toBe(200);
+  });
+
+  test('is private again once the report is closed', async () => {
+    const { report, photoUrl } = await reportChatPhoto();
+    await runSection('Reports', report);
+    expect((await fetch(photoUrl)).status).toBe(404);
+  });
+
+  test("gives no access to the sender's other photos", async () => {
+    const { sender, photoUrl } = await reportChatPhoto();
+    photoUrl.pathname = new URL(await uploadPhoto(sender)).pathname;
+    expect((await fetch(photoUrl)).status).toBe(404);
   });
 });
 

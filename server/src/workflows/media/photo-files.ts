@@ -2,6 +2,7 @@ import { coreRefusals } from '@semestay/contract/core';
 import type { PhotoQuery, PhotoSize } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import { isMediaPublic } from '../../queries/media';
+import { isPhotoInOpenReport } from '../../queries/reports';
 import { RefusalError } from '../../refusal-error';
 import { hasValidSignature } from './photo-urls';
 
@@ -17,8 +18,11 @@ export async function getPhotoPath(
   mediaId: string,
   query: PhotoQuery,
 ): Promise<string> {
+  const { database } = context;
   const isAllowed =
-    hasValidSignature(context, mediaId, query) || (await isMediaPublic(context.database, mediaId));
+    hasValidSignature(context, mediaId, query) ||
+    (await isMediaPublic(database, mediaId)) ||
+    (query.reportToken && (await isPhotoInOpenReport(database, mediaId, query.reportToken)));
   if (!isAllowed) throw new RefusalError(coreRefusals.notFound);
   return context.fileStore.getFilePath(getPhotoFileKey(mediaId, query.size));
 }
