@@ -30,7 +30,9 @@ test('a booking request opens from the activity list', async ({ server, openApp 
   await expect(page.getByRole('tab', { name: 'My Listings, 1 new' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Activity, 1' }).click();
-  await page.getByRole('button', { name: /New · / }).click();
+  const newItems = page.getByRole('button', { name: /New · / });
+  await expect(newItems.first()).toContainText('1 new message');
+  await newItems.last().click();
   await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
   await expect.poll(() => provider.get('/me/unread-counts')).toMatchObject({ alertCount: 0 });
 });

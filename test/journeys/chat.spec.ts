@@ -51,6 +51,7 @@ test('a match leads to a chat and a photo', async ({ server, openApp }) => {
   await (await fileChooser).setFiles(photo);
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await sendText(page, 'What about this one?');
+  await expect.poll(() => sam.get('/me/unread-counts')).toMatchObject({ alertCount: 0 });
 
   await openTab(priyaPage, 'Inbox');
   await getThreadRow(priyaPage, 'Sam Rivera').click();
@@ -126,15 +127,37 @@ test('scrolling up loads earlier messages', async ({ server, openApp }) => {
 
 test('a thread that fails to load shows Retry', async ({ server, openApp, allowNetworkErrors }) => {
   allowNetworkErrors();
-  const { sender, recipient, threadId } = await createConversation(server);
+  const { sender, threadId } = await createConversation(server);
   await storeMessages(server, sender, threadId, ['Hello']);
-  const page = await openApp(recipient, '/inbox');
+  const page = await openApp(sender, '/inbox');
   await page.route('**/messages*', (route) => route.abort());
-  await getThreadRow(page, 'Sam Rivera').click();
+  await getThreadRow(page, 'Priya Nair').click();
   const retryButton = page.getByRole('button', { name: 'Retry' });
   await retryButton.waitFor();
 
   await page.unrouteAll();
   await retryButton.click();
   await expect(getMessages(page, 'Hello')).toBeVisible();
+});
+
+test('a message that arrives while scrolled up stays unread behind a button', async ({
+  server,
+  openApp,
+}) => {
+  const { sender, recipient, threadId } = await createConversation(server);
+  const countUnread = async () => (await recipient.get('/me/unread-counts')).messageCount;
+  await storeMessages(server, sender, threadId, buildNumberedBodies(20));
+  const page = await openApp(recipient, `/chat/${threadId}`);
+  await expect.poll(countUnread).toBe(0);
+  await getMessages(page, 'Message 20').hover();
+  await page.mouse.wheel(0, -600);
+  await expect(getMessages(page, 'Message 20')).not.toBeInViewport();
+
+  await storeMessages(server, sender, threadId, ['Still there?', 'Hello?']);
+  const button = page.getByRole('button', { name: '2 new messages' });
+  await button.waitFor();
+  expect(await countUnread()).toBe(2);
+  await button.click();
+  await expect(getMessages(page, 'Hello?')).toBeInViewport();
+  await expect.poll(countUnread).toBe(0);
 });

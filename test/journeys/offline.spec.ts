@@ -7,10 +7,12 @@ import {
   listBodies,
   storeMessages,
 } from '../support/chat';
+import { swipePerson } from '../support/discovery';
 import { createListing } from '../support/listings';
 import { createUser } from '../support/users';
 import { openTab, waitForCachedText } from './app-actions';
 import { getComposer, getMessages, getThreadRow, sendText } from './chat-actions';
+import { getTopCard, pressDeckButton } from './deck-actions';
 import { expect, test } from './fixtures';
 
 test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
@@ -157,4 +159,36 @@ test('a refused message is marked and does not block the rest', async ({ server,
   await page.getByRole('button', { name: 'Back' }).click();
   await getThreadRow(page, 'Not sent: Hi Ben').click();
   await expect(getMessages(page, 'Hi Ben')).toContainText('You can no longer send messages');
+});
+
+test('a like that is undone offline makes no match', async ({ server, openApp }) => {
+  const user = await createUser(server, { lookingForRoommates: true });
+  const admirer = await createUser(server, { name: 'Priya Nair', lookingForRoommates: true });
+  await swipePerson(admirer, user);
+  const page = await openApp(user, '/people');
+  await getTopCard(page).waitFor();
+
+  await enableAirplaneMode(page);
+  for (const name of ['Like', 'Undo', 'Pass'] as const) await pressDeckButton(page, name);
+  const swipeResponse = page.waitForResponse('**/swipes');
+  await disableAirplaneMode(page);
+
+  expect(await (await swipeResponse).json()).toMatchObject({ direction: 'pass' });
+  expect((await user.get('/matches')).items).toEqual([]);
+});
+
+test('an unopened chat can be read offline, and stays read', async ({ server, openApp }) => {
+  const { sender, recipient, threadId } = await createConversation(server);
+  await storeMessages(server, sender, threadId, ['The door code is 4411', 'See you']);
+  const page = await openApp(recipient, '/inbox');
+  await waitForCachedText(page, 'The door code');
+
+  await enableAirplaneMode(page);
+  await getThreadRow(page, 'Sam Rivera').click();
+  await getMessages(page, 'The door code').waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+
+  await disableAirplaneMode(page);
+  await expect.poll(() => recipient.get('/me/unread-counts')).toMatchObject({ messageCount: 0 });
 });

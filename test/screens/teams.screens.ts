@@ -30,4 +30,23 @@ defineScreens([
       return { user: inviter, path: `/team/${id}` };
     },
   },
+  {
+    name: 'team-listing',
+    setup: async (server) => {
+      const { id, inviter } = await createTeam(server);
+      const listing = await createListing(await createUser(server), { spotsTotal: 2 });
+      return { user: inviter, path: `/listing/${listing.id}?teamId=${id}` };
+    },
+  },
+  {
+    name: 'team-unmatch',
+    setup: async (server) => {
+      const { inviter, invitee } = await createTeam(server);
+      return { user: inviter, path: `/person/${invitee.id}` };
+    },
+    async steps(page) {
+      await page.getByRole('button', { name: 'Report or block' }).click();
+      await page.getByRole('button', { name: 'Unmatch' }).waitFor();
+    },
+  },
 ]);

@@ -63,6 +63,13 @@ export const chatEndpoints = {
     summary: 'Marks an alert and all earlier ones as read',
     access: 'user',
   }),
+  markScreenAlertsRead: defineEndpoint({
+    method: 'post',
+    path: '/activity/read',
+    summary: 'Marks the alerts that open an app path as read',
+    access: 'user',
+    body: z.object({ path: createTextSchema({ maxLength: 200 }) }),
+  }),
   getUnreadCounts: defineEndpoint({
     method: 'get',
     path: '/me/unread-counts',

@@ -21,8 +21,10 @@ export const threadSchema = z.object({
     .nullable(),
   /** The members' latest booking of the listing. */
   bookingId: z.uuid().nullable(),
-  /** False after a block in either direction, or once the counterpart is deleted or suspended. */
+  /** False after an unmatch or a block, and once the counterpart is deleted or suspended. */
   canSend: z.boolean(),
+  /** Whether the caller is the listing's provider. */
+  isProvider: z.boolean(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 

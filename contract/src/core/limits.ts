@@ -21,6 +21,7 @@ export const limits = {
   landlordMailsPerDay: 30,
   landlordMailsPerBookingPerDay: 5,
   arrivalAlertsPerBookingPerDay: 5,
+  teamInvitationsPerPersonPerDay: 5,
   unreadRemindersPerDay: 50,
   supportMailsPerKindPerDay: 500,
   photosPerDay: 300,

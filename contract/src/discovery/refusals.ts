@@ -16,7 +16,12 @@ export const discoveryRefusals = {
   alreadyMatched: {
     status: 409,
     reason: 'already_matched',
-    message: 'You two already matched, so that like stays.',
+    message: 'You two already matched. You can unmatch from the menu in your chat.',
+  },
+  swipeReplaced: {
+    status: 409,
+    reason: 'swipe_replaced',
+    message: 'You have made another choice for that one since, so it stays.',
   },
   tooManySavedSearches: {
     status: 400,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, defineEndpoint, pageQuerySchema } from '../core';
+import { createPageSchema, defineEndpoint, idSchema, pageQuerySchema } from '../core';
 import { matchSchema, swipeRequestSchema, swipeSchema } from './swipes';
 
 export const swipeEndpoints = {
@@ -23,6 +23,7 @@ export const swipeEndpoints = {
     path: '/swipes/:targetId',
     summary: "Takes back the caller's swipe on a listing or a person",
     access: 'user',
+    query: z.object({ clientId: idSchema.optional() }),
   }),
   listMatches: defineEndpoint({
     method: 'get',
@@ -31,5 +32,11 @@ export const swipeEndpoints = {
     access: 'user',
     query: pageQuerySchema,
     response: createPageSchema(matchSchema),
+  }),
+  endMatch: defineEndpoint({
+    method: 'delete',
+    path: '/people/:id/match',
+    summary: "Ends the caller's match with a person, with its team, and closes its thread",
+    access: 'user',
   }),
 };

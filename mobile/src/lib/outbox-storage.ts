@@ -7,7 +7,9 @@ const FORMAT_VERSION = 1;
 
 export type OutboxAction =
   | { kind: 'swipe'; swipe: SwipeRequest }
-  | { kind: 'undoSwipe'; targetId: string }
+  /** With `clientId`, it undoes only the swipe that has it. */
+  | { kind: 'undoSwipe'; targetId: string; clientId?: string }
+  | { kind: 'readMark'; readMark: InboundEventInput<'message:read'> }
   | { kind: 'message'; message: InboundEventInput<'message:send'> };
 
 export type OutboxItem = OutboxAction & {

@@ -38,9 +38,12 @@ function addSwipedId(targetId: string): void {
   }));
 }
 
-export function queueSwipe(swipe: Omit<SwipeRequest, 'clientId'>): void {
-  enqueueAction({ kind: 'swipe', swipe: { ...swipe, clientId: randomUUID() } });
+/** Returns the swipe's `clientId`. */
+export function queueSwipe(swipe: Omit<SwipeRequest, 'clientId'>): string {
+  const clientId = randomUUID();
+  enqueueAction({ kind: 'swipe', swipe: { ...swipe, clientId } });
   addSwipedId(swipe.targetId);
+  return clientId;
 }
 
 export function removeSwipedIds(targetIds: string[]): void {
@@ -49,8 +52,8 @@ export function removeSwipedIds(targetIds: string[]): void {
   }));
 }
 
-export function queueSwipeUndo(targetId: string): void {
-  enqueueAction({ kind: 'undoSwipe', targetId });
+export function queueSwipeUndo(targetId: string, clientId?: string): void {
+  enqueueAction({ kind: 'undoSwipe', targetId, clientId });
   removeSwipedIds([targetId]);
 }
 

@@ -68,6 +68,28 @@ export function updateAlertsAsRead(
   );
 }
 
+export async function updateAlertsAsReadByPath(
+  database: Queryable,
+  userId: string,
+  path: string,
+): Promise<void> {
+  await database.execute(
+    'UPDATE alerts SET is_read = true WHERE user_id = $1 AND NOT is_read AND path = $2',
+    [userId, path],
+  );
+}
+
+export async function deleteAlertsByKey(
+  database: Queryable,
+  userIds: string[],
+  key: string,
+): Promise<void> {
+  await database.execute('DELETE FROM alerts WHERE user_id = ANY ($1) AND deduplication_key = $2', [
+    userIds,
+    key,
+  ]);
+}
+
 export function selectUnreadCounts(database: Queryable, userId: string): Promise<UnreadCounts> {
   return database.queryRow(
     `SELECT

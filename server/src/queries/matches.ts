@@ -53,3 +53,7 @@ export async function insertMatch(
     [...memberIds.toSorted(), threadId, now],
   );
 }
+
+export async function deleteMatch(database: Queryable, matchId: string): Promise<void> {
+  await database.execute('DELETE FROM matches WHERE id = $1', [matchId]);
+}

@@ -69,7 +69,11 @@ export async function upsertReport(
   );
 }
 
-export async function isPhotoInOpenReport(database: Queryable, mediaId: string, photoToken: string): Promise<boolean> {
+export async function isPhotoInOpenReport(
+  database: Queryable,
+  mediaId: string,
+  photoToken: string,
+): Promise<boolean> {
   const rowCount = await database.execute(
     'SELECT FROM reports WHERE photo_token = $2 AND $1 = ANY (photo_ids) AND closed_at IS NULL',
     [mediaId, photoToken],

@@ -28,6 +28,28 @@ export function selectSwipeByClientId(
   );
 }
 
+export function findCurrentSwipe(
+  database: Queryable,
+  userId: string,
+  targetId: string,
+): Promise<Swipe | undefined> {
+  return database.queryOptionalRow(
+    `SELECT ${SWIPE_COLUMNS} FROM swipes WHERE user_id = $1 AND target_id = $2`,
+    [userId, targetId],
+  );
+}
+
+export async function changeSwipeToPass(
+  database: Queryable,
+  userId: string,
+  targetId: string,
+): Promise<void> {
+  await database.execute(
+    `UPDATE swipes SET direction = 'pass' WHERE user_id = $1 AND target_id = $2`,
+    [userId, targetId],
+  );
+}
+
 /** Returns undefined when a concurrent request stored the same `clientId`. */
 export function insertSwipe(
   database: Queryable,

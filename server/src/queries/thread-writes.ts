@@ -44,6 +44,17 @@ export function upsertThread(
   );
 }
 
+export async function updateThreadUnmatched(
+  database: Queryable,
+  threadId: string,
+  isUnmatched: boolean,
+): Promise<void> {
+  await database.execute('UPDATE threads SET is_unmatched = $2 WHERE id = $1', [
+    threadId,
+    isUnmatched,
+  ]);
+}
+
 /** Never waits for a lock, so one busy thread can neither delay nor deadlock a batch. */
 export function lockAvailableThreads(
   transaction: Queryable,
@@ -53,6 +64,7 @@ export function lockAvailableThreads(
     `SELECT threads.id, user_a, user_b, member_a.name AS name_a, member_b.name AS name_b,
             num_nonnulls(member_a.deleted_at, member_a.suspended_at,
                          member_b.deleted_at, member_b.suspended_at) = 0
+              AND NOT is_unmatched
               AND NOT EXISTS (
                 SELECT FROM blocked_pairs WHERE user_id = user_a AND other_user_id = user_b
               ) AS is_open,

@@ -34,6 +34,7 @@ export interface ThreadRow {
   } | null;
   bookingId: string | null;
   canSend: boolean;
+  isProvider: boolean;
 }
 
 interface ListingContact {
@@ -92,7 +93,8 @@ export function selectThread(
              ORDER BY created_at DESC LIMIT 1) AS booking_id,
             users.deleted_at IS NULL AND users.suspended_at IS NULL AND NOT EXISTS (
               SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = counterpart_id
-            ) AS can_send
+            ) AND NOT (SELECT is_unmatched FROM threads WHERE id = $2) AS can_send,
+            EXISTS (SELECT FROM listings WHERE id = member.listing_id AND provider_id = $1) AS is_provider
      FROM thread_members AS member JOIN users ON users.id = counterpart_id
      WHERE thread_id = $2 AND user_id = $1`,
     [userId, threadId],

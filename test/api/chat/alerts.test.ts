@@ -156,3 +156,14 @@ describe('push', () => {
     expect(await listPushedAlerts(pushId)).toEqual([]);
   });
 });
+
+test('reading the alerts of one path leaves the others unread', async () => {
+  const user = await createUser(server);
+  await sendAlert(server, user, { path: '/payouts' });
+  await sendAlert(server, user, { path: '/stays' });
+  await user.post('/activity/read', { path: '/stays' });
+  expect((await user.get('/activity')).items).toMatchObject([
+    { path: '/stays', isRead: true },
+    { path: '/payouts', isRead: false },
+  ]);
+});

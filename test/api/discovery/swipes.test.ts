@@ -203,3 +203,20 @@ describe('a match', () => {
     expect(await listAllItems(seeker, '/matches')).toEqual([]);
   });
 });
+
+describe('an undo that names its swipe', () => {
+  const undoSwipe = ({ clientId }) =>
+    seeker.request('DELETE', `/swipes/${listing.id}?clientId=${clientId}`);
+
+  test('takes that swipe back', async () => {
+    await undoSwipe(await swipeListing(seeker, listing));
+    expect(await listSaved()).toEqual([]);
+  });
+
+  test('keeps a later save', async () => {
+    const pass = await swipeListing(seeker, listing, 'pass');
+    await swipeListing(seeker, listing);
+    expect((await undoSwipe(pass)).body.reason).toBe('swipe_replaced');
+    expect(toIds(await listSaved())).toEqual([listing.id]);
+  });
+});

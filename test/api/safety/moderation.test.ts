@@ -56,7 +56,12 @@ describe('a reported chat photo', () => {
   async function reportChatPhoto() {
     const { sender, recipient, threadId } = await createConversation(server);
     const { id } = await sendMessage(sender, threadId, '', { photoUrl: await uploadPhoto(sender) });
-    await recipient.post('/reports', { targetType: 'message', targetId: id, reason: 'scam', details: '' });
+    await recipient.post('/reports', {
+      targetType: 'message',
+      targetId: id,
+      reason: 'scam',
+      details: '',
+    });
     const [report] = await listReports(id);
     return { sender, report, photoUrl: new URL(report.photo_paths[0], server.url) };
   }

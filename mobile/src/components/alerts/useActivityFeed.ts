@@ -1,6 +1,7 @@
 import { buildMessageAlert, type ActivityItem, type InboxThread } from '@semestay/contract/chat';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { formatNewMessageCount } from '@/components/chat/format-new-message-count';
 import { useActivity, useMarkActivityRead } from '@/lib/api/alerts';
 import type { PagedQuery } from '@/lib/api/paged-query';
 import { useInbox } from '@/lib/api/threads';
@@ -9,10 +10,11 @@ import { useUserId } from '@/store/session';
 function listUnreadMessageItems(threads: InboxThread[], userId: string | null): ActivityItem[] {
   return threads.flatMap(({ id: threadId, counterpart, lastMessage, unreadCount }) => {
     if (!lastMessage || unreadCount === 0) return [];
-    // A booking card has an alert of its own.
-    if (lastMessage.kind === 'booking' || lastMessage.senderId === userId) return [];
     const alert = buildMessageAlert({ ...lastMessage, threadId }, counterpart.name);
-    return [{ ...alert, isRead: false, createdAt: lastMessage.sentAt }];
+    // A booking card's text is in an alert of its own, and the user's own message is no news.
+    const isQuoted = lastMessage.kind !== 'booking' && lastMessage.senderId !== userId;
+    const body = isQuoted ? alert.body : formatNewMessageCount(unreadCount);
+    return [{ ...alert, body, isRead: false, createdAt: lastMessage.sentAt }];
   });
 }
 

@@ -11,7 +11,6 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { PinnedBookingAction } from './PinnedBookingAction';
 import { ThreadStrip } from './ThreadStrip';
-import { useReadMarks } from './useReadMarks';
 
 /** A booking card among this many newest rows counts as in view. */
 const RECENT_ROW_COUNT = 4;
@@ -38,7 +37,6 @@ export function Conversation({ thread, history }: ConversationProps): ReactEleme
   const messages = history.data ?? [];
   const rows = buildChatRows(messages, useQueuedMessages(thread.id), useUserId());
   const isCardInView = rows.slice(0, RECENT_ROW_COUNT).some((row) => row.isLatestCard);
-  useReadMarks(thread.id, messages);
 
   // Queued messages show offline even when the history was never loaded.
   const hasRowsToShow = history.data || (history.isPaused && rows.length > 0);
@@ -55,7 +53,7 @@ export function Conversation({ thread, history }: ConversationProps): ReactEleme
       >
         {() =>
           rows.length > 0 ? (
-            <MessageList rows={rows} history={history} />
+            <MessageList rows={rows} history={history} isProvider={thread.isProvider} />
           ) : (
             <EmptyConversation thread={thread} />
           )

@@ -4,16 +4,20 @@ import { FlatList, View } from 'react-native';
 import { Button, Spinner } from '@/components/ui';
 import { loadNextPage, type PagedQuery } from '@/lib/api/paged-query';
 import type { ChatRow } from './chat-rows';
+import { formatNewMessageCount } from './format-new-message-count';
 import { MessageOptionsSheet } from './MessageOptionsSheet';
 import { MessageRow } from './MessageRow';
+import { useReadMarks } from './useReadMarks';
 
 /** A new message scrolls into view only when the list is within this many points of its end. */
-const scrollAnchoring = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const END_THRESHOLD = 80;
+const scrollAnchoring = { minIndexForVisible: 0, autoscrollToTopThreshold: END_THRESHOLD };
 
 interface MessageListProps {
   /** Newest first. */
   rows: ChatRow[];
   history: PagedQuery<Message>;
+  isProvider: boolean;
 }
 
 function EarlierMessagesState({ history }: Pick<MessageListProps, 'history'>): ReactElement | null {
@@ -35,10 +39,12 @@ function EarlierMessagesState({ history }: Pick<MessageListProps, 'history'>): R
   );
 }
 
-export function MessageList({ rows, history }: MessageListProps): ReactElement {
+export function MessageList({ rows, history, isProvider }: MessageListProps): ReactElement {
   const listRef = useRef<FlatList<ChatRow>>(null);
   const [options, setOptions] = useState<{ row: ChatRow; isOpen: boolean }>();
   const showOptions = useCallback((row: ChatRow) => setOptions({ row, isOpen: true }), []);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const unreadCount = useReadMarks(history.data ?? [], isAtEnd);
 
   const newestQueuedId = rows[0]?.queuedMessage?.id;
   useEffect(() => {
@@ -46,21 +52,33 @@ export function MessageList({ rows, history }: MessageListProps): ReactElement {
   }, [newestQueuedId]);
 
   return (
-    <>
+    <View className="flex-1">
       <FlatList
         ref={listRef}
         inverted
         data={rows}
         keyExtractor={(row) => row.rowKey}
-        renderItem={({ item }) => <MessageRow {...item} onShowOptions={showOptions} />}
+        renderItem={({ item }) => (
+          <MessageRow {...item} isProvider={isProvider} onShowOptions={showOptions} />
+        )}
         initialNumToRender={15}
         onEndReached={() => loadNextPage(history)}
+        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= END_THRESHOLD)}
         ListFooterComponent={<EarlierMessagesState history={history} />}
         maintainVisibleContentPosition={scrollAnchoring}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerClassName="py-2"
       />
+      {!isAtEnd && unreadCount > 0 && (
+        <Button
+          label={formatNewMessageCount(unreadCount)}
+          icon="arrow-down"
+          size="small"
+          className="absolute bottom-3 self-center rounded-full"
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
       {options && (
         <MessageOptionsSheet
           key={options.row.rowKey}
@@ -68,6 +86,6 @@ export function MessageList({ rows, history }: MessageListProps): ReactElement {
           onClose={() => setOptions({ ...options, isOpen: false })}
         />
       )}
-    </>
+    </View>
   );
 }

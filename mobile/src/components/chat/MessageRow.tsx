@@ -18,11 +18,13 @@ function DaySeparator({ instant }: { instant: string }): ReactElement {
 }
 
 interface MessageRowProps extends ChatRow {
+  isProvider: boolean;
   onShowOptions: (row: ChatRow) => void;
 }
 
 /** Takes the row's fields as props, so that a new message does not render the others again. */
 export const MessageRow = memo(function MessageRow({
+  isProvider,
   onShowOptions,
   ...row
 }: MessageRowProps): ReactElement {
@@ -37,7 +39,11 @@ export const MessageRow = memo(function MessageRow({
           <MessageBubble row={row} onShowOptions={() => onShowOptions(row)} />
         )}
         {content.safetyNotice && (
-          <ScamWarning notice={content.safetyNotice} messageId={content.id} />
+          <ScamWarning
+            notice={content.safetyNotice}
+            messageId={content.id}
+            isProvider={isProvider}
+          />
         )}
         {queuedMessage && status === 'refused' && <RefusedMessageActions item={queuedMessage} />}
       </View>

@@ -15,17 +15,28 @@ const warnings: Record<SafetyNotice, { title: string; message: string }> = {
   },
 };
 
+const providerWarnings: typeof warnings = {
+  ...warnings,
+  outside_payment: {
+    title: 'Take payment only in Semestay',
+    message:
+      'A check or a transfer can be fake, or be taken back after you hand over the keys. Never send back an “overpayment”.',
+  },
+};
+
 interface ScamWarningProps {
   notice: SafetyNotice;
   messageId: string;
+  /** Whether the reader is the one who would be paid. */
+  isProvider: boolean;
 }
 
-export function ScamWarning({ notice, messageId }: ScamWarningProps): ReactElement {
+export function ScamWarning({ notice, messageId, isProvider }: ScamWarningProps): ReactElement {
   const [isReporting, setIsReporting] = useState(false);
   return (
     <>
       <Notice
-        {...warnings[notice]}
+        {...(isProvider ? providerWarnings : warnings)[notice]}
         tone="caution"
         action={{ label: 'Report message', onPress: () => setIsReporting(true) }}
         className="max-w-[85%]"

@@ -1,21 +1,22 @@
 import type { Message } from '@semestay/contract/chat';
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { queueReadMark } from '@/lib/api/read-marks';
+import { useIsInForeground } from '@/lib/connectivity';
 import { useUserId } from '@/store/session';
-import { useSocketStore } from '@/store/socket';
 
-/** Marks `messages`, which are newest first, as read while the user is looking at them. */
-export function useReadMarks(threadId: string, messages: Message[]): void {
+/** Marks `messages` as read while the user can see the newest. Returns how many are unread. */
+export function useReadMarks(messages: Message[], isNewestInView: boolean): number {
   const userId = useUserId();
-  const openSocket = useSocketStore((state) => state.openSocket);
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
-  const isVisible = useIsFocused() && isInForeground;
-  const messageId = messages.find(({ readBy }) => userId && !readBy.includes(userId))?.id;
+  const isInForeground = useIsInForeground();
+  const isVisible = useIsFocused() && isInForeground && isNewestInView;
+  const unreadMessages = messages.filter(({ readBy }) => userId && !readBy.includes(userId));
 
+  const markAsRead = useEffectEvent(() => userId && queueReadMark(userId, unreadMessages));
+  const newestUnreadId = unreadMessages[0]?.id;
   useEffect(() => {
-    if (isVisible && messageId) openSocket?.sendEvent('message:read', { threadId, messageId });
-  }, [isVisible, openSocket, threadId, messageId]);
+    if (isVisible && newestUnreadId) markAsRead();
+  }, [isVisible, newestUnreadId]);
+
+  return unreadMessages.length;
 }

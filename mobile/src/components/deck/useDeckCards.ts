@@ -3,7 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import type { DeckItem, DeckQuery } from '@/lib/api/deck-query';
 import { subscribeToOutboxResults } from '@/store/outbox';
-import { getSwipeTargetId, queueSwipe, queueSwipeUndo, useSwipesStore } from '@/store/swipes';
+import { queueSwipe, queueSwipeUndo, useSwipesStore } from '@/store/swipes';
+import { useUndoStack, type UndoableSwipe } from './useUndoStack';
 
 /** The next page is requested when fewer cards than this remain. */
 const MIN_BUFFERED_CARDS = 12;
@@ -21,7 +22,7 @@ export function useDeckCards<Card extends DeckItem>(
   targetType: SwipeTargetType,
 ): DeckCards<Card> {
   const swipedIds = useSwipesStore((state) => state.swipedIds);
-  const [undoStack, setUndoStack] = useState<Card[]>([]);
+  const { lastSwipe, pushSwipe } = useUndoStack<Card>();
   // Undone cards are kept here, because a page fetched after their swipe does not hold them.
   const [restoredCards, setRestoredCards] = useState<Card[]>([]);
 
@@ -40,15 +41,13 @@ export function useDeckCards<Card extends DeckItem>(
   useFocusEffect(useCallback(() => () => setRestoredCards([]), []));
 
   const { refetch } = query;
-  // Neither a refused swipe nor a match can be undone.
+  // After a refused undo, the swipe stands.
   useEffect(
     () =>
-      subscribeToOutboxResults((result) => {
-        if (result.status === 'sent' && !result.swipe?.match) return;
-        const isOtherCard = ({ id }: Card): boolean => id !== getSwipeTargetId(result.item);
-        setUndoStack((stack) => stack.filter(isOtherCard));
-        setRestoredCards((restored) => restored.filter(isOtherCard));
-        if (result.item.kind === 'undoSwipe') void refetch();
+      subscribeToOutboxResults(({ status, item }) => {
+        if (status !== 'refused' || item.kind !== 'undoSwipe') return;
+        setRestoredCards((restored) => restored.filter(({ id }) => id !== item.targetId));
+        void refetch();
       }),
     [refetch],
   );
@@ -57,18 +56,15 @@ export function useDeckCards<Card extends DeckItem>(
     (card: Card, direction: SwipeDirection) => {
       // A key or a button can swipe the card while it is still being dragged.
       if (useSwipesStore.getState().swipedIds.includes(card.id)) return;
-      queueSwipe({ targetType, targetId: card.id, direction });
-      setUndoStack((stack) => [...stack, card]);
+      pushSwipe({ card, clientId: queueSwipe({ targetType, targetId: card.id, direction }) });
     },
-    [targetType],
+    [targetType, pushSwipe],
   );
 
-  function undoSwipe(card: Card): void {
-    queueSwipeUndo(card.id);
-    setUndoStack(undoStack.slice(0, -1));
+  function undoSwipe({ card, clientId }: UndoableSwipe<Card>): void {
+    queueSwipeUndo(card.id, clientId);
     setRestoredCards([card, ...restoredCards]);
   }
 
-  const lastCard = undoStack.at(-1);
-  return { cards, swipeCard, undoLastSwipe: lastCard && (() => undoSwipe(lastCard)) };
+  return { cards, swipeCard, undoLastSwipe: lastSwipe && (() => undoSwipe(lastSwipe)) };
 }

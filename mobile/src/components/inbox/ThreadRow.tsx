@@ -1,30 +1,14 @@
-import {
-  getDisplayName,
-  getMessageKind,
-  getMessagePreview,
-  type InboxThread,
-} from '@semestay/contract/chat';
+import { getDisplayName, type InboxThread } from '@semestay/contract/chat';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Avatar, CountBadge, Icon, SpringPressable } from '@/components/ui';
 import { useServerNow } from '@/lib/api/server-info';
 import { formatRecentTime } from '@/lib/format-message-time';
-import { useQueuedMessages, type QueuedMessage } from '@/store/outbox';
+import { chatDrafts } from '@/store/chat-drafts';
+import { useQueuedMessages } from '@/store/outbox';
 import { useUserId } from '@/store/session';
-
-function describeLastMessage({ lastMessage }: InboxThread, userId: string | null): string {
-  if (!lastMessage) return 'No messages yet. Say hello!';
-  const isOwn = lastMessage.senderId === userId && lastMessage.kind !== 'booking';
-  const [firstLine] = getMessagePreview(lastMessage).split('\n');
-  return `${isOwn ? 'You: ' : ''}${firstLine}`;
-}
-
-function describeQueuedMessage({ message, refusalMessage }: QueuedMessage): string {
-  const kind = getMessageKind(message.photoUrl, message.listingId);
-  const preview = getMessagePreview({ kind, body: message.body ?? '' });
-  return `${refusalMessage ? 'Not sent' : 'Queued'}: ${preview}`;
-}
+import { buildThreadPreview } from './thread-preview';
 
 function describeSubject({ listingId, listingTitle }: InboxThread): string {
   if (!listingId) return 'Roommate match';
@@ -35,7 +19,13 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
   const { counterpart, unreadCount } = thread;
   const userId = useUserId();
   const now = useServerNow();
-  const queuedMessage = useQueuedMessages(thread.id).at(-1);
+  const queuedMessages = useQueuedMessages(thread.id);
+  const preview = buildThreadPreview(thread, {
+    userId,
+    queuedMessage: queuedMessages.at(-1),
+    draft: chatDrafts.useDraft(thread.id),
+    clockOffsetMs: now.getTime() - Date.now(),
+  });
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? 'foreground' : 'muted';
 
@@ -67,14 +57,17 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
         <View className="min-h-5 flex-row items-center gap-2">
           <AppText
             variant="label"
-            color={queuedMessage?.refusalMessage ? 'bad' : previewColor}
+            color={preview.isRefused ? 'bad' : previewColor}
             numberOfLines={1}
             className={isUnread ? 'flex-1' : 'flex-1 font-regular'}
           >
-            {queuedMessage
-              ? describeQueuedMessage(queuedMessage)
-              : describeLastMessage(thread, userId)}
+            {preview.text}
           </AppText>
+          {queuedMessages.some((item) => item.refusalMessage) && (
+            <View role="img" aria-label="Has an unsent message">
+              <Icon name="alert-circle" size={18} color="bad" />
+            </View>
+          )}
           {isUnread && (
             <View role="img" aria-label={`${unreadCount} unread`}>
               <CountBadge count={unreadCount} />

@@ -1,4 +1,5 @@
 import type { Listing } from '@semestay/contract/listings';
+import { TEAM_SIZE } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
@@ -23,8 +24,16 @@ export function ProviderActions({ listing }: { listing: Listing }): ReactElement
   );
 }
 
-export function SeekerActions({ listing }: { listing: Listing }): ReactElement {
+export function SeekerActions({
+  listing,
+  teamId,
+}: {
+  listing: Listing;
+  teamId?: string;
+}): ReactElement {
   const openThread = useOpenThread();
+  const isForTeam = Boolean(teamId) && listing.spotsOpen >= TEAM_SIZE;
+  const requestPath = `/listing/${listing.id}/request${isForTeam ? `?teamId=${teamId}` : ''}`;
   return (
     <>
       <Button
@@ -42,9 +51,9 @@ export function SeekerActions({ listing }: { listing: Listing }): ReactElement {
         />
       ) : (
         <Button
-          label="Request to book"
+          label={isForTeam ? 'Request two spots' : 'Request to book'}
           isDisabled={describeUnavailability(listing) !== null}
-          onPress={() => router.navigate(`/listing/${listing.id}/request`)}
+          onPress={() => router.navigate(requestPath)}
           className="grow px-4"
         />
       )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { HousemateFit } from '@/components/discovery/HousemateFit';
 import { TrueCost } from '@/components/discovery/TrueCost';
 import { ReviewList } from '@/components/reviews/ReviewList';
+import { TeamListingNotice } from '@/components/teams/TeamListingNotice';
 import { Notice, ScrollBody, Skeleton } from '@/components/ui';
 import { useUserId } from '@/store/session';
 import { describeReservation, describeUnavailability } from './listing-availability';
@@ -28,17 +29,23 @@ function AvailabilityNotice({
 
 interface ListingDetailProps {
   listing: Listing;
+  /** The team from whose saved places the listing was opened. */
+  teamId?: string;
   onRefresh: () => Promise<unknown>;
 }
 
-export function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactElement {
+export function ListingDetail({ listing, teamId, onRefresh }: ListingDetailProps): ReactElement {
   const isOwn = useUserId() === listing.providerId;
 
   const footer = (
     <>
       <ListingPrice listing={listing} />
       <View className="flex-row flex-wrap gap-2">
-        {isOwn ? <ProviderActions listing={listing} /> : <SeekerActions listing={listing} />}
+        {isOwn ? (
+          <ProviderActions listing={listing} />
+        ) : (
+          <SeekerActions listing={listing} teamId={teamId} />
+        )}
       </View>
     </>
   );
@@ -46,6 +53,7 @@ export function ListingDetail({ listing, onRefresh }: ListingDetailProps): React
   return (
     <ScrollBody footer={footer} onRefresh={onRefresh}>
       <AvailabilityNotice listing={listing} isOwn={isOwn} />
+      {teamId ? <TeamListingNotice listing={listing} teamId={teamId} /> : null}
       <ListingContent listing={listing}>
         {!isOwn && <TrueCost listing={listing} />}
         <HousemateFit score={listing.housemateFit} />

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AlertBanner } from '@/components/alerts/AlertBanner';
+import { useScreenAlertReadMarks } from '@/components/alerts/useScreenAlertReadMarks';
+import { useUnreadChatPrefetch } from '@/components/chat/useUnreadChatPrefetch';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { startRealtime } from '@/lib/realtime/start-realtime';
 import { useServices, type PushAlert } from '@/lib/services';
@@ -18,6 +20,8 @@ export function RealtimeHost(): ReactElement {
   const token = useSessionStore((state) => state.token);
   const userId = useUserId();
   usePushRegistration();
+  useScreenAlertReadMarks();
+  useUnreadChatPrefetch();
 
   useEffect(() => {
     if (token && userId) return startRealtime({ apiUrl, token, userId });

@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet, ErrorNotice, ListGroup, ListRow, Notice } from '@/components/ui';
 import { setBlocked, useIsBlocked } from '@/lib/api/safety';
+import { endMatch } from '@/lib/api/swipes';
+import { useTeamLookup } from '@/lib/api/teams';
 import { REPORT_CONFIRMATION, ReportSheet } from './ReportSheet';
 
 export interface SafetyTarget {
@@ -11,15 +13,18 @@ export interface SafetyTarget {
 }
 
 export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'report' | 'block' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'report' | 'unmatch' | 'block' | null>(null);
   const [hasReported, setHasReported] = useState(false);
   const isBlocked = useIsBlocked(person.id);
+  const isMatched = useTeamLookup(person.id).data?.isMatched;
+  const unmatch = useMutation({ mutationFn: () => endMatch(person.id) });
   const unblock = useMutation({ mutationFn: () => setBlocked(person.id, false) });
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
       {hasReported && <Notice tone="good" message={REPORT_CONFIRMATION} />}
+      {unmatch.isSuccess && <Notice message={`You unmatched ${person.name}.`} />}
       {isBlocked && <Notice icon="ban" message={`You blocked ${person.name}.`} />}
       <ErrorNotice error={unblock.error} />
       <ListGroup>
@@ -30,6 +35,15 @@ export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement
           description="Tell our support team what is wrong"
           onPress={() => setOpenSheet('report')}
         />
+        {isMatched && (
+          <ListRow
+            icon="heart-dislike"
+            tone="neutral"
+            label={`Unmatch ${person.name}`}
+            description="End your match and close its chat"
+            onPress={() => setOpenSheet('unmatch')}
+          />
+        )}
         {isBlocked ? (
           <ListRow
             icon="lock-open"
@@ -47,6 +61,15 @@ export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement
           />
         )}
       </ListGroup>
+      <ConfirmSheet
+        isOpen={openSheet === 'unmatch'}
+        onClose={closeSheet}
+        title={`Unmatch ${person.name}?`}
+        message="Your roommate chat closes, and your team ends if you have one. Bookings stay as they are. We don’t notify them."
+        confirmLabel="Unmatch"
+        isDestructive
+        onConfirm={unmatch.mutateAsync}
+      />
       <ReportSheet
         isOpen={openSheet === 'report'}
         onClose={closeSheet}

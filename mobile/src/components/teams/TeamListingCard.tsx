@@ -19,7 +19,7 @@ export function TeamListingCard({
 
   return (
     <Card role="group" aria-label={title}>
-      <SpringPressable onPress={() => router.push(`/listing/${id}`)}>
+      <SpringPressable onPress={() => router.push(`/listing/${id}?teamId=${teamId}`)}>
         <ListingRow
           title={title}
           photoUrl={photoUrl}
@@ -30,11 +30,15 @@ export function TeamListingCard({
       </SpringPressable>
       <ChipRow>
         <Badge icon="calendar" label={formatAvailability(listing, today)} />
-        <Badge
-          icon="people"
-          tone={hasEnoughSpots ? 'good' : 'caution'}
-          label={hasEnoughSpots ? `${spotsOpen} spots open` : 'No room for two'}
-        />
+        {listing.myBookingId ? (
+          <Badge icon="key" tone="good" label="Your booking" />
+        ) : (
+          <Badge
+            icon="people"
+            tone={hasEnoughSpots ? 'good' : 'caution'}
+            label={hasEnoughSpots ? `${spotsOpen} spots open` : 'No room for two'}
+          />
+        )}
       </ChipRow>
       {listing.myBookingId ? (
         <Button

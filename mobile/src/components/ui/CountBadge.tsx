@@ -4,6 +4,8 @@ import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
+/** By the label's length. A pill that is positioned over a narrow parent cannot grow to fit. */
+const widthClasses = ['w-5', 'w-7', 'w-9'];
 
 interface CountBadgeProps {
   count: number;
@@ -13,10 +15,12 @@ interface CountBadgeProps {
 /** An unread pill. It renders nothing for zero. */
 export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
   if (count <= 0) return null;
+  const label = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
   return (
     <View
       className={mergeClasses(
-        'h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1.5',
+        'h-5 items-center justify-center rounded-full bg-accent',
+        widthClasses[label.length - 1],
         className,
       )}
     >
@@ -27,7 +31,7 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactElement 
         numberOfLines={1}
         className="font-bold"
       >
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {label}
       </AppText>
     </View>
   );

@@ -41,8 +41,9 @@ export function useUnreadCounts(): UnreadCounts {
   return data ?? { messageCount: 0, alertCount: 0, requestCount: 0 };
 }
 
-export function useActivity(): PagedQuery<ActivityItem> {
+export function useActivity(isEnabled = true): PagedQuery<ActivityItem> {
   return usePagedQuery({
+    enabled: isEnabled,
     queryKey: alertKeys.activity,
     fetchPage: (cursor) => callEndpoint(chatEndpoints.listActivity, { query: { cursor } }),
   });
@@ -54,6 +55,11 @@ export function useMarkActivityRead(): UseMutationResult<void, Error, string> {
       callEndpoint(chatEndpoints.markActivityRead, { params: { id: newestAlertId } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.all }),
   });
+}
+
+export async function markScreenAlertsRead(path: string): Promise<void> {
+  await callEndpoint(chatEndpoints.markScreenAlertsRead, { body: { path } });
+  await queryClient.invalidateQueries({ queryKey: alertKeys.all });
 }
 
 export function useNotificationSettings(): UseQueryResult<NotificationSettings> {

@@ -1,4 +1,5 @@
 import { chatEndpoints, type Message, type ReadMark } from '@semestay/contract/chat';
+import { noop } from '@tanstack/react-query';
 import {
   applyReadMark,
   hasGapBefore,
@@ -6,17 +7,40 @@ import {
   type MessageHistory,
 } from '../message-history';
 import { callEndpoint } from './client';
-import { usePagedQuery, type PagedQuery } from './paged-query';
+import {
+  prefetchPagedQuery,
+  usePagedQuery,
+  type PagedQuery,
+  type PagedQueryOptions,
+} from './paged-query';
 import { queryClient } from './query-client';
 import { scheduleRefresh } from './refresh-queries';
-import { threadKeys } from './threads';
+import { loadThread, threadKeys } from './threads';
 
-export function useMessages(threadId: string): PagedQuery<Message> {
-  return usePagedQuery({
+function buildHistoryQuery(threadId: string): PagedQueryOptions<Message> {
+  return {
     queryKey: threadKeys.messages(threadId),
     fetchPage: (cursor) =>
       callEndpoint(chatEndpoints.listMessages, { params: { id: threadId }, query: { cursor } }),
-  });
+  };
+}
+
+export function useMessages(threadId: string): PagedQuery<Message> {
+  return usePagedQuery(buildHistoryQuery(threadId));
+}
+
+function getCachedHistory(threadId: string): MessageHistory | undefined {
+  return queryClient.getQueryData(threadKeys.messages(threadId));
+}
+
+export function isNewestCachedMessage(threadId: string, messageId: string | undefined): boolean {
+  return getCachedHistory(threadId)?.pages[0]?.items[0]?.id === messageId;
+}
+
+/** Caches a chat's thread and messages ahead of its screen. */
+export function prefetchChat(threadId: string): void {
+  loadThread(threadId).catch(noop);
+  void prefetchPagedQuery(buildHistoryQuery(threadId));
 }
 
 function updateHistory(
@@ -24,7 +48,7 @@ function updateHistory(
   update: (history: MessageHistory) => MessageHistory,
 ): void {
   const queryKey = threadKeys.messages(threadId);
-  const history = queryClient.getQueryData<MessageHistory>(queryKey);
+  const history = getCachedHistory(threadId);
   if (!history) return scheduleRefresh(queryKey);
 
   // The answer to a request in progress would overwrite this update.
@@ -36,6 +60,7 @@ function updateHistory(
 }
 
 export function cacheMessage(message: Message): void {
+  if (!getCachedHistory(message.threadId)) prefetchChat(message.threadId);
   updateHistory(message.threadId, (history) => {
     if (hasGapBefore(history, message)) scheduleRefresh(threadKeys.messages(message.threadId));
     return insertMessage(history, message);

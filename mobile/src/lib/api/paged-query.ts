@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { queryClient } from './query-client';
 import { useRefetchOnFocus } from './screen-query';
 
 type Cursor = string | undefined;
@@ -16,7 +17,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 /** What the cache holds for a paged query, for `setQueryData`. */
 export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
-interface PagedQueryOptions<Item> extends Omit<
+export interface PagedQueryOptions<Item> extends Omit<
   UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>,
   'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
 > {
@@ -27,19 +28,51 @@ function flattenPages<Item>(data: PagedData<Item>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
+interface PagingOptions<Item> {
+  queryFn: (context: { pageParam: Cursor }) => Promise<Page<Item>>;
+  initialPageParam: Cursor;
+  getNextPageParam: (lastPage: Page<Item>) => Cursor | null;
+}
+
+function buildPagingOptions<Item>(
+  fetchPage: PagedQueryOptions<Item>['fetchPage'],
+): PagingOptions<Item> {
+  return {
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  };
+}
+
 export function usePagedQuery<Item>({
   fetchPage,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const query = useInfiniteQuery({
     ...options,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    ...buildPagingOptions(fetchPage),
     select: flattenPages<Item>,
   });
   useRefetchOnFocus(query);
   return query;
+}
+
+/** Never rejects. */
+export function prefetchPagedQuery<Item>({
+  queryKey,
+  fetchPage,
+}: PagedQueryOptions<Item>): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({ queryKey, ...buildPagingOptions(fetchPage) });
+}
+
+export function mapPagedItems<Item>(
+  data: PagedData<Item>,
+  mapItem: (item: Item) => Item,
+): PagedData<Item> {
+  return {
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.map(mapItem) })),
+  };
 }
 
 export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {

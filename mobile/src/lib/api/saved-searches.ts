@@ -4,10 +4,11 @@ import {
   type SavedSearchFilters,
   type SearchDigestSettings,
 } from '@semestay/contract/discovery';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 const savedSearchesKey = ['saved-searches'] as const;
 const digestSettingsKey = ['search-digest'] as const;
@@ -31,7 +32,7 @@ export async function deleteSavedSearch(id: string): Promise<void> {
 }
 
 export function useDigestSettings(): UseQueryResult<SearchDigestSettings> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: digestSettingsKey,
     queryFn: () => callEndpoint(discoveryEndpoints.getSearchDigestSettings),
   });

@@ -1,10 +1,11 @@
 import { discoveryEndpoints, type Origin, type SavedListing } from '@semestay/contract/discovery';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
 import { isUnavailableError } from './errors';
 import { usePagedQuery, type PagedData, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
 
 export const savedKeys = {
   all: ['saved'],
@@ -33,7 +34,7 @@ async function fetchSavedListing(id: string, query: Origin): Promise<SavedListin
 /** Those of `listingIds` that are still saved. */
 export function useComparedListings(listingIds: string[]): UseQueryResult<SavedListing[]> {
   const { lat, lng } = useListingFilters();
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...savedKeys.comparisons, listingIds, { lat, lng }],
     async queryFn() {
       const listings = await Promise.all(

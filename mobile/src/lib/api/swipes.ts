@@ -26,3 +26,9 @@ export function cacheLikeStatus(targetId: string, isLiked: boolean): void {
   void queryClient.cancelQueries(filter);
   queryClient.setQueriesData(filter, { isLiked });
 }
+
+export async function endMatch(userId: string): Promise<void> {
+  await callEndpoint(discoveryEndpoints.endMatch, { params: { id: userId } });
+  // It changes the profile, the like, the thread and the team.
+  void queryClient.invalidateQueries();
+}

@@ -58,8 +58,9 @@ export async function inviteTeammate(userId: string): Promise<void> {
 }
 
 export async function acceptTeamInvitation(teamId: string): Promise<void> {
-  await callEndpoint(teamEndpoints.acceptTeamInvitation, { params: { id: teamId } });
-  await refreshTeamQueries();
+  const acceptance = callEndpoint(teamEndpoints.acceptTeamInvitation, { params: { id: teamId } });
+  // A refusal means that the invitation is gone.
+  await acceptance.finally(refreshTeamQueries);
 }
 
 export async function leaveTeam(teamId: string): Promise<void> {

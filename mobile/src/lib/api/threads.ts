@@ -31,7 +31,15 @@ function buildThreadFromInbox(threadId: string): Thread | undefined {
   if (!row) return undefined;
   const badges = { contactConfirmed: false, confirmedSchool: null, idVerified: false };
   const counterpart = { ...row.counterpart, badges };
-  return { ...row, counterpart, memberIds: [], listing: null, bookingId: null, canSend: true };
+  return {
+    ...row,
+    counterpart,
+    memberIds: [],
+    listing: null,
+    bookingId: null,
+    canSend: true,
+    isProvider: false,
+  };
 }
 
 /** Starts from the inbox row, so that a chat opens at once and takes messages while offline. */

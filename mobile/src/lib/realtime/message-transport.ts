@@ -1,32 +1,43 @@
 import type { OutboundFrame } from '@semestay/contract/chat';
 import { coreRefusals } from '@semestay/contract/core';
-import type { OutboxItem, QueuedMessage } from '@/store/outbox';
+import type { OutboxItem } from '@/store/outbox';
 import { useSocketStore } from '@/store/socket';
 import { ApiError, unreachableRefusal } from '../api/errors';
 import type { OutboxTransport } from './outbox-worker';
 
 const ANSWER_TIMEOUT_MS = 15_000;
 
+type ChatItem = Extract<OutboxItem, { kind: 'message' | 'readMark' }>;
+
 interface PendingSend {
-  clientId: string;
+  /** Undefined for a read mark. */
+  clientId?: string;
   resolve(value: undefined): void;
   reject(error: ApiError): void;
 }
 
-/** Sends a message over the socket and waits for the frame that answers it. */
-export class MessageTransport implements OutboxTransport<QueuedMessage> {
+/** Sends a message or a read mark over the socket and waits for the frame that answers it. */
+export class MessageTransport implements OutboxTransport<ChatItem> {
   private pendingSend?: PendingSend;
 
-  findNextItem(items: OutboxItem[]): QueuedMessage | undefined {
-    const { openSocket } = useSocketStore.getState();
-    return openSocket ? items.find((item) => item.kind === 'message') : undefined;
+  findNextItem(items: OutboxItem[]): ChatItem | undefined {
+    if (!useSocketStore.getState().openSocket) return undefined;
+    return items.find((item) => item.kind === 'message' || item.kind === 'readMark');
   }
 
-  sendItem({ message }: QueuedMessage): Promise<undefined> {
+  sendItem(item: ChatItem): Promise<undefined> {
+    const { openSocket } = useSocketStore.getState();
     const timer = setTimeout(() => this.abortPendingSend(), ANSWER_TIMEOUT_MS);
     const answer = new Promise<undefined>((resolve, reject) => {
-      this.pendingSend = { clientId: message.clientId, resolve, reject };
-      useSocketStore.getState().openSocket?.sendEvent('message:send', message);
+      if (item.kind === 'message') {
+        this.pendingSend = { clientId: item.message.clientId, resolve, reject };
+        openSocket?.sendEvent('message:send', item.message);
+      } else {
+        this.pendingSend = { resolve, reject };
+        openSocket?.sendEvent('message:read', item.readMark);
+        // A repeated read mark gets no answer, but the pong follows every earlier frame.
+        openSocket?.sendEvent('connection:ping', {});
+      }
     });
     return answer.finally(() => clearTimeout(timer));
   }
@@ -34,6 +45,7 @@ export class MessageTransport implements OutboxTransport<QueuedMessage> {
   handleFrame({ event, data }: OutboundFrame): void {
     const { pendingSend } = this;
     if (!pendingSend) return;
+    if (event === 'connection:pong' && !pendingSend.clientId) pendingSend.resolve(undefined);
     if (event === 'message:new' && data.clientId === pendingSend.clientId) {
       pendingSend.resolve(undefined);
     }

@@ -1,19 +1,36 @@
 import { discoveryEndpoints } from '@semestay/contract/discovery';
 import { onlineManager } from '@tanstack/react-query';
-import type { OutboxItem } from '@/store/outbox';
+import { useOutboxStore, type OutboxItem } from '@/store/outbox';
+import { getSwipeTargetId } from '@/store/swipes';
 import { callEndpoint } from '../api/client';
 import type { OutboxTransport } from './outbox-worker';
 
-export const swipeTransport: OutboxTransport<Exclude<OutboxItem, { kind: 'message' }>> = {
-  findNextItem(items) {
-    return onlineManager.isOnline() ? items.find((item) => item.kind !== 'message') : undefined;
-  },
+/** Whether a later item in the queue undoes or replaces `item`. */
+function isSuperseded(item: OutboxItem): boolean {
+  const { items } = useOutboxStore.getState();
+  const laterItems = items.slice(items.indexOf(item) + 1);
+  return laterItems.map(getSwipeTargetId).includes(getSwipeTargetId(item));
+}
 
-  async sendItem(item) {
-    if (item.kind === 'swipe') {
-      return callEndpoint(discoveryEndpoints.createSwipe, { body: item.swipe });
-    }
-    await callEndpoint(discoveryEndpoints.undoSwipe, { params: { targetId: item.targetId } });
-    return undefined;
-  },
-};
+export const swipeTransport: OutboxTransport<Extract<OutboxItem, { kind: 'swipe' | 'undoSwipe' }>> =
+  {
+    findNextItem(items) {
+      if (!onlineManager.isOnline()) return undefined;
+      return items.find((item) => item.kind === 'swipe' || item.kind === 'undoSwipe');
+    },
+
+    async sendItem(item) {
+      if (item.kind === 'swipe') {
+        // Sending a like could make a match, which its undo cannot take back.
+        if (isSuperseded(item)) return undefined;
+        return callEndpoint(discoveryEndpoints.createSwipe, { body: item.swipe });
+      }
+      // An undo is always sent: an earlier attempt at its swipe may have arrived unanswered.
+      const { targetId, clientId } = item;
+      await callEndpoint(discoveryEndpoints.undoSwipe, {
+        params: { targetId },
+        query: { clientId },
+      });
+      return undefined;
+    },
+  };

@@ -1,5 +1,10 @@
 import { chatEndpoints } from '@semestay/contract/chat';
-import { getUnreadCounts, listActivity, markActivityRead } from '../../workflows/alerts/activity';
+import {
+  getUnreadCounts,
+  listActivity,
+  markActivityRead,
+  markScreenAlertsRead,
+} from '../../workflows/alerts/activity';
 import {
   getNotificationSettings,
   updateNotificationSettings,
@@ -35,6 +40,9 @@ export const chatRoutes: Route[] = [
   ),
   defineRoute(chatEndpoints.markActivityRead, (context, { userId, params }) =>
     markActivityRead(context, userId, params.id),
+  ),
+  defineRoute(chatEndpoints.markScreenAlertsRead, (context, { userId, body }) =>
+    markScreenAlertsRead(context, userId, body.path),
   ),
   defineRoute(chatEndpoints.getNotificationSettings, (context, { userId }) =>
     getNotificationSettings(context.database, userId),

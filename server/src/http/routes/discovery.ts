@@ -1,5 +1,5 @@
 import { discoveryEndpoints as endpoints } from '@semestay/contract/discovery';
-import { listMatches } from '../../workflows/people/matches';
+import { endMatch, listMatches } from '../../workflows/people/matches';
 import { getPublicProfile } from '../../workflows/people/public-profiles';
 import { countDeck, listDeck } from '../../workflows/search/deck';
 import { getDeckSuggestions } from '../../workflows/search/get-deck-suggestions';
@@ -66,11 +66,14 @@ export const discoveryRoutes: Route[] = [
   defineRoute(endpoints.getLikeStatus, (context, { userId, params }) =>
     getLikeStatus(context, userId, params.targetId),
   ),
-  defineRoute(endpoints.undoSwipe, (context, { userId, params }) =>
-    undoSwipe(context, userId, params.targetId),
+  defineRoute(endpoints.undoSwipe, (context, { userId, params, query }) =>
+    undoSwipe(context, userId, params.targetId, query.clientId),
   ),
   defineRoute(endpoints.listMatches, (context, { userId, query }) =>
     listMatches(context, userId, query),
+  ),
+  defineRoute(endpoints.endMatch, (context, { userId, params }) =>
+    endMatch(context, userId, params.id),
   ),
 
   defineRoute(endpoints.createSavedSearch, (context, { userId, body }) =>

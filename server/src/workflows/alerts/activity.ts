@@ -3,7 +3,12 @@ import type { Page, PageQuery } from '@semestay/contract/core';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { buildPage, decodeCursor } from '../../database/paging';
-import { selectActivity, selectUnreadCounts, updateAlertsAsRead } from '../../queries/alerts';
+import {
+  selectActivity,
+  selectUnreadCounts,
+  updateAlertsAsRead,
+  updateAlertsAsReadByPath,
+} from '../../queries/alerts';
 import { requireFound } from '../../refusal-error';
 
 const sequenceSchema = z.int().positive();
@@ -34,4 +39,12 @@ export async function markActivityRead(
   alertId: string,
 ): Promise<void> {
   requireFound(await updateAlertsAsRead(context.database, userId, alertId));
+}
+
+export function markScreenAlertsRead(
+  context: Context,
+  userId: string,
+  path: string,
+): Promise<void> {
+  return updateAlertsAsReadByPath(context.database, userId, path);
 }

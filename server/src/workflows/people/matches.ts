@@ -8,11 +8,22 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../database/paging';
-import { insertMatch, selectMatch, selectMatches, type MatchRow } from '../../queries/matches';
+import {
+  deleteMatch,
+  insertMatch,
+  selectMatch,
+  selectMatches,
+  type MatchRow,
+} from '../../queries/matches';
+import { changeSwipeToPass, lockSwipePair } from '../../queries/swipes';
+import { findTeamByTeammate } from '../../queries/teams';
+import { updateThreadUnmatched } from '../../queries/thread-writes';
 import { toUserSummary } from '../accounts/to-user-summary';
+import { publishChange, relationshipResources } from '../alerts/events/publish-change';
 import { notifyUser } from '../alerts/notify-user';
 import { referToUser } from '../alerts/text-references';
 import { ensureThread } from '../chat/open-thread';
+import { removeTeam } from './teams/team-membership';
 
 export function toMatch(context: Context, row: MatchRow): Match {
   return { ...row, listingId: null, counterpart: toUserSummary(context, row.counterpart) };
@@ -46,8 +57,25 @@ export async function createMatch(
   const memberIds: [string, string] = [userId, counterpartId];
   const threadId = await ensureThread(context, transaction, { memberIds, listingId: null });
   await insertMatch(transaction, memberIds, threadId, context.clock.now());
+  await updateThreadUnmatched(transaction, threadId, false);
   await announceMatch(context, transaction, userId, counterpartId);
   await announceMatch(context, transaction, counterpartId, userId);
+}
+
+/** Raises no alert. It succeeds also when there is no match to end. */
+export function endMatch(context: Context, userId: string, counterpartId: string): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    await lockSwipePair(transaction, userId, counterpartId);
+    const match = await selectMatch(transaction, userId, counterpartId);
+    if (!match) return;
+
+    const team = await findTeamByTeammate(transaction, userId, counterpartId);
+    if (team) await removeTeam(transaction, userId, team);
+    await deleteMatch(transaction, match.id);
+    await updateThreadUnmatched(transaction, match.threadId, true);
+    await changeSwipeToPass(transaction, userId, counterpartId);
+    await publishChange(context, transaction, [userId, counterpartId], relationshipResources);
+  });
 }
 
 export async function listMatches(

@@ -7,6 +7,7 @@ import { canContactUser } from '../../queries/blocks';
 import { findVisibleListing } from '../../queries/listing-cards';
 import { selectMatch } from '../../queries/matches';
 import {
+  findCurrentSwipe,
   hasLiked,
   insertSwipe,
   lockSwipePair,
@@ -84,12 +85,24 @@ export function recordSwipe(
   });
 }
 
-/** Returns the target to the user's deck. It succeeds also when there is no swipe to undo. */
-export function undoSwipe(context: Context, userId: string, targetId: string): Promise<void> {
+/**
+ * Returns the target to the user's deck. It succeeds also when there is no swipe to undo.
+ * With `clientId`, it undoes only that swipe, and never one that has replaced it.
+ */
+export function undoSwipe(
+  context: Context,
+  userId: string,
+  targetId: string,
+  clientId?: string,
+): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await lockSwipePair(transaction, userId, targetId);
     if (await selectMatch(transaction, userId, targetId)) {
       throw new RefusalError(discoveryRefusals.alreadyMatched);
+    }
+    const swipe = await findCurrentSwipe(transaction, userId, targetId);
+    if (swipe && clientId && swipe.clientId !== clientId) {
+      throw new RefusalError(discoveryRefusals.swipeReplaced);
     }
     await retractSwipe(transaction, userId, targetId);
   });

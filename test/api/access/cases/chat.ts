@@ -38,6 +38,7 @@ export const chatCases: RouteCases = {
     const { items } = await caller.get('/activity');
     return { caller, id: items[0].id };
   }),
+  'POST /activity/read': defineOwnDataCase({ body: { path: '/stays' } }),
   'GET /me/unread-counts': defineOwnDataCase(),
   'GET /me/notification-settings': defineOwnDataCase(),
   'PATCH /me/notification-settings': defineOwnDataCase({ body: { match: false } }),

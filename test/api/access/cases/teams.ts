@@ -26,5 +26,9 @@ export const teamCases: RouteCases = {
   'GET /teams/:id/listings': defineCase(BOTH_PARTIES, prepareTeamRequest),
   'POST /teams/:id/accept': defineCase(ONE_PARTY, (server) => prepareTeamRequest(server, false)),
   'DELETE /teams/:id': defineCase({ ...OWNER_ONLY, otherParty: 204 }, prepareTeamRequest),
+  'DELETE /people/:id/match': defineCase(ANY_USER, async (server) => {
+    const { inviter, invitee } = await createMatchedPair(server);
+    return { caller: inviter, id: invitee.id };
+  }),
   'GET /people/:id/team': defineCase(ANY_USER, preparePersonRequest),
 };

@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TeamView } from '@/components/teams/TeamView';
-import { QueryState, Screen } from '@/components/ui';
+import { EmptyState, QueryState, Screen, ScrollBody } from '@/components/ui';
+import { isUnavailableError } from '@/lib/api/errors';
 import { useTeam } from '@/lib/api/teams';
 
 export default function TeamScreen(): ReactElement {
@@ -9,7 +10,18 @@ export default function TeamScreen(): ReactElement {
   const query = useTeam(id);
   return (
     <Screen title="Your team" backHref="/teams">
-      <QueryState query={query}>{(team) => <TeamView team={team} />}</QueryState>
+      {isUnavailableError(query.error) ? (
+        <ScrollBody>
+          <EmptyState
+            illustration="people"
+            title="This team has ended"
+            message="The invitation was declined or withdrawn, or one of you left. Any bookings stay as they are."
+            action={{ label: 'See your teams', onPress: () => router.dismissTo('/teams') }}
+          />
+        </ScrollBody>
+      ) : (
+        <QueryState query={query}>{(team) => <TeamView team={team} />}</QueryState>
+      )}
     </Screen>
   );
 }

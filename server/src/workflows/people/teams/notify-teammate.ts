@@ -1,9 +1,12 @@
-import { getDateInZone } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import type { TeamRow } from '../../../queries/teams';
 import { notifyUser } from '../../alerts/notify-user';
 import { referToUser } from '../../alerts/text-references';
+
+export function buildInvitationAlertKey(teamId: string): string {
+  return `team_invited:${teamId}`;
+}
 
 /** Tells `team.teammate` what the member `userId` did. */
 export async function notifyTeammate(
@@ -16,8 +19,7 @@ export async function notifyTeammate(
   const name = referToUser(userId);
   const alertsByEvent = {
     invited: {
-      // One alert a day, however often the invitation is withdrawn and sent again.
-      key: `team_invited:${userId}:${getDateInZone(context.clock.now(), 'UTC')}`,
+      key: buildInvitationAlertKey(team.id),
       title: `${name} wants to team up`,
       body: 'Accept to see the places you both saved and book two spots together.',
       path: '/teams',

@@ -1,6 +1,9 @@
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals, limits } from '@semestay/contract/core';
 import { teamRefusals, type Team } from '@semestay/contract/teams';
 import type { Context } from '../../../context';
+import type { Transaction } from '../../../database/database';
+import { deleteAlertsByKey } from '../../../queries/alerts';
+import { lockSwipePair } from '../../../queries/swipes';
 import {
   deleteTeam,
   findTeam,
@@ -8,15 +11,19 @@ import {
   hasMatch,
   markTeamAccepted,
   upsertTeamInvitation,
+  type TeamRow,
 } from '../../../queries/teams';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { publishChange } from '../../alerts/events/publish-change';
-import { notifyTeammate } from './notify-teammate';
+import { consumeQuota } from '../../operations/quotas';
+import { buildInvitationAlertKey, notifyTeammate } from './notify-teammate';
 import { toTeam } from './read-teams';
 
 /** Repeating an invitation changes nothing. Two opposite invitations form the team. */
 export function inviteTeammate(context: Context, userId: string, inviteeId: string): Promise<Team> {
   return context.database.runTransaction(async (transaction) => {
+    // An unmatch takes the same lock, so no team outlives its match.
+    await lockSwipePair(transaction, userId, inviteeId);
     if (!(await hasMatch(transaction, userId, inviteeId))) {
       throw new RefusalError(teamRefusals.notMatched);
     }
@@ -28,6 +35,11 @@ export function inviteTeammate(context: Context, userId: string, inviteeId: stri
     );
     const team = requireFound(await findTeamByTeammate(transaction, userId, inviteeId));
     if (hasChanged) {
+      await consumeQuota(context, transaction, {
+        noun: 'team invitations to one person',
+        maxCount: limits.teamInvitationsPerPersonPerDay,
+        subjectIds: [userId, inviteeId],
+      });
       const event = team.status === 'active' ? 'accepted' : 'invited';
       await notifyTeammate(context, transaction, userId, team, event);
     }
@@ -49,12 +61,26 @@ export function acceptTeamInvitation(
   });
 }
 
+/** Deletes `team`, as read by its member `userId`, and the alert that offered it. */
+export async function removeTeam(
+  transaction: Transaction,
+  userId: string,
+  team: TeamRow,
+): Promise<void> {
+  await deleteTeam(transaction, team.id);
+  await deleteAlertsByKey(
+    transaction,
+    [userId, team.teammate.id],
+    buildInvitationAlertKey(team.id),
+  );
+}
+
 /** A declined or withdrawn invitation raises no alert. */
 export function leaveTeam(context: Context, userId: string, teamId: string): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const team = requireFound(await findTeam(transaction, teamId, userId));
-    await deleteTeam(transaction, teamId);
-    await publishChange(context, transaction, [userId, team.teammate.id], ['teams']);
+    await removeTeam(transaction, userId, team);
+    await publishChange(context, transaction, [userId, team.teammate.id], ['teams', 'alerts']);
     if (team.status === 'active') await notifyTeammate(context, transaction, userId, team, 'left');
   });
 }

@@ -7,7 +7,7 @@ import { QueryState, Screen } from '@/components/ui';
 import { useListing } from '@/lib/api/listings';
 
 export default function ListingDetailScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, teamId } = useLocalSearchParams<{ id: string; teamId?: string }>();
   const query = useListing(id);
   return (
     <Screen
@@ -17,7 +17,7 @@ export default function ListingDetailScreen(): ReactElement {
       headerRight={query.data && <ListingHeaderActions listing={query.data} />}
     >
       <QueryState query={query} skeleton={<ListingDetailSkeleton />}>
-        {(listing) => <ListingDetail listing={listing} onRefresh={query.refetch} />}
+        {(listing) => <ListingDetail listing={listing} teamId={teamId} onRefresh={query.refetch} />}
       </QueryState>
     </Screen>
   );

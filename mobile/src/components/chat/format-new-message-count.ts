@@ -1,0 +1,3 @@
+export function formatNewMessageCount(count: number): string {
+  return `${count} new ${count === 1 ? 'message' : 'messages'}`;
+}
