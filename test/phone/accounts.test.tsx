@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { endSession } from '@/store/session';
 import { apiMock, NOW, renderApp, TOKEN, USER_ID } from './render-app';
 import { secureStoreItems } from './secure-store';
 
@@ -25,14 +26,25 @@ const user = {
   badges: { contactConfirmed: true, confirmedSchool: null, idVerified: false },
 };
 
-async function signIn() {
-  apiMock.onPost('/auth/login').reply(200, { token: TOKEN, user });
-  await renderApp('/sign-in', { session: 'signedOut' });
+async function submitSignIn() {
   fireEvent.changeText(await screen.findByLabelText('Email'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'maple harbor lantern');
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findByRole('tab', { name: 'Profile' });
 }
+
+async function signIn() {
+  apiMock.onPost('/auth/login').reply(200, { token: TOKEN, deviceToken: 'device-1', user });
+  await renderApp('/sign-in', { session: 'signedOut' });
+  await submitSignIn();
+}
+
+test("sign-in sends the previous sign-in's device token", async () => {
+  await signIn();
+  await act(endSession);
+  await submitSignIn();
+  expect(JSON.parse(apiMock.history.post.at(-1).data).deviceToken).toBe('device-1');
+});
 
 test('sign-in keeps the token in the secure store only', async () => {
   await signIn();

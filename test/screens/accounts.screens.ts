@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getField, pressButton, submitSignIn } from '../journeys/account-actions';
-import { createUserWithPassword, signInDevice } from '../support/accounts';
+import { createUserWithPassword, generateEmail, generatePhone, requestCode, signInDevice } from '../support/accounts';
 import { createBooking } from '../support/bookings';
 import { defineScreens } from './define-screens';
 import { LONG_NAME, openAsNewUser } from './screen-fixtures';
@@ -69,7 +69,34 @@ defineScreens([
   { name: 'appearance', setup: openAsNewUser('/settings/appearance') },
   { name: 'verification', setup: openAsNewUser('/settings/verification') },
   { name: 'school-email', setup: openAsNewUser('/settings/school-email') },
+  {
+    name: 'school-email-unknown',
+    setup: openAsNewUser('/settings/school-email'),
+    steps: async (page) => {
+      await getField(page, 'School email').fill('sam@college.example');
+      await pressButton(page, 'Send code');
+      await page.getByRole('button', { name: 'Tell support' }).waitFor();
+    },
+  },
+  {
+    name: 'school-email-remove',
+    setup: async (server) => {
+      const user = await createUserWithPassword(server);
+      const answer = await requestCode(server, '/me/school-email', { email: generateEmail('osu.edu') }, user);
+      await user.post('/me/school-email/verify', answer);
+      return { user, path: '/settings/verification' };
+    },
+    steps: pressButtons('Remove school email'),
+  },
   { name: 'security', setup: openAsNewUser('/settings/security') },
+  {
+    name: 'security-remove-contact',
+    setup: async (server) => ({
+      user: await createUserWithPassword(server, { phone: generatePhone() }),
+      path: '/settings/security',
+    }),
+    steps: pressButtons('Remove email'),
+  },
   { name: 'change-password', setup: openAsNewUser('/settings/password') },
   { name: 'change-phone', setup: openAsNewUser('/settings/contact/phone') },
   {

@@ -84,3 +84,8 @@ export function formatContact(contact: string): string {
   if (getContactKind(contact) === 'email') return contact;
   return parsePhoneNumberFromString(contact)?.formatInternational() ?? contact;
 }
+
+/** sam+1@ and sam+2@ are one mailbox, which earns one account a school badge. */
+export function removeSubaddress(email: string): string {
+  return email.replace(/\+.*@/, '@');
+}

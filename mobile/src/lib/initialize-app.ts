@@ -3,10 +3,12 @@ import { useDeckFiltersStore } from '@/store/deck-filters';
 import { loadDrafts } from '@/store/drafts';
 import { switchOutboxAccount } from '@/store/outbox';
 import { useSentCodeStore } from '@/store/sent-code';
-import { restoreSession, useSessionStore } from '@/store/session';
+import { addSignOutListener, restoreSession, useSessionStore } from '@/store/session';
+import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { useSwipesStore } from '@/store/swipes';
 import { httpClient } from './api/client';
 import { monitorConnectivity } from './connectivity';
+import { eraseCachedFiles } from './erase-cached-files';
 import { trackIncomingLinks } from './pending-link';
 
 /** Points the app at `apiUrl` and loads what the device stored. */
@@ -14,6 +16,8 @@ export async function initializeApp(apiUrl: string): Promise<void> {
   httpClient.defaults.baseURL = apiUrl;
   monitorConnectivity(apiUrl);
   useSessionStore.subscribe(switchOutboxAccount);
+  addSignOutListener(eraseCachedFiles);
+  await useSignInHintsStore.persist.rehydrate();
   await useAppearanceStore.persist.rehydrate();
   await useDeckFiltersStore.persist.rehydrate();
   await useSwipesStore.persist.rehydrate();
@@ -22,4 +26,6 @@ export async function initializeApp(apiUrl: string): Promise<void> {
   await useSentCodeStore.persist.rehydrate();
   await restoreSession();
   await trackIncomingLinks();
+  // The app may have been closed before a sign-out finished erasing.
+  if (!useSessionStore.getState().token) void eraseCachedFiles();
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { contactFormSchema, emptyContactForm } from '@/components/auth/contact-form';
+import { contactFormSchema, getInitialContactForm } from '@/components/auth/contact-form';
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { NewPasswordScreen } from '@/components/auth/NewPasswordScreen';
@@ -11,7 +11,7 @@ export default function ResetScreen(): ReactElement {
   const challenge = usePendingChallenge();
   const schemaForm = useSchemaForm({
     schema: contactFormSchema,
-    defaultValues: emptyContactForm,
+    defaultValues: getInitialContactForm(),
     onSubmit: async (values) => openCodeEntry('/reset', await requestPasswordReset(values), values),
   });
 

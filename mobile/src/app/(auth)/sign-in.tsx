@@ -1,19 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { emptyContactForm, signInFormSchema } from '@/components/auth/contact-form';
+import { getInitialContactForm, signInFormSchema } from '@/components/auth/contact-form';
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
-import { Button } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { signIn } from '@/lib/api/auth';
+import { useSignInHintsStore } from '@/store/sign-in-hints';
 
 export default function SignInScreen(): ReactElement {
   const schemaForm = useSchemaForm({
     schema: signInFormSchema,
-    defaultValues: { ...emptyContactForm, password: '' },
+    defaultValues: { ...getInitialContactForm(), password: '' },
     onSubmit: signIn,
   });
+  const signOutReason = useSignInHintsStore((state) => state.signOutReason);
+
+  function openWithContact(href: '/reset' | '/sign-up'): void {
+    const { password, ...typedContact } = schemaForm.form.getValues();
+    useSignInHintsStore.setState({ typedContact });
+    router.push(href);
+  }
 
   return (
     <CredentialScreen
@@ -23,6 +31,7 @@ export default function SignInScreen(): ReactElement {
       schemaForm={schemaForm}
       submitLabel="Sign in"
     >
+      {signOutReason && <Notice title="You were signed out" message={signOutReason} />}
       <ContactField onSubmitEditing={() => schemaForm.form.setFocus('password')} />
       <PasswordField onSubmitEditing={schemaForm.submit} />
       <Button
@@ -30,13 +39,13 @@ export default function SignInScreen(): ReactElement {
         variant="ghost"
         size="small"
         className="-mt-3 self-start px-1"
-        onPress={() => router.push('/reset')}
+        onPress={() => openWithContact('/reset')}
       />
       <Button
         label="Create an account"
         variant="soft"
         className="mt-auto"
-        onPress={() => router.push('/sign-up')}
+        onPress={() => openWithContact('/sign-up')}
       />
     </CredentialScreen>
   );

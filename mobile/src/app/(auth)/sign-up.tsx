@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { emptyContactForm, signUpFormSchema } from '@/components/auth/contact-form';
+import { getInitialContactForm, signUpFormSchema } from '@/components/auth/contact-form';
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
@@ -10,7 +10,7 @@ import { requestSignUp } from '@/lib/api/auth';
 export default function SignUpScreen(): ReactElement {
   const schemaForm = useSchemaForm({
     schema: signUpFormSchema,
-    defaultValues: { ...emptyContactForm, password: '' },
+    defaultValues: { ...getInitialContactForm(), password: '' },
     onSubmit: async (values) => openCodeEntry('/verify', await requestSignUp(values), values),
   });
 

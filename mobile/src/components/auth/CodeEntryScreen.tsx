@@ -5,7 +5,7 @@ import {
   type CodeAnswer,
 } from '@semestay/contract/accounts';
 import type { Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { clearSentCode } from '@/store/sent-code';
 import { ChallengeCodeField } from './ChallengeCodeField';
@@ -24,12 +24,14 @@ interface CodeEntryScreenProps {
   challenge: PendingChallenge;
   backHref: Href;
   onConfirm: (answer: CodeAnswer) => Promise<void>;
+  children?: ReactNode;
 }
 
 export function CodeEntryScreen({
   challenge: { challengeId, contact },
   backHref,
   onConfirm,
+  children,
 }: CodeEntryScreenProps): ReactElement {
   const schemaForm = useSchemaForm({
     schema: codeFormSchema,
@@ -54,6 +56,7 @@ export function CodeEntryScreen({
       submitLabel="Confirm"
     >
       <ChallengeCodeField challengeId={challengeId} onComplete={schemaForm.submit} />
+      {children}
     </CredentialScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { CountryCode } from 'libphonenumber-js/min';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText, Field, Sheet, type SheetControlProps } from '@/components/ui';
+import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { searchCountries } from './countries';
 
 interface CountrySearchProps {
@@ -53,6 +54,7 @@ export function CountryPickerSheet({
   onSelect,
 }: SheetControlProps & CountrySearchProps): ReactElement {
   function selectCountry(code: CountryCode): void {
+    useSignInHintsStore.setState({ country: code });
     onSelect(code);
     onClose();
   }

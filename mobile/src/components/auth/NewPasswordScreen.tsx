@@ -20,7 +20,7 @@ export function NewPasswordScreen({ challengeId, contact }: PendingChallenge): R
     schema: resetFormSchema,
     defaultValues: { code: '', password: '' },
     onSubmit: async (values) => {
-      await confirmPasswordReset({ challengeId, ...values });
+      await confirmPasswordReset({ challengeId, ...values }, contact);
       showToast('Your password is changed');
     },
   });

@@ -6,8 +6,10 @@ import {
   type ContactFields,
   type ContactKind,
 } from '@semestay/contract/accounts';
-import type { CountryCode } from 'libphonenumber-js/min';
+import { getLocales } from 'expo-localization';
+import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { useSignInHintsStore } from '@/store/sign-in-hints';
 
 /** The values of a ContactField. Only the input that `contactKind` selects is validated. */
 export const contactFormSchema = z
@@ -28,12 +30,16 @@ export const contactFormSchema = z
   });
 export type ContactFormValues = z.input<typeof contactFormSchema>;
 
-export const emptyContactForm: ContactFormValues = {
-  contactKind: 'email',
-  email: '',
-  phone: '',
-  country: 'US',
-};
+function getInitialCountry(): CountryCode {
+  const region = useSignInHintsStore.getState().country ?? getLocales().find(({ regionCode }) => regionCode)?.regionCode;
+  return region && isSupportedCountry(region) ? region : 'US';
+}
+
+/** Empty, unless the previous screen handed over what was typed there. */
+export function getInitialContactForm(): ContactFormValues {
+  const { typedContact } = useSignInHintsStore.getState();
+  return typedContact ?? { contactKind: 'email', email: '', phone: '', country: getInitialCountry() };
+}
 
 export const signInFormSchema = contactFormSchema.and(
   z.object({ password: existingPasswordSchema }),

@@ -1,4 +1,6 @@
+import { normalizePastedText } from '@semestay/contract/core';
 import countryNames from 'countries-list/minimal/countries.en.min.json';
+import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 
 interface Country {
@@ -16,16 +18,38 @@ export function getCountry(code: CountryCode): Country {
 }
 
 function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').trim().toLowerCase();
+  return normalizePastedText(text).normalize('NFD').replace(/[\p{M}.+'’]/gu, '').toLowerCase();
 }
 
-/** Matches a name, an ISO code or a calling code. An empty `query` matches every country. */
+/** Other names that people search by. */
+const countryAliases: Partial<Record<CountryCode, string[]>> = {
+  AE: ['UAE'],
+  CD: ['DRC'],
+  CI: ['Ivory Coast', 'Côte d’Ivoire'],
+  CV: ['Cape Verde'],
+  CZ: ['Czech Republic', 'Czechia'],
+  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  MM: ['Burma'],
+  NL: ['Holland', 'The Netherlands'],
+  SA: ['KSA'],
+  SZ: ['Swaziland'],
+  TR: ['Turkey'],
+  US: ['USA', 'America', 'United States of America'],
+};
+
+/**
+ * Matches an English or native name, an ISO code or a calling code, with whole matches first.
+ * An empty `query` matches every country.
+ */
 export function searchCountries(query: string): Country[] {
   const foldedQuery = foldText(query);
   return getCountries()
     .map(getCountry)
-    .filter(({ code, name, callingCode }) =>
-      foldText(`${name} ${code} ${callingCode}`).includes(foldedQuery),
-    )
-    .sort((first, second) => nameCollator.compare(first.name, second.name));
+    .flatMap((country) => {
+      const { code, name, callingCode } = country;
+      const terms = [name, nativeNames[code], code, callingCode, ...(countryAliases[code] ?? [])].map(foldText);
+      const isMatch = terms.some((term) => term.includes(foldedQuery));
+      return isMatch ? { ...country, rank: terms.includes(foldedQuery) ? 0 : 1 } : [];
+    })
+    .sort((first, second) => first.rank - second.rank || nameCollator.compare(first.name, second.name));
 }

@@ -1,20 +1,9 @@
-import * as Clipboard from 'expo-clipboard';
-import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListRow, showToast } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
-
-async function composeSupportMail(address: string, subject: string): Promise<void> {
-  try {
-    await Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`);
-  } catch {
-    // openURL rejects on a phone without a mail app.
-    await Clipboard.setStringAsync(address);
-    showToast('The support address is copied.');
-  }
-}
+import { composeSupportMail } from '@/lib/compose-support-mail';
 
 /** `bookingId` goes into the mail's subject, so that support can find the booking. */
 export function SupportRow({ bookingId }: { bookingId?: string }): ReactElement | null {

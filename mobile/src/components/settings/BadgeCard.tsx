@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { badgeStyles } from '@/components/profile/UserBadges';
 import { AppText, Badge, Button, Card, IconTile } from '@/components/ui';
@@ -17,6 +17,7 @@ interface BadgeCardProps {
   description: string;
   status: keyof typeof statusBadges;
   link?: { label: string; href: Href };
+  children?: ReactNode;
 }
 
 export function BadgeCard({
@@ -25,6 +26,7 @@ export function BadgeCard({
   description,
   status,
   link,
+  children,
 }: BadgeCardProps): ReactElement {
   return (
     <Card role="group" aria-label={title}>
@@ -46,6 +48,7 @@ export function BadgeCard({
           onPress={() => router.push(link.href)}
         />
       )}
+      {children}
     </Card>
   );
 }

@@ -1,10 +1,12 @@
 import type { User } from '@semestay/contract/accounts';
-import type { ReactElement } from 'react';
-import { AppText, ScrollBody } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { AppText, Button, ConfirmSheet, ScrollBody } from '@/components/ui';
+import { removeSchoolEmail } from '@/lib/api/account-settings';
 import { BadgeCard } from './BadgeCard';
 
 export function VerificationView({ user }: { user: User }): ReactElement {
   const { badges, schoolEmail, idStatus } = user;
+  const [isRemoving, setIsRemoving] = useState(false);
   return (
     <ScrollBody>
       <AppText color="muted">
@@ -29,6 +31,19 @@ export function VerificationView({ user }: { user: User }): ReactElement {
           label: schoolEmail ? 'Change school email' : 'Confirm school email',
           href: '/settings/school-email',
         }}
+      >
+        {schoolEmail && (
+          <Button label="Remove school email" variant="ghost" tone="bad" size="small" onPress={() => setIsRemoving(true)} />
+        )}
+      </BadgeCard>
+      <ConfirmSheet
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+        title="Remove your school email?"
+        message="Your student badge goes with it. You can confirm the address again at any time."
+        confirmLabel="Remove"
+        isDestructive
+        onConfirm={removeSchoolEmail}
       />
       <BadgeCard
         kind="identity"

@@ -18,6 +18,11 @@ interface PhotoProps extends Pick<
   className?: string;
 }
 
+/** A signature changes every few hours, and each one would otherwise store another copy. */
+function getCacheKey(url: string): string {
+  return url.replace(/\b(?:expires|signature)=[^&]*&?/g, '').replace(/[?&]$/, '');
+}
+
 export function Photo({
   url,
   label = '',
@@ -39,8 +44,8 @@ export function Photo({
     >
       {url && attemptKey !== failedAttemptKey ? (
         <Image
-          source={url}
-          recyclingKey={url}
+          source={{ uri: url, cacheKey: getCacheKey(url) }}
+          recyclingKey={getCacheKey(url)}
           accessible={label !== ''}
           accessibilityLabel={label}
           cachePolicy="memory-disk"

@@ -1,9 +1,13 @@
 import {
   accountEndpoints,
+  getContactKind,
+  removeSubaddress,
   type Challenge,
   type CodeAnswer,
+  type ContactKind,
   type DeletionBlocker,
   type DeviceSession,
+  type User,
 } from '@semestay/contract/accounts';
 import type { EndpointBody, Page } from '@semestay/contract/core';
 import { type UseQueryResult } from '@tanstack/react-query';
@@ -16,6 +20,7 @@ import { callEndpoint } from './client';
 import { cacheChangedUser } from './me';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
+import { redeemCode } from './redeem-code';
 import { useScreenQuery } from './screen-query';
 
 const deviceSessionsKey = ['device-sessions'] as const;
@@ -30,16 +35,36 @@ export function requestContactChange(body: ContactAndPassword): Promise<Challeng
   return callEndpoint(accountEndpoints.requestContactChange, { body });
 }
 
-export async function confirmContactChange(body: CodeAnswer): Promise<void> {
-  cacheChangedUser(await callEndpoint(accountEndpoints.confirmContactChange, { body }));
+async function refetchMe(): Promise<User> {
+  const user = await callEndpoint(accountEndpoints.getMe);
+  cacheChangedUser(user);
+  return user;
+}
+
+export function confirmContactChange(body: CodeAnswer, contact: string): Promise<void> {
+  return redeemCode(
+    () => callEndpoint(accountEndpoints.confirmContactChange, { body }).then(cacheChangedUser),
+    async () => (await refetchMe())[getContactKind(contact)] === contact,
+  );
+}
+
+export async function removeContact(kind: ContactKind, password: string): Promise<void> {
+  cacheChangedUser(await callEndpoint(accountEndpoints.removeContact, { body: { kind, password } }));
 }
 
 export function requestSchoolEmail(email: string): Promise<Challenge> {
   return callEndpoint(accountEndpoints.requestSchoolEmail, { body: { email } });
 }
 
-export async function confirmSchoolEmail(body: CodeAnswer): Promise<void> {
-  cacheChangedUser(await callEndpoint(accountEndpoints.confirmSchoolEmail, { body }));
+export function confirmSchoolEmail(body: CodeAnswer, email: string): Promise<void> {
+  return redeemCode(
+    () => callEndpoint(accountEndpoints.confirmSchoolEmail, { body }).then(cacheChangedUser),
+    async () => (await refetchMe()).schoolEmail === removeSubaddress(email),
+  );
+}
+
+export async function removeSchoolEmail(): Promise<void> {
+  cacheChangedUser(await callEndpoint(accountEndpoints.removeSchoolEmail));
 }
 
 export function useDeviceSessions(): PagedQuery<DeviceSession> {

@@ -1,5 +1,6 @@
 import {
   accountEndpoints,
+  getContactKind,
   type Challenge,
   type CodeAnswer,
   type ContactFields,
@@ -8,12 +9,17 @@ import {
   type SignInResult,
 } from '@semestay/contract/accounts';
 import { endSession, startSession, useSessionStore } from '@/store/session';
+import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { getDeviceName } from '../device-name';
 import { callEndpoint } from './client';
 import { meKey } from './me';
 import { queryClient } from './query-client';
+import { redeemCode } from './redeem-code';
 
 export type ContactAndPassword = ContactFields & { password: string };
+
+/** Held in memory until the sign-up's code is confirmed. */
+let pendingSignUp: ContactAndPassword | undefined;
 
 function addDeviceToken<Body>(body: Body): Body & KnownDevice {
   return { ...body, deviceToken: useSessionStore.getState().deviceToken };
@@ -25,6 +31,8 @@ function addDeviceDetails<Body>(body: Body): Body & DeviceDetails {
 }
 
 async function storeSignInResult(result: SignInResult): Promise<void> {
+  pendingSignUp = undefined;
+  useSignInHintsStore.setState({ signOutReason: null, typedContact: null });
   useSessionStore.setState({ deviceToken: result.deviceToken });
   await startSession(result);
   queryClient.setQueryData(meKey, result.user);
@@ -35,13 +43,23 @@ export async function signIn(credentials: ContactAndPassword): Promise<void> {
   await storeSignInResult(await callEndpoint(accountEndpoints.signIn, { body }));
 }
 
-export function requestSignUp(body: ContactAndPassword): Promise<Challenge> {
-  return callEndpoint(accountEndpoints.signUp, { body });
+async function trySignIn(credentials?: ContactAndPassword): Promise<boolean> {
+  if (credentials) await signIn(credentials);
+  return credentials !== undefined;
 }
 
-export async function confirmSignUp(answer: CodeAnswer): Promise<void> {
+export async function requestSignUp(body: ContactAndPassword): Promise<Challenge> {
+  const challenge = await callEndpoint(accountEndpoints.signUp, { body });
+  pendingSignUp = body;
+  return challenge;
+}
+
+export function confirmSignUp(answer: CodeAnswer): Promise<void> {
   const body = addDeviceDetails(answer);
-  await storeSignInResult(await callEndpoint(accountEndpoints.confirmSignUp, { body }));
+  return redeemCode(
+    () => callEndpoint(accountEndpoints.confirmSignUp, { body }).then(storeSignInResult),
+    () => trySignIn(pendingSignUp),
+  );
 }
 
 export function resendCode(challengeId: string): Promise<Challenge> {
@@ -52,11 +70,12 @@ export function requestPasswordReset(contact: ContactFields): Promise<Challenge>
   return callEndpoint(accountEndpoints.requestPasswordReset, { body: addDeviceToken(contact) });
 }
 
-export async function confirmPasswordReset(
-  answer: CodeAnswer & { password: string },
-): Promise<void> {
+export function confirmPasswordReset(answer: CodeAnswer & { password: string }, contact: string): Promise<void> {
   const body = addDeviceDetails(answer);
-  await storeSignInResult(await callEndpoint(accountEndpoints.confirmPasswordReset, { body }));
+  return redeemCode(
+    () => callEndpoint(accountEndpoints.confirmPasswordReset, { body }).then(storeSignInResult),
+    () => trySignIn({ [getContactKind(contact)]: contact, password: answer.password }),
+  );
 }
 
 export async function signOut(): Promise<void> {

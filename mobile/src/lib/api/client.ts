@@ -9,6 +9,7 @@ import {
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { endSession, useSessionStore } from '@/store/session';
+import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { recheckConnectivity } from '../connectivity';
 import { ApiError, unreachableRefusal } from './errors';
 
@@ -44,8 +45,11 @@ async function throwApiError(error: AxiosError): Promise<never> {
     throw new ApiError(unreachableRefusal, null);
   }
   // A late 401 for an earlier token must not end the current session.
-  const isCurrentToken = config?.headers.Authorization === getAuthorizationHeader();
-  if (response.status === 401 && isCurrentToken) await endSession();
+  const currentHeader = getAuthorizationHeader();
+  if (response.status === 401 && currentHeader && config?.headers.Authorization === currentHeader) {
+    useSignInHintsStore.setState({ signOutReason: refusal.data.message });
+    await endSession();
+  }
   throw new ApiError(refusal.data, response.status);
 }
 

@@ -1,5 +1,6 @@
 import {
   accountRefusals,
+  removeSubaddress,
   type Challenge,
   type CodeAnswer,
   type User,
@@ -24,11 +25,6 @@ async function resolveSchoolName(context: Context, email: string): Promise<strin
   if (!name || ALUMNI_DOMAIN.test(email))
     throw createFieldRefusal(accountRefusals.unknownSchool, 'email');
   return name;
-}
-
-/** sam+1@ and sam+2@ are one mailbox, which earns one account a badge. */
-function removeSubaddress(email: string): string {
-  return email.replace(/\+.*@/, '@');
 }
 
 export async function requestSchoolEmail(

@@ -1,32 +1,42 @@
-import { accountEndpoints, type CodeAnswer } from '@semestay/contract/accounts';
+import { accountEndpoints, accountRefusals, type CodeAnswer } from '@semestay/contract/accounts';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { CodeEntryScreen } from '@/components/auth/CodeEntryScreen';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { openCodeEntry, usePendingChallenge } from '@/components/auth/pending-challenge';
+import { UnknownSchoolNotice } from '@/components/settings/UnknownSchoolNotice';
 import { FormField, showToast } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { confirmSchoolEmail, requestSchoolEmail } from '@/lib/api/account-settings';
+import { isRefusal } from '@/lib/api/errors';
 
 const ROUTE_PATH = '/settings/school-email';
 
-async function confirmCode(answer: CodeAnswer): Promise<void> {
-  await confirmSchoolEmail(answer);
+async function confirmCode(answer: CodeAnswer, email: string): Promise<void> {
+  await confirmSchoolEmail(answer, email);
   showToast('Student badge added');
   router.dismissTo('/settings/verification');
 }
 
 export default function SchoolEmailScreen(): ReactElement {
   const challenge = usePendingChallenge();
+  const [unknownDomain, setUnknownDomain] = useState<string>();
   const schemaForm = useSchemaForm({
     schema: accountEndpoints.requestSchoolEmail.body,
     defaultValues: { email: '' },
-    onSubmit: async ({ email }) =>
-      openCodeEntry(ROUTE_PATH, await requestSchoolEmail(email), { email }),
+    async onSubmit({ email }) {
+      setUnknownDomain(undefined);
+      try {
+        openCodeEntry(ROUTE_PATH, await requestSchoolEmail(email), { email });
+      } catch (error) {
+        if (isRefusal(error, accountRefusals.unknownSchool)) setUnknownDomain(email.split('@')[1]);
+        throw error;
+      }
+    },
   });
 
   if (challenge)
-    return <CodeEntryScreen challenge={challenge} backHref={ROUTE_PATH} onConfirm={confirmCode} />;
+    return <CodeEntryScreen challenge={challenge} backHref={ROUTE_PATH} onConfirm={(answer) => confirmCode(answer, challenge.contact)} />;
   return (
     <CredentialScreen
       icon="school-outline"
@@ -45,6 +55,7 @@ export default function SchoolEmailScreen(): ReactElement {
         placeholder="you@school.edu"
         onSubmitEditing={schemaForm.submit}
       />
+      {unknownDomain && <UnknownSchoolNotice domain={unknownDomain} />}
     </CredentialScreen>
   );
 }

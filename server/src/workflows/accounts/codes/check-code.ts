@@ -31,6 +31,10 @@ export async function checkCode(
     purpose,
     userId: callerId,
   });
+  if (!challenge && purpose === 'sign_up') {
+    const message = 'That code was already used or replaced. If you entered it before, your account is ready: sign in.';
+    throw createFieldRefusal(accountRefusals.codeExpired, 'code', message);
+  }
   if (
     !challenge ||
     addMinutes(challenge.createdAt, codeRules.lifetimeMinutes) <= context.clock.now()

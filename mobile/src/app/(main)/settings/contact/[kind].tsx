@@ -2,7 +2,7 @@ import { contactLabels, type CodeAnswer } from '@semestay/contract/accounts';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CodeEntryScreen } from '@/components/auth/CodeEntryScreen';
-import { emptyContactForm, signInFormSchema } from '@/components/auth/contact-form';
+import { getInitialContactForm, signInFormSchema } from '@/components/auth/contact-form';
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
@@ -18,19 +18,19 @@ export default function ChangeContactScreen(): ReactElement {
   const challenge = usePendingChallenge();
   const schemaForm = useSchemaForm({
     schema: signInFormSchema,
-    defaultValues: { ...emptyContactForm, contactKind, password: '' },
+    defaultValues: { ...getInitialContactForm(), contactKind, password: '' },
     onSubmit: async (values) =>
       openCodeEntry(routePath, await requestContactChange(values), values),
   });
 
-  async function confirmCode(answer: CodeAnswer): Promise<void> {
-    await confirmContactChange(answer);
+  async function confirmCode(answer: CodeAnswer, contact: string): Promise<void> {
+    await confirmContactChange(answer, contact);
     showToast(`${contactLabels[contactKind]} saved`);
     router.dismissTo('/settings/security');
   }
 
   if (challenge)
-    return <CodeEntryScreen challenge={challenge} backHref={routePath} onConfirm={confirmCode} />;
+    return <CodeEntryScreen challenge={challenge} backHref={routePath} onConfirm={(answer) => confirmCode(answer, challenge.contact)} />;
   return (
     <CredentialScreen
       icon={contactKind === 'email' ? 'mail-outline' : 'call-outline'}
