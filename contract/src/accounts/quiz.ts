@@ -62,6 +62,9 @@ export const quizTopics = [
 export type QuizTopic = (typeof quizTopics)[number];
 export type QuizTopicKey = QuizTopic['key'];
 
+/** Each change shows a new set of scores, and enough of those would give other people's answers away. */
+export const quizChangeLimit = { maxCount: 3, windowDays: 30 } as const;
+
 export const quizScale = [1, 2, 3, 4, 5] as const;
 
 const answerMessage = 'Each quiz answer is a whole number from 1 to 5.';

@@ -72,6 +72,11 @@ export const accountRefusals = {
     reason: 'active_bookings',
     message: 'You can’t delete your account while a booking is active.',
   },
+  quizChangeLimit: {
+    status: 429,
+    reason: 'quiz_change_limit',
+    message: 'You can change a finished quiz three times in 30 days.',
+  },
   resendTooSoon: {
     status: 429,
     reason: 'resend_too_soon',

@@ -21,6 +21,11 @@ export const userSchema = userSummarySchema.extend({
   schoolEmail: z.string().nullable(),
   bio: z.string(),
   quiz: quizSchema,
+  /** Whether people who are not a match see the topics on which they agree and differ. */
+  showQuizAnswers: z.boolean(),
+  quizChangesLeft: z.int(),
+  /** Set while `quizChangesLeft` is 0. */
+  nextQuizChangeAt: instantSchema.nullable(),
   lookingForRoommates: z.boolean(),
   roommateCity: z.string().nullable(),
   roommateFrom: calendarDateSchema.nullable(),
@@ -58,6 +63,7 @@ export const profileSchema = z.object({
   bio: createTextSchema({ maxLength: profileLimits.bio }),
   photoUrl: photoUrlSchema.nullable(),
   quiz: quizSchema,
+  showQuizAnswers: z.boolean('showQuizAnswers must be true or false.'),
   lookingForRoommates: z.boolean('lookingForRoommates must be true or false.'),
   roommateCity: createTextSchema({ maxLength: 200 }).nullable(),
   roommateFrom: calendarDateSchema.nullable(),

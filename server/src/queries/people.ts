@@ -7,13 +7,17 @@ export interface PersonRow extends Omit<PersonCard, 'photoUrl' | keyof QuizCompa
   photoId: string | null;
   quiz: Quiz;
   viewerQuiz: Quiz;
+  showQuizAnswers: boolean;
+  /** Selected only for a profile: the deck holds no matches. */
+  matchThreadId?: string | null;
 }
 
 /** The columns of PersonRow, from `viewer` and PERSON_TABLES. */
 const PERSON_COLUMNS = `
   person.id, person.name, person.photo_id, user_summary(person) -> 'badges' AS badges,
   person.school, person.bio, city.label AS roommate_city, person.roommate_from, person.roommate_to,
-  person.roommate_budget_cents, to_json(person.quiz) AS quiz, to_json(viewer.quiz) AS viewer_quiz`;
+  person.roommate_budget_cents, to_json(person.quiz) AS quiz, to_json(viewer.quiz) AS viewer_quiz,
+  person.show_quiz_answers`;
 
 const PERSON_TABLES = 'users person LEFT JOIN cities city ON city.id = person.roommate_city_id';
 

@@ -1,7 +1,9 @@
 import type { User } from '@semestay/contract/accounts';
 import type { Queryable } from '../database/queryable';
 
-export interface UserRow extends Omit<User, 'photoUrl' | 'authSubject'> {
+export interface UserRow extends Omit<User, 'photoUrl' | 'authSubject' | 'quizChangesLeft' | 'nextQuizChangeAt'> {
+  /** Oldest first. Null until a completed quiz is first replaced. */
+  quizChangeTimes: string[] | null;
   photoId: string | null;
   roommateCityId: number | null;
 }
@@ -11,7 +13,8 @@ export function findUser(database: Queryable, userId: string): Promise<UserRow |
     `SELECT users.id, email, phone, users.name, photo_id, school, school_email, bio, quiz,
             user_summary(users) -> 'badges' AS badges, looking_for_roommates, roommate_city_id,
             cities.label AS roommate_city, roommate_from, roommate_to, roommate_budget_cents,
-            id_status, payout_account_id, push_id, onboarded_at, created_at
+            id_status, payout_account_id, push_id, onboarded_at, created_at,
+            show_quiz_answers, to_json(quiz_change_times) AS quiz_change_times
      FROM users LEFT JOIN cities ON cities.id = roommate_city_id
      WHERE users.id = $1 AND deleted_at IS NULL`,
     [userId],
@@ -36,7 +39,8 @@ export async function updateUserProfile(database: Queryable, user: UserRow): Pro
     `UPDATE users
      SET name = $2, photo_id = $3, school = nullif($4, ''), bio = $5, quiz = $6,
          looking_for_roommates = $7, roommate_city_id = $8, roommate_from = $9, roommate_to = $10,
-         roommate_budget_cents = $11, id_status = $12
+         roommate_budget_cents = $11, id_status = $12,
+         show_quiz_answers = $13, quiz_change_times = $14
      WHERE id = $1`,
     [
       user.id,
@@ -51,6 +55,8 @@ export async function updateUserProfile(database: Queryable, user: UserRow): Pro
       user.roommateTo,
       user.roommateBudgetCents,
       user.idStatus,
+      user.showQuizAnswers,
+      user.quizChangeTimes,
     ],
   );
 }

@@ -1,6 +1,8 @@
 import { userSchema } from '@semestay/contract/accounts';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
+import { advanceClock } from '../../support/accounts';
 import { uploadPhoto } from '../../support/listings';
+import { createMatchedPair } from '../../support/teams';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -125,4 +127,71 @@ test("refuses another user's upload as the profile photo", async () => {
   const photoUrl = await uploadPhoto(await createUser(server));
   const response = await (await createUser(server)).request('PATCH', '/me', { photoUrl });
   expect(response.body.fields).toHaveProperty('photoUrl');
+});
+
+const buildQuiz = (answer) => Array(8).fill(answer);
+
+describe('quiz topics', () => {
+  const createSeeker = () => createUser(server, { quiz: buildQuiz(3), lookingForRoommates: true });
+
+  async function listAgreedTopicCounts(viewer, person) {
+    const { items } = await viewer.get('/people?limit=50');
+    const cards = [items.find(({ id }) => id === person.id), await viewer.get(`/people/${person.id}`)];
+    return cards.map(({ agreesOn }) => agreesOn.length);
+  }
+
+  test('are hidden by default, even from a viewer who shows their own', async () => {
+    const viewer = await createSeeker();
+    await viewer.patch('/me', { showQuizAnswers: true });
+    expect(await listAgreedTopicCounts(viewer, await createSeeker())).toEqual([0, 0]);
+  });
+
+  test('show for a person who turned them on', async () => {
+    const person = await createSeeker();
+    await person.patch('/me', { showQuizAnswers: true });
+    expect(await listAgreedTopicCounts(await createSeeker(), person)).toEqual([8, 8]);
+  });
+
+  test('show between matches', async () => {
+    const { inviter, invitee } = await createMatchedPair(server);
+    await inviter.patch('/me', { quiz: buildQuiz(1) });
+    await invitee.patch('/me', { quiz: buildQuiz(5) });
+    expect((await inviter.get(`/people/${invitee.id}`)).differsOn).toHaveLength(8);
+  });
+});
+
+describe('a completed quiz', () => {
+  async function saveQuizzes(user, answers) {
+    const statuses = [];
+    for (const answer of answers) {
+      statuses.push((await user.request('PATCH', '/me', { quiz: buildQuiz(answer) })).status);
+    }
+    return statuses;
+  }
+
+  async function createLimitedUser() {
+    const user = await createUser(server, { quiz: buildQuiz(1) });
+    await saveQuizzes(user, [2, 3, 4]);
+    return user;
+  }
+
+  test('can be changed three times', async () => {
+    expect(await saveQuizzes(await createUser(server), [1, 2, 3, 4, 5])).toEqual([200, 200, 200, 200, 429]);
+  });
+
+  test('can be saved unchanged past the limit', async () => {
+    expect(await saveQuizzes(await createLimitedUser(), [4])).toEqual([200]);
+  });
+
+  test('can be cleared past the limit, which allows no further change', async () => {
+    expect(await saveQuizzes(await createLimitedUser(), [null, 5])).toEqual([200, 429]);
+  });
+
+  test('can be changed again after 30 days', async () => {
+    const user = await createLimitedUser();
+    await advanceClock(server, 29.5 * 24 * 3600);
+    expect((await user.request('PATCH', '/me', { quiz: buildQuiz(5) })).body.message).toContain('in 1 day');
+    await advanceClock(server, 24 * 3600);
+    expect(await saveQuizzes(user, [5])).toEqual([200]);
+  });
 });

@@ -1,7 +1,7 @@
 import type { QuizComparison } from '@semestay/contract/discovery';
 import type { ReactElement } from 'react';
 import { ScoreSummary } from '@/components/discovery/ScoreSummary';
-import { Card, FieldLayout } from '@/components/ui';
+import { AppText, Card, FieldLayout } from '@/components/ui';
 import { TopicBadges } from './TopicBadges';
 
 export function CompatibilityCard({ comparison }: { comparison: QuizComparison }): ReactElement {
@@ -17,6 +17,11 @@ export function CompatibilityCard({ comparison }: { comparison: QuizComparison }
             : 'How close your lifestyle quizzes are, out of 100.'
         }
       />
+      {compatibility !== null && agreesOn.length + differsOn.length === 0 && (
+        <AppText variant="label" color="muted" className="font-regular">
+          If you match, you’ll both see where you agree and where you differ.
+        </AppText>
+      )}
       {agreesOn.length > 0 && (
         <FieldLayout label="You agree on">
           <TopicBadges kind="agree" topicKeys={agreesOn} />

@@ -30,7 +30,7 @@ export const PersonCardFace = memo(function PersonCardFace({
       {listPersonFacts(card).map((fact) => (
         <CardFact key={fact.icon} {...fact} />
       ))}
-      {card.compatibility !== null && (
+      {card.agreesOn.length + card.differsOn.length > 0 && (
         <View className="gap-1.5 pt-1.5">
           <TopicSummaryBadge kind="agree" topicKeys={card.agreesOn} />
           <TopicSummaryBadge kind="differ" topicKeys={card.differsOn} />

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import { findUser } from '../../queries/users';
 import { requireFound } from '../../refusal-error';
+import { getQuizAllowance } from './quiz-change-limit';
 import { toUserSummary } from './to-user-summary';
 
 export async function getUser(
@@ -11,6 +12,6 @@ export async function getUser(
   userId: string,
 ): Promise<User> {
   const row = requireFound(await findUser(database, userId));
-  const { photoId, roommateCityId, ...fields } = row;
-  return { ...fields, ...toUserSummary(context, row), authSubject: row.id };
+  const { photoId, roommateCityId, quizChangeTimes, ...fields } = row;
+  return { ...fields, ...toUserSummary(context, row), ...getQuizAllowance(row, context.clock.now()), authSubject: row.id };
 }

@@ -9,6 +9,7 @@ import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { getUser } from './get-user';
 import { lockAccount } from './lock-account';
+import { countQuizChange } from './quiz-change-limit';
 
 export const reissueAgreementsJob: JobType<{ userId: string }> = { name: 'reissue_agreements' };
 
@@ -47,6 +48,7 @@ export function updateProfile(
       user.idStatus = 'none';
       await enqueueJob(transaction, reissueAgreementsJob, { userId });
     }
+    user.quizChangeTimes = countQuizChange(storedUser, user.quiz, context.clock.now());
 
     await updateUserProfile(transaction, user);
     await publishChange(context, transaction, [userId], ['account']);

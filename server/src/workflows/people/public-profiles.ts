@@ -4,7 +4,7 @@ import { findVisiblePerson, type PersonRow } from '../../queries/people';
 import { requireFound } from '../../refusal-error';
 import { buildPublicPhotoUrl } from '../media/photo-urls';
 
-/** The quiz answers in `row` go no further. */
+/** The quiz answers in `row` go no further. Topics need a match or the person's consent. */
 export function toPersonCard(context: Context, row: PersonRow): PersonCard {
   return {
     id: row.id,
@@ -18,6 +18,7 @@ export function toPersonCard(context: Context, row: PersonRow): PersonCard {
     roommateTo: row.roommateTo,
     roommateBudgetCents: row.roommateBudgetCents,
     ...compareQuizzes(row.viewerQuiz, row.quiz),
+    ...(!row.showQuizAnswers && !row.matchThreadId && { agreesOn: [], differsOn: [] }),
   };
 }
 
