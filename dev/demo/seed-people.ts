@@ -52,6 +52,7 @@ export async function seedPeople(context: Context): Promise<IdIndex> {
       photoUrl: portrait.url,
       bio: person.bio,
       quiz: person.quiz,
+      showQuizAnswers: index % 3 !== 0,
       school: person.badges.includes('school') ? person.town.school : null,
       lookingForRoommates: person.budget !== null,
       roommateCity: person.town.city,

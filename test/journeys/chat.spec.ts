@@ -34,6 +34,17 @@ test('acceptance 6: each thread shows its own name and messages', async ({ serve
   await expect(page.getByRole('article')).toHaveText([/Is there parking\?/]);
 });
 
+test('the Enter that confirms Japanese input does not send', async ({ server, openApp }) => {
+  const { sender, threadId } = await createConversation(server);
+  const page = await openApp(sender, `/chat/${threadId}`);
+  await getComposer(page).fill('東京');
+  // As Safari reports it, after the composition has ended.
+  await getComposer(page).dispatchEvent('keydown', { key: 'Enter', keyCode: 229 });
+  await page.keyboard.insertText('です');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('article')).toHaveText([/東京です/]);
+});
+
 test('a match leads to a chat and a photo', async ({ server, openApp }) => {
   const sam = await createUser(server, { name: 'Sam Rivera', lookingForRoommates: true });
   const priya = await createUser(server, { name: 'Priya Nair', lookingForRoommates: true });

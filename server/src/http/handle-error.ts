@@ -1,11 +1,13 @@
 import { coreRefusals } from '@semestay/contract/core';
 import type { ErrorRequestHandler } from 'express';
+import { isConstraintViolation } from '../database/constraint-violation';
 import { RefusalError } from '../refusal-error';
 import { buildErrorPage } from './pages/error-page';
 import { sendPage } from './pages/layout';
 
 function toRefusalError(error: unknown): RefusalError {
   if (error instanceof RefusalError) return error;
+  if (isConstraintViolation(error, 'user_is_not_deleted')) return new RefusalError(coreRefusals.notFound);
   // Express and its middleware mark client errors with an HTTP status.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 404) return new RefusalError(coreRefusals.notFound);

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { existsSync } from 'node:fs';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { bindToTransaction } from '../../../dev/demo/bind-to-transaction';
 import { storeMessageBatch } from '../../../server/src/workflows/chat/store-message-batch';
 import { createUserWithPassword, requestCode, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking, setClockToDate } from '../../support/bookings';
 import { createThread, listBodies } from '../../support/chat';
-import { createListing } from '../../support/listings';
+import { buildPhotoForm, createListing, generatePhoto } from '../../support/listings';
 import { startTestServer } from '../../support/test-server';
 import { createFullAccount, ERASABLE_TEXT } from './full-account';
 import { personalTables } from './personal-tables';
@@ -186,12 +187,34 @@ describe('deletion against a simultaneous request', () => {
         direction: 'like',
       },
     ],
+    ['/me/school-email', { email: 'deleted@example.edu' }],
     ['/blocks', { userId: account.friend.id }],
     ['/saved-searches', { city: 'Ann Arbor, MI' }],
   ])('POST %s stores nothing for a deleted account', async (path, body) => {
     const { user, deleteUser } = await prepareRace('tenant');
     const sendRequest = () => user.request('POST', path, body);
     expect(await raceRequests(user, [deleteUser, sendRequest])).toEqual([204, 404]);
+  });
+
+  test('POST /media stores nothing for a deleted account', async () => {
+    const { user, deleteUser } = await prepareRace('tenant');
+    const form = buildPhotoForm(await generatePhoto());
+    const upload = () => user.request('POST', '/media', form);
+    expect(await raceRequests(user, [deleteUser, upload])).toEqual([204, 404]);
+  });
+
+  test('a photo file that is written after the deletion is removed', async () => {
+    const { user, deleteUser } = await prepareRace('tenant');
+    const { fileStore } = server.context;
+    const { writeFile } = fileStore;
+    const writeSpy = vi.spyOn(fileStore, 'writeFile').mockImplementationOnce(async (key, content) => {
+      await deleteUser();
+      await server.runDueWork();
+      await writeFile(key, content);
+    });
+    await user.request('POST', '/media', buildPhotoForm(await generatePhoto()));
+    const paths = writeSpy.mock.calls.map(([key]) => fileStore.getFilePath(key));
+    expect(paths.map(existsSync)).toEqual([false, false]);
   });
 });
 
