@@ -55,3 +55,18 @@ test('a like returned on a public profile makes a match that opens the chat', as
   await page.getByRole('dialog').getByRole('button', { name: 'Say hello' }).click();
   await expect(page).toHaveURL(/\/chat\//);
 });
+
+test('topics show on a card once its owner turns them on', async ({ server, openApp }) => {
+  const seeker = { quiz: Array(8).fill(3), lookingForRoommates: true };
+  const owner = await createUser(server, seeker);
+  const viewerPage = await openApp(await createUser(server, seeker), `/person/${owner.id}`);
+  await expect(viewerPage.getByText('If you match, you’ll both see')).toBeVisible();
+
+  const ownerPage = await openApp(owner, '/settings/quiz');
+  await ownerPage.getByRole('switch', { name: 'Show my answers on my card' }).click();
+  await ownerPage.getByRole('button', { name: 'Save' }).click();
+  await ownerPage.getByText('Answers saved').waitFor();
+
+  await viewerPage.goto('/app/people');
+  await expect(viewerPage.getByText('Agree on every topic')).toBeVisible();
+});

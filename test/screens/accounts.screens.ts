@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getField, pressButton, submitSignIn } from '../journeys/account-actions';
 import { createUserWithPassword, generateEmail, generatePhone, requestCode, signInDevice } from '../support/accounts';
 import { createBooking } from '../support/bookings';
+import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
 import { LONG_NAME, openAsNewUser } from './screen-fixtures';
 
@@ -36,6 +37,15 @@ defineScreens([
       await page.getByRole('alert').waitFor();
     },
   },
+  {
+    name: 'sign-in-after-remote-sign-out',
+    setup: async (server) => {
+      const user = await createUserWithPassword(server);
+      await (await signInDevice(server, user.email)).delete('/me/sessions');
+      return { user, path: '/profile' };
+    },
+    steps: (page) => page.getByText('You were signed out').waitFor(),
+  },
   { name: 'sign-up', setup: setUpSignedOut('/sign-up') },
   {
     name: 'verify',
@@ -66,6 +76,19 @@ defineScreens([
   { name: 'profile-long-name', setup: openAsNewUser('/profile', verifiedUser) },
   { name: 'edit-profile', setup: openAsNewUser('/settings/profile', verifiedUser) },
   { name: 'quiz', setup: openAsNewUser('/settings/quiz', { quiz: partialQuiz }) },
+  {
+    name: 'quiz-privacy',
+    setup: openAsNewUser('/settings/quiz', { quiz: partialQuiz }),
+    steps: (page) => page.getByRole('switch').click(),
+  },
+  {
+    name: 'quiz-change-limit',
+    setup: async (server) => {
+      const user = await createUser(server);
+      for (const answer of [1, 2, 3, 4]) await user.patch('/me', { quiz: Array(8).fill(answer) });
+      return { user, path: '/settings/quiz' };
+    },
+  },
   { name: 'appearance', setup: openAsNewUser('/settings/appearance') },
   { name: 'verification', setup: openAsNewUser('/settings/verification') },
   { name: 'school-email', setup: openAsNewUser('/settings/school-email') },

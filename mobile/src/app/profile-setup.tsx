@@ -28,7 +28,7 @@ export default function ProfileSetupScreen(): ReactElement {
           {(user) =>
             user.name ? (
               <QuizForm
-                savedQuiz={user.quiz}
+                user={user}
                 submitLabel="Next"
                 onSaved={() => router.push('/profile-setup?step=plans')}
               />

@@ -2,32 +2,36 @@ import {
   applyQuizAnswers,
   countQuizAnswers,
   quizTopics,
-  type Quiz,
   type QuizAnswers,
+  type User,
 } from '@semestay/contract/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, DiscardGuard, ProgressBar, ScrollBody, SubmitButton } from '@/components/ui';
 import { updateProfile } from '@/lib/api/me';
+import { QuizChangeNotice } from './QuizChangeNotice';
+import { QuizPrivacyCard } from './QuizPrivacyCard';
 import { QuizQuestion } from './QuizQuestion';
 
 interface QuizFormProps {
-  savedQuiz: Quiz;
+  user: User;
   submitLabel: string;
   onSaved: () => void;
 }
 
 /** A screen body: the eight questions under a pinned progress bar. */
-export function QuizForm({ savedQuiz, submitLabel, onSaved }: QuizFormProps): ReactElement {
+export function QuizForm({ user, submitLabel, onSaved }: QuizFormProps): ReactElement {
   // Holds only what is chosen here, so that answers from another device show and are kept.
   const [quizAnswers, setQuizAnswers] = useState<QuizAnswers>({});
-  const quiz = applyQuizAnswers(savedQuiz, quizAnswers);
+  const [showQuizAnswers, setShowQuizAnswers] = useState<boolean>();
+  const quiz = applyQuizAnswers(user.quiz, quizAnswers);
+  const isShown = showQuizAnswers ?? user.showQuizAnswers;
   const save = useMutation({
-    mutationFn: () => updateProfile({ quizAnswers }),
+    mutationFn: () => updateProfile({ quizAnswers, showQuizAnswers }),
     onSuccess: onSaved,
   });
-  const isChanged = quiz.some((answer, index) => answer !== savedQuiz[index]);
+  const isChanged = quiz.some((answer, index) => answer !== user.quiz[index]) || isShown !== user.showQuizAnswers;
   const answerCount = countQuizAnswers(quiz);
   const progressLabel = `${answerCount} of ${quizTopics.length} answered`;
 
@@ -48,17 +52,19 @@ export function QuizForm({ savedQuiz, submitLabel, onSaved }: QuizFormProps): Re
       </View>
       <ScrollBody footer={footer} className="gap-3 pt-1">
         <AppText color="muted" className="pb-1">
-          Answer all eight, now or later, to get compatibility scores. Others see where you agree,
-          never your answers.
+          Answer all eight, now or later, to get compatibility scores. Others see one overall score. Your matches also see where you agree and differ.
         </AppText>
+        <QuizChangeNotice user={user} />
         {quizTopics.map((topic, index) => (
           <QuizQuestion
             key={topic.key}
             topic={topic}
             answer={quiz[index]}
+            isDisabled={user.quizChangesLeft === 0}
             onChange={(answer) => setQuizAnswers({ ...quizAnswers, [topic.key]: answer })}
           />
         ))}
+        <QuizPrivacyCard isShown={isShown} onChange={setShowQuizAnswers} />
       </ScrollBody>
       <DiscardGuard isDirty={isChanged && !save.isPending} />
     </>

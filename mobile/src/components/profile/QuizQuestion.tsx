@@ -7,10 +7,11 @@ import { mergeClasses } from '@/theme/merge-classes';
 interface QuizQuestionProps {
   topic: QuizTopic;
   answer: number | null | undefined;
+  isDisabled: boolean;
   onChange: (answer: number) => void;
 }
 
-export function QuizQuestion({ topic, answer, onChange }: QuizQuestionProps): ReactElement {
+export function QuizQuestion({ topic, answer, isDisabled, onChange }: QuizQuestionProps): ReactElement {
   const endNames: Record<number, string> = {
     1: `1, ${topic.lowLabel}`,
     5: `5, ${topic.highLabel}`,
@@ -31,10 +32,12 @@ export function QuizQuestion({ topic, answer, onChange }: QuizQuestionProps): Re
             role="radio"
             aria-checked={step === answer}
             aria-label={endNames[step]}
+            isDisabled={isDisabled}
             onPress={() => onChange(step)}
             className={mergeClasses(
               'min-h-12 flex-1 items-center justify-center rounded-tile border',
               step === answer ? 'border-accent bg-accent' : 'border-outline bg-page',
+              isDisabled && step !== answer && 'opacity-40',
             )}
           >
             <AppText color={step === answer ? 'on-accent' : 'foreground'} className="font-bold">

@@ -9,7 +9,7 @@ const optionalAmountSchema = z
   .pipe(typedAmountSchema.nullable());
 
 export const profileFormSchema = profileSchema
-  .omit({ quiz: true, photoUrl: true, roommateBudgetCents: true })
+  .omit({ quiz: true, showQuizAnswers: true, photoUrl: true, roommateBudgetCents: true })
   .extend({ roommateBudget: optionalAmountSchema })
   .transform(({ roommateBudget, ...fields }): ProfilePatch => ({
     ...fields,

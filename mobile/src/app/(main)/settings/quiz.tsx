@@ -13,7 +13,7 @@ export default function QuizScreen(): ReactElement {
   return (
     <Screen title="Lifestyle quiz" backHref="/profile">
       <AccountQueryState isFresh>
-        {(user) => <QuizForm savedQuiz={user.quiz} submitLabel="Save" onSaved={closeQuiz} />}
+        {(user) => <QuizForm user={user} submitLabel="Save" onSaved={closeQuiz} />}
       </AccountQueryState>
     </Screen>
   );
