@@ -19,7 +19,11 @@ function dropNextResponse(page, path) {
   return page.route(`**${path}`, dropResponse, { times: 1 });
 }
 
-test('a sign-up whose response was lost goes on to Profile Setup', async ({ server, openApp, allowNetworkErrors }) => {
+test('a sign-up whose response was lost goes on to Profile Setup', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
   allowNetworkErrors();
   const email = generateEmail();
   const page = await openApp(null);
@@ -27,11 +31,15 @@ test('a sign-up whose response was lost goes on to Profile Setup', async ({ serv
   await dropNextResponse(page, '/auth/verify');
   await enterCode(page, server, email);
   await expect(page.getByRole('alert')).toContainText('can’t reach');
-  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Try again');
   await expect(getField(page, 'Full name')).toBeVisible();
 });
 
-test('a reset whose response was lost signs in', async ({ server, openApp, allowNetworkErrors }) => {
+test('a reset whose response was lost signs in', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
   allowNetworkErrors();
   const { email } = await createUserWithPassword(server);
   const page = await openApp(null);
@@ -44,11 +52,15 @@ test('a reset whose response was lost signs in', async ({ server, openApp, allow
   await dropNextResponse(page, '/auth/reset/confirm');
   await pressButton(page, 'Save password');
   await expect(page.getByRole('alert')).toContainText('can’t reach');
-  await pressButton(page, 'Save password');
+  await pressButton(page, 'Try again');
   await expectSwipeTab(page);
 });
 
-test('a device that was signed out is told why', async ({ server, openApp, allowNetworkErrors }) => {
+test('a device that was signed out is told why', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
   allowNetworkErrors();
   const user = await createUserWithPassword(server);
   const page = await openApp(user);
@@ -57,7 +69,9 @@ test('a device that was signed out is told why', async ({ server, openApp, allow
   await expect(page.getByText('Another of your devices signed this one out.')).toBeVisible();
 });
 
-test("the country picker starts on the device's region, and later on the last choice", async ({ openApp }) => {
+test("the country picker starts on the device's region, and later on the last choice", async ({
+  openApp,
+}) => {
   const page = await openApp(null, '/sign-in', { locale: 'fr-FR' });
   await page.getByRole('tab', { name: 'Phone' }).click();
   await pressButton(page, /^Country: France/);

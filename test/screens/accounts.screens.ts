@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getField, pressButton, submitSignIn } from '../journeys/account-actions';
-import { createUserWithPassword, generateEmail, generatePhone, requestCode, signInDevice } from '../support/accounts';
+import {
+  createUserWithPassword,
+  generateEmail,
+  generatePhone,
+  requestCode,
+  signInDevice,
+} from '../support/accounts';
 import { createBooking } from '../support/bookings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
@@ -105,7 +111,12 @@ defineScreens([
     name: 'school-email-remove',
     setup: async (server) => {
       const user = await createUserWithPassword(server);
-      const answer = await requestCode(server, '/me/school-email', { email: generateEmail('osu.edu') }, user);
+      const answer = await requestCode(
+        server,
+        '/me/school-email',
+        { email: generateEmail('osu.edu') },
+        user,
+      );
       await user.post('/me/school-email/verify', answer);
       return { user, path: '/settings/verification' };
     },

@@ -25,6 +25,7 @@ export async function eraseCachedFiles(): Promise<void> {
     Image.clearDiskCache(),
     deleteAccountData(() => Paths.cache),
     // react-native-compressor writes to the app's temporary directory on iOS.
-    Platform.OS === 'ios' && deleteAccountData(() => new Directory(Paths.document.parentDirectory, 'tmp')),
+    Platform.OS === 'ios' &&
+      deleteAccountData(() => new Directory(Paths.document.parentDirectory, 'tmp')),
   ]);
 }

@@ -7,7 +7,8 @@ import { sendPage } from './pages/layout';
 
 function toRefusalError(error: unknown): RefusalError {
   if (error instanceof RefusalError) return error;
-  if (isConstraintViolation(error, 'user_is_not_deleted')) return new RefusalError(coreRefusals.notFound);
+  if (isConstraintViolation(error, 'user_is_not_deleted'))
+    return new RefusalError(coreRefusals.notFound);
   // Express and its middleware mark client errors with an HTTP status.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 404) return new RefusalError(coreRefusals.notFound);

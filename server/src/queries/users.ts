@@ -1,7 +1,10 @@
 import type { User } from '@semestay/contract/accounts';
 import type { Queryable } from '../database/queryable';
 
-export interface UserRow extends Omit<User, 'photoUrl' | 'authSubject' | 'quizChangesLeft' | 'nextQuizChangeAt'> {
+export interface UserRow extends Omit<
+  User,
+  'photoUrl' | 'authSubject' | 'quizChangesLeft' | 'nextQuizChangeAt'
+> {
   /** Oldest first. Null until a completed quiz is first replaced. */
   quizChangeTimes: string[] | null;
   photoId: string | null;

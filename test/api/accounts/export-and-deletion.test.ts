@@ -207,11 +207,13 @@ describe('deletion against a simultaneous request', () => {
     const { user, deleteUser } = await prepareRace('tenant');
     const { fileStore } = server.context;
     const { writeFile } = fileStore;
-    const writeSpy = vi.spyOn(fileStore, 'writeFile').mockImplementationOnce(async (key, content) => {
-      await deleteUser();
-      await server.runDueWork();
-      await writeFile(key, content);
-    });
+    const writeSpy = vi
+      .spyOn(fileStore, 'writeFile')
+      .mockImplementationOnce(async (key, content) => {
+        await deleteUser();
+        await server.runDueWork();
+        await writeFile(key, content);
+      });
     await user.request('POST', '/media', buildPhotoForm(await generatePhoto()));
     const paths = writeSpy.mock.calls.map(([key]) => fileStore.getFilePath(key));
     expect(paths.map(existsSync)).toEqual([false, false]);

@@ -136,7 +136,10 @@ describe('quiz topics', () => {
 
   async function listAgreedTopicCounts(viewer, person) {
     const { items } = await viewer.get('/people?limit=50');
-    const cards = [items.find(({ id }) => id === person.id), await viewer.get(`/people/${person.id}`)];
+    const cards = [
+      items.find(({ id }) => id === person.id),
+      await viewer.get(`/people/${person.id}`),
+    ];
     return cards.map(({ agreesOn }) => agreesOn.length);
   }
 
@@ -176,7 +179,9 @@ describe('a completed quiz', () => {
   }
 
   test('can be changed three times', async () => {
-    expect(await saveQuizzes(await createUser(server), [1, 2, 3, 4, 5])).toEqual([200, 200, 200, 200, 429]);
+    expect(await saveQuizzes(await createUser(server), [1, 2, 3, 4, 5])).toEqual([
+      200, 200, 200, 200, 429,
+    ]);
   });
 
   test('can be saved unchanged past the limit', async () => {
@@ -190,7 +195,9 @@ describe('a completed quiz', () => {
   test('can be changed again after 30 days', async () => {
     const user = await createLimitedUser();
     await advanceClock(server, 29.5 * 24 * 3600);
-    expect((await user.request('PATCH', '/me', { quiz: buildQuiz(5) })).body.message).toContain('in 1 day');
+    expect((await user.request('PATCH', '/me', { quiz: buildQuiz(5) })).body.message).toContain(
+      'in 1 day',
+    );
     await advanceClock(server, 24 * 3600);
     expect(await saveQuizzes(user, [5])).toEqual([200]);
   });

@@ -31,14 +31,18 @@ export const contactFormSchema = z
 export type ContactFormValues = z.input<typeof contactFormSchema>;
 
 function getInitialCountry(): CountryCode {
-  const region = useSignInHintsStore.getState().country ?? getLocales().find(({ regionCode }) => regionCode)?.regionCode;
+  const region =
+    useSignInHintsStore.getState().country ??
+    getLocales().find(({ regionCode }) => regionCode)?.regionCode;
   return region && isSupportedCountry(region) ? region : 'US';
 }
 
 /** Empty, unless the previous screen handed over what was typed there. */
 export function getInitialContactForm(): ContactFormValues {
   const { typedContact } = useSignInHintsStore.getState();
-  return typedContact ?? { contactKind: 'email', email: '', phone: '', country: getInitialCountry() };
+  return (
+    typedContact ?? { contactKind: 'email', email: '', phone: '', country: getInitialCountry() }
+  );
 }
 
 export const signInFormSchema = contactFormSchema.and(

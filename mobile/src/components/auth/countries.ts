@@ -18,7 +18,10 @@ export function getCountry(code: CountryCode): Country {
 }
 
 function foldText(text: string): string {
-  return normalizePastedText(text).normalize('NFD').replace(/[\p{M}.+'’]/gu, '').toLowerCase();
+  return normalizePastedText(text)
+    .normalize('NFD')
+    .replace(/[\p{M}.+'’]/gu, '')
+    .toLowerCase();
 }
 
 /** Other names that people search by. */
@@ -47,9 +50,17 @@ export function searchCountries(query: string): Country[] {
     .map(getCountry)
     .flatMap((country) => {
       const { code, name, callingCode } = country;
-      const terms = [name, nativeNames[code], code, callingCode, ...(countryAliases[code] ?? [])].map(foldText);
+      const terms = [
+        name,
+        nativeNames[code],
+        code,
+        callingCode,
+        ...(countryAliases[code] ?? []),
+      ].map(foldText);
       const isMatch = terms.some((term) => term.includes(foldedQuery));
       return isMatch ? { ...country, rank: terms.includes(foldedQuery) ? 0 : 1 } : [];
     })
-    .sort((first, second) => first.rank - second.rank || nameCollator.compare(first.name, second.name));
+    .sort(
+      (first, second) => first.rank - second.rank || nameCollator.compare(first.name, second.name),
+    );
 }

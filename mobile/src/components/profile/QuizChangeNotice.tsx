@@ -11,7 +11,14 @@ export function QuizChangeNotice({ user }: { user: User }): ReactElement | null 
   const { quiz, quizChangesLeft, nextQuizChangeAt } = user;
   if (nextQuizChangeAt) {
     const time = formatInstantInZone(nextQuizChangeAt, getDeviceTimeZone());
-    return <Notice tone="caution" message={`${QUIZ_CHANGE_RULE} You can change yours again on ${time}.`} />;
+    return (
+      <Notice
+        tone="caution"
+        message={`${QUIZ_CHANGE_RULE} You can change yours again on ${time}.`}
+      />
+    );
   }
-  return isQuizComplete(quiz) ? <Notice message={`${QUIZ_CHANGE_RULE} You have ${quizChangesLeft} left.`} /> : null;
+  return isQuizComplete(quiz) ? (
+    <Notice message={`${QUIZ_CHANGE_RULE} You have ${quizChangesLeft} left.`} />
+  ) : null;
 }

@@ -31,7 +31,8 @@ export function QuizForm({ user, submitLabel, onSaved }: QuizFormProps): ReactEl
     mutationFn: () => updateProfile({ quizAnswers, showQuizAnswers }),
     onSuccess: onSaved,
   });
-  const isChanged = quiz.some((answer, index) => answer !== user.quiz[index]) || isShown !== user.showQuizAnswers;
+  const isChanged =
+    quiz.some((answer, index) => answer !== user.quiz[index]) || isShown !== user.showQuizAnswers;
   const answerCount = countQuizAnswers(quiz);
   const progressLabel = `${answerCount} of ${quizTopics.length} answered`;
 
@@ -52,7 +53,8 @@ export function QuizForm({ user, submitLabel, onSaved }: QuizFormProps): ReactEl
       </View>
       <ScrollBody footer={footer} className="gap-3 pt-1">
         <AppText color="muted" className="pb-1">
-          Answer all eight, now or later, to get compatibility scores. Others see one overall score. Your matches also see where you agree and differ.
+          Answer all eight, now or later, to get compatibility scores. Others see one overall score.
+          Your matches also see where you agree and differ.
         </AppText>
         <QuizChangeNotice user={user} />
         {quizTopics.map((topic, index) => (

@@ -20,8 +20,8 @@ export function QuizPrivacyCard({ isShown, onChange }: QuizPrivacyCardProps): Re
       />
       <View className="gap-2 border-t border-hairline px-1 py-3">
         <AppText variant="label" color="muted" className="font-regular">
-          A score says how close two quizzes are overall, so it hints at your answers: 100 means they are the same. Someone
-          who sees where you agree and differ can work your answers out.
+          A score says how close two quizzes are overall, so it hints at your answers: 100 means
+          they are the same. Someone who sees where you agree and differ can work your answers out.
         </AppText>
         <AppText variant="label" color="muted" className="font-regular">
           {QUIZ_CHANGE_RULE}

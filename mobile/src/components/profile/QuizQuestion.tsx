@@ -11,7 +11,12 @@ interface QuizQuestionProps {
   onChange: (answer: number) => void;
 }
 
-export function QuizQuestion({ topic, answer, isDisabled, onChange }: QuizQuestionProps): ReactElement {
+export function QuizQuestion({
+  topic,
+  answer,
+  isDisabled,
+  onChange,
+}: QuizQuestionProps): ReactElement {
   const endNames: Record<number, string> = {
     1: `1, ${topic.lowLabel}`,
     5: `5, ${topic.highLabel}`,

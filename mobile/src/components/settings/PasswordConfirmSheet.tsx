@@ -35,7 +35,13 @@ export function PasswordConfirmSheet({
   }, [isOpen, reset]);
 
   const footer = (
-    <SubmitButton label={confirmLabel} error={submitError} tone="bad" isLoading={isSubmitting} onPress={submit} />
+    <SubmitButton
+      label={confirmLabel}
+      error={submitError}
+      tone="bad"
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
   );
 
   return (

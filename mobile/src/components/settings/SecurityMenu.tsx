@@ -1,4 +1,9 @@
-import { contactLabels, formatContact, type ContactKind, type User } from '@semestay/contract/accounts';
+import {
+  contactLabels,
+  formatContact,
+  type ContactKind,
+  type User,
+} from '@semestay/contract/accounts';
 import { useState, type ReactElement } from 'react';
 import { ListGroup, ListRow, ScrollBody, showToast } from '@/components/ui';
 import { removeContact } from '@/lib/api/account-settings';

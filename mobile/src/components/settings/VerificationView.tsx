@@ -33,7 +33,13 @@ export function VerificationView({ user }: { user: User }): ReactElement {
         }}
       >
         {schoolEmail && (
-          <Button label="Remove school email" variant="ghost" tone="bad" size="small" onPress={() => setIsRemoving(true)} />
+          <Button
+            label="Remove school email"
+            variant="ghost"
+            tone="bad"
+            size="small"
+            onPress={() => setIsRemoving(true)}
+          />
         )}
       </BadgeCard>
       <ConfirmSheet

@@ -49,7 +49,9 @@ export function confirmContactChange(body: CodeAnswer, contact: string): Promise
 }
 
 export async function removeContact(kind: ContactKind, password: string): Promise<void> {
-  cacheChangedUser(await callEndpoint(accountEndpoints.removeContact, { body: { kind, password } }));
+  cacheChangedUser(
+    await callEndpoint(accountEndpoints.removeContact, { body: { kind, password } }),
+  );
 }
 
 export function requestSchoolEmail(email: string): Promise<Challenge> {

@@ -70,7 +70,10 @@ export function requestPasswordReset(contact: ContactFields): Promise<Challenge>
   return callEndpoint(accountEndpoints.requestPasswordReset, { body: addDeviceToken(contact) });
 }
 
-export function confirmPasswordReset(answer: CodeAnswer & { password: string }, contact: string): Promise<void> {
+export function confirmPasswordReset(
+  answer: CodeAnswer & { password: string },
+  contact: string,
+): Promise<void> {
   const body = addDeviceDetails(answer);
   return redeemCode(
     () => callEndpoint(accountEndpoints.confirmPasswordReset, { body }).then(storeSignInResult),

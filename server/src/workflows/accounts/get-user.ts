@@ -13,5 +13,10 @@ export async function getUser(
 ): Promise<User> {
   const row = requireFound(await findUser(database, userId));
   const { photoId, roommateCityId, quizChangeTimes, ...fields } = row;
-  return { ...fields, ...toUserSummary(context, row), ...getQuizAllowance(row, context.clock.now()), authSubject: row.id };
+  return {
+    ...fields,
+    ...toUserSummary(context, row),
+    ...getQuizAllowance(row, context.clock.now()),
+    authSubject: row.id,
+  };
 }

@@ -1,4 +1,9 @@
-import { accountRefusals, quizChangeLimit, type Quiz, type User } from '@semestay/contract/accounts';
+import {
+  accountRefusals,
+  quizChangeLimit,
+  type Quiz,
+  type User,
+} from '@semestay/contract/accounts';
 import { isQuizComplete } from '@semestay/contract/discovery';
 import { addHours } from 'date-fns/addHours';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -13,7 +18,10 @@ function listRecentChangeTimes({ quizChangeTimes }: UserRow, now: Date): string[
   return (quizChangeTimes ?? []).filter((changeTime) => getExpiry(changeTime) > now);
 }
 
-export function getQuizAllowance(user: UserRow, now: Date): Pick<User, 'quizChangesLeft' | 'nextQuizChangeAt'> {
+export function getQuizAllowance(
+  user: UserRow,
+  now: Date,
+): Pick<User, 'quizChangesLeft' | 'nextQuizChangeAt'> {
   const changeTimes = listRecentChangeTimes(user, now);
   const blockingTime = changeTimes.at(-quizChangeLimit.maxCount);
   return {
@@ -36,7 +44,10 @@ export function countQuizChange(storedUser: UserRow, quiz: Quiz, now: Date): str
 
   const { nextQuizChangeAt } = getQuizAllowance(storedUser, now);
   if (nextQuizChangeAt) {
-    const wait = formatDistanceStrict(nextQuizChangeAt, now, { roundingMethod: 'ceil', unit: 'day' });
+    const wait = formatDistanceStrict(nextQuizChangeAt, now, {
+      roundingMethod: 'ceil',
+      unit: 'day',
+    });
     throw new RefusalError(accountRefusals.quizChangeLimit, {
       message: `${accountRefusals.quizChangeLimit.message} Try again in ${wait}.`,
     });

@@ -1,14 +1,14 @@
-import { limits } from '@semestay/contract/core';
+import { coreRefusals, limits } from '@semestay/contract/core';
 import { listingRefusals, photoSizeSchema, type UploadedPhoto } from '@semestay/contract/listings';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { KeyedQueue } from '../../keyed-queue';
-import { insertMedia } from '../../queries/media';
+import { findOwnMedia, insertMedia } from '../../queries/media';
 import { RefusalError } from '../../refusal-error';
 import { consumeQuota } from '../operations/quotas';
 import { decodePhoto, type PhotoSource } from './decode-photo';
 import { encodePhoto, type EncodedPhoto } from './encode-photo';
-import { erasePhoto } from './erase-photos';
+import { deletePhotoFiles, erasePhoto } from './erase-photos';
 import { getPhotoFileKey } from './photo-files';
 import { buildSignedPhotoUrl } from './photo-urls';
 
@@ -63,5 +63,10 @@ export async function storePhoto(
     now: clock.now(),
   });
   await writePhotoFiles(context, id, files);
+  // A deletion of the account since the insert may have looked for the files too early.
+  if (!(await findOwnMedia(database, userId, id))) {
+    await deletePhotoFiles(context, [id]);
+    throw new RefusalError(coreRefusals.notFound);
+  }
   return { id, url: buildSignedPhotoUrl(context, id) };
 }

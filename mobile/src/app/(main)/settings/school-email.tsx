@@ -36,7 +36,13 @@ export default function SchoolEmailScreen(): ReactElement {
   });
 
   if (challenge)
-    return <CodeEntryScreen challenge={challenge} backHref={ROUTE_PATH} onConfirm={(answer) => confirmCode(answer, challenge.contact)} />;
+    return (
+      <CodeEntryScreen
+        challenge={challenge}
+        backHref={ROUTE_PATH}
+        onConfirm={(answer) => confirmCode(answer, challenge.contact)}
+      />
+    );
   return (
     <CredentialScreen
       icon="school-outline"

@@ -32,7 +32,8 @@ export async function checkCode(
     userId: callerId,
   });
   if (!challenge && purpose === 'sign_up') {
-    const message = 'That code was already used or replaced. If you entered it before, your account is ready: sign in.';
+    const message =
+      'That code was already used or replaced. If you entered it before, your account is ready: sign in.';
     throw createFieldRefusal(accountRefusals.codeExpired, 'code', message);
   }
   if (

@@ -30,7 +30,13 @@ export default function ChangeContactScreen(): ReactElement {
   }
 
   if (challenge)
-    return <CodeEntryScreen challenge={challenge} backHref={routePath} onConfirm={(answer) => confirmCode(answer, challenge.contact)} />;
+    return (
+      <CodeEntryScreen
+        challenge={challenge}
+        backHref={routePath}
+        onConfirm={(answer) => confirmCode(answer, challenge.contact)}
+      />
+    );
   return (
     <CredentialScreen
       icon={contactKind === 'email' ? 'mail-outline' : 'call-outline'}
