@@ -40,10 +40,11 @@ const landlordAnswer = {
   answeredAt: '2027-04-01T14:45:00.000Z',
 };
 
-async function openAgreement(overrides = {}) {
+async function openAgreement(overrides = {}, state = 'signed') {
   apiMock.onGet(`/bookings/${BOOKING_ID}/agreement`).reply(200, { ...agreement, ...overrides });
   apiMock.onGet(`/bookings/${BOOKING_ID}`).reply(200, {
     id: BOOKING_ID,
+    state,
     role: 'tenant',
     timeZone: 'America/Detroit',
     hasAgreement: true,
@@ -54,13 +55,13 @@ async function openAgreement(overrides = {}) {
   await renderApp(`/booking/${BOOKING_ID}/agreement`);
 }
 
-async function shareAgreement() {
-  await openAgreement();
+async function shareAgreement(state?) {
+  await openAgreement({}, state);
   fireEvent.press(await screen.findByText('Share as PDF'));
 }
 
-async function getPrintedHtml() {
-  await shareAgreement();
+async function getPrintedHtml(state?) {
+  await shareAgreement(state);
   await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
   return jest.mocked(Print.printToFileAsync).mock.calls[0][0].html;
 }
@@ -88,6 +89,13 @@ test("prints the landlord's answer", async () => {
 
 test('prints markup in the agreement as text', async () => {
   expect(await getPrintedHtml()).toContain('No &lt;b&gt;parties&lt;/b&gt;');
+});
+
+test.each([
+  ['signed', false],
+  ['cancelled', true],
+])('for a %s booking, says that the agreement is cancelled: %s', async (state, isCancelled) => {
+  expect((await getPrintedHtml(state)).includes('This agreement is cancelled')).toBe(isCancelled);
 });
 
 test('shows an error when printing fails', async () => {

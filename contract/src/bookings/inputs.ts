@@ -66,6 +66,7 @@ export const bookingListQuerySchema = pageQuerySchema.extend({
   ...bookingScopeSchema.shape,
   group: z.enum(bookingGroups).optional(),
   threadId: idSchema.optional(),
+  counterpartId: idSchema.optional(),
 });
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
 

@@ -165,6 +165,17 @@ export const bookingSchema = bookingSummarySchema.extend({
   landlordConsent: consentRecordSchema,
   /** The tenant gets them from payment until the stay ends. */
   arrivalInstructions: arrivalInstructionsSchema.nullable(),
+  /** `blocked` is the caller's own block. `closed` does not say why. */
+  chatStatus: z.enum(['open', 'blocked', 'closed']),
+  /** For a tenant who has not paid yet: another paid stay of theirs that shares days with this one. */
+  overlappingStay: z
+    .object({
+      id: z.uuid(),
+      listingTitle: z.string(),
+      startDate: z.iso.date(),
+      endDate: z.iso.date(),
+    })
+    .nullable(),
   money: bookingMoneySchema,
   /** Oldest first. */
   timeline: z.array(timelineEntrySchema),

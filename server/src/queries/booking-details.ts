@@ -1,5 +1,6 @@
 import type {
   ArrivalInstructions,
+  Booking,
   BookingMoney,
   BookingRole,
   DepositReturn,
@@ -31,6 +32,8 @@ interface DisputeRow extends Omit<Dispute, 'photos' | 'reply'> {
 export interface BookingDetailRow extends BookingSummaryRow, ConsentColumns {
   arrivalInstructions: ArrivalInstructions | null;
   address: string | null;
+  chatStatus: Booking['chatStatus'];
+  overlappingStay: Booking['overlappingStay'];
   money: BookingMoney;
   timeline: TimelineEntry[];
   receipts: Receipt[];
@@ -49,6 +52,19 @@ export function findBookingDetail(
     `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN}, ${RECEIPTS_COLUMN},
        CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
        ${CONSENT_COLUMNS}, ${ARRIVAL_COLUMN},
+       CASE
+         WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = counterpart.id) THEN 'blocked'
+         WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = counterpart.id AND blocked_id = $1)
+           OR counterpart.deleted_at IS NOT NULL OR counterpart.suspended_at IS NOT NULL THEN 'closed'
+         ELSE 'open'
+       END AS chat_status,
+       (SELECT json_build_object(
+          'id', stay.id, 'listingTitle', title, 'startDate', start_date, 'endDate', end_date)
+        FROM bookings stay JOIN listings ON listings.id = stay.listing_id
+        WHERE booking.tenant_id = $1 AND booking.spots_reserved > 0
+          AND stay.tenant_id = $1 AND stay.spots_filled > 0
+          AND stay.start_date <= booking.end_date AND booking.start_date <= stay.end_date
+        ORDER BY start_date LIMIT 1) AS overlapping_stay,
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'title', resolve_references(title, $1), 'text', resolve_references(text, $1),
           'at', format_instant(created_at)) ORDER BY id), '[]')

@@ -1,4 +1,5 @@
 import type { BookingMoney, BookingRole } from '@semestay/contract/bookings';
+import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 import { FACT_COLUMNS, FACT_JOINS, MONEY_COLUMN, type BookingFactsRow } from './booking-facts';
 import type { PendingPayment } from './payments';
@@ -10,6 +11,7 @@ export interface LockedBooking extends BookingFactsRow {
   partnerBookingId: string | null;
   processedAt: string;
   remindedAt: string | null;
+  autoPayEnabledOn: CalendarDate | null;
   listingTitle: string;
   /** A party's name has changed since the agreement, which is not locked yet, was sent. */
   isAgreementOutdated: boolean;
@@ -43,6 +45,7 @@ export function selectLockedBooking(
   return transaction.queryRow(
     `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN},
        booking.partner_booking_id, booking.processed_at, booking.reminded_at,
+       booking.auto_pay_enabled_on,
        (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
        booking.state = 'accepted' AND EXISTS (
          SELECT FROM users

@@ -72,7 +72,7 @@ export interface BookingFilter extends Omit<BookingListQuery, 'cursor' | 'limit'
 export function selectBookings(
   database: Queryable,
   userId: string,
-  { role, listingId, threadId, group, isAwaited = false }: BookingFilter,
+  { role, listingId, threadId, counterpartId, group, isAwaited = false }: BookingFilter,
   beforeKey: TimeAndIdKey,
   rowCount: number,
 ): Promise<BookingSummaryRow[]> {
@@ -82,13 +82,15 @@ export function selectBookings(
        SELECT booking_id ${FROM_PARTIES_IN_SCOPE}
          AND ($4::uuid IS NULL OR thread_id = $4)
          AND ($5::text IS NULL OR ${BOOKING_GROUP} = $5)
+         AND ($10::uuid IS NULL OR thread_id = ANY (ARRAY(
+           SELECT thread_id FROM thread_members WHERE user_id = $1 AND counterpart_id = $10)))
          AND (is_awaited OR NOT $6)
          AND (created_at, booking_id) < ($7, $8)
        ORDER BY created_at DESC, booking_id DESC LIMIT $9
      ) page
      JOIN bookings booking ON booking.id = page.booking_id ${SUMMARY_JOINS}
      ORDER BY booking.created_at DESC, booking.id DESC`,
-    [userId, role, listingId, threadId, group, isAwaited, ...beforeKey, rowCount],
+    [userId, role, listingId, threadId, group, isAwaited, ...beforeKey, rowCount, counterpartId],
   );
 }
 

@@ -84,11 +84,13 @@ export async function updateAutoPay(
   transaction: Queryable,
   bookingId: string,
   autoPay: boolean,
+  today: CalendarDate,
 ): Promise<void> {
-  await transaction.execute('UPDATE bookings SET auto_pay = $2 WHERE id = $1', [
-    bookingId,
-    autoPay,
-  ]);
+  await transaction.execute(
+    `UPDATE bookings SET auto_pay = $2, auto_pay_enabled_on = CASE WHEN $2 THEN $3::date END
+     WHERE id = $1 AND auto_pay <> $2`,
+    [bookingId, autoPay, today],
+  );
 }
 
 export async function updateEndProposal(

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { createBooking } from '../../support/bookings';
+import { createBooking, createEndedStay } from '../../support/bookings';
 import { listAlertTitles } from '../../support/money';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
@@ -84,5 +84,13 @@ test('a refusal that quotes the status names the other party', async () => {
   const { tenant, path } = await createBooking(server);
   expect((await tenant.request('POST', `${path}/confirm-move-in`)).body.message).toContain(
     'is with Maya Chen.',
+  );
+});
+
+test("a stay's end invites the review", async () => {
+  const { tenant } = await createEndedStay(server);
+  const messages = await server.listMessages(tenant.email);
+  expect(messages.find(({ subject }) => subject === 'Stay ended').text).toContain(
+    'to review Maya Chen.',
   );
 });

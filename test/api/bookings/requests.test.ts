@@ -152,6 +152,23 @@ test("a request's note is the tenant's message in the chat", async () => {
   ]);
 });
 
+test('an unpaid booking names a paid stay on the same dates, to its tenant only', async () => {
+  const paid = await createBooking(server, { state: 'paid_escrow' });
+  const { path, booking, provider } = await createBooking(server, {
+    state: 'signed',
+    tenant: paid.tenant,
+  });
+  expect(booking.overlappingStay).toMatchObject({ id: paid.id, ...dates });
+  expect((await provider.get(path)).overlappingStay).toBeNull();
+});
+
+test('a block closes the chat, and only the blocker reads why', async () => {
+  const { path, tenant, provider } = await createBooking(server, { state: 'accepted' });
+  await provider.post('/blocks', { userId: tenant.id });
+  expect((await provider.get(path)).chatStatus).toBe('blocked');
+  expect((await tenant.get(path)).chatStatus).toBe('closed');
+});
+
 describe('spots', () => {
   test('accepting more requests than spots is a 409', async () => {
     const { provider, listing } = await createBooking(server, { state: 'accepted' });
@@ -214,6 +231,13 @@ describe('lists', () => {
     expect(await listIds(user, '/bookings?group=past')).toEqual([declined.id]);
     expect(await listIds(user, `/bookings?threadId=${request.booking.threadId}`)).toEqual([
       request.id,
+    ]);
+  });
+
+  test('filter by counterpart', async () => {
+    const { user, ownStay } = await createMixedBookings();
+    expect(await listIds(user, `/bookings?counterpartId=${ownStay.provider.id}`)).toEqual([
+      ownStay.id,
     ]);
   });
 

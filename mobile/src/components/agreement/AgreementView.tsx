@@ -45,12 +45,13 @@ function SigningStatus({ agreement, booking }: AgreementProps): ReactElement {
 }
 
 function Signatures({ agreement, booking }: AgreementProps): ReactElement {
-  const { id, role, actions, timeZone } = booking;
+  const { role, actions, timeZone } = booking;
   return (
     <Section title="Signatures">
       <SignatureBlock signature={getSignature(agreement, getOtherRole(role))} timeZone={timeZone} />
       {actions.includes('sign') ? (
-        <SignatureForm bookingId={id} />
+        // A reissued text gets an empty form.
+        <SignatureForm key={agreement.bodySha256} agreement={agreement} />
       ) : (
         <SignatureBlock signature={getSignature(agreement, role)} timeZone={timeZone} />
       )}

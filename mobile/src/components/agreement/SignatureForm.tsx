@@ -2,6 +2,7 @@ import {
   bookingEndpoints,
   SIGNATURE_DISCLOSURE,
   signatureInputSchema,
+  type Agreement,
 } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,14 +14,18 @@ import { useMe } from '@/lib/api/me';
 import { useIsOnline } from '@/lib/connectivity';
 import { playSuccessHaptic } from '@/lib/haptics';
 
-export function SignatureForm({ bookingId }: { bookingId: string }): ReactElement {
+export function SignatureForm({ agreement }: { agreement: Agreement }): ReactElement {
   const profileName = useMe().data?.name;
   const isOnline = useIsOnline();
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: signatureInputSchema,
     defaultValues: { typedName: '', consent: false },
     onSubmit: async (signature) => {
-      await sendBookingCommand(bookingEndpoints.signAgreement, { id: bookingId }, signature);
+      await sendBookingCommand(
+        bookingEndpoints.signAgreement,
+        { id: agreement.bookingId },
+        { ...signature, expectedSha256: agreement.bodySha256 },
+      );
       playSuccessHaptic();
     },
   });

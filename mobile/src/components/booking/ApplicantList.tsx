@@ -4,6 +4,7 @@ import { ListingRow } from '@/components/listing/ListingRow';
 import { ApplicantCard } from './ApplicantCard';
 import { applicantTabs } from './booking-tabs';
 import { BookingGroupList } from './BookingGroupList';
+import { getListedDates, OccupancyTimeline } from './OccupancyTimeline';
 
 export function ApplicantList({ listing }: { listing: Listing }): ReactElement {
   return (
@@ -11,14 +12,23 @@ export function ApplicantList({ listing }: { listing: Listing }): ReactElement {
       scope={{ role: 'provider', listingId: listing.id }}
       tabs={applicantTabs}
       header={
-        <ListingRow
-          size="small"
-          title={listing.title}
-          photoUrl={listing.photos[0]}
-          description={formatOpenSpots(listing)}
-        />
+        <>
+          <ListingRow
+            size="small"
+            title={listing.title}
+            photoUrl={listing.photos[0]}
+            description={formatOpenSpots(listing)}
+          />
+          <OccupancyTimeline listing={listing} />
+        </>
       }
-      renderBooking={(booking) => <ApplicantCard booking={booking} />}
+      renderBooking={(booking, pin) => (
+        <ApplicantCard
+          booking={booking}
+          listedDates={getListedDates(listing)}
+          onActionStart={pin}
+        />
+      )}
     />
   );
 }

@@ -6,12 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
-
-/** The opposite answer that is offered beside a main action. */
-const alternativeActions: Partial<Record<BookingAction, BookingAction>> = {
-  accept: 'decline',
-  confirm_move_in: 'dispute',
-};
+import { listPlacedActions } from './action-placement';
 
 function getActionLabel(booking: BookingSummary, action: BookingAction): string {
   const isRetry = action === 'pay' && booking.state === 'signed' && booking.amountDue?.hasFailed;
@@ -21,7 +16,7 @@ function getActionLabel(booking: BookingSummary, action: BookingAction): string 
 interface BookingActionButtonsProps {
   booking: BookingSummary;
   onAction: (action: BookingAction) => void;
-  /** `small` sits in a card, with the two buttons side by side where they fit. */
+  /** `small` sits in a card, with the buttons side by side where they fit. */
   size?: 'regular' | 'small';
 }
 
@@ -30,27 +25,24 @@ export function BookingActionButtons({
   onAction,
   size = 'small',
 }: BookingActionButtonsProps): ReactElement | null {
-  const { mainAction, actions } = booking;
-  if (!mainAction) return null;
-  const alternative = actions.find((action) => action === alternativeActions[mainAction]);
+  const actions = listPlacedActions(booking.actions, 'button');
+  if (actions.length === 0) return null;
 
   return (
-    <View className={size === 'small' ? 'flex-row flex-wrap gap-2' : 'gap-2'}>
-      <Button
-        label={getActionLabel(booking, mainAction)}
-        size={size}
-        className="grow"
-        onPress={() => onAction(mainAction)}
-      />
-      {alternative && (
-        <Button
-          label={getActionLabel(booking, alternative)}
-          variant="outline"
-          size="small"
-          className="grow"
-          onPress={() => onAction(alternative)}
-        />
-      )}
+    <View className="flex-row flex-wrap gap-2">
+      {actions.map((action) => {
+        const isMain = action === booking.mainAction;
+        return (
+          <Button
+            key={action}
+            label={getActionLabel(booking, action)}
+            variant={isMain ? 'solid' : 'outline'}
+            size={isMain ? size : 'small'}
+            className={isMain && size === 'regular' ? 'w-full' : 'grow'}
+            onPress={() => onAction(action)}
+          />
+        );
+      })}
     </View>
   );
 }

@@ -1,7 +1,12 @@
 import type { BookingGroup, BookingScope, BookingSummary } from '@semestay/contract/bookings';
 import { useState, type ReactElement } from 'react';
 import { PagedList, QueryState, SegmentedTabs } from '@/components/ui';
-import { refreshBookingQueries, useBookingCounts, useBookings } from '@/lib/api/bookings';
+import {
+  refreshBookingQueries,
+  useBooking,
+  useBookingCounts,
+  useBookings,
+} from '@/lib/api/bookings';
 
 interface BookingTab {
   value: BookingGroup;
@@ -14,8 +19,34 @@ export type BookingTabs = [BookingTab, ...BookingTab[]];
 interface BookingGroupListProps {
   scope: BookingScope;
   tabs: BookingTabs;
-  renderBooking: (booking: BookingSummary) => ReactElement;
+  /** `pin` keeps the booking and its tab in view, whatever its group, until another tab is pressed. */
+  renderBooking: (booking: BookingSummary, pin: () => void) => ReactElement;
   header?: ReactElement;
+}
+
+interface PinnedBooking {
+  booking: BookingSummary;
+  index: number;
+}
+
+function insertPinned(listed: BookingSummary[], pins: PinnedBooking[]): BookingSummary[] {
+  const bookings = [...listed];
+  for (const { booking, index } of [...pins].sort((first, second) => first.index - second.index)) {
+    if (!bookings.some(({ id }) => id === booking.id)) bookings.splice(index, 0, booking);
+  }
+  return bookings;
+}
+
+interface GroupItemProps {
+  booking: BookingSummary;
+  /** A pinned booking that has left the list follows its own query. */
+  isListed: boolean;
+  children: (booking: BookingSummary) => ReactElement;
+}
+
+function GroupItem({ booking, isListed, children }: GroupItemProps): ReactElement {
+  const { data: detail } = useBooking(booking.id, { enabled: !isListed });
+  return children(isListed ? booking : (detail ?? booking));
 }
 
 function GroupItems({
@@ -23,15 +54,28 @@ function GroupItems({
   tab,
   renderBooking,
   header,
-}: Omit<BookingGroupListProps, 'tabs'> & { tab: BookingTab }): ReactElement {
+  onPin,
+}: Omit<BookingGroupListProps, 'tabs'> & { tab: BookingTab; onPin: () => void }): ReactElement {
   const query = useBookings({ ...scope, group: tab.value });
+  const [pins, setPins] = useState<PinnedBooking[]>([]);
+  const listed = query.data ?? [];
+
+  function pinBooking(pin: PinnedBooking): void {
+    setPins([...pins, pin]);
+    onPin();
+  }
+
   return (
     <PagedList
-      query={query}
+      query={query.data ? { ...query, data: insertPinned(listed, pins) } : query}
       onRefresh={refreshBookingQueries}
       header={header}
       getKey={(booking) => booking.id}
-      renderItem={renderBooking}
+      renderItem={(booking, index) => (
+        <GroupItem booking={booking} isListed={listed.includes(booking)}>
+          {(current) => renderBooking(current, () => pinBooking({ booking, index }))}
+        </GroupItem>
+      )}
       empty={tab.empty}
     />
   );
@@ -54,7 +98,12 @@ export function BookingGroupList({ tabs, ...listProps }: BookingGroupListProps):
               value={tab.value}
               onChange={setSelectedGroup}
             />
-            <GroupItems key={tab.value} tab={tab} {...listProps} />
+            <GroupItems
+              key={tab.value}
+              tab={tab}
+              onPin={() => setSelectedGroup(tab.value)}
+              {...listProps}
+            />
           </>
         );
       }}

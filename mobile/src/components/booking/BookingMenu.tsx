@@ -1,8 +1,16 @@
 import { bookingActionRules, type Booking, type BookingAction } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListGroup, ListRow } from '@/components/ui';
+import { ListGroup, ListRow, type IconName } from '@/components/ui';
+import { listPlacedActions } from './action-placement';
 import { SupportRow } from './SupportContact';
+
+const iconsByAction: Partial<Record<BookingAction, IconName>> = {
+  waive_rent: 'gift',
+  propose_end: 'exit',
+  dismiss_end: 'home',
+  cancel: 'close-circle',
+};
 
 interface BookingMenuProps {
   booking: Booking;
@@ -43,38 +51,15 @@ export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactEleme
       )}
       <ListGroup title="Help">
         <SupportRow bookingId={id} />
-        {actions.includes('waive_rent') && (
+        {listPlacedActions(actions, 'menu').map((action) => (
           <ListRow
-            icon="gift"
-            tone="neutral"
-            label={bookingActionRules.waive_rent.label}
-            onPress={() => onAction('waive_rent')}
+            key={action}
+            icon={iconsByAction[action] ?? 'create'}
+            tone={action === 'cancel' ? 'bad' : 'neutral'}
+            label={bookingActionRules[action].label}
+            onPress={() => onAction(action)}
           />
-        )}
-        {actions.includes('propose_end') && (
-          <ListRow
-            icon="exit"
-            tone="neutral"
-            label={bookingActionRules.propose_end.label}
-            onPress={() => onAction('propose_end')}
-          />
-        )}
-        {actions.includes('dismiss_end') && (
-          <ListRow
-            icon="home"
-            tone="neutral"
-            label={bookingActionRules.dismiss_end.label}
-            onPress={() => onAction('dismiss_end')}
-          />
-        )}
-        {actions.includes('cancel') && (
-          <ListRow
-            icon="close-circle"
-            tone="bad"
-            label={bookingActionRules.cancel.label}
-            onPress={() => onAction('cancel')}
-          />
-        )}
+        ))}
       </ListGroup>
     </>
   );

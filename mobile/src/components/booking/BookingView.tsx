@@ -10,16 +10,20 @@ import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
+import { listPlacedActions } from './action-placement';
 import { BookingActionButtons } from './BookingActionButtons';
 import { BookingMenu } from './BookingMenu';
 import { BookingPlaceRow } from './BookingPlaceRow';
 import { BookingStatusBadge } from './BookingStatusBadge';
+import { ClosedChatCard } from './ClosedChatCard';
 import { Deadline } from './Deadline';
 import { EscrowProgress } from './EscrowProgress';
 import { MoneySection } from './MoneySection';
 import { PairNotice } from './PairNotice';
+import { isApplicant } from './party-names';
 import { PersonRow } from './PersonRow';
 import { RentSection } from './RentSection';
+import { SimilarPlacesButton } from './SimilarPlacesButton';
 import { Timeline } from './Timeline';
 import { useBookingActions } from './useBookingActions';
 
@@ -37,7 +41,7 @@ function StatusSummary({ booking }: { booking: Booking }): ReactElement {
 }
 
 function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
-  const { counterpart, address, note, state } = booking;
+  const { counterpart, address, note, chatStatus } = booking;
   return (
     <Card>
       <BookingPlaceRow
@@ -55,25 +59,26 @@ function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
       <Divider />
       <PersonRow
         person={counterpart}
-        description={`Your ${getOtherRole(booking.role)}`}
+        description={isApplicant(booking) ? 'Applicant' : `Your ${getOtherRole(booking.role)}`}
         onPress={() => router.push(`/person/${counterpart.id}`)}
       />
-      {state === 'requested' && note ? (
-        <AppText color="muted">Note with the request: “{note}”</AppText>
-      ) : null}
-      <Button
-        label="Message"
-        icon="chatbubble"
-        variant="soft"
-        size="small"
-        onPress={() => router.push(`/chat/${booking.threadId}`)}
-      />
+      {note ? <AppText color="muted">Note with the request: “{note}”</AppText> : null}
+      {chatStatus === 'open' && (
+        <Button
+          label="Message"
+          icon="chatbubble"
+          variant="soft"
+          size="small"
+          onPress={() => router.push(`/chat/${booking.threadId}`)}
+        />
+      )}
     </Card>
   );
 }
 
 export function BookingView({ booking }: { booking: Booking }): ReactElement {
   const { startAction, confirmSheet } = useBookingActions(booking);
+  const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
   const hasRent = !isClosedState(booking.state) || booking.stayEndedAt !== null;
 
   return (
@@ -81,12 +86,16 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
       <ScrollBody
         onRefresh={refreshBookingQueries}
         footer={
-          booking.mainAction && (
+          listPlacedActions(booking.actions, 'button').length > 0 && (
             <BookingActionButtons booking={booking} size="regular" onAction={startAction} />
           )
         }
       >
         <StatusSummary booking={booking} />
+        <SimilarPlacesButton booking={booking} />
+        {isLive && booking.chatStatus !== 'open' && (
+          <ClosedChatCard booking={booking} onAction={startAction} />
+        )}
         <PairNotice booking={booking} />
         <SplitStayNotice booking={booking} />
         <DisputeSection booking={booking} />

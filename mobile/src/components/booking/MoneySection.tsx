@@ -2,23 +2,18 @@ import {
   DEPOSIT_RETURN_DAYS,
   getFirstPaymentCents,
   type Booking,
-  type BookingRole,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow, Section } from '@/components/ui';
 import { tones, type Tone } from '@/theme/tones';
-import { getCounterpartName } from './party-names';
+import { getCounterpartName, nameParty } from './party-names';
 
 interface Balance {
   label: string;
   cents: number;
   tone: Tone;
-}
-
-function nameParty(booking: Booking, role: BookingRole): string {
-  return role === booking.role ? 'you' : getCounterpartName(booking);
 }
 
 function listBalances(booking: Booking): Balance[] {
@@ -41,17 +36,12 @@ function describeUnpaidBooking(booking: Booking): string {
   return `Nothing has been paid yet. Once you have both signed, the first month and the deposit, ${amount} in all, go into escrow.`;
 }
 
-function describeReleasedDeposit({
-  state,
-  stayEndedAt,
-  depositCents,
-  depositReturn,
-  role,
-}: Booking): string | null {
+function describeReleasedDeposit(booking: Booking): string | null {
+  const { state, stayEndedAt, depositCents, depositReturn, role } = booking;
   const isReleased = state === 'released' || stayEndedAt !== null;
   const isReturned = depositReturn !== null && depositReturn.status !== 'due';
   if (!isReleased || isReturned || depositCents === 0) return null;
-  const payer = role === 'provider' ? 'You pay' : 'The provider pays';
+  const payer = role === 'provider' ? 'You pay' : `${getCounterpartName(booking)} pays`;
   return `The ${formatMoney(depositCents)} deposit left escrow with the first month. ${payer} it back in the app within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`;
 }
 

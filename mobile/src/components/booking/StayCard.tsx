@@ -8,7 +8,16 @@ import { BookingStatusBadge } from './BookingStatusBadge';
 import { Deadline } from './Deadline';
 import { EscrowProgress } from './EscrowProgress';
 import { PairNotice } from './PairNotice';
-import { getCounterpartName } from './party-names';
+import { getCounterpartName, isApplicant } from './party-names';
+
+function TenantBadge({ booking }: { booking: BookingSummary }): ReactElement {
+  const name = getCounterpartName(booking);
+  return isApplicant(booking) ? (
+    <Badge icon="person" label={`Applicant: ${name}`} />
+  ) : (
+    <Badge icon="key" label={`Tenant: ${name}`} />
+  );
+}
 
 export function StayCard({ booking }: { booking: BookingSummary }): ReactElement {
   const openBooking = (): void => router.push(`/booking/${booking.id}`);
@@ -18,9 +27,7 @@ export function StayCard({ booking }: { booking: BookingSummary }): ReactElement
       <Divider />
       <ChipRow>
         <BookingStatusBadge status={booking.status} />
-        {booking.role === 'provider' && (
-          <Badge icon="key" label={`Hosting ${getCounterpartName(booking)}`} />
-        )}
+        {booking.role === 'provider' && <TenantBadge booking={booking} />}
       </ChipRow>
       <AppText className="font-medium">{booking.status.sentence}</AppText>
       <EscrowProgress booking={booking} />

@@ -2,8 +2,10 @@ import {
   bookingEndpoints,
   getFirstPaymentCents,
   type BookingSummary,
+  type RemainingDatesOffer,
 } from '@semestay/contract/bookings';
-import { formatDateRange, formatMoney } from '@semestay/contract/core';
+import { getDisplayName } from '@semestay/contract/chat';
+import { formatCalendarDate, formatDateRange, formatMoney } from '@semestay/contract/core';
 import { router } from 'expo-router';
 import { showToast } from '@/components/ui';
 import { applyBookingChange, sendBookingCommand } from '@/lib/api/bookings';
@@ -18,7 +20,14 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  onConfirm: () => Promise<unknown>;
+  /** A switch that starts off. */
+  option?: { label: string; description: string };
+  onConfirm: (isOptionOn: boolean) => Promise<unknown>;
+}
+
+/** The server refuses the command if the booking is no longer what the confirmation described. */
+function expectRevision({ revision }: BookingSummary): { expectedRevision: string } {
+  return { expectedRevision: revision };
 }
 
 /** Everyone whom the provider's answer to this request applies to. */
@@ -28,16 +37,35 @@ function listApplicantNames(booking: BookingSummary): string[] {
   return pair && !pair.hasDroppedOut ? [name, pair.partner.name] : [name];
 }
 
+function describeOffer({ dates, rentCents }: RemainingDatesOffer): Confirmation['option'] {
+  const stretches = dates.map(
+    ({ from, to }) => `${formatCalendarDate(from, 'MMM d')} to ${formatCalendarDate(to, 'MMM d')}`,
+  );
+  return {
+    label: `Keep ${stretches.join(' and ')} on offer?`,
+    description: `That is ${formatMoney(rentCents)} more.`,
+  };
+}
+
 function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
   const names = listApplicantNames(booking);
   const spots = names.length === 1 ? 'a spot' : 'two spots';
   const dates = formatDateRange(booking.startDate, booking.endDate);
+  const offer = booking.remainingDatesOffer;
+  const condition = offer?.isRequired
+    ? 'Your spots are taken, but not on these days. Accepting turns on “Let the remaining dates” for this listing. '
+    : '';
   return {
     title: `Accept ${names.join(' and ')}?`,
-    message: `This reserves ${spots} for ${dates}. You send the agreement next, and anyone can cancel for free until it is paid.`,
+    message: `${condition}This reserves ${spots} for ${dates}. You send the agreement next, and anyone can cancel for free until it is paid.`,
     confirmLabel: names.length === 1 ? 'Accept request' : 'Accept both',
-    onConfirm: async () => {
-      await sendBookingCommand(bookingEndpoints.acceptBooking, { id: booking.id });
+    option: offer && !offer.isRequired ? describeOffer(offer) : undefined,
+    onConfirm: async (isOptionOn) => {
+      const acceptance = {
+        ...expectRevision(booking),
+        letRemainingDates: isOptionOn || offer?.isRequired,
+      };
+      await sendBookingCommand(bookingEndpoints.acceptBooking, { id: booking.id }, acceptance);
       showToast('Accepted. Send the agreement next.');
     },
   };
@@ -50,17 +78,26 @@ function buildDeclineConfirmation(booking: BookingSummary): Confirmation {
     message: 'We’ll let them know so they can keep looking. This can’t be undone.',
     confirmLabel: names.length === 1 ? 'Decline request' : 'Decline both',
     isDestructive: true,
-    onConfirm: () => sendBookingCommand(bookingEndpoints.declineBooking, { id: booking.id }),
+    onConfirm: () =>
+      sendBookingCommand(
+        bookingEndpoints.declineBooking,
+        { id: booking.id },
+        expectRevision(booking),
+      ),
   };
 }
 
 function buildAgreementConfirmation(booking: BookingSummary): Confirmation {
   return {
     title: 'Send the agreement?',
-    message: `${getCounterpartName(booking)} will see your full address with the dates, rent, deposit and house rules. Once sent, the text can’t be changed.`,
+    message: `${getCounterpartName(booking)} will see your full address with the dates, rent, deposit and house rules as they were at the request. Once sent, the text can’t be changed.`,
     confirmLabel: 'Send and review',
     onConfirm: async () => {
-      await sendBookingCommand(bookingEndpoints.sendAgreement, { id: booking.id });
+      await sendBookingCommand(
+        bookingEndpoints.sendAgreement,
+        { id: booking.id },
+        expectRevision(booking),
+      );
       router.navigate(`/booking/${booking.id}/agreement`);
     },
   };
@@ -90,14 +127,27 @@ function describeCancellationRefund(booking: BookingSummary): string {
   return `${recipient} a full refund of ${formatMoney(booking.cancellationRefundCents)} from escrow.`;
 }
 
+function describePartnerEffect({ pair, role, state }: BookingSummary): string {
+  if (!pair || pair.closureCause) return '';
+  const name = getDisplayName(pair.partner.name);
+  return role === 'provider' && state === 'requested'
+    ? `This also cancels ${name}’s half of the request. `
+    : `${name} keeps the other spot, is told that you cancelled this one, and may cancel too. `;
+}
+
 function buildCancelConfirmation(booking: BookingSummary): Confirmation {
   return {
     title: 'Cancel this booking?',
-    message: `${describeCancellationRefund(booking)} This can’t be undone.`,
+    message: `${describeCancellationRefund(booking)} ${describePartnerEffect(booking)}This can’t be undone.`,
     confirmLabel: 'Yes, cancel booking',
     cancelLabel: 'Keep booking',
     isDestructive: true,
-    onConfirm: () => sendBookingCommand(bookingEndpoints.cancelBooking, { id: booking.id }),
+    onConfirm: () =>
+      sendBookingCommand(
+        bookingEndpoints.cancelBooking,
+        { id: booking.id },
+        expectRevision(booking),
+      ),
   };
 }
 
@@ -107,9 +157,11 @@ function buildDepositRetryConfirmation(booking: BookingSummary): Confirmation {
     message: `You are charged what is still owed of the ${formatMoney(booking.depositCents)} deposit, and ${getCounterpartName(booking)} is refunded once it goes through.`,
     confirmLabel: 'Charge me now',
     onConfirm: async () => {
-      const { depositReturn } = await sendBookingCommand(bookingEndpoints.payDeposit, {
-        id: booking.id,
-      });
+      const { depositReturn } = await sendBookingCommand(
+        bookingEndpoints.payDeposit,
+        { id: booking.id },
+        expectRevision(booking),
+      );
       if (depositReturn?.hasChargeFailed) showToast('The charge was declined again.', 'bad');
     },
   };

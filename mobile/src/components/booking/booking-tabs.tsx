@@ -52,7 +52,7 @@ export const applicantTabs: BookingTabs = [
       <EmptyState
         illustration="people"
         title="No requests waiting"
-        message={`We’ll tell you as soon as someone asks to book. You then have ${REQUEST_TIMEOUT_DAYS} days to answer.`}
+        message={`We’ll tell you as soon as someone asks to book. You then have up to ${REQUEST_TIMEOUT_DAYS} days to answer.`}
       />
     ),
   },

@@ -1,9 +1,15 @@
-import type { BookingAction, BookingSummary } from '@semestay/contract/bookings';
+import {
+  bookingRefusals,
+  type BookingAction,
+  type BookingSummary,
+} from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '@/components/ui';
+import { fetchBooking } from '@/lib/api/bookings';
+import { isRefusal } from '@/lib/api/errors';
 import { useServices } from '@/lib/services';
 import { confirmationBuilders, type Confirmation } from './booking-confirmations';
+import { BookingConfirmSheet } from './BookingConfirmSheet';
 
 type ConfirmedAction = keyof typeof confirmationBuilders;
 type RoutedAction = Exclude<BookingAction, ConfirmedAction>;
@@ -46,9 +52,24 @@ export function useBookingActions(booking: BookingSummary): BookingActions {
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [isOpen, setIsOpen] = useState(false);
 
+  /** When the booking has changed under the sheet, the sheet asks again with the new facts. */
+  function showConfirmation(action: ConfirmedAction, shownBooking: BookingSummary): void {
+    const { onConfirm, ...content } = confirmationBuilders[action](shownBooking, paymentService);
+    setConfirmation({
+      ...content,
+      onConfirm: (isOptionOn) =>
+        onConfirm(isOptionOn).catch(async (error: unknown) => {
+          if (isRefusal(error, bookingRefusals.termsChanged)) {
+            showConfirmation(action, await fetchBooking(shownBooking.id));
+          }
+          throw error;
+        }),
+    });
+  }
+
   function startAction(action: BookingAction): void {
     if (isConfirmedAction(action)) {
-      setConfirmation(confirmationBuilders[action](booking, paymentService));
+      showConfirmation(action, booking);
       setIsOpen(true);
     } else {
       router.navigate(getActionPath(action, booking.id));
@@ -58,7 +79,11 @@ export function useBookingActions(booking: BookingSummary): BookingActions {
   return {
     startAction,
     confirmSheet: confirmation && (
-      <ConfirmSheet {...confirmation} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <BookingConfirmSheet
+        confirmation={confirmation}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     ),
   };
 }

@@ -12,6 +12,7 @@ import { useServerInfo } from '@/lib/api/server-info';
 import { useIsOnline } from '@/lib/connectivity';
 import { AmountDueCard } from './AmountDueCard';
 import { TENANT_ESCROW_PROMISE } from './escrow-promise';
+import { OverlappingStayNotice } from './OverlappingStayNotice';
 import { PaymentSheet } from './PaymentSheet';
 
 interface CheckoutViewProps {
@@ -88,6 +89,7 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
     <>
       <ScrollBody footer={footer}>
         {amountDue.hasFailed && <Notice tone="bad" message={booking.status.sentence} />}
+        <OverlappingStayNotice booking={booking} />
         <BookingPlaceRow booking={booking} />
         {isFirstPayment && <ConsentWarning booking={booking} />}
         <AmountDueCard

@@ -1,11 +1,12 @@
 import type { Booking } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
+import { nameParty } from '@/components/booking/party-names';
 import { Notice, Section } from '@/components/ui';
 import { DepositBreakdown } from './DepositBreakdown';
 
 /** The deposit's return, once the provider or the deadline has decided its amount. */
 export function DepositSection({ booking }: { booking: Booking }): ReactElement | null {
-  const { depositReturn, depositCents, role } = booking;
+  const { depositReturn, depositCents } = booking;
   if (!depositReturn || depositReturn.status === 'due' || depositCents === 0) return null;
   const { deductions, returnCents, contestDetails, rulingNote } = depositReturn;
 
@@ -14,14 +15,14 @@ export function DepositSection({ booking }: { booking: Booking }): ReactElement 
       <DepositBreakdown
         depositCents={depositCents}
         deductions={deductions}
-        totalLabel={role === 'tenant' ? 'Back to you' : 'Back to the tenant'}
+        totalLabel={`Back to ${nameParty(booking, 'tenant')}`}
         returnCents={returnCents}
       />
       {contestDetails && (
         <Notice
           tone="neutral"
           icon="chatbox"
-          title={role === 'tenant' ? 'You contested this' : 'The tenant contested this'}
+          title={`Contested by ${nameParty(booking, 'tenant')}`}
           message={contestDetails}
         />
       )}

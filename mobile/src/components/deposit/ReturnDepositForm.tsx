@@ -143,7 +143,7 @@ export function ReturnDepositForm({ booking }: { booking: Booking }): ReactEleme
         <DepositBreakdown
           depositCents={depositCents}
           deductions={deductions}
-          totalLabel="Back to the tenant"
+          totalLabel={`Back to ${getCounterpartName(booking)}`}
           returnCents={returnCents}
         />
       </ConfirmSheet>

@@ -6,7 +6,7 @@ import {
 import { formatMoney } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import type { ReactElement } from 'react';
-import { getCounterpartName } from '@/components/booking/party-names';
+import { getCounterpartName, nameParty } from '@/components/booking/party-names';
 import { PhotoThumbnails } from '@/components/room-photos/PhotoThumbnails';
 import {
   AppText,
@@ -76,8 +76,8 @@ export function DisputeSection({ booking }: { booking: Booking }): ReactElement 
           tone="note"
           title={
             ruling.outcome === 'refunded'
-              ? `${amount} goes back to the tenant`
-              : `${amount} is released to the provider`
+              ? `${amount} goes back to ${nameParty(booking, 'tenant')}`
+              : `${amount} is released to ${nameParty(booking, 'provider')}`
           }
           byline={formatByline('Support', ruling.at)}
           text={ruling.note}

@@ -1,4 +1,8 @@
-import { formatListingAmount, formatOpenSpots } from '@semestay/contract/listings';
+import {
+  formatDateRanges,
+  formatListingAmount,
+  formatOpenSpots,
+} from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
@@ -9,13 +13,18 @@ import { landlordConsentLabels } from './listing-options';
 export function ListingFacts({ listing }: { listing: DisplayedListing }): ReactElement {
   const today = useToday();
   const { depositCents, countryCode, landlordConsent } = listing;
+  const laterDates = listing.openDates.slice(1);
   const isConsentMissing = landlordConsent === 'pending' || landlordConsent === 'not_stated';
   return (
     <ListGroup>
       <ListRow
         icon="calendar-outline"
         label={formatAvailability(listing, today)}
-        description="Stay one month or longer"
+        description={
+          laterDates.length > 0
+            ? `Also open ${formatDateRanges(laterDates)}`
+            : 'Stay one month or longer'
+        }
       />
       <ListRow
         icon="people-outline"

@@ -1,30 +1,28 @@
 import {
+  bookingRefusals,
   buildRentSchedule,
-  getEarliestEndDate,
   meetsMinimumStay,
   sumAmounts,
 } from '@semestay/contract/bookings';
-import { formatDateRange, formatMoney } from '@semestay/contract/core';
+import { formatMoney } from '@semestay/contract/core';
 import type { Listing } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { ListingRow } from '@/components/listing/ListingRow';
 import {
   AppText,
-  Chip,
-  ChipRow,
-  DateRangeCalendar,
   describeDateSelection,
   DiscardGuard,
   FieldError,
   FormField,
   Notice,
   ScrollBody,
-  Section,
   SubmitButton,
 } from '@/components/ui';
-import { isUnavailableError } from '@/lib/api/errors';
+import { isRefusal, isUnavailableError } from '@/lib/api/errors';
 import { useTeam } from '@/lib/api/teams';
 import { PaymentPreview } from './PaymentPreview';
+import { PriceChangeNotice } from './PriceChangeNotice';
+import { StayDatesSection } from './StayDatesSection';
 import { useStayRequestForm } from './useStayRequestForm';
 
 function TeamNotice({ teamId }: { teamId: string }): ReactElement {
@@ -60,7 +58,7 @@ export function RequestForm({
     submit,
     isSubmitting,
     submitError,
-    bookableRange,
+    requestableDates,
     selectedRange,
     selectRange,
     dateError,
@@ -68,14 +66,11 @@ export function RequestForm({
   const { dirtyFields, isSubmitSuccessful } = form.formState;
   const { startDate, endDate } = selectedRange;
   const terms =
-    startDate && endDate && meetsMinimumStay(startDate, endDate)
+    startDate && endDate && meetsMinimumStay(startDate, endDate) && !dateError
       ? { startDate, endDate, rentCents: listing.priceCents }
       : null;
 
-  function selectOneMonth(): void {
-    const firstDate = startDate ?? bookableRange.startDate;
-    selectRange({ startDate: firstDate, endDate: getEarliestEndDate(firstDate) });
-  }
+  const isPriceRefused = isRefusal(submitError, bookingRefusals.termsChanged);
 
   const footer = (
     <>
@@ -84,9 +79,10 @@ export function RequestForm({
         {terms && ` · ${formatMoney(sumAmounts(buildRentSchedule(terms)))} rent`}
       </AppText>
       <FieldError message={dateError} />
+      <PriceChangeNotice listing={listing} wasRefused={isPriceRefused} />
       <SubmitButton
-        label="Send request"
-        error={submitError}
+        label={isPriceRefused ? 'Send at the new price' : 'Send request'}
+        error={isPriceRefused ? null : submitError}
         isLoading={isSubmitting}
         isDisabled={!terms}
         onPress={submit}
@@ -104,23 +100,11 @@ export function RequestForm({
         countryCode={listing.countryCode}
       />
       {teamId && <TeamNotice teamId={teamId} />}
-      <Section
-        title="Your dates"
-        description={`Available ${formatDateRange(bookableRange.startDate, bookableRange.endDate)}`}
-      >
-        <ChipRow>
-          <Chip label="All available dates" onPress={() => selectRange(bookableRange)} />
-          <Chip label="One month" onPress={selectOneMonth} />
-        </ChipRow>
-        <DateRangeCalendar
-          // The calendar reads its opening month once, and the server's date may arrive after that.
-          key={bookableRange.startDate}
-          value={selectedRange}
-          onChange={selectRange}
-          minDate={bookableRange.startDate}
-          maxDate={bookableRange.endDate}
-        />
-      </Section>
+      <StayDatesSection
+        requestableDates={requestableDates}
+        value={selectedRange}
+        onChange={selectRange}
+      />
       {terms && <PaymentPreview terms={terms} depositCents={listing.depositCents} />}
       <FormField
         control={form.control}

@@ -1,58 +1,78 @@
 import {
+  bookingRefusals,
   bookingRequestSchema,
   meetsMinimumStay,
   type BookingRequest,
 } from '@semestay/contract/bookings';
-import type { Listing } from '@semestay/contract/listings';
+import type { DateRange } from '@semestay/contract/core';
+import { dropPastDays, listShownDates, type Listing } from '@semestay/contract/listings';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import type { DateRange, PartialDateRange } from '@/components/ui';
+import type { PartialDateRange } from '@/components/ui';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { requestBooking } from '@/lib/api/bookings';
+import { isRefusal } from '@/lib/api/errors';
+import { fetchListing } from '@/lib/api/listings';
 import { useToday } from '@/lib/api/server-info';
 import { useListingFilters, type DeckFilters } from '@/store/deck-filters';
+import { findCoveringDates } from './requestable-dates';
 
 interface StayRequestForm extends SchemaForm<z.input<typeof bookingRequestSchema>, BookingRequest> {
-  /** The longest stay that can still be requested. */
-  bookableRange: DateRange;
+  /** A stay must lie within one of these. */
+  requestableDates: DateRange[];
   selectedRange: PartialDateRange;
   selectRange: (range: PartialDateRange) => void;
   dateError: string | undefined;
 }
 
 /** The dates of the user's search when the listing covers them. An empty string is no date. */
-function getInitialRange({ from, to }: DeckFilters, bookableRange: DateRange): DateRange {
-  if (
-    from &&
-    to &&
-    from >= bookableRange.startDate &&
-    to <= bookableRange.endDate &&
-    meetsMinimumStay(from, to)
-  ) {
-    return { startDate: from, endDate: to };
-  }
-  return { startDate: '', endDate: '' };
+function getInitialRange(
+  { from, to }: DeckFilters,
+  requestableDates: DateRange[],
+): Pick<BookingRequest, 'startDate' | 'endDate'> {
+  return from && to && meetsMinimumStay(from, to) && findCoveringDates(requestableDates, from, to)
+    ? { startDate: from, endDate: to }
+    : { startDate: '', endDate: '' };
 }
 
 export function useStayRequestForm(listing: Listing, teamId: string | undefined): StayRequestForm {
-  const today = useToday(listing.timeZone);
+  const requestableDates = dropPastDays(listShownDates(listing), useToday(listing.timeZone));
   const filters = useListingFilters();
-  const bookableRange = {
-    startDate: listing.availableFrom > today ? listing.availableFrom : today,
-    endDate: listing.availableTo,
-  };
+  // A refetch can change `listing` just before a press, so only a refusal moves this to a new price.
+  const [expectedListing, setExpectedListing] = useState(listing);
+
+  async function sendRequest(request: BookingRequest): Promise<void> {
+    const { priceCents: expectedRentCents, depositCents: expectedDepositCents } = expectedListing;
+    try {
+      const booking = await requestBooking({
+        ...request,
+        teamId,
+        expectedRentCents,
+        expectedDepositCents,
+      });
+      router.replace(`/booking/${booking.id}`);
+    } catch (error) {
+      if (isRefusal(error, bookingRefusals.termsChanged))
+        setExpectedListing(await fetchListing(listing.id));
+      throw error;
+    }
+  }
+
   const schemaForm = useSchemaForm({
     schema: bookingRequestSchema,
-    defaultValues: { listingId: listing.id, note: '', ...getInitialRange(filters, bookableRange) },
-    onSubmit: async (request) => {
-      const booking = await requestBooking({ ...request, teamId });
-      router.replace(`/booking/${booking.id}`);
+    defaultValues: {
+      listingId: listing.id,
+      note: '',
+      ...getInitialRange(filters, requestableDates),
     },
+    onSubmit: sendRequest,
   });
   const { form } = schemaForm;
   const { errors } = form.formState;
   const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+  const hasClosedDays = endDate !== '' && !findCoveringDates(requestableDates, startDate, endDate);
 
   function selectRange(range: PartialDateRange): void {
     form.setValue('startDate', range.startDate ?? '');
@@ -63,9 +83,11 @@ export function useStayRequestForm(listing: Listing, teamId: string | undefined)
 
   return {
     ...schemaForm,
-    bookableRange,
+    requestableDates,
     selectedRange: { startDate: startDate || null, endDate: endDate || null },
     selectRange,
-    dateError: errors.startDate?.message ?? errors.endDate?.message,
+    dateError: hasClosedDays
+      ? 'Some of these days are not available. Choose other dates.'
+      : (errors.startDate?.message ?? errors.endDate?.message),
   };
 }

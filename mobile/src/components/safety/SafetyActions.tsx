@@ -5,6 +5,7 @@ import { setBlocked, useIsBlocked } from '@/lib/api/safety';
 import { endMatch } from '@/lib/api/swipes';
 import { useTeamLookup } from '@/lib/api/teams';
 import { REPORT_CONFIRMATION, ReportSheet } from './ReportSheet';
+import { SharedBookingWarning } from './SharedBookingWarning';
 
 export interface SafetyTarget {
   person: { id: string; name: string };
@@ -85,7 +86,9 @@ export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement
         confirmLabel="Block"
         isDestructive
         onConfirm={() => setBlocked(person.id, true)}
-      />
+      >
+        <SharedBookingWarning personId={person.id} />
+      </ConfirmSheet>
     </>
   );
 }

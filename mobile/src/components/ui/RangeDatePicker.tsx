@@ -74,6 +74,7 @@ function toCalendarDate(date: DateType): CalendarDate | null {
 export interface RangeDatePickerProps extends DateBounds {
   value: PartialDateRange;
   onChange: (range: PartialDateRange) => void;
+  isDateDisabled?: (date: CalendarDate) => boolean;
 }
 
 export function RangeDatePicker({
@@ -81,6 +82,7 @@ export function RangeDatePicker({
   onChange,
   minDate,
   maxDate,
+  isDateDisabled,
 }: RangeDatePickerProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -91,6 +93,10 @@ export function RangeDatePicker({
       endDate={toLocalDate(value.endDate)}
       minDate={toLocalDate(minDate)}
       maxDate={toLocalDate(maxDate)}
+      disabledDates={(date) => {
+        const calendarDate = toCalendarDate(date);
+        return Boolean(calendarDate && isDateDisabled?.(calendarDate));
+      }}
       onChange={({ startDate, endDate }) =>
         onChange({ startDate: toCalendarDate(startDate), endDate: toCalendarDate(endDate) })
       }

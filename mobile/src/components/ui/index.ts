@@ -10,6 +10,7 @@ export { Chip, ChipRow } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
 export { describeDateSelection, type DateRange, type PartialDateRange } from './date-range';
+export { DateBar } from './DateBar';
 export { DateRangeCalendar } from './DateRangeCalendar';
 export { DateRangeField } from './DateRangeField';
 export { DiscardGuard } from './DiscardGuard';

@@ -33,10 +33,15 @@ export const bookingKeys = {
   reviews: (bookingId: string) => ['bookings', 'reviews', bookingId] as const,
 };
 
-export function useBooking(bookingId: string): UseQueryResult<Booking> {
+export function fetchBooking(bookingId: string): Promise<Booking> {
+  return callEndpoint(bookingEndpoints.getBooking, { params: { id: bookingId } });
+}
+
+export function useBooking(bookingId: string, { enabled = true } = {}): UseQueryResult<Booking> {
   return useScreenQuery({
     queryKey: bookingKeys.detail(bookingId),
-    queryFn: () => callEndpoint(bookingEndpoints.getBooking, { params: { id: bookingId } }),
+    queryFn: () => fetchBooking(bookingId),
+    enabled,
   });
 }
 

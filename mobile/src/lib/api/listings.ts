@@ -19,7 +19,7 @@ export const listingKeys = {
   own: ['listings', 'own'],
 } as const;
 
-function fetchListing(listingId: string): Promise<Listing> {
+export function fetchListing(listingId: string): Promise<Listing> {
   return callEndpoint(listingEndpoints.getListing, { params: { id: listingId } });
 }
 

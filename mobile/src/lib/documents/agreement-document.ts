@@ -1,4 +1,9 @@
-import type { Agreement, Booking, BookingRole } from '@semestay/contract/bookings';
+import {
+  isClosedState,
+  type Agreement,
+  type Booking,
+  type BookingRole,
+} from '@semestay/contract/bookings';
 import { formatInstantInZone } from '../format-instant';
 import { buildConsentSections } from './consent-sections';
 import { buildDocumentHtml, type DocumentSection } from './document-html';
@@ -49,10 +54,18 @@ function buildSignatureSection(
   };
 }
 
+function buildTitleSection({ state, status }: Booking): DocumentSection {
+  if (!isClosedState(state)) return { heading: AGREEMENT_TITLE };
+  return {
+    heading: `${AGREEMENT_TITLE} (cancelled)`,
+    text: `This agreement is cancelled and no longer in force. ${status.sentence}`,
+  };
+}
+
 export function buildAgreementHtml(agreement: Agreement, booking: Booking): string {
   const { timeZone } = booking;
   return buildDocumentHtml(`Semestay agreement, ${agreement.terms.listingTitle}`, [
-    { heading: AGREEMENT_TITLE },
+    buildTitleSection(booking),
     ...parseAgreementText(agreement.bodyText),
     buildSignatureSection(agreement, 'tenant', timeZone),
     buildSignatureSection(agreement, 'provider', timeZone),

@@ -8,6 +8,7 @@ import {
   type PartyText,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney, getDateInZone } from '@semestay/contract/core';
+import { REVIEW_WINDOW_DAYS } from '@semestay/contract/reviews';
 import type { LockedBooking } from '../../queries/booking-locks';
 import { markStayEnded } from '../../queries/booking-writes';
 import { insertDueDeposit } from '../../queries/deposit-returns';
@@ -15,6 +16,8 @@ import { changeTerms } from './change-terms';
 import { refundPayout } from './payments/refund-steps';
 import { changeState, type BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
+
+const REVIEW_INVITATION = `How did it go? You have ${REVIEW_WINDOW_DAYS} days to review ${COUNTERPART}.`;
 
 function describeOwedRent(booking: LockedBooking): string {
   const owedCents = sumAmounts(listUnpaidRent(booking));
@@ -37,7 +40,7 @@ async function closeStay({ transaction, booking, at }: BookingChange): Promise<P
 
 export async function finishStay(change: BookingChange): Promise<void> {
   const lastDay = `The last day was ${formatCalendarDate(change.booking.endDate)}.`;
-  const text = joinSentences(lastDay, await closeStay(change));
+  const text = joinSentences(lastDay, await closeStay(change), REVIEW_INVITATION);
   await recordEvent(change, { title: 'Stay ended', text, topic: 'deadline' });
 }
 

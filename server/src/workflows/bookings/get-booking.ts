@@ -65,6 +65,8 @@ export async function getBooking(
     address: row.address,
     landlordConsent: toConsentRecord(context, row),
     arrivalInstructions: getVisibleInstructions(row),
+    chatStatus: row.chatStatus,
+    overlappingStay: row.overlappingStay,
     money: row.money,
     timeline: row.timeline,
     receipts: row.receipts,

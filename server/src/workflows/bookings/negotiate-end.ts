@@ -36,7 +36,7 @@ export function dismissEnd(context: Context, key: BookingKey): Promise<void> {
         'You chose to keep the stay as agreed.',
         `${COUNTERPART} chose to keep the stay as agreed.`,
       ),
-      topic: 'update',
+      topic: 'money',
     });
   });
 }

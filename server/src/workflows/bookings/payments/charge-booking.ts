@@ -4,7 +4,7 @@ import {
   type ChargeInput,
   type ChargeResult,
 } from '@semestay/contract/bookings';
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals, getDateInZone } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import { updateAutoPay } from '../../../queries/booking-writes';
 import { findRepeatedChargeId, selectPaymentStatus } from '../../../queries/payments';
@@ -65,7 +65,7 @@ export function setAutoPay(
   key: BookingKey,
   { autoPay }: { autoPay: boolean },
 ): Promise<void> {
-  return performAction(context, key, 'set_auto_pay', ({ transaction, booking }) =>
-    updateAutoPay(transaction, booking.id, autoPay),
+  return performAction(context, key, 'set_auto_pay', ({ transaction, booking, at }) =>
+    updateAutoPay(transaction, booking.id, autoPay, getDateInZone(at, booking.timeZone)),
   );
 }

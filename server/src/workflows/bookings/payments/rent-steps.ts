@@ -38,6 +38,7 @@ export function listCurrentRentPeriods(booking: LockedBooking): RentPeriod[] {
 /** The date of the period's next automatic charge: its due date, then each retry date. */
 function findNextChargeDate(booking: LockedBooking, period: RentPeriod): CalendarDate | undefined {
   if (!booking.autoPay) return undefined;
+  if (booking.autoPayEnabledOn && period.dueDate <= booking.autoPayEnabledOn) return undefined;
   if (!period.chargeFailedAt) return period.dueDate;
   const failureDate = getDateInZone(new Date(period.chargeFailedAt), booking.timeZone);
   const resumedDate =
