@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from '../server/src/context';
 import type { Queryable } from '../server/src/database/queryable';
 import type { RunningServer } from '../server/src/start-server';
+import { startDueBookingWork } from '../server/src/workflows/bookings/steps/sweep-bookings';
 
 const POLL_INTERVAL_MS = 15;
 
@@ -19,4 +21,9 @@ export async function waitForJobs(database: Queryable): Promise<void> {
 export async function runDueWork(server: RunningServer): Promise<void> {
   await server.runSweeps();
   await waitForJobs(server.context.database);
+}
+
+/** Resolves when no booking has due work left. It needs no running server. */
+export function sweepBookings(context: Context): Promise<void> {
+  return context.vendorTasks.repeatUntilIdle(() => startDueBookingWork(context));
 }

@@ -30,7 +30,10 @@ export async function startDevServer({
   overrideServices = (services) => services,
   seedData,
 }: DevServerOptions): Promise<DevServer> {
-  const standIns = await startStandIns(environment.DATABASE_URL, { pageAddress });
+  const standIns = await startStandIns(environment.DATABASE_URL, {
+    pageAddress,
+    eventUrl: `http://127.0.0.1:${environment.PORT}/processor/events`,
+  });
   const settings = parseSettings({
     PUBLIC_URL: `http://127.0.0.1:${environment.PORT}`,
     MAIL_FROM: 'Semestay <support@semestay.example>',

@@ -5,10 +5,10 @@ import { handleError } from '../../server/src/http/handle-error';
 import { createRequestLogger } from '../../server/src/http/request-logger';
 import { parseInput } from '../../server/src/refusal-error';
 import { runDueWork, waitForJobs } from '../run-due-work';
-import { listProcessorRecords } from '../stand-ins/local-payment-processor';
 import { listMessages } from '../stand-ins/message-store';
-import { callKinds, planOutcome } from '../stand-ins/planned-outcomes';
+import { listOpenPayments, listProcessorRecords } from '../stand-ins/processor/payment-store';
 import type { DevServer } from '../start-dev-server';
+import { createProcessorRouter } from './create-processor-router';
 import type { SweepGroup } from './join-sweep-group';
 import { renderConsolePage, type ConsoleLinks } from './render-console-page';
 
@@ -22,7 +22,6 @@ const messageQuerySchema = z.object({
 const clockSchema = z.object({
   now: z.union([z.iso.datetime({ offset: true }), z.iso.date()], 'now must be an ISO 8601 time.'),
 });
-const failureSchema = z.object({ kind: z.enum(callKinds) });
 
 export function createConsoleApp(
   server: DevServer,
@@ -35,11 +34,14 @@ export function createConsoleApp(
   app.use(express.static(path.join(import.meta.dirname, 'public')));
 
   app.get('/', async (_request, response) => {
-    const [messages, payments] = await Promise.all([
+    const [messages, payments, openPayments] = await Promise.all([
       listMessages(database),
       listProcessorRecords(database),
+      listOpenPayments(database),
     ]);
-    response.send(renderConsolePage({ ...links, now: clock.now(), messages, payments }));
+    response.send(
+      renderConsolePage({ ...links, now: clock.now(), messages, payments, openPayments }),
+    );
   });
   app.get('/messages', async (request, response) => {
     const { to } = parseInput(messageQuerySchema, request.query);
@@ -54,14 +56,7 @@ export function createConsoleApp(
     await runDueWork(server);
     response.json({ now: clock.now() });
   });
-  app.get('/processor', async (_request, response) => {
-    response.json({ items: await listProcessorRecords(database) });
-  });
-  app.post('/processor/fail-next', async (request, response) => {
-    const { kind } = parseInput(failureSchema, request.body);
-    await planOutcome(database, kind, 'failure');
-    response.json({ kind });
-  });
+  app.use('/processor', createProcessorRouter(server.standIns));
 
   app.use(handleError);
   return app;

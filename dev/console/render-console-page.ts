@@ -1,11 +1,9 @@
-import { formatMoney } from '@semestay/contract/core';
 import escapeHtml from 'escape-html';
 import palette from '../../mobile/src/theme/palette.json' with { type: 'json' };
-import type { ProcessorRecord } from '../stand-ins/local-payment-processor';
 import type { ReceivedMessage } from '../stand-ins/message-store';
-import { callKinds } from '../stand-ins/planned-outcomes';
+import { renderList } from './render-list';
+import { renderPaymentSection, type ProcessorState } from './render-payment-section';
 
-const MAX_ROW_COUNT = 40;
 const HOURS_BY_CLOCK_STEP = {
   '1 hour': 1,
   '1 day': 24,
@@ -25,20 +23,14 @@ export interface ConsoleLinks {
   testLogins: readonly TestLogin[];
 }
 
-interface ConsoleState extends ConsoleLinks {
+interface ConsoleState extends ConsoleLinks, ProcessorState {
   now: Date;
   messages: ReceivedMessage[];
-  payments: ProcessorRecord[];
 }
 
 function renderColorVariables(colors: object): string {
   const declarations = Object.entries(colors).map(([role, color]) => `--${role}: ${color};`);
   return `:root { ${declarations.join(' ')} }`;
-}
-
-function renderList(rows: string[], emptyText: string): string {
-  if (rows.length === 0) return `<p class="hint">${emptyText}</p>`;
-  return `<ul>${rows.slice(0, MAX_ROW_COUNT).join('')}</ul>`;
 }
 
 function renderLogin({ contact, password, description }: TestLogin): string {
@@ -58,13 +50,6 @@ function renderMessage({ to, subject, text }: ReceivedMessage): string {
   </li>`;
 }
 
-function renderPayment({ kind, bookingId, amountCents }: ProcessorRecord): string {
-  return `<li class="row">
-    <span><span class="badge">${kind}</span> <span class="hint">booking ${bookingId.slice(0, 8)}</span></span>
-    <strong>${formatMoney(amountCents)}</strong>
-  </li>`;
-}
-
 function renderClockSection(now: Date): string {
   const buttons = Object.entries(HOURS_BY_CLOCK_STEP).map(
     ([label, hours]) => `<button data-hours="${hours}">+ ${label}</button>`,
@@ -74,18 +59,6 @@ function renderClockSection(now: Date): string {
     <p id="clock" data-refresh><time datetime="${now.toISOString()}">${now.toUTCString()}</time></p>
     <div class="buttons">${buttons.join('')}<button id="real-time">Real time</button></div>
     <p class="hint">Moving the clock runs every deadline, charge and payout due by then.</p>
-  </section>`;
-}
-
-function renderPaymentSection(payments: ProcessorRecord[]): string {
-  const buttons = callKinds.map((kind) => `<button data-kind="${kind}">${kind}</button>`);
-  return `<section>
-    <h2>Payments</h2>
-    <p class="hint">A charge fails when its cents end in 13. Or fail the next call once:</p>
-    <div class="buttons">${buttons.join('')}</div>
-    <div id="payments" data-refresh>
-      ${renderList(payments.toReversed().map(renderPayment), 'No money has moved yet.')}
-    </div>
   </section>`;
 }
 
@@ -116,7 +89,7 @@ export function renderConsolePage(state: ConsoleState): string {
         ${renderList(state.testLogins.map(renderLogin), 'There is no demo data. Sign up in the app.')}
       </section>
       ${renderClockSection(state.now)}
-      ${renderPaymentSection(state.payments)}
+      ${renderPaymentSection(state)}
     </div>
     <section>
       <h2>Mail and texts</h2>

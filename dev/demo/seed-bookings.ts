@@ -2,13 +2,13 @@ import type { Context } from '../../server/src/context';
 import { getUser } from '../../server/src/workflows/accounts/get-user';
 import { sendAgreement } from '../../server/src/workflows/bookings/agreements/agreements';
 import { signAgreement } from '../../server/src/workflows/bookings/agreements/sign-agreement';
-import { sweepBookings } from '../../server/src/workflows/bookings/steps/sweep-bookings';
 import { acceptBooking } from '../../server/src/workflows/bookings/answer-request';
 import { confirmMoveIn } from '../../server/src/workflows/bookings/confirm-move-in';
 import { requestBooking } from '../../server/src/workflows/bookings/request-booking';
 import { returnDeposit } from '../../server/src/workflows/bookings/deposits/return-deposit';
 import { chargeBooking } from '../../server/src/workflows/bookings/payments/charge-booking';
 import { writeReview } from '../../server/src/workflows/bookings/reviews/write-review';
+import { sweepBookings } from '../run-due-work';
 import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
 import { markInboxRead } from './mark-inbox-read';
 

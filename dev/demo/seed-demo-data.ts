@@ -41,7 +41,8 @@ export async function seedDemoData(settings: Settings, services: Services): Prom
       return seedIfEmpty({
         ...context,
         database,
-        paymentProcessor: createLocalPaymentProcessor(database),
+        // The seed opens no page and causes no event.
+        paymentProcessor: createLocalPaymentProcessor(database, { pagesUrl: '', eventUrl: '' }),
       });
     });
   } finally {

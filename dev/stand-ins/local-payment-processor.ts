@@ -1,75 +1,110 @@
+import type { PaymentKind } from '@semestay/contract/bookings';
 import type { Database } from '../../server/src/database/database';
-import type { Queryable } from '../../server/src/database/queryable';
 import type {
+  ChargeRequest,
   PaymentProcessor,
   PaymentRequest,
   PaymentResult,
 } from '../../server/src/ports/payment-processor';
-import { consumePlannedOutcome } from './planned-outcomes';
-
-type PaymentKind = 'charge' | 'transfer' | 'refund';
-
-export interface ProcessorRecord {
-  kind: PaymentKind;
-  bookingId: string;
-  amountCents: number;
-}
-
-interface PaymentRow {
-  id: number;
-  hasSucceeded: boolean;
-}
+import { consumePlannedOutcome, type PlannedOutcome } from './planned-outcomes';
+import { sendPaymentEvent, verifyEvents } from './processor/events';
+import { findInstrument, insertSetup } from './processor/instrument-store';
+import {
+  closePayment,
+  findPaymentByKey,
+  getPayment,
+  insertPayment,
+  markPaymentReversed,
+  type PaymentState,
+  type StoredPayment,
+} from './processor/payment-store';
 
 const DECLINED_CENTS = 13;
 
-async function findOrInsertPayment(
-  transaction: Queryable,
-  kind: PaymentKind,
-  request: PaymentRequest,
-): Promise<PaymentRow> {
-  const { idempotencyKey, bookingId, userId, amountCents } = request;
-  await transaction.execute('SELECT pg_advisory_xact_lock(hashtext($1), 0)', [idempotencyKey]);
-  const earlierPayment = await transaction.queryOptionalRow<PaymentRow>(
-    'SELECT id, has_succeeded FROM stand_ins.payments WHERE idempotency_key = $1',
-    [idempotencyKey],
-  );
-  if (earlierPayment) return earlierPayment;
-
-  const isDeclined = kind === 'charge' && amountCents % 100 === DECLINED_CENTS;
-  const hasFailed = (await consumePlannedOutcome(transaction, kind)) === 'failure' || isDeclined;
-  return transaction.queryRow(
-    `INSERT INTO stand_ins.payments
-       (idempotency_key, kind, booking_id, user_id, amount_cents, has_succeeded)
-     VALUES ($1, $2, $3, $4, $5, $6)
-     RETURNING id, has_succeeded`,
-    [idempotencyKey, kind, bookingId, userId, amountCents, !hasFailed],
-  );
+export interface ProcessorUrls {
+  /** Where the stand-in's own pages are served. */
+  pagesUrl: string;
+  /** The server's route for events. */
+  eventUrl: string;
 }
 
-/** Moves no money. A charge fails when its cents end in 13. */
-export function createLocalPaymentProcessor(database: Database): PaymentProcessor {
-  async function processPayment(
-    kind: PaymentKind,
-    request: PaymentRequest,
-  ): Promise<PaymentResult> {
-    const payment = await database.runTransaction((transaction) =>
-      findOrInsertPayment(transaction, kind, request),
-    );
-    return payment.hasSucceeded
-      ? { status: 'succeeded', reference: `test_${kind}_${payment.id}` }
-      : { status: 'failed', failureReason: 'declined' };
+type AnyRequest = PaymentRequest & Partial<ChargeRequest>;
+
+function getInitialState(
+  kind: PaymentKind,
+  request: AnyRequest,
+  plan?: PlannedOutcome,
+): PaymentState {
+  const { amountCents, paymentMethodId } = request;
+  if (plan === 'failure') return { failureReason: 'declined' };
+  if (kind === 'charge' && amountCents % 100 === DECLINED_CENTS)
+    return { failureReason: 'declined' };
+  if (paymentMethodId === 'always_declined') return { failureReason: 'insufficient_funds' };
+  if (plan === 'approval' || paymentMethodId === 'always_needs_approval')
+    return { openStatus: 'needs_approval' };
+  return plan === 'processing' ? { openStatus: 'processing' } : {};
+}
+
+/** Moves no money. On the default card, a charge fails only when its cents end in 13. */
+export function createLocalPaymentProcessor(
+  database: Database,
+  { pagesUrl, eventUrl }: ProcessorUrls,
+): PaymentProcessor {
+  function toResult({
+    reference,
+    idempotencyKey,
+    openStatus,
+    failureReason,
+  }: StoredPayment): PaymentResult {
+    if (failureReason) return { status: 'failed', failureReason };
+    if (openStatus !== 'needs_approval') return { status: openStatus ?? 'succeeded', reference };
+    return { status: openStatus, reference, approvalUrl: `${pagesUrl}/approve/${idempotencyKey}` };
   }
+
+  async function reversePayment({ reference, amountCents }: StoredPayment): Promise<void> {
+    await markPaymentReversed(database, reference);
+    const reversal = {
+      reference: `${reference}_reversal`,
+      amountCents,
+      reason: 'Planned in the dev console',
+    };
+    await sendPaymentEvent(eventUrl, reference, reversal);
+  }
+
+  async function processPayment(kind: PaymentKind, request: AnyRequest): Promise<PaymentResult> {
+    const { payment, plan } = await database.runTransaction(async (transaction) => {
+      await transaction.execute('SELECT pg_advisory_xact_lock(hashtext($1), 0)', [
+        request.idempotencyKey,
+      ]);
+      const earlierPayment = await findPaymentByKey(transaction, request.idempotencyKey);
+      if (earlierPayment) return { payment: earlierPayment };
+      const plan = await consumePlannedOutcome(transaction, kind);
+      const state = getInitialState(kind, request, plan);
+      return { payment: await insertPayment(transaction, kind, request, state), plan };
+    });
+    if (plan === 'reversal' && !payment.failureReason) await reversePayment(payment);
+    return toResult(payment);
+  }
+
   return {
     mode: 'test',
+    minimumChargeCents: 50,
+    async startSetup(request) {
+      const setup = await insertSetup(database, request);
+      return {
+        url: `${pagesUrl}/setup/${setup.id}`,
+        processorId: `test_holder_${request.holder.id}`,
+      };
+    },
+    findInstrument: (type, holder) => findInstrument(database, type, holder),
     charge: (request) => processPayment('charge', request),
     transfer: (request) => processPayment('transfer', request),
     refund: (request) => processPayment('refund', request),
+    getPayment: async (_kind, reference) => toResult(await getPayment(database, reference)),
+    async cancelCharge(reference) {
+      await closePayment(database, reference, 'cancelled');
+      return toResult(await getPayment(database, reference));
+    },
+    verifyEvents,
   };
-}
-
-/** Every call that succeeded, oldest first. */
-export function listProcessorRecords(database: Queryable): Promise<ProcessorRecord[]> {
-  return database.queryRows(
-    'SELECT kind, booking_id, amount_cents FROM stand_ins.payments WHERE has_succeeded ORDER BY id',
-  );
 }

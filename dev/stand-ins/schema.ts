@@ -22,7 +22,7 @@ export async function createStandInSchema(database: Database): Promise<void> {
       idempotency_key text NOT NULL UNIQUE,
       kind text NOT NULL,
       booking_id uuid NOT NULL,
-      user_id uuid NOT NULL,
+      user_id uuid,
       amount_cents bigint NOT NULL,
       has_succeeded boolean NOT NULL
     );
@@ -35,6 +35,26 @@ export async function createStandInSchema(database: Database): Promise<void> {
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       outcome text NOT NULL
     );
+    CREATE TABLE IF NOT EXISTS stand_ins.instruments (
+      holder_id uuid,
+      type text,
+      instrument_id text,
+      PRIMARY KEY (holder_id, type)
+    );
+    CREATE TABLE IF NOT EXISTS stand_ins.setups (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      holder_id uuid NOT NULL,
+      type text NOT NULL,
+      return_url text NOT NULL
+    );
+    ALTER TABLE stand_ins.payments
+      ALTER COLUMN user_id DROP NOT NULL,
+      ADD COLUMN IF NOT EXISTS reference text GENERATED ALWAYS AS ('test_' || kind || '_' || id::text) STORED,
+      ADD COLUMN IF NOT EXISTS open_status text,
+      ADD COLUMN IF NOT EXISTS failure_reason text,
+      ADD COLUMN IF NOT EXISTS return_url text,
+      ADD COLUMN IF NOT EXISTS is_reversed boolean NOT NULL DEFAULT false;
+    CREATE INDEX IF NOT EXISTS payments_by_reference ON stand_ins.payments (reference);
     ALTER TABLE stand_ins.identity_checks ADD COLUMN IF NOT EXISTS return_url text;
   `);
 }

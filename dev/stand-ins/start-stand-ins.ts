@@ -7,8 +7,11 @@ import { createLocalIdentityVerifier } from './local-identity-verifier';
 import { createLocalPaymentProcessor } from './local-payment-processor';
 import { createLocalPushSender } from './local-push-sender';
 import { createLocalSmsSender, storeMessage } from './message-store';
+import { createProcessorPages, type SettlePayment } from './pages/processor-pages';
 import { startPageServer, type PageAddress } from './pages/start-page-server';
 import { createVerifierPages } from './pages/verifier-pages';
+import { sendPaymentEvent } from './processor/events';
+import { closePayment } from './processor/payment-store';
 import { createStandInSchema } from './schema';
 import { startSmtpReceiver } from './smtp-receiver';
 
@@ -19,17 +22,20 @@ export interface StandIns {
   clock: AdjustableClock;
   smtpUrl: string;
   services: Required<Omit<Services, 'mailer' | 'fileStore'>>;
+  settlePayment: SettlePayment;
   stop(): Promise<void>;
 }
 
 interface StandInOptions {
   pageAddress?: PageAddress;
+  /** The server's route for the processor's events. */
+  eventUrl?: string;
 }
 
 /** The stand-ins have connections of their own, as outside services would. */
 export async function startStandIns(
   databaseUrl: string,
-  { pageAddress = { host: '127.0.0.1', port: 0 } }: StandInOptions = {},
+  { pageAddress = { host: '127.0.0.1', port: 0 }, eventUrl = '' }: StandInOptions = {},
 ): Promise<StandIns> {
   const logger = createLogger('error');
   const database = createDatabase(createPool(databaseUrl, POOL_SIZE, logger));
@@ -40,7 +46,13 @@ export async function startStandIns(
   await listener.connect();
   await clock.loadOffset();
   const smtpReceiver = await startSmtpReceiver((message) => storeMessage(database, message));
-  const pageServer = await startPageServer([createVerifierPages(database)], pageAddress, logger);
+
+  const settlePayment: SettlePayment = async (reference, failureReason) => {
+    if (await closePayment(database, reference, failureReason))
+      await sendPaymentEvent(eventUrl, reference);
+  };
+  const routers = [createProcessorPages(database, settlePayment), createVerifierPages(database)];
+  const pageServer = await startPageServer(routers, pageAddress, logger);
 
   return {
     database,
@@ -50,9 +62,13 @@ export async function startStandIns(
       clock,
       smsSender: createLocalSmsSender(database),
       pushSender: createLocalPushSender(database),
-      paymentProcessor: createLocalPaymentProcessor(database),
+      paymentProcessor: createLocalPaymentProcessor(database, {
+        pagesUrl: pageServer.url,
+        eventUrl,
+      }),
       identityVerifier: createLocalIdentityVerifier(database, pageServer.url),
     },
+    settlePayment,
     async stop() {
       pageServer.stop();
       await Promise.all([smtpReceiver.stop(), listener.close()]);

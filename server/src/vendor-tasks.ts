@@ -23,7 +23,7 @@ export class VendorTasks {
   createRunner(stopSignal?: AbortSignal): RunVendorTask {
     let isVendorSlow = false;
     return async (key, task) => {
-      if (this.tasksByKey.has(key)) return;
+      if (this.hasTask(key)) return;
       const completion = this.startTask(key, task, stopSignal);
       if (!isVendorSlow) {
         await pTimeout(completion, { milliseconds: MAX_WAIT_MS }).catch(() => {
@@ -32,6 +32,10 @@ export class VendorTasks {
       }
       if (isVendorSlow) this.detachedCount += 1;
     };
+  }
+
+  hasTask(key: string): boolean {
+    return this.tasksByKey.has(key);
   }
 
   /** A background task can make more work due, so this repeats `sweep` until it leaves none. */

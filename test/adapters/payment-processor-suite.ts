@@ -1,92 +1,241 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import type { PaymentProcessor, PaymentRequest } from '../../server/src/ports/payment-processor';
-
-interface PaymentProcessorFixture {
-  processor: PaymentProcessor;
-  /** A user who can be both charged and paid in the vendor's test mode. */
-  userId: string;
-  /** The fields that make the vendor decline a charge. */
-  declinedCharge: Partial<PaymentRequest>;
-  /** The money that moved for a booking, according to the vendor's own record. */
-  listMovements(bookingId: string): Promise<{ kind: string; amountCents: number }[]>;
-}
+import {
+  createSuiteHelpers,
+  returnUrl,
+  type PaymentProcessorFixture,
+} from './payment-processor-fixture';
 
 const SIMULTANEOUS_CALL_COUNT = 5;
+const nonEmptyText = expect.stringMatching(/\S/);
 
 /** What the server relies on in any `PaymentProcessor`. */
 export function describePaymentProcessor(name: string, fixture: PaymentProcessorFixture) {
-  const { processor, userId, declinedCharge, listMovements } = fixture;
+  const { processor } = fixture;
+  const {
+    buildHolder,
+    addInstrument,
+    buildCharge,
+    buildRequest,
+    makePayment,
+    waitForResult,
+    listAmounts,
+    takeEvents,
+  } = createSuiteHelpers(fixture);
 
-  function buildRequest(overrides?: Partial<PaymentRequest>): PaymentRequest {
-    return {
-      idempotencyKey: randomUUID(),
-      bookingId: randomUUID(),
-      userId,
-      amountCents: 183_87,
-      ...overrides,
-    };
-  }
-
-  describe.each(['charge', 'transfer', 'refund'] as const)(`${name}: %s`, (kind) => {
-    /** The server transfers or refunds only money that it has charged for the same booking. */
-    async function prepareRequest() {
-      const { bookingId } = buildRequest();
-      if (kind !== 'charge')
-        await processor.charge(buildRequest({ bookingId, amountCents: 950_00 }));
-      return buildRequest({ bookingId });
-    }
-
-    async function listAmounts({ bookingId }: PaymentRequest) {
-      const movements = await listMovements(bookingId);
-      return movements
-        .filter((movement) => movement.kind === kind)
-        .map((movement) => movement.amountCents);
-    }
-
-    test('succeeds with a reference', async () => {
-      const result = await processor[kind](await prepareRequest());
-      expect(result).toEqual({ status: 'succeeded', reference: expect.stringMatching(/\S/) });
+  describe(`${name}: setup`, () => {
+    test('finds no payment method before the first setup', async () => {
+      expect(await processor.findInstrument('payment_method', buildHolder())).toBeNull();
     });
 
-    test('moves exactly amountCents', async () => {
-      const request = await prepareRequest();
-      await processor[kind](request);
-      expect(await listAmounts(request)).toEqual([request.amountCents]);
+    test.each(['card', 'bankAccount'] as const)(
+      'finds an added %s, with a label',
+      async (testInstrument) => {
+        const { instrument } = await addInstrument(testInstrument, {
+          ...buildHolder(),
+          type: 'user',
+        });
+        expect(instrument).toEqual({ id: nonEmptyText, label: nonEmptyText });
+      },
+    );
+
+    test('sends the holder to returnUrl', async () => {
+      expect((await addInstrument('card')).destinationUrl).toContain(returnUrl);
     });
 
-    test('returns the first result for a repeated idempotencyKey', async () => {
-      const request = await prepareRequest();
-      const firstResult = await processor[kind](request);
-      expect(await processor[kind](request)).toEqual(firstResult);
-    });
-
-    test('moves money once for simultaneous calls with one idempotencyKey', async () => {
-      const request = await prepareRequest();
-      await Promise.allSettled(
-        Array.from({ length: SIMULTANEOUS_CALL_COUNT }, () => processor[kind](request)),
+    test('finds the newest payment method', async () => {
+      const first = await addInstrument('declinedCard');
+      expect((await addInstrument('card', first.holder)).instrument.id).not.toBe(
+        first.instrument.id,
       );
-      expect(await listAmounts(request)).toHaveLength(1);
     });
 
-    test('moves money again for a new idempotencyKey', async () => {
-      const request = await prepareRequest();
-      await processor[kind](request);
-      await processor[kind]({ ...request, idempotencyKey: randomUUID() });
-      expect(await listAmounts(request)).toHaveLength(2);
+    test('keeps the payment method when a setup is abandoned', async () => {
+      const { holder, instrument } = await addInstrument('card');
+      const { processorId } = await processor.startSetup({
+        type: 'payment_method',
+        holder,
+        returnUrl,
+      });
+      expect(await processor.findInstrument('payment_method', { ...holder, processorId })).toEqual(
+        instrument,
+      );
     });
   });
 
-  describe(`${name}: a declined charge`, () => {
-    test('resolves as failed, with a failureReason', async () => {
-      const result = await processor.charge(buildRequest(declinedCharge));
-      expect(result).toEqual({ status: 'failed', failureReason: expect.stringMatching(/\S/) });
+  describe.each(['charge', 'transfer', 'refund'] as const)(`${name}: %s`, (kind) => {
+    test('succeeds with a reference', async () => {
+      const result = await makePayment(kind, await buildRequest(kind));
+      expect(result).toEqual({ status: 'succeeded', reference: nonEmptyText });
     });
 
-    test('moves no money', async () => {
-      const request = buildRequest(declinedCharge);
+    test('moves exactly amountCents', async () => {
+      const request = await buildRequest(kind);
+      await processor[kind](request);
+      expect(await listAmounts(kind, request)).toEqual([request.amountCents]);
+    });
+
+    test('returns the same payment for a repeated idempotencyKey', async () => {
+      const request = await buildRequest(kind);
+      const firstResult = await makePayment(kind, request);
+      expect(await processor[kind](request)).toEqual(firstResult);
+    });
+
+    test('returns the same payment after the processor has forgotten the idempotencyKey', async () => {
+      const request = await buildRequest(kind);
+      const firstResult = await makePayment(kind, request);
+      await fixture.forgetIdempotencyKeys();
+      expect(await processor[kind](request)).toEqual(firstResult);
+      expect(await listAmounts(kind, request)).toHaveLength(1);
+    });
+
+    test('moves money once for simultaneous calls with one idempotencyKey', async () => {
+      const request = await buildRequest(kind);
+      await Promise.allSettled(
+        Array.from({ length: SIMULTANEOUS_CALL_COUNT }, () => processor[kind](request)),
+      );
+      expect(await listAmounts(kind, request)).toHaveLength(1);
+    });
+
+    test('moves money again for a new idempotencyKey', async () => {
+      const request = await buildRequest(kind);
+      await processor[kind](request);
+      await processor[kind]({ ...request, idempotencyKey: randomUUID() });
+      expect(await listAmounts(kind, request)).toHaveLength(2);
+    });
+  });
+
+  describe(`${name}: a charge`, () => {
+    test.each([{ amountCents: processor.minimumChargeCents }, { isPayerPresent: false }])(
+      'succeeds with %o',
+      async (fields) => {
+        expect(await makePayment('charge', { ...(await buildCharge()), ...fields })).toMatchObject({
+          status: 'succeeded',
+        });
+      },
+    );
+
+    test('that is repeated on another card, as after a restore, returns the first payment', async () => {
+      const request = await buildCharge();
+      const firstResult = await makePayment('charge', request);
+      const { instrument } = await addInstrument('approvalCard', request.payer);
+      expect(await processor.charge({ ...request, paymentMethodId: instrument.id })).toEqual(
+        firstResult,
+      );
+    });
+
+    test('that is declined resolves as failed, and says why', async () => {
+      const result = await makePayment('charge', await buildCharge('declinedCard'));
+      expect(result).toEqual({ status: 'failed', failureReason: 'insufficient_funds' });
+    });
+
+    test('that is declined moves no money', async () => {
+      const request = await buildCharge('declinedCard');
       await processor.charge(request);
-      expect(await listMovements(request.bookingId)).toEqual([]);
+      expect(await listAmounts('charge', request)).toEqual([]);
+    });
+
+    test('that has succeeded is not cancelled', async () => {
+      const result = await makePayment('charge', await buildCharge());
+      expect(await processor.cancelCharge(result.reference)).toEqual(result);
+    });
+  });
+
+  describe(`${name}: a charge that needs approval`, () => {
+    test.each([true, false])(
+      'has an approvalUrl when isPayerPresent is %s',
+      async (isPayerPresent) => {
+        const { reference } = await processor.charge({
+          ...(await buildCharge('approvalCard')),
+          isPayerPresent,
+        });
+        expect(await processor.getPayment('charge', reference)).toEqual({
+          status: 'needs_approval',
+          reference,
+          approvalUrl: nonEmptyText,
+        });
+      },
+    );
+
+    test('succeeds under the same reference once approved', async () => {
+      const result = await processor.charge(await buildCharge('approvalCard'));
+      await fixture.approveCharge(result.approvalUrl);
+      expect(await waitForResult('charge', result)).toEqual({
+        status: 'succeeded',
+        reference: result.reference,
+      });
+    });
+
+    test('sends the payer to returnUrl', async () => {
+      const { approvalUrl } = await processor.charge(await buildCharge('approvalCard'));
+      expect(await fixture.approveCharge(approvalUrl)).toContain(returnUrl);
+    });
+
+    test('fails when it is cancelled, also a second time', async () => {
+      const { reference } = await processor.charge(await buildCharge('approvalCard'));
+      await processor.cancelCharge(reference);
+      expect(await processor.cancelCharge(reference)).toEqual({
+        status: 'failed',
+        failureReason: 'cancelled',
+      });
+    });
+
+    test('moves no money when it is approved after its cancellation', async () => {
+      const request = await buildCharge('approvalCard');
+      const { reference, approvalUrl } = await processor.charge(request);
+      await processor.cancelCharge(reference);
+      await fixture.approveCharge(approvalUrl).catch(() => undefined);
+      expect(await listAmounts('charge', request)).toEqual([]);
+    });
+  });
+
+  describe(`${name}: events`, () => {
+    async function approveNewCharge() {
+      const { reference, approvalUrl } = await processor.charge(await buildCharge('approvalCard'));
+      await fixture.approveCharge(approvalUrl);
+      return reference;
+    }
+
+    test("a payment's change names its reference", async () => {
+      const reference = await approveNewCharge();
+      expect(await takeEvents()).toContainEqual({
+        id: nonEmptyText,
+        type: 'payment_changed',
+        reference,
+      });
+    });
+
+    test('a chargeback names its charge and its amount', async () => {
+      const reference = await fixture.reverseCharge(
+        async () => (await makePayment('charge', await buildCharge())).reference,
+      );
+      const reversal = { reference: nonEmptyText, amountCents: 950_00, reason: nonEmptyText };
+      expect(await takeEvents()).toContainEqual({
+        id: nonEmptyText,
+        type: 'payment_reversed',
+        reference,
+        reversal,
+      });
+    });
+
+    test('a repeated event has the same id', async () => {
+      await approveNewCharge();
+      const [{ body, headers }] = fixture.takeEventRequests();
+      expect(await processor.verifyEvents(body, headers)).toEqual(
+        await processor.verifyEvents(body, headers),
+      );
+    });
+
+    test('an altered body is rejected', async () => {
+      await approveNewCharge();
+      const [{ body, headers }] = fixture.takeEventRequests();
+      await expect(processor.verifyEvents(Buffer.from(`${body} `), headers)).rejects.toThrow();
+    });
+
+    test('an unsigned body is rejected', async () => {
+      await approveNewCharge();
+      const [{ body }] = fixture.takeEventRequests();
+      await expect(processor.verifyEvents(body, {})).rejects.toThrow();
     });
   });
 }

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { shareBookingServer } from '../support/booking-server';
 import { createBooking } from '../support/bookings';
 import { listMoneyMoves, paymentCases, wrapProcessor } from '../support/money';
@@ -8,11 +8,19 @@ import { startServerProcess } from '../support/server-process';
 
 // This server cannot pay for the booking under test, so only the restarted process can recover it.
 let bookingIdUnderTest;
+const hungCalls = [];
 const server = await shareBookingServer((services) =>
   wrapProcessor(services, (callProcessor, _kind, { bookingId }) =>
-    bookingId === bookingIdUnderTest ? Promise.reject(new Error('Unreachable')) : callProcessor(),
+    bookingId === bookingIdUnderTest
+      ? new Promise((_resolve, reject) => hungCalls.push({ reject }))
+      : callProcessor(),
   ),
 );
+
+afterEach(() => {
+  bookingIdUnderTest = undefined;
+  for (const call of hungCalls.splice(0)) call.reject(new Error('Unreachable'));
+});
 
 const planPath = path.join(server.mediaDirectory, 'crash-plan');
 await writeFile(planPath, '');

@@ -12,12 +12,13 @@ export type ApiClient = ReturnType<typeof createApiClient>;
  * `request` returns any response. `get`, `post`, `put`, `patch` and `delete` return the body, and
  * throw on a refusal so that a broken setup step fails where it happens.
  */
-export function createApiClient(baseUrl: string, token?: string) {
+export function createApiClient(baseUrl: string, token?: string, headers = {}) {
   async function request(method: string, path: string, body?: unknown): Promise<ApiResponse> {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(baseUrl + path, {
       method: method.toUpperCase(),
       headers: {
+        ...headers,
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
       },

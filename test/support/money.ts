@@ -53,7 +53,7 @@ export function wrapProcessor(services: Services, interceptCall: ProcessorInterc
   return {
     ...services,
     paymentProcessor: {
-      mode: 'test',
+      ...services.paymentProcessor,
       charge: wrapMethod('charge'),
       transfer: wrapMethod('transfer'),
       refund: wrapMethod('refund'),

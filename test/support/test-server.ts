@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import { runDueWork, waitForJobs } from '../../dev/run-due-work';
-import { listProcessorRecords } from '../../dev/stand-ins/local-payment-processor';
+import { listProcessorRecords } from '../../dev/stand-ins/processor/payment-store';
 import { listMessages } from '../../dev/stand-ins/message-store';
 import {
   planOutcome,

@@ -5,3 +5,12 @@ export async function submitVendorPage(url: string, choice: string) {
   if (response.status !== 303) throw new Error(`POST ${url} returned ${response.status}`);
   return response.headers.get('Location') as string;
 }
+
+export async function addInstrument(
+  user,
+  type: 'payment-method' | 'payout-account',
+  choice: string,
+) {
+  const { url } = await user.post(`/me/${type}/setup`);
+  return submitVendorPage(url, choice);
+}

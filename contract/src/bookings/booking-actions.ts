@@ -1,5 +1,12 @@
 import { countDaysBetween } from '../core';
-import { getDueRent, hasRoom, hasSigned, isStayRunning, type BookingView } from './booking-facts';
+import {
+  findPendingCharge,
+  getDueRent,
+  hasRoom,
+  hasSigned,
+  isStayRunning,
+  type BookingView,
+} from './booking-facts';
 import { canTransition, getOtherRole, type BookingRole, type BookingState } from './transitions';
 
 /** Photos of the room can be added this many days after move-in, and before move-out. */
@@ -28,6 +35,10 @@ function canCancel(view: BookingView): boolean {
   const { state } = view.booking;
   if (state === 'paid_escrow' && view.role === 'tenant') return !hasStarted(view);
   return canMoveTo(view, 'cancelled');
+}
+
+function hasChargeToApprove({ booking, role }: BookingView): boolean {
+  return findPendingCharge(booking, role)?.needsApproval ?? false;
 }
 
 // In order of priority: the first awaited action that is available is the main one.
@@ -60,8 +71,11 @@ const actionRules = {
     isPausable: true,
     role: 'tenant',
     isAwaited: true,
-    isAvailable: (view) => canMoveTo(view, 'paid_escrow') || getDueRent(view) !== null,
+    isAvailable: (view) =>
+      !findPendingCharge(view.booking, 'tenant') &&
+      (canMoveTo(view, 'paid_escrow') || getDueRent(view) !== null),
   },
+  approve_payment: { label: 'Approve payment', isAwaited: true, isAvailable: hasChargeToApprove },
   confirm_move_in: {
     label: 'Confirm move-in',
     isPausable: true,
@@ -112,7 +126,13 @@ const actionRules = {
     label: 'Verify identity',
     role: 'provider',
     isAwaited: true,
-    isAvailable: ({ booking }) => booking.hasHeldPayout,
+    isAvailable: ({ booking }) => booking.heldPayoutReason === 'identity',
+  },
+  add_payout_account: {
+    label: 'Add payout account',
+    role: 'provider',
+    isAwaited: true,
+    isAvailable: ({ booking }) => booking.heldPayoutReason === 'account',
   },
   add_move_in_photos: {
     label: 'Add move-in photos',
@@ -144,6 +164,7 @@ const actionRules = {
     isPausable: true,
     isAvailable: ({ booking }) => isStayRunning(booking) && booking.endProposedBy === null,
   },
+  cancel_payment: { label: 'Cancel payment', isAvailable: hasChargeToApprove },
   cancel: { label: 'Cancel booking', isAvailable: canCancel },
 } satisfies Record<string, ActionRule>;
 

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../core';
 import type { ClosureCause } from './booking-closure';
+import type { PayoutHoldReason } from './payments';
 import type { RentPeriod } from './rent-periods';
 import type { RentInstallment } from './rent-schedule';
 import type { BookingRole, BookingTiming } from './transitions';
@@ -9,6 +10,13 @@ type DepositStatus = (typeof depositStatuses)[number];
 
 /** What keeps a request from being accepted. The first three decline it. */
 type RequestObstacle = 'archived' | 'dates_moved' | 'filled' | 'reserved' | 'remaining_dates_off';
+
+/** A charge whose result is not final. `role` is the party who owes the money. */
+export interface PendingCharge {
+  role: BookingRole;
+  amountCents: number;
+  needsApproval: boolean;
+}
 
 /** What the status wording, the allowed actions and the deadline depend on. */
 export interface BookingFacts extends BookingTiming {
@@ -31,7 +39,12 @@ export interface BookingFacts extends BookingTiming {
   hasChargeFailed: boolean;
   autoPay: boolean;
   hasDisputeReply: boolean;
-  hasHeldPayout: boolean;
+  /** At most one for each party. */
+  pendingCharges: PendingCharge[];
+  /** Rent below this amount is charged together with its neighbor. */
+  minimumChargeCents: number;
+  /** Null when no payout is held. */
+  heldPayoutReason: PayoutHoldReason | null;
   endProposedBy: BookingRole | null;
   /** Set once a stay that began has ended, on time or early. */
   stayEndedAt: string | null;
@@ -62,4 +75,11 @@ export function hasSigned(booking: BookingFacts, role: BookingRole): boolean {
 
 export function getDueRent({ booking, today }: BookingView): RentInstallment | null {
   return booking.nextRent && booking.nextRent.dueDate <= today ? booking.nextRent : null;
+}
+
+export function findPendingCharge(
+  booking: BookingFacts,
+  role: BookingRole,
+): PendingCharge | undefined {
+  return booking.pendingCharges.find((charge) => charge.role === role);
 }

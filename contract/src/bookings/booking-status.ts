@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { formatCalendarDate, formatMoney } from '../core';
 import { closures } from './booking-closure';
-import { getDueRent, hasSigned, type BookingView } from './booking-facts';
+import {
+  findPendingCharge,
+  getDueRent,
+  hasSigned,
+  type BookingFacts,
+  type BookingView,
+  type PendingCharge,
+} from './booking-facts';
 import { COUNTERPART, getTextForRole } from './party-text';
+import { payoutHoldConditions } from './payments';
 import { listOverdueRent } from './rent-periods';
 import { getFirstPaymentCents, sumAmounts, type RentInstallment } from './rent-schedule';
 import type { BookingState } from './transitions';
@@ -171,8 +179,12 @@ function describeStay(view: BookingView): Wording {
       `${COUNTERPART} asks to end the stay early.`,
     ];
   }
-  if (booking.hasHeldPayout && role === 'provider') {
-    return ['Payout held', 'caution', 'Your payout is held until you verify your identity.'];
+  if (booking.heldPayoutReason && role === 'provider') {
+    return [
+      'Payout held',
+      'caution',
+      `Your payout is held until ${payoutHoldConditions[booking.heldPayoutReason]}.`,
+    ];
   }
   const next = booking.nextRent
     ? `The next rent is ${formatMoney(booking.nextRent.amountCents)} on ${formatCalendarDate(booking.nextRent.dueDate)}.`
@@ -194,8 +206,16 @@ function describeStay(view: BookingView): Wording {
   ];
 }
 
-function describeRefund({ booking: { refund }, role }: BookingView): string {
-  if (!refund) return 'Nothing was charged.';
+/** For a booking that closed before any charge succeeded. */
+export function describeUnpaidClosure(booking: BookingFacts): string {
+  return findPendingCharge(booking, 'tenant')
+    ? 'The payment in progress is being stopped. If it still goes through, it is refunded in full.'
+    : 'Nothing was charged.';
+}
+
+function describeRefund({ booking, role }: BookingView): string {
+  const { refund } = booking;
+  if (!refund) return describeUnpaidClosure(booking);
   if (refund.owedCents + refund.sentCents === 0) return 'No money was left to refund.';
   const tenant = role === 'tenant' ? 'you' : COUNTERPART;
   return refund.owedCents > 0
@@ -221,6 +241,19 @@ function describePause({ booking }: BookingView): Wording {
   ];
 }
 
+function describePendingCharge({ role }: BookingView, charge: PendingCharge): Wording {
+  const amount = formatMoney(charge.amountCents);
+  if (charge.role !== role)
+    return ['Payment in progress', 'note', `${COUNTERPART}’s payment of ${amount} is in progress.`];
+  return charge.needsApproval
+    ? ['Approval needed', 'caution', `Your bank needs you to approve the payment of ${amount}.`]
+    : [
+        'Payment in progress',
+        'note',
+        `Your payment of ${amount} is in progress. There is no need to pay again.`,
+      ];
+}
+
 const describersByState: Record<BookingState, (view: BookingView) => Wording> = {
   requested: describeRequest,
   accepted: describeSigning,
@@ -238,11 +271,18 @@ const describersByState: Record<BookingState, (view: BookingView) => Wording> = 
   cancelled: (view) => (view.booking.stayEndedAt ? describeEndedStay(view) : describeClosure(view)),
 };
 
-export function getBookingStatus(view: BookingView): BookingStatus {
-  const { state, pausedAt } = view.booking;
-  const isPaused = pausedAt !== null && (state === 'paid_escrow' || state === 'released');
-  const [label, tone, tenantSentence, providerSentence = tenantSentence] = isPaused
-    ? describePause(view)
+function getWording(view: BookingView): Wording {
+  const { booking, role } = view;
+  const { state, pausedAt, stayEndedAt, pendingCharges } = booking;
+  if (pausedAt && (state === 'paid_escrow' || state === 'released')) return describePause(view);
+  const charge = findPendingCharge(booking, role) ?? pendingCharges[0];
+  const isCancelledBeforeStay = state === 'cancelled' && !stayEndedAt;
+  return charge && !isCancelledBeforeStay
+    ? describePendingCharge(view, charge)
     : describersByState[state](view);
+}
+
+export function getBookingStatus(view: BookingView): BookingStatus {
+  const [label, tone, tenantSentence, providerSentence = tenantSentence] = getWording(view);
   return { label, tone, sentence: view.role === 'tenant' ? tenantSentence : providerSentence };
 }

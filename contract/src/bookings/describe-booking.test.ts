@@ -30,7 +30,9 @@ const request: BookingFacts = {
   hasChargeFailed: false,
   autoPay: true,
   hasDisputeReply: false,
-  hasHeldPayout: false,
+  pendingCharges: [],
+  minimumChargeCents: 50,
+  heldPayoutReason: null,
   endProposedBy: null,
   stayEndedAt: null,
   depositStatus: null,
@@ -64,7 +66,8 @@ test.each([
   [{ state: 'disputed' }, 'provider', 'reply_to_dispute'],
   [{ state: 'released', endProposedBy: 'tenant' }, 'provider', 'agree_to_end'],
   [{ state: 'released', endProposedBy: 'tenant' }, 'tenant', null],
-  [{ state: 'released', hasHeldPayout: true }, 'provider', 'verify_identity'],
+  [{ state: 'released', heldPayoutReason: 'identity' }, 'provider', 'verify_identity'],
+  [{ state: 'released', heldPayoutReason: 'account' }, 'provider', 'add_payout_account'],
 ] as const)('with %j, the main action of the %s is %s', (facts, role, expected) => {
   expect(describeWith(facts, role).mainAction).toBe(expected);
 });

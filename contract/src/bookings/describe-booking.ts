@@ -2,9 +2,15 @@ import { z } from 'zod';
 import { getDateInZone } from '../core';
 import { bookingActionRules, bookingActions, listAllowedActions } from './booking-actions';
 import { getBookingDeadline } from './booking-deadline';
-import { getDueRent, type BookingFacts, type BookingView } from './booking-facts';
+import {
+  findPendingCharge,
+  getDueRent,
+  type BookingFacts,
+  type BookingView,
+} from './booking-facts';
 import { bookingStatusSchema, getBookingStatus } from './booking-status';
-import { getFirstPaymentCents } from './rent-schedule';
+import { listJoinedRent } from './rent-periods';
+import { getFirstPaymentCents, sumAmounts } from './rent-schedule';
 import type { BookingRole } from './transitions';
 
 const amountDueSchema = z.object({
@@ -27,6 +33,8 @@ export const bookingDescriptionSchema = z.object({
   deadline: z.object({ at: z.iso.datetime(), label: z.string() }).nullable(),
   /** What `POST /bookings/:id/charge` would take. */
   amountDue: amountDueSchema.nullable(),
+  /** The tenant's payment whose result is not final. Zero when there is none. */
+  pendingChargeCents: z.int(),
   /** What cancelling now would refund. Null when this party cannot cancel. */
   cancellationRefundCents: z.int().nullable(),
 });
@@ -39,7 +47,15 @@ function getAmountDue(view: BookingView): AmountDue | null {
     return { dueDate: startDate, rentCents, depositCents, amountCents, hasFailed };
   }
   const dueRent = getDueRent(view);
-  return dueRent && { ...dueRent, rentCents: dueRent.amountCents, depositCents: 0, hasFailed };
+  if (!dueRent) return null;
+  const amountCents = sumAmounts(listJoinedRent(view.booking, dueRent.dueDate));
+  return {
+    dueDate: dueRent.dueDate,
+    rentCents: amountCents,
+    depositCents: 0,
+    amountCents,
+    hasFailed,
+  };
 }
 
 /**
@@ -61,6 +77,7 @@ export function describeBooking(
     mainAction: actions.find((action) => bookingActionRules[action].isAwaited) ?? null,
     deadline: getBookingDeadline(booking),
     amountDue: getAmountDue(view),
+    pendingChargeCents: findPendingCharge(booking, 'tenant')?.amountCents ?? 0,
     cancellationRefundCents: actions.includes('cancel') ? refundCents : null,
   };
 }

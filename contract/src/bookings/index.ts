@@ -12,6 +12,8 @@ export * from './inputs';
 export * from './landlord-consent';
 export * from './move-in-endpoints';
 export * from './party-text';
+export * from './payment-endpoints';
+export * from './payments';
 export * from './payouts';
 export * from './records';
 export * from './refusals';

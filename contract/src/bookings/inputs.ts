@@ -10,6 +10,7 @@ import {
 } from '../core';
 import { getEarliestEndDate, meetsMinimumStay } from './rent-schedule';
 import { bookingRoles } from './transitions';
+import { vendorPageRequestSchema } from './vendor-pages';
 
 export const bookingLimits = {
   noteLength: 500,
@@ -77,7 +78,9 @@ export const rentReferenceSchema = z.object({
   amountCents: z.int('An amount is a whole number of cents.').min(1, 'Enter an amount above zero.'),
 });
 
-export const chargeInputSchema = rentReferenceSchema.partial();
+export const chargeInputSchema = rentReferenceSchema
+  .partial()
+  .extend(vendorPageRequestSchema.shape);
 export type ChargeInput = z.infer<typeof chargeInputSchema>;
 
 export const disputeReasons = [

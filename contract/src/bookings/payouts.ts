@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema, pageQuerySchema } from '../core';
 import { identityResultSchema } from './identity';
+import { payoutHoldReasonSchema } from './payments';
 
 export const payoutSchema = z.object({
   id: z.uuid(),
@@ -14,6 +15,10 @@ export const payoutSchema = z.object({
   withheldCents: z.int(),
   dueDate: z.iso.date(),
   state: z.enum(['scheduled', 'held', 'paid', 'failed']),
+  /** Why a `held` payout waits. */
+  holdReason: payoutHoldReasonSchema.nullable(),
+  /** The transfer has started, and its result is not known yet. */
+  isProcessing: z.boolean(),
   transferId: z.string().nullable(),
   paidAt: instantSchema.nullable(),
   /** The day of `paidAt` in the listing's zone, as on the receipt. */

@@ -6,6 +6,7 @@ import { depositStatuses } from './booking-facts';
 import { bookingDescriptionSchema } from './describe-booking';
 import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
 import { consentRecordSchema } from './landlord-consent';
+import { latestChargeSchema } from './payments';
 import { rentPeriodSchema } from './rent-periods';
 import { rentInstallmentSchema } from './rent-schedule';
 import { bookingRoles, bookingStates } from './transitions';
@@ -102,6 +103,8 @@ const receiptSchema = z.object({
   purpose: z.string(),
   payerName: z.string(),
   recipientName: z.string(),
+  /** The card, wallet or bank account. Null when it was not recorded. */
+  instrumentLabel: z.string().nullable(),
   amountCents: z.int(),
   lines: z.array(z.object({ label: z.string(), amountCents: z.int() })),
   /** The processor's reference. */
@@ -190,6 +193,10 @@ export const bookingSchema = bookingSummarySchema.extend({
       hasFallenThrough: z.boolean(),
     })
     .nullable(),
+  /** The latest charge of money that the caller owes. */
+  latestCharge: latestChargeSchema.nullable(),
+  /** What banks have taken back or returned, and support is still reviewing. */
+  reversedCents: z.int(),
   dispute: disputeSchema.nullable(),
   depositReturn: depositReturnSchema.nullable(),
   conditionPhotos: z.array(conditionPhotoSchema),

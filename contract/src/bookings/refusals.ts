@@ -34,6 +34,22 @@ export const bookingRefusals = {
     reason: 'already_booked',
     message: 'You already have a request or booking for this place.',
   },
+  paymentInProgress: {
+    status: 409,
+    reason: 'payment_in_progress',
+    message:
+      'A payment for this booking is in progress. Try again once it has gone through or been cancelled.',
+  },
+  unverifiedEvent: {
+    status: 400,
+    reason: 'unverified_event',
+    message: 'The event could not be verified.',
+  },
+  processorUnavailable: {
+    status: 503,
+    reason: 'processor_unavailable',
+    message: 'We could not reach our payment processor. Try again in a moment.',
+  },
   paymentPending: {
     status: 503,
     reason: 'payment_pending',

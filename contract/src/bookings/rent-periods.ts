@@ -37,6 +37,22 @@ export function listUnpaidRent({ state, stayEndedAt, rentPeriods }: RentRecord):
     .filter(({ status, amountCents }) => status === 'due' && amountCents > 0);
 }
 
+/** The periods that the charge for `dueDate` pays, so that no charge falls below the minimum. */
+export function listJoinedRent(
+  booking: RentRecord & { minimumChargeCents: number },
+  dueDate: CalendarDate,
+): RentPeriod[] {
+  const periods = listUnpaidRent(booking).filter((period) => period.dueDate >= dueDate);
+  const totalCents = sumAmounts(periods);
+  let joinedCents = 0;
+  for (const [index, { amountCents }] of periods.entries()) {
+    joinedCents += amountCents;
+    if (Math.min(joinedCents, totalCents - joinedCents) >= booking.minimumChargeCents)
+      return periods.slice(0, index + 1);
+  }
+  return periods;
+}
+
 export function listOverdueRent(booking: RentRecord, today: CalendarDate): RentPeriod[] {
   return listUnpaidRent(booking).filter(({ dueDate }) => dueDate < today);
 }

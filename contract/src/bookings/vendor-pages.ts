@@ -9,7 +9,14 @@ export const vendorPageRequestSchema = z.object({
   /** The build of the app to which that page returns. The default is `phone`. */
   client: clientSchema.optional(),
 });
-export type VendorPageRequest = z.infer<typeof vendorPageRequestSchema>;
+
+const routePathSchema = z.string().regex(/^(\/[\w-]{1,40}){1,4}$/, 'Name a screen of the app.');
+
+export const instrumentSetupSchema = vendorPageRequestSchema.extend({
+  /** The app's route to return to. */
+  returnPath: routePathSchema.optional(),
+});
+export type InstrumentSetup = z.infer<typeof instrumentSetupSchema>;
 
 export const vendorPageEndpoints = {
   getReturnPage: defineEndpoint({
@@ -17,6 +24,6 @@ export const vendorPageEndpoints = {
     path: '/return',
     summary: "An HTML page that leads from a vendor's page back to the phone app",
     access: 'public',
-    query: z.object({ path: z.string().regex(/^(\/[\w-]+){1,4}$/, 'This link is incomplete.') }),
+    query: z.object({ path: routePathSchema }),
   }),
 };

@@ -1,6 +1,7 @@
 export const limits = {
   jsonBodyBytes: 64 * 1024,
   socketFrameBytes: 16 * 1024,
+  processorEventBytes: 1024 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
   pageSize: 50,
@@ -16,6 +17,7 @@ export const limits = {
   bookingRequestsPerListingPerDay: 3,
   proposalsPerBookingPerDay: 20,
   identityChecksPerDay: 10,
+  instrumentSetupsPerDay: 30,
   newChatsPerDay: 50,
   reportsPerDay: 30,
   landlordMailsPerDay: 30,

@@ -3,7 +3,7 @@ import {
   bookingEndpoints,
   identityEndpoints,
   moveInEndpoints,
-  vendorPageEndpoints,
+  paymentEndpoints,
   splitStayEndpoints,
 } from '../bookings';
 import { chatEndpoints } from '../chat';
@@ -23,7 +23,7 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   chat: chatEndpoints,
   bookings: bookingEndpoints,
   identity: identityEndpoints,
-  payments: vendorPageEndpoints,
+  payments: paymentEndpoints,
   moveIn: moveInEndpoints,
   teams: teamEndpoints,
   splitStays: splitStayEndpoints,

@@ -155,3 +155,12 @@ header a {
   background: var(--foreground);
   color: var(--page);
 }
+
+input {
+  padding: 12px;
+  border: 1px solid var(--outline);
+  border-radius: 14px;
+  background: var(--page);
+  color: inherit;
+  font: inherit;
+}

@@ -31,10 +31,10 @@ function setClock(timestamp) {
   return postCommand('/clock', { now: new Date(timestamp) }, 'Clock set. All due work is done.');
 }
 
-function runButtonCommand({ id, dataset: { hours, kind } }) {
+function runButtonCommand({ id, dataset: { hours, path, body, success } }) {
   if (id === 'real-time') return setClock(Date.now());
-  if (kind)
-    return postCommand('/processor/fail-next', { kind }, `The next ${kind} call will fail.`);
+  const contact = document.querySelector('#contact').value;
+  if (path) return postCommand(path, { ...JSON.parse(body), contact }, success);
   return setClock(
     Date.parse(document.querySelector('time').dateTime) + hours * MILLISECONDS_PER_HOUR,
   );
@@ -44,7 +44,8 @@ function showConnectionError() {
   showStatus('The dev server did not answer. Start it, then reload this page.');
 }
 
-for (const button of document.querySelectorAll('button')) {
-  button.addEventListener('click', () => runButtonCommand(button).catch(showConnectionError));
-}
+// Refreshing a section replaces its buttons, so one listener serves them all.
+document.addEventListener('click', ({ target }) => {
+  if (target.matches('button')) runButtonCommand(target).catch(showConnectionError);
+});
 setInterval(() => refreshSections().catch(showConnectionError), REFRESH_INTERVAL_MS);

@@ -11,7 +11,9 @@ import { reissueOutdatedAgreements } from '../workflows/bookings/agreements/agre
 import { mailSupportCases } from '../workflows/alerts/mail-support-cases';
 import { sweepIdentityChecks } from '../workflows/bookings/identity/poll-identity-check';
 import { reviewRequests, reviewRequestsJob } from '../workflows/bookings/review-requests';
-import { sweepBookings } from '../workflows/bookings/steps/sweep-bookings';
+import { sweepMissingPayoutAccounts } from '../workflows/bookings/processor/instruments';
+import { sweepProcessorEvents } from '../workflows/bookings/processor/processor-events';
+import { startDueBookingWork } from '../workflows/bookings/steps/sweep-bookings';
 import { sendUnreadReminders } from '../workflows/chat/unread-reminders';
 import { sweepSpotCounts } from '../workflows/listings/spots';
 import {
@@ -51,9 +53,11 @@ export const sweeps: Sweep[] = [
   purgeFailedJobs,
   purgeExpiredAuthRecords,
   purgeExpiredQuotaUsage,
-  // Before the bookings, so that overdue payouts are not held for a check that has passed.
+  // Before the bookings, because these three decide whether a due payout is held.
   sweepIdentityChecks,
-  sweepBookings,
+  sweepMissingPayoutAccounts,
+  sweepProcessorEvents,
+  startDueBookingWork,
   sweepSpotCounts,
   eraseUnattachedPhotos,
   sendSearchDigests,

@@ -113,6 +113,10 @@ export async function eraseIdentityChecks(database: Queryable, userId: string): 
   await database.execute('DELETE FROM identity_checks WHERE user_id = $1', [userId]);
 }
 
+export async function erasePaymentSettings(database: Queryable, userId: string): Promise<void> {
+  await database.execute('DELETE FROM missing_payout_accounts WHERE user_id = $1', [userId]);
+}
+
 /** Reads the user's contacts, so it must run before `eraseProfile`. */
 export async function eraseChallenges(database: Queryable, userId: string): Promise<void> {
   await database.execute(
@@ -132,7 +136,7 @@ export async function eraseProfile(database: Queryable, userId: string, now: Dat
          show_quiz_answers = false, quiz_change_times = NULL,
          roommate_city_id = NULL, roommate_from = NULL, roommate_to = NULL,
          roommate_budget_cents = NULL, id_status = 'none', id_consent_at = NULL,
-         payout_account_id = NULL, push_id = NULL
+         payment_customer_id = NULL, payout_account_id = NULL, push_id = NULL
      WHERE id = $1`,
     [userId, now],
   );

@@ -54,7 +54,7 @@ const statementsBySection = {
     SELECT booking_id, status, deductions, return_cents, contest_details, ruling_note
     FROM deposit_returns WHERE ${IS_OWN_BOOKING}`,
   payments: `
-    SELECT booking_id, purpose, amount_cents, status, created_at FROM payments
+    SELECT booking_id, purpose, amount_cents, status, instrument_label, created_at FROM payments
     WHERE user_id = $1 AND ${IS_OWN_BOOKING}`,
   rentPeriods: `
     SELECT booking_id, due_date, end_date, amount_cents, status FROM rent_periods WHERE ${IS_OWN_BOOKING}`,

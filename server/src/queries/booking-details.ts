@@ -5,6 +5,7 @@ import type {
   BookingRole,
   DepositReturn,
   Dispute,
+  LatestCharge,
   Receipt,
   TimelineEntry,
 } from '@semestay/contract/bookings';
@@ -14,6 +15,7 @@ import { MONEY_COLUMN } from './booking-facts';
 import type { PhotoPurpose } from './booking-photos';
 import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
 import { CONSENT_COLUMNS, type ConsentColumns } from './landlord-requests';
+import { LATEST_CHARGE_COLUMN } from './payment-progress';
 import { RECEIPTS_COLUMN } from './receipts';
 import { OTHER_STAY_COLUMN, type OtherStayRow } from './split-stays';
 
@@ -37,6 +39,8 @@ export interface BookingDetailRow extends BookingSummaryRow, ConsentColumns {
   money: BookingMoney;
   timeline: TimelineEntry[];
   receipts: Receipt[];
+  latestCharge: LatestCharge | null;
+  reversedCents: number;
   photos: BookingPhotoRow[];
   otherStay: OtherStayRow | null;
   dispute: DisputeRow | null;
@@ -49,7 +53,9 @@ export function findBookingDetail(
   bookingId: string,
 ): Promise<BookingDetailRow | undefined> {
   return database.queryOptionalRow(
-    `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN}, ${RECEIPTS_COLUMN},
+    `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN}, ${RECEIPTS_COLUMN}, ${LATEST_CHARGE_COLUMN},
+       (SELECT coalesce(sum(amount_cents), 0) FROM payment_reversals
+        WHERE booking_id = booking.id AND resolved_at IS NULL) AS reversed_cents,
        CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
        ${CONSENT_COLUMNS}, ${ARRIVAL_COLUMN},
        CASE

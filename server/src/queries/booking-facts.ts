@@ -32,8 +32,14 @@ export const FACT_COLUMNS = `
   next_rent.installment AS next_rent,
   coalesce(next_rent.has_failed, booking.has_first_charge_failed) AS has_charge_failed,
   (SELECT reply FROM disputes WHERE booking_id = booking.id) IS NOT NULL AS has_dispute_reply,
-  (SELECT id FROM payouts WHERE booking_id = booking.id AND state = 'held' LIMIT 1) IS NOT NULL
-    AS has_held_payout,
+  booking.minimum_charge_cents,
+  (SELECT coalesce(json_agg(json_build_object(
+     'role', CASE user_id WHEN booking.tenant_id THEN 'tenant' ELSE 'provider' END,
+     'amountCents', amount_cents, 'needsApproval', approval_url IS NOT NULL AND NOT is_cancel_requested)), '[]')
+   FROM payments charge
+   WHERE booking_id = booking.id AND charge.status = 'pending' AND kind = 'charge') AS pending_charges,
+  (SELECT find_payout_hold_reason(booking.id, booking.provider_id)
+   FROM payouts WHERE booking_id = booking.id AND state = 'held' LIMIT 1) AS held_payout_reason,
   deposit.status AS deposit_status, deposit.deductions_proposed_at,
   coalesce(deposit.has_charge_failed, false) AS has_deposit_charge_failed`;
 

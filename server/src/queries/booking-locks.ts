@@ -1,8 +1,9 @@
-import type { BookingMoney, BookingRole } from '@semestay/contract/bookings';
+import type { BookingMoney, BookingRole, PayoutHoldReason } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 import { FACT_COLUMNS, FACT_JOINS, MONEY_COLUMN, type BookingFactsRow } from './booking-facts';
-import type { PendingPayment } from './payments';
+import { OPEN_REVERSALS_COLUMN, type OpenReversal } from './payment-reversals';
+import { PENDING_PAYMENTS_COLUMN, type PendingPayment } from './payments';
 import type { UnpaidPayout } from './payouts';
 import type { SupportRuling } from './support-rulings';
 
@@ -15,7 +16,8 @@ export interface LockedBooking extends BookingFactsRow {
   listingTitle: string;
   /** A party's name has changed since the agreement, which is not locked yet, was sent. */
   isAgreementOutdated: boolean;
-  isProviderVerified: boolean;
+  /** Why a payout would be held now. */
+  payoutHoldReason: PayoutHoldReason | null;
   suspendedRoles: BookingRole[];
   uncollectedDepositCents: number;
   failedRefundCount: number;
@@ -23,7 +25,9 @@ export interface LockedBooking extends BookingFactsRow {
   money: BookingMoney;
   /** Those whose rent is paid, in period order. */
   unpaidPayouts: UnpaidPayout[];
-  pendingPayment: PendingPayment | null;
+  /** At most one for each purpose. */
+  pendingPayments: PendingPayment[];
+  openReversals: OpenReversal[];
   pendingRuling: SupportRuling | null;
 }
 
@@ -52,8 +56,7 @@ export function selectLockedBooking(
          WHERE (id = booking.tenant_id AND name <> agreement.terms ->> 'tenantName')
             OR (id = booking.provider_id AND name <> agreement.terms ->> 'providerName')
        ) AS is_agreement_outdated,
-       (SELECT id_status = 'verified' FROM users WHERE id = booking.provider_id)
-         AS is_provider_verified,
+       find_payout_hold_reason(booking.id, booking.provider_id) AS payout_hold_reason,
        ARRAY(SELECT CASE id WHEN booking.tenant_id THEN 'tenant' ELSE 'provider' END FROM users
              WHERE id IN (booking.tenant_id, booking.provider_id) AND suspended_at IS NOT NULL) AS suspended_roles,
        coalesce(deposit.return_cents - deposit.collected_cents, 0) AS uncollected_deposit_cents,
@@ -65,10 +68,7 @@ export function selectLockedBooking(
           'failureCount', failure_count) ORDER BY period_index), '[]')
         FROM payouts
         WHERE booking_id = booking.id AND state <> 'paid' AND payable_at IS NOT NULL) AS unpaid_payouts,
-       (SELECT json_build_object(
-          'id', id, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
-          'userId', user_id, 'amountCents', amount_cents)
-        FROM payments WHERE booking_id = booking.id AND status = 'pending') AS pending_payment,
+       ${PENDING_PAYMENTS_COLUMN}, ${OPEN_REVERSALS_COLUMN},
        (SELECT json_build_object(
           'id', id, 'kind', kind, 'periodIndex', period_index, 'amountCents', amount_cents,
           'note', note)

@@ -52,7 +52,8 @@ interface BookingSchedule {
   isActive: boolean;
   awaitsTenant: boolean;
   awaitsProvider: boolean;
-  hasPendingPayment: boolean;
+  hasUnsentPayment: boolean;
+  minimumChargeCents: number;
 }
 
 export async function saveBookingSchedule(
@@ -63,7 +64,7 @@ export async function saveBookingSchedule(
   await transaction.execute(
     `UPDATE bookings
      SET processed_at = $2, next_due_at = $3, is_active = $4, awaits_tenant = $5,
-         awaits_provider = $6, is_claimed = $7
+         awaits_provider = $6, is_claimed = $7, minimum_charge_cents = $8
      WHERE id = $1`,
     [
       bookingId,
@@ -72,7 +73,8 @@ export async function saveBookingSchedule(
       schedule.isActive,
       schedule.awaitsTenant,
       schedule.awaitsProvider,
-      schedule.hasPendingPayment,
+      schedule.hasUnsentPayment,
+      schedule.minimumChargeCents,
     ],
   );
 }

@@ -86,11 +86,14 @@ export async function addCollectedDeposit(
 export async function takeUnrefundedDeposit(
   transaction: Queryable,
   bookingId: string,
+  maxCents: number,
 ): Promise<number> {
   const deposit = await transaction.queryOptionalRow<{ cents: number }>(
-    `WITH refund AS (UPDATE deposit_returns SET refunded_cents = collected_cents WHERE booking_id = $1)
-     SELECT collected_cents - refunded_cents AS cents FROM deposit_returns WHERE booking_id = $1`,
-    [bookingId],
+    `WITH refund AS (
+       UPDATE deposit_returns SET refunded_cents = least(collected_cents, refunded_cents + $2) WHERE booking_id = $1
+     )
+     SELECT least(collected_cents - refunded_cents, $2) AS cents FROM deposit_returns WHERE booking_id = $1`,
+    [bookingId, maxCents],
   );
   return deposit?.cents ?? 0;
 }

@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../database/queryable';
 
 type LedgerAccount =
-  'charged' | 'escrow' | 'owed_to_provider' | 'owed_to_tenant' | 'paid_out' | 'refunded';
+  | 'charged'
+  | 'escrow'
+  | 'owed_to_provider'
+  | 'owed_to_tenant'
+  | 'paid_out'
+  | 'refunded'
+  | 'reversed'
+  | 'shortfall';
 
 export interface Posting {
   from: LedgerAccount;

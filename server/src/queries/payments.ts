@@ -1,34 +1,90 @@
-import type { ChargeInput, PaymentKind } from '@semestay/contract/bookings';
+import type { ChargeInput, Client } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
-import type { PaymentResult } from '../ports/payment-processor';
+import type { FinalPaymentResult, Holder, OpenPaymentResult } from '../ports/payment-processor';
 
 export type PaymentPurpose =
   'first_charge' | 'rent_charge' | 'deposit_charge' | 'payout' | 'refund';
 
-export interface NewPayment {
+export interface ChargeOrigin {
+  /** Where the payer started a charge. Unset when it is made in their absence. */
+  client?: Client | null;
+}
+
+export interface NewPayment extends ChargeOrigin {
   purpose: PaymentPurpose;
   /** Null for a refund or a deposit charge. */
   periodIndex: number | null;
   userId: string;
   amountCents: number;
+  /** The charge whose money a transfer or refund moves. */
+  sourceId?: string;
+  /** A lost chargeback has already made this refund, so the processor is not called. */
+  isOffset?: boolean;
 }
 
-export interface PendingPayment extends NewPayment {
+export interface PaymentProgress {
+  /** Null until the first call has ended. */
+  progress: OpenPaymentResult['status'] | 'unknown' | null;
+  /** When `progress` took its value. */
+  progressAt: string;
+  reference: string | null;
+  approvalUrl: string | null;
+  checkCount: number;
+  nextCheckAt: string;
+}
+
+interface PendingPaymentFields extends NewPayment, PaymentProgress {
   /** Also the idempotency key of the processor call. */
   id: string;
-  kind: PaymentKind;
+  /** Tells apart the attempts that share an `id` because the earlier ones were never sent. */
+  sequence: number;
+  holder: Holder;
+  instrumentId: string | null;
+  instrumentLabel: string | null;
+  isCancelRequested: boolean;
 }
 
+export type PendingPayment = PendingPaymentFields &
+  (
+    | { kind: 'charge'; source: null }
+    | { kind: 'transfer' | 'refund'; source: { reference: string; periodIndex: number } }
+  );
+
+export const PENDING_PAYMENTS_COLUMN = `
+  (SELECT coalesce(json_agg(json_build_object(
+     'id', payment.id, 'sequence', sequence, 'purpose', purpose, 'kind', kind, 'periodIndex', period_index,
+     'userId', user_id, 'amountCents', amount_cents, 'client', client, 'isOffset', is_offset,
+     'instrumentId', instrument_id, 'instrumentLabel', instrument_label, 'reference', reference,
+     'progress', progress, 'progressAt', format_instant(coalesce(progress_at, payment.created_at)),
+     'approvalUrl', approval_url, 'isCancelRequested', is_cancel_requested, 'checkCount', check_count,
+     'nextCheckAt', format_instant(coalesce(next_check_at, payment.created_at)),
+     'sourceId', source_id,
+     'source', (SELECT json_build_object('reference', reference, 'periodIndex', period_index)
+                FROM payments WHERE id = payment.source_id),
+     'holder', (SELECT json_build_object('id', id, 'type', 'user', 'processorId',
+                  CASE payment.kind WHEN 'transfer' THEN payout_account_id ELSE payment_customer_id END)
+                FROM users WHERE id = payment.user_id)) ORDER BY sequence), '[]')
+   FROM payments payment WHERE payment.booking_id = booking.id AND payment.status = 'pending') AS pending_payments`;
+
+/** Replaces an earlier attempt that was never sent. A refund goes to the instrument of its source. */
 export async function insertPendingPayment(
   transaction: Queryable,
   bookingId: string,
-  { purpose, periodIndex, userId, amountCents }: NewPayment,
+  { purpose, periodIndex, userId, amountCents, client, sourceId, isOffset = false }: NewPayment,
   createdAt: Date,
 ): Promise<string> {
   const payment = await transaction.queryRow<{ id: string }>(
-    `INSERT INTO payments (id, booking_id, purpose, period_index, user_id, amount_cents, created_at)
-     VALUES (derive_payment_id($1, $2, $3), $1, $2, $3, $4, $5, $6) RETURNING id`,
-    [bookingId, purpose, periodIndex, userId, amountCents, createdAt],
+    `INSERT INTO payments (id, booking_id, purpose, period_index, user_id, amount_cents, created_at,
+                           client, source_id, is_offset, instrument_label)
+     VALUES (derive_payment_id($1, $2, $3), $1, $2, $3, $4, $5, $6, $7, $8, $9,
+             (SELECT instrument_label FROM payments WHERE id = $8 AND $2 = 'refund'))
+     ON CONFLICT (id) DO UPDATE
+       SET sequence = DEFAULT, status = 'pending', failure_reason = NULL, is_sent = NULL, progress = NULL,
+           check_count = 0, next_check_at = NULL, is_cancel_requested = false,
+           amount_cents = $5, created_at = $6, client = $7
+       WHERE NOT payments.is_sent
+     RETURNING id`,
+    [bookingId, purpose, periodIndex, userId, amountCents, createdAt, client, sourceId, isOffset],
   );
   return payment.id;
 }
@@ -36,21 +92,23 @@ export async function insertPendingPayment(
 export async function savePaymentResult(
   transaction: Queryable,
   paymentId: string,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   await transaction.execute(
-    'UPDATE payments SET status = $2, reference = $3, failure_reason = $4 WHERE id = $1',
+    `UPDATE payments
+     SET status = $2, reference = coalesce($3, reference), failure_reason = $4, approval_url = NULL
+     WHERE id = $1`,
     result.status === 'succeeded'
       ? [paymentId, result.status, result.reference, null]
       : [paymentId, result.status, null, result.failureReason],
   );
 }
 
-export function selectPaymentStatus(
+export function getPaymentStatus(
   database: Queryable,
   paymentId: string,
-): Promise<{ status: PaymentResult['status'] | 'pending' }> {
-  return database.queryRow('SELECT status FROM payments WHERE id = $1', [paymentId]);
+): Promise<{ status: FinalPaymentResult['status'] | 'pending'; reference: string | null }> {
+  return database.queryRow('SELECT status, reference FROM payments WHERE id = $1', [paymentId]);
 }
 
 /** The tenant's pending charge that fits `input`, or with `dueDate` also a succeeded one. */

@@ -32,6 +32,10 @@ const SELECT_PAYOUTS = `
   SELECT payout.id, payout.booking_id, payout.provider_id, payout.amount_cents, payout.rent_cents,
          payout.deposit_cents, payout.withheld_cents, payout.due_date, payout.state,
          payout.transfer_id, payout.paid_at, payout.payable_at IS NOT NULL AS is_funded,
+         CASE payout.state WHEN 'held' THEN find_payout_hold_reason(booking.id, $1) END AS hold_reason,
+         EXISTS (SELECT FROM payments
+                 WHERE booking_id = booking.id AND purpose = 'payout' AND status = 'pending'
+                   AND period_index = payout.period_index) AS is_processing,
          paid_date, rent_overdue_since, ${STAY_COLUMNS}
   ${FROM_PAYOUTS}`;
 

@@ -53,16 +53,22 @@ export async function syncScheduledPayouts(
   );
 }
 
+/** `charge.amountCents` includes any rent that was too small for a charge of its own. */
 export async function markPayoutFunded(
   transaction: Queryable,
   bookingId: string,
-  periodIndex: number,
+  charge: { periodIndex: number | null; amountCents: number },
   { payableAt, dueDate }: PayoutTiming,
 ): Promise<void> {
   await transaction.execute(
-    'UPDATE payouts SET payable_at = $3, due_date = $4 WHERE booking_id = $1 AND period_index = $2',
-    [bookingId, periodIndex, payableAt, dueDate],
+    `UPDATE payouts SET rent_cents = $3, payable_at = $4, due_date = $5
+     WHERE booking_id = $1 AND period_index = $2`,
+    [bookingId, charge.periodIndex, charge.amountCents, payableAt, dueDate],
   );
+}
+
+export async function markPayoutScheduled(transaction: Queryable, payoutId: string): Promise<void> {
+  await transaction.execute("UPDATE payouts SET state = 'scheduled' WHERE id = $1", [payoutId]);
 }
 
 /** `escalateAt` is when the payout goes to support, or null when it has. */

@@ -11,12 +11,13 @@ export interface NewReceipt extends Pick<Receipt, 'title' | 'purpose' | 'lines'>
 export const RECEIPTS_COLUMN = `
   (SELECT coalesce(json_agg(json_build_object(
      'id', payment.id, 'kind', payment.kind, 'amountCents', payment.amount_cents,
-     'reference', payment.reference, 'title', receipt.title, 'purpose', receipt.purpose,
+     'reference', payment.reference, 'instrumentLabel', payment.instrument_label,
+     'title', receipt.title, 'purpose', receipt.purpose,
      'payerName', resolve_references(receipt.payer, $1),
      'recipientName', resolve_references(receipt.recipient, $1),
      'lines', receipt.lines, 'at', format_instant(receipt.issued_at)) ORDER BY payment.sequence), '[]')
    FROM payments payment JOIN receipts receipt ON receipt.payment_id = payment.id
-   WHERE payment.booking_id = booking.id AND payment.user_id = $1) AS receipts`;
+   WHERE payment.booking_id = booking.id AND payment.user_id = $1 AND payment.status = 'succeeded') AS receipts`;
 
 export async function insertReceipt(
   transaction: Queryable,

@@ -15,6 +15,8 @@ export const caseSources = {
   contested_deposit: { view: 'support.contested_deposits', idColumn: 'booking_id' },
   overdue_deposit: { view: 'support.overdue_deposits', idColumn: 'booking_id' },
   held_payout: { view: 'support.held_payouts', idColumn: 'payout_id', condition: 'needs_ruling' },
+  reversal: { view: 'support.open_reversals', idColumn: 'reversal_id', timeColumn: 'posted_at' },
+  stuck_payment: { view: 'support.stuck_payments', idColumn: 'payment_id' },
 } satisfies Record<string, CaseSource>;
 
 export interface SupportCase {

@@ -15,6 +15,7 @@ export const personalTables: Record<string, TableHandling> = {
   listings: { section: 'listings', onDeletion: 'emptied' },
   matches: { section: 'matches', onDeletion: 'deleted' },
   media: { section: 'photos', onDeletion: 'deleted' },
+  missing_payout_accounts: { onDeletion: 'deleted' },
   notification_settings: { section: 'notificationSettings', onDeletion: 'deleted' },
   payments: { section: 'payments', onDeletion: 'kept' },
   payouts: { section: 'payouts', onDeletion: 'kept' },

@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { sweepBookings } from '../../../server/src/workflows/bookings/steps/sweep-bookings';
+import { startDueBookingWork } from '../../../server/src/workflows/bookings/steps/sweep-bookings';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, setClockToDate } from '../../support/bookings';
 import {
@@ -219,7 +219,10 @@ describe('after months of downtime', () => {
       return callProcessor();
     });
     const clock = { now: () => new Date('2027-12-01') };
-    await sweepBookings({ ...server.context, paymentProcessor, clock }, stopController.signal);
+    await startDueBookingWork(
+      { ...server.context, paymentProcessor, clock },
+      stopController.signal,
+    );
     expect(await listMoneyMoves(server, fixture)).toEqual(['charge 145000', 'transfer 145000']);
   });
 

@@ -7,6 +7,7 @@ import {
   setClockToDate,
 } from '../../support/bookings';
 import { listMoneyMoves, listPayouts, listRentPeriods } from '../../support/money';
+import { createOpenCharge } from '../../support/payments';
 import {
   callSupportFunction,
   queryAsSupport,
@@ -110,6 +111,25 @@ const testsByHeading = {
       [{ booking_id: cancelled.id }],
       [{ status: 'succeeded' }, { status: 'failed', failure_reason: 'declined' }],
     ]);
+  },
+
+  async 'Stuck payments'(runStatements) {
+    const { id } = await createOpenCharge(server, 'processing');
+    await setClockToDate(server, '2027-04-09');
+    expect(await runStatements()).toMatchObject([[{ booking_id: id, progress: 'processing' }]]);
+  },
+
+  async 'Chargebacks and returned payments'(runStatements) {
+    await server.planNext('charge', 'reversal');
+    const { id, path, tenant } = await createBooking(server, { state: 'paid_escrow' });
+    await server.runDueWork();
+    const [reversal] = await queryAsSupport(
+      server,
+      'SELECT reversal_id FROM support.open_reversals',
+    );
+    const [reversals] = await runStatements(reversal);
+    expect(reversals).toMatchObject([{ booking_id: id, amount_cents: 1450_00 }]);
+    expect(await tenant.get(path)).toMatchObject({ reversedCents: 0 });
   },
 
   async Reconciliation(runStatements) {

@@ -2,7 +2,7 @@ import type { Booking, Receipt } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { AppText, Card, CardHeader, Divider, IconTile, KeyValueRow } from '@/components/ui';
-import { buildReceiptHtml } from '@/lib/documents/receipt-document';
+import { buildReceiptHtml, getInstrumentHeading } from '@/lib/documents/receipt-document';
 import { formatInstantInZone } from '@/lib/format-instant';
 import { SharePdfButton } from './SharePdfButton';
 
@@ -38,6 +38,9 @@ export function ReceiptCard({
         value={formatMoney(receipt.amountCents)}
         isTotal
       />
+      {receipt.instrumentLabel && (
+        <KeyValueRow label={getInstrumentHeading(receipt)} value={receipt.instrumentLabel} />
+      )}
       <SharePdfButton documentName="Receipt" buildHtml={() => buildReceiptHtml(receipt, booking)} />
     </Card>
   );

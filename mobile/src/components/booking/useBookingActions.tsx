@@ -35,6 +35,9 @@ function getActionPath(action: RoutedAction, bookingId: string): string {
     return_deposit: `${bookingPath}/deposit`,
     review_deductions: `${bookingPath}/deposit`,
     verify_identity: '/payouts',
+    add_payout_account: '/payouts',
+    approve_payment: `${bookingPath}/payment`,
+    cancel_payment: `${bookingPath}/payment`,
   };
   return paths[action];
 }

@@ -1,28 +1,29 @@
-import type { RentInstallment } from '@semestay/contract/bookings';
+import {
+  bookingRefusals,
+  explainPaymentFailure,
+  type RentInstallment,
+} from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
+import { InstrumentCard } from '@/components/payments/InstrumentCard';
 import {
   Button,
   ErrorNotice,
   KeyValueRow,
   Notice,
-  RadioGroup,
   Sheet,
   showToast,
   type SheetControlProps,
 } from '@/components/ui';
-import { applyBookingChange } from '@/lib/api/bookings';
+import { applyBookingChange, useBooking } from '@/lib/api/bookings';
+import { isRefusal } from '@/lib/api/errors';
+import { useInstrument, useInstrumentSetup } from '@/lib/api/payments';
 import { useIsOnline } from '@/lib/connectivity';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useServices } from '@/lib/services';
-
-const paymentMethods = [
-  { value: 'card', label: 'Card', description: 'Debit or credit', icon: 'card' },
-  { value: 'wallet', label: 'Wallet', description: 'Saved on this device', icon: 'wallet' },
-] as const;
 
 interface PaymentSheetProps extends SheetControlProps {
   bookingId: string;
@@ -39,7 +40,9 @@ export function PaymentSheet({
 }: PaymentSheetProps): ReactElement {
   const { paymentService } = useServices();
   const isOnline = useIsOnline();
-  const [paymentMethod, setPaymentMethod] = useState<'card' | 'wallet'>('card');
+  const hasNoMethod = useInstrument('paymentMethod').data?.label === null;
+  const setup = useInstrumentSetup('paymentMethod');
+  const failureReason = useBooking(bookingId).data?.latestCharge?.failureReason ?? 'declined';
   const charge = useMutation({
     mutationFn: async () => {
       const status = await applyBookingChange(
@@ -63,7 +66,7 @@ export function PaymentSheet({
       label={isDeclined || charge.isError ? 'Try again' : 'Confirm payment'}
       icon="lock-closed"
       isLoading={charge.isPending}
-      isDisabled={!isOnline || charge.data === 'succeeded'}
+      isDisabled={!isOnline || hasNoMethod || charge.data === 'succeeded'}
       onPress={charge.mutate}
     />
   );
@@ -74,18 +77,19 @@ export function PaymentSheet({
         <Notice
           tone="bad"
           title="Payment declined"
-          message="Nothing was charged, and your booking is unchanged."
+          message={`${explainPaymentFailure(failureReason)} Nothing was charged, and your booking is unchanged.`}
+          action={{
+            label: 'Use another card',
+            onPress: () => setup.mutate(undefined, { onSuccess: charge.reset }),
+          }}
         />
       )}
-      <ErrorNotice error={charge.error} />
+      {!isRefusal(charge.error, bookingRefusals.paymentInProgress) && (
+        <ErrorNotice error={charge.error ?? setup.error} />
+      )}
       <ConnectionNotice activity="Paying" />
       <KeyValueRow label="You pay, in USD" value={formatMoney(amountCents)} isTotal />
-      <RadioGroup
-        label="Pay with"
-        options={paymentMethods}
-        value={paymentMethod}
-        onChange={setPaymentMethod}
-      />
+      <InstrumentCard type="paymentMethod" description="Charged when you confirm" />
       {isTestMode && <Notice icon="flask" title="Test mode" message="No real money moves." />}
     </Sheet>
   );

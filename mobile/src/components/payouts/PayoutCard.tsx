@@ -1,4 +1,4 @@
-import type { DepositCharge, Payout } from '@semestay/contract/bookings';
+import { payoutHoldConditions, type DepositCharge, type Payout } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
@@ -13,14 +13,22 @@ const badgesByState = {
 } as const;
 
 const overdueBadge = { label: 'Rent overdue', tone: 'bad', icon: 'alert-circle' } as const;
+const processingBadge = { label: 'On its way', tone: 'note', icon: 'time' } as const;
 const chargeBadge = { label: 'Deposit returned', icon: 'return-up-back' } as const;
 
-function describeTiming({ state, dueDate, paidDate, isFunded, rentOverdueSince }: Payout): string {
+function getPayoutBadge(payout: Payout): ComponentProps<typeof Badge> {
+  if (payout.isProcessing) return processingBadge;
+  return payout.rentOverdueSince ? overdueBadge : badgesByState[payout.state];
+}
+
+function describeTiming(payout: Payout): string {
+  const { state, dueDate, paidDate, isFunded, rentOverdueSince, holdReason } = payout;
+  if (payout.isProcessing) return 'On its way to your account';
   if (paidDate) return `Sent on ${formatCalendarDate(paidDate)}`;
   if (rentOverdueSince) {
     return `The rent is overdue since ${formatCalendarDate(rentOverdueSince)}. This goes out once it is paid.`;
   }
-  if (state === 'held') return 'Held until your identity is verified';
+  if (holdReason) return `Held until ${payoutHoldConditions[holdReason]}`;
   if (state === 'failed') return 'The transfer did not go through. We keep trying.';
   const date = formatCalendarDate(dueDate);
   return isFunded ? `Goes out on ${date}` : `Goes out on ${date}, once the rent is paid`;
@@ -69,7 +77,7 @@ export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
     <AmountCard
       record={payout}
       amount={formatMoney(payout.amountCents)}
-      badge={payout.rentOverdueSince ? overdueBadge : badgesByState[payout.state]}
+      badge={getPayoutBadge(payout)}
       timing={describeTiming(payout)}
       breakdown={describeAmounts(payout)}
     />

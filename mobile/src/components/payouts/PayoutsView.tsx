@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IdentityCard } from '@/components/identity/IdentityCard';
+import { InstrumentCard } from '@/components/payments/InstrumentCard';
 import { EmptyState, PagedList, SegmentedTabs } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
+import { useInstrument } from '@/lib/api/payments';
 import { usePayouts, type PayoutGroup } from '@/lib/api/payouts';
 import { BalanceCard } from './BalanceCard';
 import { DepositChargeCard, PayoutCard } from './PayoutCard';
@@ -19,11 +21,16 @@ const depositsTab = { value: 'deposits', label: 'Deposits' } as const;
 export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactElement {
   const [group, setGroup] = useState<PayoutGroup>('upcoming');
   const query = usePayouts(group);
+  const hasNoAccount = useInstrument('payoutAccount').data?.label === null;
   const isVerified = summary.idStatus === 'verified';
 
   const header = (
     <>
       {!isVerified && <IdentityCard summary={summary} />}
+      <InstrumentCard
+        type="payoutAccount"
+        description={hasNoAccount ? 'Payouts are held until you add one' : 'Receives your payouts'}
+      />
       <BalanceCard summary={summary} />
       <PayoutChart months={summary.months} />
       {isVerified && <IdentityCard summary={summary} />}

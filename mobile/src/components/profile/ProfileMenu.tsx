@@ -40,6 +40,12 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
       </ListGroup>
       <ListGroup title="Settings">
         <LinkRow
+          href="/settings/payments"
+          icon="card-outline"
+          tone="note"
+          label="Card and bank account"
+        />
+        <LinkRow
           href="/settings/notifications"
           icon="notifications-outline"
           tone="note"

@@ -7,7 +7,7 @@ export const apiPaymentService: PaymentService = {
   async createCharge(bookingId, payment) {
     const result = await callEndpoint(bookingEndpoints.chargeBooking, {
       params: { id: bookingId },
-      body: payment,
+      body: { ...payment, client },
     });
     return result.status;
   },

@@ -3,9 +3,16 @@ import { formatDateRange, formatMoney } from '@semestay/contract/core';
 import { formatInstantInZone } from '../format-instant';
 import { buildDocumentHtml } from './document-html';
 
+export function getInstrumentHeading({ kind }: Receipt): string {
+  return kind === 'charge' ? 'Paid with' : 'Sent to';
+}
+
 export function buildReceiptHtml(receipt: Receipt, booking: Booking): string {
   const { listing, address, startDate, endDate, timeZone } = booking;
   const amountLines = [...receipt.lines, { label: 'Total', amountCents: receipt.amountCents }];
+  const instrumentRows: [string, string][] = receipt.instrumentLabel
+    ? [[getInstrumentHeading(receipt), receipt.instrumentLabel]]
+    : [];
   return buildDocumentHtml(`Semestay receipt, ${receipt.title}`, [
     {
       heading: 'Receipt',
@@ -14,6 +21,7 @@ export function buildReceiptHtml(receipt: Receipt, booking: Booking): string {
         ['Stay', formatDateRange(startDate, endDate)],
         ['Paid by', receipt.payerName],
         ['Paid to', receipt.recipientName],
+        ...instrumentRows,
         ['Purpose', receipt.purpose],
         ['Date', formatInstantInZone(receipt.at, timeZone)],
         ['Reference', receipt.reference],

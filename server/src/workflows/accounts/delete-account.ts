@@ -53,6 +53,7 @@ async function eraseAccountData(
   await erasure.eraseBlocks(transaction, userId);
   await erasure.eraseReportedContent(transaction, userId);
   await erasure.eraseIdentityChecks(transaction, userId);
+  await erasure.erasePaymentSettings(transaction, userId);
   await erasure.eraseChallenges(transaction, userId);
   await erasure.eraseProfile(transaction, userId, now);
   await eraseUserPhotos(transaction, userId);

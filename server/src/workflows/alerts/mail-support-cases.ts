@@ -14,6 +14,8 @@ const caseDescriptions: Record<SupportCase['kind'], { noun: string; runbook: str
   contested_deposit: { noun: 'contested deposit', runbook: 'support.md#contested-deposits' },
   overdue_deposit: { noun: 'overdue deposit', runbook: 'support.md#overdue-deposits' },
   held_payout: { noun: 'held payout', runbook: 'support.md#held-payouts' },
+  reversal: { noun: 'reversed payment', runbook: 'support.md#chargebacks-and-returned-payments' },
+  stuck_payment: { noun: 'stuck payment', runbook: 'support.md#stuck-payments' },
 };
 
 /** It holds an id and nothing that a user wrote, because a mailbox outlives a deletion. */

@@ -14,6 +14,7 @@ export function getBookingRevision(booking: BookingFactsRow): string {
     depositStatus,
     partnerClosureCause,
     requestObstacle,
+    booking.pendingCharges.length,
   ];
   return hash('sha256', JSON.stringify(facts));
 }

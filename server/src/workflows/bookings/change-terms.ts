@@ -2,6 +2,7 @@ import { planRentPeriods, type BookingTerms } from '@semestay/contract/bookings'
 import { updateBookingTerms } from '../../queries/booking-writes';
 import { syncScheduledPayouts } from '../../queries/payouts';
 import { saveRentPeriods } from '../../queries/rent-periods';
+import { assertNoRentInProgress } from './payments/payment-conflicts';
 import type { BookingChange } from './steps/booking-change';
 
 /** Stores new terms with their rent periods and payouts. Returns `change` on those terms. */
@@ -9,6 +10,7 @@ export async function changeTerms<Change extends BookingChange>(
   change: Change,
   terms: Partial<BookingTerms>,
 ): Promise<Change> {
+  assertNoRentInProgress(change.booking);
   const { transaction } = change;
   const booking = { ...change.booking, ...terms };
   const rentPeriods = planRentPeriods(booking, booking.rentPeriods);

@@ -1,19 +1,22 @@
 import {
   closures,
   COUNTERPART,
+  describeUnpaidClosure,
   joinSentences,
   type ClosureCause,
   type PartyText,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
+import type { LockedBooking } from '../../queries/booking-locks';
 import { notifyPartnerOfClosure } from './pair-partner';
 import { returnEscrow } from './payments/escrow';
 import { alertAboutOtherStay } from './split-stays/alert-about-other-stay';
 import { changeState, type BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
-function describeRefund(escrowCents: number): PartyText {
-  if (escrowCents === 0) return 'Nothing was charged.';
+function describeRefund(booking: LockedBooking): PartyText {
+  const { escrowCents } = booking.money;
+  if (escrowCents === 0) return describeUnpaidClosure(booking);
   const amount = formatMoney(escrowCents);
   return {
     tenant: `You get all ${amount} back.`,
@@ -33,7 +36,7 @@ export async function closeBooking(
   if (escrowCents > 0) await returnEscrow(change);
   await recordEvent(change, {
     title,
-    text: joinSentences(text, describeRefund(escrowCents), reason),
+    text: joinSentences(text, describeRefund(change.booking), reason),
     topic: escrowCents > 0 ? 'money' : 'deadline',
   });
   await notifyPartnerOfClosure(change, cause);

@@ -71,6 +71,8 @@ export async function getBooking(
     timeline: row.timeline,
     receipts: row.receipts,
     otherStay: toOtherStay(row, userId),
+    latestCharge: row.latestCharge,
+    reversedCents: row.reversedCents,
     dispute: toDispute(context, row),
     depositReturn: row.depositReturn,
     conditionPhotos: listConditionPhotos(context, row),

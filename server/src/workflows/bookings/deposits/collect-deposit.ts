@@ -1,6 +1,6 @@
-import { COUNTERPART } from '@semestay/contract/bookings';
+import { COUNTERPART, explainPaymentFailure } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
-import type { PaymentResult } from '../../../ports/payment-processor';
+import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import { addCollectedDeposit, updateDepositChargeFailed } from '../../../queries/deposit-returns';
 import type { PendingPayment } from '../../../queries/payments';
 import { reservePayment } from '../payments/money-records';
@@ -32,7 +32,7 @@ export async function collectDeposit(change: BookingChange): Promise<void> {
 export async function applyDepositChargeResult(
   change: BookingChange,
   payment: PendingPayment,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   const { transaction, booking } = change;
   const amount = formatMoney(payment.amountCents);
@@ -47,7 +47,7 @@ export async function applyDepositChargeResult(
     title: 'Deposit delayed',
     text: {
       tenant: `We could not collect ${amount} of your deposit from ${COUNTERPART}. Support is following up.`,
-      provider: `The ${amount} charge to return the deposit did not go through. You can try again.`,
+      provider: `The ${amount} charge to return the deposit did not go through. ${explainPaymentFailure(result.failureReason)} You can try again.`,
     },
     topic: 'money',
   });

@@ -6,6 +6,7 @@ import {
 import { formatMoney } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markDeductionsAccepted, settleDeposit } from '../../../queries/deposit-returns';
+import { hasPendingPayment } from '../payments/payment-conflicts';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { collectDeposit } from './collect-deposit';
@@ -39,7 +40,11 @@ export async function settleDeductions(change: BookingChange): Promise<void> {
 export function listDepositSteps(booking: LockedBooking): BookingStep[] {
   if (booking.depositStatus === null) return [];
   const steps: BookingStep[] = [];
-  if (booking.uncollectedDepositCents > 0 && !booking.hasDepositChargeFailed) {
+  if (
+    booking.uncollectedDepositCents > 0 &&
+    !booking.hasDepositChargeFailed &&
+    !hasPendingPayment(booking, 'deposit_charge')
+  ) {
     steps.push({ dueAt: new Date(booking.processedAt), applyChange: collectDeposit });
   }
   const deadline = getBookingDeadline(booking);

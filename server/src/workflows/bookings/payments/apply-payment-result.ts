@@ -1,4 +1,4 @@
-import type { PaymentResult } from '../../../ports/payment-processor';
+import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { Posting } from '../../../queries/ledger';
 import {
   savePaymentResult,
@@ -15,7 +15,11 @@ import { applyRefundResult } from './refund-steps';
 import { applyRentChargeResult } from './rent-steps';
 
 interface PaymentEffect extends Pick<Posting, 'from' | 'to'> {
-  applyResult(change: BookingChange, payment: PendingPayment, result: PaymentResult): Promise<void>;
+  applyResult(
+    change: BookingChange,
+    payment: PendingPayment,
+    result: FinalPaymentResult,
+  ): Promise<void>;
 }
 
 const effectsByPurpose: Record<PaymentPurpose, PaymentEffect> = {
@@ -29,7 +33,7 @@ const effectsByPurpose: Record<PaymentPurpose, PaymentEffect> = {
 export async function applyPaymentResult(
   change: BookingChange,
   payment: PendingPayment,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   const { from, to, applyResult } = effectsByPurpose[payment.purpose];
   await savePaymentResult(change.transaction, payment.id, result);

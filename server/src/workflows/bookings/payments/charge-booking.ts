@@ -4,15 +4,19 @@ import {
   type ChargeInput,
   type ChargeResult,
 } from '@semestay/contract/bookings';
-import { coreRefusals, getDateInZone } from '@semestay/contract/core';
+import { getDateInZone } from '@semestay/contract/core';
 import type { Context } from '../../../context';
+import { findBookingRole } from '../../../queries/booking-reads';
 import { updateAutoPay } from '../../../queries/booking-writes';
-import { findRepeatedChargeId, selectPaymentStatus } from '../../../queries/payments';
-import { RefusalError } from '../../../refusal-error';
-import { advanceBookingToNow } from '../steps/advance-booking';
+import { requestChargeCancellation } from '../../../queries/payment-progress';
+import { findRepeatedChargeId, getPaymentStatus } from '../../../queries/payments';
+import { RefusalError, requireFound } from '../../../refusal-error';
+import { requireProcessor } from '../processor/instruments';
+import { checkPendingPayments } from '../steps/advance-booking';
 import type { BookingChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { reserveFirstCharge } from './escrow';
+import { getRoleOfPayment } from './money-records';
 import { listCurrentRentPeriods, reserveRentCharge } from './rent-steps';
 
 function reserveOldestAmountDue(change: BookingChange, input: ChargeInput): Promise<string> {
@@ -23,7 +27,10 @@ function reserveOldestAmountDue(change: BookingChange, input: ChargeInput): Prom
     throw new RefusalError(bookingRefusals.termsChanged, { message });
   }
   const [oldestPeriod] = listCurrentRentPeriods(change.booking);
-  return oldestPeriod ? reserveRentCharge(change, oldestPeriod) : reserveFirstCharge(change);
+  const origin = { client: input.client ?? 'phone' };
+  return oldestPeriod
+    ? reserveRentCharge(change, oldestPeriod, origin)
+    : reserveFirstCharge(change, origin);
 }
 
 /** Returns the payment's id. A repeated request gets the earlier payment instead of another. */
@@ -33,7 +40,7 @@ async function startCharge(context: Context, key: BookingKey, input: ChargeInput
 
   const earlierId = await findEarlierId();
   if (earlierId) {
-    await advanceBookingToNow(context, key.bookingId);
+    await checkPendingPayments(context, key.bookingId);
     return earlierId;
   }
   try {
@@ -53,11 +60,31 @@ export async function chargeBooking(
   key: BookingKey,
   input: ChargeInput = {},
 ): Promise<ChargeResult> {
-  if (!context.paymentProcessor) throw new RefusalError(coreRefusals.paymentsNotSetUp);
+  requireProcessor(context);
   const paymentId = await startCharge(context, key, input);
-  const { status } = await selectPaymentStatus(context.database, paymentId);
-  if (status === 'pending') throw new RefusalError(bookingRefusals.paymentPending);
-  return { status };
+  const { status, reference } = await getPaymentStatus(context.database, paymentId);
+  if (status !== 'pending') return { status };
+  throw new RefusalError(
+    reference ? bookingRefusals.paymentInProgress : bookingRefusals.paymentPending,
+  );
+}
+
+export async function checkCharge(
+  context: Context,
+  { userId, bookingId }: BookingKey,
+): Promise<void> {
+  requireFound(await findBookingRole(context.database, bookingId, userId));
+  await checkPendingPayments(context, bookingId);
+}
+
+/** A charge that has been approved in the meantime succeeds all the same. */
+export function cancelCharge(context: Context, key: BookingKey): Promise<void> {
+  return performAction(context, key, 'cancel_payment', ({ transaction, booking, actor, at }) => {
+    const charge = booking.pendingPayments.find(
+      (payment) => payment.kind === 'charge' && getRoleOfPayment(booking, payment) === actor,
+    );
+    return requestChargeCancellation(transaction, requireFound(charge).id, at);
+  });
 }
 
 export function setAutoPay(

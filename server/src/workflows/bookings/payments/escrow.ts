@@ -1,8 +1,13 @@
-import { COUNTERPART, getFirstPaymentCents, joinSentences } from '@semestay/contract/bookings';
+import {
+  COUNTERPART,
+  explainPaymentFailure,
+  getFirstPaymentCents,
+  joinSentences,
+} from '@semestay/contract/bookings';
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
-import type { PaymentResult } from '../../../ports/payment-processor';
+import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import { saveFirstChargeResult } from '../../../queries/booking-writes';
-import type { PendingPayment } from '../../../queries/payments';
+import type { ChargeOrigin, PendingPayment } from '../../../queries/payments';
 import { insertFirstPayout, syncScheduledPayouts } from '../../../queries/payouts';
 import { updateRentStatus } from '../../../queries/rent-periods';
 import { changeState, type BookingChange } from '../steps/booking-change';
@@ -10,10 +15,11 @@ import { describeDeadline, recordEvent } from '../steps/record-event';
 import { openDisputeWindow } from './dispute-window';
 import { postToLedger, reservePayment } from './money-records';
 
-export function reserveFirstCharge(change: BookingChange): Promise<string> {
+export function reserveFirstCharge(change: BookingChange, origin: ChargeOrigin): Promise<string> {
   const { booking } = change;
   const amountCents = getFirstPaymentCents(booking);
   return reservePayment(change, {
+    ...origin,
     purpose: 'first_charge',
     periodIndex: 0,
     userId: booking.tenantId,
@@ -24,15 +30,22 @@ export function reserveFirstCharge(change: BookingChange): Promise<string> {
 export async function applyFirstChargeResult(
   change: BookingChange,
   payment: PendingPayment,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   const { transaction, booking } = change;
   const amount = formatMoney(payment.amountCents);
+  // The booking may have been cancelled while the charge was in progress.
+  const isCancelled = booking.state === 'cancelled';
   if (result.status === 'failed') {
+    if (isCancelled) return;
     await saveFirstChargeResult(transaction, booking.id, null);
     await recordEvent(change, {
       title: 'Payment failed',
-      text: `Your payment of ${amount} did not go through. ${describeDeadline(booking)}`,
+      text: joinSentences(
+        `The payment of ${amount} did not go through.`,
+        explainPaymentFailure(result.failureReason),
+        describeDeadline({ ...booking, pendingCharges: [] }),
+      ),
       topic: 'money',
       audience: 'tenant',
     });
@@ -40,6 +53,13 @@ export async function applyFirstChargeResult(
   }
   await saveFirstChargeResult(transaction, booking.id, result.reference);
   await updateRentStatus(transaction, booking.id, 0, 'paid');
+  if (isCancelled) {
+    return postToLedger(change, {
+      from: 'escrow',
+      to: 'owed_to_tenant',
+      amountCents: payment.amountCents,
+    });
+  }
   const paid = await openDisputeWindow(
     await changeState({ ...change, actor: 'tenant' }, 'paid_escrow'),
   );

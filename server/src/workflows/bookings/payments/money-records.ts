@@ -1,4 +1,4 @@
-import type { RentPeriod } from '@semestay/contract/bookings';
+import type { BookingRole, RentPeriod } from '@semestay/contract/bookings';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { insertPosting, type Posting } from '../../../queries/ledger';
@@ -55,4 +55,9 @@ const MAX_RETRY_DELAY_MINUTES = 24 * 60;
 /** When a failed transfer or refund is tried again. `failureCount` includes the latest failure. */
 export function getRetryTime(failedAt: Date | string, failureCount: number): Date {
   return addMinutes(failedAt, RETRY_DELAY_MINUTES[failureCount - 1] ?? MAX_RETRY_DELAY_MINUTES);
+}
+
+/** The party who pays a charge, or receives a transfer or refund. */
+export function getRoleOfPayment(booking: LockedBooking, { userId }: PendingPayment): BookingRole {
+  return userId === booking.tenantId ? 'tenant' : 'provider';
 }

@@ -1,8 +1,9 @@
-import type { PartyText } from '@semestay/contract/bookings';
+import { payoutHoldConditions, type PartyText } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
-import type { PaymentResult } from '../../../ports/payment-processor';
+import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
+import { markPayoutAccountMissing } from '../../../queries/instruments';
 import type { PendingPayment } from '../../../queries/payments';
 import {
   markPayoutFailed,
@@ -10,9 +11,11 @@ import {
   markPayoutPaid,
   type UnpaidPayout,
 } from '../../../queries/payouts';
+import { getPeriodChargeId } from '../../../queries/source-charges';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { getPayoutOfPayment, getRetryTime, reservePayment } from './money-records';
+import { hasPendingPayment } from './payment-conflicts';
 
 const MAX_HOLD_DAYS = 30;
 
@@ -34,27 +37,28 @@ export function recordPayoutEvent(
   });
 }
 
-export function reserveTransfer(
+export async function reserveTransfer(
   change: BookingChange,
   { periodIndex, amountCents }: UnpaidPayout,
 ): Promise<string> {
-  const { booking } = change;
+  const { transaction, booking } = change;
   return reservePayment(change, {
     purpose: 'payout',
     periodIndex,
     userId: booking.providerId,
     amountCents,
+    sourceId: await getPeriodChargeId(transaction, booking.id, periodIndex),
   });
 }
 
 function canReceivePayouts(booking: LockedBooking): boolean {
-  return booking.isProviderVerified && !booking.suspendedRoles.includes('provider');
+  return booking.payoutHoldReason === null && !booking.suspendedRoles.includes('provider');
 }
 
-function describeHold(booking: LockedBooking): string {
-  return booking.suspendedRoles.includes('provider')
-    ? 'It is held while your account is suspended.'
-    : 'Verify your identity to receive it.';
+function describeHold({ suspendedRoles, payoutHoldReason }: LockedBooking): string {
+  return payoutHoldReason && !suspendedRoles.includes('provider')
+    ? `It is held until ${payoutHoldConditions[payoutHoldReason]}.`
+    : 'It is held while your account is suspended.';
 }
 
 async function holdPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
@@ -70,11 +74,12 @@ async function escalatePayout(change: BookingChange, payout: UnpaidPayout): Prom
 }
 
 export function findReleasableHeldPayout(booking: LockedBooking): UnpaidPayout | undefined {
-  if (!canReceivePayouts(booking)) return undefined;
+  if (!canReceivePayouts(booking) || hasPendingPayment(booking, 'payout')) return undefined;
   return booking.unpaidPayouts.find((payout) => payout.state === 'held');
 }
 
 export function listPayoutSteps(booking: LockedBooking): BookingStep[] {
+  if (hasPendingPayment(booking, 'payout')) return [];
   const payOrHold = canReceivePayouts(booking) ? reserveTransfer : holdPayout;
   return booking.unpaidPayouts.flatMap((payout) => {
     const isHeld = payout.state === 'held';
@@ -88,15 +93,23 @@ export function listPayoutSteps(booking: LockedBooking): BookingStep[] {
 export async function applyTransferResult(
   change: BookingChange,
   payment: PendingPayment,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   const { transaction, booking, at } = change;
   const payout = getPayoutOfPayment(booking, payment);
   const amount = formatMoney(payment.amountCents);
   if (result.status === 'succeeded') {
     await markPayoutPaid(transaction, payout.id, result.reference, at);
-    await recordPayoutEvent(change, 'Payout sent', `${amount} was sent to your account.`);
+    await recordPayoutEvent(
+      change,
+      'Payout sent',
+      `${amount} was sent to ${payment.instrumentLabel ?? 'your account'}.`,
+    );
     return;
+  }
+  if (result.failureReason === 'no_instrument') {
+    await markPayoutAccountMissing(transaction, booking.providerId, addHours(at, 1));
+    return holdPayout({ ...change, booking: { ...booking, payoutHoldReason: 'account' } }, payout);
   }
   await markPayoutFailed(transaction, payout.id, getRetryTime(at, payout.failureCount + 1));
   if (payout.failureCount === 0) {

@@ -32,12 +32,14 @@ function itemizeDepositCharge(
 
 async function itemizeRefund(
   { transaction, booking }: BookingChange,
-  { amountCents }: PendingPayment,
+  { amountCents, source }: PendingPayment,
 ): Promise<Itemization> {
   const isEscrowRefund = booking.state !== 'released' && booking.stayEndedAt === null;
+  // Only the first charge included the deposit.
+  const maxDepositCents = source?.periodIndex === 0 ? amountCents : 0;
   const depositCents = isEscrowRefund
-    ? booking.depositCents
-    : await takeUnrefundedDeposit(transaction, booking.id);
+    ? Math.min(booking.depositCents, maxDepositCents)
+    : await takeUnrefundedDeposit(transaction, booking.id, maxDepositCents);
   const rentCents = amountCents - depositCents;
   const subjects = [rentCents > 0 && 'rent', depositCents > 0 && 'the deposit'].filter(Boolean);
   return {

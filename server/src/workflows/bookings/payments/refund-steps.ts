@@ -1,41 +1,62 @@
 import { COUNTERPART } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
-import type { PaymentResult } from '../../../ports/payment-processor';
+import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markDepositRefunded } from '../../../queries/deposit-returns';
 import type { PendingPayment } from '../../../queries/payments';
 import { withholdFromPayout, type UnpaidPayout } from '../../../queries/payouts';
+import { getPeriodChargeId, getRefundSource } from '../../../queries/source-charges';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { getRetryTime, postToLedger, reservePayment } from './money-records';
+import { hasPendingPayment } from './payment-conflicts';
 
-/** Makes `amountCents` of a funded, unpaid payout the tenant's. The refund step then sends it. */
+/**
+ * Makes `amountCents` of a funded, unpaid payout the tenant's. The refund step then sends it back to
+ * `chargeId`, or else to the first charge.
+ */
 export async function redirectPayoutToTenant(
   change: BookingChange,
   payout: UnpaidPayout,
   amountCents: number,
+  chargeId?: string,
 ): Promise<void> {
   const { transaction } = change;
   await withholdFromPayout(transaction, payout, amountCents);
-  await postToLedger(change, { from: 'owed_to_provider', to: 'owed_to_tenant', amountCents });
+  await postToLedger(change, {
+    from: 'owed_to_provider',
+    to: 'owed_to_tenant',
+    amountCents,
+    paymentId: chargeId,
+  });
 }
 
 /** Makes a whole unpaid payout the tenant's. The first one settles the deposit that it includes. */
 export async function refundPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
-  await redirectPayoutToTenant(change, payout, payout.amountCents);
+  const chargeId = await getPeriodChargeId(
+    change.transaction,
+    change.booking.id,
+    payout.periodIndex,
+  );
+  await redirectPayoutToTenant(change, payout, payout.amountCents, chargeId);
   if (payout.depositCents > 0) {
     await markDepositRefunded(change.transaction, change.booking.id, payout.depositCents);
   }
 }
 
-function reserveRefund(change: BookingChange): Promise<string> {
-  const { booking } = change;
-  const amountCents = booking.money.owedToTenantCents;
+/** Refunds one charge. The step repeats while more is owed. */
+async function reserveRefund(change: BookingChange): Promise<string> {
+  const { transaction, booking } = change;
+  const source = await getRefundSource(transaction, booking.id);
+  const dueCents = Math.min(booking.money.owedToTenantCents, source.refundableCents);
+  const isOffset = source.reversedCents > 0;
   return reservePayment(change, {
     purpose: 'refund',
     periodIndex: null,
     userId: booking.tenantId,
-    amountCents,
+    amountCents: isOffset ? Math.min(dueCents, source.reversedCents) : dueCents,
+    sourceId: source.id,
+    isOffset,
   });
 }
 
@@ -43,6 +64,7 @@ function reserveRefund(change: BookingChange): Promise<string> {
 export function listRefundSteps(booking: LockedBooking): BookingStep[] {
   const { money, refundFailedAt, failedRefundCount, processedAt } = booking;
   if (money.owedToTenantCents === 0 || booking.suspendedRoles.includes('tenant')) return [];
+  if (hasPendingPayment(booking, 'refund') || booking.openReversals.length > 0) return [];
   const dueAt = refundFailedAt
     ? getRetryTime(refundFailedAt, failedRefundCount)
     : new Date(processedAt);
@@ -52,12 +74,17 @@ export function listRefundSteps(booking: LockedBooking): BookingStep[] {
 export async function applyRefundResult(
   change: BookingChange,
   payment: PendingPayment,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   const amount = formatMoney(payment.amountCents);
-  if (result.status === 'succeeded') {
+  if (payment.isOffset) {
+    const { amountCents, sourceId: paymentId } = payment;
+    await postToLedger(change, { from: 'reversed', to: 'shortfall', amountCents, paymentId });
+    const text = `The bank has already returned ${amount}, so it is not refunded a second time.`;
+    await recordEvent(change, { title: 'Refund settled', text, topic: 'money' });
+  } else if (result.status === 'succeeded') {
     const text = {
-      tenant: `${amount} was refunded to you.`,
+      tenant: `${amount} was refunded to ${payment.instrumentLabel ?? 'you'}.`,
       provider: `${amount} was refunded to ${COUNTERPART}.`,
     };
     await recordEvent(change, { title: 'Refund sent', text, topic: 'money' });

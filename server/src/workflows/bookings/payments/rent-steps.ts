@@ -1,9 +1,12 @@
 import {
   COUNTERPART,
+  explainPaymentFailure,
   joinSentences,
+  listJoinedRent,
   listUnpaidRent,
   PAYOUT_DELAY_DAYS,
   RENT_RETRY_DAYS,
+  sumAmounts,
   type RentPeriod,
 } from '@semestay/contract/bookings';
 import {
@@ -15,14 +18,19 @@ import {
   type CalendarDate,
 } from '@semestay/contract/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import type { PaymentResult } from '../../../ports/payment-processor';
+import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
-import type { PendingPayment } from '../../../queries/payments';
-import { markPayoutFunded, type PayoutTiming } from '../../../queries/payouts';
+import type { ChargeOrigin, PendingPayment } from '../../../queries/payments';
+import {
+  markPayoutFunded,
+  syncScheduledPayouts,
+  type PayoutTiming,
+} from '../../../queries/payouts';
 import { markRentChargeFailed, updateRentStatus } from '../../../queries/rent-periods';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { getRentPeriodOfPayment, reservePayment } from './money-records';
+import { hasPendingPayment } from './payment-conflicts';
 
 /** The unpaid periods that are already due, and the next one, once the stay has begun. */
 export function listCurrentRentPeriods(booking: LockedBooking): RentPeriod[] {
@@ -50,18 +58,21 @@ function findNextChargeDate(booking: LockedBooking, period: RentPeriod): Calenda
 
 export function reserveRentCharge(
   change: BookingChange,
-  { periodIndex, amountCents }: RentPeriod,
+  { periodIndex, dueDate }: RentPeriod,
+  origin?: ChargeOrigin,
 ): Promise<string> {
   const { booking } = change;
   return reservePayment(change, {
+    ...origin,
     purpose: 'rent_charge',
     periodIndex,
     userId: booking.tenantId,
-    amountCents,
+    amountCents: sumAmounts(listJoinedRent(booking, dueDate)),
   });
 }
 
 export function listRentSteps(booking: LockedBooking): BookingStep[] {
+  if (hasPendingPayment(booking, 'rent_charge')) return [];
   return listCurrentRentPeriods(booking).flatMap((period) => {
     const chargeDate = findNextChargeDate(booking, period);
     if (!chargeDate) return [];
@@ -83,19 +94,34 @@ function getPayoutTiming(chargedAt: Date, timeZone: string): PayoutTiming {
   };
 }
 
+/** A charge pays `firstPeriod`, and the periods after it that were joined to it. They share one payout. */
+async function markRentPaid(
+  { transaction, booking, at }: BookingChange,
+  payment: PendingPayment,
+  firstPeriod: RentPeriod,
+): Promise<void> {
+  let remainingCents = payment.amountCents;
+  for (const { periodIndex, amountCents } of listUnpaidRent(booking)) {
+    if (periodIndex < firstPeriod.periodIndex || remainingCents <= 0) continue;
+    await updateRentStatus(transaction, booking.id, periodIndex, 'paid');
+    remainingCents -= amountCents;
+  }
+  await markPayoutFunded(transaction, booking.id, payment, getPayoutTiming(at, booking.timeZone));
+  if (payment.amountCents > firstPeriod.amountCents)
+    await syncScheduledPayouts(transaction, booking.id);
+}
+
 export async function applyRentChargeResult(
   change: BookingChange,
   payment: PendingPayment,
-  result: PaymentResult,
+  result: FinalPaymentResult,
 ): Promise<void> {
   const { transaction, booking, at } = change;
   const period = getRentPeriodOfPayment(booking, payment);
   const rent = `${formatMoney(payment.amountCents)} rent for ${formatCalendarDate(period.dueDate)}`;
 
   if (result.status === 'succeeded') {
-    await updateRentStatus(transaction, booking.id, period.periodIndex, 'paid');
-    const timing = getPayoutTiming(at, booking.timeZone);
-    await markPayoutFunded(transaction, booking.id, period.periodIndex, timing);
+    await markRentPaid(change, payment, period);
     await recordEvent(change, { title: 'Rent paid', text: `The ${rent} is paid.`, topic: 'money' });
     return;
   }
@@ -107,10 +133,15 @@ export async function applyRentChargeResult(
     : 'It will not be tried again automatically.';
   await recordEvent(change, {
     title: 'Rent payment failed',
-    text: joinSentences(`The ${rent} did not go through.`, outlook, {
-      tenant: 'You can pay now.',
-      provider: `${COUNTERPART} can pay now.`,
-    }),
+    text: joinSentences(
+      `The ${rent} did not go through.`,
+      { tenant: explainPaymentFailure(result.failureReason), provider: '' },
+      outlook,
+      {
+        tenant: 'You can pay now.',
+        provider: `${COUNTERPART} can pay now.`,
+      },
+    ),
     topic: 'money',
   });
 }

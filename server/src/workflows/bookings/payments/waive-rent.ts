@@ -13,6 +13,7 @@ import { RefusalError } from '../../../refusal-error';
 import type { BookingChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { recordEvent } from '../steps/record-event';
+import { assertNoRentInProgress } from './payment-conflicts';
 
 /** Completes a sentence that starts with whoever waived `period`. */
 export function describeWaiver({ amountCents, dueDate, endDate }: RentPeriod): string {
@@ -23,6 +24,7 @@ export async function waivePeriod(
   { transaction, booking }: BookingChange,
   { periodIndex }: RentPeriod,
 ): Promise<void> {
+  assertNoRentInProgress(booking);
   await updateRentStatus(transaction, booking.id, periodIndex, 'waived');
   await syncScheduledPayouts(transaction, booking.id);
 }

@@ -11,6 +11,7 @@ import type { LockedBooking } from '../../../queries/booking-locks';
 import { closeBooking } from '../close-booking';
 import { finishStay } from '../finish-stay';
 import { releaseEscrow } from '../payments/escrow';
+import { hasPendingPayment } from '../payments/payment-conflicts';
 import { changeState, type BookingChange, type BookingStep } from './booking-change';
 import { recordEvent } from './record-event';
 
@@ -43,7 +44,7 @@ export function listDeadlineSteps(booking: LockedBooking): BookingStep[] {
     return [{ dueAt, applyChange: finishStay }];
   }
   const transition = getTimedTransition(booking);
-  if (!transition) return [];
+  if (!transition || hasPendingPayment(booking, 'first_charge')) return [];
   return [
     {
       dueAt: transition.dueAt,

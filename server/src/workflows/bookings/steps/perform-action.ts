@@ -12,8 +12,9 @@ import { RefusalError, requireFound } from '../../../refusal-error';
 import { getBookingRevision } from '../booking-revision';
 import { advanceBookingToNow } from './advance-booking';
 import { getPartyId, type PartyChange } from './booking-change';
+import { planNextStep } from './plan-next-step';
 import { addressText } from './record-event';
-import { completeChange, getNextDueTime, lockBooking } from './run-due-steps';
+import { completeChange, findDuePayment, findUnsentPayment, lockBooking } from './run-due-steps';
 
 /** A booking as addressed by one user, who may not be a party to it. */
 export interface BookingKey {
@@ -24,8 +25,9 @@ export interface BookingKey {
 }
 
 function hasOutstandingWork({ booking, at }: PartyChange): boolean {
-  const nextDueAt = getNextDueTime(booking, at);
-  return booking.pendingPayment !== null || (nextDueAt !== null && nextDueAt <= at);
+  if (findUnsentPayment(booking)) return true;
+  const step = planNextStep(booking, at);
+  return step !== undefined && step.dueAt <= at;
 }
 
 async function assertActionAllowed(change: PartyChange, action: BookingAction): Promise<void> {
@@ -64,14 +66,14 @@ export async function performAction<Result>(
         throw new RefusalError(bookingRefusals.termsChanged);
       }
       const result = await applyChange(change);
-      return { result, booking: await completeChange(change) };
+      return { result, at: change.at, booking: await completeChange(change) };
     });
     if (outcome) {
       // The action stands even if the processor does not answer: the sweep repeats the call.
-      if (outcome.booking.pendingPayment) await advanceBookingToNow(context, bookingId);
+      if (findDuePayment(outcome.booking, outcome.at))
+        await advanceBookingToNow(context, bookingId);
       return outcome.result;
     }
-    const isUpToDate = await advanceBookingToNow(context, bookingId);
-    if (!isUpToDate) throw new RefusalError(bookingRefusals.paymentPending);
+    await advanceBookingToNow(context, bookingId);
   }
 }

@@ -8,12 +8,18 @@ import { closeBooking } from '../close-booking';
 import { listDepositSteps } from '../deposits/deposit-steps';
 import { findSuspensionChange } from '../moderation-steps';
 import {
+  findChargeCancellation,
+  hasPendingPayment,
+  listRulingConflicts,
+} from '../payments/payment-conflicts';
+import {
   findReleasableHeldPayout,
   listPayoutSteps,
   reserveTransfer,
 } from '../payments/payout-steps';
 import { listRefundSteps } from '../payments/refund-steps';
 import { listRentSteps } from '../payments/rent-steps';
+import { findReversalChange } from '../payments/reversal-steps';
 import type { ApplyChange, BookingStep } from './booking-change';
 import { listDeadlineSteps } from './deadline-steps';
 import { listReminderSteps } from './reminder-steps';
@@ -54,8 +60,13 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
 /** The next thing that happens to `booking` if nobody acts. It never precedes the latest change. */
 export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | undefined {
   const processedAt = new Date(booking.processedAt);
-  const timedStep = findEarliestTimedStep(booking);
-  const applyChange = findImmediateChange(booking);
+  // No step may move the money that a waiting ruling is about.
+  const isRulingWaiting = hasPendingPayment(booking, ...listRulingConflicts(booking));
+  const timedStep = isRulingWaiting ? undefined : findEarliestTimedStep(booking);
+  const applyChange =
+    findReversalChange(booking) ??
+    findChargeCancellation(booking) ??
+    (isRulingWaiting ? undefined : findImmediateChange(booking));
   if (applyChange) {
     // It goes ahead of overdue steps, which still take effect at their own due times.
     const effectiveAt = max([processedAt, min([now, timedStep?.dueAt ?? now])]);

@@ -2,6 +2,8 @@ import {
   bookingRoles,
   describeBooking,
   getBookingDeadline,
+  listJoinedRent,
+  sumAmounts,
   type BookingRole,
   type RentPeriod,
 } from '@semestay/contract/bookings';
@@ -82,7 +84,7 @@ function listDeadlineReminders(booking: LockedBooking): Reminder[] {
 function listRentReminders(booking: LockedBooking, period: RentPeriod): Reminder[] {
   if (period.chargeFailedAt) return [];
   const dueAt = getStartOfDateInZone(period.dueDate, booking.timeZone);
-  const amount = formatMoney(period.amountCents);
+  const amount = formatMoney(sumAmounts(listJoinedRent(booking, period.dueDate)));
   const date = formatCalendarDate(period.dueDate);
   const text = `${amount} rent ${booking.autoPay ? 'will be charged' : 'is due'} on ${date}.`;
   const advanceNotice: Reminder = {

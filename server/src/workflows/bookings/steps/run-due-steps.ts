@@ -1,4 +1,5 @@
 import { describeBooking } from '@semestay/contract/bookings';
+import { min } from 'date-fns/min';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import {
@@ -7,6 +8,7 @@ import {
   type LockedBooking,
 } from '../../../queries/booking-locks';
 import { saveBookingSchedule } from '../../../queries/booking-schedule';
+import type { PendingPayment } from '../../../queries/payments';
 import type { BookingChange } from './booking-change';
 import { isActive } from './is-active';
 import { planNextStep } from './plan-next-step';
@@ -34,15 +36,30 @@ export async function reloadBooking({
   return { ...(await selectLockedBooking(transaction, booking.id)), processedAt: at.toISOString() };
 }
 
-/** A pending payment is due at once, so that any process's sweep completes it after a crash. */
-export function getNextDueTime(booking: LockedBooking, now: Date): Date | null {
-  if (booking.pendingPayment) return new Date(booking.processedAt);
-  return planNextStep(booking, now)?.dueAt ?? null;
+/** A payment that is reserved, and whose first call to the processor has not ended. */
+export function findUnsentPayment(booking: LockedBooking): PendingPayment | undefined {
+  return booking.pendingPayments.find(({ progress }) => progress === null);
+}
+
+export function findDuePayment(booking: LockedBooking, until: Date): PendingPayment | undefined {
+  return (
+    findUnsentPayment(booking) ??
+    booking.pendingPayments.find(({ nextCheckAt }) => new Date(nextCheckAt) <= until)
+  );
+}
+
+/** An unsent payment is due at once, so that any process's sweep completes it after a crash. */
+function getNextDueTime(booking: LockedBooking, now: Date): Date | null {
+  if (findUnsentPayment(booking)) return new Date(booking.processedAt);
+  const dueTimes = booking.pendingPayments.map(({ nextCheckAt }) => new Date(nextCheckAt));
+  const step = planNextStep(booking, now);
+  if (step) dueTimes.push(step.dueAt);
+  return dueTimes.length > 0 ? min(dueTimes) : null;
 }
 
 /**
  * Applies the due steps in time order and stores when the next one is due. It stops at a step that
- * reserves a payment: nothing else happens to a booking until that payment's result is known.
+ * reserves a payment: nothing else happens to a booking until the processor has been called once.
  */
 export async function runDueSteps(
   context: Context,
@@ -51,7 +68,7 @@ export async function runDueSteps(
   { now, until }: StepHorizon,
 ): Promise<LockedBooking> {
   let booking = lockedBooking;
-  while (!booking.pendingPayment) {
+  while (!findUnsentPayment(booking)) {
     const step = planNextStep(booking, now);
     if (!step || step.dueAt > until) break;
     const change = { context, transaction, booking, actor: 'timer', at: step.effectiveAt } as const;
@@ -66,7 +83,8 @@ export async function runDueSteps(
     isActive: isActive(booking),
     awaitsTenant: describeBooking(booking, 'tenant', processedAt).mainAction !== null,
     awaitsProvider: describeBooking(booking, 'provider', processedAt).mainAction !== null,
-    hasPendingPayment: booking.pendingPayment !== null,
+    hasUnsentPayment: findUnsentPayment(booking) !== undefined,
+    minimumChargeCents: context.paymentProcessor?.minimumChargeCents ?? 0,
   });
   return booking;
 }

@@ -1,10 +1,26 @@
 import type { Context } from '../../../context';
 import type { TimeAndIdKey } from '../../../database/paging';
 import { claimDueBookings, selectDueBookings } from '../../../queries/booking-schedule';
-import { advanceBooking } from './advance-booking';
+import type { RunVendorTask } from '../../../vendor-tasks';
+import { advanceToNextPayment, completeDuePayments } from './advance-booking';
+import { findDuePayment, type StepHorizon } from './run-due-steps';
 
 const CONCURRENCY = 4;
 const MIN_KEY: TimeAndIdKey = ['-infinity', '00000000-0000-0000-0000-000000000000'];
+
+async function advanceBooking(
+  context: Context,
+  bookingId: string,
+  horizon: StepHorizon,
+  runTask: RunVendorTask,
+): Promise<void> {
+  const taskKey = `booking:${bookingId}`;
+  if (context.vendorTasks.hasTask(taskKey)) return;
+  const booking = await advanceToNextPayment(context, bookingId, horizon);
+  if (findDuePayment(booking, horizon.until)) {
+    await runTask(taskKey, () => completeDuePayments(context, booking, horizon));
+  }
+}
 
 /**
  * Advances each booking only to its own due time, so work happens in time order across bookings.
@@ -13,6 +29,7 @@ const MIN_KEY: TimeAndIdKey = ['-infinity', '00000000-0000-0000-0000-00000000000
 async function advanceDueBookings(
   context: Context,
   findDueBookings: typeof selectDueBookings,
+  runTask: RunVendorTask,
   stopSignal?: AbortSignal,
 ): Promise<void> {
   const now = context.clock.now();
@@ -23,9 +40,11 @@ async function advanceDueBookings(
     if (!last) return;
     await Promise.all(
       batch.map(({ id, nextDueAt }) =>
-        advanceBooking(context, id, { now, until: new Date(nextDueAt) }).catch((error: unknown) => {
-          context.logger.error({ err: error, bookingId: id }, 'Advancing a booking failed');
-        }),
+        advanceBooking(context, id, { now, until: new Date(nextDueAt) }, runTask).catch(
+          (error: unknown) => {
+            context.logger.error({ err: error, bookingId: id }, 'Advancing a booking failed');
+          },
+        ),
       ),
     );
     afterKey = [last.nextDueAt, last.id];
@@ -33,11 +52,15 @@ async function advanceDueBookings(
 }
 
 /**
- * Resolves when no booking has due work left, apart from payments that the processor leaves open.
+ * Does the due work of all bookings, and leaves slow calls to the processor running.
  * Once `stopSignal` aborts, it resolves after the batch in progress.
  */
-export async function sweepBookings(context: Context, stopSignal?: AbortSignal): Promise<void> {
-  await advanceDueBookings(context, claimDueBookings, stopSignal);
+export async function startDueBookingWork(
+  context: Context,
+  stopSignal?: AbortSignal,
+): Promise<void> {
+  const runTask = context.vendorTasks.createRunner(stopSignal);
+  await advanceDueBookings(context, claimDueBookings, runTask, stopSignal);
   // What remains is claimed by another process, which may have died. Finishing it here is safe.
-  await advanceDueBookings(context, selectDueBookings, stopSignal);
+  await advanceDueBookings(context, selectDueBookings, runTask, stopSignal);
 }

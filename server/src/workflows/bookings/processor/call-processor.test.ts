@@ -6,16 +6,14 @@ afterEach(() => vi.useRealTimers());
 
 test('treats a call that never settles as an unknown result', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  const context = {
-    logger: createLogger('silent'),
-    paymentProcessor: { charge: () => new Promise(() => undefined) },
-  };
-  const result = callProcessor(context, 'booking', {
-    id: 'key',
-    kind: 'charge',
-    userId: 'user',
-    amountCents: 1,
-  });
+  const getPayment = vi.fn(() => new Promise(() => undefined));
+  const context = { logger: createLogger('silent'), paymentProcessor: { getPayment } };
+  const result = callProcessor(
+    context,
+    { id: 'booking' },
+    { id: 'key', kind: 'charge', reference: 'charge_1' },
+  );
   await vi.runAllTimersAsync();
   expect(await result).toBeUndefined();
+  expect(getPayment).toHaveBeenCalledTimes(2);
 });

@@ -1,0 +1,105 @@
+import type { PaymentFailureReason, PaymentKind } from '@semestay/contract/bookings';
+import type { Queryable } from '../../../server/src/database/queryable';
+import type {
+  OpenPaymentResult,
+  PaymentRequest,
+} from '../../../server/src/ports/payment-processor';
+
+/** A payment has succeeded when it has neither field. */
+export interface PaymentState {
+  openStatus?: OpenPaymentResult['status'] | null;
+  failureReason?: PaymentFailureReason | null;
+}
+
+export interface StoredPayment extends PaymentState, PaymentRequest {
+  reference: string;
+  kind: PaymentKind;
+  returnUrl: string;
+}
+
+export interface ProcessorRecord {
+  kind: PaymentKind | 'reversal';
+  bookingId: string;
+  amountCents: number;
+}
+
+const PAYMENT_COLUMNS = `
+  reference, kind, idempotency_key, booking_id, amount_cents, return_url, open_status,
+  CASE WHEN NOT has_succeeded AND open_status IS NULL THEN coalesce(failure_reason, 'declined') END AS failure_reason`;
+
+export function findPaymentByKey(
+  database: Queryable,
+  idempotencyKey: string,
+): Promise<StoredPayment | undefined> {
+  return database.queryOptionalRow(
+    `SELECT ${PAYMENT_COLUMNS} FROM stand_ins.payments WHERE idempotency_key = $1`,
+    [idempotencyKey],
+  );
+}
+
+export function getPayment(database: Queryable, reference: string): Promise<StoredPayment> {
+  return database.queryRow(
+    `SELECT ${PAYMENT_COLUMNS} FROM stand_ins.payments WHERE reference = $1`,
+    [reference],
+  );
+}
+
+export function listOpenPayments(database: Queryable): Promise<StoredPayment[]> {
+  return database.queryRows(
+    `SELECT ${PAYMENT_COLUMNS} FROM stand_ins.payments WHERE open_status IS NOT NULL ORDER BY id`,
+  );
+}
+
+export function insertPayment(
+  transaction: Queryable,
+  kind: PaymentKind,
+  { idempotencyKey, bookingId, amountCents, returnUrl }: PaymentRequest & { returnUrl?: string },
+  { openStatus, failureReason }: PaymentState,
+): Promise<StoredPayment> {
+  const hasSucceeded = !openStatus && !failureReason;
+  return transaction.queryRow(
+    `INSERT INTO stand_ins.payments
+       (idempotency_key, kind, booking_id, amount_cents, return_url, open_status, failure_reason, has_succeeded)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     RETURNING ${PAYMENT_COLUMNS}`,
+    [
+      idempotencyKey,
+      kind,
+      bookingId,
+      amountCents,
+      returnUrl,
+      openStatus,
+      failureReason,
+      hasSucceeded,
+    ],
+  );
+}
+
+/** Ends a payment that is still open. It succeeds unless there is a `failureReason`. */
+export async function closePayment(
+  database: Queryable,
+  reference: string,
+  failureReason?: PaymentFailureReason,
+): Promise<boolean> {
+  const updatedCount = await database.execute(
+    `UPDATE stand_ins.payments SET open_status = NULL, failure_reason = $2, has_succeeded = $2::text IS NULL
+     WHERE reference = $1 AND open_status IS NOT NULL`,
+    [reference, failureReason],
+  );
+  return updatedCount > 0;
+}
+
+export async function markPaymentReversed(database: Queryable, reference: string): Promise<void> {
+  await database.execute('UPDATE stand_ins.payments SET is_reversed = true WHERE reference = $1', [
+    reference,
+  ]);
+}
+
+/** Every call that succeeded, oldest first, each followed by its reversal if it has one. */
+export function listProcessorRecords(database: Queryable): Promise<ProcessorRecord[]> {
+  return database.queryRows(
+    `SELECT CASE position WHEN 0 THEN kind ELSE 'reversal' END AS kind, booking_id, amount_cents
+     FROM stand_ins.payments, generate_series(0, is_reversed::integer) position
+     WHERE has_succeeded ORDER BY id, position`,
+  );
+}

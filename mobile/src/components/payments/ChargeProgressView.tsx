@@ -1,0 +1,127 @@
+import {
+  APPROVAL_TIMEOUT_HOURS,
+  explainPaymentFailure,
+  paymentEndpoints,
+  type Booking,
+  type LatestCharge,
+} from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { returnToBooking } from '@/components/booking/BookingScreen';
+import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
+import { Button, EmptyState, ErrorNotice, ScrollBody } from '@/components/ui';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { useChargePolling } from '@/lib/api/payments';
+import { useIsOnline } from '@/lib/connectivity';
+import { openVendorPage } from '@/lib/vendor-page';
+
+interface ChargeProps {
+  booking: Booking;
+  charge: LatestCharge;
+}
+
+function describeCharge({ amountCents, methodLabel }: LatestCharge): string {
+  return methodLabel ? `${formatMoney(amountCents)} from ${methodLabel}` : formatMoney(amountCents);
+}
+
+function OpenCharge({ booking, charge }: ChargeProps): ReactElement {
+  const { id } = booking;
+  const { approvalUrl } = charge;
+  useChargePolling(id);
+  const isOnline = useIsOnline();
+  const approval = useMutation({
+    mutationFn: async (url: string) => {
+      await openVendorPage(url);
+      await sendBookingCommand(paymentEndpoints.checkPayment, { id });
+    },
+  });
+  const cancellation = useMutation({
+    mutationFn: () => sendBookingCommand(paymentEndpoints.cancelPayment, { id }),
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice error={approval.error ?? cancellation.error} />
+      {approvalUrl ? (
+        <>
+          <ConnectionNotice activity="Paying" />
+          <Button
+            label="Approve with your bank"
+            icon="lock-closed"
+            isLoading={approval.isPending}
+            isDisabled={!isOnline}
+            onPress={() => approval.mutate(approvalUrl)}
+          />
+        </>
+      ) : (
+        <Button label="View booking" onPress={() => returnToBooking(id)} />
+      )}
+      {booking.actions.includes('cancel_payment') && (
+        <Button
+          label="Cancel this payment"
+          variant="ghost"
+          size="small"
+          isLoading={cancellation.isPending}
+          isDisabled={!isOnline}
+          onPress={cancellation.mutate}
+        />
+      )}
+    </>
+  );
+
+  const wording =
+    charge.status === 'needs_approval'
+      ? {
+          title: 'This payment needs approval',
+          message: `The bank wants to confirm ${describeCharge(charge)}. Without approval, it is cancelled after ${APPROVAL_TIMEOUT_HOURS} hours.`,
+        }
+      : {
+          title: 'Payment in progress',
+          message: `${describeCharge(charge)} is on its way. Some banks take a few days. We’ll tell you when it arrives, so don’t pay again.`,
+        };
+  return (
+    <ScrollBody footer={footer}>
+      <EmptyState illustration="wallet" {...wording} />
+    </ScrollBody>
+  );
+}
+
+function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
+  const { id, role, actions, state } = booking;
+  const viewBooking = { label: 'View booking', onPress: () => returnToBooking(id) };
+  if (charge.failureReason) {
+    const tryAgain = {
+      label: 'Try again',
+      onPress: () => router.replace(`/booking/${id}/checkout`),
+    };
+    return (
+      <EmptyState
+        illustration="wallet"
+        title="The payment didn’t go through"
+        message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.`}
+        action={actions.includes('pay') ? tryAgain : viewBooking}
+      />
+    );
+  }
+  const goToStays = { label: 'Go to My Stays', onPress: () => router.dismissTo('/stays') };
+  return (
+    <EmptyState
+      illustration="wallet"
+      title="Payment complete"
+      message={`${describeCharge(charge)} went through. ${booking.status.sentence}`}
+      action={role === 'tenant' && state !== 'cancelled' ? goToStays : viewBooking}
+    />
+  );
+}
+
+export function ChargeProgressView(props: ChargeProps): ReactElement {
+  const { status } = props.charge;
+  if (status === 'needs_approval' || status === 'processing') return <OpenCharge {...props} />;
+  return (
+    <ScrollBody>
+      <ClosedCharge {...props} />
+    </ScrollBody>
+  );
+}

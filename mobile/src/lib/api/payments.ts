@@ -1,0 +1,67 @@
+import { paymentEndpoints, type SavedInstrument } from '@semestay/contract/bookings';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import { client, openVendorPage } from '../vendor-page';
+import { bookingKeys } from './bookings';
+import { callEndpoint } from './client';
+import { queryClient } from './query-client';
+import { useScreenQuery } from './screen-query';
+import { useServerInfo } from './server-info';
+
+const CHARGE_POLL_INTERVAL_MS = 10_000;
+
+const endpointsByType = {
+  paymentMethod: {
+    read: paymentEndpoints.getPaymentMethod,
+    setUp: paymentEndpoints.setUpPaymentMethod,
+  },
+  payoutAccount: {
+    read: paymentEndpoints.getPayoutAccount,
+    setUp: paymentEndpoints.setUpPayoutAccount,
+  },
+};
+export type InstrumentType = keyof typeof endpointsByType;
+
+export function useInstrument(type: InstrumentType): UseQueryResult<SavedInstrument> {
+  const paymentMode = useServerInfo().data?.paymentMode;
+  return useScreenQuery({
+    enabled: paymentMode === 'live' || paymentMode === 'test',
+    queryKey: ['instruments', type],
+    queryFn: () => callEndpoint(endpointsByType[type].read),
+  });
+}
+
+/** Opens the processor's page, which returns to the current screen. */
+export function useInstrumentSetup(type: InstrumentType): UseMutationResult<void, Error, void> {
+  const returnPath = usePathname();
+  return useMutation({
+    mutationFn: async () => {
+      const { url } = await callEndpoint(endpointsByType[type].setUp, {
+        body: { client, returnPath },
+      });
+      await openVendorPage(url);
+      await queryClient.invalidateQueries({ queryKey: ['instruments', type] });
+    },
+  });
+}
+
+/** Has the server ask the processor about the booking's charge, for as long as the caller is mounted. */
+export function useChargePolling(bookingId: string): void {
+  useQuery({
+    queryKey: ['charge-check', bookingId],
+    queryFn: async () => {
+      const booking = await callEndpoint(paymentEndpoints.checkPayment, {
+        params: { id: bookingId },
+      });
+      queryClient.setQueryData(bookingKeys.detail(bookingId), booking);
+      return booking.latestCharge;
+    },
+    refetchInterval: CHARGE_POLL_INTERVAL_MS,
+    meta: { persist: false },
+  });
+}

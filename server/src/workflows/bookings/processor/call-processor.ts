@@ -1,0 +1,121 @@
+import { APPROVAL_TIMEOUT_HOURS, PROCESSING_TIMEOUT_DAYS } from '@semestay/contract/bookings';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import type { Context } from '../../../context';
+import type {
+  OpenPaymentResult,
+  PaymentProcessor,
+  PaymentResult,
+} from '../../../ports/payment-processor';
+import type { LockedBooking } from '../../../queries/booking-locks';
+import { assignInstrument } from '../../../queries/payment-progress';
+import type { PendingPayment } from '../../../queries/payments';
+import { getRoleOfPayment } from '../payments/money-records';
+import { buildReturnUrl } from '../return-url';
+import { withVendorTimeout } from '../with-vendor-timeout';
+
+const ATTEMPT_COUNT = 2;
+
+const timeoutHoursByStatus = {
+  needs_approval: APPROVAL_TIMEOUT_HOURS,
+  processing: PROCESSING_TIMEOUT_DAYS * 24,
+};
+
+interface ProcessorCall {
+  context: Context;
+  processor: PaymentProcessor;
+  bookingId: string;
+  payment: PendingPayment;
+}
+
+async function findInstrumentId({
+  context,
+  processor,
+  payment,
+}: ProcessorCall): Promise<string | undefined> {
+  if (payment.instrumentId) return payment.instrumentId;
+  const type = payment.kind === 'charge' ? 'payment_method' : 'payout_account';
+  const instrument = payment.isCancelRequested
+    ? null
+    : await withVendorTimeout(processor.findInstrument(type, payment.holder));
+  return assignInstrument(context.database, payment, instrument);
+}
+
+async function sendPayment(call: ProcessorCall): Promise<PaymentResult> {
+  const { context, processor, bookingId, payment } = call;
+  const request = { idempotencyKey: payment.id, bookingId, amountCents: payment.amountCents };
+  if (payment.kind === 'refund') {
+    const sourceReference = payment.source.reference;
+    if (payment.isOffset) return { status: 'succeeded', reference: `${sourceReference} reversed` };
+    return withVendorTimeout(processor.refund({ ...request, sourceReference }));
+  }
+
+  const instrumentId = await findInstrumentId(call);
+  if (!instrumentId) {
+    return {
+      status: 'failed',
+      failureReason: payment.isCancelRequested ? 'cancelled' : 'no_instrument',
+    };
+  }
+  if (payment.kind === 'transfer') {
+    const sourceReference = payment.source.reference;
+    return withVendorTimeout(
+      processor.transfer({ ...request, sourceReference, payoutAccountId: instrumentId }),
+    );
+  }
+  return withVendorTimeout(
+    processor.charge({
+      ...request,
+      payer: payment.holder,
+      paymentMethodId: instrumentId,
+      isPayerPresent: payment.client !== null,
+      returnUrl: buildReturnUrl(
+        context,
+        `/booking/${bookingId}/payment`,
+        payment.client ?? undefined,
+      ),
+    }),
+  );
+}
+
+function isAbandoned({ context, payment }: ProcessorCall, { status }: OpenPaymentResult): boolean {
+  const openHours = differenceInHours(context.clock.now(), payment.progressAt);
+  return payment.progress === status && openHours >= timeoutHoursByStatus[status];
+}
+
+async function fetchResult(call: ProcessorCall): Promise<PaymentResult> {
+  const { processor, payment } = call;
+  const result = payment.reference
+    ? await withVendorTimeout(processor.getPayment(payment.kind, payment.reference))
+    : await sendPayment(call);
+  if (result.status === 'succeeded' || result.status === 'failed') return result;
+  const shouldCancel =
+    payment.kind === 'charge' && (payment.isCancelRequested || isAbandoned(call, result));
+  return shouldCancel ? withVendorTimeout(processor.cancelCharge(result.reference)) : result;
+}
+
+/**
+ * Sends `payment` or asks about it, and cancels a charge that is unwanted or abandoned.
+ * Call it outside any transaction. Returns undefined when the result is unknown.
+ */
+export async function callProcessor(
+  context: Context,
+  booking: LockedBooking,
+  payment: PendingPayment,
+): Promise<PaymentResult | undefined> {
+  const { paymentProcessor: processor, logger } = context;
+  // The first call may never have arrived, so a repeat could pay a suspended account.
+  const wouldPaySuspendedUser =
+    payment.kind !== 'charge' &&
+    !payment.reference &&
+    booking.suspendedRoles.includes(getRoleOfPayment(booking, payment));
+  if (!processor || wouldPaySuspendedUser) return undefined;
+
+  for (let attempt = 1; attempt <= ATTEMPT_COUNT; attempt += 1) {
+    try {
+      return await fetchResult({ context, processor, bookingId: booking.id, payment });
+    } catch (error) {
+      logger.warn({ err: error, idempotencyKey: payment.id, attempt }, 'Processor gave no result');
+    }
+  }
+  return undefined;
+}
