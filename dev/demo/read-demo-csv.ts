@@ -28,6 +28,10 @@ const listingRowSchema = z.object({
   provider: z.string(),
   title: z.string(),
   addressLine: z.string(),
+  neighborhood: z.string(),
+  /** A listing with a ZIP code is placed by it. */
+  zip: z.string(),
+  roomName: z.string(),
   roomType: roomTypeSchema,
   price: typedAmountSchema,
   deposit: typedAmountSchema,

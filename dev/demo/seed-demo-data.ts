@@ -7,6 +7,7 @@ import { createLocalPaymentProcessor } from '../stand-ins/local-payment-processo
 import { bindToTransaction } from './bind-to-transaction';
 import { seedBookings } from './seed-bookings';
 import { seedConversations } from './seed-conversations';
+import { seedListingVisits } from './seed-listing-visits';
 import { seedListings } from './seed-listings';
 import { seedPeople } from './seed-people';
 import { seedSavedListings, seedSavedSearch } from './seed-saved-listings';
@@ -22,6 +23,7 @@ async function seedIfEmpty(context: Context): Promise<void> {
   await seedSavedSearch(context, users);
   const state = { context, users, listings: await seedListings(context, users) };
   await seedSavedListings(state);
+  await seedListingVisits(state);
   await seedConversations(state);
   await seedBookings(state);
 }

@@ -39,14 +39,22 @@ function buildListing(
   index: number,
 ): NewListing {
   const availableFrom = getRelativeDate(context, row.startsInDays);
+  const bedrooms = row.roomType === 'entire' ? 1 : row.spots + 3;
   return {
     status: 'active',
     title: row.title,
     description: row.description,
     addressLine: row.addressLine,
     city: town.city,
-    devicePosition: buildPosition(town, index),
+    neighborhood: row.neighborhood || null,
+    zip: row.zip || null,
+    devicePosition: row.zip ? null : buildPosition(town, index),
     roomType: row.roomType,
+    roomName: row.roomName || null,
+    bedrooms,
+    bathrooms: bedrooms > 2 ? 1.5 : 1,
+    housemateCount: bedrooms - 1,
+    utilitiesCents: row.features.includes('utilities') ? null : 45_00 + (index % 5) * 10_00,
     priceCents: row.price,
     depositCents: row.deposit,
     spotsTotal: row.spots,

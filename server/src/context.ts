@@ -7,6 +7,7 @@ import type { Settings } from './settings';
 import { VendorTasks } from './vendor-tasks';
 import { SessionCache } from './workflows/accounts/sessions/session-cache';
 import { UserEventBus } from './workflows/alerts/events/user-event-bus';
+import { VisitBuffer } from './workflows/listings/visit-buffer';
 
 const DATABASE_TIMEOUT_MS = 10_000;
 
@@ -18,6 +19,7 @@ export interface Context extends Services {
   notificationListener: NotificationListener;
   sessionCache: SessionCache;
   userEventBus: UserEventBus;
+  visitBuffer: VisitBuffer;
   vendorTasks: VendorTasks;
 }
 
@@ -35,6 +37,7 @@ export function createContext(settings: Settings, services: Services): Context {
     notificationListener,
     sessionCache: new SessionCache(notificationListener),
     userEventBus: new UserEventBus(notificationListener, settings.APP_SECRET, logger),
+    visitBuffer: new VisitBuffer(),
     vendorTasks: new VendorTasks(logger),
   };
 }

@@ -12,6 +12,7 @@ import { startMetricsServer } from './metrics';
 import type { Services } from './ports/services';
 import type { Settings } from './settings';
 import { attachSocketServer } from './socket/attach-socket-server';
+import { storeListingVisits } from './workflows/listings/visit-buffer';
 
 export interface RunningServer {
   context: Context;
@@ -50,6 +51,9 @@ export async function startServer(settings: Settings, services: Services): Promi
         sweeper.stop(),
         jobWorker.stop(),
       ]);
+      await storeListingVisits(context).catch((error: unknown) => {
+        context.logger.warn({ err: error }, 'The last listing visits were not stored');
+      });
       await metricsServer?.stop();
       context.mailer.close();
       await context.notificationListener.close();

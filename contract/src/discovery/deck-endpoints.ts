@@ -1,5 +1,6 @@
 import { createPageSchema, defineEndpoint } from '../core';
-import { listingFiltersSchema, originSchema, peopleFiltersSchema } from './filters';
+import { originQuerySchema } from '../listings';
+import { listingFiltersSchema, peopleFiltersSchema } from './filters';
 import {
   deckCountSchema,
   deckQuerySchema,
@@ -79,7 +80,7 @@ export const deckEndpoints = {
     path: '/me/saved-listings/:id',
     summary: 'One listing that the caller liked',
     access: 'user',
-    query: originSchema,
+    query: originQuerySchema,
     response: savedListingSchema,
   }),
   listPeople: defineEndpoint({

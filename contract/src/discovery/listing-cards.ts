@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema, pageQuerySchema, userBadgesSchema } from '../core';
-import { listingSchema } from '../listings';
-import { deckSortFilter, listingFiltersSchema, originSchema } from './filters';
+import { listingSchema, originQuerySchema } from '../listings';
+import { deckSortFilter, listingFiltersSchema } from './filters';
 
 export const listingCardSchema = listingSchema
   .pick({
@@ -10,6 +10,11 @@ export const listingCardSchema = listingSchema
     status: true,
     title: true,
     city: true,
+    zip: true,
+    neighborhood: true,
+    positionSource: true,
+    distanceMiles: true,
+    areaRadiusMiles: true,
     countryCode: true,
     roomType: true,
     priceCents: true,
@@ -29,13 +34,12 @@ export const listingCardSchema = listingSchema
     providerBadges: userBadgesSchema,
     /** At card size, the cover first. */
     photos: z.array(z.string()),
-    /** Null without an origin, and for a listing that is placed only by its city. */
-    distanceMiles: z.number().nullable(),
     housemateFit: z.int().nullable(),
   });
 export type ListingCard = z.infer<typeof listingCardSchema>;
 
 export const savedListingSchema = listingCardSchema.extend({
+  ...listingSchema.pick({ bedrooms: true, bathrooms: true, housemateCount: true, utilitiesCents: true }).shape,
   savedAt: instantSchema,
   savedPriceCents: z.int(),
 });
@@ -47,7 +51,7 @@ export const deckQuerySchema = listingFiltersSchema.safeExtend({
 });
 export type DeckQuery = z.infer<typeof deckQuerySchema>;
 
-export const savedListingsQuerySchema = originSchema.safeExtend(pageQuerySchema.shape);
+export const savedListingsQuerySchema = originQuerySchema.extend(pageQuerySchema.shape);
 export type SavedListingsQuery = z.infer<typeof savedListingsQuerySchema>;
 
 export const MAX_DECK_COUNT = 100;

@@ -1,13 +1,16 @@
 import { createPageSchema, defineEndpoint } from '../core';
 import {
   listingCountsSchema,
+  listingPreviewSchema,
+  listingQuerySchema,
   listingSchema,
   ownListingQuerySchema,
   ownListingSchema,
 } from './listing';
 import { createListingSchema, updateListingSchema } from './listing-input';
 import { photoQuerySchema, uploadedPhotoSchema } from './photos';
-import { placeQuerySchema, placeSchema, positionQuerySchema } from './places';
+import { neighborhoodQuerySchema, neighborhoodSchema, placeQuerySchema, placeSchema, positionQuerySchema } from './places';
+import { priceGuideQuerySchema, priceGuideSchema } from './price-guide';
 
 export const listingEndpoints = {
   getPhoto: defineEndpoint({
@@ -48,6 +51,22 @@ export const listingEndpoints = {
     query: positionQuerySchema,
     response: placeSchema,
   }),
+  listNeighborhoods: defineEndpoint({
+    method: 'get',
+    path: '/places/neighborhoods',
+    summary: "A city's neighborhoods whose name contains q, on one page",
+    access: 'user',
+    query: neighborhoodQuerySchema,
+    response: createPageSchema(neighborhoodSchema),
+  }),
+  getPriceGuide: defineEndpoint({
+    method: 'get',
+    path: '/price-guide',
+    summary: "What other providers ask for the same room type nearby",
+    access: 'user',
+    query: priceGuideQuerySchema,
+    response: priceGuideSchema,
+  }),
   createListing: defineEndpoint({
     method: 'post',
     path: '/listings',
@@ -61,7 +80,28 @@ export const listingEndpoints = {
     path: '/listings/:id',
     summary: 'One listing, with the address only for those who may see it',
     access: 'user',
+    query: listingQuerySchema,
     response: listingSchema,
+  }),
+  listOtherRooms: defineEndpoint({
+    method: 'get',
+    path: '/listings/:id/other-rooms',
+    summary: "The provider's other open listings at the same address, on one page",
+    access: 'user',
+    response: createPageSchema(listingPreviewSchema),
+  }),
+  getListingPreview: defineEndpoint({
+    method: 'get',
+    path: '/listings/:id/preview',
+    summary: 'A published listing in brief, for a visitor who has not signed in',
+    access: 'public',
+    response: listingPreviewSchema,
+  }),
+  deleteListing: defineEndpoint({
+    method: 'delete',
+    path: '/listings/:id',
+    summary: 'Deletes a listing that has had no chat and no request',
+    access: 'user',
   }),
   updateListing: defineEndpoint({
     method: 'patch',
@@ -85,6 +125,12 @@ export const listingEndpoints = {
     summary: 'How many published, draft and archived listings the caller has',
     access: 'user',
     response: listingCountsSchema,
+  }),
+  getFlyer: defineEndpoint({
+    method: 'get',
+    path: '/l/:id/flyer',
+    summary: 'A printable HTML page with a QR code of the share link',
+    access: 'public',
   }),
   getSharePage: defineEndpoint({
     method: 'get',

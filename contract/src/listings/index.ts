@@ -6,5 +6,6 @@ export * from './measure-miles';
 export * from './options';
 export * from './photos';
 export * from './places';
+export * from './price-guide';
 export * from './refusals';
 export * from './wording';

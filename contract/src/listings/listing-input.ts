@@ -15,6 +15,8 @@ export const listingLimits = {
   houseRulesLength: 1000,
   photoCount: 12,
   spotCount: 10,
+  /** The most bedrooms, bathrooms or housemates. */
+  homeSize: 50,
 } as const;
 
 const spotsMessage = `Offer from 1 to ${listingLimits.spotCount} spots.`;
@@ -28,6 +30,18 @@ const zipSchema = z
   .regex(/^(\d{5}([- ]?\d{4})?)?$/, zipMessage)
   .transform((zip) => zip.slice(0, 5) || null);
 
+function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string | null> {
+  return createTextSchema({ maxLength })
+    .transform((text) => text || null)
+    .nullable();
+}
+
+const countMessage = `Enter a whole number from 0 to ${listingLimits.homeSize}.`;
+const countSchema = z.int(countMessage).min(0, countMessage).max(listingLimits.homeSize, countMessage);
+
+const bathroomsMessage = `Enter a number such as 1 or 1.5, up to ${listingLimits.homeSize}.`;
+const bathroomsSchema = z.number(bathroomsMessage).positive(bathroomsMessage).max(listingLimits.homeSize, bathroomsMessage).multipleOf(0.5, bathroomsMessage);
+
 /** Everything that a provider enters. */
 export const listingFieldsSchema = z.object({
   title: createTextSchema({
@@ -36,14 +50,22 @@ export const listingFieldsSchema = z.object({
   }),
   description: createTextSchema({ maxLength: listingLimits.descriptionLength }),
   addressLine: createTextSchema({ maxLength: 200, requiredMessage: 'Enter the street address.' }),
-  unit: createTextSchema({ maxLength: 30 })
-    .transform((unit) => unit || null)
-    .nullable(),
+  unit: createOptionalTextSchema(30),
   city: typedCitySchema,
   zip: zipSchema.nullable(),
+  /** A known neighborhood of the city also positions the listing. */
+  neighborhood: createOptionalTextSchema(80),
   /** Sent when the provider says that they are at the place. Null removes a stored position. */
   devicePosition: positionSchema.nullable(),
   roomType: roomTypeSchema,
+  /** Tells the rooms of one home apart, also in the agreement. */
+  roomName: createOptionalTextSchema(40),
+  /** Of the whole home. A studio has none. */
+  bedrooms: countSchema.nullable(),
+  bathrooms: bathroomsSchema.nullable(),
+  housemateCount: countSchema.nullable(),
+  /** The provider's estimate for a month, per spot. It is never charged. */
+  utilitiesCents: centsSchema.nullable(),
   priceCents: centsSchema.min(1, 'Enter a price above zero.'),
   depositCents: centsSchema,
   availableFrom: calendarDateSchema,
@@ -91,6 +113,12 @@ export const listingDefaults = {
   description: '',
   unit: null,
   zip: null,
+  neighborhood: null,
+  roomName: null,
+  bedrooms: null,
+  bathrooms: null,
+  housemateCount: null,
+  utilitiesCents: null,
   devicePosition: null,
   spotsTotal: 1,
   letRemainingDates: false,

@@ -12,6 +12,7 @@ import {
   listingStatusSchema,
   roomTypeSchema,
 } from './options';
+import { originQuerySchema } from './places';
 
 export const listingSchema = z.object({
   id: z.uuid(),
@@ -31,8 +32,18 @@ export const listingSchema = z.object({
   zip: z.string().nullable(),
   countryCode: z.string(),
   timeZone: z.string(),
-  positionSource: z.enum(['device', 'zip', 'city']),
+  neighborhood: z.string().nullable(),
+  positionSource: z.enum(['device', 'neighborhood', 'zip', 'city']),
+  /** Null without an origin, and for a listing that is placed only by its city. */
+  distanceMiles: z.number().nullable(),
+  /** By how much `distanceMiles` may be off, when it runs to a neighborhood's or ZIP code's centre. */
+  areaRadiusMiles: z.number().nullable(),
   roomType: roomTypeSchema,
+  roomName: z.string().nullable(),
+  bedrooms: z.int().nullable(),
+  bathrooms: z.number().nullable(),
+  housemateCount: z.int().nullable(),
+  utilitiesCents: z.int().nullable(),
   priceCents: z.int(),
   depositCents: z.int(),
   availableFrom: calendarDateSchema,
@@ -68,10 +79,34 @@ export const listingSchema = z.object({
 });
 export type Listing = z.infer<typeof listingSchema>;
 
+/** What anyone with the share link may see of a listing, in brief. */
+export const listingPreviewSchema = listingSchema.pick({
+  id: true, title: true, roomName: true, roomType: true, city: true, countryCode: true, priceCents: true,
+  availableFrom: true, availableTo: true, openDates: true, photos: true,
+});
+export type ListingPreview = z.infer<typeof listingPreviewSchema>;
+
+export const listingQuerySchema = originQuerySchema.extend({
+  /** `preview` is a read that the user did not ask for, and does not count as opening the listing. */
+  purpose: z.enum(['detail', 'preview']).optional(),
+});
+export type ListingQuery = z.infer<typeof listingQuerySchema>;
+
+const listingStatsSchema = z.object({
+  viewerCount: z.int(),
+  linkVisitCount: z.int(),
+  saveCount: z.int(),
+  chatCount: z.int(),
+  requestCount: z.int(),
+});
+export type ListingStats = z.infer<typeof listingStatsSchema>;
+
 export const ownListingSchema = listingSchema.extend({
   /** Requests that await the provider's answer. */
   requestCount: z.int(),
   liveBookingCount: z.int(),
+  stats: listingStatsSchema,
+  isDeletable: z.boolean(),
 });
 export type OwnListing = z.infer<typeof ownListingSchema>;
 

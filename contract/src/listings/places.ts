@@ -39,14 +39,24 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+/** Distances are measured from `lat` and `lng`, or else from the centre of `city`. */
+export const originQuerySchema = positionQuerySchema.extend({ city: typedCitySchema }).partial();
+export type OriginQuery = z.infer<typeof originQuerySchema>;
+
+const searchTextSchema = createTextSchema({ maxLength: 150 }).default('');
+
 export const placeQuerySchema = pageQuerySchema.extend({
-  q: createTextSchema({ maxLength: 150 }).default(''),
+  q: searchTextSchema,
   kind: placeKindSchema.optional(),
-  /** Places near this position, or else near this city, rank higher. */
-  ...positionQuerySchema.partial().shape,
-  city: typedCitySchema.optional(),
+  ...originQuerySchema.shape,
 });
 export type PlaceQuery = z.infer<typeof placeQuerySchema>;
+
+export const neighborhoodSchema = positionSchema.extend({ name: z.string() });
+export type Neighborhood = z.infer<typeof neighborhoodSchema>;
+
+export const neighborhoodQuerySchema = pageQuerySchema.extend({ city: typedCitySchema, q: searchTextSchema });
+export type NeighborhoodQuery = z.infer<typeof neighborhoodQuerySchema>;
 
 const CITY_RADIUS_KM = 50;
 const KM_PER_DEGREE = 111.195;

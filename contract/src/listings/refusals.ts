@@ -46,6 +46,11 @@ export const listingRefusals = {
     reason: 'address_locked',
     message: 'The address cannot change while this place has an open request or a booking.',
   },
+  listingInUse: {
+    status: 409,
+    reason: 'listing_in_use',
+    message: 'This listing has chats or requests, so it cannot be deleted. Archive it instead.',
+  },
   spotsBelowTaken: {
     status: 409,
     reason: 'spots_below_taken',

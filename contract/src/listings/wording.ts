@@ -1,5 +1,6 @@
 import { formatDateRange, formatMoney, type DateRange } from '../core';
 import type { Listing } from './listing';
+import { isPublishedStatus, roomTypeLabels } from './options';
 
 /** "$950.00", or "$950.00 USD" for a listing outside the US. */
 export function formatListingAmount(cents: number, countryCode: string): string {
@@ -29,4 +30,32 @@ export function listFeatureLabels(
     ...(listing.utilitiesIncluded ? ['Utilities included'] : []),
     ...(listing.petsAllowed ? ['Pets allowed'] : []),
   ];
+}
+
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** ["3 bedrooms", "1.5 bathrooms", "2 housemates"], without what the provider left out. */
+export function listHomeSizeLabels({ bedrooms, bathrooms, housemateCount }: Pick<Listing, 'bedrooms' | 'bathrooms' | 'housemateCount'>): string[] {
+  const labels: string[] = [];
+  if (bedrooms !== null) labels.push(bedrooms === 0 ? 'Studio' : formatCount(bedrooms, 'bedroom'));
+  if (bathrooms !== null) labels.push(formatCount(bathrooms, 'bathroom'));
+  if (housemateCount !== null) {
+    labels.push(housemateCount === 0 ? 'No housemates' : formatCount(housemateCount, 'housemate'));
+  }
+  return labels;
+}
+
+/** "Private room in Allston, Boston, MA" */
+export function formatRoomSummary({ roomType, neighborhood, city }: Pick<Listing, 'roomType' | 'neighborhood' | 'city'>): string {
+  return `${roomTypeLabels[roomType]} in ${neighborhood ? `${neighborhood}, ${city}` : city}`;
+}
+
+/** Why a seeker cannot request this listing, or null when they can. */
+export function describeUnavailability(listing: Pick<Listing, 'status' | 'hasBookableDates'>): string | null {
+  if (!isPublishedStatus(listing.status)) return 'This place is not published right now.';
+  if (listing.status === 'filled') return 'Every spot here is taken.';
+  if (!listing.hasBookableDates) return 'Less than a month of these dates is left to book.';
+  return null;
 }

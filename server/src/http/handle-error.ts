@@ -1,5 +1,5 @@
 import { coreRefusals } from '@semestay/contract/core';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import { isConstraintViolation } from '../database/constraint-violation';
 import { RefusalError } from '../refusal-error';
 import { buildErrorPage } from './pages/error-page';
@@ -17,14 +17,18 @@ function toRefusalError(error: unknown): RefusalError {
   return new RefusalError(coreRefusals.internalError);
 }
 
+/** Only a browser that is opening a page ranks HTML above JSON. A share link is a page for any client. */
+function expectsPage(request: Request): boolean {
+  return request.path.startsWith('/l/') || request.accepts('json', 'html') === 'html';
+}
+
 export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
   const refusalError = toRefusalError(error);
   const { status, refusal } = refusalError;
   if (status === 500) request.log.error({ err: error }, 'Request failed');
   response.locals.refusalReason = refusal.reason;
   if (response.headersSent) response.destroy();
-  // Only a browser that is opening a page ranks HTML above JSON.
-  else if (request.accepts('json', 'html') === 'html')
+  else if (expectsPage(request))
     sendPage(response, buildErrorPage(refusalError));
   else response.status(status).json(refusal);
 };

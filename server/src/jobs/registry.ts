@@ -16,6 +16,7 @@ import { sweepProcessorEvents } from '../workflows/bookings/processor/processor-
 import { startDueBookingWork } from '../workflows/bookings/steps/sweep-bookings';
 import { sendUnreadReminders } from '../workflows/chat/unread-reminders';
 import { sweepSpotCounts } from '../workflows/listings/spots';
+import { storeListingVisits } from '../workflows/listings/visit-buffer';
 import {
   deletePhotoFiles,
   deletePhotoFilesJob,
@@ -61,6 +62,7 @@ export const sweeps: Sweep[] = [
   sweepSpotCounts,
   eraseUnattachedPhotos,
   sendSearchDigests,
+  storeListingVisits,
   sendUnreadReminders,
   mailSupportCases,
 ];

@@ -69,6 +69,8 @@ export async function eraseProviderListings(
     `UPDATE listings
      SET status = 'archived', title = 'Deleted listing', description = '', address_line = '',
          unit = NULL, zip = NULL, house_rules = '', photo_ids = '{}', amenities = '{}',
+         neighborhood = NULL, room_name = NULL, bedrooms = NULL, bathrooms = NULL,
+         housemate_count = NULL, utilities_cents = NULL, area_radius_miles = NULL,
          position_source = 'city', lat = cities.lat, lng = cities.lng,
          coarse_lat = cities.lat, coarse_lng = cities.lng
      FROM cities
@@ -85,6 +87,7 @@ export async function eraseProviderListings(
 export async function eraseSwipes(database: Queryable, userId: string): Promise<void> {
   await database.execute('DELETE FROM swipes WHERE user_id = $1', [userId]);
   await database.execute('DELETE FROM retracted_swipes WHERE user_id = $1', [userId]);
+  await database.execute('DELETE FROM listing_viewers WHERE user_id = $1', [userId]);
 }
 
 export async function eraseSavedSearches(database: Queryable, userId: string): Promise<void> {

@@ -15,11 +15,13 @@ const statementsBySection = {
   photos: 'SELECT id, created_at FROM media WHERE owner_id = $1',
   listings: `
     SELECT listings.id, status, title, description, address_line, unit, zip, cities.label AS city,
+           neighborhood, room_name, bedrooms, bathrooms, housemate_count, utilities_cents,
            listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from,
            available_to, spots_total, let_remaining_dates, photo_ids, furnished, utilities_included, pets_allowed,
            provider_lives_here, amenities, house_rules, landlord_consent, built_before_1978,
            created_at
     FROM listings JOIN cities ON cities.id = city_id WHERE provider_id = $1`,
+  openedListings: 'SELECT listing_id FROM listing_viewers WHERE user_id = $1',
   swipes: 'SELECT target_type, target_id, direction, created_at FROM swipes WHERE user_id = $1',
   undoneSwipes: `
     SELECT target_type, target_id, direction, created_at FROM retracted_swipes WHERE user_id = $1`,

@@ -5,6 +5,7 @@ import type { Queryable } from '../database/queryable';
 /** The listing's terms at the time of the request. */
 interface HomeTerms {
   roomType: RoomType;
+  roomName?: string | null;
   utilitiesIncluded: boolean;
   houseRules: string;
   landlordConsent: LandlordConsent;

@@ -1,7 +1,7 @@
 import type { Quiz } from '@semestay/contract/accounts';
 import type { DateRange } from '@semestay/contract/core';
 import type { ListingCard } from '@semestay/contract/discovery';
-import type { Listing, ListingStatus } from '@semestay/contract/listings';
+import type { ListingStatus } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
 export interface HousemateQuizzes {
@@ -30,7 +30,6 @@ export interface ListingCardRow
   photoIds: string[];
   freeDates: DateRange[];
   timeZone: string;
-  positionSource: Listing['positionSource'];
   coarseLat: number;
   coarseLng: number;
 }
@@ -43,6 +42,7 @@ export const CARD_COLUMNS = `
   listing.spots_total - listing.spots_filled - listing.spots_reserved AS spots_open,
   listing.furnished, listing.utilities_included, listing.pets_allowed,
   to_json(listing.photo_ids) AS photo_ids, listing.cover_placeholder,
+  listing.zip, listing.neighborhood, listing.area_radius_miles,
   listing.position_source, listing.coarse_lat, listing.coarse_lng,
   city.label AS city, city.country_code, city.time_zone,
   user_summary(provider) -> 'badges' AS provider_badges,

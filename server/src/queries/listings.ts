@@ -4,18 +4,22 @@ import type {
   LandlordConsent,
   Listing,
   ListingCounts,
+  ListingStats,
   ListingStatus,
   RoomType,
 } from '@semestay/contract/listings';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 import { buildQuizColumns, type HousemateQuizzes } from './listing-cards';
+import { LISTING_STATS } from './listing-stats';
 import type { UserSummaryRow } from './user-summary-row';
 
 export interface ListingPosition {
   positionSource: Listing['positionSource'];
   lat: number;
   lng: number;
+  areaRadiusMiles: number | null;
+  neighborhood: string | null;
 }
 
 /** The columns that a provider's input determines. */
@@ -28,6 +32,11 @@ export interface ListingValues extends ListingPosition {
   zip: string | null;
   cityId: number;
   roomType: RoomType;
+  roomName: string | null;
+  bedrooms: number | null;
+  bathrooms: number | null;
+  housemateCount: number | null;
+  utilitiesCents: number | null;
   priceCents: number;
   depositCents: number;
   availableFrom: string;
@@ -51,6 +60,8 @@ export interface ListingRow extends ListingValues {
   city: string;
   countryCode: string;
   timeZone: string;
+  coarseLat: number;
+  coarseLng: number;
   spotsFilled: number;
   spotsReserved: number;
   freeDates: DateRange[];
@@ -71,10 +82,13 @@ export interface ListingViewer extends HousemateQuizzes {
 export interface OwnListingRow extends ListingRow {
   requestCount: number;
   liveBookingCount: number;
+  stats: ListingStats;
 }
 
 const LISTING_COLUMNS = `
   listings.id, status, title, description, address_line, unit, zip, city_id, position_source,
+  neighborhood, area_radius_miles, coarse_lat, coarse_lng,
+  room_name, bedrooms, bathrooms, housemate_count, utilities_cents,
   listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from, available_to,
   spots_total, spots_filled, spots_reserved, let_remaining_dates, free_dates,
   photo_ids, cover_placeholder, furnished,
@@ -126,7 +140,8 @@ export function listProviderListings(
   { statuses, before, limit }: { statuses: ListingStatus[]; before: TimeAndIdKey; limit: number },
 ): Promise<OwnListingRow[]> {
   return database.queryRows(
-    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider, request_count, live_booking_count
+    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider, request_count, live_booking_count,
+            ${LISTING_STATS} AS stats
      FROM ${LISTING_TABLES}
      CROSS JOIN LATERAL (
        SELECT count(*) FILTER (WHERE state = 'requested') AS request_count,
@@ -138,6 +153,30 @@ export function listProviderListings(
      LIMIT $5`,
     [providerId, statuses, ...before, limit],
   );
+}
+
+/** The provider's other active listings at the address of `listingId`, cheapest first. */
+export function listRoomsAtSameAddress(database: Queryable, listingId: string): Promise<ListingRow[]> {
+  return database.queryRows(
+    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider
+     FROM ${LISTING_TABLES}
+     WHERE listings.id <> $1 AND status = 'active'
+       AND (provider_id, city_id, to_address_key(address_line))
+        IN (SELECT provider_id, city_id, to_address_key(address_line) FROM listings WHERE id = $1)
+     ORDER BY price_cents, listings.id`,
+    [listingId],
+  );
+}
+
+/** Whether two street addresses have the same numbers and differ by at most two letters. */
+export async function isSpellingVariant(database: Queryable, firstAddress: string, secondAddress: string): Promise<boolean> {
+  const rowCount = await database.execute(
+    `SELECT FROM to_address_key($1) AS first_key, to_address_key($2) AS second_key
+     WHERE regexp_replace(first_key, '[^0-9]', '', 'g') = regexp_replace(second_key, '[^0-9]', '', 'g')
+       AND least(levenshtein(first_key, second_key), levenshtein(left($1, 255), left($2, 255))) <= 2`,
+    [firstAddress, secondAddress],
+  );
+  return rowCount > 0;
 }
 
 export function countProviderListings(

@@ -1,14 +1,13 @@
+import type { ListingCard, SavedListing } from '@semestay/contract/discovery';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 import { CARD_COLUMNS, CARD_JOINS, IS_CARD_VISIBLE, type ListingCardRow } from './listing-cards';
 
-export interface SavedListingRow extends ListingCardRow {
-  savedAt: string;
-  savedPriceCents: number;
-}
+export type SavedListingRow = ListingCardRow & Omit<SavedListing, keyof ListingCard>;
 
 const SELECT_SAVED_LISTINGS = `
-  SELECT ${CARD_COLUMNS}, swipe.created_at AS saved_at, swipe.price_cents AS saved_price_cents
+  SELECT ${CARD_COLUMNS}, swipe.created_at AS saved_at, swipe.price_cents AS saved_price_cents,
+         listing.bedrooms, listing.bathrooms, listing.housemate_count, listing.utilities_cents
   FROM users viewer
   JOIN swipes swipe ON swipe.user_id = viewer.id
   JOIN listings listing ON listing.id = swipe.target_id ${CARD_JOINS}

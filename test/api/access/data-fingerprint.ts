@@ -2,13 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { waitForJobs } from '../../../dev/run-due-work';
 import type { TestServer } from '../../support/test-server';
 
-// Reference data is large and read-only. The others count refused attempts by design.
+// Reference data is large and read-only. Visits are stored some time after the read that made them.
+// The others count refused attempts by design.
 const IGNORED_TABLES = [
   'cities',
   'neighborhoods',
   'campuses',
   'place_names',
-  'zip_codes',
+  'zip_codes', 'listing_viewers', 'listing_link_visits',
   'rate_limits',
   'challenges',
 ];

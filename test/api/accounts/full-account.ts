@@ -74,7 +74,11 @@ export async function createFullAccount(server: TestServer) {
     title: ERASABLE_TEXT,
     description: ERASABLE_TEXT,
     addressLine: ERASABLE_TEXT,
+    neighborhood: ERASABLE_TEXT,
+    roomName: ERASABLE_TEXT,
   });
+  await user.get(`/listings/${listingId}`);
+  await server.runDueWork();
 
   await swipeOnUser(user, friend, 'pass');
   await swipeOnUser(user, friend, 'like');

@@ -12,6 +12,7 @@ export const personalTables: Record<string, TableHandling> = {
   bookings: { section: 'bookings', onDeletion: 'kept' },
   challenges: { onDeletion: 'deleted' },
   identity_checks: { section: 'identityChecks', onDeletion: 'deleted' },
+  listing_viewers: { section: 'openedListings', onDeletion: 'deleted' },
   listings: { section: 'listings', onDeletion: 'emptied' },
   matches: { section: 'matches', onDeletion: 'deleted' },
   media: { section: 'photos', onDeletion: 'deleted' },

@@ -123,10 +123,16 @@ describe('the position', () => {
     expect(await provider.patch(`/listings/${id}`, { title: 'New' })).toMatchObject(devicePosition);
   });
 
-  test('is recomputed for a new street address', async () => {
-    const { id } = await createListing(provider, { devicePosition });
-    const edited = await provider.patch(`/listings/${id}`, { addressLine: '9 Oak Avenue' });
-    expect(edited.positionSource).toBe('city');
+  test.each([
+    ['412 Hill St.', 'device'],
+    ['412 Hil Street', 'device'],
+    ['412 Hill Stret', 'device'],
+    ['412 Oak Street', 'city'],
+    ['4120 Hill Street', 'city'],
+  ])('after the address is changed to %j comes from the %s', async (addressLine, source) => {
+    const user = await createUser(server);
+    const { id } = await createListing(user, { devicePosition });
+    expect((await user.patch(`/listings/${id}`, { addressLine })).positionSource).toBe(source);
   });
 });
 

@@ -1,16 +1,8 @@
-import {
-  amenityLabels,
-  formatDateRanges,
-  formatListingAmount,
-  formatOpenSpots,
-  listFeatureLabels,
-  listShownDates,
-  roomTypeLabels,
-  type Listing,
-} from '@semestay/contract/listings';
+import { describeUnavailability, formatDateRanges, formatListingAmount, formatRoomSummary, listShownDates, type Listing } from '@semestay/contract/listings';
 import { html, type Html } from '../pages/html';
 import type { Page } from '../pages/layout';
-import { buildMessagePage, renderLinkButton } from '../pages/parts';
+import { renderLinkButton } from '../pages/parts';
+import { buildClosedPage, renderListingSummary } from './listing-parts';
 import { sharePageStyles } from './styles';
 
 function renderGallery(photos: string[]): Html {
@@ -28,31 +20,21 @@ function renderTextSection(heading: string, text: string): Html | undefined {
 }
 
 export function renderSharePage(listing: Listing): Page {
+  const unavailability = describeUnavailability(listing);
+  if (unavailability) return buildClosedPage(listing, unavailability);
+
   const price = formatListingAmount(listing.priceCents, listing.countryCode);
-  const deposit = formatListingAmount(listing.depositCents, listing.countryCode);
   const dates = formatDateRanges(listShownDates(listing));
-  const summary = `${roomTypeLabels[listing.roomType]} in ${listing.city}`;
-  const amenities = listing.amenities.map((amenity) => amenityLabels[amenity]);
-  const chipLabels = [dates, formatOpenSpots(listing), ...listFeatureLabels(listing), ...amenities];
   return {
     title: listing.title,
     preview: {
-      description: `${price} a month per spot · ${summary} · ${dates}`,
+      description: `${price} a month per spot · ${formatRoomSummary(listing)} · ${dates}`,
       url: listing.shareUrl,
       image: listing.photos[0],
     },
     styles: sharePageStyles,
     content: html`${listing.photos.length > 0 && renderGallery(listing.photos)}
-      <div>
-        <h1 dir="auto">${listing.title}</h1>
-        <p class="muted">${summary}</p>
-      </div>
-      <p class="price muted">
-        <strong>${price}</strong> a month per spot<br />Deposit ${deposit} per spot
-      </p>
-      <ul class="chips">
-        ${chipLabels.map((label) => html`<li>${label}</li>`)}
-      </ul>
+      ${renderListingSummary(listing)}
       ${renderTextSection('About this place', listing.description)}
       ${renderTextSection('House rules', listing.houseRules)}
       <p class="notice">
@@ -64,10 +46,3 @@ export function renderSharePage(listing: Listing): Page {
       </div>`,
   };
 }
-
-export const unavailablePage = buildMessagePage({
-  title: 'This place is no longer listed',
-  text: 'There are more places in the app.',
-  status: 404,
-  action: renderLinkButton('/app', 'See other places'),
-});

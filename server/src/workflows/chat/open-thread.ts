@@ -1,6 +1,7 @@
 import { chatRefusals, type Thread } from '@semestay/contract/chat';
 import { coreRefusals, limits } from '@semestay/contract/core';
 import type { Context } from '../../context';
+import { isConstraintViolation } from '../../database/constraint-violation';
 import type { Queryable } from '../../database/queryable';
 import { selectThreadId, upsertThread, type ThreadKey } from '../../queries/thread-writes';
 import { selectListingContact } from '../../queries/threads';
@@ -40,5 +41,9 @@ export async function openThread(
     maxCount: limits.newChatsPerDay,
     subjectIds: [userId],
   });
-  return getThread(context, userId, await ensureThread(context, database, key));
+  const threadId = await ensureThread(context, database, key).catch((error: unknown) => {
+    const isListingDeleted = isConstraintViolation(error, 'threads_listing_id_fkey');
+    throw isListingDeleted ? new RefusalError(coreRefusals.notFound) : error;
+  });
+  return getThread(context, userId, threadId);
 }

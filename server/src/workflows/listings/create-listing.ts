@@ -19,7 +19,7 @@ export async function createListing(
   { clientId, ...input }: NewListing,
 ): Promise<Listing> {
   const now = context.clock.now();
-  const { photos = [], zip = null, devicePosition = null } = input;
+  const { photos = [] } = input;
 
   const inserted = await context.database.runTransaction(async (transaction) => {
     await preventAccountDeletion(transaction, [userId]);
@@ -29,7 +29,7 @@ export async function createListing(
       depositCents: 0,
       ...listingDefaults,
       ...input,
-      ...(await resolvePosition(transaction, city, zip, devicePosition)),
+      ...(await resolvePosition(transaction, city, { neighborhood: city.neighborhood, ...input })),
       cityId: city.id,
       photoIds: await attachOwnPhotos(context, transaction, { ownerId: userId, urls: photos }),
     };

@@ -1,15 +1,16 @@
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals, type Page } from '@semestay/contract/core';
 import { computeHousemateFit } from '@semestay/contract/discovery';
-import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
+import { isPublishedStatus, listingPreviewSchema, type Listing, type ListingPreview, type ListingQuery, type Position } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import {
-  findListing,
   findListingForViewer,
+  listRoomsAtSameAddress,
   type ListingRow,
   type ListingViewer,
 } from '../../queries/listings';
 import { RefusalError, requireFound } from '../../refusal-error';
+import { findOrigin } from '../places/resolve-city';
 import { toListing } from './to-listing';
 
 /**
@@ -32,12 +33,14 @@ export async function getListing(
   context: Context,
   userId: string,
   listingId: string,
+  origin?: Position,
 ): Promise<Listing> {
   const row = await getVisibleListingRow(context.database, userId, listingId);
   const isOwn = row.provider.id === userId;
   return toListing(context, row, {
     maySeeAddress: isOwn || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
+    origin,
     housemateFit: row.isBlocked
       ? null
       : isOwn
@@ -46,12 +49,19 @@ export async function getListing(
   });
 }
 
-/** A listing as a signed-out visitor may see it, or undefined unless it is published. */
-export async function findSharedListing(
-  context: Context,
-  listingId: string,
-): Promise<Listing | undefined> {
-  const row = await findListing(context.database, listingId);
-  if (!row || !isPublishedStatus(row.status)) return undefined;
-  return toListing(context, row, { maySeeAddress: false });
+/** Reads a listing for its detail screen, and counts the reader as having opened it. */
+export async function openListing(context: Context, userId: string, listingId: string, { purpose, ...originQuery }: ListingQuery): Promise<Listing> {
+  const listing = await getListing(context, userId, listingId, await findOrigin(context.database, originQuery));
+  if (listing.providerId !== userId && purpose !== 'preview') context.visitBuffer.recordView({ listingId, userId });
+  return listing;
+}
+
+export async function listOtherRooms(context: Context, userId: string, listingId: string): Promise<Page<ListingPreview>> {
+  const { isBlocked } = await getVisibleListingRow(context.database, userId, listingId);
+  const rows = isBlocked ? [] : await listRoomsAtSameAddress(context.database, listingId);
+  const items = rows
+    .map((row) => toListing(context, row, { maySeeAddress: false }))
+    .filter((room) => room.hasBookableDates)
+    .map((room) => listingPreviewSchema.parse(room));
+  return { items, nextCursor: null };
 }

@@ -15,6 +15,7 @@ import {
   timeAndIdKeySchema,
 } from '../../database/paging';
 import { countProviderListings, listProviderListings } from '../../queries/listings';
+import { isListingUnused } from './delete-listing';
 import { toListing } from './to-listing';
 
 const STATUSES_BY_GROUP: Record<ListingGroup, ListingStatus[]> = {
@@ -41,6 +42,8 @@ export async function listOwnListings(
       ...toListing(context, row, { maySeeAddress: true }),
       requestCount: row.requestCount,
       liveBookingCount: row.liveBookingCount,
+      stats: row.stats,
+      isDeletable: !row.isTakenDown && isListingUnused(row.stats),
     }),
   );
 }

@@ -1,21 +1,23 @@
 import { getDateInZone } from '@semestay/contract/core';
-import { hasBookableDates, type Listing } from '@semestay/contract/listings';
+import { hasBookableDates, type Listing, type Position } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { ListingRow } from '../../queries/listings';
 import { toUserSummary } from '../accounts/to-user-summary';
 import { buildListingPhotoUrl } from '../media/photo-urls';
 import { listOpenDates } from './list-open-dates';
+import { measureListingDistance } from './measure-listing-distance';
 
 interface ViewerFacts {
   maySeeAddress: boolean;
   liveBookingId?: string | null;
   housemateFit?: number | null;
+  origin?: Position;
 }
 
 export function toListing(
   context: Context,
   row: ListingRow,
-  { maySeeAddress, liveBookingId = null, housemateFit = null }: ViewerFacts,
+  { maySeeAddress, liveBookingId = null, housemateFit = null, origin }: ViewerFacts,
 ): Listing {
   const spotsOpen = row.spotsTotal - row.spotsFilled - row.spotsReserved;
   return {
@@ -34,8 +36,16 @@ export function toListing(
     zip: row.zip,
     countryCode: row.countryCode,
     timeZone: row.timeZone,
+    neighborhood: row.neighborhood,
     positionSource: row.positionSource,
+    distanceMiles: measureListingDistance(row, origin),
+    areaRadiusMiles: row.areaRadiusMiles,
     roomType: row.roomType,
+    roomName: row.roomName,
+    bedrooms: row.bedrooms,
+    bathrooms: row.bathrooms,
+    housemateCount: row.housemateCount,
+    utilitiesCents: row.utilitiesIncluded ? null : row.utilitiesCents,
     priceCents: row.priceCents,
     depositCents: row.depositCents,
     availableFrom: row.availableFrom,

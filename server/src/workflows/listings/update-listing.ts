@@ -9,14 +9,14 @@ import {
 import type { Context } from '../../context';
 import { enqueueJob } from '../../database/job-queue';
 import type { Queryable } from '../../database/queryable';
-import { getCity, type City } from '../../queries/cities';
+import { getCity } from '../../queries/cities';
 import { lockOwnListing, updateListingValues } from '../../queries/listing-writes';
-import { hasLiveBookings, type ListingRow, type ListingValues } from '../../queries/listings';
+import { hasLiveBookings, isSpellingVariant, type ListingRow, type ListingValues } from '../../queries/listings';
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
 import { publishListingChange } from '../alerts/events/publish-change';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
 import { attachOwnPhotos } from '../media/own-photos';
-import { resolveCity } from '../places/resolve-city';
+import { resolveCity, type ResolvedCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
 import { getListing, getVisibleListingRow } from './get-listing';
 import { assertListingQuotas } from './listing-quotas';
@@ -33,7 +33,7 @@ async function applyChanges(
   transaction: Queryable,
   stored: ListingRow,
   { photos, devicePosition, ...fields }: ListingChanges,
-  city: City,
+  city: ResolvedCity,
 ): Promise<ListingValues> {
   const photoIds = photos
     ? await attachOwnPhotos(context, transaction, {
@@ -44,12 +44,19 @@ async function applyChanges(
     : stored.photoIds;
   const edited = { ...stored, ...fields, photoIds, cityId: city.id };
 
+  const isSameCity = edited.cityId === stored.cityId;
+  const { neighborhood = city.neighborhood ?? (isSameCity ? stored.neighborhood : null) } = fields;
+
   // A stored device position belongs to the street address at which it was taken.
-  const isSameStreetAddress =
-    edited.cityId === stored.cityId && edited.addressLine === stored.addressLine;
-  const storedPosition = stored.positionSource === 'device' && isSameStreetAddress ? stored : null;
-  const position = devicePosition === undefined ? storedPosition : devicePosition;
-  return { ...edited, ...(await resolvePosition(transaction, city, edited.zip, position)) };
+  const keepsDevicePosition =
+    devicePosition === undefined && stored.positionSource === 'device' && isSameCity &&
+    (await isSpellingVariant(transaction, stored.addressLine, edited.addressLine));
+  const position = await resolvePosition(transaction, city, {
+    zip: edited.zip,
+    neighborhood,
+    devicePosition: keepsDevicePosition ? stored : devicePosition,
+  });
+  return { ...edited, ...position };
 }
 
 async function assertEditAllowed(
@@ -83,7 +90,7 @@ export async function updateListing(
       ? getCity(transaction, stored.cityId)
       : resolveCity(transaction, changes.city));
     const edited = await applyChanges(context, transaction, stored, changes, city);
-    assertValidDates(edited, now, city.timeZone);
+    assertValidDates(edited, now, city.timeZone, stored.status);
     await assertEditAllowed(transaction, stored, edited);
 
     await updateListingValues(transaction, listingId, edited, now);

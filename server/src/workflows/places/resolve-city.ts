@@ -1,4 +1,4 @@
-import { listingRefusals } from '@semestay/contract/listings';
+import { listingRefusals, type OriginQuery, type Position } from '@semestay/contract/listings';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../database/queryable';
 import { toSearchKey } from '../../place-names/search-keys';
@@ -64,4 +64,9 @@ export async function resolveCity(
   };
   citiesByTypedText.set(typedCity, city);
   return city;
+}
+
+export async function findOrigin(database: Queryable, { lat, lng, city }: OriginQuery): Promise<Position | undefined> {
+  if (lat !== undefined && lng !== undefined) return { lat, lng };
+  return city === undefined ? undefined : resolveCity(database, city);
 }

@@ -13,19 +13,11 @@ import {
 import { listZipCodesByPrefix } from '../../queries/places';
 import { matchMisspelledPlaces, matchPlaces, parseTypedPlace } from './match-places';
 import { rankPlaces } from './rank-places';
-import { resolveCity } from './resolve-city';
+import { findOrigin } from './resolve-city';
 
 const ZIP_PREFIX = /^(\d{1,5})(?:-\d{0,4})?$/;
 /** Text that matches a place of 30,000 people or more is taken to have no typo. */
 const MIN_CONVINCING_WEIGHT = 4.5;
-
-async function findOrigin(
-  database: Queryable,
-  { lat, lng, city }: PlaceQuery,
-): Promise<Position | undefined> {
-  if (lat !== undefined && lng !== undefined) return { lat, lng };
-  return city === undefined ? undefined : resolveCity(database, city);
-}
 
 async function listNamedPlaces(
   database: Queryable,

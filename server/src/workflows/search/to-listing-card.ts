@@ -1,14 +1,10 @@
 import { computeHousemateFit, type ListingCard, type Origin } from '@semestay/contract/discovery';
-import { isPublishedStatus, measureMiles, toCardPhotoUrl } from '@semestay/contract/listings';
+import { isPublishedStatus, toCardPhotoUrl } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { ListingCardRow } from '../../queries/listing-cards';
 import { listOpenDates } from '../listings/list-open-dates';
+import { measureListingDistance } from '../listings/measure-listing-distance';
 import { buildPublicPhotoUrl } from '../media/photo-urls';
-
-function measureDistance(row: ListingCardRow, { lat, lng }: Origin): number | null {
-  if (lat === undefined || lng === undefined || row.positionSource === 'city') return null;
-  return measureMiles({ lat, lng }, { lat: row.coarseLat, lng: row.coarseLng });
-}
 
 /** The position and the quiz answers in `row` go no further. */
 export function toListingCard(context: Context, row: ListingCardRow, origin: Origin): ListingCard {
@@ -22,7 +18,11 @@ export function toListingCard(context: Context, row: ListingCardRow, origin: Ori
     title: row.title,
     city: row.city,
     countryCode: row.countryCode,
-    distanceMiles: measureDistance(row, origin),
+    zip: row.zip,
+    neighborhood: row.neighborhood,
+    positionSource: row.positionSource,
+    distanceMiles: measureListingDistance(row, origin),
+    areaRadiusMiles: row.areaRadiusMiles,
     roomType: row.roomType,
     priceCents: row.priceCents,
     depositCents: row.depositCents,

@@ -37,6 +37,8 @@ export const listingCases: RouteCases = {
   })),
   'GET /places': definePublicCase({ query: { q: 'ann' } }),
   'GET /places/nearest': defineOwnDataCase({ query: { lat: 42.28, lng: -83.74 } }),
+  'GET /places/neighborhoods': defineOwnDataCase({ query: { city: 'Boston, MA' } }),
+  'GET /price-guide': defineOwnDataCase({ query: { city: 'Ann Arbor, MI', roomType: 'private' } }),
   'POST /listings': defineCase(ANY_USER, async (server) => ({
     caller: await createUser(server),
     body: buildListingInput(server),
@@ -47,6 +49,14 @@ export const listingCases: RouteCases = {
     const { provider, tenant, listing } = await createBooking(server);
     return { caller: provider, otherParty: tenant, id: listing.id, body: { title: 'New title' } };
   }),
+  'DELETE /listings/:id': defineCase({ ...OWNER_ONLY, stranger: 403 }, async (server) => {
+    const caller = await createUser(server);
+    const { id } = await caller.post('/listings', buildListingInput(server));
+    return { caller, id };
+  }),
+  'GET /listings/:id/other-rooms': defineCase(ANY_USER, prepareListingRequest),
+  'GET /listings/:id/preview': defineCase(PUBLIC, prepareListingRequest),
+  'GET /l/:id/flyer': defineCase(PUBLIC, prepareListingRequest),
   'GET /me/listings': defineOwnDataCase(),
   'GET /me/listings/counts': defineOwnDataCase(),
   'GET /l/:id': defineCase(PUBLIC, prepareListingRequest),

@@ -66,8 +66,9 @@ function renderHouseRules(houseRules: string): Section {
 /** The text that both parties sign. It is stored, so a change here affects only new agreements. */
 export function renderAgreement(input: AgreementInput): string {
   const retryDays = new Intl.ListFormat('en-GB').format(RENT_RETRY_DAYS.map(String));
-  const { roomType, utilitiesIncluded, houseRules, landlordConsent, builtBefore1978 } =
+  const { roomType, roomName, utilitiesIncluded, houseRules, landlordConsent, builtBefore1978 } =
     input.homeTerms;
+  const room = roomName ? ` in “${roomName}”` : '';
   const needsLeadPaintNotice = input.countryCode === 'US' && builtBefore1978 !== false;
   const sections: Section[] = [
     [
@@ -76,7 +77,7 @@ export function renderAgreement(input: AgreementInput): string {
     ],
     [
       'Home',
-      `The provider rents out one spot (${roomTypeLabels[roomType].toLowerCase()}) at ${input.address}.`,
+      `The provider rents out one spot (${roomTypeLabels[roomType].toLowerCase()})${room} at ${input.address}.`,
     ],
     [
       'Dates',
