@@ -30,6 +30,10 @@ export async function submitSignIn(page: Page, email: string, password = TEST_PA
 /** From Sign-in to the code entry screen. */
 export async function submitSignUp(page: Page, email: string, password = TEST_PASSWORD) {
   await pressButton(page, 'Create an account');
+  await fillSignUp(page, email, password);
+}
+
+export async function fillSignUp(page: Page, email: string, password = TEST_PASSWORD) {
   await page.getByRole('heading', { name: 'Create your account' }).waitFor();
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
@@ -44,12 +48,16 @@ export async function signUpThroughScreens(
 ) {
   await submitSignUp(page, email);
   await enterCode(page, server, email);
+  await completeProfileSetup(page, name);
+  return { name, email };
+}
+
+export async function completeProfileSetup(page: Page, name: string) {
   await getField(page, 'Full name').fill(name);
   await pressButton(page, 'Continue');
   await pressButton(page, 'Next');
   await pressButton(page, 'Finish');
   await expect(page).not.toHaveURL(/profile-setup/);
-  return { name, email };
 }
 
 export async function signOutThroughScreens(page: Page) {

@@ -18,17 +18,22 @@ export async function fillPlaceStep(page: Page) {
 }
 
 /** From the editor's first step to its photo step. */
-export async function fillListingFields(
+export async function fillListingFields(page: Page, fields?: { title?: string; price?: string }) {
+  await fillPlaceStep(page);
+  await continueToStep(page, 'Price and dates');
+  await fillStepsFromPrice(page, fields);
+}
+
+export async function fillStepsFromPrice(
   page: Page,
   { title = 'Sunny room', price = '950.00' } = {},
 ) {
-  await fillPlaceStep(page);
-  await continueToStep(page, 'Price and dates');
   await getField(page, 'Monthly rent per spot (USD)').fill(price);
   await getField(page, 'Deposit per spot (USD)').fill('500');
   await fillDateRange(page, 'Available dates', '2027-05-01', '2027-08-31');
   await continueToStep(page, 'Describe it');
   await getField(page, 'Title').fill(title);
+  await continueToStep(page, 'Rules and consent');
   await continueToStep(page, 'Show it');
 }
 

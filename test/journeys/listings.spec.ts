@@ -1,9 +1,21 @@
 import sharp from 'sharp';
 import { createListing, generatePhoto, heicHeader, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
-import { getField, pressButton, signUpThroughScreens } from './account-actions';
+import {
+  completeProfileSetup,
+  enterCode,
+  fillSignUp,
+  getField,
+  pressButton,
+} from './account-actions';
 import { expect, test } from './fixtures';
-import { addPhotos, continueToStep, fillListingFields, fillPlaceStep } from './listing-actions';
+import {
+  addPhotos,
+  continueToStep,
+  fillListingFields,
+  fillPlaceStep,
+  fillStepsFromPrice,
+} from './listing-actions';
 
 const PRICE_LABEL = 'Monthly rent per spot (USD)';
 
@@ -20,6 +32,7 @@ test('acceptance 4: the price is shown as entered', async ({ server, openApp }) 
   await fillListingFields(page, { title: 'Sunny room', price: '950.00' });
   await continueToStep(page, 'Preview');
   await page.getByRole('button', { name: 'Publish' }).dblclick();
+  await pressButton(page, 'Done');
   await expect(page.getByRole('article')).toContainText('$950.00 a month');
 
   const seekerPage = await openApp(await createUser(server));
@@ -116,7 +129,37 @@ test('a listing is archived and published again', async ({ server, openApp }) =>
   await pressButton(page, 'Archive listing');
   await page.getByRole('tab', { name: 'Archived 1' }).click();
   await pressButton(page, 'Publish');
+  await pressButton(page, 'Done');
   await expect(page.getByRole('tab', { name: 'Published 1' })).toBeVisible();
+});
+
+test('another room starts from the home, and is linked from the first', async ({
+  server,
+  openApp,
+}) => {
+  const provider = await createUser(server);
+  const { id } = await createListing(provider, { bedrooms: 4, houseRules: 'No smoking.' });
+  const page = await openApp(provider, '/my-listings');
+  await pressButton(page, 'Add another room');
+  await getField(page, 'Room name').fill('Attic');
+  await continueToStep(page, 'Price and dates');
+  await fillStepsFromPrice(page, { title: 'Top floor', price: '700' });
+  await continueToStep(page, 'Preview');
+  await pressButton(page, 'Publish');
+  await expect(page.getByRole('heading', { name: 'Your listing is live' })).toBeVisible();
+
+  const seekerPage = await openApp(await createUser(server), `/listing/${id}`);
+  await pressButton(seekerPage, /^Top floor.*Attic.*\$700/s);
+  await expect(seekerPage.getByRole('main')).toContainText(/Top floor.*4 bedrooms.*No smoking/s);
+});
+
+test('a draft is deleted', async ({ server, openApp }) => {
+  const provider = await createUser(server);
+  await createListing(provider, { status: 'draft' });
+  const page = await openApp(provider, '/my-listings?group=draft');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete listing');
+  await expect(page.getByText('No drafts')).toBeVisible();
 });
 
 test('a shared link leads a friend through sign-up to the listing', async ({ server, openApp }) => {
@@ -125,14 +168,23 @@ test('a shared link leads a friend through sign-up to the listing', async ({ ser
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await openApp(provider, `/listing/${id}`, { permissions });
   await pressButton(page, 'Share');
+  await pressButton(page, /^Copy link/);
   await expect(page.getByText('Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
-  const friendPage = await openApp(null);
+  const friendPage = await openApp(null, '/', { isFreshInstall: true });
   await friendPage.goto(link);
   await expect(friendPage.getByRole('heading', { name: title })).toBeVisible();
   await friendPage.getByRole('link', { name: 'Open in Semestay' }).click();
-  await signUpThroughScreens(friendPage, server);
+  const screen = friendPage.getByRole('main');
+  await expect(screen).toContainText(title);
+  await pressButton(friendPage, 'Skip');
+  await pressButton(friendPage, 'Finish');
+  await fillSignUp(friendPage, 'friend@example.com');
+  await expect(screen).toContainText(new RegExp(`${title}.*Check your email`, 's'));
+  await enterCode(friendPage, server, 'friend@example.com');
+  await expect(screen).toContainText(new RegExp(`Set up your profile.*${title}`, 's'));
+  await completeProfileSetup(friendPage, 'Sam Rivera');
   await expect(friendPage).toHaveURL(`/app/listing/${id}`);
   await expect(friendPage.getByRole('button', { name: 'Request to book' })).toBeVisible();
 });

@@ -45,9 +45,12 @@ async function publishListing(provider: KeyboardDriver) {
   await provider.typeText('Title', LISTING_TITLE);
   await provider.typeText('Description', 'A quiet room with a skylight.');
   await provider.pressButton('Continue');
+  await expectScreenText(provider.page, 'Rules and consent');
+  await provider.pressButton('Continue');
   await expectScreenText(provider.page, 'Add photos');
   await provider.pressButton('Continue');
   await provider.pressButton('Publish');
+  await provider.pressButton('Done');
   await expect(provider.page.getByRole('article', { name: LISTING_TITLE })).toBeVisible();
 }
 

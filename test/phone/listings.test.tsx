@@ -128,3 +128,11 @@ test("granted location access puts the device's position into the listing", asyn
     expect(devicePosition).toEqual({ lat: 42.27, lng: -83.74 });
   });
 });
+
+test('a position that is kilometres off is refused', async () => {
+  const coords = { latitude: 42.27, longitude: -83.74, accuracy: 3000 };
+  Location.getCurrentPositionAsync.mockResolvedValueOnce({ coords });
+  await switchOnDevicePosition({ granted: true });
+  await screen.findByText(/too rough to use/);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});

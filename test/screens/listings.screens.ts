@@ -26,12 +26,22 @@ async function createFixtures(server) {
     city: 'Berlin, Germany',
     priceCents: 12_345_67,
   });
+  await createListing(provider, { title: 'Garden room', priceCents: 820_00, photos: [photos[1]] });
+  const neighbor = await createUser(server);
+  for (const priceCents of [780_00, 850_00, 895_00, 990_00, 1240_00]) {
+    await createListing(neighbor, { priceCents });
+  }
   const listing = await createListing(provider, {
     photos,
     zip: '48104',
     spotsTotal: 2,
     furnished: true,
-    utilitiesIncluded: true,
+    neighborhood: 'Burns Park',
+    roomName: 'Upstairs front room',
+    bedrooms: 4,
+    bathrooms: 1.5,
+    housemateCount: 3,
+    utilitiesCents: 65_00,
     providerLivesHere: true,
     amenities: ['wifi', 'laundry', 'desk', 'bike_storage', 'dishwasher'],
     houseRules: 'Quiet after 11 pm. No smoking indoors.',
@@ -61,6 +71,19 @@ defineScreens([
     name: 'my-listings-taken-down',
     setup: openAs('provider', () => '/my-listings?group=archived'),
   },
+  {
+    name: 'listing-share',
+    setup: openAs('provider', ({ listing }) => `/listing/${listing.id}/share?published=true`),
+  },
+  {
+    name: 'listing-other-rooms',
+    setup: openDetail,
+    steps: (page) => page.getByText('Garden room').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'listing-visitor-sign-up',
+    setup: async (server) => ({ ...(await openDetail(server)), user: null }),
+  },
   { name: 'listing', hasQueryStates: true, setup: openDetail },
   {
     name: 'listing-own-without-photos',
@@ -88,6 +111,15 @@ defineScreens([
       await page.getByRole('button', { name: 'Cambridge, MA' }).waitFor();
     },
   },
+  {
+    name: 'listing-editor-neighborhood',
+    setup: openAs('provider', ({ plainListing }) => `/listing/${plainListing.id}/edit`),
+    async steps(page) {
+      await getField(page, 'Neighborhood').fill('fried');
+      await page.getByText('Friedrichshain').waitFor();
+    },
+  },
+  { name: 'listing-editor-rules', setup: openEditorStep('rules') },
   { name: 'listing-editor-price', hasQueryStates: true, setup: openEditorStep('price') },
   {
     name: 'listing-editor-details',

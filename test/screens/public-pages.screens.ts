@@ -14,14 +14,17 @@ const openPublicPage = (preparePath) => async (server) => ({
 const requestConsent = async (server) =>
   askLandlord(server, await createBooking(server, { state: 'accepted' }), 'pat@example.com');
 
+async function createSharePath(server) {
+  const provider = await createUser(server);
+  const listing = await createListing(provider, { photos: [await uploadPhoto(provider)] });
+  return `/l/${listing.id}`;
+}
+
 defineScreens([
+  { name: 'page-share', setup: openPublicPage(createSharePath) },
   {
-    name: 'page-share',
-    setup: openPublicPage(async (server) => {
-      const provider = await createUser(server);
-      const listing = await createListing(provider, { photos: [await uploadPhoto(provider)] });
-      return `/l/${listing.id}`;
-    }),
+    name: 'page-flyer',
+    setup: openPublicPage(async (server) => `${await createSharePath(server)}/flyer`),
   },
   { name: 'page-unsubscribe', setup: openPublicPage(() => `/unsubscribe?token=${randomUUID()}`) },
   {

@@ -27,6 +27,8 @@ test('an imported campus that is now bundled is listed once', async () => {
 });
 
 test('a listing that was placed by its ZIP code gets an area radius', async () => {
-  const rows = await server.database.queryRows("SELECT area_radius_miles FROM listings WHERE position_source = 'zip'");
+  const rows = await server.database.queryRows(
+    "SELECT area_radius_miles FROM listings WHERE position_source = 'zip'",
+  );
   expect(rows).toEqual([{ areaRadiusMiles: expect.any(Number) }]);
 });

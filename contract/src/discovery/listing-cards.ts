@@ -39,7 +39,12 @@ export const listingCardSchema = listingSchema
 export type ListingCard = z.infer<typeof listingCardSchema>;
 
 export const savedListingSchema = listingCardSchema.extend({
-  ...listingSchema.pick({ bedrooms: true, bathrooms: true, housemateCount: true, utilitiesCents: true }).shape,
+  ...listingSchema.pick({
+    bedrooms: true,
+    bathrooms: true,
+    housemateCount: true,
+    utilitiesCents: true,
+  }).shape,
   savedAt: instantSchema,
   savedPriceCents: z.int(),
 });

@@ -9,7 +9,13 @@ import {
 } from './listing';
 import { createListingSchema, updateListingSchema } from './listing-input';
 import { photoQuerySchema, uploadedPhotoSchema } from './photos';
-import { neighborhoodQuerySchema, neighborhoodSchema, placeQuerySchema, placeSchema, positionQuerySchema } from './places';
+import {
+  neighborhoodQuerySchema,
+  neighborhoodSchema,
+  placeQuerySchema,
+  placeSchema,
+  positionQuerySchema,
+} from './places';
 import { priceGuideQuerySchema, priceGuideSchema } from './price-guide';
 
 export const listingEndpoints = {
@@ -62,7 +68,7 @@ export const listingEndpoints = {
   getPriceGuide: defineEndpoint({
     method: 'get',
     path: '/price-guide',
-    summary: "What other providers ask for the same room type nearby",
+    summary: 'What other providers ask for the same room type nearby',
     access: 'user',
     query: priceGuideQuerySchema,
     response: priceGuideSchema,

@@ -37,10 +37,17 @@ function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, s
 }
 
 const countMessage = `Enter a whole number from 0 to ${listingLimits.homeSize}.`;
-const countSchema = z.int(countMessage).min(0, countMessage).max(listingLimits.homeSize, countMessage);
+const countSchema = z
+  .int(countMessage)
+  .min(0, countMessage)
+  .max(listingLimits.homeSize, countMessage);
 
 const bathroomsMessage = `Enter a number such as 1 or 1.5, up to ${listingLimits.homeSize}.`;
-const bathroomsSchema = z.number(bathroomsMessage).positive(bathroomsMessage).max(listingLimits.homeSize, bathroomsMessage).multipleOf(0.5, bathroomsMessage);
+const bathroomsSchema = z
+  .number(bathroomsMessage)
+  .positive(bathroomsMessage)
+  .max(listingLimits.homeSize, bathroomsMessage)
+  .multipleOf(0.5, bathroomsMessage);
 
 /** Everything that a provider enters. */
 export const listingFieldsSchema = z.object({

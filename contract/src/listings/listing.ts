@@ -81,8 +81,17 @@ export type Listing = z.infer<typeof listingSchema>;
 
 /** What anyone with the share link may see of a listing, in brief. */
 export const listingPreviewSchema = listingSchema.pick({
-  id: true, title: true, roomName: true, roomType: true, city: true, countryCode: true, priceCents: true,
-  availableFrom: true, availableTo: true, openDates: true, photos: true,
+  id: true,
+  title: true,
+  roomName: true,
+  roomType: true,
+  city: true,
+  countryCode: true,
+  priceCents: true,
+  availableFrom: true,
+  availableTo: true,
+  openDates: true,
+  photos: true,
 });
 export type ListingPreview = z.infer<typeof listingPreviewSchema>;
 

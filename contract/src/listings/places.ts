@@ -55,7 +55,10 @@ export type PlaceQuery = z.infer<typeof placeQuerySchema>;
 export const neighborhoodSchema = positionSchema.extend({ name: z.string() });
 export type Neighborhood = z.infer<typeof neighborhoodSchema>;
 
-export const neighborhoodQuerySchema = pageQuerySchema.extend({ city: typedCitySchema, q: searchTextSchema });
+export const neighborhoodQuerySchema = pageQuerySchema.extend({
+  city: typedCitySchema,
+  q: searchTextSchema,
+});
 export type NeighborhoodQuery = z.infer<typeof neighborhoodQuerySchema>;
 
 const CITY_RADIUS_KM = 50;

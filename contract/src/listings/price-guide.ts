@@ -11,6 +11,8 @@ export type PriceGuideQuery = z.infer<typeof priceGuideQuerySchema>;
 
 export const priceGuideSchema = z.object({
   /** Null with fewer than five similar listings. Half of them ask from `lowCents` to `highCents`. */
-  prices: z.object({ count: z.int(), lowCents: z.int(), medianCents: z.int(), highCents: z.int() }).nullable(),
+  prices: z
+    .object({ count: z.int(), lowCents: z.int(), medianCents: z.int(), highCents: z.int() })
+    .nullable(),
 });
 export type PriceGuide = z.infer<typeof priceGuideSchema>;

@@ -37,7 +37,11 @@ export function formatCount(count: number, noun: string): string {
 }
 
 /** ["3 bedrooms", "1.5 bathrooms", "2 housemates"], without what the provider left out. */
-export function listHomeSizeLabels({ bedrooms, bathrooms, housemateCount }: Pick<Listing, 'bedrooms' | 'bathrooms' | 'housemateCount'>): string[] {
+export function listHomeSizeLabels({
+  bedrooms,
+  bathrooms,
+  housemateCount,
+}: Pick<Listing, 'bedrooms' | 'bathrooms' | 'housemateCount'>): string[] {
   const labels: string[] = [];
   if (bedrooms !== null) labels.push(bedrooms === 0 ? 'Studio' : formatCount(bedrooms, 'bedroom'));
   if (bathrooms !== null) labels.push(formatCount(bathrooms, 'bathroom'));
@@ -48,12 +52,18 @@ export function listHomeSizeLabels({ bedrooms, bathrooms, housemateCount }: Pick
 }
 
 /** "Private room in Allston, Boston, MA" */
-export function formatRoomSummary({ roomType, neighborhood, city }: Pick<Listing, 'roomType' | 'neighborhood' | 'city'>): string {
+export function formatRoomSummary({
+  roomType,
+  neighborhood,
+  city,
+}: Pick<Listing, 'roomType' | 'neighborhood' | 'city'>): string {
   return `${roomTypeLabels[roomType]} in ${neighborhood ? `${neighborhood}, ${city}` : city}`;
 }
 
 /** Why a seeker cannot request this listing, or null when they can. */
-export function describeUnavailability(listing: Pick<Listing, 'status' | 'hasBookableDates'>): string | null {
+export function describeUnavailability(
+  listing: Pick<Listing, 'status' | 'hasBookableDates'>,
+): string | null {
   if (!isPublishedStatus(listing.status)) return 'This place is not published right now.';
   if (listing.status === 'filled') return 'Every spot here is taken.';
   if (!listing.hasBookableDates) return 'Less than a month of these dates is left to book.';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { PendingListingBanner } from '@/components/listing-share/PendingListingBanner';
 import { onboardingCards } from '@/components/onboarding/onboarding-cards';
 import { OnboardingPager } from '@/components/onboarding/OnboardingPager';
 import { PageDots } from '@/components/onboarding/PageDots';
@@ -47,6 +48,7 @@ export default function OnboardingScreen(): ReactElement {
 
   return (
     <Screen title="Welcome" header={header}>
+      <PendingListingBanner />
       <ScrollBody footer={footer} className="px-0 pt-1">
         <OnboardingPager pageIndex={pageIndex} onChange={setPageIndex} />
         <PageDots pageIndex={pageIndex} pageCount={onboardingCards.length} />

@@ -1,5 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { PendingListingBanner } from '@/components/listing-share/PendingListingBanner';
 import { PlansForm } from '@/components/profile/PlansForm';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 import { QuizForm } from '@/components/profile/QuizForm';
@@ -14,6 +15,7 @@ export default function ProfileSetupScreen(): ReactElement {
   if (step === 'plans') {
     return (
       <Screen title="What are your plans?" backHref="/profile-setup?step=quiz">
+        <PendingListingBanner />
         <AccountQueryState>
           {(user) => (user.name ? <PlansForm user={user} /> : <Redirect href="/profile-setup" />)}
         </AccountQueryState>
@@ -24,6 +26,7 @@ export default function ProfileSetupScreen(): ReactElement {
   if (step === 'quiz') {
     return (
       <Screen title="How do you live?" backHref="/profile-setup">
+        <PendingListingBanner />
         <AccountQueryState>
           {(user) =>
             user.name ? (
@@ -43,6 +46,7 @@ export default function ProfileSetupScreen(): ReactElement {
 
   return (
     <Screen title="Set up your profile" onBack={() => setIsSigningOut(true)}>
+      <PendingListingBanner />
       <AccountQueryState>
         {(user) => (
           <ProfileForm

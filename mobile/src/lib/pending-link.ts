@@ -5,6 +5,7 @@ import { selectSessionStatus, useSessionStore } from '@/store/session';
 
 /** The prefix of route paths in the web build (/app) and in Expo Go (/--). */
 const BASE_PATH = /^\/(app|--)(?=\/|$)/;
+const LISTING_PATH = /^\/listing\/([\da-f-]{36})(?:\?|$)/;
 const ENTRY_SEGMENTS = ['', 'onboarding', 'sign-in', 'sign-up', 'verify', 'reset', 'profile-setup'];
 
 function getRoutePath({ protocol, host, pathname }: URL): string {
@@ -26,6 +27,11 @@ function rememberLink(url: string | null): void {
 export async function trackIncomingLinks(): Promise<void> {
   Linking.addEventListener('url', ({ url }) => rememberLink(url));
   rememberLink(await Linking.getInitialURL());
+}
+
+/** The listing that a visitor's link leads to after sign-in, if it leads to one. */
+export function usePendingListingId(): string | undefined {
+  return useSessionStore((state) => LISTING_PATH.exec(state.pendingHref ?? '')?.[1]);
 }
 
 /** Opens the stored link once the signed-in navigator has mounted. */

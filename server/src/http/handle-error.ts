@@ -28,7 +28,6 @@ export const handleError: ErrorRequestHandler = (error, request, response, _next
   if (status === 500) request.log.error({ err: error }, 'Request failed');
   response.locals.refusalReason = refusal.reason;
   if (response.headersSent) response.destroy();
-  else if (expectsPage(request))
-    sendPage(response, buildErrorPage(refusalError));
+  else if (expectsPage(request)) sendPage(response, buildErrorPage(refusalError));
   else response.status(status).json(refusal);
 };

@@ -10,8 +10,14 @@ export const LISTING_STATS = `json_build_object(
   'chatCount', (SELECT count(*) FROM threads WHERE listing_id = listings.id AND last_sequence > 0),
   'requestCount', (SELECT count(*) FROM bookings WHERE listing_id = listings.id))`;
 
-export async function getListingStats(database: Queryable, listingId: string): Promise<ListingStats> {
-  const { stats } = await database.queryRow<{ stats: ListingStats }>(`SELECT ${LISTING_STATS} AS stats FROM listings WHERE id = $1`, [listingId]);
+export async function getListingStats(
+  database: Queryable,
+  listingId: string,
+): Promise<ListingStats> {
+  const { stats } = await database.queryRow<{ stats: ListingStats }>(
+    `SELECT ${LISTING_STATS} AS stats FROM listings WHERE id = $1`,
+    [listingId],
+  );
   return stats;
 }
 
@@ -21,7 +27,10 @@ export interface ListingView {
 }
 
 /** Skips the listings and accounts that were deleted since the view. */
-export async function insertListingViewers(database: Queryable, views: ListingView[]): Promise<void> {
+export async function insertListingViewers(
+  database: Queryable,
+  views: ListingView[],
+): Promise<void> {
   await database.execute(
     `INSERT INTO listing_viewers (listing_id, user_id)
      SELECT listings.id, users.id
@@ -34,7 +43,10 @@ export async function insertListingViewers(database: Queryable, views: ListingVi
   );
 }
 
-export async function addLinkVisits(database: Queryable, countsByListingId: Map<string, number>): Promise<void> {
+export async function addLinkVisits(
+  database: Queryable,
+  countsByListingId: Map<string, number>,
+): Promise<void> {
   await database.execute(
     `INSERT INTO listing_link_visits AS stored (listing_id, visit_count)
      SELECT id, visit_count

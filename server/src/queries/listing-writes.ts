@@ -51,8 +51,15 @@ function roundToGrid(degrees: number): number {
 }
 
 function toRecord(values: ListingValues): Record<string, unknown> {
-  const entries = Object.entries(COLUMNS_BY_FIELD).map(([field, column]) => [column, values[field as keyof ListingValues]]);
-  return { ...Object.fromEntries(entries), coarse_lat: roundToGrid(values.lat), coarse_lng: roundToGrid(values.lng) };
+  const entries = Object.entries(COLUMNS_BY_FIELD).map(([field, column]) => [
+    column,
+    values[field as keyof ListingValues],
+  ]);
+  return {
+    ...Object.fromEntries(entries),
+    coarse_lat: roundToGrid(values.lat),
+    coarse_lng: roundToGrid(values.lng),
+  };
 }
 
 /** Returns undefined when the provider already has a listing with this `clientId`. */
@@ -115,15 +122,31 @@ export async function updateListingValues(
 }
 
 /** Also waits for, and then keeps out, new requests, threads and messages about the listing. */
-export async function lockListingForDeletion(transaction: Queryable, providerId: string, listingId: string): Promise<void> {
+export async function lockListingForDeletion(
+  transaction: Queryable,
+  providerId: string,
+  listingId: string,
+): Promise<void> {
   const values = [providerId, listingId];
-  await transaction.execute('SELECT FROM listings WHERE id = $2 AND provider_id = $1 FOR UPDATE', values);
-  await transaction.execute('SELECT FROM threads WHERE listing_id = $2 AND $1 IN (user_a, user_b) ORDER BY id FOR UPDATE', values);
+  await transaction.execute(
+    'SELECT FROM listings WHERE id = $2 AND provider_id = $1 FOR UPDATE',
+    values,
+  );
+  await transaction.execute(
+    'SELECT FROM threads WHERE listing_id = $2 AND $1 IN (user_a, user_b) ORDER BY id FOR UPDATE',
+    values,
+  );
 }
 
 /** The listing must have no bookings, and its threads no messages. */
-export async function deleteUnusedListing(transaction: Queryable, listingId: string): Promise<void> {
+export async function deleteUnusedListing(
+  transaction: Queryable,
+  listingId: string,
+): Promise<void> {
   await transaction.execute('DELETE FROM threads WHERE listing_id = $1', [listingId]);
-  await transaction.execute("DELETE FROM swipes WHERE target_id = $1 AND target_type = 'listing' AND direction = 'like'", [listingId]);
+  await transaction.execute(
+    "DELETE FROM swipes WHERE target_id = $1 AND target_type = 'listing' AND direction = 'like'",
+    [listingId],
+  );
   await transaction.execute('DELETE FROM listings WHERE id = $1', [listingId]);
 }

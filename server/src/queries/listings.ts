@@ -156,7 +156,10 @@ export function listProviderListings(
 }
 
 /** The provider's other active listings at the address of `listingId`, cheapest first. */
-export function listRoomsAtSameAddress(database: Queryable, listingId: string): Promise<ListingRow[]> {
+export function listRoomsAtSameAddress(
+  database: Queryable,
+  listingId: string,
+): Promise<ListingRow[]> {
   return database.queryRows(
     `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider
      FROM ${LISTING_TABLES}
@@ -169,7 +172,11 @@ export function listRoomsAtSameAddress(database: Queryable, listingId: string): 
 }
 
 /** Whether two street addresses have the same numbers and differ by at most two letters. */
-export async function isSpellingVariant(database: Queryable, firstAddress: string, secondAddress: string): Promise<boolean> {
+export async function isSpellingVariant(
+  database: Queryable,
+  firstAddress: string,
+  secondAddress: string,
+): Promise<boolean> {
   const rowCount = await database.execute(
     `SELECT FROM to_address_key($1) AS first_key, to_address_key($2) AS second_key
      WHERE regexp_replace(first_key, '[^0-9]', '', 'g') = regexp_replace(second_key, '[^0-9]', '', 'g')

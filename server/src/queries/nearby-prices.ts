@@ -13,7 +13,10 @@ interface PriceSearch extends Position {
 }
 
 /** The prices of the nearest open listings, lowest first. Those placed only by the city count as farthest. */
-export async function listNearbyPrices(database: Queryable, search: PriceSearch): Promise<number[]> {
+export async function listNearbyPrices(
+  database: Queryable,
+  search: PriceSearch,
+): Promise<number[]> {
   const rows = await database.queryRows<{ priceCents: number }>(
     `SELECT price_cents FROM (
        SELECT price_cents FROM (
@@ -33,7 +36,14 @@ export async function listNearbyPrices(database: Queryable, search: PriceSearch)
        ORDER BY cell.distance LIMIT ${MAX_LISTING_COUNT}
      ) nearest
      ORDER BY price_cents`,
-    [search.lat, search.lng, search.cityId, search.roomType, search.excludedProviderId, search.earliestEndDate],
+    [
+      search.lat,
+      search.lng,
+      search.cityId,
+      search.roomType,
+      search.excludedProviderId,
+      search.earliestEndDate,
+    ],
   );
   return rows.map((row) => row.priceCents);
 }

@@ -22,9 +22,18 @@ export function listZipCodesByPrefix(
 }
 
 export function findZipCode(database: Queryable, zip: string): Promise<ZipCode | undefined> {
-  return database.queryOptionalRow('SELECT town, lat, lng, estimate_zip_radius_miles(zip) AS radius_miles FROM zip_codes WHERE zip = $1', [zip]);
+  return database.queryOptionalRow(
+    'SELECT town, lat, lng, estimate_zip_radius_miles(zip) AS radius_miles FROM zip_codes WHERE zip = $1',
+    [zip],
+  );
 }
 
-export function listCityNeighborhoods(database: Queryable, cityId: number): Promise<Neighborhood[]> {
-  return database.queryRows('SELECT name, lat, lng FROM neighborhoods WHERE city_ids @> ARRAY[$1::integer] ORDER BY name', [cityId]);
+export function listCityNeighborhoods(
+  database: Queryable,
+  cityId: number,
+): Promise<Neighborhood[]> {
+  return database.queryRows(
+    'SELECT name, lat, lng FROM neighborhoods WHERE city_ids @> ARRAY[$1::integer] ORDER BY name',
+    [cityId],
+  );
 }

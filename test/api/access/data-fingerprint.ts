@@ -9,7 +9,9 @@ const IGNORED_TABLES = [
   'neighborhoods',
   'campuses',
   'place_names',
-  'zip_codes', 'listing_viewers', 'listing_link_visits',
+  'zip_codes',
+  'listing_viewers',
+  'listing_link_visits',
   'rate_limits',
   'challenges',
 ];

@@ -15,7 +15,8 @@ beforeEach(async () => {
   [provider, seeker] = await Promise.all([createUser(server), createUser(server)]);
 });
 
-const postListing = (fields) => provider.request('POST', '/listings', { ...listingInput, ...fields });
+const postListing = (fields) =>
+  provider.request('POST', '/listings', { ...listingInput, ...fields });
 const getOwnListing = async () => (await provider.get('/me/listings')).items[0];
 const fetchText = async (url) => (await fetch(url)).text();
 
@@ -24,7 +25,9 @@ describe('a neighborhood', () => {
 
   test('positions the listing ahead of the ZIP code', async () => {
     expect(await createListing(provider, { ...inBoston, neighborhood: ' allston' })).toMatchObject({
-      neighborhood: 'Allston', positionSource: 'neighborhood', areaRadiusMiles: 1,
+      neighborhood: 'Allston',
+      positionSource: 'neighborhood',
+      areaRadiusMiles: 1,
     });
   });
 
@@ -44,7 +47,7 @@ describe('a neighborhood', () => {
     expect(edited).toMatchObject({ neighborhood: null, positionSource: 'city' });
   });
 
-  test("of a borough is suggested for the whole city", async () => {
+  test('of a borough is suggested for the whole city', async () => {
     const { items } = await provider.get('/places/neighborhoods?city=NYC&q=harlem');
     expect(items.map(({ name }) => name)).toEqual(['Harlem', 'East Harlem']);
   });
@@ -60,14 +63,17 @@ describe('the distance', () => {
     expect(card.distanceMiles + card.areaRadiusMiles).toBeGreaterThan(2.5);
   });
 
-  test.each([origin, { city: 'Detroit, MI' }])('from %j is the same on Detail and in Saved', async (query) => {
-    const listing = await createListing(provider, { devicePosition: { lat: 42.3, lng: -83.72 } });
-    await swipeListing(seeker, listing);
-    const detail = await seeker.get(buildPath(`/listings/${listing.id}`, query));
-    const saved = await seeker.get(buildPath('/me/saved-listings', query));
-    expect(detail.distanceMiles).toBeGreaterThan(1);
-    expect(saved.items).toMatchObject([{ distanceMiles: detail.distanceMiles }]);
-  });
+  test.each([origin, { city: 'Detroit, MI' }])(
+    'from %j is the same on Detail and in Saved',
+    async (query) => {
+      const listing = await createListing(provider, { devicePosition: { lat: 42.3, lng: -83.72 } });
+      await swipeListing(seeker, listing);
+      const detail = await seeker.get(buildPath(`/listings/${listing.id}`, query));
+      const saved = await seeker.get(buildPath('/me/saved-listings', query));
+      expect(detail.distanceMiles).toBeGreaterThan(1);
+      expect(saved.items).toMatchObject([{ distanceMiles: detail.distanceMiles }]);
+    },
+  );
 
   test('on Detail is the same for all homes in one grid cell', async () => {
     const distances = new Set();
@@ -89,7 +95,11 @@ describe('the home details', () => {
     expect(await seeker.get(`/me/saved-listings/${listing.id}`)).toMatchObject(details);
   });
 
-  test.each([['bedrooms', 1.5], ['bathrooms', 1.25], ['housemateCount', -1]])('refuse %s = %s', async (field, value) => {
+  test.each([
+    ['bedrooms', 1.5],
+    ['bathrooms', 1.25],
+    ['housemateCount', -1],
+  ])('refuse %s = %s', async (field, value) => {
     expect((await postListing({ [field]: value })).body.fields).toHaveProperty(field);
   });
 });
@@ -138,7 +148,9 @@ describe('deleting', () => {
     const listing = await createListing(provider);
     const thread = await seeker.post('/threads', { listingId: listing.id });
     await sendMessage(seeker, thread.id, 'Is this available?');
-    expect((await provider.request('DELETE', `/listings/${listing.id}`)).body.reason).toBe('listing_in_use');
+    expect((await provider.request('DELETE', `/listings/${listing.id}`)).body.reason).toBe(
+      'listing_in_use',
+    );
   });
 
   test('is refused after a request, even a declined one', async () => {
@@ -151,9 +163,16 @@ describe('deleting', () => {
     const { id, availableFrom, availableTo } = await createListing(provider);
     const responses = await Promise.all([
       provider.request('DELETE', `/listings/${id}`),
-      seeker.request('POST', '/bookings', { listingId: id, startDate: availableFrom, endDate: availableTo }),
+      seeker.request('POST', '/bookings', {
+        listingId: id,
+        startDate: availableFrom,
+        endDate: availableTo,
+      }),
     ]);
-    expect([[204, 404], [409, 200]]).toContainEqual(responses.map(({ status }) => status));
+    expect([
+      [204, 404],
+      [409, 200],
+    ]).toContainEqual(responses.map(({ status }) => status));
   });
 });
 
@@ -180,7 +199,12 @@ describe('the stats', () => {
 
   test('count link visits, but not link previews', async () => {
     const { shareUrl } = await createListing(provider);
-    for (const agent of ['Mozilla/5.0', 'Mozilla/5.0', 'WhatsApp/2.23', 'Mozilla/5.0 (compatible; Discordbot/2.0)']) {
+    for (const agent of [
+      'Mozilla/5.0',
+      'Mozilla/5.0',
+      'WhatsApp/2.23',
+      'Mozilla/5.0 (compatible; Discordbot/2.0)',
+    ]) {
       await fetch(shareUrl, { headers: { 'User-Agent': agent } });
     }
     expect(await getStats()).toMatchObject({ linkVisitCount: 2 });
@@ -191,20 +215,29 @@ describe('the stats', () => {
     await swipeListing(seeker, listing);
     await seeker.get(`/listings/${listing.id}`);
     expect(await getStats()).toMatchObject({ saveCount: 1, chatCount: 1, requestCount: 1 });
-    expect(JSON.stringify([await getOwnListing(), await provider.get('/me/export')])).not.toContain(seeker.id);
+    expect(JSON.stringify([await getOwnListing(), await provider.get('/me/export')])).not.toContain(
+      seeker.id,
+    );
   });
 });
 
 describe('the price guide', () => {
-  const getPrices = async (user, query) => (await user.get(buildPath('/price-guide', { roomType: 'private', ...query }))).prices;
+  const getPrices = async (user, query) =>
+    (await user.get(buildPath('/price-guide', { roomType: 'private', ...query }))).prices;
 
   async function createListings(dollarPrices, fields) {
-    for (const price of dollarPrices) await createListing(provider, { ...fields, priceCents: price * 100 });
+    for (const price of dollarPrices)
+      await createListing(provider, { ...fields, priceCents: price * 100 });
   }
 
   test('gives the quartiles of five similar listings', async () => {
     await createListings([900, 500, 700, 5000, 800], { city: 'Ithaca, NY' });
-    expect(await getPrices(seeker, { city: 'Ithaca, NY' })).toEqual({ count: 5, lowCents: 700_00, medianCents: 800_00, highCents: 900_00 });
+    expect(await getPrices(seeker, { city: 'Ithaca, NY' })).toEqual({
+      count: 5,
+      lowCents: 700_00,
+      medianCents: 800_00,
+      highCents: 900_00,
+    });
   });
 
   test('gives nothing for four, whatever else is listed', async () => {
@@ -218,7 +251,9 @@ describe('the price guide', () => {
 
   test('reaches across a city line, but not far', async () => {
     await createListings([500, 600, 700, 800, 900], { city: 'Somerville, MA', zip: '02143' });
-    expect(await getPrices(seeker, { city: 'Cambridge, MA' })).toMatchObject({ medianCents: expect.any(Number) });
+    expect(await getPrices(seeker, { city: 'Cambridge, MA' })).toMatchObject({
+      medianCents: expect.any(Number),
+    });
     expect(await getPrices(seeker, { city: 'Lowell, MA' })).toBeNull();
   });
 });

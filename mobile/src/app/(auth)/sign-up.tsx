@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getInitialContactForm, signUpFormSchema } from '@/components/auth/contact-form';
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { openCodeEntry } from '@/components/auth/pending-challenge';
+import { Button } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { requestSignUp } from '@/lib/api/auth';
 
@@ -25,6 +27,12 @@ export default function SignUpScreen(): ReactElement {
     >
       <ContactField onSubmitEditing={() => schemaForm.form.setFocus('password')} />
       <PasswordField isNew onSubmitEditing={schemaForm.submit} />
+      <Button
+        label="I already have an account"
+        variant="ghost"
+        size="small"
+        onPress={() => router.dismissTo('/sign-in')}
+      />
     </CredentialScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { PendingListingBanner } from '@/components/listing-share/PendingListingBanner';
 import {
   AppText,
   IconButton,
@@ -64,6 +65,7 @@ export function CredentialScreen<Input extends FieldValues, Output>({
 
   return (
     <Screen title={title} header={header}>
+      <PendingListingBanner />
       <ScrollBody footer={footer}>
         <IconTile icon={icon} size="large" />
         <View className="gap-2 pb-2">

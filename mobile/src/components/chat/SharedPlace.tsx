@@ -10,7 +10,7 @@ import { useToday } from '@/lib/api/server-info';
 
 export function SharedPlace({ listingId }: { listingId: string }): ReactElement {
   const today = useToday();
-  const { data, error } = useListing(listingId);
+  const { data, error } = useListing(listingId, 'preview');
   const isUnavailable = isUnavailableError(error);
   const listing = isUnavailable ? undefined : data;
   const coverUrl = listing?.photos[0];

@@ -62,7 +62,7 @@ export function CardFact({ icon, text }: { icon: IconName; text: string }): Reac
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color="on-photo" />
-      <AppText variant="label" color="on-photo" numberOfLines={1} className="shrink font-medium">
+      <AppText variant="label" color="on-photo" numberOfLines={2} className="shrink font-medium">
         {text}
       </AppText>
     </View>

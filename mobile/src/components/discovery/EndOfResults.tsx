@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SaveSearchButton } from '@/components/filters/SaveSearchButton';
 import { Button, EmptyState, showErrorToast } from '@/components/ui';
@@ -47,6 +48,12 @@ export function EndOfResults({ onEditFilters }: { onEditFilters: () => void }): 
           />
         )}
         <SaveSearchButton filters={filters} />
+        <Button
+          label="Have a room? List your place"
+          variant="ghost"
+          size="small"
+          onPress={() => router.navigate('/listing/new')}
+        />
       </EmptyState>
     </>
   );

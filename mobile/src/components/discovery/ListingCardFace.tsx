@@ -48,7 +48,7 @@ export const ListingCardFace = memo(function ListingCardFace({
         {card.title}
       </AppText>
       <CardFact icon="calendar-outline" text={formatAvailability(card, today)} />
-      <CardFact icon="location-outline" text={describeLocation(card, filters.originLabel)} />
+      <CardFact icon="location-outline" text={describeLocation(card, filters)} />
       <CardFact
         icon="bed-outline"
         text={`${formatOpenSpots(card)} · ${roomTypeLabels[card.roomType]}`}

@@ -1,13 +1,44 @@
 import { expect, test } from 'vitest';
 import { describeLocation } from './listing-wording';
 
+const listing = {
+  city: 'Ann Arbor, MI',
+  zip: '48104',
+  neighborhood: null,
+  positionSource: 'device',
+  areaRadiusMiles: null,
+};
+const campus = { city: 'Ann Arbor, MI', originLabel: 'Huron College' };
+
 test.each([
-  [null, 'Huron College', 'In Ann Arbor'],
-  [0, 'Huron College', 'Under 0.5 mi from Huron College'],
-  [2, undefined, '2.0 mi from central Ann Arbor'],
-  [1134.6, 'Austin, TX 78705', '1,135 mi from Austin, TX 78705'],
-])('describes %s miles from %s as "%s"', (distanceMiles, originLabel, expectedText) => {
-  expect(describeLocation({ distanceMiles, city: 'Ann Arbor, MI' }, originLabel)).toBe(
-    expectedText,
+  [{ distanceMiles: null }, 'In Ann Arbor'],
+  [{ distanceMiles: null, neighborhood: 'Kerrytown' }, 'In Kerrytown, Ann Arbor'],
+  [{ distanceMiles: 0 }, 'Under 0.5 mi from Huron College'],
+  [{ distanceMiles: 1.2, neighborhood: 'Kerrytown' }, 'Kerrytown, 1.2 mi from Huron College'],
+  [{ distanceMiles: 1134.6, city: 'Austin, TX' }, 'Austin, 1,135 mi from Huron College'],
+  [
+    { distanceMiles: 2, positionSource: 'zip', areaRadiusMiles: 1 },
+    'ZIP 48104 area, about 1 to 3 mi from Huron College',
+  ],
+  [
+    { distanceMiles: 0.7, positionSource: 'zip', areaRadiusMiles: 2.2 },
+    'ZIP 48104 area, up to about 3 mi from Huron College',
+  ],
+  [
+    {
+      distanceMiles: 3.4,
+      positionSource: 'neighborhood',
+      neighborhood: 'Bryant',
+      areaRadiusMiles: 1,
+    },
+    'Bryant area, about 2 to 5 mi from Huron College',
+  ],
+])('describes %j as "%s"', (fields, expectedText) => {
+  expect(describeLocation({ ...listing, ...fields }, campus)).toBe(expectedText);
+});
+
+test('names the searched city as the origin, not the city of the listing', () => {
+  expect(describeLocation({ ...listing, distanceMiles: 7 }, { city: 'Ypsilanti, MI' })).toBe(
+    'Ann Arbor, 7.0 mi from central Ypsilanti',
   );
 });

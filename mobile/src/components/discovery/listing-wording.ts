@@ -1,20 +1,60 @@
 import type { ListingCard } from '@semestay/contract/discovery';
+import type { SearchPlace } from '@/store/deck-filters';
 
 const MAX_MILES_WITH_DECIMAL = 10;
 
-function formatMiles(miles: number): string {
-  // A position is rounded by up to half a mile, so zero would claim too much.
-  if (miles === 0) return 'Under 0.5 mi';
-  if (miles < MAX_MILES_WITH_DECIMAL) return `${miles.toFixed(1)} mi`;
-  return `${Math.round(miles).toLocaleString('en-US')} mi`;
+type LocatedListing = Pick<
+  ListingCard,
+  'city' | 'zip' | 'neighborhood' | 'positionSource' | 'distanceMiles' | 'areaRadiusMiles'
+>;
+
+function formatWholeNumber(value: number): string {
+  return Math.round(value).toLocaleString('en-US');
 }
 
-/** "1.2 mi from University of Michigan", or "In Ann Arbor" when the distance is unknown. */
+function formatMiles(miles: number): string {
+  // A position is rounded by up to half a mile, so zero would claim too much.
+  if (miles === 0) return 'under 0.5 mi';
+  if (miles < MAX_MILES_WITH_DECIMAL) return `${miles.toFixed(1)} mi`;
+  return `${formatWholeNumber(miles)} mi`;
+}
+
+function formatMileRange(miles: number, radiusMiles: number): string {
+  const farthest = formatWholeNumber(Math.ceil(miles + radiusMiles));
+  const nearestMiles = Math.floor(miles - radiusMiles);
+  return nearestMiles > 0
+    ? `about ${formatWholeNumber(nearestMiles)} to ${farthest} mi`
+    : `up to about ${farthest} mi`;
+}
+
+function getCityName(cityLabel: string): string {
+  return cityLabel.replace(/,.*/, '');
+}
+
+/**
+ * "Kerrytown, 1.2 mi from Huron College", "ZIP 48104 area, about 1 to 3 mi from central Ann Arbor",
+ * or "In Ann Arbor" when the distance is unknown.
+ */
 export function describeLocation(
-  { distanceMiles, city }: Pick<ListingCard, 'distanceMiles' | 'city'>,
-  originLabel: string | undefined,
+  listing: LocatedListing,
+  { city, originLabel }: SearchPlace,
 ): string {
-  const [cityName] = city.split(',');
-  if (distanceMiles === null) return `In ${cityName}`;
-  return `${formatMiles(distanceMiles)} from ${originLabel ?? `central ${cityName}`}`;
+  const { neighborhood, distanceMiles, areaRadiusMiles } = listing;
+  const cityName = getCityName(listing.city);
+  if (distanceMiles === null) return `In ${neighborhood ? `${neighborhood}, ` : ''}${cityName}`;
+
+  const origin = originLabel ?? `central ${getCityName(city ?? listing.city)}`;
+  const distance =
+    areaRadiusMiles === null
+      ? formatMiles(distanceMiles)
+      : formatMileRange(distanceMiles, areaRadiusMiles);
+  const text = [
+    listing.positionSource === 'neighborhood' ? `${neighborhood} area` : neighborhood,
+    listing.city !== city && cityName,
+    listing.positionSource === 'zip' && `ZIP ${listing.zip} area`,
+    `${distance} from ${origin}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,36 +1,23 @@
 import { countCharacters } from '@semestay/contract/core';
-import { isUsCity, landlordConsentSchema, listingLimits } from '@semestay/contract/listings';
+import { listingLimits } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
-import { Controller, useController, useWatch } from 'react-hook-form';
-import { landlordConsentLabels } from '@/components/listing/listing-options';
-import { FormField, ListGroup, RadioGroup, SwitchRow } from '@/components/ui';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormField, ListGroup } from '@/components/ui';
 import { AmenityChips } from './AmenityChips';
 import { FairHousingNotice } from './FairHousingNotice';
+import { FeatureSwitch } from './FeatureSwitch';
 import type { ListingForm } from './listing-form';
 
-const featureSwitches = [
-  { name: 'furnished', label: 'Furnished', icon: 'bed-outline' },
-  { name: 'utilitiesIncluded', label: 'Utilities included', icon: 'flash-outline' },
-  { name: 'petsAllowed', label: 'Pets allowed', icon: 'paw-outline' },
-  { name: 'providerLivesHere', label: 'I’ll live there too', icon: 'person-outline' },
+const homeSizeFields = [
+  { name: 'bedrooms', label: 'Bedrooms', inputMode: 'numeric' },
+  { name: 'bathrooms', label: 'Bathrooms', inputMode: 'decimal' },
+  { name: 'housemateCount', label: 'Housemates', inputMode: 'numeric' },
 ] as const;
-
-const consentOptions = landlordConsentSchema.options.map((value) => ({
-  value,
-  label: landlordConsentLabels[value].own,
-}));
-
-const constructionOptions = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-  { value: null, label: 'I don’t know' },
-];
 
 export function DetailsStep({ form }: { form: ListingForm }): ReactElement {
   const { control } = form;
-  const [title, city] = useWatch({ control, name: ['title', 'city'] });
-  const consent = useController({ control, name: 'landlordConsent' }).field;
-  const builtBefore1978 = useController({ control, name: 'builtBefore1978' }).field;
+  const title = useWatch({ control, name: 'title' });
 
   return (
     <>
@@ -50,45 +37,18 @@ export function DetailsStep({ form }: { form: ListingForm }): ReactElement {
         hint="Fair-housing rules apply: describe the place, not the kind of person you want."
       />
       <FairHousingNotice form={form} fields={['title', 'description']} />
-      <ListGroup>
-        {featureSwitches.map(({ name, ...content }) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field }) => (
-              <SwitchRow value={field.value} onChange={field.onChange} {...content} />
-            )}
-          />
+      <View className="flex-row gap-3">
+        {homeSizeFields.map((field) => (
+          <View key={field.name} className="flex-1">
+            <FormField control={control} placeholder="Optional" {...field} />
+          </View>
         ))}
+      </View>
+      <ListGroup>
+        <FeatureSwitch form={form} name="furnished" />
+        <FeatureSwitch form={form} name="providerLivesHere" />
       </ListGroup>
       <AmenityChips form={form} />
-      <FormField
-        control={control}
-        name="houseRules"
-        kind="multiline"
-        label="House rules"
-        placeholder="Quiet hours, guests, smoking"
-        hint="These become part of the agreement."
-      />
-      <FairHousingNotice form={form} fields={['houseRules']} />
-      <RadioGroup
-        label="Landlord consent"
-        hint="Seekers see your answer, and the agreement records it."
-        options={consentOptions}
-        value={consent.value}
-        onChange={consent.onChange}
-      />
-      {isUsCity(city) && (
-        <RadioGroup
-          label="Was it built before 1978?"
-          hint="Unless the answer is no, the agreement includes a lead-paint notice."
-          variant="chips"
-          options={constructionOptions}
-          value={builtBefore1978.value}
-          onChange={builtBefore1978.onChange}
-        />
-      )}
     </>
   );
 }

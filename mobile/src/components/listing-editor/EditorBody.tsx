@@ -5,6 +5,7 @@ import { DetailsStep } from './DetailsStep';
 import { PlaceStep } from './PlaceStep';
 import { PreviewStep } from './PreviewStep';
 import { PriceStep } from './PriceStep';
+import { RulesStep } from './RulesStep';
 import type { ListingEditor } from './useListingEditor';
 
 interface EditorBodyProps {
@@ -27,6 +28,7 @@ export function EditorBody({ editor, actions }: EditorBodyProps): ReactElement {
       {step.name === 'place' && <PlaceStep form={form} />}
       {step.name === 'price' && <PriceStep form={form} />}
       {step.name === 'details' && <DetailsStep form={form} />}
+      {step.name === 'rules' && <RulesStep form={form} />}
       {step.name === 'photos' && <PhotoUploadGrid uploads={editor.uploads} isOrdered />}
       {step.name === 'preview' && <PreviewStep editor={editor} />}
     </ScrollBody>

@@ -1,10 +1,16 @@
-import { isUsCity, roomTypeLabels, roomTypeSchema } from '@semestay/contract/listings';
+import {
+  isUsCity,
+  roomTypeLabels,
+  roomTypeSchema,
+  type RoomType,
+} from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { roomTypeIcons } from '@/components/listing/listing-options';
 import { CityField } from '@/components/places/CityField';
 import { FormField, RadioGroup } from '@/components/ui';
+import { AreaFields } from './AreaFields';
 import { DevicePositionSwitch } from './DevicePositionSwitch';
 import type { ListingForm } from './listing-form';
 
@@ -20,51 +26,56 @@ export function PlaceStep({ form }: { form: ListingForm }): ReactElement {
   const roomType = useController({ control, name: 'roomType' });
 
   function changeCity(cityLabel: string): void {
+    if (city.field.value && cityLabel !== city.field.value) form.setValue('neighborhood', '');
     city.field.onChange(cityLabel);
     if (!isUsCity(cityLabel)) form.setValue('zip', '');
   }
 
+  function changeRoomType(value: RoomType): void {
+    roomType.field.onChange(value);
+    if (value === 'entire') form.setValue('roomName', '');
+  }
+
   return (
     <>
+      <DevicePositionSwitch form={form} />
       <CityField
         value={city.field.value}
         onChange={changeCity}
         error={city.fieldState.error?.message}
       />
-      <FormField
-        control={control}
-        name="addressLine"
-        label="Street address"
-        icon="location-outline"
-        autoComplete="street-address"
-        autoCapitalize="words"
-      />
+      <AreaFields form={form} />
       <View className="flex-row gap-3">
-        <View className="flex-1">
+        <View className="flex-[3]">
+          <FormField
+            control={control}
+            name="addressLine"
+            label="Street address"
+            autoComplete="street-address"
+            autoCapitalize="words"
+          />
+        </View>
+        <View className="flex-[2]">
           <FormField control={control} name="unit" label="Unit" placeholder="Optional" />
         </View>
-        {isUsCity(city.field.value) && (
-          <View className="flex-1">
-            <FormField
-              control={control}
-              name="zip"
-              label="ZIP code"
-              placeholder="Optional"
-              inputMode="numeric"
-              autoComplete="postal-code"
-            />
-          </View>
-        )}
       </View>
       <RadioGroup
         label="Room type"
         variant="chips"
         options={roomTypeOptions}
         value={roomType.field.value}
-        onChange={roomType.field.onChange}
+        onChange={changeRoomType}
         error={roomType.fieldState.error?.message}
       />
-      <DevicePositionSwitch form={form} />
+      {roomType.field.value && roomType.field.value !== 'entire' && (
+        <FormField
+          control={control}
+          name="roomName"
+          label="Room name"
+          placeholder="Optional, such as Upstairs front room"
+          hint="Tells the rooms of one home apart. The agreement names it."
+        />
+      )}
     </>
   );
 }

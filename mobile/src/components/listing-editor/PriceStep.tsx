@@ -11,8 +11,11 @@ import {
 } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
 import type { ListingForm } from './listing-form';
+import { PriceGuideNotice } from './PriceGuideNotice';
+import { UtilitiesFields } from './UtilitiesFields';
 
-export function PriceStep({ form: { control } }: { form: ListingForm }): ReactElement {
+export function PriceStep({ form }: { form: ListingForm }): ReactElement {
+  const { control } = form;
   const today = useToday();
   const dates = useController({ control, name: 'dates' });
   const spots = useController({ control, name: 'spotsTotal' });
@@ -22,6 +25,7 @@ export function PriceStep({ form: { control } }: { form: ListingForm }): ReactEl
   return (
     <>
       <FormField control={control} name="price" kind="amount" label="Monthly rent per spot (USD)" />
+      <PriceGuideNotice form={form} />
       <FormField
         control={control}
         name="deposit"
@@ -55,6 +59,7 @@ export function PriceStep({ form: { control } }: { form: ListingForm }): ReactEl
         />
       </ListGroup>
       <FieldError message={remainingDates.fieldState.error?.message} />
+      <UtilitiesFields form={form} />
     </>
   );
 }

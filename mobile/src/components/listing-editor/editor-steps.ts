@@ -1,7 +1,7 @@
 import type { ListingFormValues } from './listing-form';
 
 export interface EditorStep {
-  name: 'place' | 'price' | 'details' | 'photos' | 'preview';
+  name: 'place' | 'price' | 'details' | 'rules' | 'photos' | 'preview';
   tabLabel: string;
   title: string;
   description: string;
@@ -15,21 +15,37 @@ export const editorSteps: [EditorStep, ...EditorStep[]] = [
     tabLabel: 'Place',
     title: 'Where is it?',
     description: 'Seekers see only the area until you send them an agreement.',
-    fields: ['city', 'addressLine', 'unit', 'zip', 'devicePosition', 'roomType'],
+    fields: [
+      'city',
+      'addressLine',
+      'unit',
+      'zip',
+      'neighborhood',
+      'devicePosition',
+      'roomType',
+      'roomName',
+    ],
   },
   {
     name: 'price',
     tabLabel: 'Price',
     title: 'Price and dates',
     description: 'Posting is free. Seekers see exactly the price you enter.',
-    fields: ['price', 'deposit', 'dates', 'spotsTotal', 'letRemainingDates'],
+    fields: ['price', 'deposit', 'utilitiesCents', 'dates', 'spotsTotal', 'letRemainingDates'],
   },
   {
     name: 'details',
     tabLabel: 'Details',
     title: 'Describe it',
     description: 'Say what you would want to know before moving in.',
-    fields: ['title', 'description', 'houseRules'],
+    fields: ['title', 'description', 'bedrooms', 'bathrooms', 'housemateCount'],
+  },
+  {
+    name: 'rules',
+    tabLabel: 'Rules',
+    title: 'Rules and consent',
+    description: 'Seekers see these before they ask to book.',
+    fields: ['houseRules'],
   },
   {
     name: 'photos',

@@ -3,10 +3,13 @@ import {
   findAvailabilityProblem,
   listingDefaults,
   listingFieldsSchema,
+  type Amenity,
   type Listing,
 } from '@semestay/contract/listings';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+
+const ROOM_AMENITIES: Amenity[] = ['desk', 'private_bathroom'];
 
 const datesSchema = z
   .object(
@@ -19,7 +22,12 @@ const datesSchema = z
     if (message) context.addIssue({ code: 'custom', message });
   });
 
-const { priceCents, roomType } = listingFieldsSchema.shape;
+/** An empty field is null. A decimal comma is accepted, since some keypads offer no point. */
+const typedNumberSchema = z
+  .string()
+  .transform((typed) => (typed.trim() ? Number(typed.replace(',', '.')) : null));
+
+const { priceCents, roomType, bedrooms, bathrooms, housemateCount } = listingFieldsSchema.shape;
 
 export const listingFormSchema = listingFieldsSchema
   .omit({
@@ -34,6 +42,13 @@ export const listingFormSchema = listingFieldsSchema
     // These two are null until the provider chooses.
     roomType: roomType.nullable().pipe(roomType),
     dates: datesSchema.nullable().pipe(datesSchema),
+    bedrooms: typedNumberSchema.pipe(bedrooms),
+    bathrooms: typedNumberSchema.pipe(bathrooms),
+    housemateCount: typedNumberSchema.pipe(housemateCount),
+    utilitiesCents: z
+      .string()
+      .transform((typed) => typed.trim() || null)
+      .pipe(typedAmountSchema.nullable()),
     price: typedAmountSchema.pipe(priceCents),
     deposit: z
       .string()
@@ -64,6 +79,10 @@ export const emptyListingForm: ListingFormValues = {
   city: '',
   addressLine: '',
   roomType: null,
+  bedrooms: '',
+  bathrooms: '',
+  housemateCount: '',
+  utilitiesCents: '',
   price: '',
   deposit: '',
   dates: null,
@@ -79,7 +98,14 @@ export function toFormValues(listing: Listing): ListingFormValues {
     unit: listing.unit ?? '',
     zip: listing.zip ?? '',
     devicePosition: hasDevicePosition ? { lat, lng } : null,
+    neighborhood: listing.neighborhood ?? '',
     roomType: listing.roomType,
+    roomName: listing.roomName ?? '',
+    bedrooms: String(listing.bedrooms ?? ''),
+    bathrooms: String(listing.bathrooms ?? ''),
+    housemateCount: String(listing.housemateCount ?? ''),
+    utilitiesCents:
+      listing.utilitiesCents === null ? '' : formatAmountInput(listing.utilitiesCents),
     price: formatAmountInput(listing.priceCents),
     deposit: formatAmountInput(listing.depositCents),
     dates: { startDate: listing.availableFrom, endDate: listing.availableTo },
@@ -95,5 +121,21 @@ export function toFormValues(listing: Listing): ListingFormValues {
     houseRules: listing.houseRules,
     landlordConsent: listing.landlordConsent,
     builtBefore1978: listing.builtBefore1978,
+  };
+}
+
+/** The form for another room in the home of `listing`. What differs between rooms starts empty. */
+export function toAnotherRoomValues(listing: Listing): ListingFormValues {
+  const { title, roomName, price, deposit, dates, spotsTotal } = emptyListingForm;
+  const amenities = listing.amenities.filter((amenity) => !ROOM_AMENITIES.includes(amenity));
+  return {
+    ...toFormValues(listing),
+    title,
+    roomName,
+    price,
+    deposit,
+    dates,
+    spotsTotal,
+    amenities,
   };
 }

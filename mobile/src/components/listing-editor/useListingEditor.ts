@@ -27,14 +27,15 @@ export interface ListingEditor {
   openStep: (stepIndex: number) => void;
   /** Stays on the current step while one of its fields is invalid. */
   openNextStep: () => Promise<void>;
-  /** Saves and returns to My Listings, or opens the first step that has a problem. */
+  /** Saves and leaves the editor, or opens the first step that has a problem. */
   saveListing: (status?: RequestedStatus) => Promise<void>;
   isSaving: boolean;
   saveError: unknown;
 }
 
-function showSavedListing({ status }: Listing, requestedStatus: RequestedStatus): void {
-  showToast(requestedStatus === 'active' ? 'Your listing is live' : 'Listing saved');
+function showSavedListing({ id, status }: Listing, requestedStatus: RequestedStatus): void {
+  if (requestedStatus === 'active') return router.replace(`/listing/${id}/share?published=true`);
+  showToast('Listing saved');
   router.dismissTo(`/my-listings?group=${isPublishedStatus(status) ? 'published' : status}`);
 }
 

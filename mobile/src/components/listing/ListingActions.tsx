@@ -1,10 +1,9 @@
-import type { Listing } from '@semestay/contract/listings';
+import { describeUnavailability, type Listing } from '@semestay/contract/listings';
 import { TEAM_SIZE } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { useOpenThread } from '@/lib/api/threads';
-import { describeUnavailability } from './listing-availability';
 
 export function ProviderActions({ listing }: { listing: Listing }): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import { listFeatureLabels, roomTypeLabels } from '@semestay/contract/listings';
+import { formatRoomSummary, listFeatureLabels } from '@semestay/contract/listings';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, ChipRow, ListGroup, ListRow, Section } from '@/components/ui';
@@ -13,9 +13,9 @@ interface ListingContentProps {
   children?: ReactNode;
 }
 
-function formatAddress({ addressLine, unit, city, zip }: DisplayedListing): string {
+function formatAddress({ addressLine, unit, neighborhood, city, zip }: DisplayedListing): string {
   const area = zip ? `${city} ${zip}` : city;
-  return [addressLine, unit, area].filter(Boolean).join(', ');
+  return [addressLine ?? neighborhood, unit, area].filter(Boolean).join(', ');
 }
 
 export function ListingContent({ listing, children }: ListingContentProps): ReactElement {
@@ -27,9 +27,7 @@ export function ListingContent({ listing, children }: ListingContentProps): Reac
         <AppText role="heading" variant="heading">
           {listing.title}
         </AppText>
-        <AppText color="muted">
-          {roomTypeLabels[listing.roomType]} in {listing.city}
-        </AppText>
+        <AppText color="muted">{formatRoomSummary(listing)}</AppText>
       </View>
       {featureLabels.length > 0 && (
         <ChipRow>

@@ -1,4 +1,4 @@
-import type { Listing } from '@semestay/contract/listings';
+import { describeUnavailability, type Listing } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HousemateFit } from '@/components/discovery/HousemateFit';
@@ -7,10 +7,13 @@ import { ReviewList } from '@/components/reviews/ReviewList';
 import { TeamListingNotice } from '@/components/teams/TeamListingNotice';
 import { Notice, ScrollBody, Skeleton } from '@/components/ui';
 import { useUserId } from '@/store/session';
-import { describeReservation, describeUnavailability } from './listing-availability';
+import { AddRoomButton } from './AddRoomButton';
+import { describeReservation } from './listing-availability';
 import { ProviderActions, SeekerActions } from './ListingActions';
 import { ListingContent } from './ListingContent';
+import { ListingDistance } from './ListingDistance';
 import { ListingPrice } from './ListingPrice';
+import { OtherRooms } from './OtherRooms';
 import { ProviderCard } from './ProviderCard';
 import { TakedownNotice } from './TakedownNotice';
 
@@ -55,9 +58,12 @@ export function ListingDetail({ listing, teamId, onRefresh }: ListingDetailProps
       <AvailabilityNotice listing={listing} isOwn={isOwn} />
       {teamId ? <TeamListingNotice listing={listing} teamId={teamId} /> : null}
       <ListingContent listing={listing}>
+        {!isOwn && <ListingDistance listing={listing} />}
         {!isOwn && <TrueCost listing={listing} />}
         <HousemateFit score={listing.housemateFit} />
       </ListingContent>
+      <OtherRooms listingId={listing.id} />
+      {isOwn && <AddRoomButton listing={listing} variant="soft" />}
       <ProviderCard provider={listing.provider} />
       <ReviewList userId={listing.providerId} />
       {!isOwn && (

@@ -2,6 +2,7 @@ import {
   formatDateRanges,
   formatListingAmount,
   formatOpenSpots,
+  listHomeSizeLabels,
 } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow } from '@/components/ui';
@@ -14,6 +15,7 @@ export function ListingFacts({ listing }: { listing: DisplayedListing }): ReactE
   const today = useToday();
   const { depositCents, countryCode, landlordConsent } = listing;
   const laterDates = listing.openDates.slice(1);
+  const homeSize = listHomeSizeLabels(listing).join(' · ');
   const isConsentMissing = landlordConsent === 'pending' || landlordConsent === 'not_stated';
   return (
     <ListGroup>
@@ -31,6 +33,17 @@ export function ListingFacts({ listing }: { listing: DisplayedListing }): ReactE
         label={formatOpenSpots(listing)}
         description={listing.providerLivesHere ? 'The provider lives here too' : undefined}
       />
+      {listing.roomName !== null && (
+        <ListRow icon="bed-outline" label={listing.roomName} description="The room on offer" />
+      )}
+      {homeSize !== '' && <ListRow icon="home-outline" label={homeSize} />}
+      {listing.utilitiesCents !== null && (
+        <ListRow
+          icon="flash-outline"
+          label={`About ${formatListingAmount(listing.utilitiesCents, countryCode)} a month for utilities`}
+          description="The provider’s estimate, on top of the rent"
+        />
+      )}
       {depositCents > 0 ? (
         <ListRow
           icon="wallet-outline"

@@ -1,4 +1,5 @@
-import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
+import { describeUnavailability, type Listing } from '@semestay/contract/listings';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SaveListingButton } from '@/components/discovery/SaveListingButton';
 import { SafetyMenuButton } from '@/components/safety/SafetyMenuButton';
@@ -10,8 +11,14 @@ export function ListingHeaderActions({ listing }: { listing: Listing }): ReactEl
   const isOwn = useUserId() === listing.providerId;
   return (
     <>
-      {isPublishedStatus(listing.status) && (
-        <IconButton icon="share-outline" label="Share" onPress={() => shareListing(listing)} />
+      {describeUnavailability(listing) === null && (
+        <IconButton
+          icon="share-outline"
+          label="Share"
+          onPress={() =>
+            isOwn ? router.navigate(`/listing/${listing.id}/share`) : shareListing(listing)
+          }
+        />
       )}
       {!isOwn && listing.status === 'active' && <SaveListingButton listingId={listing.id} />}
       {!isOwn && <SafetyMenuButton person={listing.provider} listingId={listing.id} />}

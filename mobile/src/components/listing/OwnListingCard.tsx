@@ -1,56 +1,30 @@
-import { formatOpenSpots, isPublishedStatus, type OwnListing } from '@semestay/contract/listings';
-import { useMutation } from '@tanstack/react-query';
+import { formatOpenSpots, type OwnListing } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  Badge,
-  Button,
-  Card,
-  ChipRow,
-  IconButton,
-  showErrorToast,
-  showToast,
-  SpringPressable,
-} from '@/components/ui';
-import { updateListing } from '@/lib/api/listings';
+import { Badge, Card, ChipRow, IconButton, SpringPressable } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
+import { AddRoomButton } from './AddRoomButton';
 import { formatAvailability } from './listing-availability';
 import { ListingRow } from './ListingRow';
+import { ListingStatsRow } from './ListingStatsRow';
 import { ListingStatusBadge } from './ListingStatusBadge';
+import { OwnListingButtons } from './OwnListingButtons';
 import { TakedownNotice } from './TakedownNotice';
 
-function NextActionButton({ listing }: { listing: OwnListing }): ReactElement {
-  const { id, requestCount } = listing;
-  const publication = useMutation({
-    mutationFn: () => updateListing(id, { status: 'active' }),
-    onSuccess: () => showToast('Your listing is live'),
-    onError: showErrorToast,
-  });
-  const layout = { size: 'small', className: 'grow' } as const;
-  const openApplicants = (): void => router.navigate(`/listing/${id}/applicants`);
-  const openDates = (): void => router.navigate(`/listing/${id}/edit?step=price`);
-
-  if (requestCount > 0) {
-    const label = requestCount === 1 ? 'Review 1 request' : `Review ${requestCount} requests`;
-    return <Button {...layout} label={label} onPress={openApplicants} />;
-  }
-  if (!listing.isTakenDown && !listing.hasBookableDates && listing.liveBookingCount === 0) {
-    return <Button {...layout} label="Update dates" variant="soft" onPress={openDates} />;
-  }
-  if (!listing.isTakenDown && !isPublishedStatus(listing.status)) {
-    const { isPending, mutate } = publication;
-    return <Button {...layout} label="Publish" isLoading={isPending} onPress={mutate} />;
-  }
-  return <Button {...layout} label="Applicants" variant="soft" onPress={openApplicants} />;
-}
+const iconLayout = { variant: 'ghost', size: 'small', className: '-my-2' } as const;
 
 interface OwnListingCardProps {
   listing: OwnListing;
   onArchive: () => void;
+  onDelete: () => void;
 }
 
-export function OwnListingCard({ listing, onArchive }: OwnListingCardProps): ReactElement {
+export function OwnListingCard({
+  listing,
+  onArchive,
+  onDelete,
+}: OwnListingCardProps): ReactElement {
   const today = useToday();
   return (
     <Card role="article" aria-label={listing.title}>
@@ -73,27 +47,16 @@ export function OwnListingCard({ listing, onArchive }: OwnListingCardProps): Rea
           </ChipRow>
         </View>
         {listing.status !== 'archived' && (
-          <IconButton
-            icon="archive-outline"
-            label="Archive"
-            variant="ghost"
-            size="small"
-            onPress={onArchive}
-            className="-my-2"
-          />
+          <IconButton {...iconLayout} icon="archive-outline" label="Archive" onPress={onArchive} />
+        )}
+        {listing.isDeletable && (
+          <IconButton {...iconLayout} icon="trash-outline" label="Delete" onPress={onDelete} />
         )}
       </View>
       {listing.isTakenDown && <TakedownNotice />}
-      <View className="flex-row flex-wrap gap-2">
-        <NextActionButton key={listing.id} listing={listing} />
-        <Button
-          label="Edit"
-          variant="outline"
-          size="small"
-          onPress={() => router.navigate(`/listing/${listing.id}/edit`)}
-          className="grow"
-        />
-      </View>
+      {listing.status !== 'draft' && <ListingStatsRow stats={listing.stats} />}
+      <OwnListingButtons listing={listing} />
+      <AddRoomButton listing={listing} variant="ghost" />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ListingGroup } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ConfirmSheet, EmptyState, Notice, PagedList } from '@/components/ui';
-import { updateListing, useOwnListings } from '@/lib/api/listings';
+import { deleteListing, updateListing, useOwnListings } from '@/lib/api/listings';
 import { useHasListingDraft } from '@/store/listing-draft';
 import { OwnListingCard } from './OwnListingCard';
 
@@ -33,6 +33,7 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
   const query = useOwnListings(group);
   const hasUnfinishedListing = useHasListingDraft();
   const [listingIdToArchive, setListingIdToArchive] = useState<string | null>(null);
+  const [listingIdToDelete, setListingIdToDelete] = useState<string | null>(null);
 
   const unfinishedNotice = (
     <Notice
@@ -48,7 +49,11 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
         query={query}
         getKey={(listing) => listing.id}
         renderItem={(listing) => (
-          <OwnListingCard listing={listing} onArchive={() => setListingIdToArchive(listing.id)} />
+          <OwnListingCard
+            listing={listing}
+            onArchive={() => setListingIdToArchive(listing.id)}
+            onDelete={() => setListingIdToDelete(listing.id)}
+          />
         )}
         header={hasUnfinishedListing ? unfinishedNotice : undefined}
         empty={<EmptyState {...emptyStates[group]} />}
@@ -62,6 +67,15 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
         onConfirm={() =>
           listingIdToArchive && updateListing(listingIdToArchive, { status: 'archived' })
         }
+      />
+      <ConfirmSheet
+        isOpen={listingIdToDelete !== null}
+        onClose={() => setListingIdToDelete(null)}
+        title="Delete this listing?"
+        message="It is removed for good, and its link stops working. To hide it for a while, archive it instead."
+        confirmLabel="Delete listing"
+        isDestructive
+        onConfirm={() => listingIdToDelete && deleteListing(listingIdToDelete)}
       />
     </>
   );

@@ -1,13 +1,5 @@
 import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
-import { isPublishedStatus, listShownDates, type Listing } from '@semestay/contract/listings';
-
-/** Why a seeker cannot request this listing, or null when they can. */
-export function describeUnavailability(listing: Listing): string | null {
-  if (!isPublishedStatus(listing.status)) return 'This place is not published right now.';
-  if (listing.status === 'filled') return 'Every spot here is taken.';
-  if (!listing.hasBookableDates) return 'Less than a month of these dates is left to book.';
-  return null;
-}
+import { listShownDates, type Listing } from '@semestay/contract/listings';
 
 /** Accepted bookings reserve spots before payment fills them, and a reservation can lapse. */
 export function describeReservation({ spotsOpen }: Listing): string | null {

@@ -1,7 +1,6 @@
-import type { Listing } from '@semestay/contract/listings';
+import { describeUnavailability, type Listing } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { describeUnavailability } from '@/components/listing/listing-availability';
 import { EmptyState, ScrollBody } from '@/components/ui';
 import { useUserId } from '@/store/session';
 

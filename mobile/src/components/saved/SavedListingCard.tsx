@@ -2,10 +2,12 @@ import type { SavedListing } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { describeLocation } from '@/components/discovery/listing-wording';
 import { formatAvailability } from '@/components/listing/listing-availability';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { Card, Chip, IconButton, SpringPressable } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
+import { useListingFilters } from '@/store/deck-filters';
 import { ChangeBadges } from './ChangeBadges';
 
 interface SavedListingCardProps {
@@ -22,6 +24,7 @@ export function SavedListingCard({
   onRemove,
 }: SavedListingCardProps): ReactElement {
   const today = useToday();
+  const filters = useListingFilters();
   return (
     <Card role="group" aria-label={listing.title}>
       <SpringPressable onPress={() => router.push(`/listing/${listing.id}`)}>
@@ -30,7 +33,7 @@ export function SavedListingCard({
           photoUrl={listing.photos[0]}
           priceCents={listing.priceCents}
           countryCode={listing.countryCode}
-          description={`${listing.city}\n${formatAvailability(listing, today)}`}
+          description={`${describeLocation(listing, filters)}\n${formatAvailability(listing, today)}`}
         >
           <ChangeBadges listing={listing} />
         </ListingRow>

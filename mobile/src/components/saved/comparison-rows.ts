@@ -25,11 +25,20 @@ function listTotalRows({ from, to }: DeckFilters): ComparisonRow[] {
   return [{ label: `Total rent, ${formatDateRange(from, to)}`, formatValue }];
 }
 
+function formatUtilities({ utilitiesIncluded, utilitiesCents, countryCode }: SavedListing): string {
+  if (utilitiesIncluded) return 'Included';
+  return utilitiesCents === null
+    ? '—'
+    : `About ${formatListingAmount(utilitiesCents, countryCode)}`;
+}
+
 export function listComparisonRows(filters: DeckFilters, today: CalendarDate): ComparisonRow[] {
-  const featureRows = featureFilters.map(({ name, label }): ComparisonRow => ({
-    label,
-    formatValue: (listing) => (listing[name] ? 'Yes' : 'No'),
-  }));
+  const featureRows = featureFilters
+    .filter(({ name }) => name !== 'utilitiesIncluded')
+    .map(({ name, label }): ComparisonRow => ({
+      label,
+      formatValue: (listing) => (listing[name] ? 'Yes' : 'No'),
+    }));
   return [
     {
       label: 'Price a month, per spot',
@@ -41,10 +50,17 @@ export function listComparisonRows(filters: DeckFilters, today: CalendarDate): C
       formatValue: ({ depositCents, countryCode }) =>
         formatListingAmount(depositCents, countryCode),
     },
+    { label: 'Utilities a month', formatValue: formatUtilities },
     { label: 'Housemate fit', formatValue: ({ housemateFit }) => String(housemateFit ?? '—') },
-    { label: 'Location', formatValue: (listing) => describeLocation(listing, filters.originLabel) },
+    { label: 'Location', formatValue: (listing) => describeLocation(listing, filters) },
     { label: 'Available', formatValue: (listing) => formatAvailability(listing, today) },
     { label: 'Room type', formatValue: ({ roomType }) => roomTypeLabels[roomType] },
+    {
+      label: 'Bedrooms',
+      formatValue: ({ bedrooms }) => (bedrooms === 0 ? 'Studio' : String(bedrooms ?? '—')),
+    },
+    { label: 'Bathrooms', formatValue: ({ bathrooms }) => String(bathrooms ?? '—') },
+    { label: 'Housemates', formatValue: ({ housemateCount }) => String(housemateCount ?? '—') },
     {
       label: 'Open spots',
       formatValue: ({ spotsOpen, spotsTotal }) => `${spotsOpen} of ${spotsTotal}`,

@@ -1,8 +1,7 @@
-import type { Listing } from '@semestay/contract/listings';
+import { describeUnavailability, type Listing } from '@semestay/contract/listings';
 import { TEAM_SIZE } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { describeUnavailability } from '@/components/listing/listing-availability';
 import { Notice } from '@/components/ui';
 import { useTeam } from '@/lib/api/teams';
 

@@ -4,11 +4,18 @@ import {
   type ListingChanges,
   type ListingCounts,
   type ListingGroup,
+  type ListingPreview,
+  type ListingQuery,
   type NewListing,
   type OwnListing,
+  type PriceGuide,
+  type PriceGuideQuery,
 } from '@semestay/contract/listings';
-import { type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
+import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
+import { isUnavailableError } from './errors';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 import { useScreenQuery } from './screen-query';
@@ -19,14 +26,45 @@ export const listingKeys = {
   own: ['listings', 'own'],
 } as const;
 
-export function fetchListing(listingId: string): Promise<Listing> {
-  return callEndpoint(listingEndpoints.getListing, { params: { id: listingId } });
+export function fetchListing(listingId: string, query?: ListingQuery): Promise<Listing> {
+  return callEndpoint(listingEndpoints.getListing, { params: { id: listingId }, query });
 }
 
-export function useListing(listingId: string): UseQueryResult<Listing> {
+/** Its distance is measured from the place of the current search. */
+export function useListing(
+  listingId: string,
+  purpose?: ListingQuery['purpose'],
+): UseQueryResult<Listing> {
+  const { city, lat, lng } = useListingFilters();
   return useScreenQuery({
-    queryKey: listingKeys.detail(listingId),
-    queryFn: () => fetchListing(listingId),
+    queryKey: [...listingKeys.detail(listingId), { city, lat, lng }],
+    queryFn: () => fetchListing(listingId, { city, lat, lng, purpose }),
+  });
+}
+
+export function useOtherRooms(listingId: string): UseQueryResult<ListingPreview[]> {
+  return useScreenQuery({
+    queryKey: [...listingKeys.all, 'other-rooms', listingId],
+    queryFn: () => callEndpoint(listingEndpoints.listOtherRooms, { params: { id: listingId } }),
+    select: (page) => page.items,
+  });
+}
+
+export function useListingPreview(listingId: string | undefined): UseQueryResult<ListingPreview> {
+  return useQuery({
+    queryKey: ['listing-preview', listingId],
+    queryFn: listingId
+      ? () => callEndpoint(listingEndpoints.getListingPreview, { params: { id: listingId } })
+      : skipToken,
+    meta: { persist: false },
+  });
+}
+
+export function usePriceGuide(query: PriceGuideQuery | undefined): UseQueryResult<PriceGuide> {
+  return useQuery({
+    queryKey: ['price-guide', query],
+    queryFn: query ? () => callEndpoint(listingEndpoints.getPriceGuide, { query }) : skipToken,
+    meta: { persist: false },
   });
 }
 
@@ -56,7 +94,7 @@ export function useOwnListingCounts(): UseQueryResult<ListingCounts> {
 }
 
 async function cacheSavedListing(listing: Listing): Promise<Listing> {
-  queryClient.setQueryData(listingKeys.detail(listing.id), listing);
+  queryClient.setQueriesData({ queryKey: listingKeys.detail(listing.id) }, listing);
   await queryClient.invalidateQueries({ queryKey: listingKeys.own });
   return listing;
 }
@@ -69,4 +107,21 @@ export async function updateListing(listingId: string, body: ListingChanges): Pr
   return cacheSavedListing(
     await callEndpoint(listingEndpoints.updateListing, { params: { id: listingId }, body }),
   );
+}
+
+export async function deleteListing(listingId: string): Promise<void> {
+  try {
+    await callEndpoint(listingEndpoints.deleteListing, { params: { id: listingId } });
+  } catch (error) {
+    // A retry after a lost answer finds the listing gone.
+    if (!isUnavailableError(error)) throw error;
+  }
+  queryClient.removeQueries({ queryKey: listingKeys.detail(listingId) });
+  await queryClient.invalidateQueries({ queryKey: listingKeys.own });
+}
+
+export async function fetchFlyerHtml(listingId: string): Promise<string> {
+  return z
+    .string()
+    .parse(await callEndpoint(listingEndpoints.getFlyer, { params: { id: listingId } }));
 }

@@ -1,5 +1,6 @@
 import {
   listingEndpoints,
+  type Neighborhood,
   type Place,
   type PlaceKind,
   type Position,
@@ -8,6 +9,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { callEndpoint } from './client';
 
 const SUGGESTION_COUNT = 10;
+const NEIGHBORHOOD_SUGGESTION_COUNT = 4;
 const SUGGESTION_CACHE_MS = 60_000;
 
 export function usePlaceSearch(q: string, kind?: PlaceKind): UseQueryResult<Place[]> {
@@ -20,6 +22,33 @@ export function usePlaceSearch(q: string, kind?: PlaceKind): UseQueryResult<Plac
     placeholderData: keepPreviousData,
     staleTime: SUGGESTION_CACHE_MS,
     gcTime: SUGGESTION_CACHE_MS,
+    meta: { persist: false },
+  });
+}
+
+export function useNeighborhoods(city: string, q: string): UseQueryResult<Neighborhood[]> {
+  return useQuery({
+    queryKey: ['neighborhoods', city, q],
+    async queryFn() {
+      const query = { city, q, limit: NEIGHBORHOOD_SUGGESTION_COUNT };
+      return (await callEndpoint(listingEndpoints.listNeighborhoods, { query })).items;
+    },
+    enabled: city !== '' && q !== '',
+    placeholderData: keepPreviousData,
+    staleTime: SUGGESTION_CACHE_MS,
+    gcTime: SUGGESTION_CACHE_MS,
+    meta: { persist: false },
+  });
+}
+
+export function useCityCenter(city: string): UseQueryResult<Position | undefined> {
+  return useQuery({
+    queryKey: ['city-center', city],
+    queryFn: () =>
+      callEndpoint(listingEndpoints.searchPlaces, { query: { q: city, kind: 'city' } }),
+    select: (page) => page.items.find((place) => place.label === city),
+    enabled: city !== '',
+    staleTime: 'static',
     meta: { persist: false },
   });
 }

@@ -1,4 +1,5 @@
-import { discoveryEndpoints, type Origin, type SavedListing } from '@semestay/contract/discovery';
+import { discoveryEndpoints, type SavedListing } from '@semestay/contract/discovery';
+import type { OriginQuery } from '@semestay/contract/listings';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
@@ -14,15 +15,15 @@ export const savedKeys = {
 } as const;
 
 export function useSavedListings(): PagedQuery<SavedListing> {
-  const { lat, lng } = useListingFilters();
+  const { city, lat, lng } = useListingFilters();
   return usePagedQuery({
-    queryKey: [...savedKeys.lists, { lat, lng }],
+    queryKey: [...savedKeys.lists, { city, lat, lng }],
     fetchPage: (cursor) =>
-      callEndpoint(discoveryEndpoints.listSavedListings, { query: { lat, lng, cursor } }),
+      callEndpoint(discoveryEndpoints.listSavedListings, { query: { city, lat, lng, cursor } }),
   });
 }
 
-async function fetchSavedListing(id: string, query: Origin): Promise<SavedListing | null> {
+async function fetchSavedListing(id: string, query: OriginQuery): Promise<SavedListing | null> {
   try {
     return await callEndpoint(discoveryEndpoints.getSavedListing, { params: { id }, query });
   } catch (error) {
@@ -33,12 +34,12 @@ async function fetchSavedListing(id: string, query: Origin): Promise<SavedListin
 
 /** Those of `listingIds` that are still saved. */
 export function useComparedListings(listingIds: string[]): UseQueryResult<SavedListing[]> {
-  const { lat, lng } = useListingFilters();
+  const { city, lat, lng } = useListingFilters();
   return useScreenQuery({
-    queryKey: [...savedKeys.comparisons, listingIds, { lat, lng }],
+    queryKey: [...savedKeys.comparisons, listingIds, { city, lat, lng }],
     async queryFn() {
       const listings = await Promise.all(
-        listingIds.map((id) => fetchSavedListing(id, { lat, lng })),
+        listingIds.map((id) => fetchSavedListing(id, { city, lat, lng })),
       );
       return listings.filter((listing) => listing !== null);
     },

@@ -4,7 +4,11 @@ import { deleteListing } from '../../workflows/listings/delete-listing';
 import { listOtherRooms, openListing } from '../../workflows/listings/get-listing';
 import { getPriceGuide } from '../../workflows/listings/get-price-guide';
 import { countOwnListings, listOwnListings } from '../../workflows/listings/list-own-listings';
-import { findSharedListing, getListingPreview, visitSharedListing } from '../../workflows/listings/shared-listings';
+import {
+  findSharedListing,
+  getListingPreview,
+  visitSharedListing,
+} from '../../workflows/listings/shared-listings';
 import { updateListing } from '../../workflows/listings/update-listing';
 import { getOwnPhotoUrl } from '../../workflows/media/own-photos';
 import { getPhotoPath } from '../../workflows/media/photo-files';
@@ -34,15 +38,27 @@ export const listingRoutes: Route[] = [
   defineRoute(listingEndpoints.getNearestCity, (context, { query }) =>
     getNearestCity(context, query),
   ),
-  defineRoute(listingEndpoints.listNeighborhoods, (context, { query }) => searchNeighborhoods(context, query)),
-  defineRoute(listingEndpoints.getPriceGuide, (context, { userId, query }) => getPriceGuide(context, userId, query)),
+  defineRoute(listingEndpoints.listNeighborhoods, (context, { query }) =>
+    searchNeighborhoods(context, query),
+  ),
+  defineRoute(listingEndpoints.getPriceGuide, (context, { userId, query }) =>
+    getPriceGuide(context, userId, query),
+  ),
   defineRoute(listingEndpoints.createListing, (context, { userId, body }) =>
     createListing(context, userId, body),
   ),
-  defineRoute(listingEndpoints.getListing, (context, { userId, params, query }) => openListing(context, userId, params.id, query)),
-  defineRoute(listingEndpoints.listOtherRooms, (context, { userId, params }) => listOtherRooms(context, userId, params.id)),
-  defineRoute(listingEndpoints.getListingPreview, (context, { params }) => getListingPreview(context, params.id)),
-  defineRoute(listingEndpoints.deleteListing, (context, { userId, params }) => deleteListing(context, userId, params.id)),
+  defineRoute(listingEndpoints.getListing, (context, { userId, params, query }) =>
+    openListing(context, userId, params.id, query),
+  ),
+  defineRoute(listingEndpoints.listOtherRooms, (context, { userId, params }) =>
+    listOtherRooms(context, userId, params.id),
+  ),
+  defineRoute(listingEndpoints.getListingPreview, (context, { params }) =>
+    getListingPreview(context, params.id),
+  ),
+  defineRoute(listingEndpoints.deleteListing, (context, { userId, params }) =>
+    deleteListing(context, userId, params.id),
+  ),
   defineRoute(listingEndpoints.updateListing, (context, { userId, params, body }) =>
     updateListing(context, userId, params.id, body),
   ),

@@ -1,4 +1,14 @@
-import { amenityLabels, formatDateRanges, formatListingAmount, formatOpenSpots, formatRoomSummary, listFeatureLabels, listHomeSizeLabels, listShownDates, type Listing } from '@semestay/contract/listings';
+import {
+  amenityLabels,
+  formatDateRanges,
+  formatListingAmount,
+  formatOpenSpots,
+  formatRoomSummary,
+  listFeatureLabels,
+  listHomeSizeLabels,
+  listShownDates,
+  type Listing,
+} from '@semestay/contract/listings';
 import { html, type Html } from '../pages/html';
 import type { Page } from '../pages/layout';
 import { buildMessagePage, renderLinkButton } from '../pages/parts';

@@ -16,12 +16,16 @@ export function renderFlyer(listing: Listing): Page {
   return {
     title: `Flyer: ${listing.title}`,
     styles: flyerStyles,
-    content: html`<p class="headline">${listing.roomType === 'entire' ? 'Place' : 'Room'} for rent</p>
+    content: html`<p class="headline">
+        ${listing.roomType === 'entire' ? 'Place' : 'Room'} for rent
+      </p>
       ${coverUrl && html`<img class="cover" src="${coverUrl}" alt="Photo of the place" />`}
       ${renderListingSummary(listing, MAX_FACT_COUNT)}
       ${!coverUrl && html`<p class="description" dir="auto">${listing.description}</p>`}
       <section class="scan">
-        <div role="img" aria-label="QR code of the link">${new Html(renderSVG(listing.shareUrl, { ecc: 'M', border: 3 }))}</div>
+        <div role="img" aria-label="QR code of the link">
+          ${new Html(renderSVG(listing.shareUrl, { ecc: 'M', border: 3 }))}
+        </div>
         <div>
           <h2>Scan to see it and book</h2>
           <p>Your first payment is held in escrow until you move in. There is no platform fee.</p>

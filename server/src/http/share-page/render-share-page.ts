@@ -1,4 +1,11 @@
-import { describeUnavailability, formatDateRanges, formatListingAmount, formatRoomSummary, listShownDates, type Listing } from '@semestay/contract/listings';
+import {
+  describeUnavailability,
+  formatDateRanges,
+  formatListingAmount,
+  formatRoomSummary,
+  listShownDates,
+  type Listing,
+} from '@semestay/contract/listings';
 import { html, type Html } from '../pages/html';
 import type { Page } from '../pages/layout';
 import { renderLinkButton } from '../pages/parts';
@@ -34,8 +41,7 @@ export function renderSharePage(listing: Listing): Page {
     },
     styles: sharePageStyles,
     content: html`${listing.photos.length > 0 && renderGallery(listing.photos)}
-      ${renderListingSummary(listing)}
-      ${renderTextSection('About this place', listing.description)}
+      ${renderListingSummary(listing)} ${renderTextSection('About this place', listing.description)}
       ${renderTextSection('House rules', listing.houseRules)}
       <p class="notice">
         Book and pay only inside Semestay. Your first payment is held in escrow until you move in,

@@ -27,6 +27,10 @@ export function deleteListing(context: Context, userId: string, listingId: strin
     // The recipients are found through rows that the deletion removes.
     await publishListingChange(context, transaction, listingId);
     await deleteUnusedListing(transaction, listingId);
-    await attachOwnPhotos(context, transaction, { ownerId: userId, urls: [], replacedIds: stored.photoIds });
+    await attachOwnPhotos(context, transaction, {
+      ownerId: userId,
+      urls: [],
+      replacedIds: stored.photoIds,
+    });
   });
 }

@@ -1,6 +1,13 @@
 import { coreRefusals, type Page } from '@semestay/contract/core';
 import { computeHousemateFit } from '@semestay/contract/discovery';
-import { isPublishedStatus, listingPreviewSchema, type Listing, type ListingPreview, type ListingQuery, type Position } from '@semestay/contract/listings';
+import {
+  isPublishedStatus,
+  listingPreviewSchema,
+  type Listing,
+  type ListingPreview,
+  type ListingQuery,
+  type Position,
+} from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import {
@@ -50,13 +57,28 @@ export async function getListing(
 }
 
 /** Reads a listing for its detail screen, and counts the reader as having opened it. */
-export async function openListing(context: Context, userId: string, listingId: string, { purpose, ...originQuery }: ListingQuery): Promise<Listing> {
-  const listing = await getListing(context, userId, listingId, await findOrigin(context.database, originQuery));
-  if (listing.providerId !== userId && purpose !== 'preview') context.visitBuffer.recordView({ listingId, userId });
+export async function openListing(
+  context: Context,
+  userId: string,
+  listingId: string,
+  { purpose, ...originQuery }: ListingQuery,
+): Promise<Listing> {
+  const listing = await getListing(
+    context,
+    userId,
+    listingId,
+    await findOrigin(context.database, originQuery),
+  );
+  if (listing.providerId !== userId && purpose !== 'preview')
+    context.visitBuffer.recordView({ listingId, userId });
   return listing;
 }
 
-export async function listOtherRooms(context: Context, userId: string, listingId: string): Promise<Page<ListingPreview>> {
+export async function listOtherRooms(
+  context: Context,
+  userId: string,
+  listingId: string,
+): Promise<Page<ListingPreview>> {
   const { isBlocked } = await getVisibleListingRow(context.database, userId, listingId);
   const rows = isBlocked ? [] : await listRoomsAtSameAddress(context.database, listingId);
   const items = rows

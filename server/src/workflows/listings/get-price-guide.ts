@@ -8,7 +8,11 @@ import { resolvePosition } from './resolve-position';
 
 const MIN_LISTING_COUNT = 5;
 
-export async function getPriceGuide({ database, clock }: Context, userId: string, { lat, lng, ...query }: PriceGuideQuery): Promise<PriceGuide> {
+export async function getPriceGuide(
+  { database, clock }: Context,
+  userId: string,
+  { lat, lng, ...query }: PriceGuideQuery,
+): Promise<PriceGuide> {
   const city = await resolveCity(database, query.city);
   const devicePosition = lat === undefined || lng === undefined ? null : { lat, lng };
   const prices = await listNearbyPrices(database, {
@@ -20,6 +24,14 @@ export async function getPriceGuide({ database, clock }: Context, userId: string
   });
   if (prices.length < MIN_LISTING_COUNT) return { prices: null };
 
-  const getQuantile = (fraction: number): number => prices[Math.round(fraction * (prices.length - 1))] ?? 0;
-  return { prices: { count: prices.length, lowCents: getQuantile(0.25), medianCents: getQuantile(0.5), highCents: getQuantile(0.75) } };
+  const getQuantile = (fraction: number): number =>
+    prices[Math.round(fraction * (prices.length - 1))] ?? 0;
+  return {
+    prices: {
+      count: prices.length,
+      lowCents: getQuantile(0.25),
+      medianCents: getQuantile(0.5),
+      highCents: getQuantile(0.75),
+    },
+  };
 }

@@ -30,7 +30,11 @@ async function findCityZipCode(
   return zipCode;
 }
 
-function toListingPosition(positionSource: ListingPosition['positionSource'], { lat, lng }: Position, areaRadiusMiles: number | null = null): Omit<ListingPosition, 'neighborhood'> {
+function toListingPosition(
+  positionSource: ListingPosition['positionSource'],
+  { lat, lng }: Position,
+  areaRadiusMiles: number | null = null,
+): Omit<ListingPosition, 'neighborhood'> {
   return { positionSource, lat, lng, areaRadiusMiles };
 }
 
@@ -46,7 +50,8 @@ export async function resolvePosition(
   if (devicePosition && isWithinCity(devicePosition, city)) {
     return { neighborhood, ...toListingPosition('device', devicePosition) };
   }
-  if (known) return { neighborhood, ...toListingPosition('neighborhood', known, NEIGHBORHOOD_RADIUS_MILES) };
+  if (known)
+    return { neighborhood, ...toListingPosition('neighborhood', known, NEIGHBORHOOD_RADIUS_MILES) };
   if (zipCode) return { neighborhood, ...toListingPosition('zip', zipCode, zipCode.radiusMiles) };
   return { neighborhood, ...toListingPosition('city', city) };
 }

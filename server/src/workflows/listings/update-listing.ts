@@ -11,7 +11,12 @@ import { enqueueJob } from '../../database/job-queue';
 import type { Queryable } from '../../database/queryable';
 import { getCity } from '../../queries/cities';
 import { lockOwnListing, updateListingValues } from '../../queries/listing-writes';
-import { hasLiveBookings, isSpellingVariant, type ListingRow, type ListingValues } from '../../queries/listings';
+import {
+  hasLiveBookings,
+  isSpellingVariant,
+  type ListingRow,
+  type ListingValues,
+} from '../../queries/listings';
 import { createFieldRefusal, RefusalError } from '../../refusal-error';
 import { publishListingChange } from '../alerts/events/publish-change';
 import { flagReusedPhotosJob } from '../media/flag-reused-photos';
@@ -49,7 +54,9 @@ async function applyChanges(
 
   // A stored device position belongs to the street address at which it was taken.
   const keepsDevicePosition =
-    devicePosition === undefined && stored.positionSource === 'device' && isSameCity &&
+    devicePosition === undefined &&
+    stored.positionSource === 'device' &&
+    isSameCity &&
     (await isSpellingVariant(transaction, stored.addressLine, edited.addressLine));
   const position = await resolvePosition(transaction, city, {
     zip: edited.zip,

@@ -66,7 +66,10 @@ export async function resolveCity(
   return city;
 }
 
-export async function findOrigin(database: Queryable, { lat, lng, city }: OriginQuery): Promise<Position | undefined> {
+export async function findOrigin(
+  database: Queryable,
+  { lat, lng, city }: OriginQuery,
+): Promise<Position | undefined> {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
   return city === undefined ? undefined : resolveCity(database, city);
 }

@@ -19,7 +19,15 @@ import { toListingCard } from './to-listing-card';
 
 function toSavedListing(context: Context, row: SavedListingRow, origin: Origin = {}): SavedListing {
   const { savedAt, savedPriceCents, bedrooms, bathrooms, housemateCount, utilitiesCents } = row;
-  return { ...toListingCard(context, row, origin), savedAt, savedPriceCents, bedrooms, bathrooms, housemateCount, utilitiesCents };
+  return {
+    ...toListingCard(context, row, origin),
+    savedAt,
+    savedPriceCents,
+    bedrooms,
+    bathrooms,
+    housemateCount,
+    utilitiesCents,
+  };
 }
 
 export async function listSavedListings(
@@ -44,5 +52,9 @@ export async function getSavedListing(
   originQuery: OriginQuery,
 ): Promise<SavedListing> {
   const row = await findSavedListingRow(context.database, userId, listingId);
-  return toSavedListing(context, requireFound(row), await findOrigin(context.database, originQuery));
+  return toSavedListing(
+    context,
+    requireFound(row),
+    await findOrigin(context.database, originQuery),
+  );
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FormField, ListGroup, SwitchRow } from '@/components/ui';
+import type { ListingForm } from './listing-form';
+
+export function UtilitiesFields({ form }: { form: ListingForm }): ReactElement {
+  const { field } = useController({ control: form.control, name: 'utilitiesIncluded' });
+
+  function changeIncluded(isIncluded: boolean): void {
+    field.onChange(isIncluded);
+    // The estimate is hidden then, so nobody could correct an invalid one.
+    if (isIncluded) form.setValue('utilitiesCents', '');
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          label="Utilities included"
+          icon="flash-outline"
+          value={field.value}
+          onChange={changeIncluded}
+        />
+      </ListGroup>
+      {!field.value && (
+        <FormField
+          control={form.control}
+          name="utilitiesCents"
+          kind="amount"
+          label="Estimated utilities (USD)"
+          placeholder="Optional"
+          hint="A month, per spot. Semestay shows it and never charges it."
+        />
+      )}
+    </>
+  );
+}
