@@ -45,6 +45,8 @@ BEGIN
   END IF;
 
   UPDATE users SET email = coalesce(new_email, email), phone = coalesce(new_phone, phone) WHERE id = account.id;
+  INSERT INTO ended_sessions (token_hash, cause, last_used_at)
+  SELECT token_hash, 'contact_changed', last_used_at FROM sessions WHERE sessions.user_id = account.id;
   DELETE FROM sessions WHERE sessions.user_id = account.id;
   -- A code that went to the replaced contact must stop working.
   DELETE FROM challenges WHERE challenges.user_id = account.id;

@@ -2,7 +2,7 @@
 CREATE TABLE ended_sessions (
   token_hash text PRIMARY KEY,
   cause text NOT NULL
-    CHECK (cause IN ('password_changed', 'signed_out_remotely', 'account_deleted', 'suspended', 'idle')),
+    CHECK (cause IN ('password_changed', 'contact_changed', 'signed_out_remotely', 'account_deleted', 'suspended', 'idle')),
   last_used_at timestamptz NOT NULL
 );
 CREATE INDEX ON ended_sessions (last_used_at);

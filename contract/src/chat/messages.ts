@@ -6,8 +6,13 @@ const MESSAGE_MAX_LENGTH = 2000;
 export const messageBodySchema = createTextSchema({ maxLength: MESSAGE_MAX_LENGTH });
 
 /** `erased` is a message whose sender deleted their account. */
-const messageKindSchema = z.enum(['text', 'photo', 'listing', 'booking', 'erased']);
+const messageKindSchema = z.enum(['text', 'photo', 'listing', 'booking', 'viewing', 'erased']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
+
+/** The server writes a card, worded for each member, and sends an alert with it. */
+export function isCardKind(kind: MessageKind): boolean {
+  return kind === 'booking' || kind === 'viewing';
+}
 
 const safetyNoticeSchema = z.enum(['outside_payment', 'sign_in_code']);
 export type SafetyNotice = z.infer<typeof safetyNoticeSchema>;

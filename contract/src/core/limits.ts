@@ -24,6 +24,7 @@ export const limits = {
   landlordMailsPerBookingPerDay: 5,
   arrivalAlertsPerBookingPerDay: 5,
   teamInvitationsPerPersonPerDay: 5,
+  viewingProposalsPerPersonPerDay: 10,
   unreadRemindersPerDay: 50,
   supportMailsPerKindPerDay: 500,
   photosPerDay: 300,

@@ -14,6 +14,7 @@ import { operationsEndpoints } from '../operations';
 import { reviewEndpoints } from '../reviews';
 import { safetyEndpoints } from '../safety';
 import { teamEndpoints } from '../teams';
+import { viewingEndpoints } from '../viewings';
 
 /** Every REST route, by feature and operation name. */
 export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
@@ -21,6 +22,7 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   listings: listingEndpoints,
   discovery: discoveryEndpoints,
   chat: chatEndpoints,
+  viewings: viewingEndpoints,
   bookings: bookingEndpoints,
   identity: identityEndpoints,
   payments: paymentEndpoints,

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@semestay/contract/core';
 
-function formatInZone(
+export function formatInZone(
   instant: Date,
   timeZone: string,
   options: Intl.DateTimeFormatOptions,

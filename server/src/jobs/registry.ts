@@ -15,6 +15,7 @@ import { sweepMissingPayoutAccounts } from '../workflows/bookings/processor/inst
 import { sweepProcessorEvents } from '../workflows/bookings/processor/processor-events';
 import { startDueBookingWork } from '../workflows/bookings/steps/sweep-bookings';
 import { sendUnreadReminders } from '../workflows/chat/unread-reminders';
+import { cancelClosedViewings, cancelClosedViewingsJob, sendViewingReminders } from '../workflows/chat/viewings/arrange-viewings';
 import { sweepSpotCounts } from '../workflows/listings/spots';
 import { storeListingVisits } from '../workflows/listings/visit-buffer';
 import {
@@ -43,6 +44,7 @@ export const jobs: Job[] = [
   defineJob(notifyTakedownJob, notifyTakedown),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
   defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),
+  defineJob(cancelClosedViewingsJob, cancelClosedViewings),
   defineJob(notifyContactChangeJob, notifyContactChange),
   defineJob(eraseLateMessagesJob, eraseLateMessages),
   defineJob(sendSearchAlertsJob, sendSearchAlerts),
@@ -64,5 +66,6 @@ export const sweeps: Sweep[] = [
   sendSearchDigests,
   storeListingVisits,
   sendUnreadReminders,
+  sendViewingReminders,
   mailSupportCases,
 ];

@@ -1,3 +1,9 @@
+export interface MailAttachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
+
 export interface Mail {
   to: string;
   subject: string;
@@ -5,7 +11,7 @@ export interface Mail {
   text: string;
   /** Set on optional mail. A POST to it unsubscribes at once, as RFC 8058 requires. */
   unsubscribeUrl?: string;
-  attachments?: { filename: string; contentType: string; content: string }[];
+  attachments?: MailAttachment[];
 }
 
 export interface Mailer {

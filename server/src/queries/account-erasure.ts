@@ -16,10 +16,16 @@ export async function waitForThreadWriters(database: Queryable, userId: string):
 export async function eraseMessages(database: Queryable, userId: string): Promise<void> {
   await database.execute(
     `UPDATE messages
-     SET kind = 'erased', body = '', photo_id = NULL, listing_id = NULL, safety_notice = NULL
+     SET kind = 'erased', body = '', photo_id = NULL, listing_id = NULL, safety_notice = NULL,
+         card_bodies = NULL
      WHERE sender_id = $1 AND kind <> 'booking'`,
     [userId],
   );
+}
+
+/** The rows stay, so that a coming viewing can be cancelled for the other member. */
+export async function eraseViewingLocations(database: Queryable, userId: string): Promise<void> {
+  await database.execute("UPDATE viewings SET location = '' WHERE $1 IN (proposer_id, invitee_id)", [userId]);
 }
 
 export async function eraseAlerts(database: Queryable, userId: string): Promise<void> {
@@ -139,7 +145,7 @@ export async function eraseProfile(database: Queryable, userId: string, now: Dat
          show_quiz_answers = false, quiz_change_times = NULL,
          roommate_city_id = NULL, roommate_from = NULL, roommate_to = NULL,
          roommate_budget_cents = NULL, id_status = 'none', id_consent_at = NULL,
-         payment_customer_id = NULL, payout_account_id = NULL, push_id = NULL
+         payment_customer_id = NULL, payout_account_id = NULL, push_id = NULL, time_zone = NULL
      WHERE id = $1`,
     [userId, now],
   );

@@ -44,6 +44,10 @@ const statementsBySection = {
     SELECT booking_id, body_text, body_sha256, tenant_signed_name, tenant_signed_at,
            provider_signed_name, provider_signed_at
     FROM agreements WHERE locked AND ${IS_OWN_BOOKING}`,
+  timeZone: 'SELECT time_zone FROM users WHERE id = $1 AND time_zone IS NOT NULL',
+  viewings: `
+    SELECT thread_id, proposer_id, kind, location, to_json(times) AS times, status, starts_at, created_at
+    FROM viewings WHERE $1 IN (proposer_id, invitee_id)`,
   landlordRequests: `
     SELECT booking_id, email, sent_at, answer FROM landlord_requests WHERE ${IS_OWN_BOOKING} ORDER BY id`,
   arrivalInstructions: `

@@ -10,6 +10,7 @@ import { createListing, uploadPhoto } from '../../support/listings';
 import { sendMessage } from '../../support/socket-client';
 import type { TestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
+import { buildViewingProposal } from '../../support/viewings';
 
 /** Stands in every text of the account that deletion must erase. */
 export const ERASABLE_TEXT = 'Erasable text';
@@ -55,6 +56,7 @@ export async function createFullAccount(server: TestServer) {
   await cancelledStay.provider.post(`${unsignedPath}/accept`);
   await cancelledStay.provider.post(`${unsignedPath}/agreement`);
   await user.post(`${unsignedPath}/cancel`);
+  await user.post(`/threads/${request.threadId}/viewings`, { ...buildViewingProposal(server), kind: 'in_person', location: ERASABLE_TEXT });
   const unsignedStay = { path: unsignedPath, provider: cancelledStay.provider };
 
   const photoUrl = await uploadPhoto(user);

@@ -29,4 +29,5 @@ export const personalTables: Record<string, TableHandling> = {
   swipes: { section: 'swipes', onDeletion: 'deleted' },
   teams: { section: 'teams', onDeletion: 'deleted' },
   threads: { section: 'messages', onDeletion: 'emptied' },
+  viewings: { section: 'viewings', onDeletion: 'emptied' },
 };

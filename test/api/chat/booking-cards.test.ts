@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { postBookingCard } from '../../../server/src/workflows/chat/post-booking-card';
+import { postBookingCard } from '../../../server/src/workflows/chat/post-card';
 import { createBooking } from '../../support/bookings';
 import { startTestServer } from '../../support/test-server';
 

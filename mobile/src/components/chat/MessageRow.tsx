@@ -1,3 +1,4 @@
+import { isCardKind } from '@semestay/contract/chat';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui';
@@ -33,7 +34,7 @@ export const MessageRow = memo(function MessageRow({
     <View className="px-4 py-[3px]">
       {isFirstOfDay && sentAt ? <DaySeparator instant={sentAt} /> : null}
       <View role="article" className={`gap-1.5 ${status ? 'items-end' : 'items-start'}`}>
-        {content.kind === 'booking' ? (
+        {isCardKind(content.kind) ? (
           <BookingCard row={row} />
         ) : (
           <MessageBubble row={row} onShowOptions={() => onShowOptions(row)} />

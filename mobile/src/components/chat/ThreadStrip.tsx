@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { TeamUpButton } from '@/components/teams/TeamUpButton';
 import { Icon, SpringPressable } from '@/components/ui';
+import { ViewingStrip } from '@/components/viewings/ViewingStrip';
 
 /** What the chat is about: its listing, or for a roommate match the offer to team up. */
 export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null {
@@ -14,7 +15,7 @@ export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null
   const canOpen = listing.isPublished && canSend;
 
   return (
-    <SpringPressable
+    <><SpringPressable
       isDisabled={!canOpen}
       onPress={() => router.navigate(`/listing/${listing.id}`)}
       className="flex-row items-center gap-2 border-b border-hairline px-4 py-2"
@@ -31,5 +32,6 @@ export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null
       </View>
       {canOpen && <Icon name="chevron-forward" size={18} color="outline" />}
     </SpringPressable>
+{canSend && <ViewingStrip threadId={thread.id} />}</>
   );
 }

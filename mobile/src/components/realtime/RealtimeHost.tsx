@@ -4,6 +4,7 @@ import { AlertBanner } from '@/components/alerts/AlertBanner';
 import { useScreenAlertReadMarks } from '@/components/alerts/useScreenAlertReadMarks';
 import { useUnreadChatPrefetch } from '@/components/chat/useUnreadChatPrefetch';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
+import { useTimeZoneReport } from '@/lib/api/viewings';
 import { startRealtime } from '@/lib/realtime/start-realtime';
 import { useServices, type PushAlert } from '@/lib/services';
 import { showAlertBanner } from '@/store/alert-banner';
@@ -22,6 +23,7 @@ export function RealtimeHost(): ReactElement {
   usePushRegistration();
   useScreenAlertReadMarks();
   useUnreadChatPrefetch();
+  useTimeZoneReport();
 
   useEffect(() => {
     if (token && userId) return startRealtime({ apiUrl, token, userId });

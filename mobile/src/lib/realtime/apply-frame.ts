@@ -57,6 +57,8 @@ function applyNewMessage(message: Message, userId: string): void {
     // The banner for a booking card comes from the alert that accompanies it.
     scheduleRefresh(threadKeys.detail(message.threadId));
     refreshResources(resourcesByCategory.booking);
+  } else if (message.kind === 'viewing') {
+    refreshResources(['threads']);
   } else if (message.senderId !== userId) {
     announceMessage(message).catch(noop);
   }

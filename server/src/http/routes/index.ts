@@ -12,10 +12,12 @@ import { reviewRoutes } from './reviews';
 import { safetyRoutes } from './safety';
 import { splitStayRoutes } from './split-stays';
 import { teamRoutes } from './teams';
+import { viewingRoutes } from './viewings';
 
 export const routes: Route[] = [
   ...discoveryRoutes,
   ...chatRoutes,
+  ...viewingRoutes,
   ...listingRoutes,
   ...accountRoutes,
   ...bookingRoutes,

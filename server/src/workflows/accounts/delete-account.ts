@@ -42,6 +42,7 @@ async function eraseAccountData(
 ): Promise<void> {
   await erasure.eraseBookingNotes(transaction, userId);
   await erasure.eraseUnsignedAgreements(transaction, userId);
+  await erasure.eraseViewingLocations(transaction, userId);
   await erasure.eraseMoveInRecords(transaction, userId);
   await erasure.eraseReviewTexts(transaction, userId);
   await erasure.eraseProviderListings(transaction, userId);

@@ -1,6 +1,7 @@
 import type { Alert } from '@semestay/contract/chat';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
+import type { MailAttachment } from '../../ports/mailer';
 import { insertAlert, type InsertedAlert, type NewAlertRow } from '../../queries/alerts';
 import { queueMail, queueSms } from './delivery';
 import { queuePushes } from './pushes';
@@ -8,6 +9,8 @@ import { queuePushes } from './pushes';
 export interface NewAlert extends NewAlertRow {
   /** Also sends the alert by mail, or by SMS to an account without an email address. */
   hasDeadlineOrMoney?: boolean;
+  /** Files for that mail. */
+  attachments?: MailAttachment[];
 }
 
 /**
@@ -29,7 +32,7 @@ export async function notifyUser(
     { userIds: [userId], frame: { event: 'alert:new', data: alert } },
   ]);
   await queuePushes(context, transaction, [{ userId, alert }]);
-  if (newAlert.hasDeadlineOrMoney) await queueMailOrSms(context, transaction, inserted, alert);
+  if (newAlert.hasDeadlineOrMoney) { await queueMailOrSms(context, transaction, inserted, alert, newAlert.attachments); }
 }
 
 async function queueMailOrSms(
@@ -37,11 +40,12 @@ async function queueMailOrSms(
   transaction: Transaction,
   { email, phone }: InsertedAlert,
   { title, body, path }: Alert,
+  attachments?: MailAttachment[],
 ): Promise<void> {
   const url = `${context.settings.PUBLIC_URL}/app${path}`;
   if (email) {
     const text = `${body}\n\nOpen in Semestay: ${url}\n`;
-    await queueMail(transaction, { to: email, subject: title, text });
+    await queueMail(transaction, { to: email, subject: title, text, attachments });
   } else if (phone) {
     await queueSms(transaction, { to: phone, text: `Semestay: ${title}\n${body}\n${url}` });
   }

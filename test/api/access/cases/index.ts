@@ -9,6 +9,7 @@ import { paymentCases } from './payments';
 import { moveInCases } from './move-in';
 import { safetyCases } from './safety';
 import { teamCases } from './teams';
+import { viewingCases } from './viewings';
 
 /** One row for each route. The access test and the input test both run on it. */
 export const routeCases: RouteCases = {
@@ -19,6 +20,7 @@ export const routeCases: RouteCases = {
   ...listingCases,
   ...discoveryCases,
   ...chatCases,
+  ...viewingCases,
   ...teamCases,
   ...safetyCases,
   ...paymentCases,

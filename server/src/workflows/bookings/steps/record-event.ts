@@ -12,7 +12,7 @@ import { insertBookingEvent, type EventWording } from '../../../queries/booking-
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { notifyUser } from '../../alerts/notify-user';
 import { referToListing, referToUser } from '../../alerts/text-references';
-import { postBookingCard } from '../../chat/post-booking-card';
+import { postBookingCard } from '../../chat/post-card';
 import { getPartyId, type BookingChange } from './booking-change';
 
 interface BookingAlert {

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { disableSequentialScans, insertMessages, type MessageRow } from '../../queries/messages';
 import { resolveReferences } from '../../queries/text-references';
-import { upsertThread } from '../../queries/thread-writes';
+import { upsertThread, type ThreadKey } from '../../queries/thread-writes';
 import type { UserEvent } from '../alerts/events/user-event-bus';
 import { toMessage } from './to-message';
 
@@ -15,35 +15,46 @@ export interface BookingCard {
   cardBodies: Record<string, string>;
 }
 
-/** Adds a card to the parties' thread, which it creates if needed. Returns the thread's id. */
-export async function postBookingCard(
+type Card = Pick<MessageRow, 'kind' | 'senderId' | 'body' | 'bookingId'> & Pick<BookingCard, 'cardBodies'>;
+
+/** Adds a card to the thread of `threadKey`, which it creates if needed. Returns the thread's id. */
+export async function postCard(
   context: Context,
   transaction: Transaction,
-  { booking, actorId, cardBodies }: BookingCard,
+  threadKey: ThreadKey,
+  card: Card,
 ): Promise<string> {
   const now = context.clock.now();
-  const memberIds: [string, string] = [booking.tenantId, booking.providerId];
-  const thread = await upsertThread(transaction, { memberIds, listingId: booking.listingId }, now);
+  const thread = await upsertThread(transaction, threadKey, now);
   const row: MessageRow = {
+    ...card,
     id: randomUUID(),
     threadId: thread.id,
     sequence: thread.lastSequence + 1,
-    kind: 'booking',
-    senderId: actorId,
     clientId: null,
-    body: '',
-    cardBodies,
-    bookingId: booking.id,
     sentAt: now.toISOString(),
   };
   await disableSequentialScans(transaction);
   await insertMessages(transaction, [row]);
   const events: UserEvent[] = [];
-  for (const [userId, cardBody] of Object.entries(cardBodies)) {
+  for (const [userId, cardBody] of Object.entries(card.cardBodies)) {
     const body = await resolveReferences(transaction, cardBody, userId);
-    const data = toMessage(context, { ...row, body }, actorId ? [actorId] : []);
+    const data = toMessage(context, { ...row, body }, card.senderId ? [card.senderId] : []);
     events.push({ userIds: [userId], frame: { event: 'message:new', data } });
   }
   await context.userEventBus.publishEvents(transaction, events);
   return thread.id;
+}
+
+export function postBookingCard(
+  context: Context,
+  transaction: Transaction,
+  { booking, actorId, cardBodies }: BookingCard,
+): Promise<string> {
+  return postCard(
+    context,
+    transaction,
+    { memberIds: [booking.tenantId, booking.providerId], listingId: booking.listingId },
+    { kind: 'booking', senderId: actorId, body: '', cardBodies, bookingId: booking.id },
+  );
 }

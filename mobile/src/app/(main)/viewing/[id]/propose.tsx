@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { ProposeViewingForm } from '@/components/viewings/ProposeViewingForm';
+import { ViewingScreen } from '@/components/viewings/ViewingScreen';
+
+export default function ProposeViewingScreen(): ReactElement {
+  return (
+    <ViewingScreen title="Propose a viewing">{(state) => <ProposeViewingForm {...state} />}</ViewingScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { viewingKindLabels, viewingTimeFormat } from '@semestay/contract/viewings';
+import type { Context } from '../../../context';
+import type { Transaction } from '../../../database/database';
+import type { ViewingRow, ViewingThread } from '../../../queries/viewings';
+import { notifyUser } from '../../alerts/notify-user';
+import { referToListing, referToUser } from '../../alerts/text-references';
+import { postCard } from '../post-card';
+import { buildCalendarFile } from './calendar-file';
+
+/** A viewing whose thread `transaction` has locked. `thread.userId` is the member who acts. */
+export interface ViewingChange {
+  context: Context;
+  transaction: Transaction;
+  thread: ViewingThread;
+  viewing: ViewingRow;
+}
+
+/** The thread as each member sees it. */
+function listReaders(thread: ViewingThread): ViewingThread[] {
+  const reversed = {
+    userId: thread.counterpartId,
+    counterpartId: thread.userId,
+    timeZone: thread.counterpartTimeZone,
+    counterpartTimeZone: thread.timeZone,
+  };
+  return [thread, { ...thread, ...reversed }];
+}
+
+/** In both members' zones, where they differ. A closed thread reveals nothing of the counterpart. */
+function describeTime(time: string, reader: ViewingThread): string {
+  const [ownTime, otherTime] = [reader.timeZone, reader.counterpartTimeZone].map((timeZone) =>
+    new Date(time).toLocaleString('en-US', { ...viewingTimeFormat, timeZone }),
+  );
+  const isOtherShown = reader.isOpen && otherTime !== ownTime;
+  return isOtherShown ? `${ownTime} (${otherTime} for ${referToUser(reader.counterpartId)})` : `${ownTime}`;
+}
+
+function describeViewing({ kind, times, startsAt }: ViewingRow, reader: ViewingThread): string {
+  const timeLines = (startsAt ? [startsAt] : times).map((time) => describeTime(time, reader));
+  return [viewingKindLabels[kind], ...timeLines].join('\n');
+}
+
+function alertReader(
+  { context, transaction, viewing }: ViewingChange,
+  reader: ViewingThread,
+  eventName: string,
+  title: string,
+): Promise<void> {
+  const calendarFile = buildCalendarFile(context, viewing, reader.listingTitle);
+  return notifyUser(context, transaction, {
+    userId: reader.userId,
+    key: `viewing:${viewing.id}:${eventName}`,
+    category: 'message',
+    title,
+    body: `${referToListing(reader.listingId)}: ${describeViewing(viewing, reader)}`,
+    path: `/chat/${viewing.threadId}`,
+    hasDeadlineOrMoney: true,
+    attachments: calendarFile && [calendarFile],
+  });
+}
+
+/** Posts the viewing's new status in the chat. `actorId` is null when no member caused it. */
+export async function announceStatus(change: ViewingChange, actorId: string | null): Promise<void> {
+  const { context, transaction, thread, viewing } = change;
+  const { status } = viewing;
+  const neutralTitle = `Viewing ${status}`;
+  const cardBodies: Record<string, string> = {};
+  for (const reader of listReaders(thread)) {
+    const isActor = reader.userId === actorId;
+    const subject = isActor ? 'You' : referToUser(reader.counterpartId);
+    const title = actorId ? `${subject} ${status} a viewing` : neutralTitle;
+    cardBodies[reader.userId] = `${title}\n${describeViewing(viewing, reader)}`;
+    // The actor needs the calendar file too.
+    if (!isActor || viewing.startsAt) await alertReader(change, reader, status, title);
+  }
+  await postCard(
+    context,
+    transaction,
+    { memberIds: [thread.userId, thread.counterpartId], listingId: thread.listingId },
+    { kind: 'viewing', senderId: actorId, body: neutralTitle, cardBodies },
+  );
+}
+
+export async function announceReminder(change: ViewingChange): Promise<void> {
+  for (const reader of listReaders(change.thread)) {
+    const title = `Reminder: your viewing with ${referToUser(reader.counterpartId)}`;
+    await alertReader(change, reader, 'reminder', title);
+  }
+}
