@@ -9,6 +9,7 @@ import { seedBookings } from './seed-bookings';
 import { seedConversations } from './seed-conversations';
 import { seedListingVisits } from './seed-listing-visits';
 import { seedListings } from './seed-listings';
+import { seedMoveIn } from './seed-move-in';
 import { seedPeople } from './seed-people';
 import { seedSavedListings, seedSavedSearch } from './seed-saved-listings';
 
@@ -26,6 +27,7 @@ async function seedIfEmpty(context: Context): Promise<void> {
   await seedListingVisits(state);
   await seedConversations(state);
   await seedBookings(state);
+  await seedMoveIn(state);
 }
 
 /**

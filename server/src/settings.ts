@@ -1,5 +1,8 @@
+import { existsSync } from 'node:fs';
+import { contentPageNames } from '@semestay/contract/operations';
 import { z } from 'zod';
 import { StartupError } from './lifecycle/startup-error';
+import { contentDirectory } from './paths';
 
 const portMessage = 'expected a port number from 0 to 65535';
 const portSchema = z
@@ -40,6 +43,7 @@ const environmentSchema = z.object({
     .transform((list) => list.split(/\s*,\s*/))
     .pipe(z.array(proxyAddressSchema)),
   WEB_DIR: z.string().default('dist/web'),
+  CONTENT_DIR: z.string().refine((directory) => contentPageNames.every((name) => existsSync(`${directory}/${name}.md`)), 'expected a directory with help.md, terms.md and privacy.md').default(contentDirectory),
 });
 
 export type Settings = z.infer<typeof environmentSchema>;

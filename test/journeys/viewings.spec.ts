@@ -28,11 +28,11 @@ test('two people in different zones arrange a viewing, and one cancels', async (
 
 test('a link in a chat opens after showing its host', async ({ server, openApp }) => {
   const { provider, seeker, threadId } = await createListingThread(server);
-  await storeMessages(server, provider, threadId, [`Have a look: ${server.url}/health.`]);
+  await storeMessages(server, provider, threadId, [`Have a look: ${server.url}/help.`]);
   const page = await openApp(seeker, `/chat/${threadId}`);
-  await page.getByText(`${server.url}/health`, { exact: true }).click();
+  await page.getByText(`${server.url}/help`, { exact: true }).click();
   await expect(page.getByRole('dialog').getByText('127.0.0.1', { exact: true })).toBeVisible();
   const pendingTab = page.context().waitForEvent('page');
   await pressButton(page, 'Open link');
-  await expect(await pendingTab).toHaveURL(`${server.url}/health`);
+  await expect(await pendingTab).toHaveURL(`${server.url}/help`);
 });

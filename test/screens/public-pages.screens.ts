@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { contentPageNames } from '@semestay/contract/operations';
 import { createBooking } from '../support/bookings';
 import { createListing, uploadPhoto } from '../support/listings';
 import { askLandlord } from '../support/move-in';
@@ -39,5 +40,6 @@ defineScreens([
       return linkPath;
     }),
   },
+  ...contentPageNames.map((name) => ({ name: `page-${name}`, setup: openPublicPage(() => `/${name}`) })),
   { name: 'page-not-found', setup: openPublicPage(() => '/unknown') },
 ]);

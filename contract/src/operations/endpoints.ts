@@ -17,6 +17,24 @@ export const operationsEndpoints = {
     access: 'public',
     response: z.looseObject({ openapi: z.string() }),
   }),
+  getHelpPage: defineEndpoint({
+    method: 'get',
+    path: '/help',
+    summary: 'The Help page, as HTML',
+    access: 'public',
+  }),
+  getTermsPage: defineEndpoint({
+    method: 'get',
+    path: '/terms',
+    summary: 'The Terms page, as HTML',
+    access: 'public',
+  }),
+  getPrivacyPage: defineEndpoint({
+    method: 'get',
+    path: '/privacy',
+    summary: 'The Privacy page, as HTML',
+    access: 'public',
+  }),
   getServerInfo: defineEndpoint({
     method: 'get',
     path: '/server-info',

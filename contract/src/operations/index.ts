@@ -1,2 +1,3 @@
+export * from './content-pages';
 export * from './endpoints';
 export * from './refusals';

@@ -4,6 +4,7 @@ import { getInitialContactForm, signInFormSchema } from '@/components/auth/conta
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
+import { ContentPageLinks } from '@/components/links/ContentPageLinks';
 import { Button, Notice } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { signIn } from '@/lib/api/auth';
@@ -47,6 +48,7 @@ export default function SignInScreen(): ReactElement {
         className="mt-auto"
         onPress={() => openWithContact('/sign-up')}
       />
+      <ContentPageLinks />
     </CredentialScreen>
   );
 }

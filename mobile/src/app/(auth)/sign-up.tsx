@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { getInitialContactForm, signUpFormSchema } from '@/components/auth/contact-form';
 import { ContactField } from '@/components/auth/ContactField';
 import { CredentialScreen } from '@/components/auth/CredentialScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { openCodeEntry } from '@/components/auth/pending-challenge';
 import { Button } from '@/components/ui';
+import { ContentPageLinks } from '@/components/links/ContentPageLinks';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { requestSignUp } from '@/lib/api/auth';
 
@@ -33,6 +35,7 @@ export default function SignUpScreen(): ReactElement {
         size="small"
         onPress={() => router.dismissTo('/sign-in')}
       />
+      <View className="mt-auto pt-2"><ContentPageLinks caption="By creating an account, you agree to the Terms." /></View>
     </CredentialScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { buildMessageAlert, type ActivityItem, type InboxThread } from '@semestay/contract/chat';
+import { buildMessageAlert, isCardKind, type ActivityItem, type InboxThread } from '@semestay/contract/chat';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { formatNewMessageCount } from '@/components/chat/format-new-message-count';
@@ -12,7 +12,7 @@ function listUnreadMessageItems(threads: InboxThread[], userId: string | null): 
     if (!lastMessage || unreadCount === 0) return [];
     const alert = buildMessageAlert({ ...lastMessage, threadId }, counterpart.name);
     // A booking card's text is in an alert of its own, and the user's own message is no news.
-    const isQuoted = lastMessage.kind !== 'booking' && lastMessage.senderId !== userId;
+    const isQuoted = !isCardKind(lastMessage.kind) && lastMessage.senderId !== userId;
     const body = isQuoted ? alert.body : formatNewMessageCount(unreadCount);
     return [{ ...alert, body, isRead: false, createdAt: lastMessage.sentAt }];
   });

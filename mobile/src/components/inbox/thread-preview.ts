@@ -1,4 +1,4 @@
-import { getMessageKind, getMessagePreview, type InboxThread } from '@semestay/contract/chat';
+import { getMessageKind, getMessagePreview, isCardKind, type InboxThread } from '@semestay/contract/chat';
 import type { QueuedMessage } from '@/store/outbox';
 
 interface DeviceState {
@@ -12,7 +12,7 @@ interface DeviceState {
 
 function describeLastMessage({ lastMessage }: InboxThread, userId: string | null): string {
   if (!lastMessage) return 'No messages yet. Say hello!';
-  const isOwn = lastMessage.senderId === userId && lastMessage.kind !== 'booking';
+  const isOwn = lastMessage.senderId === userId && !isCardKind(lastMessage.kind);
   const [firstLine] = getMessagePreview(lastMessage).split('\n');
   return `${isOwn ? 'You: ' : ''}${firstLine}`;
 }

@@ -1,5 +1,6 @@
 import { countQuizAnswers, quizTopics, type User } from '@semestay/contract/accounts';
 import type { ReactElement } from 'react';
+import { ContentPageRows } from '@/components/links/ContentPageLinks';
 import { appearanceOptions } from '@/components/settings/appearance-options';
 import { LinkRow } from '@/components/settings/LinkRow';
 import { ListGroup } from '@/components/ui';
@@ -66,6 +67,7 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
         />
         <LinkRow href="/settings/blocked" icon="ban-outline" tone="note" label="Blocked people" />
       </ListGroup>
+      <ContentPageRows />
     </>
   );
 }

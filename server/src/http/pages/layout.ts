@@ -1,3 +1,4 @@
+import { contentPageNames, contentPageTitles } from '@semestay/contract/operations';
 import type { Response } from 'express';
 import { fontLinks } from './fonts';
 import { html, Html } from './html';
@@ -27,6 +28,8 @@ const logo = html`<svg viewBox="-7 -7 110 110" width="36" height="36" aria-hidde
   />
 </svg>`;
 
+const footerLinks = contentPageNames.map((name) => html`<a href="/${name}">${contentPageTitles[name]}</a>`);
+
 function renderPreviewTags({ title, preview }: Page): Html[] {
   return Object.entries({ site_name: 'Semestay', type: 'website', title, ...preview })
     .filter(([, content]) => content)
@@ -49,6 +52,7 @@ function renderDocument(page: Page): Html {
       <body>
         <header><a href="/app">${logo} Semestay</a></header>
         <main>${page.content}</main>
+        <footer>${footerLinks}</footer>
       </body>
     </html>`;
 }

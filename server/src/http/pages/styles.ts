@@ -43,5 +43,8 @@ a { color: var(--accent); }
 .field input[aria-invalid=true] { border-color: var(--bad); }
 .field p { color: var(--muted); font-size: 0.875rem; }
 .field input[aria-invalid=true] + p { color: var(--bad); }
+footer { display: flex; flex-wrap: wrap; justify-content: center; padding-bottom: 16px; }
+footer a { padding: 13px 12px; color: var(--muted); font-size: 0.875rem; }
+@media print { footer { display: none; } }
 .pinned { position: sticky; bottom: 0; padding: 12px 0; background: var(--page); }
 `;

@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import {
+  DEDUCTION_REVIEW_DAYS,
+  DEPOSIT_RETURN_DAYS,
+  DISPUTE_WINDOW_HOURS,
+  PAYOUT_DELAY_DAYS,
+  REQUEST_TIMEOUT_DAYS,
+} from '@semestay/contract/bookings';
+import { contentPageTitles, type ContentPageName } from '@semestay/contract/operations';
+import { marked } from 'marked';
+import type { Context } from '../../context';
+import { getServerInfo } from '../../workflows/operations/server-status';
+import { Html } from './html';
+import type { Page } from './layout';
+
+const styles = `
+main { gap: 12px; line-height: 1.5; }
+h2 { margin-top: 16px; }
+ol, ul { padding-left: 24px; }
+li + li { margin-top: 8px; }
+`;
+
+/** Renders `CONTENT_DIR/<name>.md`. The operator writes that file, so its markup is trusted. */
+export async function buildContentPage(context: Context, name: ContentPageName): Promise<Page> {
+  const { supportEmail, supportResponseHours } = getServerInfo(context);
+  const values: Record<string, string | number> = {
+    supportEmail,
+    supportResponseHours,
+    requestDays: REQUEST_TIMEOUT_DAYS,
+    disputeHours: DISPUTE_WINDOW_HOURS,
+    payoutDelayDays: PAYOUT_DELAY_DAYS,
+    depositReturnDays: DEPOSIT_RETURN_DAYS,
+    deductionReviewDays: DEDUCTION_REVIEW_DAYS,
+  };
+  const template = await readFile(path.join(context.settings.CONTENT_DIR, `${name}.md`), 'utf8');
+  const markdown = template.replace(/{{(\w+)}}/g, (placeholder, key: string) =>
+    String(values[key] ?? placeholder),
+  );
+  const content = new Html(await marked.parse(markdown));
+  return { title: contentPageTitles[name], content, styles, isIndexable: true };
+}
