@@ -17,7 +17,7 @@ test('two people in different zones arrange a viewing, and one cancels', async (
   await pressButton(seekerPage, 'Send proposal');
 
   await pressButton(providerPage, 'Pick a time for the viewing');
-  await providerPage.getByRole('radio', { name: /9:30\sAM EDT.*10:30\sPM GMT\+9 for Priya/ }).click();
+  await providerPage.getByRole('radio', { name: /9:30\sAM EDT.*10:30\sPM for Priya/ }).click();
   await pressButton(providerPage, 'Confirm this time');
 
   await pressButton(seekerPage, /^Viewing Sat, Apr 3, 10:30\sPM/);

@@ -24,8 +24,10 @@ describe('a proposal', () => {
     expect(card.replaceAll('\u202F', ' ').split('\n')).toEqual([
       'Priya Nair proposed a viewing',
       'Video viewing',
-      'Fri, Apr 2, 11:00 AM EDT (Fri, Apr 2, 8:30 PM GMT+5:30 for Priya Nair)',
-      'Sat, Apr 3, 11:00 AM EDT (Sat, Apr 3, 8:30 PM GMT+5:30 for Priya Nair)',
+      '• Fri, Apr 2, 11:00 AM EDT',
+'   Fri 8:30 PM for Priya Nair',
+      '• Sat, Apr 3, 11:00 AM EDT',
+'   Sat 8:30 PM for Priya Nair',
     ]);
   });
 

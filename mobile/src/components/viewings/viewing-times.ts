@@ -1,4 +1,4 @@
-import { viewingTimeFormat } from '@semestay/contract/viewings';
+import { localTimeFormat, viewingTimeFormat } from '@semestay/contract/viewings';
 import { getDeviceTimeZone } from '@/lib/api/server-info';
 import { formatInZone } from '@/lib/format-instant';
 
@@ -7,13 +7,12 @@ export interface Counterpart {
   timeZone: string;
 }
 
-export function formatViewingTime(time: string, timeZone = getDeviceTimeZone()): string {
-  return formatInZone(new Date(time), timeZone, viewingTimeFormat);
+export function formatViewingTime(time: string): string {
+  return formatInZone(new Date(time), getDeviceTimeZone(), viewingTimeFormat);
 }
 
 /** A row's text: `time` on this device, and under it the counterpart's local time. */
 export function describeTime(time: string, { name, timeZone }: Counterpart): { label: string; description: string } {
-  const label = formatViewingTime(time);
-  const otherTime = formatViewingTime(time, timeZone);
-  return { label, description: `${otherTime === label ? 'The same time' : otherTime} for ${name}` };
+  const [ownTime, otherTime] = [getDeviceTimeZone(), timeZone].map((zone) => formatInZone(new Date(time), zone, localTimeFormat));
+  return { label: formatViewingTime(time), description: `${otherTime === ownTime ? 'The same time' : otherTime} for ${name}` };
 }

@@ -1,4 +1,4 @@
-import { viewingKindLabels, viewingTimeFormat } from '@semestay/contract/viewings';
+import { localTimeFormat, viewingKindLabels, viewingTimeFormat } from '@semestay/contract/viewings';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import type { ViewingRow, ViewingThread } from '../../../queries/viewings';
@@ -26,13 +26,17 @@ function listReaders(thread: ViewingThread): ViewingThread[] {
   return [thread, { ...thread, ...reversed }];
 }
 
+function formatTime(time: string, timeZone: string, format: Intl.DateTimeFormatOptions): string {
+  return new Date(time).toLocaleString('en-US', { ...format, timeZone });
+}
+
 /** In both members' zones, where they differ. A closed thread reveals nothing of the counterpart. */
 function describeTime(time: string, reader: ViewingThread): string {
-  const [ownTime, otherTime] = [reader.timeZone, reader.counterpartTimeZone].map((timeZone) =>
-    new Date(time).toLocaleString('en-US', { ...viewingTimeFormat, timeZone }),
-  );
-  const isOtherShown = reader.isOpen && otherTime !== ownTime;
-  return isOtherShown ? `${ownTime} (${otherTime} for ${referToUser(reader.counterpartId)})` : `${ownTime}`;
+  const { timeZone, counterpartTimeZone, counterpartId, isOpen } = reader;
+  const line = `• ${formatTime(time, timeZone, viewingTimeFormat)}`;
+  const otherTime = formatTime(time, counterpartTimeZone, localTimeFormat);
+  const isOtherShown = isOpen && otherTime !== formatTime(time, timeZone, localTimeFormat);
+  return isOtherShown ? `${line}\n   ${otherTime} for ${referToUser(counterpartId)}` : line;
 }
 
 function describeViewing({ kind, times, startsAt }: ViewingRow, reader: ViewingThread): string {
