@@ -3,9 +3,15 @@ import { getStartOfDateInZone } from '@semestay/contract/core';
 import type { Context } from '../../server/src/context';
 import { answerLandlordRequest } from '../../server/src/workflows/bookings/move-in/answer-landlord-request';
 import { saveArrivalInstructions } from '../../server/src/workflows/bookings/move-in/arrival-instructions';
-import { askLandlord, hashLandlordToken } from '../../server/src/workflows/bookings/move-in/ask-landlord';
+import {
+  askLandlord,
+  hashLandlordToken,
+} from '../../server/src/workflows/bookings/move-in/ask-landlord';
 import type { BookingKey } from '../../server/src/workflows/bookings/steps/perform-action';
-import { proposeViewing, setTimeZone } from '../../server/src/workflows/chat/viewings/arrange-viewings';
+import {
+  proposeViewing,
+  setTimeZone,
+} from '../../server/src/workflows/chat/viewings/arrange-viewings';
 import { getRelativeDate, type DemoState } from './demo-state';
 
 /** The tenant's first booking, as its provider addresses it. */
@@ -39,7 +45,11 @@ async function seedViewing(state: DemoState): Promise<void> {
     addHours(getStartOfDateInZone(getRelativeDate(context, dayOffset), timeZone), 18).toISOString(),
   );
   await setTimeZone(context, seekerId, timeZone);
-  await proposeViewing(context, seekerId, threadId, { kind: 'video', location: 'https://meet.example.com/lucia', times });
+  await proposeViewing(context, seekerId, threadId, {
+    kind: 'video',
+    location: 'https://meet.example.com/lucia',
+    times,
+  });
 }
 
 /** Kenji is ready to move in, Ana's landlord has a link to answer, and Lucía asks for a viewing. */

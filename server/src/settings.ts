@@ -43,7 +43,13 @@ const environmentSchema = z.object({
     .transform((list) => list.split(/\s*,\s*/))
     .pipe(z.array(proxyAddressSchema)),
   WEB_DIR: z.string().default('dist/web'),
-  CONTENT_DIR: z.string().refine((directory) => contentPageNames.every((name) => existsSync(`${directory}/${name}.md`)), 'expected a directory with help.md, terms.md and privacy.md').default(contentDirectory),
+  CONTENT_DIR: z
+    .string()
+    .refine(
+      (directory) => contentPageNames.every((name) => existsSync(`${directory}/${name}.md`)),
+      'expected a directory with help.md, terms.md and privacy.md',
+    )
+    .default(contentDirectory),
 });
 
 export type Settings = z.infer<typeof environmentSchema>;

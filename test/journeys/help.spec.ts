@@ -2,7 +2,10 @@ import { createUser } from '../support/users';
 import { pressButton } from './account-actions';
 import { expect, test } from './fixtures';
 
-test('Help, Terms and Privacy open from sign-in, sign-up and Profile', async ({ server, openApp }) => {
+test('Help, Terms and Privacy open from sign-in, sign-up and Profile', async ({
+  server,
+  openApp,
+}) => {
   for (const [user, path, title] of [
     [null, '/sign-in', 'Privacy'],
     [null, '/sign-up', 'Terms'],

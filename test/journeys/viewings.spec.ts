@@ -4,7 +4,10 @@ import { pressButton } from './account-actions';
 import { confirmAction, expectScreenText } from './booking-actions';
 import { expect, test } from './fixtures';
 
-test('two people in different zones arrange a viewing, and one cancels', async ({ server, openApp }) => {
+test('two people in different zones arrange a viewing, and one cancels', async ({
+  server,
+  openApp,
+}) => {
   const { provider, seeker, threadId } = await createListingThread(server);
   const providerPage = await openApp(provider, `/chat/${threadId}`);
   const seekerPage = await openApp(seeker, `/chat/${threadId}`, { timezoneId: 'Asia/Tokyo' });

@@ -40,6 +40,9 @@ defineScreens([
       return linkPath;
     }),
   },
-  ...contentPageNames.map((name) => ({ name: `page-${name}`, setup: openPublicPage(() => `/${name}`) })),
+  ...contentPageNames.map((name) => ({
+    name: `page-${name}`,
+    setup: openPublicPage(() => `/${name}`),
+  })),
   { name: 'page-not-found', setup: openPublicPage(() => '/unknown') },
 ]);

@@ -25,7 +25,17 @@ defineScreens([
     name: 'viewing-pick',
     setup: openAsProvider((id) => `/viewing/${id}`, undefined, { kind: 'in_person', location: '' }),
   },
-  { name: 'viewing-confirmed', setup: openAsProvider((id) => `/viewing/${id}`, ({ confirmViewing }) => confirmViewing()) },
+  {
+    name: 'viewing-confirmed',
+    setup: openAsProvider(
+      (id) => `/viewing/${id}`,
+      ({ confirmViewing }) => confirmViewing(),
+    ),
+  },
   { name: 'viewing-chat', setup: openChat },
-  { name: 'viewing-link-sheet', setup: openChat, steps: (page) => pressButton(page, 'Open maps.example.com') },
+  {
+    name: 'viewing-link-sheet',
+    setup: openChat,
+    steps: (page) => pressButton(page, 'Open maps.example.com'),
+  },
 ]);

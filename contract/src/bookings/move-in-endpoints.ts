@@ -7,7 +7,7 @@ import { bookingSchema } from './records';
 
 export const landlordRequestSchema = z.object({ email: emailSchema });
 
-const linkQuerySchema = z.object({ token: z.string().catch('') });
+const linkQuerySchema = z.object({ token: z.string().default('') });
 
 export const moveInEndpoints = {
   askLandlord: defineEndpoint({

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../core';
-import { threadViewingSchema, viewingChoiceSchema, viewingProposalSchema, viewingSchema } from './viewing';
+import {
+  threadViewingSchema,
+  viewingChoiceSchema,
+  viewingProposalSchema,
+  viewingSchema,
+} from './viewing';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -45,7 +50,7 @@ export const viewingEndpoints = {
     path: '/viewings/:id/calendar.ics',
     summary: 'The iCalendar file of a confirmed viewing',
     access: 'public',
-    query: z.object({ signature: z.string().catch('') }),
+    query: z.object({ signature: z.string().default('') }),
   }),
   setTimeZone: defineEndpoint({
     method: 'put',

@@ -14,7 +14,11 @@ export const viewingTimeFormat: Intl.DateTimeFormatOptions = {
 };
 
 /** "Tue 8:30 PM", for the other member's local time. */
-export const localTimeFormat: Intl.DateTimeFormatOptions = { weekday: 'short', hour: 'numeric', minute: '2-digit' };
+export const localTimeFormat: Intl.DateTimeFormatOptions = {
+  weekday: 'short',
+  hour: 'numeric',
+  minute: '2-digit',
+};
 
 const viewingKindSchema = z.enum(['video', 'in_person'], 'Choose a video call or a visit.');
 export type ViewingKind = z.infer<typeof viewingKindSchema>;

@@ -15,7 +15,11 @@ import { sweepMissingPayoutAccounts } from '../workflows/bookings/processor/inst
 import { sweepProcessorEvents } from '../workflows/bookings/processor/processor-events';
 import { startDueBookingWork } from '../workflows/bookings/steps/sweep-bookings';
 import { sendUnreadReminders } from '../workflows/chat/unread-reminders';
-import { cancelClosedViewings, cancelClosedViewingsJob, sendViewingReminders } from '../workflows/chat/viewings/arrange-viewings';
+import {
+  cancelClosedViewings,
+  cancelClosedViewingsJob,
+  sendViewingReminders,
+} from '../workflows/chat/viewings/arrange-viewings';
 import { sweepSpotCounts } from '../workflows/listings/spots';
 import { storeListingVisits } from '../workflows/listings/visit-buffer';
 import {

@@ -25,7 +25,10 @@ export async function eraseMessages(database: Queryable, userId: string): Promis
 
 /** The rows stay, so that a coming viewing can be cancelled for the other member. */
 export async function eraseViewingLocations(database: Queryable, userId: string): Promise<void> {
-  await database.execute("UPDATE viewings SET location = '' WHERE $1 IN (proposer_id, invitee_id)", [userId]);
+  await database.execute(
+    "UPDATE viewings SET location = '' WHERE $1 IN (proposer_id, invitee_id)",
+    [userId],
+  );
 }
 
 export async function eraseAlerts(database: Queryable, userId: string): Promise<void> {

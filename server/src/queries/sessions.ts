@@ -51,7 +51,12 @@ export function listSessionRows(
 }
 
 export type SessionEndCause =
-  'password_changed' | 'contact_changed' | 'signed_out_remotely' | 'account_deleted' | 'suspended' | 'idle';
+  | 'password_changed'
+  | 'contact_changed'
+  | 'signed_out_remotely'
+  | 'account_deleted'
+  | 'suspended'
+  | 'idle';
 
 /** Selects all of a user's sessions unless one of the optional ids narrows it. */
 export interface SessionEnding {

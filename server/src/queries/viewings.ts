@@ -88,7 +88,11 @@ export function findLiveViewing(
   );
 }
 
-export function listLiveViewings(database: Queryable, userId: string, now: Date): Promise<ViewingRow[]> {
+export function listLiveViewings(
+  database: Queryable,
+  userId: string,
+  now: Date,
+): Promise<ViewingRow[]> {
   return database.queryRows(
     `SELECT ${VIEWING_COLUMNS} FROM viewings
      WHERE $1 IN (proposer_id, invitee_id) AND status <> 'cancelled' AND expires_at > $2`,
@@ -96,7 +100,11 @@ export function listLiveViewings(database: Queryable, userId: string, now: Date)
   );
 }
 
-export function listViewingsToRemind(database: Queryable, now: Date, rowLimit: number): Promise<ViewingRow[]> {
+export function listViewingsToRemind(
+  database: Queryable,
+  now: Date,
+  rowLimit: number,
+): Promise<ViewingRow[]> {
   return database.queryRows(
     `SELECT ${VIEWING_COLUMNS} FROM viewings WHERE remind_at <= $1 ORDER BY remind_at LIMIT $2`,
     [now, rowLimit],
@@ -143,7 +151,11 @@ export async function markViewingReminded(transaction: Queryable, id: string): P
   await transaction.execute('UPDATE viewings SET remind_at = NULL WHERE id = $1', [id]);
 }
 
-export async function updateTimeZone(database: Queryable, userId: string, timeZone: string): Promise<void> {
+export async function updateTimeZone(
+  database: Queryable,
+  userId: string,
+  timeZone: string,
+): Promise<void> {
   await database.execute(
     `UPDATE users SET time_zone = $2
      WHERE id = $1 AND deleted_at IS NULL AND time_zone IS DISTINCT FROM $2`,

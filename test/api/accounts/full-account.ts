@@ -56,7 +56,11 @@ export async function createFullAccount(server: TestServer) {
   await cancelledStay.provider.post(`${unsignedPath}/accept`);
   await cancelledStay.provider.post(`${unsignedPath}/agreement`);
   await user.post(`${unsignedPath}/cancel`);
-  await user.post(`/threads/${request.threadId}/viewings`, { ...buildViewingProposal(server), kind: 'in_person', location: ERASABLE_TEXT });
+  await user.post(`/threads/${request.threadId}/viewings`, {
+    ...buildViewingProposal(server),
+    kind: 'in_person',
+    location: ERASABLE_TEXT,
+  });
   const unsignedStay = { path: unsignedPath, provider: cancelledStay.provider };
 
   const photoUrl = await uploadPhoto(user);

@@ -10,7 +10,8 @@ const server = await startServerWithMailbox();
 afterAll(server.stop);
 beforeEach(() => server.devServer.standIns.clock.setTime(new Date(TEST_START_TIME)));
 
-const getViewing = async (user, threadId) => (await user.get(`/threads/${threadId}/viewing`)).viewing;
+const getViewing = async (user, threadId) =>
+  (await user.get(`/threads/${threadId}/viewing`)).viewing;
 const readCalendar = (mail) => mail.attachments[0].content.toString().replaceAll('\r\n ', '');
 
 async function listMails(user, subjectPattern) {
@@ -25,9 +26,9 @@ describe('a proposal', () => {
       'Priya Nair proposed a viewing',
       'Video viewing',
       '• Fri, Apr 2, 11:00 AM EDT',
-'   Fri 8:30 PM for Priya Nair',
+      '   Fri 8:30 PM for Priya Nair',
       '• Sat, Apr 3, 11:00 AM EDT',
-'   Sat 8:30 PM for Priya Nair',
+      '   Sat 8:30 PM for Priya Nair',
     ]);
   });
 
@@ -50,19 +51,27 @@ describe('a proposal', () => {
     { times: ['2027-07-01T14:00:00Z'] },
     { times: [2, 3, 4, 5].map((day) => `2027-04-0${day}T14:00:00Z`) },
   ])('is refused with %j', async (overrides) => {
-    await expect(createViewing(server, overrides)).rejects.toThrow(`"fields":{"${Object.keys(overrides)}"`);
+    await expect(createViewing(server, overrides)).rejects.toThrow(
+      `"fields":{"${Object.keys(overrides)}"`,
+    );
   });
 
   test('is refused in a chat without a listing', async () => {
     const { sender, threadId } = await createConversation(server);
-    await expect(sender.post(`/threads/${threadId}/viewings`, buildViewingProposal(server))).rejects.toThrow('viewing_unavailable');
+    await expect(
+      sender.post(`/threads/${threadId}/viewings`, buildViewingProposal(server)),
+    ).rejects.toThrow('viewing_unavailable');
   });
 
   test('is refused past the daily limit', async () => {
     const { seeker, threadId, proposal } = await createViewing(server);
     const sendProposal = (index) =>
-      seeker.post(`/threads/${threadId}/viewings`, { ...proposal, location: `meet.example/${index}` });
-    for (let index = 1; index < limits.viewingProposalsPerPersonPerDay; index += 1) await sendProposal(index);
+      seeker.post(`/threads/${threadId}/viewings`, {
+        ...proposal,
+        location: `meet.example/${index}`,
+      });
+    for (let index = 1; index < limits.viewingProposalsPerPersonPerDay; index += 1)
+      await sendProposal(index);
     await expect(sendProposal(0)).rejects.toThrow('429');
   });
 
@@ -80,7 +89,9 @@ describe('a proposal', () => {
 
   test('takes one of two simultaneous picks', async () => {
     const { proposal, confirmViewing } = await createViewing(server);
-    const results = await Promise.allSettled(proposal.times.map((startsAt) => confirmViewing({ startsAt })));
+    const results = await Promise.allSettled(
+      proposal.times.map((startsAt) => confirmViewing({ startsAt })),
+    );
     expect(results.map(({ status }) => status).toSorted()).toEqual(['fulfilled', 'rejected']);
   });
 
@@ -102,14 +113,18 @@ describe('a confirmed viewing', () => {
     const { seeker, provider } = await createConfirmedViewing();
     for (const member of [seeker, provider]) {
       const [mail] = await listMails(member, /confirmed a viewing/);
-      expect(readCalendar(mail)).toMatch(/DTSTART:20270402T150000Z.*LOCATION:https:\/\/meet.example\/room/s);
+      expect(readCalendar(mail)).toMatch(
+        /DTSTART:20270402T150000Z.*LOCATION:https:\/\/meet.example\/room/s,
+      );
     }
   });
 
   test("keeps users' text as text in the calendar file", async () => {
     const { confirmViewing } = await createViewing(server, { kind: 'in_person', location: '' });
     const { calendarUrl } = await confirmViewing({ location: 'Café; gate 2\r\nEND:VEVENT\rX' });
-    expect(await (await fetch(calendarUrl)).text()).toContain('LOCATION:Café\\; gate 2\\nEND:VEVENT\\nX');
+    expect(await (await fetch(calendarUrl)).text()).toContain(
+      'LOCATION:Café\\; gate 2\\nEND:VEVENT\\nX',
+    );
   });
 
   test('reminds both members once, an hour before', async () => {
@@ -118,20 +133,31 @@ describe('a confirmed viewing', () => {
     expect(await listMails(seeker, /Reminder/)).toEqual([]);
     await server.setClock('2027-04-02T14:00:00Z');
     await server.setClock('2027-04-02T14:30:00Z');
-    for (const member of [seeker, provider]) expect(await listMails(member, /Reminder/)).toHaveLength(1);
+    for (const member of [seeker, provider])
+      expect(await listMails(member, /Reminder/)).toHaveLength(1);
   });
 
   test('is not replaced by a proposal', async () => {
     const { provider, threadId, proposal } = await createConfirmedViewing();
-    await expect(provider.post(`/threads/${threadId}/viewings`, proposal)).rejects.toThrow('viewing_confirmed');
+    await expect(provider.post(`/threads/${threadId}/viewings`, proposal)).rejects.toThrow(
+      'viewing_confirmed',
+    );
   });
 
   test.each([
     ['the seeker', ({ seeker, id }) => seeker.post(`/viewings/${id}/cancel`)],
     ['the provider', ({ provider, id }) => provider.post(`/viewings/${id}/cancel`)],
     ['a block', ({ provider, seeker }) => provider.post('/blocks', { userId: seeker.id })],
-    ['a suspension', ({ provider }) => queryAsSupport(server, `SELECT support.suspend_account('${provider.id}', 'Scam')`)],
-    ['a takedown', ({ listing }) => queryAsSupport(server, `SELECT support.take_down_listing('${listing.id}', 'Scam')`)],
+    [
+      'a suspension',
+      ({ provider }) =>
+        queryAsSupport(server, `SELECT support.suspend_account('${provider.id}', 'Scam')`),
+    ],
+    [
+      'a takedown',
+      ({ listing }) =>
+        queryAsSupport(server, `SELECT support.take_down_listing('${listing.id}', 'Scam')`),
+    ],
   ])('is cancelled by %s', async (_cause, cancelViewing) => {
     const viewing = await createConfirmedViewing();
     await cancelViewing(viewing);
@@ -146,5 +172,8 @@ describe('a confirmed viewing', () => {
 test("a blocked member does not learn the blocker's time zone", async () => {
   const { seeker, provider, threadId } = await createViewing(server);
   await seeker.post('/blocks', { userId: provider.id });
-  expect(await provider.get(`/threads/${threadId}/viewing`)).toEqual({ viewing: null, counterpartTimeZone: null });
+  expect(await provider.get(`/threads/${threadId}/viewing`)).toEqual({
+    viewing: null,
+    counterpartTimeZone: null,
+  });
 });

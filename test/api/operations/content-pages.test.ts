@@ -16,12 +16,15 @@ afterAll(async () => {
   await rm(CONTENT_DIR, { recursive: true });
 });
 
-test.each(Object.entries(contentPageTitles))('/%s has every placeholder filled in', async (name, title) => {
-  const page = await server.api.get(`/${name}`);
-  expect(page).toContain(`<h1>${title}</h1>`);
-  expect(page).toContain('href="mailto:support@semestay.example"');
-  expect(page).not.toContain('{{');
-});
+test.each(Object.entries(contentPageTitles))(
+  '/%s has every placeholder filled in',
+  async (name, title) => {
+    const page = await server.api.get(`/${name}`);
+    expect(page).toContain(`<h1>${title}</h1>`);
+    expect(page).toContain('href="mailto:support@semestay.example"');
+    expect(page).not.toContain('{{');
+  },
+);
 
 test("serves the operator's own text", async () => {
   await writeFile(path.join(CONTENT_DIR, 'terms.md'), '# Our terms');

@@ -133,7 +133,12 @@ describe('account recovery', () => {
     const user = await createUser(server);
     await user.get('/me');
     await changeContact(user, generateEmail());
-    await expect.poll(() => user.request('GET', '/me')).toMatchObject({ status: 401, body: { message: expect.stringContaining('Support changed') } });
+    await expect
+      .poll(() => user.request('GET', '/me'))
+      .toMatchObject({
+        status: 401,
+        body: { message: expect.stringContaining('Support changed') },
+      });
   });
 
   test('voids a code that went to the old contact', async () => {

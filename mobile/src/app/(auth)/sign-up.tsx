@@ -35,7 +35,9 @@ export default function SignUpScreen(): ReactElement {
         size="small"
         onPress={() => router.dismissTo('/sign-in')}
       />
-      <View className="mt-auto pt-2"><ContentPageLinks caption="By creating an account, you agree to the Terms." /></View>
+      <View className="mt-auto pt-2">
+        <ContentPageLinks caption="By creating an account, you agree to the Terms." />
+      </View>
     </CredentialScreen>
   );
 }

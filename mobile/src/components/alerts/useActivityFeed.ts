@@ -1,4 +1,9 @@
-import { buildMessageAlert, isCardKind, type ActivityItem, type InboxThread } from '@semestay/contract/chat';
+import {
+  buildMessageAlert,
+  isCardKind,
+  type ActivityItem,
+  type InboxThread,
+} from '@semestay/contract/chat';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { formatNewMessageCount } from '@/components/chat/format-new-message-count';

@@ -15,23 +15,25 @@ export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null
   const canOpen = listing.isPublished && canSend;
 
   return (
-    <><SpringPressable
-      isDisabled={!canOpen}
-      onPress={() => router.navigate(`/listing/${listing.id}`)}
-      className="flex-row items-center gap-2 border-b border-hairline px-4 py-2"
-    >
-      <View className="flex-1">
-        <ListingRow
-          size="small"
-          title={listing.title}
-          photoUrl={listing.photoUrl}
-          priceCents={listing.isPublished ? listing.priceCents : undefined}
-          countryCode={listing.countryCode}
-          description={listing.isPublished ? undefined : 'No longer listed'}
-        />
-      </View>
-      {canOpen && <Icon name="chevron-forward" size={18} color="outline" />}
-    </SpringPressable>
-{canSend && <ViewingStrip threadId={thread.id} />}</>
+    <>
+      <SpringPressable
+        isDisabled={!canOpen}
+        onPress={() => router.navigate(`/listing/${listing.id}`)}
+        className="flex-row items-center gap-2 border-b border-hairline px-4 py-2"
+      >
+        <View className="flex-1">
+          <ListingRow
+            size="small"
+            title={listing.title}
+            photoUrl={listing.photoUrl}
+            priceCents={listing.isPublished ? listing.priceCents : undefined}
+            countryCode={listing.countryCode}
+            description={listing.isPublished ? undefined : 'No longer listed'}
+          />
+        </View>
+        {canOpen && <Icon name="chevron-forward" size={18} color="outline" />}
+      </SpringPressable>
+      {canSend && <ViewingStrip threadId={thread.id} />}
+    </>
   );
 }

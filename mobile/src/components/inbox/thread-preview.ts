@@ -1,4 +1,9 @@
-import { getMessageKind, getMessagePreview, isCardKind, type InboxThread } from '@semestay/contract/chat';
+import {
+  getMessageKind,
+  getMessagePreview,
+  isCardKind,
+  type InboxThread,
+} from '@semestay/contract/chat';
 import type { QueuedMessage } from '@/store/outbox';
 
 interface DeviceState {

@@ -1,9 +1,20 @@
-import { contentPageNames, contentPageTitles, type ContentPageName } from '@semestay/contract/operations';
+import {
+  contentPageNames,
+  contentPageTitles,
+  type ContentPageName,
+} from '@semestay/contract/operations';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SupportRow } from '@/components/booking/SupportContact';
-import { AppText, ListGroup, ListRow, showErrorToast, SpringPressable, type IconName } from '@/components/ui';
+import {
+  AppText,
+  ListGroup,
+  ListRow,
+  showErrorToast,
+  SpringPressable,
+  type IconName,
+} from '@/components/ui';
 import { useServices } from '@/lib/services';
 
 const pageIcons: Record<ContentPageName, IconName> = {
@@ -23,7 +34,13 @@ export function ContentPageRows(): ReactElement {
   return (
     <ListGroup title="About Semestay">
       {contentPageNames.map((name) => (
-        <ListRow key={name} icon={pageIcons[name]} tone="note" label={contentPageTitles[name]} onPress={() => openPage(name)} />
+        <ListRow
+          key={name}
+          icon={pageIcons[name]}
+          tone="note"
+          label={contentPageTitles[name]}
+          onPress={() => openPage(name)}
+        />
       ))}
       <SupportRow />
     </ListGroup>
@@ -41,7 +58,11 @@ export function ContentPageLinks({ caption }: { caption?: string }): ReactElemen
       ) : null}
       <View className="flex-row flex-wrap justify-center">
         {contentPageNames.map((name) => (
-          <SpringPressable key={name} onPress={() => openPage(name)} className="min-h-11 justify-center px-3">
+          <SpringPressable
+            key={name}
+            onPress={() => openPage(name)}
+            className="min-h-11 justify-center px-3"
+          >
             <AppText variant="label" color="muted" className="font-medium underline">
               {contentPageTitles[name]}
             </AppText>

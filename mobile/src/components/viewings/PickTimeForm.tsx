@@ -23,7 +23,14 @@ export function PickTimeForm({ viewing, counterpart }: ViewingProps): ReactEleme
 
   return (
     <ScrollBody
-      footer={<SubmitButton label="Confirm this time" error={submitError} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label="Confirm this time"
+          error={submitError}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       <ViewingSummary viewing={viewing} />
       <RadioGroup
@@ -33,7 +40,9 @@ export function PickTimeForm({ viewing, counterpart }: ViewingProps): ReactEleme
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
-      {viewing.location === '' && <FormField control={form.control} name="location" {...locationFields.in_person} />}
+      {viewing.location === '' && (
+        <FormField control={form.control} name="location" {...locationFields.in_person} />
+      )}
       <ViewingActions viewing={viewing} counterpart={counterpart} />
     </ScrollBody>
   );

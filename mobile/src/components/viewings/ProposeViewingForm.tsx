@@ -34,7 +34,11 @@ interface ProposeViewingFormProps {
   viewing: Viewing | null;
 }
 
-export function ProposeViewingForm({ threadId, counterpart, viewing }: ProposeViewingFormProps): ReactElement {
+export function ProposeViewingForm({
+  threadId,
+  counterpart,
+  viewing,
+}: ProposeViewingFormProps): ReactElement {
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: viewingProposalSchema,
     defaultValues: { kind: viewing?.kind ?? 'video', location: viewing?.location ?? '', times: [] },
@@ -50,9 +54,22 @@ export function ProposeViewingForm({ threadId, counterpart, viewing }: ProposeVi
 
   return (
     <ScrollBody
-      footer={<SubmitButton label="Send proposal" error={submitError} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label="Send proposal"
+          error={submitError}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
-      <RadioGroup label="How" variant="chips" options={kindOptions} value={kind.value} onChange={kind.onChange} />
+      <RadioGroup
+        label="How"
+        variant="chips"
+        options={kindOptions}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
       <FormField control={control} name="location" {...locationFields[kind.value]} />
       <TimesField
         times={times.field.value}

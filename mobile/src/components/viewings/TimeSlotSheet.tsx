@@ -23,7 +23,9 @@ function listDays(now: Date): Day[] {
     const midnight = startOfDay(addDays(now, index));
     return {
       label: ['Today', 'Tomorrow'][index] ?? format(midnight, 'EEE, MMM d'),
-      slots: SLOT_MINUTES.map((minutes) => setMinutes(midnight, minutes)).filter((slot) => slot > now),
+      slots: SLOT_MINUTES.map((minutes) => setMinutes(midnight, minutes)).filter(
+        (slot) => slot > now,
+      ),
     };
   });
   return days.filter(({ slots }) => slots.length > 0);
@@ -61,7 +63,11 @@ interface TimeSlotSheetProps extends SheetControlProps {
   onChoose: (time: string) => void;
 }
 
-export function TimeSlotSheet({ counterpart, onChoose, ...sheetProps }: TimeSlotSheetProps): ReactElement {
+export function TimeSlotSheet({
+  counterpart,
+  onChoose,
+  ...sheetProps
+}: TimeSlotSheetProps): ReactElement {
   const days = listDays(useServerNow());
   const [dayLabel, setDayLabel] = useState('Tomorrow');
   const selectedDay = days.find(({ label }) => label === dayLabel) ?? days[0];

@@ -45,9 +45,20 @@ export function TimesField({ times, onChange, counterpart, error }: TimesFieldPr
         </ListGroup>
       )}
       {times.length < viewingLimits.timeCount && (
-        <Button label="Add a time" icon="add" variant="soft" size="small" onPress={() => setIsAdding(true)} />
+        <Button
+          label="Add a time"
+          icon="add"
+          variant="soft"
+          size="small"
+          onPress={() => setIsAdding(true)}
+        />
       )}
-      <TimeSlotSheet isOpen={isAdding} onClose={() => setIsAdding(false)} counterpart={counterpart} onChoose={addTime} />
+      <TimeSlotSheet
+        isOpen={isAdding}
+        onClose={() => setIsAdding(false)}
+        counterpart={counterpart}
+        onChoose={addTime}
+      />
     </FieldLayout>
   );
 }

@@ -30,7 +30,13 @@ export function ViewingActions({ viewing, counterpart }: ViewingProps): ReactEle
           onPress={() => router.navigate(`/viewing/${threadId}/propose`)}
         />
       )}
-      <Button label="Cancel viewing" variant="ghost" tone="bad" size="small" onPress={() => setIsCancelling(true)} />
+      <Button
+        label="Cancel viewing"
+        variant="ghost"
+        tone="bad"
+        size="small"
+        onPress={() => setIsCancelling(true)}
+      />
       <ConfirmSheet
         isOpen={isCancelling}
         onClose={() => setIsCancelling(false)}

@@ -10,13 +10,21 @@ export function ViewingDetails({ viewing, counterpart }: ViewingProps): ReactEle
   const { times, startsAt, calendarUrl } = viewing;
   // The system's browser hands an iCalendar file to the calendar app, with no permission needed.
   const footer = calendarUrl && (
-    <Button label="Add to calendar" icon="calendar" onPress={() => Linking.openURL(calendarUrl).catch(showErrorToast)} />
+    <Button
+      label="Add to calendar"
+      icon="calendar"
+      onPress={() => Linking.openURL(calendarUrl).catch(showErrorToast)}
+    />
   );
 
   return (
     <ScrollBody footer={footer}>
       {startsAt ? (
-        <Notice tone="good" title="Confirmed" message="A viewing is free. Rent and deposit are paid only in the app." />
+        <Notice
+          tone="good"
+          title="Confirmed"
+          message="A viewing is free. Rent and deposit are paid only in the app."
+        />
       ) : (
         <Notice icon="time" message={`Waiting for ${counterpart.name} to pick a time.`} />
       )}

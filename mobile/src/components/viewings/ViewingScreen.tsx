@@ -9,7 +9,11 @@ import type { Counterpart } from './viewing-times';
 
 interface ViewingScreenProps {
   title: string;
-  children: (state: { threadId: string; counterpart: Counterpart; viewing: Viewing | null }) => ReactElement;
+  children: (state: {
+    threadId: string;
+    counterpart: Counterpart;
+    viewing: Viewing | null;
+  }) => ReactElement;
 }
 
 /** The frame of the routes at and below /viewing/[id], where `id` is a thread's. */
@@ -26,7 +30,11 @@ export function ViewingScreen({ title, children }: ViewingScreenProps): ReactEle
             children({ threadId, viewing, counterpart: { name, timeZone } })
           ) : (
             <ScrollBody>
-              <EmptyState illustration="calendar" title="No viewing" message={viewingRefusals.unavailable.message} />
+              <EmptyState
+                illustration="calendar"
+                title="No viewing"
+                message={viewingRefusals.unavailable.message}
+              />
             </ScrollBody>
           )
         }

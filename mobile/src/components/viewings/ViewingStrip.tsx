@@ -8,7 +8,8 @@ import { tones, type Tone } from '@/theme/tones';
 import { formatViewingTime } from './viewing-times';
 
 function describeState(viewing: Viewing, userId: string | null): { label: string; tone: Tone } {
-  if (viewing.startsAt) return { label: `Viewing ${formatViewingTime(viewing.startsAt)}`, tone: 'good' };
+  if (viewing.startsAt)
+    return { label: `Viewing ${formatViewingTime(viewing.startsAt)}`, tone: 'good' };
   return viewing.proposerId === userId
     ? { label: 'Viewing proposed, awaiting an answer', tone: 'note' }
     : { label: 'Pick a time for the viewing', tone: 'accent' };
@@ -23,7 +24,9 @@ export function ViewingStrip({ threadId }: { threadId: string }): ReactElement {
 
   return (
     <SpringPressable
-      onPress={() => router.navigate(viewing ? `/viewing/${threadId}` : `/viewing/${threadId}/propose`)}
+      onPress={() =>
+        router.navigate(viewing ? `/viewing/${threadId}` : `/viewing/${threadId}/propose`)
+      }
       className={`min-h-11 flex-row items-center gap-2.5 border-b border-hairline px-4 py-2 ${state ? washClass : ''}`}
     >
       <Icon name="calendar-outline" size={18} color={color} />

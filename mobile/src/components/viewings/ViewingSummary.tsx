@@ -17,7 +17,12 @@ export function ViewingSummary({ viewing }: { viewing: Viewing }): ReactElement 
         description={link ? `On ${link.host}` : location || 'No meeting place is set.'}
       />
       {link && startsAt ? (
-        <Button label="Join the call" variant="soft" size="small" onPress={() => confirmLink(link)} />
+        <Button
+          label="Join the call"
+          variant="soft"
+          size="small"
+          onPress={() => confirmLink(link)}
+        />
       ) : null}
       {linkSheet}
     </Card>

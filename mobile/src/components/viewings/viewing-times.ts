@@ -12,7 +12,15 @@ export function formatViewingTime(time: string): string {
 }
 
 /** A row's text: `time` on this device, and under it the counterpart's local time. */
-export function describeTime(time: string, { name, timeZone }: Counterpart): { label: string; description: string } {
-  const [ownTime, otherTime] = [getDeviceTimeZone(), timeZone].map((zone) => formatInZone(new Date(time), zone, localTimeFormat));
-  return { label: formatViewingTime(time), description: `${otherTime === ownTime ? 'The same time' : otherTime} for ${name}` };
+export function describeTime(
+  time: string,
+  { name, timeZone }: Counterpart,
+): { label: string; description: string } {
+  const [ownTime, otherTime] = [getDeviceTimeZone(), timeZone].map((zone) =>
+    formatInZone(new Date(time), zone, localTimeFormat),
+  );
+  return {
+    label: formatViewingTime(time),
+    description: `${otherTime === ownTime ? 'The same time' : otherTime} for ${name}`,
+  };
 }

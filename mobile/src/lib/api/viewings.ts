@@ -31,11 +31,15 @@ async function applyViewingChange(change: Promise<unknown>): Promise<void> {
 }
 
 export function proposeViewing(threadId: string, body: ViewingProposal): Promise<void> {
-  return applyViewingChange(callEndpoint(viewingEndpoints.proposeViewing, { params: { id: threadId }, body }));
+  return applyViewingChange(
+    callEndpoint(viewingEndpoints.proposeViewing, { params: { id: threadId }, body }),
+  );
 }
 
 export function confirmViewing(id: string, body: ViewingChoice): Promise<void> {
-  return applyViewingChange(callEndpoint(viewingEndpoints.confirmViewing, { params: { id }, body }));
+  return applyViewingChange(
+    callEndpoint(viewingEndpoints.confirmViewing, { params: { id }, body }),
+  );
 }
 
 export function cancelViewing(id: string): Promise<void> {

@@ -28,7 +28,9 @@ const logo = html`<svg viewBox="-7 -7 110 110" width="36" height="36" aria-hidde
   />
 </svg>`;
 
-const footerLinks = contentPageNames.map((name) => html`<a href="/${name}">${contentPageTitles[name]}</a>`);
+const footerLinks = contentPageNames.map(
+  (name) => html`<a href="/${name}">${contentPageTitles[name]}</a>`,
+);
 
 function renderPreviewTags({ title, preview }: Page): Html[] {
   return Object.entries({ site_name: 'Semestay', type: 'website', title, ...preview })

@@ -32,7 +32,9 @@ export async function notifyUser(
     { userIds: [userId], frame: { event: 'alert:new', data: alert } },
   ]);
   await queuePushes(context, transaction, [{ userId, alert }]);
-  if (newAlert.hasDeadlineOrMoney) { await queueMailOrSms(context, transaction, inserted, alert, newAlert.attachments); }
+  if (newAlert.hasDeadlineOrMoney) {
+    await queueMailOrSms(context, transaction, inserted, alert, newAlert.attachments);
+  }
 }
 
 async function queueMailOrSms(

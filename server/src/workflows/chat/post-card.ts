@@ -15,7 +15,8 @@ export interface BookingCard {
   cardBodies: Record<string, string>;
 }
 
-type Card = Pick<MessageRow, 'kind' | 'senderId' | 'body' | 'bookingId'> & Pick<BookingCard, 'cardBodies'>;
+type Card = Pick<MessageRow, 'kind' | 'senderId' | 'body' | 'bookingId'> &
+  Pick<BookingCard, 'cardBodies'>;
 
 /** Adds a card to the thread of `threadKey`, which it creates if needed. Returns the thread's id. */
 export async function postCard(

@@ -1,6 +1,17 @@
 import type { TestServer } from '../../../support/test-server';
-import { buildViewingProposal, createListingThread, createViewing } from '../../../support/viewings';
-import { BOTH_PARTIES, defineCase, ONE_PARTY, OWNER_ONLY, PUBLIC, type RouteCases } from '../route-case';
+import {
+  buildViewingProposal,
+  createListingThread,
+  createViewing,
+} from '../../../support/viewings';
+import {
+  BOTH_PARTIES,
+  defineCase,
+  ONE_PARTY,
+  OWNER_ONLY,
+  PUBLIC,
+  type RouteCases,
+} from '../route-case';
 import { buildListingInput, defineOwnDataCase } from '../scenarios';
 
 const prepareViewing = (server: TestServer) => createViewing(server, {}, buildListingInput(server));
@@ -11,8 +22,16 @@ export const viewingCases: RouteCases = {
     return { caller: seeker, otherParty: provider, id: threadId };
   }),
   'POST /threads/:id/viewings': defineCase(BOTH_PARTIES, async (server) => {
-    const { seeker, provider, threadId } = await createListingThread(server, buildListingInput(server));
-    return { caller: seeker, otherParty: provider, id: threadId, body: buildViewingProposal(server) };
+    const { seeker, provider, threadId } = await createListingThread(
+      server,
+      buildListingInput(server),
+    );
+    return {
+      caller: seeker,
+      otherParty: provider,
+      id: threadId,
+      body: buildViewingProposal(server),
+    };
   }),
   'POST /viewings/:id/confirm': defineCase(ONE_PARTY, async (server) => {
     const { seeker, provider, id, proposal } = await prepareViewing(server);

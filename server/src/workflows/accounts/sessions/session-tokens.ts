@@ -40,7 +40,8 @@ const TOUCH_INTERVAL_MS = 10 * millisecondsInMinute;
 const messagesByEndCause: Record<SessionEndCause, string> = {
   password_changed:
     'Your password was changed. Sign in with the new one, or reset it if that wasn’t you.',
-  contact_changed: 'Support changed this account’s email or phone number. Sign in with the new one.',
+  contact_changed:
+    'Support changed this account’s email or phone number. Sign in with the new one.',
   signed_out_remotely: 'Another of your devices signed this one out.',
   account_deleted: 'This account was deleted.',
   suspended: 'This account is suspended.',

@@ -24,7 +24,9 @@ const GRACE_HOURS = 1;
 const REMINDERS_PER_PASS = 100;
 
 /** Queued by triggers on blocks, suspensions, deletions and takedowns. */
-export const cancelClosedViewingsJob: JobType<{ userId: string }> = { name: 'cancel_closed_viewings' };
+export const cancelClosedViewingsJob: JobType<{ userId: string }> = {
+  name: 'cancel_closed_viewings',
+};
 
 async function lockViewingThread(
   transaction: Transaction,
@@ -126,7 +128,10 @@ export function cancelViewing(context: Context, userId: string, viewingId: strin
   return changeViewing(context, userId, viewingId, (change) => applyCancellation(change, userId));
 }
 
-export async function cancelClosedViewings(context: Context, { userId }: { userId: string }): Promise<void> {
+export async function cancelClosedViewings(
+  context: Context,
+  { userId }: { userId: string },
+): Promise<void> {
   const { database, clock } = context;
   for (const { id } of await queries.listLiveViewings(database, userId, clock.now())) {
     await changeViewing(context, userId, id, async (change) => {

@@ -2,7 +2,12 @@ import { coreRefusals } from '@semestay/contract/core';
 import type { ThreadViewing, Viewing } from '@semestay/contract/viewings';
 import type { Context } from '../../../context';
 import type { MailAttachment } from '../../../ports/mailer';
-import { findLiveViewing, findViewing, findViewingThread, type ViewingRow } from '../../../queries/viewings';
+import {
+  findLiveViewing,
+  findViewing,
+  findViewingThread,
+  type ViewingRow,
+} from '../../../queries/viewings';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { computeSignature, isSignatureValid } from '../../../signatures';
 import { buildCalendarFile } from './calendar-file';
@@ -26,7 +31,9 @@ export function toViewing(context: Context, row: ViewingRow): Viewing {
     location,
     times: row.times.filter((time) => new Date(time) > context.clock.now()),
     startsAt,
-    calendarUrl: startsAt && `${context.settings.PUBLIC_URL}/viewings/${id}/calendar.ics?signature=${signature}`,
+    calendarUrl:
+      startsAt &&
+      `${context.settings.PUBLIC_URL}/viewings/${id}/calendar.ics?signature=${signature}`,
   };
 }
 
@@ -53,6 +60,8 @@ export async function getCalendarFile(
   const isSigned = isSignatureValid(context, buildSignedMessage(viewingId), signature);
   const viewing = isSigned && (await findViewing(database, viewingId));
   if (!viewing || !isViewingLive(context, viewing)) throw new RefusalError(coreRefusals.notFound);
-  const thread = requireFound(await findViewingThread(database, viewing.proposerId, viewing.threadId));
+  const thread = requireFound(
+    await findViewingThread(database, viewing.proposerId, viewing.threadId),
+  );
   return requireFound(buildCalendarFile(context, viewing, thread.listingTitle));
 }

@@ -13,7 +13,10 @@ function NoViewing({ threadId }: { threadId: string }): ReactElement {
         illustration="calendar"
         title="No viewing is planned"
         message="See the place by video or in person before anyone signs."
-        action={{ label: 'Propose a viewing', onPress: () => router.replace(`/viewing/${threadId}/propose`) }}
+        action={{
+          label: 'Propose a viewing',
+          onPress: () => router.replace(`/viewing/${threadId}/propose`),
+        }}
       />
     </ScrollBody>
   );
@@ -25,7 +28,8 @@ export default function ViewingDetailScreen(): ReactElement {
     <ViewingScreen title="Viewing">
       {({ threadId, viewing, counterpart }) => {
         if (!viewing) return <NoViewing threadId={threadId} />;
-        const Body = viewing.startsAt || viewing.proposerId === userId ? ViewingDetails : PickTimeForm;
+        const Body =
+          viewing.startsAt || viewing.proposerId === userId ? ViewingDetails : PickTimeForm;
         return <Body key={viewing.id} viewing={viewing} counterpart={counterpart} />;
       }}
     </ViewingScreen>

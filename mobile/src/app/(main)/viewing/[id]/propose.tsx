@@ -4,6 +4,8 @@ import { ViewingScreen } from '@/components/viewings/ViewingScreen';
 
 export default function ProposeViewingScreen(): ReactElement {
   return (
-    <ViewingScreen title="Propose a viewing">{(state) => <ProposeViewingForm {...state} />}</ViewingScreen>
+    <ViewingScreen title="Propose a viewing">
+      {(state) => <ProposeViewingForm {...state} />}
+    </ViewingScreen>
   );
 }
