@@ -43,12 +43,14 @@ test('an empty deck follows a saved search alert', async ({ server, openApp }) =
 test('a covered screen refetches when it returns', async ({ server, openApp }) => {
   const user = await createUser(server);
   const page = await openApp(user, '/settings/verification');
+  const verifyButton = page.getByRole('button', { name: /^Verify/ });
+  await verifyButton.waitFor();
   await pressButton(page, 'Confirm school email');
   await page.waitForLoadState('networkidle');
   await server.database.execute(`UPDATE users SET id_status = 'verified'`);
   await pressButton(page, 'Back');
   await page.getByRole('heading', { name: 'Verification' }).waitFor();
-  await expect(page.getByRole('button', { name: /^Verify/ })).toBeHidden();
+  await expect(verifyButton).toBeHidden();
 });
 
 test('an open invitation says when it is declined', async ({

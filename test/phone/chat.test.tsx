@@ -110,6 +110,18 @@ test('an alert that arrives over the socket and then as a push shows once', asyn
   expect(screen.queryByText(alert.title)).toBeNull();
 });
 
+test("a listing's provider gets the scam notice about taking payment", async () => {
+  const counterpart = { id: 'counterpart', name: 'Priya Nair', photoUrl: null, badges: {} };
+  const message = { id: 'message', kind: 'text', body: 'Zelle?', readBy: [USER_ID], sentAt: NOW };
+  const items = [{ ...message, safetyNotice: 'outside_payment' }];
+  apiMock
+    .onGet(`/threads/${THREAD_ID}`)
+    .reply(200, { id: THREAD_ID, counterpart, isProvider: true });
+  apiMock.onGet(`/threads/${THREAD_ID}/messages`).reply(200, { items, nextCursor: null });
+  await renderApp(`/chat/${THREAD_ID}`);
+  expect(await screen.findByText('Take payment only in Semestay')).toBeTruthy();
+});
+
 describe('the socket', () => {
   beforeEach(async () => {
     await renderApp(`/chat/${THREAD_ID}`);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getField, pressButton, submitSignIn } from '../journeys/account-actions';
+import { getField, pressButton, submitSignIn, submitSignUp } from '../journeys/account-actions';
 import {
   createUserWithPassword,
   generateEmail,
@@ -59,6 +59,16 @@ defineScreens([
     steps: (page) => getField(page, 'Code').fill('482'),
   },
   { name: 'reset', setup: setUpSignedOut('/reset'), steps: pressButtons('Send code') },
+  {
+    name: 'sign-up-code-sent',
+    setup: setUpSignedOut('/sign-in'),
+    async steps(page) {
+      await submitSignUp(page, 'zoe.chen@example.com');
+      await getField(page, 'Code').waitFor();
+      await pressButton(page, 'Back');
+      await page.getByRole('button', { name: 'Enter the code' }).waitFor();
+    },
+  },
   { name: 'reset-code', setup: setUpSignedOut(`/reset?${challengeQuery}`) },
   { name: 'profile-setup', setup: openAsNewUser('/profile-setup', { name: '' }) },
   {

@@ -53,6 +53,8 @@ async function createMatchChat(server) {
 
 const openFullInbox = (path) => async (server) => ({ user: await createFullInbox(server), path });
 
+let longChat;
+
 defineScreens([
   { name: 'inbox-empty', setup: openAsNewUser('/inbox') },
   { name: 'inbox', hasQueryStates: true, setup: openFullInbox('/inbox') },
@@ -99,6 +101,21 @@ defineScreens([
       return { user: provider, path: `/chat/${booking.threadId}` };
     },
     steps: (page) => page.getByRole('button', { name: 'Share a place' }).click(),
+  },
+  {
+    name: 'chat-new-messages',
+    async setup(server) {
+      longChat = await createMatchChat(server);
+      await storeMessages(server, longChat.recipient, longChat.threadId, buildNumberedBodies(20));
+      return longChat;
+    },
+    async steps(page, server) {
+      await page.getByText('Message 20').hover();
+      await page.mouse.wheel(0, -400);
+      await expect(page.getByText('Message 20')).not.toBeInViewport();
+      await storeMessages(server, longChat.recipient, longChat.threadId, ['Still there?']);
+      await page.getByRole('button', { name: '1 new message' }).waitFor();
+    },
   },
   {
     name: 'chat-message-options',

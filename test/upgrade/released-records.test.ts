@@ -62,6 +62,11 @@ test.each([{ email: 'sam@example.com' }, { phone: '+10612345678' }])(
   },
 );
 
+test('a released report of a profile stays open, without photos', async () => {
+  const reports = await server.database.queryRows('TABLE support.open_reports');
+  expect(reports).toMatchObject([{ targetType: 'user', photoPaths: [] }]);
+});
+
 test('the migrated ledger reconciles', async () => {
   expect(await server.database.queryRows('TABLE support.reconciliation')).toEqual([]);
 });

@@ -188,3 +188,10 @@ describe('a closed thread', () => {
     expect(await listHistory(seeker, thread.id)).toMatchObject([card, card]);
   });
 });
+
+test("a thread tells each member whether they are its listing's provider", async () => {
+  const [provider, seeker] = [await createUser(server), await createUser(server)];
+  const thread = await seeker.post('/threads', { listingId: (await createListing(provider)).id });
+  expect(thread.isProvider).toBe(false);
+  expect(await provider.get(`/threads/${thread.id}`)).toMatchObject({ isProvider: true });
+});

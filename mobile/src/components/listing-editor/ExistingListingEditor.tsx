@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button, DiscardGuard, SegmentedTabs } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { updateListing } from '@/lib/api/listings';
+import { ChangeTracker } from '@/lib/change-tracker';
 import { hasPhotoChanges } from '@/lib/photo-uploads';
-import { pickChangedFields } from '@/lib/pick-changed-fields';
 import { editorSteps } from './editor-steps';
 import { EditorBody } from './EditorBody';
 import { toFormValues } from './listing-form';
@@ -23,6 +23,7 @@ export function ExistingListingEditor({
 }: ExistingListingEditorProps): ReactElement {
   // Later refetches change `listing`, but edits are measured against what the form opened with.
   const [openedListing] = useState(listing);
+  const [changeTracker] = useState(() => new ChangeTracker());
   const values = toFormValues(openedListing);
   const uploads = usePhotoUploads({
     maxCount: listingLimits.photoCount,
@@ -30,7 +31,7 @@ export function ExistingListingEditor({
   });
   const editor = useListingEditor({ stepName: initialStepName, values }, uploads, (fields) => {
     const openedFields = { ...openedListing, devicePosition: values.devicePosition };
-    return updateListing(listing.id, pickChangedFields(fields, openedFields));
+    return updateListing(listing.id, changeTracker.pickChangedFields(fields, openedFields));
   });
   const { form, isSaving } = editor;
   const { isDirty, isSubmitSuccessful } = form.formState;

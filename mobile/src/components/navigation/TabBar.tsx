@@ -19,6 +19,8 @@ interface TabButtonProps {
   label: string;
   badgeCount: number;
   isSelected: boolean;
+  /** A wide badge reaches over the next tab, which must not cover it. */
+  zIndex: number;
   onPress: () => void;
 }
 
@@ -27,6 +29,7 @@ function TabButton({
   label,
   badgeCount,
   isSelected,
+  zIndex,
   onPress,
 }: TabButtonProps): ReactElement {
   const color = isSelected ? 'accent' : 'muted';
@@ -37,6 +40,7 @@ function TabButton({
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
       onPress={onPress}
+      style={{ zIndex }}
       className={mergeClasses(
         'min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1.5',
         isSelected ? 'bg-accent-wash' : 'bg-page',
@@ -81,6 +85,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
               label={options?.title ?? route.name}
               badgeCount={Number(options?.tabBarBadge ?? 0)}
               isSelected={index === state.index}
+              zIndex={state.routes.length - index}
               onPress={() => selectTab(route)}
             />
           );

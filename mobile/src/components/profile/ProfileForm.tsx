@@ -5,8 +5,8 @@ import { DiscardGuard, FormField, Notice, ScrollBody } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateProfile } from '@/lib/api/me';
+import { ChangeTracker } from '@/lib/change-tracker';
 import { hasPhotoChanges } from '@/lib/photo-uploads';
-import { pickChangedFields } from '@/lib/pick-changed-fields';
 import { profileFormSchema, toProfileFormValues } from './profile-form';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { RoommateFields } from './RoommateFields';
@@ -24,6 +24,7 @@ function listPhotoUrls({ photoUrl }: User): string[] {
 /** A screen body, for Profile Setup and for Edit profile. */
 export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): ReactElement {
   const [savedUser, setSavedUser] = useState(user);
+  const [changeTracker] = useState(() => new ChangeTracker());
   const uploads = usePhotoUploads({ maxCount: 1, initialUrls: listPhotoUrls(user) });
 
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
@@ -31,7 +32,7 @@ export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): R
     defaultValues: toProfileFormValues(user),
     onSubmit: async (fields) => {
       const patch = { ...fields, photoUrl: uploads.urls[0] ?? null };
-      const updatedUser = await updateProfile(pickChangedFields(patch, savedUser));
+      const updatedUser = await updateProfile(changeTracker.pickChangedFields(patch, savedUser));
       setSavedUser(updatedUser);
       form.reset(toProfileFormValues(updatedUser));
       uploads.resetPhotos(listPhotoUrls(updatedUser));

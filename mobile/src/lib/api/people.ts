@@ -4,7 +4,7 @@ import {
   type PersonCard,
   type PublicProfile,
 } from '@semestay/contract/discovery';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import type { PeopleDeckFilters } from '@/store/deck-filters';
 import { useHasQueuedSwipes } from '@/store/swipes';
 import { callEndpoint } from './client';
@@ -54,7 +54,7 @@ export async function restorePassedPeople({
 }
 
 export function usePublicProfile(id: string): UseQueryResult<PublicProfile> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...peopleKeys.profiles, id],
     queryFn: () => callEndpoint(discoveryEndpoints.getPublicProfile, { params: { id } }),
   });
