@@ -8,6 +8,7 @@ import { requestBooking } from '../../server/src/workflows/bookings/request-book
 import { returnDeposit } from '../../server/src/workflows/bookings/deposits/return-deposit';
 import { chargeBooking } from '../../server/src/workflows/bookings/payments/charge-booking';
 import { writeReview } from '../../server/src/workflows/bookings/reviews/write-review';
+import { updateListing } from '../../server/src/workflows/listings/update-listing';
 import { sweepBookings } from '../run-due-work';
 import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
 import { markInboxRead } from './mark-inbox-read';
@@ -98,6 +99,14 @@ async function seedReviewedStay(state: DemoState): Promise<void> {
   });
 }
 
+/** A studio that is let for its first weeks, and stays in the deck for the rest. */
+async function seedPartlyLetListing(state: DemoState): Promise<void> {
+  const listingTitle = 'Compact studio';
+  const { context, users, listings } = state;
+  await updateListing(shiftContext(context, -4), users.getId('Mei'), listings.getId(listingTitle), { letRemainingDates: true });
+  await seedPaidBooking(state, { tenantName: 'Oliver', listingTitle, requestDay: -3, startDay: 9, endDay: 55 });
+}
+
 /** One booking in each stage, oldest first. */
 export async function seedBookings(state: DemoState): Promise<void> {
   await seedReviewedStay(state);
@@ -120,6 +129,7 @@ export async function seedBookings(state: DemoState): Promise<void> {
     startDay: 0,
     endDay: 97,
   });
+  await seedPartlyLetListing(state);
   await seedSentAgreement(state, {
     tenantName: 'Ana',
     listingTitle: 'Attic room',

@@ -45,6 +45,16 @@ test('gives the provider paid and scheduled payouts', async () => {
   expect(new Set(items.map((payout) => payout.state))).toEqual(new Set(['paid', 'scheduled']));
 });
 
+test('gives the provider a request that leaves dates to let', async () => {
+  const { items } = await marcus.get('/bookings?group=requests');
+  expect(items.some((booking) => booking.remainingDatesOffer)).toBe(true);
+});
+
+test('shows the seeker a listing whose first weeks are let', async () => {
+  const [card] = (await ana.get('/listings?city=Ann Arbor&q=Compact studio')).items;
+  expect(card.openDates[0].from > card.availableFrom).toBe(true);
+});
+
 test('gives the phone account a move-in to confirm', async () => {
   const { items } = await kenji.get('/bookings');
   expect(items[0].actions).toContain('confirm_move_in');

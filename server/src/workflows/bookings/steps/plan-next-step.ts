@@ -48,8 +48,11 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   const suspensionChange = findSuspensionChange(booking);
   if (suspensionChange) return suspensionChange;
   const { requestObstacle } = booking;
-  if (requestObstacle === 'filled') return (change) => closeBooking(change, requestObstacle);
-  if (requestObstacle === 'archived' || requestObstacle === 'dates_moved') {
+  if (requestObstacle === 'filled' || requestObstacle === 'dates_moved') {
+    return (change) => closeBooking(change, requestObstacle);
+  }
+  if (requestObstacle === 'archived') {
+    // The provider confirmed this, so they get no alert.
     return (change) => closeBooking({ ...change, actor: 'provider' }, requestObstacle);
   }
   if (booking.isAgreementOutdated) return reissueAgreement;
