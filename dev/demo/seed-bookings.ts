@@ -103,8 +103,16 @@ async function seedReviewedStay(state: DemoState): Promise<void> {
 async function seedPartlyLetListing(state: DemoState): Promise<void> {
   const listingTitle = 'Compact studio';
   const { context, users, listings } = state;
-  await updateListing(shiftContext(context, -4), users.getId('Mei'), listings.getId(listingTitle), { letRemainingDates: true });
-  await seedPaidBooking(state, { tenantName: 'Oliver', listingTitle, requestDay: -3, startDay: 9, endDay: 55 });
+  await updateListing(shiftContext(context, -4), users.getId('Mei'), listings.getId(listingTitle), {
+    letRemainingDates: true,
+  });
+  await seedPaidBooking(state, {
+    tenantName: 'Oliver',
+    listingTitle,
+    requestDay: -3,
+    startDay: 9,
+    endDay: 55,
+  });
 }
 
 /** One booking in each stage, oldest first. */

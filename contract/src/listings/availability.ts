@@ -26,6 +26,15 @@ export function listBookableDates(dates: DateRange[], today: CalendarDate): Date
   return dropPastDays(dates, today).filter(({ from, to }) => meetsMinimumStay(from, to));
 }
 
+/** The stretch of `dates` that holds every day from `from` to `to`. */
+export function findCoveringDates(
+  dates: DateRange[],
+  from: CalendarDate,
+  to = from,
+): DateRange | undefined {
+  return dates.find((stretch) => stretch.from <= from && to <= stretch.to);
+}
+
 /** The dates to show for a listing: its open dates, or all of its dates when none is open. */
 export function listShownDates(
   listing: Availability & { openDates: DateRange[] },

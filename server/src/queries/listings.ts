@@ -144,7 +144,7 @@ export function listProviderListings(
             ${LISTING_STATS} AS stats
      FROM ${LISTING_TABLES}
      CROSS JOIN LATERAL (
-       SELECT count(*) FILTER (WHERE state = 'requested') AS request_count,
+       SELECT count(*) FILTER (WHERE state = 'requested' AND awaits_provider) AS request_count,
               count(*) AS live_booking_count
        FROM bookings WHERE listing_id = listings.id AND is_live
      ) AS booking_counts

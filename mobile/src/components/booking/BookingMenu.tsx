@@ -19,9 +19,9 @@ interface BookingMenuProps {
 
 export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactElement {
   const { id, actions, hasAgreement, receipts, conditionPhotos } = booking;
-  const photoAction = actions.find(
-    (action) => action === 'add_move_in_photos' || action === 'add_move_out_photos',
-  );
+  const photoActionLabels = actions
+    .filter((action) => action === 'add_move_in_photos' || action === 'add_move_out_photos')
+    .map((action) => bookingActionRules[action].label);
 
   return (
     <>
@@ -39,11 +39,11 @@ export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactEleme
               onPress={() => router.push(`/booking/${id}/receipts`)}
             />
           )}
-          {(photoAction || conditionPhotos.length > 0) && (
+          {(photoActionLabels.length > 0 || conditionPhotos.length > 0) && (
             <ListRow
               icon="camera"
               label="Room photos"
-              description={photoAction && bookingActionRules[photoAction].label}
+              description={photoActionLabels.join(' · ') || undefined}
               onPress={() => router.push(`/booking/${id}/photos`)}
             />
           )}

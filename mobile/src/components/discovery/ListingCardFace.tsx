@@ -47,7 +47,7 @@ export const ListingCardFace = memo(function ListingCardFace({
       <AppText variant="title" color="on-photo" numberOfLines={2} className="pb-1">
         {card.title}
       </AppText>
-      <CardFact icon="calendar-outline" text={formatAvailability(card, today)} />
+      <CardFact icon="calendar-outline" text={formatAvailability(card, today, filters.from)} />
       <CardFact icon="location-outline" text={describeLocation(card, filters)} />
       <CardFact
         icon="bed-outline"

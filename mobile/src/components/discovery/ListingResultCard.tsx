@@ -42,7 +42,7 @@ export function ListingResultCard({ card, today }: ListingResultCardProps): Reac
           photoUrl={card.photos[0]}
           priceCents={card.priceCents}
           countryCode={card.countryCode}
-          description={`${describeLocation(card, filters)}\n${formatAvailability(card, today)}`}
+          description={`${describeLocation(card, filters)}\n${formatAvailability(card, today, filters.from)}`}
         >
           {totalRentCents !== null && (
             <AppText variant="label" color="muted" className="font-regular">

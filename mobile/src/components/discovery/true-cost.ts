@@ -1,6 +1,6 @@
 import { buildRentSchedule, meetsMinimumStay, sumAmounts } from '@semestay/contract/bookings';
 import type { ListingCard, ListingFilters } from '@semestay/contract/discovery';
-import { listShownDates } from '@semestay/contract/listings';
+import { findCoveringDates, listShownDates } from '@semestay/contract/listings';
 
 export type PricedListing = Pick<
   ListingCard,
@@ -13,7 +13,7 @@ export function computeTotalRent(
   { from, to }: ListingFilters,
 ): number | null {
   if (!from || !to || !meetsMinimumStay(from, to)) return null;
-  if (!listShownDates(listing).some((dates) => dates.from <= from && to <= dates.to)) return null;
+  if (!findCoveringDates(listShownDates(listing), from, to)) return null;
   return sumAmounts(
     buildRentSchedule({ startDate: from, endDate: to, rentCents: listing.priceCents }),
   );

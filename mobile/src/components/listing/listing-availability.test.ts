@@ -12,12 +12,13 @@ test.each([
   expect(formatAvailability(listing, today)).toBe(expected);
 });
 
-test('formats the first open dates, and mentions later ones', () => {
+test.each([
+  [undefined, 'May 15 – Jun 14, 2027, and later'],
+  ['2027-07-21', 'Jul 20 – Aug 20, 2027'],
+])('of two open stretches, a search from %s shows "%s"', (searchedDate, expected) => {
   const openDates = [
     { from: '2027-05-15', to: '2027-06-14' },
     { from: '2027-07-20', to: '2027-08-20' },
   ];
-  expect(formatAvailability({ ...listing, openDates }, '2027-04-01')).toBe(
-    'May 15 – Jun 14, 2027, and later',
-  );
+  expect(formatAvailability({ ...listing, openDates }, '2027-04-01', searchedDate)).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
-import { listShownDates, type Listing } from '@semestay/contract/listings';
+import { findCoveringDates, listShownDates, type Listing } from '@semestay/contract/listings';
 
 /** Accepted bookings reserve spots before payment fills them, and a reservation can lapse. */
 export function describeReservation({ spotsOpen }: Listing): string | null {
@@ -7,15 +7,20 @@ export function describeReservation({ spotsOpen }: Listing): string | null {
   return 'Every spot is reserved for now. You can still ask to book, in case one opens.';
 }
 
-/** "May 15 – Aug 20, 2027", or "Now – Aug 20, 2027" while `today` is within the first open dates. */
+/**
+ * "May 15 – Aug 20, 2027", or "Now – Aug 20, 2027" while `today` is within those dates. Of several
+ * open stretches it names the one that holds `searchedDate`, or else the first.
+ */
 export function formatAvailability(
   listing: Pick<Listing, 'availableFrom' | 'availableTo' | 'openDates'>,
   today: CalendarDate,
+  searchedDate = today,
 ): string {
-  const [{ from, to }, ...laterDates] = listShownDates(listing);
+  const dates = listShownDates(listing);
+  const { from, to } = findCoveringDates(dates, searchedDate) ?? dates[0];
   const isAvailableToday = from <= today && today <= to;
   const firstDates = isAvailableToday
     ? `Now – ${formatCalendarDate(to)}`
     : formatDateRange(from, to);
-  return laterDates.length > 0 ? `${firstDates}, and later` : firstDates;
+  return dates.some((stretch) => stretch.from > to) ? `${firstDates}, and later` : firstDates;
 }

@@ -1,8 +1,8 @@
 import { formatDateRange, type DateRange } from '@semestay/contract/core';
-import { formatDateRanges } from '@semestay/contract/listings';
+import { findCoveringDates, formatDateRanges } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { Chip, ChipRow, DateRangeCalendar, Section, type PartialDateRange } from '@/components/ui';
-import { findCoveringDates, fitOneMonth } from './requestable-dates';
+import { fitOneMonth } from './fit-one-month';
 
 interface StayDatesSectionProps {
   requestableDates: DateRange[];

@@ -5,7 +5,12 @@ import {
   type BookingRequest,
 } from '@semestay/contract/bookings';
 import type { DateRange } from '@semestay/contract/core';
-import { dropPastDays, listShownDates, type Listing } from '@semestay/contract/listings';
+import {
+  dropPastDays,
+  findCoveringDates,
+  listShownDates,
+  type Listing,
+} from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,7 +22,6 @@ import { isRefusal } from '@/lib/api/errors';
 import { fetchListing } from '@/lib/api/listings';
 import { useToday } from '@/lib/api/server-info';
 import { useListingFilters, type DeckFilters } from '@/store/deck-filters';
-import { findCoveringDates } from './requestable-dates';
 
 interface StayRequestForm extends SchemaForm<z.input<typeof bookingRequestSchema>, BookingRequest> {
   /** A stay must lie within one of these. */

@@ -1,19 +1,5 @@
 import { getEarliestEndDate } from '@semestay/contract/bookings';
-import {
-  addCalendarDays,
-  addCalendarMonths,
-  type CalendarDate,
-  type DateRange,
-} from '@semestay/contract/core';
-
-/** The stretch of `dates` that holds every day from `from` to `to`. */
-export function findCoveringDates(
-  dates: DateRange[],
-  from: CalendarDate,
-  to = from,
-): DateRange | undefined {
-  return dates.find((stretch) => stretch.from <= from && to <= stretch.to);
-}
+import { addCalendarDays, addCalendarMonths, type DateRange } from '@semestay/contract/core';
 
 /** A month from `preferredStart`, or the last month of `stretch` when that would run past its end. */
 export function fitOneMonth(stretch: DateRange, preferredStart = stretch.from): DateRange {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fitOneMonth } from './requestable-dates';
+import { fitOneMonth } from './fit-one-month';
 
 test.each([
   ['2027-05-15', '2027-08-20', undefined, '2027-05-15', '2027-06-14'],
