@@ -16,7 +16,7 @@ export async function insertBlock(
 ): Promise<void> {
   await database.execute(
     `INSERT INTO blocks (blocker_id, blocked_id, created_at, blocker_snapshot)
-     VALUES ($1, $2, $3, snapshot_user($1))
+     VALUES ($1, $2, $3, snapshot_user($1, $2))
      ON CONFLICT DO NOTHING`,
     [blockerId, blockedId, now],
   );

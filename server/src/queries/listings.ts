@@ -121,7 +121,7 @@ export function findListingForViewer(
             ${buildQuizColumns('listings', '$1')},
             EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
               AS is_blocked
-     FROM ${LISTING_TABLES}
+     FROM get_visible_listing((SELECT stored FROM listings stored WHERE id = $2), $1) AS ${LISTING_TABLES}
      CROSS JOIN (
        SELECT min(id::text) FILTER (WHERE is_live) AS live_booking_id,
               count(*) FILTER (WHERE is_live AND state NOT IN ('requested', 'accepted')) > 0
@@ -129,7 +129,7 @@ export function findListingForViewer(
               count(stay_ended_at) > 0 AS has_stayed
        FROM bookings WHERE listing_id = $2 AND tenant_id = $1
      ) AS viewer
-     WHERE listings.id = $2 AND users.deleted_at IS NULL`,
+     WHERE users.deleted_at IS NULL`,
     [viewerId, listingId],
   );
 }

@@ -32,13 +32,31 @@ for (const { path, provider, tenant } of [stay, hostedStay]) {
   for (const user of [provider, tenant])
     await user.post(`${path}/reviews`, { rating: 5, body: '' });
 }
+const liveStay = await createBooking(server, {
+  state: 'paid_escrow',
+  provider: subject,
+  tenant: viewer,
+});
 await saveListingForAll([viewer], stay.listing.id);
 const { threadId } = stay.booking;
 const unreadMessage = await sendMessage(viewer, threadId, 'Are you there?');
 const { items: threads } = await viewer.get('/threads');
-const recordIds = [subject, viewer, stay, stay.listing, hostedStay, hostedStay.listing, ...threads]
+const recordIds = [
+  subject,
+  viewer,
+  stay,
+  stay.listing,
+  hostedStay,
+  hostedStay.listing,
+  liveStay,
+  liveStay.listing,
+  ...threads,
+]
   .map(({ id }) => id)
   .concat(teamId);
+
+// They need no sign-in, so they have no caller to block.
+const SHARE_ROUTES = ['GET /l/:id', 'GET /l/:id/flyer', 'GET /listings/:id/preview'];
 
 const knownValues = ['Okafor', 'Original title'];
 
@@ -68,12 +86,14 @@ describe('a blocked caller', async () => {
       '/me/school-email/verify',
       await requestCode(server, '/me/school-email', schoolEmail, subject),
     );
-    await subject.patch(`/listings/${stay.listing.id}`, {
-      title: 'New title',
-      description: 'New description',
-      priceCents: 4321_87,
-      photos: [coverPhoto],
-    });
+    for (const { listing } of [stay, liveStay]) {
+      await subject.patch(`/listings/${listing.id}`, {
+        title: 'New title',
+        description: 'New description',
+        priceCents: 4321_87,
+        photos: [coverPhoto],
+      });
+    }
     const newListing = await createListing(subject, {
       title: 'New listing',
       availableFrom: '2027-06-01',
@@ -107,13 +127,20 @@ describe('a blocked caller', async () => {
     ['score', '"compatibility":50'],
     ['housemate fit', '"housemateFit":50'],
   ])("does not get the blocker's new %s", (_description, value) => {
-    // A share page needs no sign-in, so it has no caller to block.
-    const routes = listRoutesHolding(answers, value).filter((route) => route !== 'GET /l/:id');
+    const routes = listRoutesHolding(answers, value).filter(
+      (route) => !SHARE_ROUTES.includes(route),
+    );
     expect(routes).toEqual([]);
   });
 
   test('gets no socket event from those changes, not even a read receipt', () => {
     expect(socket.frames).toMatchObject([{ data: { title: 'Last event' } }]);
+  });
+
+  test('keeps the address of a live booking', async () => {
+    expect((await viewer.get(`/listings/${liveStay.listing.id}`)).addressLine).toBe(
+      '412 Hill Street',
+    );
   });
 
   test('finds no read receipt in the history', async () => {
@@ -125,6 +152,7 @@ describe('after a deletion, no answer to someone who knew the user holds', () =>
   let answers;
 
   beforeAll(async () => {
+    await viewer.post(`${liveStay.path}/cancel`);
     await deleteUser(server, subject);
     await server.runDueWork();
     answers = await readAllAnswers(viewer, recordIds);
