@@ -1,5 +1,4 @@
 import type { Context } from '../../server/src/context';
-import { getUser } from '../../server/src/workflows/accounts/get-user';
 import { sendAgreement } from '../../server/src/workflows/bookings/agreements/agreements';
 import { signAgreement } from '../../server/src/workflows/bookings/agreements/sign-agreement';
 import { acceptBooking } from '../../server/src/workflows/bookings/answer-request';
@@ -12,6 +11,7 @@ import { updateListing } from '../../server/src/workflows/listings/update-listin
 import { sweepBookings } from '../run-due-work';
 import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
 import { markInboxRead } from './mark-inbox-read';
+import { seedAgreedChange, seedProposal, buildSignature } from './seed-proposals';
 
 interface BookingKey {
   userId: string;
@@ -54,8 +54,7 @@ async function seedRequest(
 }
 
 async function signWithProfileName(context: Context, party: BookingKey): Promise<void> {
-  const { name } = await getUser(context, context.database, party.userId);
-  await signAgreement(context, party, { typedName: name, consent: true });
+  await signAgreement(context, party, await buildSignature(context, party));
 }
 
 async function seedSentAgreement(state: DemoState, plan: BookingPlan): Promise<Parties> {
@@ -130,14 +129,20 @@ export async function seedBookings(state: DemoState): Promise<void> {
   await sweepBookings(shiftContext(state.context, -5));
   await markInboxRead(state.context, runningStay.provider.userId);
 
-  await seedPaidBooking(state, {
+  const lateArrival = await seedPaidBooking(state, {
     tenantName: 'Kenji',
     listingTitle: 'Room in a friendly',
     requestDay: -8,
-    startDay: 0,
+    startDay: -3,
     endDay: 97,
   });
   await seedPartlyLetListing(state);
+  await seedAgreedChange(shiftContext(state.context, -7), lateArrival, {
+    startDate: getRelativeDate(state.context, 0),
+  });
+  await seedProposal(shiftContext(state.context, -0.2), runningStay.tenant, {
+    endDate: getRelativeDate(state.context, 114),
+  });
   await seedSentAgreement(state, {
     tenantName: 'Ana',
     listingTitle: 'Attic room',
@@ -153,13 +158,16 @@ export async function seedBookings(state: DemoState): Promise<void> {
     endDay: 140,
     note: 'I land two days before classes start. Happy to have a video call first.',
   });
-  await seedRequest(state, {
+  const offeredRequest = await seedRequest(state, {
     tenantName: 'Dev',
     listingTitle: 'Garden studio',
     requestDay: -0.5,
     startDay: 12,
     endDay: 102,
     note: 'I work from home, quietly, and would love the garden view.',
+  });
+  await seedProposal(shiftContext(state.context, -0.4), offeredRequest.tenant, {
+    rentCents: 1100_00,
   });
   await sweepBookings(state.context);
 }

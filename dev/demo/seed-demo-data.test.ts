@@ -55,6 +55,14 @@ test('shows the seeker a listing whose first weeks are let', async () => {
   expect(card.openDates[0].from > card.availableFrom).toBe(true);
 });
 
+test('gives the provider an offer and an extension to answer', async () => {
+  const { items } = await marcus.get('/me/booking-tasks');
+  expect(items.filter(({ proposal }) => proposal).map(({ state }) => state)).toEqual([
+    'requested',
+    'released',
+  ]);
+});
+
 test('gives the phone account a move-in to confirm', async () => {
   const { items } = await kenji.get('/bookings');
   expect(items[0].actions).toContain('confirm_move_in');

@@ -14,7 +14,13 @@ CREATE VIEW support.paused_bookings AS
   JOIN support.booking_contacts contacts ON contacts.booking_id = booking.id
   JOIN users tenant ON tenant.id = booking.tenant_id
   JOIN users provider ON provider.id = booking.provider_id
-  CROSS JOIN get_ledger_balances(booking.id) ledger
+  -- Not get_ledger_balances: a function would read the ledger with the support role's privileges.
+  CROSS JOIN LATERAL (
+    SELECT coalesce(sum(amount_cents) FILTER (WHERE account = 'escrow'), 0) AS escrow_cents,
+           coalesce(sum(amount_cents) FILTER (WHERE account = 'owed_to_provider'), 0) AS owed_to_provider_cents,
+           coalesce(sum(amount_cents) FILTER (WHERE account = 'owed_to_tenant'), 0) AS owed_to_tenant_cents
+    FROM ledger_entries entry WHERE entry.booking_id = booking.id
+  ) ledger
   WHERE booking.paused_at IS NOT NULL;
 
 -- Has the sweep look at the account's bookings. It locks them in id order, as the server does.

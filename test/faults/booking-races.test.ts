@@ -6,6 +6,7 @@ import { shareBookingServer } from '../support/booking-server';
 import { createBooking, createPairRequest, setClockToDate } from '../support/bookings';
 import { createListing } from '../support/listings';
 import { getBookingState, listMoneyMoves, listPayoutStates } from '../support/money';
+import { proposeTerms } from '../support/proposals';
 import { startServerProcess } from '../support/server-process';
 import { createUser } from '../support/users';
 
@@ -64,6 +65,32 @@ test('20 simultaneous accepts for four months of one spot let one through for ea
   const acceptedMonths = statuses.flatMap((status, index) => (status === 200 ? index % 4 : []));
   expect(acceptedMonths.sort()).toEqual([0, 1, 2, 3]);
   expect(new Set(statuses)).toEqual(new Set([200, 409]));
+});
+
+test('10 extensions and 10 accepts for the same days fill 10 spots and no more', async () => {
+  const provider = await createUser(server);
+  const listing = await createListing(provider, {
+    availableFrom: '2027-04-01',
+    spotsTotal: 10,
+    letRemainingDates: true,
+  });
+  const paths = [];
+  while (paths.length < 20) {
+    const stay = await createBooking(server, {
+      provider,
+      listing,
+      state: 'released',
+      endDate: '2027-04-30',
+    });
+    const extension = await proposeTerms(stay.tenant, stay.path, { endDate: '2027-05-20' });
+    const request = await createBooking(server, { provider, listing });
+    paths.push(`${stay.path}/proposals/${extension.id}`, request.path);
+  }
+  const signature = { typedName: provider.name, consent: true };
+  const statuses = await Promise.all(
+    paths.map((path, index) => postTo(index % 3, provider, `${path}/accept`, signature)),
+  );
+  expect(statuses.sort()).toEqual([...Array(10).fill(200), ...Array(10).fill(409)]);
 });
 
 test.each([0, 5, 10, 25, 1000, 1001])(

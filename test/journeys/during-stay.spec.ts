@@ -74,11 +74,11 @@ test('a stay ends early once both agree', async ({ server, openApp }) => {
   const { id, tenant, provider } = await createBooking(server, { state: 'released' });
   const tenantPage = await openApp(tenant, `/booking/${id}`);
   await pressButton(tenantPage, 'End the stay early');
-  await expectScreenText(tenantPage, 'Last dayApr 30, 2027');
+  await expectScreenText(tenantPage, 'The stay runs to the last day paid for, Apr 30, 2027.');
   await pressButton(tenantPage, 'Ask to end the stay');
   await expectBookingStatus(tenantPage, 'End proposed');
 
-  const providerPage = await openApp(provider, `/booking/${id}/end`);
+  const providerPage = await openApp(provider, `/booking/${id}/proposal`);
   await confirmAction(providerPage, 'Agree to end the stay', 'Yes, end the stay');
 
   await expectBookingStatus(tenantPage, 'Rent is paid through Apr 30, 2027.');

@@ -1,3 +1,4 @@
+import { createBooking, type BookingFixture } from '../support/bookings';
 import type { TestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 
@@ -8,4 +9,21 @@ export const LONG_NAME = 'Александра Константиновна Ро
 
 export function openAsNewUser(path: string, options?: Parameters<typeof createUser>[1]) {
   return async (server: TestServer) => ({ user: await createUser(server, options), path });
+}
+
+type BookingOptions = Parameters<typeof createBooking>[1];
+type CreateFixture = (server: TestServer) => Promise<BookingFixture>;
+
+/** Opens `route`, with `:id` standing for the booking, as one party of a new fixture. */
+export function openAs(
+  role: 'tenant' | 'provider',
+  route: string,
+  source: BookingOptions | CreateFixture,
+) {
+  return async (server: TestServer) => {
+    const fixture = await (typeof source === 'function'
+      ? source(server)
+      : createBooking(server, source));
+    return { user: fixture[role], path: route.replace(':id', fixture.id) };
+  };
 }

@@ -1,31 +1,14 @@
 import type { Page } from '@playwright/test';
 import { pickDate } from '../journeys/app-actions';
-import { createBooking, createEndedStay, type BookingFixture } from '../support/bookings';
+import { createBooking, createEndedStay } from '../support/bookings';
 import { createListing, uploadPhoto } from '../support/listings';
 import type { TestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-import { LONG_NAME, LONG_TITLE, openAsNewUser } from './screen-fixtures';
-
-type BookingOptions = Parameters<typeof createBooking>[1];
-type CreateFixture = (server: TestServer) => Promise<BookingFixture>;
+import { LONG_NAME, LONG_TITLE, openAs, openAsNewUser } from './screen-fixtures';
 
 function pressButton(name: string | RegExp) {
   return (page: Page) => page.getByRole('button', { name }).click();
-}
-
-/** Opens `route`, with `:id` standing for the booking, as one party of a new fixture. */
-function openAs(
-  role: 'tenant' | 'provider',
-  route: string,
-  source: BookingOptions | CreateFixture,
-) {
-  return async (server: TestServer) => {
-    const fixture = await (typeof source === 'function'
-      ? source(server)
-      : createBooking(server, source));
-    return { user: fixture[role], path: route.replace(':id', fixture.id) };
-  };
 }
 
 async function openRequest(server: TestServer) {

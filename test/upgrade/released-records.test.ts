@@ -41,6 +41,21 @@ test.each([
   expect(await tenant.get(path)).toMatchObject({ closureCause });
 });
 
+test('an open request to end early becomes a proposal with its last day', async () => {
+  const { path, tenant } = getReleasedBooking(server, 'endProposed');
+  expect((await tenant.get(path)).proposal).toMatchObject({
+    kind: 'early_end',
+    endDate: '2027-06-02',
+    expiresAt: expect.stringMatching(/^2027-05-07T16/),
+  });
+});
+
+test('a missed month stays owed', async () => {
+  const { path, tenant } = getReleasedBooking(server, 'missedMonth');
+  const statuses = (await tenant.get(path)).rentPeriods.map(({ status }) => status);
+  expect(statuses).toEqual(['paid', 'paid', 'due', 'paid', 'due', 'due']);
+});
+
 test('a released timeline addresses its reader and names the other party', async () => {
   const { path, tenant, provider } = getReleasedBooking(server, 'depositDeducted');
   expect((await provider.get(path)).timeline.map(({ text }) => text)).toContain(

@@ -21,6 +21,10 @@ export const agreementSchema = z.object({
   bookingId: z.uuid(),
   tenantId: z.uuid(),
   providerId: z.uuid(),
+  /** Counts from 1. An accepted change of signed terms makes the next version. */
+  version: z.int(),
+  /** When the next version took this one's place. */
+  replacedAt: z.iso.datetime().nullable(),
   /** The key terms, frozen with the text. */
   terms: agreementTermsSchema,
   /** Blocks separated by a blank line. The first line of each block is its heading. */
@@ -34,6 +38,14 @@ export const agreementSchema = z.object({
   locked: z.boolean(),
 });
 export type Agreement = z.infer<typeof agreementSchema>;
+
+export const agreementQuerySchema = z.object({
+  /** The default is the version that binds. */
+  version: z.coerce
+    .number('Send a version number.')
+    .pipe(z.int32('Send a version number.'))
+    .optional(),
+});
 
 export const signatureInputSchema = z.object({
   typedName: createTextSchema({ maxLength: 200, requiredMessage: 'Type your full name.' }),

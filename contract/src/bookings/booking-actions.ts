@@ -1,12 +1,14 @@
 import { countDaysBetween } from '../core';
 import {
   findPendingCharge,
+  findProposer,
   getDueRent,
   hasRoom,
   hasSigned,
   isStayRunning,
   type BookingView,
 } from './booking-facts';
+import { listChangeableTerms } from './proposal-rules';
 import { canTransition, getOtherRole, type BookingRole, type BookingState } from './transitions';
 
 /** Photos of the room can be added this many days after move-in, and before move-out. */
@@ -43,6 +45,11 @@ function hasChargeToApprove({ booking, role }: BookingView): boolean {
 
 // In order of priority: the first awaited action that is available is the main one.
 const actionRules = {
+  answer_proposal: {
+    label: 'Review proposal',
+    isAwaited: true,
+    isAvailable: ({ booking, role }) => findProposer(booking, 'change') === getOtherRole(role),
+  },
   accept: {
     label: 'Accept',
     role: 'provider',
@@ -97,12 +104,11 @@ const actionRules = {
   agree_to_end: {
     label: 'Agree to end the stay',
     isAwaited: true,
-    isAvailable: ({ booking, role }) =>
-      isStayRunning(booking) && booking.endProposedBy === getOtherRole(role),
+    isAvailable: ({ booking, role }) => findProposer(booking, 'early_end') === getOtherRole(role),
   },
   dismiss_end: {
     label: 'Keep the stay',
-    isAvailable: ({ booking }) => isStayRunning(booking) && booking.endProposedBy !== null,
+    isAvailable: ({ booking }) => findProposer(booking, 'early_end') !== null,
   },
   return_deposit: {
     label: 'Return the deposit',
@@ -159,10 +165,21 @@ const actionRules = {
     role: 'provider',
     isAvailable: (view) => getDueRent(view) !== null,
   },
+  propose_change: {
+    label: 'Propose a change',
+    isPausable: true,
+    isAvailable: ({ booking }) =>
+      listChangeableTerms(booking.state).length > 0 && booking.stayEndedAt === null,
+  },
+  withdraw_proposal: {
+    label: 'Withdraw proposal',
+    isAvailable: ({ booking, role }) => findProposer(booking, 'change') === role,
+  },
   propose_end: {
     label: 'End the stay early',
     isPausable: true,
-    isAvailable: ({ booking }) => isStayRunning(booking) && booking.endProposedBy === null,
+    isAvailable: ({ booking }) =>
+      isStayRunning(booking) && findProposer(booking, 'early_end') === null,
   },
   cancel_payment: { label: 'Cancel payment', isAvailable: hasChargeToApprove },
   cancel: { label: 'Cancel booking', isAvailable: canCancel },
@@ -182,4 +199,13 @@ export function listAllowedActions(view: BookingView): BookingAction[] {
     if (rule.isPausable && view.booking.pausedAt) return false;
     return isActionForRole(action, view.role) && rule.isAvailable(view);
   });
+}
+
+/** The action that the booking awaits from the party. A counter-offer has answered a request. */
+export function findMainAction(
+  { booking, role }: BookingView,
+  actions: BookingAction[],
+): BookingAction | null {
+  if (booking.state === 'requested' && findProposer(booking, 'change') === role) return null;
+  return actions.find((action) => bookingActionRules[action].isAwaited) ?? null;
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../core';
 import type { ClosureCause } from './booking-closure';
 import type { PayoutHoldReason } from './payments';
+import type { Proposal } from './proposals';
 import type { RentPeriod } from './rent-periods';
 import type { RentInstallment } from './rent-schedule';
 import type { BookingRole, BookingTiming } from './transitions';
@@ -45,7 +46,8 @@ export interface BookingFacts extends BookingTiming {
   minimumChargeCents: number;
   /** Null when no payout is held. */
   heldPayoutReason: PayoutHoldReason | null;
-  endProposedBy: BookingRole | null;
+  /** The open proposal. */
+  proposal: Pick<Proposal, 'kind' | 'proposedBy'> | null;
   /** Set once a stay that began has ended, on time or early. */
   stayEndedAt: string | null;
   depositStatus: DepositStatus | null;
@@ -67,6 +69,14 @@ export function isStayRunning(booking: BookingFacts): boolean {
 /** Whether the listing can take a request, if need be by letting its remaining dates. */
 export function hasRoom({ requestObstacle }: BookingFacts): boolean {
   return requestObstacle === null || requestObstacle === 'remaining_dates_off';
+}
+
+/** The party whose proposal of `kind` is open. */
+export function findProposer(
+  { proposal }: BookingFacts,
+  kind: Proposal['kind'],
+): BookingRole | null {
+  return proposal?.kind === kind ? proposal.proposedBy : null;
 }
 
 export function hasSigned(booking: BookingFacts, role: BookingRole): boolean {

@@ -11,6 +11,7 @@ import {
 } from './booking-facts';
 import { COUNTERPART, getTextForRole } from './party-text';
 import { payoutHoldConditions } from './payments';
+import { mentionProposal } from './proposal-status';
 import { listOverdueRent } from './rent-periods';
 import { getFirstPaymentCents, sumAmounts, type RentInstallment } from './rent-schedule';
 import type { BookingState } from './transitions';
@@ -164,21 +165,6 @@ function describeStay(view: BookingView): Wording {
   const dueRent = getDueRent(view);
   if (dueRent) return describeDueRent(view, dueRent);
   if (booking.stayEndedAt) return describeEndedStay(view);
-  if (booking.endProposedBy === role) {
-    return [
-      'End proposed',
-      'note',
-      'You asked to end the stay early. It continues unless you both agree.',
-    ];
-  }
-  if (booking.endProposedBy) {
-    return [
-      'End proposed',
-      'caution',
-      `${COUNTERPART} asks to end the stay early.`,
-      `${COUNTERPART} asks to end the stay early.`,
-    ];
-  }
   if (booking.heldPayoutReason && role === 'provider') {
     return [
       'Payout held',
@@ -284,5 +270,6 @@ function getWording(view: BookingView): Wording {
 
 export function getBookingStatus(view: BookingView): BookingStatus {
   const [label, tone, tenantSentence, providerSentence = tenantSentence] = getWording(view);
-  return { label, tone, sentence: view.role === 'tenant' ? tenantSentence : providerSentence };
+  const sentence = view.role === 'tenant' ? tenantSentence : providerSentence;
+  return mentionProposal(view, { label, tone, sentence });
 }

@@ -33,7 +33,7 @@ const request: BookingFacts = {
   pendingCharges: [],
   minimumChargeCents: 50,
   heldPayoutReason: null,
-  endProposedBy: null,
+  proposal: null,
   stayEndedAt: null,
   depositStatus: null,
   deductionsProposedAt: null,
@@ -59,15 +59,21 @@ test.each(bookingStates)('the wording of %s is not its raw name', (state) => {
 test.each([
   [{}, 'tenant', null],
   [{}, 'provider', 'accept'],
+  [{ proposal: { kind: 'change', proposedBy: 'tenant' } }, 'provider', 'answer_proposal'],
+  [{ proposal: { kind: 'change', proposedBy: 'provider' } }, 'provider', null],
   [{ state: 'accepted' }, 'provider', 'send_agreement'],
   [{ state: 'accepted', hasAgreement: true }, 'tenant', 'sign'],
   [{ state: 'accepted', hasAgreement: true, hasTenantSigned: true }, 'tenant', null],
   [{ state: 'signed' }, 'tenant', 'pay'],
   [{ state: 'disputed' }, 'provider', 'reply_to_dispute'],
-  [{ state: 'released', endProposedBy: 'tenant' }, 'provider', 'agree_to_end'],
-  [{ state: 'released', endProposedBy: 'tenant' }, 'tenant', null],
   [{ state: 'released', heldPayoutReason: 'identity' }, 'provider', 'verify_identity'],
   [{ state: 'released', heldPayoutReason: 'account' }, 'provider', 'add_payout_account'],
+  [
+    { state: 'released', proposal: { kind: 'early_end', proposedBy: 'tenant' } },
+    'provider',
+    'agree_to_end',
+  ],
+  [{ state: 'released', proposal: { kind: 'early_end', proposedBy: 'tenant' } }, 'tenant', null],
 ] as const)('with %j, the main action of the %s is %s', (facts, role, expected) => {
   expect(describeWith(facts, role).mainAction).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getDateInZone } from '../core';
-import { bookingActionRules, bookingActions, listAllowedActions } from './booking-actions';
+import { bookingActions, findMainAction, listAllowedActions } from './booking-actions';
 import { getBookingDeadline } from './booking-deadline';
 import {
   findPendingCharge,
@@ -74,7 +74,7 @@ export function describeBooking(
     today: view.today,
     status: getBookingStatus(view),
     actions,
-    mainAction: actions.find((action) => bookingActionRules[action].isAwaited) ?? null,
+    mainAction: findMainAction(view, actions),
     deadline: getBookingDeadline(booking),
     amountDue: getAmountDue(view),
     pendingChargeCents: findPendingCharge(booking, 'tenant')?.amountCents ?? 0,

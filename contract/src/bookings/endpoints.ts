@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, defineEndpoint, pageQuerySchema } from '../core';
-import { agreementSchema, signatureInputSchema } from './agreement';
+import { agreementQuerySchema, agreementSchema, signatureInputSchema } from './agreement';
 import {
   acceptanceSchema,
   bookingListQuerySchema,
@@ -102,6 +102,7 @@ export const bookingEndpoints = {
     path: '/bookings/:id/agreement',
     summary: 'The agreement and its signatures',
     access: 'user',
+    query: agreementQuerySchema,
     response: agreementSchema,
   }),
   signAgreement: defineEndpoint({

@@ -3,12 +3,12 @@ import {
   calendarDateSchema,
   centsSchema,
   createTextSchema,
-  formatCalendarDate,
   idSchema,
   pageQuerySchema,
   photoUrlSchema,
 } from '../core';
-import { getEarliestEndDate, meetsMinimumStay } from './rent-schedule';
+import { offerSchema } from './proposals';
+import { describeMinimumStay, meetsMinimumStay } from './rent-schedule';
 import { bookingRoles } from './transitions';
 import { vendorPageRequestSchema } from './vendor-pages';
 
@@ -30,14 +30,15 @@ export const bookingRequestSchema = z
     /** The amounts that the tenant saw. The request is refused when the listing's differ. */
     expectedRentCents: centsSchema.optional(),
     expectedDepositCents: centsSchema.optional(),
+    /** Amounts other than the listing's. They go with the request as a proposal. */
+    offer: offerSchema.optional(),
   })
   .superRefine(({ startDate, endDate }, context) => {
     if (meetsMinimumStay(startDate, endDate)) return;
-    const earliestEndDate = formatCalendarDate(getEarliestEndDate(startDate));
     context.addIssue({
       code: 'custom',
       path: ['endDate'],
-      message: `The minimum stay is one month. End on ${earliestEndDate} or later.`,
+      message: describeMinimumStay(startDate),
     });
   });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;

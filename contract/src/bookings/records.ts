@@ -7,6 +7,7 @@ import { bookingDescriptionSchema } from './describe-booking';
 import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
 import { consentRecordSchema } from './landlord-consent';
 import { latestChargeSchema } from './payments';
+import { proposalSchema } from './proposals';
 import { rentPeriodSchema } from './rent-periods';
 import { rentInstallmentSchema } from './rent-schedule';
 import { bookingRoles, bookingStates } from './transitions';
@@ -77,6 +78,8 @@ export const bookingSummarySchema = bookingDescriptionSchema.extend({
     })
     .nullable(),
   hasAgreement: z.boolean(),
+  /** The open proposal. */
+  proposal: proposalSchema.nullable(),
   /** For the provider of a request: the other days on which its spot would be empty. */
   emptyDates: z.array(dateRangeSchema),
   /** For the provider of a request, while the listing does not let its remaining dates. */

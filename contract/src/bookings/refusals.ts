@@ -19,6 +19,11 @@ export const bookingRefusals = {
     reason: 'terms_changed',
     message: 'This booking changed a moment ago, so nothing was done. Check it before you confirm.',
   },
+  proposalClosed: {
+    status: 409,
+    reason: 'proposal_closed',
+    message: 'This proposal is no longer open.',
+  },
   listingFull: {
     status: 409,
     reason: 'listing_full',

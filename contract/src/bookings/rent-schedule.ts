@@ -47,6 +47,10 @@ export function getLatestStartDate(endDate: CalendarDate): CalendarDate {
   return startDate;
 }
 
+export function describeMinimumStay(startDate: CalendarDate): string {
+  return `The minimum stay is one month. End on ${formatCalendarDate(getEarliestEndDate(startDate))} or later.`;
+}
+
 /** Rent only, first month included. A last part-period is prorated by days and rounded down. */
 export function buildRentSchedule({ startDate, endDate, rentCents }: StayTerms): RentInstallment[] {
   const schedule: RentInstallment[] = [];

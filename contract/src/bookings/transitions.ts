@@ -37,13 +37,9 @@ export const REQUEST_TIMEOUT_DAYS = 7;
 const LAPSE_HOURS = 72;
 export const DISPUTE_WINDOW_HOURS = 72;
 
-function getStateChangeTime(booking: BookingTiming): Date {
-  return new Date(booking.stateChangedAt);
-}
-
-/** Sending the agreement starts a new period for signing it. */
-function getSigningStart({ agreementSentAt, stateChangedAt }: BookingTiming): Date {
-  return new Date(agreementSentAt ?? stateChangedAt);
+/** A new agreement starts a new period for signing it or paying on it. */
+function getLapseStart({ agreementSentAt, stateChangedAt }: BookingTiming): Date {
+  return max([stateChangedAt, agreementSentAt ?? stateChangedAt]);
 }
 
 function getDisputeWindowStart(booking: BookingTiming): Date {
@@ -57,11 +53,10 @@ function getDisputeWindowStart(booking: BookingTiming): Date {
 
 const lapseDeadline = {
   hours: LAPSE_HOURS,
-  getStart: getStateChangeTime,
+  getStart: getLapseStart,
   notAfterStartDate: true,
 } as const;
 const requestDeadline = { ...lapseDeadline, hours: REQUEST_TIMEOUT_DAYS * 24 };
-const signingDeadline = { ...lapseDeadline, getStart: getSigningStart };
 const disputeDeadline = { hours: DISPUTE_WINDOW_HOURS, getStart: getDisputeWindowStart };
 
 /** Every permitted change of state. The table `booking_transitions` must list the same pairs. */
@@ -74,7 +69,7 @@ export const bookingTransitions: BookingTransition[] = [
     from: 'accepted',
     to: 'cancelled',
     actors: ['tenant', 'provider', 'timer', 'support'],
-    deadline: signingDeadline,
+    deadline: lapseDeadline,
   },
   { from: 'signed', to: 'paid_escrow', actors: ['tenant'] },
   {

@@ -4,6 +4,7 @@ import {
   identityEndpoints,
   moveInEndpoints,
   paymentEndpoints,
+  proposalEndpoints,
   splitStayEndpoints,
 } from '../bookings';
 import { chatEndpoints } from '../chat';
@@ -24,6 +25,7 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   chat: chatEndpoints,
   viewings: viewingEndpoints,
   bookings: bookingEndpoints,
+  proposals: proposalEndpoints,
   identity: identityEndpoints,
   payments: paymentEndpoints,
   moveIn: moveInEndpoints,

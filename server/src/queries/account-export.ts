@@ -62,6 +62,9 @@ const statementsBySection = {
   payments: `
     SELECT booking_id, purpose, amount_cents, status, instrument_label, created_at FROM payments
     WHERE user_id = $1 AND ${IS_OWN_BOOKING}`,
+  proposals: `
+    SELECT booking_id, kind, proposed_by, status, start_date, end_date, rent_cents, deposit_cents, created_at
+    FROM booking_proposals WHERE ${IS_OWN_BOOKING}`,
   rentPeriods: `
     SELECT booking_id, due_date, end_date, amount_cents, status FROM rent_periods WHERE ${IS_OWN_BOOKING}`,
   receipts: `

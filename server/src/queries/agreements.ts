@@ -1,4 +1,4 @@
-import type { Agreement, AgreementTerms, BookingRole } from '@semestay/contract/bookings';
+import type { Agreement, AgreementDraft, BookingRole } from '@semestay/contract/bookings';
 import type { LandlordConsent, RoomType } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
@@ -40,16 +40,21 @@ export function getAgreementSource(
   );
 }
 
+/** Adds the booking's next version, which becomes its current one. */
 export async function insertAgreement(
   transaction: Queryable,
   bookingId: string,
-  { terms, bodyText }: { terms: AgreementTerms; bodyText: string },
+  { terms, bodyText, bodySha256 }: AgreementDraft,
   sentAt: Date,
 ): Promise<void> {
   await transaction.execute(
-    `INSERT INTO agreements (booking_id, terms, body_text, body_sha256, sent_at)
-     VALUES ($1, $2, $3, encode(sha256(convert_to($3, 'UTF8')), 'hex'), $4)`,
-    [bookingId, terms, bodyText, sentAt],
+    `WITH agreement AS (
+       INSERT INTO agreements (booking_id, version, terms, body_text, body_sha256, sent_at)
+       SELECT $1, count(*) + 1, $2, $3, $4, $5 FROM agreements WHERE booking_id = $1
+       RETURNING version
+     )
+     UPDATE bookings SET agreement_version = agreement.version FROM agreement WHERE id = $1`,
+    [bookingId, terms, bodyText, bodySha256, sentAt],
   );
 }
 
@@ -81,8 +86,8 @@ export async function saveSignature(
 ): Promise<void> {
   await transaction.execute(
     signature.role === 'tenant'
-      ? 'UPDATE agreements SET tenant_signed_name = $2, tenant_signed_at = $3 WHERE booking_id = $1'
-      : 'UPDATE agreements SET provider_signed_name = $2, provider_signed_at = $3 WHERE booking_id = $1',
+      ? 'UPDATE agreements SET tenant_signed_name = $2, tenant_signed_at = $3 WHERE booking_id = $1 AND NOT locked'
+      : 'UPDATE agreements SET provider_signed_name = $2, provider_signed_at = $3 WHERE booking_id = $1 AND NOT locked',
     [bookingId, signature.typedName, now],
   );
 }
@@ -91,12 +96,15 @@ export function findAgreement(
   database: Queryable,
   userId: string,
   bookingId: string,
+  version?: number,
 ): Promise<Agreement | undefined> {
   return database.queryOptionalRow(
     `SELECT agreement.id, booking_id, tenant_id, provider_id, terms, body_text, body_sha256,
-            tenant_signed_name, tenant_signed_at, provider_signed_name, provider_signed_at, locked
+            tenant_signed_name, tenant_signed_at, provider_signed_name, provider_signed_at, locked, version,
+            (SELECT sent_at FROM agreements next
+             WHERE next.booking_id = booking.id AND next.version = agreement.version + 1) AS replaced_at
      FROM agreements agreement JOIN bookings booking ON booking.id = agreement.booking_id
-     WHERE booking_id = $2 AND $1 IN (tenant_id, provider_id)`,
-    [userId, bookingId],
+     WHERE booking_id = $2 AND $1 IN (tenant_id, provider_id) AND version = coalesce($3, agreement_version)`,
+    [userId, bookingId, version],
   );
 }

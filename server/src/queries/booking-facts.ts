@@ -1,10 +1,12 @@
 import type { BookingFacts, ClosureCause } from '@semestay/contract/bookings';
+import { PROPOSAL_COLUMN, type OpenProposal } from './proposals';
 
 export interface BookingFactsRow extends BookingFacts {
   id: string;
   listingId: string;
   tenantId: string;
   providerId: string;
+  proposal: OpenProposal | null;
   partnerClosureCause: ClosureCause | null;
 }
 
@@ -12,7 +14,7 @@ export interface BookingFactsRow extends BookingFacts {
 export const FACT_COLUMNS = `
   booking.id, booking.listing_id, booking.tenant_id, booking.provider_id, booking.state,
   booking.state_changed_at, booking.start_date, booking.end_date, booking.time_zone,
-  booking.rent_cents, booking.deposit_cents, booking.auto_pay, booking.end_proposed_by,
+  booking.rent_cents, booking.deposit_cents, booking.auto_pay, ${PROPOSAL_COLUMN},
   booking.stay_ended_at, booking.paused_at, booking.resumed_at,
   booking.move_in_confirmed_at, booking.closure_cause, booking.dispute_window_restarted_at,
   (SELECT closure_cause FROM bookings WHERE id = booking.partner_booking_id) AS partner_closure_cause,
@@ -44,7 +46,8 @@ export const FACT_COLUMNS = `
   coalesce(deposit.has_charge_failed, false) AS has_deposit_charge_failed`;
 
 export const FACT_JOINS = `
-  LEFT JOIN agreements agreement ON agreement.booking_id = booking.id
+  LEFT JOIN agreements agreement
+    ON agreement.booking_id = booking.id AND agreement.version = booking.agreement_version
   LEFT JOIN deposit_returns deposit ON deposit.booking_id = booking.id
   LEFT JOIN LATERAL (
     SELECT json_build_object('dueDate', due_date, 'amountCents', amount_cents) AS installment,

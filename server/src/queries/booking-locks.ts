@@ -5,6 +5,7 @@ import { FACT_COLUMNS, FACT_JOINS, MONEY_COLUMN, type BookingFactsRow } from './
 import { OPEN_REVERSALS_COLUMN, type OpenReversal } from './payment-reversals';
 import { PENDING_PAYMENTS_COLUMN, type PendingPayment } from './payments';
 import type { UnpaidPayout } from './payouts';
+import { IS_PROPOSAL_OBSOLETE_COLUMN } from './proposals';
 import type { SupportRuling } from './support-rulings';
 
 /** Everything that decides a booking's next step. Valid while its row lock is held. */
@@ -18,6 +19,7 @@ export interface LockedBooking extends BookingFactsRow {
   isAgreementOutdated: boolean;
   /** Why a payout would be held now. */
   payoutHoldReason: PayoutHoldReason | null;
+  isProposalObsolete: boolean;
   suspendedRoles: BookingRole[];
   uncollectedDepositCents: number;
   failedRefundCount: number;
@@ -47,7 +49,7 @@ export function selectLockedBooking(
   bookingId: string,
 ): Promise<LockedBooking> {
   return transaction.queryRow(
-    `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN},
+    `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN}, ${IS_PROPOSAL_OBSOLETE_COLUMN},
        booking.partner_booking_id, booking.processed_at, booking.reminded_at,
        booking.auto_pay_enabled_on,
        (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,

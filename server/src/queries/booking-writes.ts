@@ -1,9 +1,4 @@
-import type {
-  BookingRole,
-  BookingState,
-  BookingTerms,
-  ClosureCause,
-} from '@semestay/contract/bookings';
+import type { BookingState, BookingTerms, ClosureCause } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
@@ -93,17 +88,6 @@ export async function updateAutoPay(
   );
 }
 
-export async function updateEndProposal(
-  transaction: Queryable,
-  bookingId: string,
-  proposedBy: BookingRole | null,
-): Promise<void> {
-  await transaction.execute('UPDATE bookings SET end_proposed_by = $2 WHERE id = $1', [
-    bookingId,
-    proposedBy,
-  ]);
-}
-
 export async function updateBookingTerms(
   transaction: Queryable,
   bookingId: string,
@@ -142,8 +126,8 @@ export async function markStayEnded(
   bookingId: string,
   endedAt: Date,
 ): Promise<void> {
-  await transaction.execute(
-    'UPDATE bookings SET stay_ended_at = $2, end_proposed_by = NULL WHERE id = $1',
-    [bookingId, endedAt],
-  );
+  await transaction.execute('UPDATE bookings SET stay_ended_at = $2 WHERE id = $1', [
+    bookingId,
+    endedAt,
+  ]);
 }

@@ -55,13 +55,15 @@ export function recountDueSpots(database: Queryable, now: Date, rowLimit: number
   );
 }
 
+/** The bookings with a request or a proposal that awaits its answer. */
 export function listOpenRequests(
   database: Queryable,
   listingId: string,
 ): Promise<{ id: string; tenantId: string; providerId: string }[]> {
   return database.queryRows(
     `SELECT id, tenant_id, provider_id FROM bookings
-     WHERE listing_id = $1 AND is_live AND state = 'requested'`,
+     WHERE listing_id = $1 AND is_live AND (state = 'requested' OR EXISTS (
+       SELECT FROM booking_proposals WHERE booking_id = bookings.id AND status = 'open'))`,
     [listingId],
   );
 }

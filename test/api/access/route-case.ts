@@ -7,8 +7,9 @@ export interface PreparedRequest {
   caller: ApiClient;
   /** Someone involved with the record, such as the other party of a booking. */
   otherParty?: ApiClient;
-  /** The value of the path's parameter. */
+  /** The values of the path's parameters. */
   id?: string;
+  secondId?: string;
   query?: Record<string, unknown>;
   body?: Record<string, unknown> | FormData;
 }
@@ -38,7 +39,7 @@ export function defineCase(
 export function sendRequest(
   client: ApiClient,
   routeName: string,
-  { id = '', query = {}, body }: PreparedRequest,
+  { id = '', secondId, query = {}, body }: PreparedRequest,
 ) {
   const [method, pathTemplate] = routeName.split(' ');
   const search = new URLSearchParams();
@@ -46,5 +47,10 @@ export function sendRequest(
     for (const item of [value].flat())
       search.append(name, typeof item === 'string' ? item : JSON.stringify(item));
   }
-  return client.request(method, `${pathTemplate.replace(/:\w+/, () => id)}?${search}`, body);
+  const ids = [id, secondId];
+  return client.request(
+    method,
+    `${pathTemplate.replace(/:\w+/g, () => ids.shift())}?${search}`,
+    body,
+  );
 }

@@ -1,8 +1,14 @@
+import assert from 'node:assert';
 import { addCalendarDays } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import fc from 'fast-check';
+import { bindToTransaction } from '../../../dev/demo/bind-to-transaction';
+import { createSession } from '../../../server/src/workflows/accounts/sessions/session-tokens';
+import { advanceBookingToNow } from '../../../server/src/workflows/bookings/steps/advance-booking';
+import { createApiClient } from '../../support/api-client';
 import { getToday } from '../../support/bookings';
 import { createListing } from '../../support/listings';
+import { callSupportFunction } from '../../support/runbook';
 import { createUser } from '../../support/users';
 
 const USER_NAME = 'Sam Rivera';
@@ -13,22 +19,43 @@ export async function createMarket(server) {
   const tenants = [await createUser(server), await createUser(server), await createUser(server)];
   const availability = { availableFrom: '2027-04-01', availableTo: '2040-01-01' };
   const listings = [
-    await createListing(providers[0], { ...availability, spotsTotal: 2 }),
+    await createListing(providers[0], { ...availability, spotsTotal: 2, letRemainingDates: true }),
     await createListing(providers[1], { ...availability, spotsTotal: 2, priceCents: 1024_10 }),
   ];
   return { server, providers, tenants, listings, bookings: [] };
 }
 
+const pickItem = (items, choice) => items[choice % items.length];
+const signature = { typedName: USER_NAME, consent: true };
+
+function buildProposal({ state, startDate, endDate }, choice) {
+  const changes = [
+    { endDate: addCalendarDays(endDate, pickItem([-9, -2, 5, 14, 40], choice)) },
+    { startDate: addCalendarDays(startDate, 2), endDate: addCalendarDays(endDate, 4) },
+    { rentCents: 900_00 + (choice % 50) * 100, depositCents: 480_00 },
+  ];
+  const changeCount = { released: 1, paid_escrow: 2 }[state] ?? changes.length;
+  return ['proposals', { ...pickItem(changes.slice(0, changeCount), choice), ...signature }];
+}
+
+/** A route with its body and method, or a function of the booking that gives them. */
 const requestsByAction = {
   accept: ['accept'],
   decline: ['decline'],
   cancel: ['cancel'],
   send_agreement: ['agreement'],
-  sign: ['agreement/sign', { typedName: USER_NAME, consent: true }],
+  sign: ['agreement/sign', signature],
   pay: ['charge'],
   confirm_move_in: ['confirm-move-in'],
   dispute: ['dispute', { details: 'No key' }],
   reply_to_dispute: ['dispute/reply', { details: 'Under the mat' }],
+  propose_change: buildProposal,
+  answer_proposal: ({ proposal }, choice) => [
+    `proposals/${proposal?.id}/${choice % 7 === 0 ? 'decline' : 'accept'}`,
+    signature,
+  ],
+  withdraw_proposal: ({ proposal }) => [`proposals/${proposal?.id}/withdraw`],
+  waive_rent: ({ amountDue }) => ['rent/waive', { ...amountDue }],
   propose_end: ['end/propose'],
   agree_to_end: ['end/agree'],
   dismiss_end: ['end/dismiss'],
@@ -37,8 +64,6 @@ const requestsByAction = {
   pay_deposit: ['deposit/pay'],
   review_deductions: ['deposit/contest', { details: 'It was broken' }],
 };
-
-const pickItem = (items, choice) => items[choice % items.length];
 
 /** A refusal is a valid outcome of a random request, and gives undefined. A server error is not. */
 async function sendRequest(user, method, path, body?) {
@@ -51,29 +76,38 @@ async function sendRequest(user, method, path, body?) {
 async function takeAction({ path, parties }, choice, listActions) {
   const candidates = [];
   for (const user of parties) {
-    const actions = listActions(await user.get(path)).filter(
-      (action) => action in requestsByAction,
-    );
-    candidates.push(...actions.map((action) => ({ user, action })));
+    const booking = await sendRequest(user, 'GET', path);
+    const actions = booking
+      ? listActions(booking).filter((action) => action in requestsByAction)
+      : [];
+    candidates.push(...actions.map((action) => ({ user, booking, action })));
   }
   if (candidates.length === 0) return undefined;
-  const { user, action } = pickItem(candidates, choice);
-  const [route, body, method = 'POST'] = requestsByAction[action];
+  const { user, booking, action } = pickItem(candidates, choice);
+  const request = requestsByAction[action];
+  const [route, body, method = 'POST'] = Array.isArray(request)
+    ? request
+    : request(booking, choice);
   return sendRequest(user, method, `${path}/${route}`, body);
 }
 
-function defineActionStep(listActions) {
+/** A step on one of the latest bookings. */
+function defineBookingStep(runOnBooking) {
   return async ({ bookings }, choice) => {
     const booking = pickItem(bookings.slice(-4), Math.floor(choice / 100));
-    if (booking) await takeAction(booking, choice, listActions);
+    if (booking) await runOnBooking(booking, choice);
   };
+}
+
+function defineActionStep(listActions) {
+  return defineBookingStep((booking, choice) => takeAction(booking, choice, listActions));
 }
 
 const listMainAction = ({ mainAction }) => [mainAction];
 
 /** Requests a stay and takes it some way towards move-in, which is six actions away, or a dispute. */
 async function startBooking({ server, providers, tenants, listings, bookings }, choice) {
-  const startDate = addCalendarDays(getToday(server), pickItem([0, 0, 0, 0, 3], choice));
+  const startDate = addCalendarDays(getToday(server), pickItem([0, 0, 0, 3, 75], choice));
   const tenant = pickItem(tenants, choice);
   const created = await sendRequest(tenant, 'POST', '/bookings', {
     listingId: pickItem(listings, choice).id,
@@ -89,13 +123,60 @@ async function startBooking({ server, providers, tenants, listings, bookings }, 
   bookings.push(booking);
   const actionCount = pickItem([0, 2, 4, 5, 5, 6, 7], choice);
   for (let index = 0; index < actionCount; index++) {
+    if (index === Math.floor(choice / 10) % 7) await negotiateChange(booking, choice);
     if (!(await takeAction(booking, choice, listMainAction))) return;
   }
   if (choice % 11 < 5) await takeAction(booking, choice, () => ['dispute']);
 }
 
+/** One party proposes a change or an early end, and the other answers it. */
+async function negotiateChange(booking, choice) {
+  const action = choice % 9 < 2 ? 'propose_end' : 'propose_change';
+  if (!(await takeAction(booking, choice, () => [action]))) return;
+  const isAnswer = (name) => name === 'answer_proposal' || name === 'agree_to_end';
+  await takeAction(booking, choice, ({ actions }) => actions.filter(isAnswer));
+}
+
+/** Reinstates the suspended user, or suspends one when there is none. */
+async function toggleSuspension(market, choice) {
+  const { server, suspendedUser } = market;
+  if (!suspendedUser) {
+    market.suspendedUser = pickItem([...market.providers, ...market.tenants], choice);
+    return callSupportFunction(server, 'suspend_account', market.suspendedUser.id);
+  }
+  await callSupportFunction(server, 'reinstate_account', suspendedUser.id);
+  const session = { userId: suspendedUser.id, deviceName: null, now: server.context.clock.now() };
+  Object.assign(
+    suspendedUser,
+    createApiClient(server.url, await createSession(server.database, session)),
+  );
+  market.suspendedUser = undefined;
+}
+
+/** Runs a month of work and loses it, as a restored backup would. The processor keeps its record. */
+async function restoreBackup({ server }) {
+  const { context, database } = server;
+  const now = addHours(context.clock.now(), 750);
+  const rollback = new Error('Restored');
+  const lostWork = database.runTransaction(async (transaction) => {
+    const lostContext = {
+      ...context,
+      database: bindToTransaction(database, transaction),
+      clock: { now: () => now },
+    };
+    const dueBookings = await transaction.queryRows(
+      'SELECT id FROM bookings WHERE next_due_at <= $1',
+      [now],
+    );
+    for (const { id } of dueBookings) await advanceBookingToNow(lostContext, id);
+    throw rollback;
+  });
+  await lostWork.catch((error) => assert.equal(error, rollback));
+  await server.setClock(now);
+}
+
 async function planFailure({ server }, choice) {
-  await server.database.execute('DELETE FROM stand_ins.planned_failures');
+  await server.database.execute('DELETE FROM stand_ins.planned_outcomes');
   await server.failNext(pickItem(['charge', 'transfer', 'refund'], choice));
 }
 
@@ -105,22 +186,23 @@ async function ruleAsSupport({ server }, choice) {
     SELECT support.rule_on_dispute(booking_id, '${outcome}', 'Test') FROM support.open_disputes;
     SELECT support.rule_on_deposit(booking_id, 47000, 'Test') FROM support.contested_deposits;
     SELECT support.rule_on_held_payout(payout_id, 'refund_payout', 'Test')
-    FROM support.held_payouts WHERE needs_ruling`);
+    FROM support.held_payouts WHERE needs_ruling;
+    SELECT support.cancel_booking(id, 'Test') FROM bookings WHERE is_live AND paused_at IS NOT NULL AND ${choice % 3} = 0`);
   await server.runDueWork();
 }
 
 /** Verifies a provider, or resets a verified one by changing their name and changing it back. */
 async function toggleVerification({ providers }, choice) {
   const provider = pickItem(providers, choice);
-  if ((await provider.post('/identity/start')).status === 'verified') {
+  if ((await sendRequest(provider, 'POST', '/identity/start'))?.status === 'verified') {
     await provider.patch('/me', { name: 'Another Name' });
     await provider.patch('/me', { name: USER_NAME });
   }
-  await provider.get('/identity/status');
+  await sendRequest(provider, 'GET', '/identity/status');
 }
 
 const stepTypes = {
-  startBooking: { weight: 5, runStep: startBooking },
+  startBooking: { weight: 7, runStep: startBooking },
   mainAction: { weight: 6, runStep: defineActionStep(listMainAction) },
   allowedAction: { weight: 4, runStep: defineActionStep(({ actions }) => actions) },
   anyAction: { weight: 2, runStep: defineActionStep(() => Object.keys(requestsByAction)) },
@@ -131,7 +213,10 @@ const stepTypes = {
         addHours(server.context.clock.now(), pickItem([2, 30, 80, 300, 750, 1000], choice)),
       ),
   },
-  planFailure: { weight: 3, runStep: planFailure },
+  negotiateChange: { weight: 3, runStep: defineBookingStep(negotiateChange) },
+  toggleSuspension: { weight: 2, runStep: toggleSuspension },
+  restoreBackup: { weight: 1, runStep: restoreBackup },
+  planFailure: { weight: 4, runStep: planFailure },
   ruleAsSupport: { weight: 2, runStep: ruleAsSupport },
   toggleVerification: { weight: 1, runStep: toggleVerification },
 };

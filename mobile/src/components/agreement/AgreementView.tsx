@@ -1,21 +1,24 @@
 import {
+  bookingEndpoints,
   getOtherRole,
   isClosedState,
   type Agreement,
   type Booking,
 } from '@semestay/contract/bookings';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BookingActionButtons } from '@/components/booking/BookingActionButtons';
 import { Deadline } from '@/components/booking/Deadline';
 import { SharePdfButton } from '@/components/booking/SharePdfButton';
 import { useBookingActions } from '@/components/booking/useBookingActions';
 import { ConsentWarning } from '@/components/move-in/LandlordConsent';
-import { Notice, QueryState, ScrollBody, Section, SkeletonPage } from '@/components/ui';
+import { Button, Notice, QueryState, ScrollBody, Section, SkeletonPage } from '@/components/ui';
 import { useAgreement } from '@/lib/api/agreements';
-import { refreshBookingQueries } from '@/lib/api/bookings';
+import { refreshBookingQueries, sendBookingCommand } from '@/lib/api/bookings';
 import {
   AGREEMENT_TITLE,
   buildAgreementHtml,
+  describeReplacement,
   getSignature,
 } from '@/lib/documents/agreement-document';
 import { AgreementText, KeyTerms } from './AgreementText';
@@ -28,13 +31,23 @@ interface AgreementProps {
 }
 
 function SigningStatus({ agreement, booking }: AgreementProps): ReactElement {
+  if (agreement.replacedAt) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="archive"
+        title="No longer in force"
+        message={describeReplacement(agreement.replacedAt, booking.timeZone)}
+      />
+    );
+  }
   if (agreement.locked && !isClosedState(booking.state)) {
     return (
       <Notice
         tone="good"
         icon="lock-closed"
         title="Signed and locked"
-        message="You have both signed. Nobody can change this agreement."
+        message="You have both signed. Nobody can edit this agreement."
       />
     );
   }
@@ -51,7 +64,14 @@ function Signatures({ agreement, booking }: AgreementProps): ReactElement {
       <SignatureBlock signature={getSignature(agreement, getOtherRole(role))} timeZone={timeZone} />
       {actions.includes('sign') ? (
         // A reissued text gets an empty form.
-        <SignatureForm key={agreement.bodySha256} agreement={agreement} />
+        <SignatureForm
+          key={agreement.bodySha256}
+          agreement={agreement}
+          submitLabel="Sign agreement"
+          onSign={(signature) =>
+            sendBookingCommand(bookingEndpoints.signAgreement, { id: booking.id }, signature)
+          }
+        />
       ) : (
         <SignatureBlock signature={getSignature(agreement, role)} timeZone={timeZone} />
       )}
@@ -75,8 +95,14 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
   );
 }
 
-export function AgreementView({ booking }: { booking: Booking }): ReactElement {
-  const query = useAgreement(booking.id);
+export function AgreementView({
+  booking,
+  version,
+}: {
+  booking: Booking;
+  version?: string;
+}): ReactElement {
+  const query = useAgreement(booking.id, version);
   return (
     <QueryState query={query} skeleton={<SkeletonPage />}>
       {(agreement) => (
@@ -92,6 +118,17 @@ export function AgreementView({ booking }: { booking: Booking }): ReactElement {
           </KeyTerms>
           <AgreementText bodyText={agreement.bodyText} />
           <Signatures agreement={agreement} booking={booking} />
+          {agreement.version > 1 && (
+            <Button
+              label="Previous agreement"
+              icon="archive-outline"
+              variant="ghost"
+              size="small"
+              onPress={() =>
+                router.push(`/booking/${booking.id}/agreement?version=${agreement.version - 1}`)
+              }
+            />
+          )}
         </ScrollBody>
       )}
     </QueryState>

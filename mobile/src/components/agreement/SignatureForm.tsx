@@ -1,31 +1,36 @@
 import {
-  bookingEndpoints,
   SIGNATURE_DISCLOSURE,
   signatureInputSchema,
-  type Agreement,
+  type AgreementDraft,
+  type SignatureInput,
 } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
 import { Card, Checkbox, FormField, SubmitButton } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { sendBookingCommand } from '@/lib/api/bookings';
 import { useMe } from '@/lib/api/me';
 import { useIsOnline } from '@/lib/connectivity';
 import { playSuccessHaptic } from '@/lib/haptics';
 
-export function SignatureForm({ agreement }: { agreement: Agreement }): ReactElement {
+interface SignatureFormProps {
+  agreement: AgreementDraft;
+  submitLabel: string;
+  onSign: (signature: SignatureInput) => Promise<unknown>;
+}
+
+export function SignatureForm({
+  agreement,
+  submitLabel,
+  onSign,
+}: SignatureFormProps): ReactElement {
   const profileName = useMe().data?.name;
   const isOnline = useIsOnline();
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: signatureInputSchema,
     defaultValues: { typedName: '', consent: false },
     onSubmit: async (signature) => {
-      await sendBookingCommand(
-        bookingEndpoints.signAgreement,
-        { id: agreement.bookingId },
-        { ...signature, expectedSha256: agreement.bodySha256 },
-      );
+      await onSign({ ...signature, expectedSha256: agreement.bodySha256 });
       playSuccessHaptic();
     },
   });
@@ -52,7 +57,7 @@ export function SignatureForm({ agreement }: { agreement: Agreement }): ReactEle
       />
       <ConnectionNotice activity="Signing" />
       <SubmitButton
-        label="Sign agreement"
+        label={submitLabel}
         error={submitError}
         isLoading={isSubmitting}
         isDisabled={!isOnline}

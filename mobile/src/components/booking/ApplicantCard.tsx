@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UserBadges } from '@/components/profile/UserBadges';
+import { TermsComparison } from '@/components/proposal/TermsComparison';
 import { AppText, Button, Card, DateBar, Divider, KeyValueRow } from '@/components/ui';
 import { BookingMainAction } from './BookingNextAction';
 import { BookingStatusBadge } from './BookingStatusBadge';
@@ -49,7 +50,11 @@ export function ApplicantCard({
           Would leave {formatDateRanges(emptyDates)} empty.
         </AppText>
       )}
-      <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} />
+      {booking.proposal ? (
+        <TermsComparison booking={booking} terms={booking.proposal} />
+      ) : (
+        <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} />
+      )}
       <Divider />
       <BookingStatusBadge status={booking.status} />
       {!booking.mainAction && <AppText color="muted">{booking.status.sentence}</AppText>}

@@ -7,6 +7,8 @@ import { SupportRow } from './SupportContact';
 
 const iconsByAction: Partial<Record<BookingAction, IconName>> = {
   waive_rent: 'gift',
+  propose_change: 'swap-horizontal',
+  withdraw_proposal: 'arrow-undo',
   propose_end: 'exit',
   dismiss_end: 'home',
   cancel: 'close-circle',

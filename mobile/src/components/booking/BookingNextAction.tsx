@@ -1,5 +1,6 @@
 import type { BookingSummary } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
+import { ProposalCard } from '@/components/proposal/ProposalCard';
 import { useBooking } from '@/lib/api/bookings';
 import { BookingActionButtons } from './BookingActionButtons';
 import { SimilarPlacesButton } from './SimilarPlacesButton';
@@ -28,8 +29,14 @@ export function BookingMainAction({ booking, onStart }: BookingMainActionProps):
   );
 }
 
-/** BookingMainAction for a caller that has only the booking's id. */
+/** The open proposal and BookingMainAction, for a caller that has only the booking's id. */
 export function BookingNextAction({ bookingId }: { bookingId: string }): ReactElement | null {
   const { data: booking } = useBooking(bookingId);
-  return booking ? <BookingMainAction booking={booking} /> : null;
+  if (!booking) return null;
+  return (
+    <>
+      <ProposalCard booking={booking} />
+      <BookingMainAction booking={booking} />
+    </>
+  );
 }

@@ -6,6 +6,7 @@ import { DepositSection } from '@/components/deposit/DepositSection';
 import { DisputeSection } from '@/components/dispute/DisputeSection';
 import { ArrivalSection } from '@/components/move-in/ArrivalSection';
 import { ConsentSection } from '@/components/move-in/LandlordConsent';
+import { ProposalCard } from '@/components/proposal/ProposalCard';
 import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
@@ -92,6 +93,7 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
         }
       >
         <StatusSummary booking={booking} />
+        <ProposalCard booking={booking} />
         <SimilarPlacesButton booking={booking} />
         {isLive && booking.chatStatus !== 'open' && (
           <ClosedChatCard booking={booking} onAction={startAction} />

@@ -6,7 +6,11 @@ import { getDeviceTimeZone } from '@/lib/api/server-info';
 import { formatInstantInZone } from '@/lib/format-instant';
 
 /** The booking's deadline in the listing's zone, and in the device's where that differs. */
-export function Deadline({ booking }: { booking: BookingSummary }): ReactElement | null {
+export function Deadline({
+  booking,
+}: {
+  booking: Pick<BookingSummary, 'deadline' | 'timeZone'>;
+}): ReactElement | null {
   const { deadline, timeZone } = booking;
   if (!deadline) return null;
   const listingTime = formatInstantInZone(deadline.at, timeZone);

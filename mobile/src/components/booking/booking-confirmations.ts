@@ -47,23 +47,39 @@ function describeOffer({ dates, rentCents }: RemainingDatesOffer): Confirmation[
   };
 }
 
+/** What accepting a request asks or says about the listing's remaining dates. */
+export function describeRemainingDatesChoice({ remainingDatesOffer: offer }: BookingSummary): {
+  condition: string;
+  option: Confirmation['option'];
+  isRequired: boolean;
+} {
+  const isRequired = offer?.isRequired ?? false;
+  return {
+    condition: isRequired
+      ? 'Your spots are taken, but not on these days. Accepting turns on “Let the remaining dates” for this listing. '
+      : '',
+    option: offer && !isRequired ? describeOffer(offer) : undefined,
+    isRequired,
+  };
+}
+
 function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
   const names = listApplicantNames(booking);
   const spots = names.length === 1 ? 'a spot' : 'two spots';
   const dates = formatDateRange(booking.startDate, booking.endDate);
-  const offer = booking.remainingDatesOffer;
-  const condition = offer?.isRequired
-    ? 'Your spots are taken, but not on these days. Accepting turns on “Let the remaining dates” for this listing. '
+  const { condition, option, isRequired } = describeRemainingDatesChoice(booking);
+  const price = booking.proposal
+    ? ` at ${formatMoney(booking.rentCents)} a month, and sets the open offer aside`
     : '';
   return {
     title: `Accept ${names.join(' and ')}?`,
-    message: `${condition}This reserves ${spots} for ${dates}. You send the agreement next, and anyone can cancel for free until it is paid.`,
+    message: `${condition}This reserves ${spots} for ${dates}${price}. You send the agreement next, and anyone can cancel for free until it is paid.`,
     confirmLabel: names.length === 1 ? 'Accept request' : 'Accept both',
-    option: offer && !offer.isRequired ? describeOffer(offer) : undefined,
+    option,
     onConfirm: async (isOptionOn) => {
       const acceptance = {
         ...expectRevision(booking),
-        letRemainingDates: isOptionOn || offer?.isRequired,
+        letRemainingDates: isOptionOn || isRequired,
       };
       await sendBookingCommand(bookingEndpoints.acceptBooking, { id: booking.id }, acceptance);
       showToast('Accepted. Send the agreement next.');

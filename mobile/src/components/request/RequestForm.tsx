@@ -20,6 +20,7 @@ import {
 } from '@/components/ui';
 import { isRefusal, isUnavailableError } from '@/lib/api/errors';
 import { useTeam } from '@/lib/api/teams';
+import { OfferSection, useOfferForm } from './OfferSection';
 import { PaymentPreview } from './PaymentPreview';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { StayDatesSection } from './StayDatesSection';
@@ -53,6 +54,8 @@ export function RequestForm({
   listing: Listing;
   teamId?: string;
 }): ReactElement {
+  const offerForm = useOfferForm(listing);
+  const { amounts, isOffering } = offerForm;
   const {
     form,
     submit,
@@ -62,12 +65,12 @@ export function RequestForm({
     selectedRange,
     selectRange,
     dateError,
-  } = useStayRequestForm(listing, teamId);
+  } = useStayRequestForm(listing, teamId, isOffering ? amounts : undefined);
   const { dirtyFields, isSubmitSuccessful } = form.formState;
   const { startDate, endDate } = selectedRange;
   const terms =
-    startDate && endDate && meetsMinimumStay(startDate, endDate) && !dateError
-      ? { startDate, endDate, rentCents: listing.priceCents }
+    startDate && endDate && meetsMinimumStay(startDate, endDate) && !dateError && amounts
+      ? { startDate, endDate, ...amounts }
       : null;
 
   const isPriceRefused = isRefusal(submitError, bookingRefusals.termsChanged);
@@ -105,7 +108,8 @@ export function RequestForm({
         value={selectedRange}
         onChange={selectRange}
       />
-      {terms && <PaymentPreview terms={terms} depositCents={listing.depositCents} />}
+      <OfferSection {...offerForm} />
+      {terms && <PaymentPreview terms={terms} depositCents={terms.depositCents} />}
       <FormField
         control={form.control}
         name="note"
@@ -113,7 +117,9 @@ export function RequestForm({
         kind="multiline"
         placeholder="Say who you are and what brings you to town."
       />
-      <DiscardGuard isDirty={Boolean(dirtyFields.note) && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard
+        isDirty={(Boolean(dirtyFields.note) || isOffering) && !isSubmitting && !isSubmitSuccessful}
+      />
     </ScrollBody>
   );
 }

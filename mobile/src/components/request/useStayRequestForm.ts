@@ -41,7 +41,11 @@ function getInitialRange(
     : { startDate: '', endDate: '' };
 }
 
-export function useStayRequestForm(listing: Listing, teamId: string | undefined): StayRequestForm {
+export function useStayRequestForm(
+  listing: Listing,
+  teamId: string | undefined,
+  offer: BookingRequest['offer'],
+): StayRequestForm {
   const requestableDates = dropPastDays(listShownDates(listing), useToday(listing.timeZone));
   const filters = useListingFilters();
   // A refetch can change `listing` just before a press, so only a refusal moves this to a new price.
@@ -53,6 +57,7 @@ export function useStayRequestForm(listing: Listing, teamId: string | undefined)
       const booking = await requestBooking({
         ...request,
         teamId,
+        offer,
         expectedRentCents,
         expectedDepositCents,
       });

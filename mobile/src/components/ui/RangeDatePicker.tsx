@@ -74,6 +74,8 @@ function toCalendarDate(date: DateType): CalendarDate | null {
 export interface RangeDatePickerProps extends DateBounds {
   value: PartialDateRange;
   onChange: (range: PartialDateRange) => void;
+  /** One press chooses a range of that one day. */
+  isSingleDay?: boolean;
   isDateDisabled?: (date: CalendarDate) => boolean;
 }
 
@@ -82,24 +84,38 @@ export function RangeDatePicker({
   onChange,
   minDate,
   maxDate,
+  isSingleDay,
   isDateDisabled,
 }: RangeDatePickerProps): ReactElement {
   const { colors } = useTheme();
+
+  function selectRange({ startDate, endDate }: { startDate: DateType; endDate: DateType }): void {
+    onChange({ startDate: toCalendarDate(startDate), endDate: toCalendarDate(endDate) });
+  }
+
+  const selection = isSingleDay
+    ? ({
+        mode: 'single',
+        date: toLocalDate(value.startDate),
+        onChange: ({ date }: { date: DateType }) => selectRange({ startDate: date, endDate: date }),
+      } as const)
+    : ({
+        mode: 'range',
+        allowRangeReset: true,
+        startDate: toLocalDate(value.startDate),
+        endDate: toLocalDate(value.endDate),
+        onChange: selectRange,
+      } as const);
+
   return (
     <DateTimePicker
-      mode="range"
-      allowRangeReset
-      startDate={toLocalDate(value.startDate)}
-      endDate={toLocalDate(value.endDate)}
+      {...selection}
       minDate={toLocalDate(minDate)}
       maxDate={toLocalDate(maxDate)}
       disabledDates={(date) => {
         const calendarDate = toCalendarDate(date);
         return Boolean(calendarDate && isDateDisabled?.(calendarDate));
       }}
-      onChange={({ startDate, endDate }) =>
-        onChange({ startDate: toCalendarDate(startDate), endDate: toCalendarDate(endDate) })
-      }
       containerHeight={WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * (TARGET_SIZE + 2)}
       weekdaysHeight={WEEKDAY_ROW_HEIGHT}
       components={navigationIcons}

@@ -11,6 +11,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
 export { describeDateSelection, type DateRange, type PartialDateRange } from './date-range';
 export { DateBar } from './DateBar';
+export { DateField } from './DateField';
 export { DateRangeCalendar } from './DateRangeCalendar';
 export { DateRangeField } from './DateRangeField';
 export { DiscardGuard } from './DiscardGuard';

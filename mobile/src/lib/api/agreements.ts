@@ -4,9 +4,13 @@ import { bookingKeys } from './bookings';
 import { callEndpoint } from './client';
 import { useScreenQuery } from './screen-query';
 
-export function useAgreement(bookingId: string): UseQueryResult<Agreement> {
+export function useAgreement(bookingId: string, version?: string): UseQueryResult<Agreement> {
   return useScreenQuery({
-    queryKey: bookingKeys.agreement(bookingId),
-    queryFn: () => callEndpoint(bookingEndpoints.getAgreement, { params: { id: bookingId } }),
+    queryKey: [...bookingKeys.agreement(bookingId), version ?? 'current'],
+    queryFn: () =>
+      callEndpoint(bookingEndpoints.getAgreement, {
+        params: { id: bookingId },
+        query: { version },
+      }),
   });
 }

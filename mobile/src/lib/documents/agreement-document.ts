@@ -54,7 +54,19 @@ function buildSignatureSection(
   };
 }
 
-function buildTitleSection({ state, status }: Booking): DocumentSection {
+export function describeReplacement(replacedAt: string, timeZone: string): string {
+  return `A new agreement replaced this one on ${formatInstantInZone(replacedAt, timeZone)}.`;
+}
+
+function buildTitleSection(
+  { replacedAt }: Agreement,
+  { state, status, timeZone }: Booking,
+): DocumentSection {
+  if (replacedAt)
+    return {
+      heading: `${AGREEMENT_TITLE} (replaced)`,
+      text: describeReplacement(replacedAt, timeZone),
+    };
   if (!isClosedState(state)) return { heading: AGREEMENT_TITLE };
   return {
     heading: `${AGREEMENT_TITLE} (cancelled)`,
@@ -65,7 +77,7 @@ function buildTitleSection({ state, status }: Booking): DocumentSection {
 export function buildAgreementHtml(agreement: Agreement, booking: Booking): string {
   const { timeZone } = booking;
   return buildDocumentHtml(`Semestay agreement, ${agreement.terms.listingTitle}`, [
-    buildTitleSection(booking),
+    buildTitleSection(agreement, booking),
     ...parseAgreementText(agreement.bodyText),
     buildSignatureSection(agreement, 'tenant', timeZone),
     buildSignatureSection(agreement, 'provider', timeZone),

@@ -23,7 +23,6 @@ import {
 import { openDispute, replyToDispute } from '../../workflows/bookings/dispute-booking';
 import { getBooking } from '../../workflows/bookings/get-booking';
 import { countBookings, listBookings } from '../../workflows/bookings/list-bookings';
-import { agreeToEnd, dismissEnd, proposeEnd } from '../../workflows/bookings/negotiate-end';
 import { chargeBooking, setAutoPay } from '../../workflows/bookings/payments/charge-booking';
 import {
   getPayoutSummary,
@@ -31,6 +30,8 @@ import {
   listPayouts,
 } from '../../workflows/bookings/payments/read-payouts';
 import { waiveRent } from '../../workflows/bookings/payments/waive-rent';
+import { agreeToEnd, dismissEnd } from '../../workflows/bookings/proposals/answer-proposal';
+import { proposeEnd } from '../../workflows/bookings/proposals/make-proposal';
 import { requestBooking } from '../../workflows/bookings/request-booking';
 import type { BookingKey } from '../../workflows/bookings/steps/perform-action';
 import { defineRoute, type Route } from '../route';
@@ -100,7 +101,7 @@ export const bookingRoutes: Route[] = [
     sendAgreement(context, toBookingKey(input)),
   ),
   defineRoute(endpoints.getAgreement, (context, input) =>
-    getAgreement(context, toBookingKey(input)),
+    getAgreement(context, toBookingKey(input), input.query.version),
   ),
   defineRoute(endpoints.signAgreement, (context, input) =>
     signAgreement(context, toBookingKey(input), input.body),

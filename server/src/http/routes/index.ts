@@ -8,6 +8,7 @@ import { listingRoutes } from './listings';
 import { moveInRoutes } from './move-in';
 import { operationsRoutes } from './operations';
 import { paymentRoutes } from './payments';
+import { proposalRoutes } from './proposals';
 import { reviewRoutes } from './reviews';
 import { safetyRoutes } from './safety';
 import { splitStayRoutes } from './split-stays';
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...listingRoutes,
   ...accountRoutes,
   ...bookingRoutes,
+  ...proposalRoutes,
   ...identityRoutes,
   ...paymentRoutes,
   ...moveInRoutes,

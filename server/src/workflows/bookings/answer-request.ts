@@ -3,6 +3,7 @@ import {
   COUNTERPART,
   joinSentences,
   type Acceptance,
+  type PartyText,
 } from '@semestay/contract/bookings';
 import { safetyRefusals } from '@semestay/contract/safety';
 import type { Context } from '../../context';
@@ -38,12 +39,17 @@ async function assertApplicantNotBlocked({ transaction, booking }: BookingChange
   throw new RefusalError(safetyRefusals.userUnavailable, { message });
 }
 
-async function reserveSpot(change: BookingChange): Promise<void> {
+/** The tenant is the actor when they accept the provider's counter-offer. */
+export async function reserveSpot(
+  change: BookingChange,
+  agreedTerms: PartyText = '',
+): Promise<void> {
   await assertApplicantNotBlocked(change);
-  const accepted = await changeState(change, 'accepted');
+  const accepted = await changeState({ ...change, actor: 'provider' }, 'accepted');
   await recordEvent(change, {
     title: 'Request accepted',
     text: joinSentences(
+      agreedTerms,
       {
         tenant: `${COUNTERPART} reserved your spot, and sends the agreement next.`,
         provider: `You reserved a spot for ${COUNTERPART}. Send the agreement next.`,
@@ -54,21 +60,22 @@ async function reserveSpot(change: BookingChange): Promise<void> {
   });
 }
 
+/** Rethrows `error`, as a refusal when the database found no free spot. */
+export function refuseOverfilling(error: unknown): never {
+  if (!isConstraintViolation(error, 'spots_within_total')) throw error;
+  throw new RefusalError(bookingRefusals.listingFull);
+}
+
 export async function acceptBooking(
   context: Context,
   key: BookingKey,
   { letRemainingDates }: Acceptance = {},
 ): Promise<void> {
-  try {
-    await performAction(context, key, 'accept', async (change) => {
-      const { transaction, booking, at } = change;
-      if (letRemainingDates) await enableRemainingDates(transaction, booking.listingId, at);
-      await answerWholeRequest(change, reserveSpot);
-    });
-  } catch (error) {
-    if (!isConstraintViolation(error, 'spots_within_total')) throw error;
-    throw new RefusalError(bookingRefusals.listingFull);
-  }
+  await performAction(context, key, 'accept', async (change) => {
+    const { transaction, booking, at } = change;
+    if (letRemainingDates) await enableRemainingDates(transaction, booking.listingId, at);
+    await answerWholeRequest(change, reserveSpot);
+  }).catch(refuseOverfilling);
 }
 
 export function declineBooking(context: Context, key: BookingKey): Promise<void> {

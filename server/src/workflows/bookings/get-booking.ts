@@ -1,4 +1,5 @@
 import {
+  findProposer,
   getPaidThroughDate,
   isClosedState,
   toInstallment,
@@ -61,7 +62,7 @@ export async function getBooking(
       .map(({ dueDate }) => dueDate),
     paidThroughDate: getPaidThroughDate(rentPeriods),
     autoPay: row.autoPay,
-    endProposedBy: row.endProposedBy,
+    endProposedBy: findProposer(row, 'early_end'),
     address: row.address,
     landlordConsent: toConsentRecord(context, row),
     arrivalInstructions: getVisibleInstructions(row),

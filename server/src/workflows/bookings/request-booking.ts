@@ -35,6 +35,7 @@ import { referToUser } from '../alerts/text-references';
 import { ensureThread } from '../chat/open-thread';
 import { postTextMessage } from '../chat/post-text-message';
 import { getBooking } from './get-booking';
+import { addOffer } from './proposals/make-proposal';
 import { consumeRequestQuotas } from './request-quotas';
 import { alertParty, describeDeadline, recordEvent } from './steps/record-event';
 import { completeChange } from './steps/run-due-steps';
@@ -185,6 +186,10 @@ export async function storeRequest(
       { ...request, ...spot, providerId, requesterId: userId },
       now,
     );
+  }
+  if (request.offer) {
+    const booking = await selectLockedBooking(transaction, bookingId);
+    await addOffer({ context, transaction, booking, actor: 'tenant', at: now }, request.offer);
   }
   return bookingId;
 }

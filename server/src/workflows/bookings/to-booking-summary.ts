@@ -14,6 +14,7 @@ import { toUserSummary } from '../accounts/to-user-summary';
 import { buildCoverPhotoUrl } from '../media/photo-urls';
 import { getBookingRevision } from './booking-revision';
 import { describeRemainingDates } from './describe-remaining-dates';
+import { toProposal } from './proposals/to-proposal';
 
 /** The photos of an unpublished listing are not shown to a past applicant who never stayed. */
 function isCoverVisible({ listing, role, state, stayEndedAt }: BookingSummaryRow): boolean {
@@ -63,6 +64,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
       closureCause: row.partnerClosureCause,
     },
     hasAgreement: row.hasAgreement,
+    proposal: row.proposal && toProposal(row, row.proposal, context.clock.now()),
     ...describeRemainingDates(row, description.today),
     ...description,
     status: { ...description.status, sentence },

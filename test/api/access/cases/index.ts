@@ -7,6 +7,7 @@ import { discoveryCases } from './discovery';
 import { listingCases } from './listings';
 import { paymentCases } from './payments';
 import { moveInCases } from './move-in';
+import { proposalCases } from './proposals';
 import { safetyCases } from './safety';
 import { teamCases } from './teams';
 import { viewingCases } from './viewings';
@@ -28,5 +29,6 @@ export const routeCases: RouteCases = {
   ...safetyCases,
   ...paymentCases,
   ...moveInCases,
+  ...proposalCases,
   ...bookingCases,
 };

@@ -9,8 +9,9 @@ import { issueAgreement } from './issue-agreement';
 export async function getAgreement(
   context: Context,
   { userId, bookingId }: BookingKey,
+  version?: number,
 ): Promise<Agreement> {
-  return requireFound(await findAgreement(context.database, userId, bookingId));
+  return requireFound(await findAgreement(context.database, userId, bookingId, version));
 }
 
 export async function sendAgreement(context: Context, key: BookingKey): Promise<Agreement> {

@@ -1,4 +1,12 @@
-import { joinSentences, type PartyText } from '@semestay/contract/bookings';
+import { hash } from 'node:crypto';
+import {
+  joinSentences,
+  mergeTerms,
+  planRentPeriods,
+  type AgreementDraft,
+  type BookingTerms,
+  type PartyText,
+} from '@semestay/contract/bookings';
 import {
   deleteUnlockedAgreement,
   getAgreementSource,
@@ -8,27 +16,28 @@ import type { BookingChange } from '../steps/booking-change';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { renderAgreement } from './render-agreement';
 
+export async function draftAgreement(
+  { transaction, booking }: BookingChange,
+  bookingTerms: BookingTerms = mergeTerms(booking),
+): Promise<AgreementDraft> {
+  const source = await getAgreementSource(transaction, booking.id);
+  const { listingTitle, timeZone } = booking;
+  const { tenantName, providerName, address } = source;
+  const terms = { listingTitle, tenantName, providerName, address, ...bookingTerms };
+  const schedule = planRentPeriods(bookingTerms, booking.rentPeriods);
+  const isAmendment = booking.hasTenantSigned && booking.hasProviderSigned;
+  const bodyText = renderAgreement({ ...source, ...terms, timeZone, schedule, isAmendment });
+  return { terms, bodyText, bodySha256: hash('sha256', bodyText) };
+}
+
 /** Freezes the agreement's text, which starts the time for signing, and records `event`. */
 export async function issueAgreement(
   change: BookingChange,
   event: { title: string; text: PartyText },
 ): Promise<void> {
   const { transaction, booking, at } = change;
-  const source = await getAgreementSource(transaction, booking.id);
-  const { listingTitle, startDate, endDate, rentCents, depositCents, timeZone } = booking;
-  const { tenantName, providerName, address } = source;
-  const terms = {
-    listingTitle,
-    tenantName,
-    providerName,
-    address,
-    startDate,
-    endDate,
-    rentCents,
-    depositCents,
-  };
-  const bodyText = renderAgreement({ ...source, ...terms, timeZone });
-  await insertAgreement(transaction, booking.id, { terms, bodyText }, at);
+  if (booking.hasAgreement) await deleteUnlockedAgreement(transaction, booking.id);
+  await insertAgreement(transaction, booking.id, await draftAgreement(change), at);
   const deadline = describeDeadline({
     ...booking,
     hasAgreement: true,
@@ -42,7 +51,6 @@ export async function issueAgreement(
 }
 
 export async function reissueAgreement(change: BookingChange): Promise<void> {
-  await deleteUnlockedAgreement(change.transaction, change.booking.id);
   await issueAgreement(change, {
     title: 'Agreement reissued',
     text: 'A name in the agreement has changed, so you both sign the new text. Its terms are the same.',

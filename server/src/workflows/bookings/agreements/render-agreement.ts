@@ -1,5 +1,4 @@
 import {
-  buildRentSchedule,
   DEDUCTION_REVIEW_DAYS,
   DEPOSIT_RETURN_DAYS,
   DISPUTE_WINDOW_HOURS,
@@ -8,15 +7,20 @@ import {
   sumAmounts,
   summarizeRentSchedule,
   type AgreementTerms,
+  type RentInstallment,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import { roomTypeLabels, type LandlordConsent } from '@semestay/contract/listings';
 import type { AgreementSource } from '../../../queries/agreements';
 
-type AgreementInput = AgreementTerms & AgreementSource & { timeZone: string };
+type AgreementInput = AgreementTerms &
+  AgreementSource & { timeZone: string; schedule: RentInstallment[]; isAmendment: boolean };
 type Section = [heading: string, ...paragraphs: string[]];
 
 const ESCROW_PROMISE = `The first month and the deposit are held in escrow until the tenant confirms move-in. The tenant can report a problem within ${DISPUTE_WINDOW_HOURS} hours of the start of move-in day. ${DISPUTE_WINDOW_HOURS} hours of silence counts as confirmation.`;
+
+const AMENDMENT_CLAUSE =
+  'It cancels and replaces the agreement that they last signed for this booking. Rent and deposit that are already paid or waived count toward it.';
 
 const landlordConsentStatements: Record<LandlordConsent, string> = {
   owner: 'The provider states that they own the home.',
@@ -36,7 +40,7 @@ function nameParty(name: string): string {
 }
 
 function renderRent(input: AgreementInput): Section {
-  const schedule = buildRentSchedule(input);
+  const { schedule } = input;
   return [
     'Rent',
     `The rent is ${formatMoney(input.rentCents)} a month for one spot. All amounts are in US dollars (USD), and there is no platform fee. A last part-month is charged by the day.`,
@@ -74,6 +78,7 @@ export function renderAgreement(input: AgreementInput): string {
     [
       'Parties',
       `This agreement is between ${nameParty(input.providerName)} (the provider) and ${nameParty(input.tenantName)} (the tenant). Semestay handles the payments and is not a party to it.`,
+      ...(input.isAmendment ? [AMENDMENT_CLAUSE] : []),
     ],
     [
       'Home',
@@ -104,7 +109,7 @@ export function renderAgreement(input: AgreementInput): string {
     [
       'Cancellation',
       'Either party may cancel for free before the first payment. While that payment is in escrow, the tenant may cancel before the start date and the provider at any time, with a full refund. A running stay ends early when both parties agree or support rules so; its last day is then the last day paid for, or the day of that decision if it is later. Rent up to the last day stays owed, by the day.',
-      'A signed agreement cannot be edited. To change it, cancel and book again.',
+      'A signed agreement cannot be edited. To change it, both parties sign a new one. This one binds until they have.',
     ],
     ...(needsLeadPaintNotice ? [leadPaintSection] : []),
   ];

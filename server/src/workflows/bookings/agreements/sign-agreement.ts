@@ -9,6 +9,8 @@ import {
   matchesProfileName,
   wordForRole,
   type Agreement,
+  type AgreementDraft,
+  type BookingRole,
   type SignatureInput,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
@@ -20,23 +22,27 @@ import { performAction, type BookingKey } from '../steps/perform-action';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { getAgreement } from './agreements';
 
-async function addSignature(
-  change: PartyChange,
+/** Refuses a signature by `role` that names another person or another text than `agreement`. */
+export function assertSignatureFits(
+  agreement: AgreementDraft,
+  role: BookingRole,
   { typedName, expectedSha256 }: SignatureInput,
-): Promise<void> {
-  const { transaction, booking, actor, at } = change;
-  const { terms, bodySha256 } = requireFound(
-    await findAgreement(transaction, getPartyId(booking, actor), booking.id),
-  );
-  if (expectedSha256 && expectedSha256 !== bodySha256) {
+): void {
+  if (expectedSha256 && expectedSha256 !== agreement.bodySha256) {
     const message = 'The agreement was reissued a moment ago. Read the new text, then sign it.';
     throw new RefusalError(bookingRefusals.termsChanged, { message });
   }
-  const name = terms[`${actor}Name`];
+  const name = agreement.terms[`${role}Name`];
   if (!matchesProfileName(typedName, name)) {
     throw createFieldRefusal(bookingRefusals.nameMismatch, 'typedName', describeNameMismatch(name));
   }
-  await saveSignature(transaction, booking.id, { role: actor, typedName }, at);
+}
+
+async function addSignature(change: PartyChange, signature: SignatureInput): Promise<void> {
+  const { transaction, booking, actor, at } = change;
+  const agreement = await findAgreement(transaction, getPartyId(booking, actor), booking.id);
+  assertSignatureFits(requireFound(agreement), actor, signature);
+  await saveSignature(transaction, booking.id, { role: actor, ...signature }, at);
 
   const otherRole = getOtherRole(actor);
   if (!hasSigned(booking, otherRole)) {

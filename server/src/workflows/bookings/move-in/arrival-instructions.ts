@@ -18,10 +18,9 @@ import type { BookingDetailRow } from '../../../queries/booking-details';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { publishChange } from '../../alerts/events/publish-change';
 import { tryConsumeQuota } from '../../operations/quotas';
-import type { BookingChange } from '../steps/booking-change';
+import type { BookingChange, Reminder } from '../steps/booking-change';
 import type { BookingKey } from '../steps/perform-action';
 import { alertParty } from '../steps/record-event';
-import type { Reminder } from '../steps/reminder-steps';
 import { runProviderChange } from './run-provider-change';
 
 /** 10:00, three days before move-in day. */

@@ -33,6 +33,11 @@ export interface BookingStep {
   applyChange: ApplyChange;
 }
 
+export interface Reminder extends BookingStep {
+  /** After downtime, a reminder is dropped when the clock is already past this time. */
+  expiresAt?: Date;
+}
+
 export function getPartyId(booking: LockedBooking, role: BookingRole): string {
   return role === 'tenant' ? booking.tenantId : booking.providerId;
 }

@@ -20,6 +20,7 @@ import {
 import { listRefundSteps } from '../payments/refund-steps';
 import { listRentSteps } from '../payments/rent-steps';
 import { findReversalChange } from '../payments/reversal-steps';
+import { findProposalLapse, listProposalSteps } from '../proposals/proposal-lapse';
 import type { ApplyChange, BookingStep } from './booking-change';
 import { listDeadlineSteps } from './deadline-steps';
 import { listReminderSteps } from './reminder-steps';
@@ -31,6 +32,7 @@ interface PlannedStep extends BookingStep {
 /** Steps that are due at the same time run in the order of this list. */
 function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined {
   const steps = [
+    ...listProposalSteps(booking),
     ...listPayoutSteps(booking),
     ...listRentSteps(booking),
     ...listDeadlineSteps(booking),
@@ -56,6 +58,8 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
     return (change) => closeBooking({ ...change, actor: 'provider' }, requestObstacle);
   }
   if (booking.isAgreementOutdated) return reissueAgreement;
+  const proposalLapse = findProposalLapse(booking);
+  if (proposalLapse) return proposalLapse;
   const heldPayout = findReleasableHeldPayout(booking);
   return heldPayout && ((change) => reserveTransfer(change, heldPayout));
 }

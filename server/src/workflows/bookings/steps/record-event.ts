@@ -29,12 +29,10 @@ interface BookingEvent extends BookingAlert {
   audience?: BookingRole;
 }
 
-/** "Payment due by May 3, 9:00 AM EDT.", or an empty string when the booking has no deadline. */
-export function describeDeadline(booking: BookingFacts): string {
-  const deadline = getBookingDeadline(booking);
-  if (!deadline) return '';
+/** "Payment due by May 3, 9:00 AM EDT." */
+export function formatDeadline(deadline: { label: string; at: string }, timeZone: string): string {
   const time = new Date(deadline.at).toLocaleString('en-US', {
-    timeZone: booking.timeZone,
+    timeZone,
     timeZoneName: 'short',
     month: 'short',
     day: 'numeric',
@@ -42,6 +40,12 @@ export function describeDeadline(booking: BookingFacts): string {
     minute: '2-digit',
   });
   return `${deadline.label} ${time}.`;
+}
+
+/** The booking's deadline as a sentence, or an empty string when it has none. */
+export function describeDeadline(booking: BookingFacts): string {
+  const deadline = getBookingDeadline(booking);
+  return deadline ? formatDeadline(deadline, booking.timeZone) : '';
 }
 
 function referToCounterpart(booking: LockedBooking, role: BookingRole): string {

@@ -8,23 +8,20 @@ import {
   type RentPeriod,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney, getStartOfDateInZone } from '@semestay/contract/core';
+import { isEqual } from 'date-fns/isEqual';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markReminded } from '../../../queries/booking-schedule';
 import { listArrivalReminders } from '../move-in/arrival-instructions';
 import { listCurrentRentPeriods } from '../payments/rent-steps';
-import type { BookingChange, BookingStep } from './booking-change';
+import { listPlanReminders } from '../proposals/plan-reminders';
+import type { BookingChange, BookingStep, Reminder } from './booking-change';
 import { alertParty, describeDeadline, recordEvent } from './record-event';
 
 const DEADLINE_NOTICE_HOURS = 24;
 const RENT_NOTICE_HOURS = 48;
 const PAIR_WARNING = 'If this booking lapses, their teammate is told why and may cancel too.';
-
-export interface Reminder extends BookingStep {
-  /** After downtime, a reminder is dropped when the clock is already past this time. */
-  expiresAt?: Date;
-}
 
 function sendReminder(
   change: BookingChange,
@@ -42,7 +39,9 @@ function sendReminder(
 function listAwaitedRoles({ booking, at }: BookingChange): BookingRole[] {
   if (booking.depositStatus === 'due') return ['provider'];
   if (booking.depositStatus === 'deductions_proposed') return ['tenant'];
-  return bookingRoles.filter((role) => describeBooking(booking, role, at).mainAction !== null);
+  // A proposal has a deadline of its own.
+  const facts = { ...booking, proposal: null };
+  return bookingRoles.filter((role) => describeBooking(facts, role, at).mainAction !== null);
 }
 
 function canLapseAlone({ state, partnerBookingId, partnerClosureCause }: LockedBooking): boolean {
@@ -106,16 +105,20 @@ export function listReminderSteps(booking: LockedBooking): BookingStep[] {
   const reminders = [
     ...listArrivalReminders(booking),
     ...listDeadlineReminders(booking),
+    ...listPlanReminders(booking),
     ...listCurrentRentPeriods(booking).flatMap((period) => listRentReminders(booking, period)),
   ];
   return reminders
     .filter(({ dueAt }) => dueAt > sentUntil)
-    .map((reminder) => ({
-      dueAt: reminder.dueAt,
+    .map(({ dueAt }) => ({
+      dueAt,
       async applyChange(change) {
-        await markReminded(change.transaction, booking.id, reminder.dueAt);
-        const isExpired = reminder.expiresAt && reminder.expiresAt <= change.context.clock.now();
-        if (!isExpired) await reminder.applyChange(change);
+        await markReminded(change.transaction, booking.id, dueAt);
+        // The mark covers every reminder of this instant.
+        for (const reminder of reminders.filter((other) => isEqual(other.dueAt, dueAt))) {
+          const isExpired = reminder.expiresAt && reminder.expiresAt <= change.context.clock.now();
+          if (!isExpired) await reminder.applyChange(change);
+        }
       },
     }));
 }

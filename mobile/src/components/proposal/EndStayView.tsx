@@ -1,0 +1,55 @@
+import {
+  bookingEndpoints,
+  getEarlyEndDate,
+  mergeTerms,
+  type Booking,
+} from '@semestay/contract/bookings';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { returnToBooking } from '@/components/booking/BookingScreen';
+import { getCounterpartName } from '@/components/booking/party-names';
+import { AppText, Button, ScrollBody, SubmitButton } from '@/components/ui';
+import { sendBookingCommand } from '@/lib/api/bookings';
+import { ChangePreview } from './ChangePreview';
+import { EarlyEndNotice } from './EarlyEndNotice';
+
+export function EndStayView({ booking }: { booking: Booking }): ReactElement {
+  const { id, rentPeriods, today } = booking;
+  const endDate = getEarlyEndDate(rentPeriods, today);
+  const request = useMutation({
+    mutationFn: () => sendBookingCommand(bookingEndpoints.proposeEnd, { id }),
+    onSuccess: () => returnToBooking(id),
+  });
+
+  const footer = (
+    <>
+      <SubmitButton
+        label="Ask to end the stay"
+        error={request.error}
+        isLoading={request.isPending}
+        onPress={request.mutate}
+      />
+      <Button
+        label="Choose another last day"
+        variant="ghost"
+        size="small"
+        onPress={() => router.replace(`/booking/${id}/change`)}
+      />
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <AppText role="heading" variant="heading">
+        Change of plans?
+      </AppText>
+      <AppText color="muted">
+        A stay ends early only if you both agree. Nothing changes until{' '}
+        {getCounterpartName(booking)} says yes.
+      </AppText>
+      <EarlyEndNotice booking={booking} endDate={endDate} />
+      <ChangePreview booking={booking} terms={mergeTerms(booking, { endDate })} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  describeRentDifference,
+  listTermChanges,
+  type BookingSummary,
+  type BookingTerms,
+} from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, Divider, Icon, KeyValueRow } from '@/components/ui';
+
+interface TermsComparisonProps {
+  booking: BookingSummary;
+  terms: BookingTerms & { rentDifferenceCents: number };
+}
+
+/** The booking's terms beside the proposed ones, and the difference in rent. */
+export function TermsComparison({ booking, terms }: TermsComparisonProps): ReactElement {
+  const { rentDifferenceCents } = terms;
+  const rows = [
+    ...listTermChanges(booking, terms),
+    {
+      label: 'Total rent',
+      previousValue: formatMoney(booking.totalRentCents),
+      value: formatMoney(booking.totalRentCents + rentDifferenceCents),
+    },
+  ];
+
+  return (
+    <Card variant="raised" role="group" aria-label="Proposed terms">
+      {rows.map(({ label, previousValue, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value} instead of ${previousValue}`}
+        >
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+          <View className="flex-row items-center gap-2">
+            <AppText color="muted" isTabular className="flex-1">
+              {previousValue}
+            </AppText>
+            <Icon name="arrow-forward" size={16} color="accent" />
+            <AppText isTabular className="flex-1 text-right font-bold">
+              {value}
+            </AppText>
+          </View>
+        </View>
+      ))}
+      <Divider />
+      <KeyValueRow
+        label="Difference"
+        value={rentDifferenceCents === 0 ? 'None' : describeRentDifference(rentDifferenceCents)}
+      />
+    </Card>
+  );
+}
