@@ -40,6 +40,15 @@ test('gives the seeker a saved place that has filled', async () => {
   expect(items.map((listing) => listing.status)).toContain('filled');
 });
 
+test('gives the seeker a saved search that only near fits answer', async () => {
+  const { items } = await ana.get('/saved-searches');
+  const { filters } = items.find((search) => search.filters.city === 'Berkeley, CA');
+  expect(await ana.get(`/deck/near-fits?${new URLSearchParams(filters)}`)).toMatchObject({
+    places: { length: 1 },
+    splitStays: { length: 1 },
+  });
+});
+
 test('gives the provider paid and scheduled payouts', async () => {
   const { items } = await marcus.get('/payouts');
   expect(new Set(items.map((payout) => payout.state))).toEqual(new Set(['paid', 'scheduled']));

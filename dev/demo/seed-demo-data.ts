@@ -12,6 +12,7 @@ import { seedListings } from './seed-listings';
 import { seedMoveIn } from './seed-move-in';
 import { seedPeople } from './seed-people';
 import { seedSavedListings, seedSavedSearch } from './seed-saved-listings';
+import { seedGenders, seedSplitStays } from './seed-searches';
 
 async function seedIfEmpty(context: Context): Promise<void> {
   const { database } = context;
@@ -24,6 +25,8 @@ async function seedIfEmpty(context: Context): Promise<void> {
   await seedSavedSearch(context, users);
   const state = { context, users, listings: await seedListings(context, users) };
   await seedSavedListings(state);
+  await seedGenders(state);
+  await seedSplitStays(state);
   await seedListingVisits(state);
   await seedConversations(state);
   await seedBookings(state);

@@ -2,7 +2,7 @@ import { swipePerson } from '../support/discovery';
 import { createListing, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { getField, pressButton } from './account-actions';
-import { fillDateRange } from './app-actions';
+import { fillDateRange, openTab } from './app-actions';
 import {
   applyFilters,
   getTopCard,
@@ -36,6 +36,29 @@ test('the first deck fits the plans given in Profile Setup', async ({ server, op
   const page = await openApp(await createUser(server, { name: '' }));
   await enterPlans(page, 'Looking for a place');
   await expect(getTopCard(page)).toContainText(/\$3,033\.87 for your dates.*Near room/);
+});
+
+test('an offer in Profile Setup starts a listing in that city', async ({ server, openApp }) => {
+  const page = await openApp(await createUser(server, { name: '' }));
+  await enterPlans(page, 'Offering a place');
+  await expect(page.getByRole('button', { name: 'City: Ann Arbor, MI' })).toBeVisible();
+});
+
+test('a woman who states her gender can filter to a women-only room', async ({ openApp }) => {
+  const listing = await createListing(provider, { title: 'Attic room' });
+  await createListing(provider);
+  const providerPage = await openApp(provider, `/listing/${listing.id}/edit`);
+  await providerPage.getByRole('radio', { name: 'Women only' }).click();
+  await pressButton(providerPage, /^Save/);
+  await expect(providerPage.getByText('Listing saved')).toBeVisible();
+
+  const page = await openApp(seeker, '/settings/profile');
+  await page.getByRole('radio', { name: 'Woman' }).click();
+  await pressButton(page, /^Save/);
+  await openTab(page, 'Swipe');
+  await (await openFilters(page)).getByRole('switch', { name: 'Only my gender' }).click();
+  await applyFilters(page, 'Show 1 place');
+  await expect(getTopCard(page)).toContainText(/Attic room.*Women only/);
 });
 
 test('the list counts, sorts, filters and saves places', async ({ openApp }) => {

@@ -11,6 +11,12 @@ import { quizAnswersSchema, quizSchema } from './quiz';
 
 const idStatusSchema = z.enum(['none', 'pending', 'verified', 'failed']);
 
+const genderSchema = z.enum(
+  ['woman', 'man', 'nonbinary'],
+  'gender must be woman, man, nonbinary or null.',
+);
+export type Gender = z.infer<typeof genderSchema>;
+
 /** An account as its owner sees it. Other users get a `UserSummary`. */
 export const userSchema = userSummarySchema.extend({
   /** The id that sessions refer to. Sign-in is our own, so it equals `id`. */
@@ -20,6 +26,7 @@ export const userSchema = userSummarySchema.extend({
   school: z.string().nullable(),
   schoolEmail: z.string().nullable(),
   bio: z.string(),
+  gender: genderSchema.nullable(),
   quiz: quizSchema,
   /** Whether people who are not a match see the topics on which they agree and differ. */
   showQuizAnswers: z.boolean(),
@@ -61,6 +68,7 @@ export const profileSchema = z.object({
     .refine((name) => !isReservedName(name), 'That is not a name. Enter your own.'),
   school: createTextSchema({ maxLength: profileLimits.school }).nullable(),
   bio: createTextSchema({ maxLength: profileLimits.bio }),
+  gender: genderSchema.nullable(),
   photoUrl: photoUrlSchema.nullable(),
   quiz: quizSchema,
   showQuizAnswers: z.boolean('showQuizAnswers must be true or false.'),

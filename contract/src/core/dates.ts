@@ -38,6 +38,14 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
   return formatUtcDate(addMonths(new UTCDate(date), monthCount));
 }
 
+/** The result ends before it starts when the ranges share no day. */
+export function intersectDates(first: DateRange, second: DateRange): DateRange {
+  return {
+    from: first.from > second.from ? first.from : second.from,
+    to: first.to < second.to ? first.to : second.to,
+  };
+}
+
 export function countDaysBetween(earlierDate: CalendarDate, laterDate: CalendarDate): number {
   return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }

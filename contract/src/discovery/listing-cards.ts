@@ -28,6 +28,7 @@ export const listingCardSchema = listingSchema
     furnished: true,
     utilitiesIncluded: true,
     petsAllowed: true,
+    restrictedToGender: true,
     coverPlaceholder: true,
   })
   .extend({

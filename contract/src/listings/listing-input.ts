@@ -6,7 +6,12 @@ import {
   idSchema,
   photoUrlSchema,
 } from '../core';
-import { amenitySchema, landlordConsentSchema, roomTypeSchema } from './options';
+import {
+  amenitySchema,
+  landlordConsentSchema,
+  restrictedGenderSchema,
+  roomTypeSchema,
+} from './options';
 import { positionSchema, typedCitySchema } from './places';
 
 export const listingLimits = {
@@ -86,6 +91,8 @@ export const listingFieldsSchema = z.object({
   furnished: flagSchema,
   utilitiesIncluded: flagSchema,
   petsAllowed: flagSchema,
+  /** Must be null for an entire place. */
+  restrictedToGender: restrictedGenderSchema.nullable(),
   providerLivesHere: flagSchema,
   amenities: z
     .array(amenitySchema, 'Send amenities as a list.')
@@ -132,6 +139,7 @@ export const listingDefaults = {
   furnished: false,
   utilitiesIncluded: false,
   petsAllowed: false,
+  restrictedToGender: null,
   providerLivesHere: false,
   amenities: [],
   houseRules: '',

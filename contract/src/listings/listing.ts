@@ -10,6 +10,7 @@ import {
   amenitySchema,
   landlordConsentSchema,
   listingStatusSchema,
+  restrictedGenderSchema,
   roomTypeSchema,
 } from './options';
 import { originQuerySchema } from './places';
@@ -64,6 +65,7 @@ export const listingSchema = z.object({
   furnished: z.boolean(),
   utilitiesIncluded: z.boolean(),
   petsAllowed: z.boolean(),
+  restrictedToGender: restrictedGenderSchema.nullable(),
   providerLivesHere: z.boolean(),
   amenities: z.array(amenitySchema),
   houseRules: z.string(),

@@ -9,6 +9,17 @@ export const roomTypeLabels: Record<RoomType, string> = {
   entire: 'Entire place',
 };
 
+export const restrictedGenderSchema = z.enum(
+  ['woman', 'man'],
+  'restrictedToGender must be woman, man or null.',
+);
+export type RestrictedGender = z.infer<typeof restrictedGenderSchema>;
+
+export const genderRestrictionLabels: Record<RestrictedGender, string> = {
+  woman: 'Women only',
+  man: 'Men only',
+};
+
 export const listingStatusSchema = z.enum(['draft', 'active', 'filled', 'archived']);
 export type ListingStatus = z.infer<typeof listingStatusSchema>;
 

@@ -1,6 +1,6 @@
 import { formatDateRange, formatMoney, type DateRange } from '../core';
 import type { Listing } from './listing';
-import { isPublishedStatus, roomTypeLabels } from './options';
+import { genderRestrictionLabels, isPublishedStatus, roomTypeLabels } from './options';
 
 /** "$950.00", or "$950.00 USD" for a listing outside the US. */
 export function formatListingAmount(cents: number, countryCode: string): string {
@@ -23,9 +23,10 @@ export function formatOpenSpots({
 }
 
 export function listFeatureLabels(
-  listing: Pick<Listing, 'furnished' | 'utilitiesIncluded' | 'petsAllowed'>,
+  listing: Pick<Listing, 'furnished' | 'utilitiesIncluded' | 'petsAllowed' | 'restrictedToGender'>,
 ): string[] {
   return [
+    ...(listing.restrictedToGender ? [genderRestrictionLabels[listing.restrictedToGender]] : []),
     ...(listing.furnished ? ['Furnished'] : []),
     ...(listing.utilitiesIncluded ? ['Utilities included'] : []),
     ...(listing.petsAllowed ? ['Pets allowed'] : []),

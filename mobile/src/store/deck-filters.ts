@@ -69,7 +69,7 @@ export function setPeopleFilters(peopleFilters: PeopleDeckFilters): void {
 }
 
 /** Counts a date range that has begun from `today`, and drops one that is over. */
-export function dropPastDays<Filters extends DeckFilters | PeopleDeckFilters>(
+export function advanceFilterDates<Filters extends DeckFilters | PeopleDeckFilters>(
   filters: Filters,
   today: CalendarDate,
 ): Filters {

@@ -145,7 +145,7 @@ export async function eraseProfile(database: Queryable, userId: string, now: Dat
      SET deleted_at = $2, name = 'Deleted account', email = NULL, phone = NULL,
          password_hash = NULL, photo_id = NULL, school = NULL, school_email = NULL,
          confirmed_school = NULL, bio = '', quiz = DEFAULT, looking_for_roommates = false,
-         show_quiz_answers = false, quiz_change_times = NULL,
+         show_quiz_answers = false, quiz_change_times = NULL, gender = NULL,
          roommate_city_id = NULL, roommate_from = NULL, roommate_to = NULL,
          roommate_budget_cents = NULL, id_status = 'none', id_consent_at = NULL,
          payment_customer_id = NULL, payout_account_id = NULL, push_id = NULL, time_zone = NULL

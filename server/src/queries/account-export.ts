@@ -19,7 +19,7 @@ const statementsBySection = {
            listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from,
            available_to, spots_total, let_remaining_dates, photo_ids, furnished, utilities_included, pets_allowed,
            provider_lives_here, amenities, house_rules, landlord_consent, built_before_1978,
-           created_at
+           restricted_to_gender, created_at
     FROM listings JOIN cities ON cities.id = city_id WHERE provider_id = $1`,
   openedListings: 'SELECT listing_id FROM listing_viewers WHERE user_id = $1',
   swipes: 'SELECT target_type, target_id, direction, created_at FROM swipes WHERE user_id = $1',

@@ -22,6 +22,7 @@ const COLUMNS_BY_FIELD: Record<keyof ListingValues, string> = {
   furnished: 'furnished',
   utilitiesIncluded: 'utilities_included',
   petsAllowed: 'pets_allowed',
+  restrictedToGender: 'restricted_to_gender',
   providerLivesHere: 'provider_lives_here',
   amenities: 'amenities',
   houseRules: 'house_rules',

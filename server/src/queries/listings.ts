@@ -6,6 +6,7 @@ import type {
   ListingCounts,
   ListingStats,
   ListingStatus,
+  RestrictedGender,
   RoomType,
 } from '@semestay/contract/listings';
 import type { TimeAndIdKey } from '../database/paging';
@@ -47,6 +48,7 @@ export interface ListingValues extends ListingPosition {
   furnished: boolean;
   utilitiesIncluded: boolean;
   petsAllowed: boolean;
+  restrictedToGender: RestrictedGender | null;
   providerLivesHere: boolean;
   amenities: Amenity[];
   houseRules: string;
@@ -92,7 +94,7 @@ const LISTING_COLUMNS = `
   listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from, available_to,
   spots_total, spots_filled, spots_reserved, let_remaining_dates, free_dates,
   photo_ids, cover_placeholder, furnished,
-  utilities_included, pets_allowed, provider_lives_here, amenities, house_rules, landlord_consent,
+  utilities_included, pets_allowed, restricted_to_gender, provider_lives_here, amenities, house_rules, landlord_consent,
   built_before_1978, taken_down_at IS NOT NULL AS is_taken_down, listings.created_at,
   listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone`;
 

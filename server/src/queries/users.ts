@@ -17,7 +17,7 @@ export function findUser(database: Queryable, userId: string): Promise<UserRow |
             user_summary(users) -> 'badges' AS badges, looking_for_roommates, roommate_city_id,
             cities.label AS roommate_city, roommate_from, roommate_to, roommate_budget_cents,
             id_status, payout_account_id, push_id, onboarded_at, created_at,
-            show_quiz_answers, to_json(quiz_change_times) AS quiz_change_times
+            gender, show_quiz_answers, to_json(quiz_change_times) AS quiz_change_times
      FROM users LEFT JOIN cities ON cities.id = roommate_city_id
      WHERE users.id = $1 AND deleted_at IS NULL`,
     [userId],
@@ -43,7 +43,7 @@ export async function updateUserProfile(database: Queryable, user: UserRow): Pro
      SET name = $2, photo_id = $3, school = nullif($4, ''), bio = $5, quiz = $6,
          looking_for_roommates = $7, roommate_city_id = $8, roommate_from = $9, roommate_to = $10,
          roommate_budget_cents = $11, id_status = $12,
-         show_quiz_answers = $13, quiz_change_times = $14
+         show_quiz_answers = $13, quiz_change_times = $14, gender = $15
      WHERE id = $1`,
     [
       user.id,
@@ -60,6 +60,7 @@ export async function updateUserProfile(database: Queryable, user: UserRow): Pro
       user.idStatus,
       user.showQuizAnswers,
       user.quizChangeTimes,
+      user.gender,
     ],
   );
 }

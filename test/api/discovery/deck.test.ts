@@ -194,6 +194,43 @@ test('a date range that has begun counts from today', async () => {
   expect(await listDeckIds(seeker, filters)).toContain(listing.id);
 });
 
+describe('a women-only listing', async () => {
+  const { provider, listing } = await publishListing({ restrictedToGender: 'woman' });
+
+  async function createViewer(gender) {
+    const viewer = await createUser(server);
+    await viewer.patch('/me', { gender });
+    return viewer;
+  }
+
+  test.each([
+    ['woman', true],
+    ['nonbinary', true],
+    [null, true],
+    ['man', false],
+  ])('is in the deck of a viewer whose gender is %s: %s', async (gender, isShown) => {
+    const deckIds = await listDeckIds(await createViewer(gender), { city });
+    expect(deckIds.includes(listing.id)).toBe(isShown);
+  });
+
+  test('is all that sameGender leaves for a woman', async () => {
+    const cards = await listAllItems(await createViewer('woman'), '/listings', {
+      sameGender: true,
+    });
+    expect(cards).toMatchObject([{ id: listing.id, restrictedToGender: 'woman' }]);
+  });
+
+  test('cannot become an entire place', async () => {
+    const response = await provider.request('PATCH', `/listings/${listing.id}`, {
+      roomType: 'entire',
+    });
+    expect(response).toMatchObject({
+      status: 400,
+      body: { fields: { restrictedToGender: expect.any(String) } },
+    });
+  });
+});
+
 describe('housemate fit', () => {
   const sharedHouse = { providerLivesHere: true, spotsTotal: 3 };
   const getFit = async ({ listing }) => (await findDeckCard(seeker, listing)).housemateFit;

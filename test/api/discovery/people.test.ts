@@ -94,6 +94,21 @@ describe('filters', () => {
     expect(await findPersonCard(await createSeeker(), filters)).toBeDefined();
   });
 
+  test.each([
+    ['woman', 'woman', true],
+    ['woman', 'man', false],
+    ['woman', null, false],
+    [null, null, false],
+  ])(
+    'sameGender shows a viewer who stated %s a person who stated %s: %s',
+    async (viewerGender, gender, isShown) => {
+      const person = await createSeeker();
+      await person.patch('/me', { gender });
+      await viewer.patch('/me', { gender: viewerGender });
+      expect((await findPersonCard(person, { sameGender: true })) !== undefined).toBe(isShown);
+    },
+  );
+
   test('count a confirmed school email as verified', async () => {
     const student = await createSeeker({ confirmedSchool: 'State University' });
     expect(await findPersonCard(student, { verifiedOnly: true })).toBeDefined();

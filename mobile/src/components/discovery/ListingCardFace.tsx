@@ -1,11 +1,16 @@
 import type { CalendarDate } from '@semestay/contract/core';
 import type { ListingCard } from '@semestay/contract/discovery';
-import { formatListingAmount, formatOpenSpots, roomTypeLabels } from '@semestay/contract/listings';
+import {
+  formatListingAmount,
+  formatOpenSpots,
+  genderRestrictionLabels,
+  roomTypeLabels,
+} from '@semestay/contract/listings';
 import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFact, CardLayout } from '@/components/deck/CardLayout';
 import { formatAvailability } from '@/components/listing/listing-availability';
-import { AppText, Badge } from '@/components/ui';
+import { AppText, Badge, ChipRow } from '@/components/ui';
 import { useListingFilters } from '@/store/deck-filters';
 import { describeLocation } from './listing-wording';
 import { computeTotalRent } from './true-cost';
@@ -53,14 +58,23 @@ export const ListingCardFace = memo(function ListingCardFace({
         icon="bed-outline"
         text={`${formatOpenSpots(card)} · ${roomTypeLabels[card.roomType]}`}
       />
-      {card.housemateFit !== null && (
-        <Badge
-          tone="good"
-          icon="people"
-          label={`Housemate fit ${card.housemateFit}`}
-          className="mt-1.5"
-        />
-      )}
+      <ChipRow>
+        {card.restrictedToGender && (
+          <Badge
+            tone="note"
+            label={genderRestrictionLabels[card.restrictedToGender]}
+            className="mt-1.5"
+          />
+        )}
+        {card.housemateFit !== null && (
+          <Badge
+            tone="good"
+            icon="people"
+            label={`Housemate fit ${card.housemateFit}`}
+            className="mt-1.5"
+          />
+        )}
+      </ChipRow>
     </CardLayout>
   );
 });

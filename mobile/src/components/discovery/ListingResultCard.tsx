@@ -1,6 +1,10 @@
 import type { CalendarDate } from '@semestay/contract/core';
 import type { ListingCard } from '@semestay/contract/discovery';
-import { formatListingAmount, roomTypeLabels } from '@semestay/contract/listings';
+import {
+  formatListingAmount,
+  genderRestrictionLabels,
+  roomTypeLabels,
+} from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -55,6 +59,9 @@ export function ListingResultCard({ card, today }: ListingResultCardProps): Reac
         <View className="flex-1">
           <ChipRow>
             <Badge label={roomTypeLabels[card.roomType]} />
+            {card.restrictedToGender && (
+              <Badge tone="note" label={genderRestrictionLabels[card.restrictedToGender]} />
+            )}
             {card.housemateFit !== null && (
               <Badge tone="good" icon="people" label={`Housemate fit ${card.housemateFit}`} />
             )}

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MovingDayRow, StayPartRow } from '@/components/split-stay/StayPartRow';
-import { Badge, Card, Divider, KeyValueRow, Section } from '@/components/ui';
+import { Badge, Card, Divider, KeyValueRow, Notice, Section } from '@/components/ui';
 import { useNearFits } from '@/lib/api/deck';
 import { useListingFilters } from '@/store/deck-filters';
 
@@ -51,10 +51,15 @@ function SplitStayCard({ offer }: { offer: SplitStayOffer }): ReactElement {
 }
 
 /** What nearly covers the searched dates. It renders nothing without dates, or without such places. */
-export function NearFits(): ReactElement {
+export function NearFits(): ReactElement | null {
   const { places = [], splitStays = [] } = useNearFits(useListingFilters()).data ?? {};
+  if (places.length === 0 && splitStays.length === 0) return null;
   return (
-    <View className="gap-4">
+    <View className="gap-3">
+      <Notice
+        tone="neutral"
+        message="Nothing else covers all of your dates, but these come close."
+      />
       {places.length > 0 && (
         <Section
           title="Nearly your dates"

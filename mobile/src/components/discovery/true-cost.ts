@@ -1,4 +1,4 @@
-import { buildRentSchedule, meetsMinimumStay, sumAmounts } from '@semestay/contract/bookings';
+import { meetsMinimumStay, sumRent } from '@semestay/contract/bookings';
 import type { ListingCard, ListingFilters } from '@semestay/contract/discovery';
 import { findCoveringDates, listShownDates } from '@semestay/contract/listings';
 
@@ -14,7 +14,5 @@ export function computeTotalRent(
 ): number | null {
   if (!from || !to || !meetsMinimumStay(from, to)) return null;
   if (!findCoveringDates(listShownDates(listing), from, to)) return null;
-  return sumAmounts(
-    buildRentSchedule({ startDate: from, endDate: to, rentCents: listing.priceCents }),
-  );
+  return sumRent({ startDate: from, endDate: to, rentCents: listing.priceCents });
 }

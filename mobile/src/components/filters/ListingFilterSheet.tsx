@@ -8,6 +8,7 @@ import { setListingFilters, useListingFilters, type DeckFilters } from '@/store/
 import { FilterSheet } from './FilterSheet';
 import { MustHaveChips } from './MustHaveChips';
 import { PlaceFilterField, RadiusFilterField } from './PlaceFilterFields';
+import { SameGenderSwitch } from './SameGenderSwitch';
 import { SaveSearchButton } from './SaveSearchButton';
 import { DatesFilterField, getStayDatesError, VerifiedOnlySwitch } from './SharedFilterFields';
 import { useAmountDraft, useFilterDraft } from './useFilterDraft';
@@ -90,6 +91,11 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
       <VerifiedOnlySwitch
         value={draft.verifiedOnly}
         onChange={(verifiedOnly) => updateDraft({ verifiedOnly })}
+      />
+      <SameGenderSwitch
+        deck="places"
+        value={draft.sameGender}
+        onChange={(sameGender) => updateDraft({ sameGender })}
       />
       {isValid && <SaveSearchButton filters={filters} />}
     </FilterSheet>

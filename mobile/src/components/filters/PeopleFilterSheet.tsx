@@ -5,6 +5,7 @@ import { AppText, Field, type SheetControlProps } from '@/components/ui';
 import { setPeopleFilters, usePeopleFilters, type PeopleDeckFilters } from '@/store/deck-filters';
 import { FilterSheet } from './FilterSheet';
 import { PlaceFilterField, RadiusFilterField } from './PlaceFilterFields';
+import { SameGenderSwitch } from './SameGenderSwitch';
 import { DatesFilterField, VerifiedOnlySwitch } from './SharedFilterFields';
 import { useAmountDraft, useFilterDraft } from './useFilterDraft';
 
@@ -54,6 +55,11 @@ export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): React
       <VerifiedOnlySwitch
         value={draft.verifiedOnly}
         onChange={(verifiedOnly) => updateDraft({ verifiedOnly })}
+      />
+      <SameGenderSwitch
+        deck="people"
+        value={draft.sameGender}
+        onChange={(sameGender) => updateDraft({ sameGender })}
       />
     </FilterSheet>
   );

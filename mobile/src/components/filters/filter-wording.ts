@@ -30,7 +30,7 @@ export function listFilterLabels(filters: ListingFilters): string[] {
     ...amenities.map((amenity) => amenityLabels[amenity]),
     q && `“${q}”`,
     verifiedOnly && 'Verified only',
-    sameGender && 'Only for my gender',
+    sameGender && 'Only my gender',
   ].filter((label) => typeof label === 'string');
 }
 

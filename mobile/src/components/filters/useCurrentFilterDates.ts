@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServerInfo, useToday } from '@/lib/api/server-info';
 import {
-  dropPastDays,
+  advanceFilterDates,
   setListingFilters,
   setPeopleFilters,
   useListingFilters,
@@ -17,7 +17,7 @@ export function useCurrentFilterDates(): void {
 
   useEffect(() => {
     if (!hasServerDate) return;
-    setListingFilters(dropPastDays(listingFilters, today));
-    setPeopleFilters(dropPastDays(peopleFilters, today));
+    setListingFilters(advanceFilterDates(listingFilters, today));
+    setPeopleFilters(advanceFilterDates(peopleFilters, today));
   }, [hasServerDate, listingFilters, peopleFilters, today]);
 }

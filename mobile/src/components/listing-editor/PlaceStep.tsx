@@ -12,6 +12,7 @@ import { CityField } from '@/components/places/CityField';
 import { FormField, RadioGroup } from '@/components/ui';
 import { AreaFields } from './AreaFields';
 import { DevicePositionSwitch } from './DevicePositionSwitch';
+import { GenderRestrictionField } from './GenderRestrictionField';
 import type { ListingForm } from './listing-form';
 
 const roomTypeOptions = roomTypeSchema.options.map((value) => ({
@@ -33,7 +34,9 @@ export function PlaceStep({ form }: { form: ListingForm }): ReactElement {
 
   function changeRoomType(value: RoomType): void {
     roomType.field.onChange(value);
-    if (value === 'entire') form.setValue('roomName', '');
+    if (value !== 'entire') return;
+    form.setValue('roomName', '');
+    form.setValue('restrictedToGender', null);
   }
 
   return (
@@ -76,6 +79,7 @@ export function PlaceStep({ form }: { form: ListingForm }): ReactElement {
           hint="Tells the rooms of one home apart. The agreement names it."
         />
       )}
+      <GenderRestrictionField form={form} />
     </>
   );
 }

@@ -116,6 +116,7 @@ export function toFormValues(listing: Listing): ListingFormValues {
     furnished: listing.furnished,
     utilitiesIncluded: listing.utilitiesIncluded,
     petsAllowed: listing.petsAllowed,
+    restrictedToGender: listing.restrictedToGender,
     providerLivesHere: listing.providerLivesHere,
     amenities: listing.amenities,
     houseRules: listing.houseRules,

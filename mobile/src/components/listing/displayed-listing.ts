@@ -29,6 +29,7 @@ export type DisplayedListing = Pick<
   | 'furnished'
   | 'utilitiesIncluded'
   | 'petsAllowed'
+  | 'restrictedToGender'
   | 'providerLivesHere'
   | 'amenities'
   | 'houseRules'

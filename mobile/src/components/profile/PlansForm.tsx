@@ -1,9 +1,12 @@
 import type { User } from '@semestay/contract/accounts';
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { PlaceFilterField } from '@/components/filters/PlaceFilterFields';
 import { DatesFilterField, getStayDatesError } from '@/components/filters/SharedFilterFields';
+import { emptyListingForm } from '@/components/listing-editor/listing-form';
 import { Button, RadioGroup, ScrollBody } from '@/components/ui';
 import { setListingFilters, setPeopleFilters, type DeckFilters } from '@/store/deck-filters';
+import { saveListingDraft } from '@/store/listing-draft';
 import { finishProfileSetup, useSessionStore } from '@/store/session';
 
 const intentOptions = [
@@ -12,9 +15,14 @@ const intentOptions = [
 ] as const;
 
 /** The editor opens after setup, unless the user came by a link. */
-function queueListingEditor({ city = '', from = '', to = '' }: DeckFilters): void {
-  const editorHref = `/listing/new?city=${encodeURIComponent(city)}&from=${from}&to=${to}`;
-  useSessionStore.setState(({ pendingHref }) => ({ pendingHref: pendingHref ?? editorHref }));
+function startListingDraft({ city = '', from, to }: DeckFilters): void {
+  const dates = from && to ? { startDate: from, endDate: to } : null;
+  saveListingDraft({
+    clientId: randomUUID(),
+    stepName: 'place',
+    values: { ...emptyListingForm, city, dates },
+  });
+  useSessionStore.setState(({ pendingHref }) => ({ pendingHref: pendingHref ?? '/listing/new' }));
 }
 
 /** A screen body: the last step of Profile Setup. Its answers become the first search or listing. */
@@ -30,7 +38,7 @@ export function PlansForm({ user }: { user: User }): ReactElement {
   const updatePlan = (changes: DeckFilters): void => setPlan({ ...plan, ...changes });
 
   function applyPlan(): void {
-    if (intent === 'offering') queueListingEditor(plan);
+    if (intent === 'offering') startListingDraft(plan);
     setListingFilters(plan);
     setPeopleFilters(plan);
     finishProfileSetup();

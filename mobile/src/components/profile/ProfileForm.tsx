@@ -7,6 +7,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateProfile } from '@/lib/api/me';
 import { ChangeTracker } from '@/lib/change-tracker';
 import { hasPhotoChanges } from '@/lib/photo-uploads';
+import { GenderField } from './GenderField';
 import { profileFormSchema, toProfileFormValues } from './profile-form';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { RoommateFields } from './RoommateFields';
@@ -88,6 +89,7 @@ export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): R
         label="Bio (optional)"
         placeholder="What you study or do, and what you’re like to live with"
       />
+      <GenderField control={control} />
       <DiscardGuard isDirty={isDirty && !isSubmitting} />
     </ScrollBody>
   );

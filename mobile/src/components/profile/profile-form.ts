@@ -26,6 +26,7 @@ export function toProfileFormValues(user: User): ProfileFormValues {
     name: user.name,
     school: user.school ?? '',
     bio: user.bio,
+    gender: user.gender,
     lookingForRoommates: user.lookingForRoommates,
     roommateCity: user.roommateCity,
     roommateFrom: user.roommateFrom,

@@ -4,7 +4,7 @@ import {
   meetsMinimumStay,
   type BookingRequest,
 } from '@semestay/contract/bookings';
-import type { DateRange } from '@semestay/contract/core';
+import { intersectDates, type DateRange } from '@semestay/contract/core';
 import {
   dropPastDays,
   findCoveringDates,
@@ -31,14 +31,16 @@ interface StayRequestForm extends SchemaForm<z.input<typeof bookingRequestSchema
   dateError: string | undefined;
 }
 
-/** The dates of the user's search when the listing covers them. An empty string is no date. */
+/** The part of the searched dates that the listing covers. An empty string is no date. */
 function getInitialRange(
   { from, to }: DeckFilters,
   requestableDates: DateRange[],
 ): Pick<BookingRequest, 'startDate' | 'endDate'> {
-  return from && to && meetsMinimumStay(from, to) && findCoveringDates(requestableDates, from, to)
-    ? { startDate: from, endDate: to }
-    : { startDate: '', endDate: '' };
+  const noDates = { startDate: '', endDate: '' };
+  if (!from || !to) return noDates;
+  const overlaps = requestableDates.map((dates) => intersectDates(dates, { from, to }));
+  const stay = overlaps.find((dates) => meetsMinimumStay(dates.from, dates.to));
+  return stay ? { startDate: stay.from, endDate: stay.to } : noDates;
 }
 
 export function useStayRequestForm(

@@ -1,13 +1,16 @@
 import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
-import type { Listing } from '@semestay/contract/listings';
+import { genderRestrictionLabels, type Listing } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListingRow } from '@/components/listing/ListingRow';
-import { AppText, Icon } from '@/components/ui';
+import { AppText, Badge, Icon } from '@/components/ui';
 
 interface StayPartRowProps {
   part: {
-    listing: Pick<Listing, 'title' | 'photos' | 'priceCents' | 'countryCode'>;
+    listing: Pick<
+      Listing,
+      'title' | 'photos' | 'priceCents' | 'countryCode' | 'restrictedToGender'
+    >;
     startDate: CalendarDate;
     endDate: CalendarDate;
   };
@@ -23,7 +26,11 @@ export function StayPartRow({
       priceCents={listing.priceCents}
       countryCode={listing.countryCode}
       description={formatDateRange(startDate, endDate)}
-    />
+    >
+      {listing.restrictedToGender && (
+        <Badge tone="note" label={genderRestrictionLabels[listing.restrictedToGender]} />
+      )}
+    </ListingRow>
   );
 }
 

@@ -8,6 +8,7 @@ import { flagReusedPhotosJob } from '../media/flag-reused-photos';
 import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
+import { assertValidRestriction } from './assert-valid-restriction';
 import { getListing } from './get-listing';
 import { assertListingQuotas } from './listing-quotas';
 import { resolvePosition } from './resolve-position';
@@ -33,6 +34,7 @@ export async function createListing(
       cityId: city.id,
       photoIds: await attachOwnPhotos(context, transaction, { ownerId: userId, urls: photos }),
     };
+    assertValidRestriction(values);
     assertValidDates(values, now, city.timeZone);
 
     const row = await insertListing(transaction, values, { providerId: userId, clientId, now });

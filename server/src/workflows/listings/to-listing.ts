@@ -61,6 +61,7 @@ export function toListing(
     furnished: row.furnished,
     utilitiesIncluded: row.utilitiesIncluded,
     petsAllowed: row.petsAllowed,
+    restrictedToGender: row.restrictedToGender,
     providerLivesHere: row.providerLivesHere,
     amenities: row.amenities,
     houseRules: row.houseRules,

@@ -23,6 +23,7 @@ import { flagReusedPhotosJob } from '../media/flag-reused-photos';
 import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity, type ResolvedCity } from '../places/resolve-city';
 import { assertValidDates } from './assert-valid-dates';
+import { assertValidRestriction } from './assert-valid-restriction';
 import { getListing, getVisibleListingRow } from './get-listing';
 import { assertListingQuotas } from './listing-quotas';
 import { resolvePosition } from './resolve-position';
@@ -97,6 +98,7 @@ export async function updateListing(
       ? getCity(transaction, stored.cityId)
       : resolveCity(transaction, changes.city));
     const edited = await applyChanges(context, transaction, stored, changes, city);
+    assertValidRestriction(edited);
     assertValidDates(edited, now, city.timeZone, stored.status);
     await assertEditAllowed(transaction, stored, edited);
 

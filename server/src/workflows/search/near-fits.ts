@@ -4,7 +4,12 @@ import {
   meetsMinimumStay,
   sumRent,
 } from '@semestay/contract/bookings';
-import { addCalendarDays, type CalendarDate, type DateRange } from '@semestay/contract/core';
+import {
+  addCalendarDays,
+  intersectDates,
+  type CalendarDate,
+  type DateRange,
+} from '@semestay/contract/core';
 import {
   skipPastDays,
   type ListingFilters,
@@ -53,11 +58,7 @@ async function listCandidates(
   return rows.flatMap((row) =>
     row.freeDates
       .filter(({ from, to }) => from <= needed.from && to >= needed.to)
-      .map(({ from, to }) => ({
-        row,
-        from: from > stay.from ? from : stay.from,
-        to: to < stay.to ? to : stay.to,
-      })),
+      .map((dates) => ({ row, ...intersectDates(dates, stay) })),
   );
 }
 

@@ -35,6 +35,7 @@ export function toListingCard(context: Context, row: ListingCardRow, origin: Ori
     furnished: row.furnished,
     utilitiesIncluded: row.utilitiesIncluded,
     petsAllowed: row.petsAllowed,
+    restrictedToGender: row.restrictedToGender,
     photos: photoIds.map((photoId) => toCardPhotoUrl(buildPublicPhotoUrl(context, photoId))),
     coverPlaceholder: hasPublicPhotos ? row.coverPlaceholder : null,
     housemateFit: computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),

@@ -1,0 +1,47 @@
+import type { Gender } from '@semestay/contract/accounts';
+import type { BookingRequest } from '@semestay/contract/bookings';
+import { updateProfile } from '../../server/src/workflows/accounts/update-profile';
+import { requestSplitStay } from '../../server/src/workflows/bookings/split-stays/request-split-stay';
+import { updateListing } from '../../server/src/workflows/listings/update-listing';
+import { saveSearch } from '../../server/src/workflows/search/saved-searches/saved-searches';
+import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
+import { towns } from './towns';
+
+const statedGenders: [Gender, string[]][] = [
+  ['woman', ['Ana', 'Priya', 'Imani', 'Zainab', 'Lucía', 'Mei']],
+  ['man', ['Kenji', 'Theo', 'Dev', 'Caleb']],
+];
+
+export async function seedGenders({ context, users, listings }: DemoState): Promise<void> {
+  for (const [gender, names] of statedGenders) {
+    for (const name of names) await updateProfile(context, users.getId(name), { gender });
+  }
+  await updateListing(context, users.getId('Mei'), listings.getId('Sunny Kerrytown'), {
+    restrictedToGender: 'woman',
+  });
+  await updateListing(context, users.getId('Caleb'), listings.getId('Shared double'), {
+    restrictedToGender: 'man',
+  });
+}
+
+export async function seedSplitStays({ context, users, listings }: DemoState): Promise<void> {
+  const anaId = users.getId('Ana');
+  // No one place fits this search, so it opens on a near fit and two sublets back to back.
+  await saveSearch(context, anaId, {
+    city: towns.berkeley.city,
+    roomType: 'entire',
+    from: getRelativeDate(context, 18),
+    to: getRelativeDate(context, 200),
+  });
+
+  const buildRequest = (title: string, startDay: number, endDay: number): BookingRequest => ({
+    listingId: listings.getId(title),
+    startDate: getRelativeDate(context, startDay),
+    endDate: getRelativeDate(context, endDay),
+    note: '',
+  });
+  await requestSplitStay(shiftContext(context, -1), anaId, {
+    first: buildRequest('Lake-view room', 131, 175),
+    second: buildRequest('Willy Street', 176, 220),
+  });
+}

@@ -1,0 +1,37 @@
+import type { Gender } from '@semestay/contract/accounts';
+import type { ReactElement } from 'react';
+import { SwitchRow } from '@/components/ui';
+import { useMe } from '@/lib/api/me';
+import type { FilterFieldProps } from './SharedFilterFields';
+
+const descriptionsByDeck: Record<'places' | 'people', Partial<Record<Gender, string>>> = {
+  places: { woman: 'Women-only homes', man: 'Men-only homes' },
+  people: { woman: 'Women', man: 'Men', nonbinary: 'Nonbinary people' },
+};
+
+interface SameGenderSwitchProps extends FilterFieldProps<boolean | undefined> {
+  deck: keyof typeof descriptionsByDeck;
+}
+
+/** It renders nothing where it could find nothing, unless it has to be switched off. */
+export function SameGenderSwitch({
+  deck,
+  value = false,
+  onChange,
+}: SameGenderSwitchProps): ReactElement | null {
+  const gender = useMe().data?.gender;
+  const description = gender
+    ? descriptionsByDeck[deck][gender]
+    : 'Add your gender in Edit profile to use this';
+  if (!description && !value) return null;
+  return (
+    <SwitchRow
+      icon="male-female"
+      label="Only my gender"
+      description={description}
+      value={value}
+      isDisabled={!gender && !value}
+      onChange={(isOn) => onChange(isOn || undefined)}
+    />
+  );
+}
