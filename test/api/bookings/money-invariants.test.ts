@@ -12,8 +12,9 @@ const paymentsToSuspended = [];
 const server = await shareBookingServer((services) =>
   wrapProcessor(services, async (callProcessor, kind, request) => {
     const { idStatus, suspendedAt } = await server.database.queryRow(
-      'SELECT id_status, suspended_at FROM users WHERE id = $1',
-      [request.userId],
+      `SELECT id_status, suspended_at FROM booking_parties JOIN users ON users.id = user_id
+       WHERE booking_id = $1 AND role = $2`,
+      [request.bookingId, kind === 'transfer' ? 'provider' : 'tenant'],
     );
     if (kind === 'transfer' && idStatus !== 'verified') transfersToUnverified.push(request);
     if (kind !== 'charge' && suspendedAt) paymentsToSuspended.push(request);
