@@ -53,11 +53,11 @@ async function seedRequest(
   };
 }
 
-async function signWithProfileName(context: Context, party: BookingKey): Promise<void> {
+export async function signWithProfileName(context: Context, party: BookingKey): Promise<void> {
   await signAgreement(context, party, await buildSignature(context, party));
 }
 
-async function seedSentAgreement(state: DemoState, plan: BookingPlan): Promise<Parties> {
+export async function seedSentAgreement(state: DemoState, plan: BookingPlan): Promise<Parties> {
   const parties = await seedRequest(state, plan);
   const context = shiftContext(state.context, plan.requestDay + 0.1);
   await acceptBooking(context, parties.provider);

@@ -77,6 +77,18 @@ test('gives the phone account a move-in to confirm', async () => {
   expect(items[0].actions).toContain('confirm_move_in');
 });
 
+test('gives the phone account a payer who covers the rent', async () => {
+  const { items } = await kenji.get('/bookings');
+  expect((await kenji.get(`/bookings/${items[0].id}`)).payerLink.rentCover).toMatchObject({
+    payerName: 'Hiroshi Watanabe',
+  });
+});
+
+test("gives the provider a tenant's payment in progress", async () => {
+  const { items } = await marcus.get('/bookings');
+  expect(items.map(({ status }) => status.label)).toContain('Payment in progress');
+});
+
 test('leaves the books balanced', async () => {
   expect(await server.database.queryRows('SELECT * FROM support.reconciliation')).toEqual([]);
 });

@@ -10,6 +10,7 @@ import { seedConversations } from './seed-conversations';
 import { seedListingVisits } from './seed-listing-visits';
 import { seedListings } from './seed-listings';
 import { seedMoveIn } from './seed-move-in';
+import { seedPayments } from './seed-payments';
 import { seedPeople } from './seed-people';
 import { seedSavedListings, seedSavedSearch } from './seed-saved-listings';
 import { seedGenders, seedSplitStays } from './seed-searches';
@@ -31,6 +32,7 @@ async function seedIfEmpty(context: Context): Promise<void> {
   await seedConversations(state);
   await seedBookings(state);
   await seedMoveIn(state);
+  await seedPayments(state);
 }
 
 /**

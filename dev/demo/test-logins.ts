@@ -12,6 +12,7 @@ export const testLogins = [
   },
   {
     contact: DEMO_PHONE,
-    description: 'Kenji has paid into escrow and moves in on the day of seeding',
+    description:
+      'Kenji has paid into escrow and moves in on the day of seeding. His father covers the rent',
   },
 ].map((login) => ({ ...login, password: DEMO_PASSWORD }));

@@ -8,7 +8,7 @@ import type {
 } from '../../server/src/ports/payment-processor';
 import { consumePlannedOutcome, type PlannedOutcome } from './planned-outcomes';
 import { sendPaymentEvent, verifyEvents } from './processor/events';
-import { findInstrument, insertSetup } from './processor/instrument-store';
+import { findInstrument, insertSetup, setInstrument } from './processor/instrument-store';
 import {
   closePayment,
   findPaymentByKey,
@@ -97,6 +97,7 @@ export function createLocalPaymentProcessor(
       };
     },
     findInstrument: (type, holder) => findInstrument(database, type, holder),
+    removePaymentMethods: (holder) => setInstrument(database, holder.id, 'payment_method', null),
     charge: (request) => processPayment('charge', request),
     transfer: (request) => processPayment('transfer', request),
     refund: (request) => processPayment('refund', request),

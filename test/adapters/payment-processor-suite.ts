@@ -50,6 +50,13 @@ export function describePaymentProcessor(name: string, fixture: PaymentProcessor
       );
     });
 
+    test('removes the payment methods, also a second time', async () => {
+      const { holder } = await addInstrument('card');
+      await processor.removePaymentMethods(holder);
+      await processor.removePaymentMethods(holder);
+      expect(await processor.findInstrument('payment_method', holder)).toBeNull();
+    });
+
     test('keeps the payment method when a setup is abandoned', async () => {
       const { holder, instrument } = await addInstrument('card');
       const { processorId } = await processor.startSetup({

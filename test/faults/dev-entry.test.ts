@@ -94,3 +94,20 @@ test('POST /processor/fail-next fails one call', async () => {
   const results = [await tenant.post(chargePath), await tenant.post(chargePath)];
   expect(results).toMatchObject([{ status: 'failed' }, { status: 'succeeded' }]);
 });
+
+test('POST /processor/settle ends a charge that plan-next left processing', async () => {
+  const bookingPath = `/bookings/${await createSignedBooking(tenant, provider)}`;
+  await second.devConsole.post('/processor/plan-next', { kind: 'charge', outcome: 'processing' });
+  await tenant.request('POST', `${bookingPath}/charge`);
+  const [{ reference }] = (await second.devConsole.get('/processor/open')).items;
+  await second.devConsole.post('/processor/settle', { reference, status: 'succeeded' });
+  await expect.poll(() => tenant.get(bookingPath)).toMatchObject({ state: 'paid_escrow' });
+});
+
+test('POST /processor/remove leaves an account without a bank account', async () => {
+  await second.devConsole.post('/processor/remove', {
+    contact: 'maya@example.com',
+    type: 'payout_account',
+  });
+  expect(await provider.get('/me/payout-account')).toEqual({ label: null });
+});

@@ -1,7 +1,11 @@
+import { createBooking } from '../support/bookings';
+import { listMoneyMoves } from '../support/money';
+import { removeInstrument } from '../support/payments';
 import { createUser } from '../support/users';
+import { addInstrument } from '../support/vendor-pages';
 import { pressButton } from './account-actions';
-import { expectScreenText } from './booking-actions';
-import { test } from './fixtures';
+import { confirmAction, expectScreenText } from './booking-actions';
+import { expect, test } from './fixtures';
 import { chooseOnVendorPage, completeIdentityCheck } from './payment-actions';
 
 test('an abandoned identity check is continued', async ({ server, openApp }) => {
@@ -12,4 +16,63 @@ test('an abandoned identity check is continued', async ({ server, openApp }) => 
   await chooseOnVendorPage(page, 'Pass the check');
 
   await expectScreenText(page, 'Identity verified');
+});
+
+test('a declined card is replaced by one that needs approval', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
+  allowNetworkErrors();
+  const stay = await createBooking(server, { state: 'signed' });
+  await addInstrument(stay.tenant, 'payment-method', 'always_declined');
+  const page = await openApp(stay.tenant, `/booking/${stay.id}/checkout`);
+
+  await pressButton(page, 'Pay $1,450.00');
+  await pressButton(page, 'Confirm payment');
+  await expect(page.getByRole('dialog')).toContainText('there isn’t enough money');
+  await pressButton(page, 'Use another card');
+  await chooseOnVendorPage(page, 'Visa ending 3155');
+  await pressButton(page, 'Try again');
+  await pressButton(page, 'Confirm payment');
+  await pressButton(page, 'Approve with your bank');
+  await chooseOnVendorPage(page, 'Approve');
+
+  await expectScreenText(page, '$1,450.00 from Visa ending 3155 went through');
+  expect(await listMoneyMoves(server, stay)).toEqual(['charge 145000']);
+});
+
+test('a held payout is paid once the provider adds an account', async ({ server, openApp }) => {
+  const provider = await createUser(server, { idStatus: 'verified' });
+  await removeInstrument(server, provider, 'payout_account');
+  await createBooking(server, { state: 'released', provider });
+  const page = await openApp(provider, '/payouts');
+  await expectScreenText(page, 'Held until you add a payout account');
+
+  await pressButton(page, 'Add payout account');
+  await chooseOnVendorPage(page, 'Test Credit Union ending 1116');
+
+  await expectScreenText(page, /Test Credit Union ending 1116.*Paid out so far\$1,450\.00/);
+});
+
+test('a parent pays through the link and covers later rent, until it is turned off', async ({
+  server,
+  openApp,
+}) => {
+  const { id, path, tenant } = await createBooking(server, { state: 'signed' });
+  const { url } = await tenant.post(`${path}/payer-link`);
+  const tenantPage = await openApp(tenant, `/booking/${id}/payer`);
+  const parentPage = await openApp(null, url, { isPublicPage: true });
+
+  await parentPage.getByLabel('Your name').fill('Inês Ribeiro');
+  await parentPage.getByLabel('Your email').fill('ines@example.com');
+  await pressButton(parentPage, 'Continue to payment');
+  await pressButton(parentPage, 'Mastercard ending 4444');
+  await parentPage.getByRole('checkbox').check();
+  await pressButton(parentPage, 'Pay $1,450.00');
+  await expectScreenText(parentPage, 'Your payment of $1,450.00 went through');
+  await expectScreenText(tenantPage, 'Inês Ribeiro pays your later rent, up to $2,083.87.');
+
+  await confirmAction(tenantPage, 'Turn off the link', 'Turn off');
+  expect((await fetch(url)).status).toBe(404);
 });

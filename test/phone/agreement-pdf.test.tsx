@@ -104,8 +104,9 @@ test('shows an error when printing fails', async () => {
   expect(await screen.findByText('Something went wrong. Try again.')).toBeTruthy();
 });
 
-test('offers no PDF before both have signed', async () => {
+test('marks the PDF as a draft before both have signed', async () => {
   await openAgreement({ locked: false, providerSignedName: null, providerSignedAt: null });
-  await screen.findByText('Not signed yet');
-  expect(screen.queryByText('Share as PDF')).toBeNull();
+  fireEvent.press(await screen.findByText('Share draft as PDF'));
+  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
+  expect(jest.mocked(Print.printToFileAsync).mock.calls[0][0].html).toContain('This is a draft');
 });

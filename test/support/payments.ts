@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { setInstrument } from '../../dev/stand-ins/processor/instrument-store';
 import { listOpenPayments } from '../../dev/stand-ins/processor/payment-store';
 import type { InstrumentType } from '../../server/src/ports/payment-processor';
 import { createBooking } from './bookings';
 import type { TestServer } from './test-server';
+import { submitVendorPage } from './vendor-pages';
 
 export function removeInstrument(server: TestServer, user: { id: string }, type: InstrumentType) {
   return setInstrument(server.database, user.id, type, null);
@@ -21,4 +23,21 @@ export async function settleOpenPayments(server: TestServer, { id }: { id: strin
     if (bookingId === id) await server.devServer.standIns.settlePayment(reference);
   }
   await server.runDueWork();
+}
+
+export async function submitPayerForm(url: string, fields: Record<string, string | number>) {
+  const response = await fetch(url, { method: 'POST', body: new URLSearchParams(fields) });
+  return { status: response.status, headers: response.headers, text: await response.text() };
+}
+
+/** Someone who has opened the tenant's link and added `card`. `url` is their own page. */
+export async function createPayer(
+  { tenant, path },
+  { card = 'mastercard', name = 'Inês Ribeiro' } = {},
+) {
+  const { url: sharedUrl } = await tenant.post(`${path}/payer-link`);
+  const email = `${randomUUID()}@example.com`;
+  const { headers } = await submitPayerForm(sharedUrl, { intent: 'add_card', name, email });
+  const url = await submitVendorPage(headers.get('Refresh').replace('0; url=', ''), card);
+  return { email, url, sharedUrl, submitForm: (fields) => submitPayerForm(url, fields) };
 }

@@ -83,3 +83,10 @@ export function describeNameMismatch(profileName: string): string {
     ? 'Add your full name to your profile, then sign with it.'
     : `Type your name as it is on your profile: ${profileName}`;
 }
+
+export function parseAgreementText(bodyText: string): { heading: string; text: string }[] {
+  return bodyText.split('\n\n').map((block) => {
+    const [heading = '', ...lines] = block.split('\n');
+    return { heading, text: lines.join('\n') };
+  });
+}

@@ -82,7 +82,12 @@ const actionRules = {
       !findPendingCharge(view.booking, 'tenant') &&
       (canMoveTo(view, 'paid_escrow') || getDueRent(view) !== null),
   },
-  approve_payment: { label: 'Approve payment', isAwaited: true, isAvailable: hasChargeToApprove },
+  approve_payment: {
+    label: 'Approve payment',
+    isAwaited: true,
+    isAvailable: (view) =>
+      hasChargeToApprove(view) && !findPendingCharge(view.booking, view.role)?.isByPayer,
+  },
   confirm_move_in: {
     label: 'Confirm move-in',
     isPausable: true,

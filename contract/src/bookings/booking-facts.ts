@@ -17,6 +17,8 @@ export interface PendingCharge {
   role: BookingRole;
   amountCents: number;
   needsApproval: boolean;
+  /** Someone pays it through the tenant's payer link. */
+  isByPayer: boolean;
 }
 
 /** What the status wording, the allowed actions and the deadline depend on. */

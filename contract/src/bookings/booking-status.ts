@@ -231,6 +231,10 @@ function describePendingCharge({ role }: BookingView, charge: PendingCharge): Wo
   const amount = formatMoney(charge.amountCents);
   if (charge.role !== role)
     return ['Payment in progress', 'note', `${COUNTERPART}’s payment of ${amount} is in progress.`];
+  if (charge.isByPayer) {
+    const progress = charge.needsApproval ? 'waits for its payer’s approval' : 'is in progress';
+    return ['Payment in progress', 'note', `A payment of ${amount} through your link ${progress}.`];
+  }
   return charge.needsApproval
     ? ['Approval needed', 'caution', `Your bank needs you to approve the payment of ${amount}.`]
     : [

@@ -12,6 +12,7 @@ export * from './inputs';
 export * from './landlord-consent';
 export * from './move-in-endpoints';
 export * from './party-text';
+export * from './payer-link';
 export * from './payment-endpoints';
 export * from './payments';
 export * from './payouts';

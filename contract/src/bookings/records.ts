@@ -6,6 +6,7 @@ import { depositStatuses } from './booking-facts';
 import { bookingDescriptionSchema } from './describe-booking';
 import { conditionPhases, deductionSchema, disputeReasons } from './inputs';
 import { consentRecordSchema } from './landlord-consent';
+import { payerLinkSchema } from './payer-link';
 import { latestChargeSchema } from './payments';
 import { proposalSchema } from './proposals';
 import { rentPeriodSchema } from './rent-periods';
@@ -198,6 +199,8 @@ export const bookingSchema = bookingSummarySchema.extend({
     .nullable(),
   /** The latest charge of money that the caller owes. */
   latestCharge: latestChargeSchema.nullable(),
+  /** For the tenant, while their payer link works. */
+  payerLink: payerLinkSchema.nullable(),
   /** What banks have taken back or returned, and support is still reviewing. */
   reversedCents: z.int(),
   dispute: disputeSchema.nullable(),

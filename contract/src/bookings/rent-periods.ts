@@ -53,6 +53,10 @@ export function listJoinedRent(
   return periods;
 }
 
+export function listLaterRent(booking: RentRecord, today: CalendarDate): RentPeriod[] {
+  return listUnpaidRent(booking).filter(({ dueDate }) => dueDate > today);
+}
+
 export function listOverdueRent(booking: RentRecord, today: CalendarDate): RentPeriod[] {
   return listUnpaidRent(booking).filter(({ dueDate }) => dueDate < today);
 }

@@ -18,6 +18,7 @@ export const limits = {
   proposalsPerBookingPerDay: 20,
   identityChecksPerDay: 10,
   instrumentSetupsPerDay: 30,
+  payerAttemptsPerBookingPerDay: 30,
   newChatsPerDay: 50,
   reportsPerDay: 30,
   landlordMailsPerDay: 30,

@@ -4,7 +4,7 @@ import type { RefusalError } from '../refusal-error';
 import type { LandlordQuestion } from '../workflows/bookings/move-in/answer-landlord-request';
 import { html, type Html } from './pages/html';
 import type { Page } from './pages/layout';
-import { buildMessagePage } from './pages/parts';
+import { buildMessagePage, renderFacts } from './pages/parts';
 
 /** An answer that was not recorded. The form shows again with what was typed. */
 export interface RefusedAnswer {
@@ -25,19 +25,11 @@ const expiredLinkPage = buildMessagePage({
 });
 
 function renderSublease({ tenantName, address, startDate, endDate }: Sublease): Html {
-  const facts = {
+  return renderFacts({
     Subtenant: tenantName,
     Address: address,
     Dates: formatDateRange(startDate, endDate),
-  };
-  const rows = Object.entries(facts).map(
-    ([label, value]) =>
-      html`<div>
-        <dt>${label}</dt>
-        <dd dir="auto">${value}</dd>
-      </div>`,
-  );
-  return html`<dl class="facts">${rows}</dl>`;
+  });
 }
 
 function buildAnsweredPage(answer: LandlordAnswer, providerName: string): Page {

@@ -3,6 +3,7 @@ import {
   notifyContactChange,
   notifyContactChangeJob,
 } from '../workflows/accounts/notify-contact-change';
+import { removeSavedCards, removeSavedCardsJob } from '../workflows/accounts/remove-saved-cards';
 import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
 import { reissueAgreementsJob } from '../workflows/accounts/update-profile';
 import { deliverMail, deliverSms, sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
@@ -51,6 +52,7 @@ export const jobs: Job[] = [
   defineJob(cancelClosedViewingsJob, cancelClosedViewings),
   defineJob(notifyContactChangeJob, notifyContactChange),
   defineJob(eraseLateMessagesJob, eraseLateMessages),
+  defineJob(removeSavedCardsJob, removeSavedCards),
   defineJob(sendSearchAlertsJob, sendSearchAlerts),
 ];
 

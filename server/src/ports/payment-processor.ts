@@ -83,6 +83,8 @@ export interface PaymentProcessor {
   startSetup(request: SetupRequest): Promise<{ url: string; processorId: string }>;
   /** The holder's newest usable instrument of this type. */
   findInstrument(type: InstrumentType, holder: Holder): Promise<Instrument | null>;
+  /** For a deleted account. Earlier charges must stay refundable. */
+  removePaymentMethods(holder: Holder): Promise<void>;
 
   charge(request: ChargeRequest): Promise<PaymentResult>;
   transfer(request: TransferRequest): Promise<PaymentResult>;

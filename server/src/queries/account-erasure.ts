@@ -129,6 +129,21 @@ export async function erasePaymentSettings(database: Queryable, userId: string):
   await database.execute('DELETE FROM missing_payout_accounts WHERE user_id = $1', [userId]);
 }
 
+/** The rows stay, because the tenant's payments refer to them. */
+export async function erasePayers(database: Queryable, tenantId: string): Promise<void> {
+  await database.execute(
+    `WITH erased AS (
+       UPDATE payers SET name = 'A payer', email = NULL, payment_customer_id = NULL, covered_cents = 0
+       WHERE booking_id IN (SELECT id FROM bookings WHERE tenant_id = $1) RETURNING id, booking_id, name
+     )
+     UPDATE receipts SET payer = CASE payment.kind WHEN 'charge' THEN erased.name ELSE payer END,
+                         recipient = CASE payment.kind WHEN 'refund' THEN erased.name ELSE recipient END
+     FROM erased JOIN payments payment ON payment.booking_id = erased.booking_id AND payment.payer_id = erased.id
+     WHERE payment_id = payment.id`,
+    [tenantId],
+  );
+}
+
 /** Reads the user's contacts, so it must run before `eraseProfile`. */
 export async function eraseChallenges(database: Queryable, userId: string): Promise<void> {
   await database.execute(

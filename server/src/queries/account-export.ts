@@ -72,6 +72,9 @@ const statementsBySection = {
     FROM receipts JOIN payments ON payments.id = payment_id WHERE user_id = $1 AND ${IS_OWN_BOOKING}`,
   payouts: `
     SELECT booking_id, amount_cents, due_date, state, paid_at FROM payouts WHERE provider_id = $1`,
+  payers: `
+    SELECT booking_id, name, covered_cents, created_at FROM payers
+    WHERE booking_id IN (SELECT id FROM bookings WHERE tenant_id = $1)`,
   identityChecks: 'SELECT checked_name FROM identity_checks WHERE user_id = $1',
   identityConsents: 'SELECT id_consent_at FROM users WHERE id = $1 AND id_consent_at IS NOT NULL',
   reviews: 'SELECT subject_id, rating, body, created_at FROM reviews WHERE author_id = $1',

@@ -15,6 +15,7 @@ import { MONEY_COLUMN } from './booking-facts';
 import type { PhotoPurpose } from './booking-photos';
 import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
 import { CONSENT_COLUMNS, type ConsentColumns } from './landlord-requests';
+import { HAS_PAYER_LINK_COLUMN, RENT_COVER_COLUMN, type RentCover } from './payers';
 import { LATEST_CHARGE_COLUMN } from './payment-progress';
 import { RECEIPTS_COLUMN } from './receipts';
 import { OTHER_STAY_COLUMN, type OtherStayRow } from './split-stays';
@@ -41,6 +42,8 @@ export interface BookingDetailRow extends BookingSummaryRow, ConsentColumns {
   receipts: Receipt[];
   latestCharge: LatestCharge | null;
   reversedCents: number;
+  hasPayerLink: boolean;
+  rentCover: RentCover | null;
   photos: BookingPhotoRow[];
   otherStay: OtherStayRow | null;
   dispute: DisputeRow | null;
@@ -56,6 +59,7 @@ export function findBookingDetail(
     `SELECT ${SUMMARY_COLUMNS}, ${MONEY_COLUMN}, ${RECEIPTS_COLUMN}, ${LATEST_CHARGE_COLUMN},
        (SELECT coalesce(sum(amount_cents), 0) FROM payment_reversals
         WHERE booking_id = booking.id AND resolved_at IS NULL) AS reversed_cents,
+       ${HAS_PAYER_LINK_COLUMN}, ${RENT_COVER_COLUMN},
        CASE WHEN agreement.locked THEN agreement.terms ->> 'address' END AS address,
        ${CONSENT_COLUMNS}, ${ARRIVAL_COLUMN},
        CASE

@@ -2,6 +2,7 @@ import type { BookingMoney, BookingRole, PayoutHoldReason } from '@semestay/cont
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 import { FACT_COLUMNS, FACT_JOINS, MONEY_COLUMN, type BookingFactsRow } from './booking-facts';
+import { RENT_COVER_COLUMN, type RentCover } from './payers';
 import { OPEN_REVERSALS_COLUMN, type OpenReversal } from './payment-reversals';
 import { PENDING_PAYMENTS_COLUMN, type PendingPayment } from './payments';
 import type { UnpaidPayout } from './payouts';
@@ -30,6 +31,7 @@ export interface LockedBooking extends BookingFactsRow {
   /** At most one for each purpose. */
   pendingPayments: PendingPayment[];
   openReversals: OpenReversal[];
+  rentCover: RentCover | null;
   pendingRuling: SupportRuling | null;
 }
 
@@ -70,7 +72,7 @@ export function selectLockedBooking(
           'failureCount', failure_count) ORDER BY period_index), '[]')
         FROM payouts
         WHERE booking_id = booking.id AND state <> 'paid' AND payable_at IS NOT NULL) AS unpaid_payouts,
-       ${PENDING_PAYMENTS_COLUMN}, ${OPEN_REVERSALS_COLUMN},
+       ${PENDING_PAYMENTS_COLUMN}, ${OPEN_REVERSALS_COLUMN}, ${RENT_COVER_COLUMN},
        (SELECT json_build_object(
           'id', id, 'kind', kind, 'periodIndex', period_index, 'amountCents', amount_cents,
           'note', note)

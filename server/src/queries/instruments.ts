@@ -73,3 +73,15 @@ export function claimPayoutAccountPolls(
     [now, nextPollAt],
   );
 }
+
+/** The user and the payers of their bookings, as far as they have set up a card. */
+export function listCardHolders(database: Queryable, userId: string): Promise<Holder[]> {
+  return database.queryRows(
+    `SELECT id, 'user' AS type, payment_customer_id AS processor_id FROM users
+     WHERE id = $1 AND payment_customer_id IS NOT NULL
+     UNION ALL
+     SELECT id, 'guest', payment_customer_id FROM payers
+     WHERE booking_id IN (SELECT id FROM bookings WHERE tenant_id = $1) AND payment_customer_id IS NOT NULL`,
+    [userId],
+  );
+}

@@ -1,17 +1,36 @@
+import type { LatestCharge } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 import type { Instrument } from '../ports/payment-processor';
 import type { PaymentProgress, PendingPayment } from './payments';
 
-/** The caller's latest charge on `booking`, as `LatestCharge`. The caller is `$1`. */
+/** The row `payment`, as `LatestCharge`. Only its own payer may see `approval_url`. */
+function buildChargeJson(approvalUrlExpression: string): string {
+  return `json_build_object(
+    'status', CASE WHEN payment.status <> 'pending' THEN payment.status
+                   WHEN progress = 'needs_approval' THEN progress ELSE 'processing' END,
+    'amountCents', payment.amount_cents, 'methodLabel', instrument_label,
+    'approvalUrl', ${approvalUrlExpression}, 'failureReason', failure_reason)`;
+}
+
+/** The latest charge of what the user `$1` owes on `booking`. */
 export const LATEST_CHARGE_COLUMN = `
-  (SELECT json_build_object(
-     'status', CASE WHEN payment.status <> 'pending' THEN payment.status
-                    WHEN progress = 'needs_approval' THEN progress ELSE 'processing' END,
-     'amountCents', payment.amount_cents, 'methodLabel', instrument_label,
-     'approvalUrl', approval_url, 'failureReason', failure_reason)
+  (SELECT ${buildChargeJson('CASE WHEN payer_id IS NULL THEN approval_url END')}
    FROM payments payment
    WHERE payment.booking_id = booking.id AND payment.user_id = $1 AND payment.kind = 'charge'
    ORDER BY sequence DESC LIMIT 1) AS latest_charge`;
+
+export async function findLatestPayerCharge(
+  database: Queryable,
+  bookingId: string,
+  payerId: string,
+): Promise<LatestCharge | undefined> {
+  const row = await database.queryOptionalRow<{ charge: LatestCharge }>(
+    `SELECT ${buildChargeJson('approval_url')} AS charge FROM payments payment
+     WHERE booking_id = $1 AND payer_id = $2 AND kind = 'charge' ORDER BY sequence DESC LIMIT 1`,
+    [bookingId, payerId],
+  );
+  return row?.charge;
+}
 
 /**
  * Fixes what `payment` is sent with, so that every repeat is the same request. The first caller's

@@ -1,6 +1,7 @@
 import type { ChargeInput, Client } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 import type { FinalPaymentResult, Holder, OpenPaymentResult } from '../ports/payment-processor';
+import { PAYER_JSON, type Payer } from './payers';
 
 export type PaymentPurpose =
   'first_charge' | 'rent_charge' | 'deposit_charge' | 'payout' | 'refund';
@@ -8,6 +9,8 @@ export type PaymentPurpose =
 export interface ChargeOrigin {
   /** Where the payer started a charge. Unset when it is made in their absence. */
   client?: Client | null;
+  /** Who pays, or is refunded, in the tenant's place. */
+  payerId?: string | null;
 }
 
 export interface NewPayment extends ChargeOrigin {
@@ -38,7 +41,9 @@ interface PendingPaymentFields extends NewPayment, PaymentProgress {
   id: string;
   /** Tells apart the attempts that share an `id` because the earlier ones were never sent. */
   sequence: number;
+  /** The user. `payer` takes their place when it is set. */
   holder: Holder;
+  payer: Payer | null;
   instrumentId: string | null;
   instrumentLabel: string | null;
   isCancelRequested: boolean;
@@ -58,6 +63,7 @@ export const PENDING_PAYMENTS_COLUMN = `
      'progress', progress, 'progressAt', format_instant(coalesce(progress_at, payment.created_at)),
      'approvalUrl', approval_url, 'isCancelRequested', is_cancel_requested, 'checkCount', check_count,
      'nextCheckAt', format_instant(coalesce(next_check_at, payment.created_at)),
+     'payer', (SELECT ${PAYER_JSON} FROM payers payer WHERE id = payment.payer_id),
      'sourceId', source_id,
      'source', (SELECT json_build_object('reference', reference, 'periodIndex', period_index)
                 FROM payments WHERE id = payment.source_id),
@@ -70,21 +76,41 @@ export const PENDING_PAYMENTS_COLUMN = `
 export async function insertPendingPayment(
   transaction: Queryable,
   bookingId: string,
-  { purpose, periodIndex, userId, amountCents, client, sourceId, isOffset = false }: NewPayment,
+  {
+    purpose,
+    periodIndex,
+    userId,
+    amountCents,
+    client,
+    payerId,
+    sourceId,
+    isOffset = false,
+  }: NewPayment,
   createdAt: Date,
 ): Promise<string> {
   const payment = await transaction.queryRow<{ id: string }>(
     `INSERT INTO payments (id, booking_id, purpose, period_index, user_id, amount_cents, created_at,
-                           client, source_id, is_offset, instrument_label)
-     VALUES (derive_payment_id($1, $2, $3), $1, $2, $3, $4, $5, $6, $7, $8, $9,
+                           client, source_id, is_offset, payer_id, instrument_label)
+     VALUES (derive_payment_id($1, $2, $3), $1, $2, $3, $4, $5, $6, $7, $8, $9, $10,
              (SELECT instrument_label FROM payments WHERE id = $8 AND $2 = 'refund'))
      ON CONFLICT (id) DO UPDATE
        SET sequence = DEFAULT, status = 'pending', failure_reason = NULL, is_sent = NULL, progress = NULL,
            check_count = 0, next_check_at = NULL, is_cancel_requested = false,
-           amount_cents = $5, created_at = $6, client = $7
+           amount_cents = $5, created_at = $6, client = $7, payer_id = $10
        WHERE NOT payments.is_sent
      RETURNING id`,
-    [bookingId, purpose, periodIndex, userId, amountCents, createdAt, client, sourceId, isOffset],
+    [
+      bookingId,
+      purpose,
+      periodIndex,
+      userId,
+      amountCents,
+      createdAt,
+      client,
+      sourceId,
+      isOffset,
+      payerId,
+    ],
   );
   return payment.id;
 }

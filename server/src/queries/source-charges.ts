@@ -2,6 +2,7 @@ import type { Queryable } from '../database/queryable';
 
 interface RefundSource {
   id: string;
+  payerId: string | null;
   /** What may go back to this charge now. */
   refundableCents: number;
   /** What a bank has already taken back, and no refund has been set against. */
@@ -28,7 +29,7 @@ export async function getPeriodChargeId(
  */
 export function getRefundSource(transaction: Queryable, bookingId: string): Promise<RefundSource> {
   return transaction.queryRow(
-    `SELECT charge.id, ledger.reversed_cents,
+    `SELECT charge.id, charge.payer_id, ledger.reversed_cents,
             CASE WHEN ledger.named_cents > refunds.cents THEN ledger.named_cents ELSE charge.amount_cents END
               - refunds.cents AS refundable_cents
      FROM payments charge, LATERAL (

@@ -70,6 +70,7 @@ export function createHttpProcessorAdapter(
       const noun = type === 'payment_method' ? 'Card' : 'Account';
       return instrument ? { id: instrument.id, label: `${noun} ending ${instrument.last4}` } : null;
     },
+    removePaymentMethods: ({ processorId }) => callApi(`/profiles/${processorId}/detach`, {}),
 
     charge: (request) =>
       createPayment(request, {

@@ -65,6 +65,9 @@ export async function startHttpProcessor(signingSecret: string) {
 
   app.post('/profiles', (_request, response) => response.json(storeRecord(profiles, {})));
   app.get('/profiles/:id', ({ params }, response) => response.json(profiles.get(params.id)));
+  app.post('/profiles/:id/detach', ({ params }, response) =>
+    response.json(Object.assign(profiles.get(params.id), { instrument: null })),
+  );
   app.post('/sessions', ({ body }, response) =>
     response.json({ url: `${url}/page/${storeRecord(sessions, body).id}` }),
   );

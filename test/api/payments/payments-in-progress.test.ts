@@ -68,6 +68,21 @@ describe('a first charge that is processing', () => {
     expect(await listMoneyMoves(server, stay)).toEqual(['charge 145000']);
   });
 
+  test('cannot be repriced by a proposal', async () => {
+    const { path, tenant, provider } = await createOpenCharge(server, 'processing');
+    const sign = ({ name }) => ({ typedName: name, consent: true });
+    const proposal = await provider.post(`${path}/proposals`, {
+      rentCents: 900_00,
+      ...sign(provider),
+    });
+    const response = await tenant.request(
+      'POST',
+      `${path}/proposals/${proposal.id}/accept`,
+      sign(tenant),
+    );
+    expect(response).toMatchObject({ status: 409, body: { reason: 'payment_in_progress' } });
+  });
+
   test('keeps the booking from lapsing', async () => {
     const stay = await createOpenCharge(server, 'processing');
     await setClockToDate(server, '2027-04-07');

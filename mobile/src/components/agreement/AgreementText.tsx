@@ -1,9 +1,9 @@
-import type { AgreementTerms } from '@semestay/contract/bookings';
+import { parseAgreementText, type AgreementTerms } from '@semestay/contract/bookings';
 import { formatDateRange, formatMoney } from '@semestay/contract/core';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
-import { AGREEMENT_TITLE, parseAgreementText } from '@/lib/documents/agreement-document';
+import { AGREEMENT_TITLE } from '@/lib/documents/agreement-document';
 
 export function KeyTerms({
   terms,

@@ -117,6 +117,13 @@ export function AgreementView({
             <ConsentWarning booking={booking} />
           </KeyTerms>
           <AgreementText bodyText={agreement.bodyText} />
+          {!agreement.locked && (
+            <SharePdfButton
+              label="Share draft as PDF"
+              documentName={`${AGREEMENT_TITLE} draft`}
+              buildHtml={() => buildAgreementHtml(agreement, booking)}
+            />
+          )}
           <Signatures agreement={agreement} booking={booking} />
           {agreement.version > 1 && (
             <Button

@@ -11,6 +11,7 @@ const iconsByAction: Partial<Record<BookingAction, IconName>> = {
   withdraw_proposal: 'arrow-undo',
   propose_end: 'exit',
   dismiss_end: 'home',
+  cancel_payment: 'card',
   cancel: 'close-circle',
 };
 

@@ -7,6 +7,9 @@ import { DisputeSection } from '@/components/dispute/DisputeSection';
 import { ArrivalSection } from '@/components/move-in/ArrivalSection';
 import { ConsentSection } from '@/components/move-in/LandlordConsent';
 import { ProposalCard } from '@/components/proposal/ProposalCard';
+import { BookingInstruments } from '@/components/payments/BookingInstruments';
+import { PayerLinkRow } from '@/components/payments/PayerLinkRow';
+import { ReversalNotice } from '@/components/payments/ReversalNotice';
 import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
@@ -98,6 +101,7 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
         {isLive && booking.chatStatus !== 'open' && (
           <ClosedChatCard booking={booking} onAction={startAction} />
         )}
+        <ReversalNotice booking={booking} />
         <PairNotice booking={booking} />
         <SplitStayNotice booking={booking} />
         <DisputeSection booking={booking} />
@@ -108,6 +112,8 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
         <ConsentSection booking={booking} />
         <MoneySection booking={booking} />
         {hasRent && <RentSection booking={booking} />}
+        <BookingInstruments booking={booking} />
+        <PayerLinkRow booking={booking} />
         <Timeline booking={booking} />
         <BookingMenu booking={booking} onAction={startAction} />
       </ScrollBody>

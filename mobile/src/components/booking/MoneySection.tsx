@@ -31,6 +31,8 @@ function listBalances(booking: Booking): Balance[] {
 }
 
 function describeUnpaidBooking(booking: Booking): string {
+  if (booking.pendingChargeCents > 0)
+    return `A payment of ${formatMoney(booking.pendingChargeCents)} is in progress.`;
   if (!booking.actions.includes('cancel')) return 'Nothing was paid.';
   const amount = formatMoney(getFirstPaymentCents(booking));
   return `Nothing has been paid yet. Once you have both signed, the first month and the deposit, ${amount} in all, go into escrow.`;

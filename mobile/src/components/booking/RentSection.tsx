@@ -6,6 +6,14 @@ import { Card, KeyValueRow, Section, showErrorToast, SwitchRow } from '@/compone
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { RentPeriodGroups } from './RentPeriodGroups';
 
+function describeAutoPay({ payerLink }: Booking, isOn: boolean): string {
+  if (payerLink?.rentCover)
+    return `For any rent that ${payerLink.rentCover.payerName} doesn’t cover.`;
+  return isOn
+    ? 'Each month is charged on its date.'
+    : 'We’ll tell you when rent is due, and you pay it here.';
+}
+
 function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   const change = useMutation({
     mutationFn: (autoPay: boolean) =>
@@ -18,11 +26,7 @@ function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   return (
     <SwitchRow
       label={bookingActionRules.set_auto_pay.label}
-      description={
-        isOn
-          ? 'Each month is charged on its date.'
-          : 'We’ll tell you when rent is due, and you pay it here.'
-      }
+      description={describeAutoPay(booking, isOn)}
       value={isOn}
       onChange={change.mutate}
     />

@@ -4,18 +4,23 @@ import { Button, showErrorToast } from '@/components/ui';
 import { sharePdf } from '@/lib/share-pdf';
 
 interface SharePdfButtonProps {
+  label?: string;
   documentName: string;
   buildHtml: () => string;
 }
 
-export function SharePdfButton({ documentName, buildHtml }: SharePdfButtonProps): ReactElement {
+export function SharePdfButton({
+  label = 'Share as PDF',
+  documentName,
+  buildHtml,
+}: SharePdfButtonProps): ReactElement {
   const share = useMutation({
     mutationFn: () => sharePdf(buildHtml(), documentName),
     onError: showErrorToast,
   });
   return (
     <Button
-      label="Share as PDF"
+      label={label}
       icon="share-outline"
       variant="outline"
       size="small"

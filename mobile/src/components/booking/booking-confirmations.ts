@@ -138,6 +138,9 @@ function buildMoveInConfirmation(
 }
 
 function describeCancellationRefund(booking: BookingSummary): string {
+  if (booking.pendingChargeCents > 0) {
+    return `We’ll stop the ${formatMoney(booking.pendingChargeCents)} payment that is in progress, or refund it in full.`;
+  }
   if (!booking.cancellationRefundCents) return 'Nothing has been paid, so cancelling is free.';
   const recipient = booking.role === 'tenant' ? 'You get' : `${getCounterpartName(booking)} gets`;
   return `${recipient} a full refund of ${formatMoney(booking.cancellationRefundCents)} from escrow.`;

@@ -1,4 +1,10 @@
-import { listUnpaidRent, type AmountDue, type Booking } from '@semestay/contract/bookings';
+import {
+  explainPaymentFailure,
+  listLaterRent,
+  listUnpaidRent,
+  type AmountDue,
+  type Booking,
+} from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useState, type ReactElement } from 'react';
 import { BookingPlaceRow } from '@/components/booking/BookingPlaceRow';
@@ -7,6 +13,8 @@ import { Deadline } from '@/components/booking/Deadline';
 import { OwedRentRow } from '@/components/booking/OwedRentRow';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { ConsentWarning } from '@/components/move-in/LandlordConsent';
+import { InstrumentCard } from '@/components/payments/InstrumentCard';
+import { PayerLinkRow } from '@/components/payments/PayerLinkRow';
 import { Button, Card, Notice, ScrollBody, Section } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
 import { useIsOnline } from '@/lib/connectivity';
@@ -37,7 +45,7 @@ function OtherOwedRent({ booking, amountDue }: CheckoutViewProps): ReactElement 
 }
 
 function LaterPayments({ booking }: { booking: Booking }): ReactElement | null {
-  const schedule = listUnpaidRent(booking).filter(({ dueDate }) => dueDate > booking.today);
+  const schedule = listLaterRent(booking, booking.today);
   if (schedule.length === 0) return null;
   const description = booking.autoPay
     ? 'Charged automatically on each date. You can turn that off in your booking.'
@@ -49,6 +57,11 @@ function LaterPayments({ booking }: { booking: Booking }): ReactElement | null {
       </Card>
     </Section>
   );
+}
+
+function describeFailure({ status, latestCharge }: Booking): string {
+  const reason = latestCharge?.failureReason;
+  return reason ? `${status.sentence} ${explainPaymentFailure(reason)}` : status.sentence;
 }
 
 export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactElement {
@@ -88,7 +101,7 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
   return (
     <>
       <ScrollBody footer={footer}>
-        {amountDue.hasFailed && <Notice tone="bad" message={booking.status.sentence} />}
+        {amountDue.hasFailed && <Notice tone="bad" message={describeFailure(booking)} />}
         <OverlappingStayNotice booking={booking} />
         <BookingPlaceRow booking={booking} />
         {isFirstPayment && <ConsentWarning booking={booking} />}
@@ -108,6 +121,8 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
             <Deadline booking={booking} />
           </>
         )}
+        <InstrumentCard type="paymentMethod" description="For this payment and later rent" />
+        <PayerLinkRow booking={booking} />
         <OtherOwedRent booking={booking} amountDue={amountDue} />
         <LaterPayments booking={booking} />
       </ScrollBody>

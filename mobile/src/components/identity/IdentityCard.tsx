@@ -46,7 +46,7 @@ const contentByStatus: Record<IdentityStatus, StatusContent> = {
     icon: 'shield-checkmark',
     tone: 'good',
     title: 'Identity verified',
-    message: 'Payouts go out on schedule.',
+    message: 'Your profile and listings show the ID badge.',
   },
 };
 

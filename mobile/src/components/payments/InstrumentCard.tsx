@@ -48,7 +48,7 @@ function InstrumentDetails({ type, description }: InstrumentCardProps): ReactEle
             aria-label={`${verb} ${noun}`}
             variant={data.label ? 'ghost' : 'solid'}
             size="small"
-            className={data.label ? '-mr-2 px-2' : undefined}
+            className={data.label ? 'px-1' : undefined}
             isLoading={setup.isPending}
             isDisabled={!isOnline}
             onPress={setup.mutate}

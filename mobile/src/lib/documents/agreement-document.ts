@@ -1,5 +1,6 @@
 import {
   isClosedState,
+  parseAgreementText,
   type Agreement,
   type Booking,
   type BookingRole,
@@ -16,13 +17,6 @@ export interface Signature {
   partyName: string;
   signedName: string | null;
   signedAt: string | null;
-}
-
-export function parseAgreementText(bodyText: string): DocumentSection[] {
-  return bodyText.split('\n\n').map((block) => {
-    const [heading = '', ...lines] = block.split('\n');
-    return { heading, text: lines.join('\n') };
-  });
 }
 
 export function getSignature(agreement: Agreement, role: BookingRole): Signature {
@@ -58,8 +52,13 @@ export function describeReplacement(replacedAt: string, timeZone: string): strin
   return `A new agreement replaced this one on ${formatInstantInZone(replacedAt, timeZone)}.`;
 }
 
+const draftSection = {
+  heading: `${AGREEMENT_TITLE} (draft)`,
+  text: 'This is a draft. It binds nobody until both parties have signed it in Semestay.',
+};
+
 function buildTitleSection(
-  { replacedAt }: Agreement,
+  { replacedAt, locked }: Agreement,
   { state, status, timeZone }: Booking,
 ): DocumentSection {
   if (replacedAt)
@@ -67,7 +66,7 @@ function buildTitleSection(
       heading: `${AGREEMENT_TITLE} (replaced)`,
       text: describeReplacement(replacedAt, timeZone),
     };
-  if (!isClosedState(state)) return { heading: AGREEMENT_TITLE };
+  if (!isClosedState(state)) return locked ? { heading: AGREEMENT_TITLE } : draftSection;
   return {
     heading: `${AGREEMENT_TITLE} (cancelled)`,
     text: `This agreement is cancelled and no longer in force. ${status.sentence}`,

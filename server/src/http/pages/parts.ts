@@ -27,3 +27,14 @@ export function renderLinkButton(href: string, label: string): Html {
 export function renderPostButton(label: string): Html {
   return html`<form method="post"><button class="button">${label}</button></form>`;
 }
+
+export function renderFacts(valuesByLabel: Record<string, string>): Html {
+  const rows = Object.entries(valuesByLabel).map(
+    ([label, value]) =>
+      html`<div>
+        <dt>${label}</dt>
+        <dd dir="auto">${value}</dd>
+      </div>`,
+  );
+  return html`<dl class="facts">${rows}</dl>`;
+}

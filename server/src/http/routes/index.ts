@@ -7,6 +7,7 @@ import { identityRoutes } from './identity';
 import { listingRoutes } from './listings';
 import { moveInRoutes } from './move-in';
 import { operationsRoutes } from './operations';
+import { payerLinkRoutes } from './payer-links';
 import { paymentRoutes } from './payments';
 import { proposalRoutes } from './proposals';
 import { reviewRoutes } from './reviews';
@@ -25,6 +26,7 @@ export const routes: Route[] = [
   ...proposalRoutes,
   ...identityRoutes,
   ...paymentRoutes,
+  ...payerLinkRoutes,
   ...moveInRoutes,
   ...teamRoutes,
   ...splitStayRoutes,

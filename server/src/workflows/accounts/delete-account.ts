@@ -11,6 +11,7 @@ import { publishAccountDeletion } from '../alerts/events/publish-change';
 import { eraseUserPhotos } from '../media/erase-photos';
 import { confirmPassword } from './passwords/confirm-password';
 import { queueSecurityNotice } from './queue-security-notice';
+import { queueCardRemovals } from './remove-saved-cards';
 import { endSessions } from './sessions/manage-sessions';
 
 export const eraseLateMessagesJob: JobType<{ userId: string }> = { name: 'erase_late_messages' };
@@ -54,7 +55,9 @@ async function eraseAccountData(
   await erasure.eraseBlocks(transaction, userId);
   await erasure.eraseReportedContent(transaction, userId);
   await erasure.eraseIdentityChecks(transaction, userId);
+  await queueCardRemovals(transaction, userId);
   await erasure.erasePaymentSettings(transaction, userId);
+  await erasure.erasePayers(transaction, userId);
   await erasure.eraseChallenges(transaction, userId);
   await erasure.eraseProfile(transaction, userId, now);
   await eraseUserPhotos(transaction, userId);

@@ -47,6 +47,16 @@ function toOtherStay(
   return { ...stay, hasFallenThrough: isClosedState(state) };
 }
 
+function toPayerLink({ role, hasPayerLink, rentCover }: BookingDetailRow): Booking['payerLink'] {
+  if (role !== 'tenant' || !hasPayerLink) return null;
+  return {
+    rentCover: rentCover && {
+      payerName: rentCover.payer.name,
+      remainingCents: rentCover.remainingCents,
+    },
+  };
+}
+
 export async function getBooking(
   context: Context,
   { userId, bookingId }: BookingKey,
@@ -73,6 +83,7 @@ export async function getBooking(
     receipts: row.receipts,
     otherStay: toOtherStay(row, userId),
     latestCharge: row.latestCharge,
+    payerLink: toPayerLink(row),
     reversedCents: row.reversedCents,
     dispute: toDispute(context, row),
     depositReturn: row.depositReturn,

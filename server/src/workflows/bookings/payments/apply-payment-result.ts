@@ -1,3 +1,5 @@
+import { explainPaymentFailure } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { Posting } from '../../../queries/ledger';
 import {
@@ -6,6 +8,7 @@ import {
   type PendingPayment,
 } from '../../../queries/payments';
 import { applyDepositChargeResult } from '../deposits/collect-deposit';
+import { mailPayer } from '../payers/payer-mails';
 import type { BookingChange } from '../steps/booking-change';
 import { applyFirstChargeResult } from './escrow';
 import { postToLedger } from './money-records';
@@ -40,7 +43,14 @@ export async function applyPaymentResult(
   if (result.status === 'succeeded') {
     const posting = { from, to, amountCents: payment.amountCents, paymentId: payment.id };
     await postToLedger(change, posting);
-    await issueReceipt(change, payment);
+    await issueReceipt(change, { ...payment, reference: result.reference });
+  } else if (payment.payer && (payment.client === null || payment.progress !== null)) {
+    // A payer who is declined at once sees it on their page.
+    const subject = `Your payment of ${formatMoney(payment.amountCents)} did not go through`;
+    await mailPayer(change, payment.payer, {
+      subject,
+      text: `${subject}. ${explainPaymentFailure(result.failureReason)}`,
+    });
   }
   await applyResult(change, payment, result);
 }

@@ -9,7 +9,11 @@ import type { Context } from '../../../context';
 import { findBookingRole } from '../../../queries/booking-reads';
 import { updateAutoPay } from '../../../queries/booking-writes';
 import { requestChargeCancellation } from '../../../queries/payment-progress';
-import { findRepeatedChargeId, getPaymentStatus } from '../../../queries/payments';
+import {
+  findRepeatedChargeId,
+  getPaymentStatus,
+  type ChargeOrigin,
+} from '../../../queries/payments';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { requireProcessor } from '../processor/instruments';
 import { checkPendingPayments } from '../steps/advance-booking';
@@ -19,7 +23,11 @@ import { reserveFirstCharge } from './escrow';
 import { getRoleOfPayment } from './money-records';
 import { listCurrentRentPeriods, reserveRentCharge } from './rent-steps';
 
-function reserveOldestAmountDue(change: BookingChange, input: ChargeInput): Promise<string> {
+function reserveOldestAmountDue(
+  change: BookingChange,
+  input: ChargeInput,
+  origin: ChargeOrigin,
+): Promise<string> {
   const { amountDue } = describeBooking(change.booking, 'tenant', change.at);
   const { dueDate = amountDue?.dueDate, amountCents = amountDue?.amountCents } = input;
   if (dueDate !== amountDue?.dueDate || amountCents !== amountDue?.amountCents) {
@@ -27,14 +35,18 @@ function reserveOldestAmountDue(change: BookingChange, input: ChargeInput): Prom
     throw new RefusalError(bookingRefusals.termsChanged, { message });
   }
   const [oldestPeriod] = listCurrentRentPeriods(change.booking);
-  const origin = { client: input.client ?? 'phone' };
   return oldestPeriod
     ? reserveRentCharge(change, oldestPeriod, origin)
     : reserveFirstCharge(change, origin);
 }
 
 /** Returns the payment's id. A repeated request gets the earlier payment instead of another. */
-async function startCharge(context: Context, key: BookingKey, input: ChargeInput): Promise<string> {
+export async function startCharge(
+  context: Context,
+  key: BookingKey,
+  input: ChargeInput,
+  origin: ChargeOrigin,
+): Promise<string> {
   const findEarlierId = (): Promise<string | undefined> =>
     findRepeatedChargeId(context.database, key.bookingId, key.userId, input);
 
@@ -45,7 +57,7 @@ async function startCharge(context: Context, key: BookingKey, input: ChargeInput
   }
   try {
     return await performAction(context, key, 'pay', (change) =>
-      reserveOldestAmountDue(change, input),
+      reserveOldestAmountDue(change, input, origin),
     );
   } catch (error) {
     // A simultaneous request or the automatic charge may have made this payment in the meantime.
@@ -61,7 +73,7 @@ export async function chargeBooking(
   input: ChargeInput = {},
 ): Promise<ChargeResult> {
   requireProcessor(context);
-  const paymentId = await startCharge(context, key, input);
+  const paymentId = await startCharge(context, key, input, { client: input.client ?? 'phone' });
   const { status, reference } = await getPaymentStatus(context.database, paymentId);
   if (status !== 'pending') return { status };
   throw new RefusalError(

@@ -7,6 +7,7 @@ import { savePaymentProgress } from '../../../queries/payment-progress';
 import type { PendingPayment } from '../../../queries/payments';
 import { markPayoutScheduled } from '../../../queries/payouts';
 import { publishChange } from '../../alerts/events/publish-change';
+import { mailPayer } from '../payers/payer-mails';
 import type { BookingChange } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { getPayoutOfPayment, getRoleOfPayment } from './money-records';
@@ -25,9 +26,12 @@ function planNextCheck(
 
 function requestApproval(change: BookingChange, payment: PendingPayment): Promise<void> {
   const { booking } = change;
+  const title = 'Approve your payment';
+  const text = `Your bank needs you to approve a payment of ${formatMoney(payment.amountCents)} within ${APPROVAL_TIMEOUT_HOURS} hours.`;
+  if (payment.payer) return mailPayer(change, payment.payer, { subject: title, text });
   return recordEvent(change, {
-    title: 'Approve your payment',
-    text: `Your bank needs you to approve a payment of ${formatMoney(payment.amountCents)} within ${APPROVAL_TIMEOUT_HOURS} hours.`,
+    title,
+    text,
     topic: 'money',
     audience: getRoleOfPayment(booking, payment),
     path: `/booking/${booking.id}/payment`,

@@ -4,6 +4,7 @@ import { takeUnrefundedDeposit } from '../../../queries/deposit-returns';
 import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
 import { insertReceipt, type NewReceipt } from '../../../queries/receipts';
 import { referToUser } from '../../alerts/text-references';
+import { mailReceipt } from '../payers/payer-mails';
 import { getPartyId, type BookingChange } from '../steps/booking-change';
 import { getRentPeriodOfPayment } from './money-records';
 
@@ -77,12 +78,17 @@ export async function issueReceipt(change: BookingChange, payment: PendingPaymen
   const { transaction, booking, at } = change;
   const { title, payerRole, itemizePayment } = templatesByPurpose[payment.purpose];
   const { purpose, lines } = await itemizePayment(change, payment);
+  const nameParty = (role: BookingRole): string =>
+    role === 'tenant' && payment.payer
+      ? payment.payer.name
+      : referToUser(getPartyId(booking, role));
   const receipt = {
     title,
     purpose,
-    payer: referToUser(getPartyId(booking, payerRole)),
-    recipient: referToUser(getPartyId(booking, getOtherRole(payerRole))),
+    payer: nameParty(payerRole),
+    recipient: nameParty(getOtherRole(payerRole)),
     lines: lines.filter(({ amountCents }) => amountCents !== 0),
   };
   await insertReceipt(transaction, payment.id, receipt, at);
+  if (payment.payer) await mailReceipt(change, payment.payer, payment, receipt);
 }

@@ -56,6 +56,7 @@ async function reserveRefund(change: BookingChange): Promise<string> {
     userId: booking.tenantId,
     amountCents: isOffset ? Math.min(dueCents, source.reversedCents) : dueCents,
     sourceId: source.id,
+    payerId: source.payerId,
     isOffset,
   });
 }
@@ -84,7 +85,7 @@ export async function applyRefundResult(
     await recordEvent(change, { title: 'Refund settled', text, topic: 'money' });
   } else if (result.status === 'succeeded') {
     const text = {
-      tenant: `${amount} was refunded to ${payment.instrumentLabel ?? 'you'}.`,
+      tenant: `${amount} was refunded to ${payment.payer ? 'the card that paid through your link' : (payment.instrumentLabel ?? 'you')}.`,
       provider: `${amount} was refunded to ${COUNTERPART}.`,
     };
     await recordEvent(change, { title: 'Refund sent', text, topic: 'money' });

@@ -27,6 +27,7 @@ import {
   type PayoutTiming,
 } from '../../../queries/payouts';
 import { markRentChargeFailed, updateRentStatus } from '../../../queries/rent-periods';
+import { findCoveringPayer, reduceRentCover } from '../payers/rent-cover';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { getRentPeriodOfPayment, reservePayment } from './money-records';
@@ -43,10 +44,15 @@ export function listCurrentRentPeriods(booking: LockedBooking): RentPeriod[] {
   return unpaidPeriods.slice(0, dueCount + 1);
 }
 
+export function isChargedAutomatically(booking: LockedBooking, period: RentPeriod): boolean {
+  if (findCoveringPayer(booking, period)) return true;
+  const { autoPay, autoPayEnabledOn } = booking;
+  return autoPay && (!autoPayEnabledOn || period.dueDate > autoPayEnabledOn);
+}
+
 /** The date of the period's next automatic charge: its due date, then each retry date. */
 function findNextChargeDate(booking: LockedBooking, period: RentPeriod): CalendarDate | undefined {
-  if (!booking.autoPay) return undefined;
-  if (booking.autoPayEnabledOn && period.dueDate <= booking.autoPayEnabledOn) return undefined;
+  if (!isChargedAutomatically(booking, period)) return undefined;
   if (!period.chargeFailedAt) return period.dueDate;
   const failureDate = getDateInZone(new Date(period.chargeFailedAt), booking.timeZone);
   const resumedDate =
@@ -78,7 +84,8 @@ export function listRentSteps(booking: LockedBooking): BookingStep[] {
     if (!chargeDate) return [];
     return {
       dueAt: getStartOfDateInZone(chargeDate, booking.timeZone),
-      applyChange: (change) => reserveRentCharge(change, period),
+      applyChange: (change) =>
+        reserveRentCharge(change, period, { payerId: findCoveringPayer(booking, period)?.id }),
     };
   });
 }
@@ -122,6 +129,7 @@ export async function applyRentChargeResult(
 
   if (result.status === 'succeeded') {
     await markRentPaid(change, payment, period);
+    await reduceRentCover(change, payment, period);
     await recordEvent(change, { title: 'Rent paid', text: `The ${rent} is paid.`, topic: 'money' });
     return;
   }

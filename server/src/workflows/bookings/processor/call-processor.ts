@@ -2,13 +2,16 @@ import { APPROVAL_TIMEOUT_HOURS, PROCESSING_TIMEOUT_DAYS } from '@semestay/contr
 import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Context } from '../../../context';
 import type {
+  Holder,
   OpenPaymentResult,
   PaymentProcessor,
   PaymentResult,
 } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
+import { toHolder } from '../../../queries/payers';
 import { assignInstrument } from '../../../queries/payment-progress';
 import type { PendingPayment } from '../../../queries/payments';
+import { buildPayerUrl } from '../payers/payer-tokens';
 import { getRoleOfPayment } from '../payments/money-records';
 import { buildReturnUrl } from '../return-url';
 import { withVendorTimeout } from '../with-vendor-timeout';
@@ -27,6 +30,16 @@ interface ProcessorCall {
   payment: PendingPayment;
 }
 
+function getHolder({ payer, holder }: PendingPayment): Holder {
+  return payer ? toHolder(payer) : holder;
+}
+
+function getApprovalReturnUrl({ context, bookingId, payment }: ProcessorCall): string {
+  return payment.payer
+    ? buildPayerUrl(context, payment.payer.id)
+    : buildReturnUrl(context, `/booking/${bookingId}/payment`, payment.client ?? undefined);
+}
+
 async function findInstrumentId({
   context,
   processor,
@@ -36,12 +49,12 @@ async function findInstrumentId({
   const type = payment.kind === 'charge' ? 'payment_method' : 'payout_account';
   const instrument = payment.isCancelRequested
     ? null
-    : await withVendorTimeout(processor.findInstrument(type, payment.holder));
+    : await withVendorTimeout(processor.findInstrument(type, getHolder(payment)));
   return assignInstrument(context.database, payment, instrument);
 }
 
 async function sendPayment(call: ProcessorCall): Promise<PaymentResult> {
-  const { context, processor, bookingId, payment } = call;
+  const { processor, bookingId, payment } = call;
   const request = { idempotencyKey: payment.id, bookingId, amountCents: payment.amountCents };
   if (payment.kind === 'refund') {
     const sourceReference = payment.source.reference;
@@ -65,14 +78,10 @@ async function sendPayment(call: ProcessorCall): Promise<PaymentResult> {
   return withVendorTimeout(
     processor.charge({
       ...request,
-      payer: payment.holder,
+      payer: getHolder(payment),
       paymentMethodId: instrumentId,
       isPayerPresent: payment.client !== null,
-      returnUrl: buildReturnUrl(
-        context,
-        `/booking/${bookingId}/payment`,
-        payment.client ?? undefined,
-      ),
+      returnUrl: getApprovalReturnUrl(call),
     }),
   );
 }

@@ -14,7 +14,8 @@ import { subHours } from 'date-fns/subHours';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markReminded } from '../../../queries/booking-schedule';
 import { listArrivalReminders } from '../move-in/arrival-instructions';
-import { listCurrentRentPeriods } from '../payments/rent-steps';
+import { findCoveringPayer } from '../payers/rent-cover';
+import { isChargedAutomatically, listCurrentRentPeriods } from '../payments/rent-steps';
 import { listPlanReminders } from '../proposals/plan-reminders';
 import type { BookingChange, BookingStep, Reminder } from './booking-change';
 import { alertParty, describeDeadline, recordEvent } from './record-event';
@@ -85,7 +86,9 @@ function listRentReminders(booking: LockedBooking, period: RentPeriod): Reminder
   const dueAt = getStartOfDateInZone(period.dueDate, booking.timeZone);
   const amount = formatMoney(sumAmounts(listJoinedRent(booking, period.dueDate)));
   const date = formatCalendarDate(period.dueDate);
-  const text = `${amount} rent ${booking.autoPay ? 'will be charged' : 'is due'} on ${date}.`;
+  const isAutomatic = isChargedAutomatically(booking, period);
+  const payer = findCoveringPayer(booking, period);
+  const text = `${amount} rent ${isAutomatic ? 'will be charged' : 'is due'}${payer ? ` to ${payer.name}` : ''} on ${date}.`;
   const advanceNotice: Reminder = {
     dueAt: subHours(dueAt, RENT_NOTICE_HOURS),
     expiresAt: dueAt,
@@ -95,7 +98,7 @@ function listRentReminders(booking: LockedBooking, period: RentPeriod): Reminder
     dueAt,
     applyChange: (change) => recordEvent(change, { title: 'Rent due', text, topic: 'money' }),
   };
-  return booking.autoPay ? [advanceNotice] : [advanceNotice, dueNotice];
+  return isAutomatic ? [advanceNotice] : [advanceNotice, dueNotice];
 }
 
 /** Reminders that have not been sent, and that fall after the event that set their deadline. */

@@ -1,0 +1,34 @@
+import { isUnpaidState, listUnpaidRent, type Booking } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card, ListRow } from '@/components/ui';
+
+export function canSharePayerLink(booking: Booking): boolean {
+  const hasComingPayment = isUnpaidState(booking.state) || listUnpaidRent(booking).length > 0;
+  return booking.role === 'tenant' && (hasComingPayment || booking.payerLink !== null);
+}
+
+export function describeRentCover({ payerLink }: Booking): string | undefined {
+  const cover = payerLink?.rentCover;
+  return cover
+    ? `${cover.payerName} pays your later rent, up to ${formatMoney(cover.remainingCents)}.`
+    : undefined;
+}
+
+export function PayerLinkRow({ booking }: { booking: Booking }): ReactElement | null {
+  if (!canSharePayerLink(booking)) return null;
+  const linkState = booking.payerLink
+    ? 'Your link is on.'
+    : 'Send a parent a link. They need no account.';
+  return (
+    <Card className="py-2">
+      <ListRow
+        icon="people"
+        label="Someone else pays"
+        description={describeRentCover(booking) ?? linkState}
+        onPress={() => router.push(`/booking/${booking.id}/payer`)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Agreement, Booking, LatestCharge } from '@semestay/contract/bookings';
+import { getDisplayName } from '@semestay/contract/chat';
+import type { Context } from '../../../context';
+import { findAgreement } from '../../../queries/agreements';
+import { toHolder, type Payer } from '../../../queries/payers';
+import { findLatestPayerCharge } from '../../../queries/payment-progress';
+import { getBooking } from '../get-booking';
+import { fetchInstrument } from '../processor/instruments';
+import { checkPendingPayments } from '../steps/advance-booking';
+import { resolvePayerToken } from './payer-tokens';
+
+export interface PayerState {
+  methodLabel: string | null;
+  latestCharge: LatestCharge | undefined;
+  isCovering: boolean;
+}
+
+export interface PayerView {
+  tenantName: string;
+  /** As the tenant sees it. The page shows only its terms and its money. */
+  booking: Booking;
+  agreement: Agreement | undefined;
+  /** Null on the page that the tenant shares. */
+  payer: PayerState | null;
+}
+
+async function getPayerState(
+  context: Context,
+  bookingId: string,
+  payer: Payer,
+): Promise<PayerState> {
+  let latestCharge = await findLatestPayerCharge(context.database, bookingId, payer.id);
+  // The payer may be back from their bank's page before its event has arrived.
+  if (latestCharge?.status === 'needs_approval') {
+    await checkPendingPayments(context, bookingId);
+    latestCharge = await findLatestPayerCharge(context.database, bookingId, payer.id);
+  }
+  const { label } = await fetchInstrument(context, 'payment_method', toHolder(payer));
+  return { methodLabel: label, latestCharge, isCovering: payer.isCovering };
+}
+
+export async function findPayerView(
+  context: Context,
+  token: string,
+): Promise<PayerView | undefined> {
+  const access = await resolvePayerToken(context, context.database, token);
+  if (!access) return undefined;
+  const { bookingId, tenantId } = access;
+  const payer = access.payer && (await getPayerState(context, bookingId, access.payer));
+  return {
+    tenantName: getDisplayName(access.tenantName),
+    booking: await getBooking(context, { bookingId, userId: tenantId }),
+    agreement: await findAgreement(context.database, tenantId, bookingId),
+    payer,
+  };
+}

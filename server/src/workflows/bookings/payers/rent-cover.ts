@@ -1,0 +1,99 @@
+import {
+  listJoinedRent,
+  listLaterRent,
+  sumAmounts,
+  type RentPeriod,
+} from '@semestay/contract/bookings';
+import { formatMoney, getDateInZone } from '@semestay/contract/core';
+import type { LockedBooking } from '../../../queries/booking-locks';
+import { saveRentCover, type Payer, type RentCover } from '../../../queries/payers';
+import type { PendingPayment } from '../../../queries/payments';
+import type { BookingChange } from '../steps/booking-change';
+import { alertParty } from '../steps/record-event';
+import { mailPayer } from './payer-mails';
+
+/** The payer who is charged for `period`. Rent beyond what they agreed to stays with the tenant. */
+export function findCoveringPayer(
+  booking: LockedBooking,
+  { dueDate }: RentPeriod,
+): Payer | undefined {
+  const cover = booking.rentCover;
+  if (!cover || dueDate <= cover.startsAfter) return undefined;
+  return sumAmounts(listJoinedRent(booking, dueDate)) <= cover.remainingCents
+    ? cover.payer
+    : undefined;
+}
+
+/** Counts a succeeded rent charge against what its payer agreed to. */
+export async function reduceRentCover(
+  { transaction, booking }: BookingChange,
+  payment: PendingPayment,
+  period: RentPeriod,
+): Promise<void> {
+  const cover = booking.rentCover;
+  if (!cover || !payment.payer || payment.payer.id !== findCoveringPayer(booking, period)?.id)
+    return;
+  await saveRentCover(transaction, {
+    ...cover,
+    remainingCents: cover.remainingCents - payment.amountCents,
+  });
+}
+
+function alertTenant(change: BookingChange, title: string, text: string): Promise<void> {
+  return alertParty(change, 'tenant', `${title}:${change.at.toISOString()}`, {
+    title,
+    text,
+    topic: 'money',
+  });
+}
+
+export async function endRentCover(change: BookingChange, cover: RentCover): Promise<void> {
+  await saveRentCover(change.transaction, { ...cover, remainingCents: 0 });
+  await mailPayer(change, cover.payer, {
+    subject: 'You no longer pay this rent',
+    text: 'No more rent is charged to your card. Any refund of what you paid still goes back to it.',
+    hasLink: false,
+  });
+}
+
+/** `maxCents` is the later rent that the payer's page showed. */
+export async function startRentCover(
+  change: BookingChange,
+  payer: Payer,
+  maxCents: number,
+): Promise<void> {
+  const { transaction, booking, at } = change;
+  const today = getDateInZone(at, booking.timeZone);
+  const remainingCents = Math.min(maxCents, sumAmounts(listLaterRent(booking, today)));
+  const earlierCover = booking.rentCover;
+  const isSamePayer = earlierCover?.payer.id === payer.id;
+  if (remainingCents === 0 || (isSamePayer && earlierCover.remainingCents === remainingCents))
+    return;
+
+  if (earlierCover && !isSamePayer) await endRentCover(change, earlierCover);
+  await saveRentCover(transaction, { payer, startsAfter: today, remainingCents });
+  const limit = `up to ${formatMoney(remainingCents)} in all`;
+  await mailPayer(change, payer, {
+    subject: 'You now pay this rent',
+    text: `Each later rent is charged to your card on its due date, ${limit}. You can stop at any time.`,
+  });
+  await alertTenant(
+    change,
+    'Your rent is covered',
+    `${payer.name} pays your later rent, ${limit}.`,
+  );
+}
+
+export async function stopRentCover(change: BookingChange): Promise<void> {
+  const { rentCover, autoPay } = change.booking;
+  if (!rentCover) return;
+  await endRentCover(change, rentCover);
+  const outlook = autoPay
+    ? 'It is charged to your own card from now on.'
+    : 'You pay it yourself from now on.';
+  await alertTenant(
+    change,
+    'Your rent is no longer covered',
+    `${rentCover.payer.name} no longer pays your rent. ${outlook}`,
+  );
+}
