@@ -19,7 +19,7 @@ export function getCity(database: Queryable, cityId: number): Promise<City> {
   return database.queryRow(`SELECT ${CITY_COLUMNS} FROM cities WHERE id = $1`, [cityId]);
 }
 
-export function selectNearestCity(database: Queryable, { lat, lng }: Position): Promise<City> {
+export function getCityAround(database: Queryable, { lat, lng }: Position): Promise<City> {
   return database.queryRow(
     `SELECT ${CITY_COLUMNS} FROM cities WHERE id = (SELECT find_nearest_city_id($1, $2))`,
     [lat, lng],

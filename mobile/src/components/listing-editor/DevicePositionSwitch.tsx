@@ -11,6 +11,13 @@ import type { ListingForm } from './listing-form';
 export function DevicePositionSwitch({ form }: { form: ListingForm }): ReactElement {
   const { field } = useController({ control: form.control, name: 'devicePosition' });
   const city = useWatch({ control: form.control, name: 'city' });
+  const addressLine = useWatch({ control: form.control, name: 'addressLine' });
+  const { defaultValues: opened } = form.formState;
+  const isFromEarlierAddress =
+    field.value !== null &&
+    field.value.lat === opened?.devicePosition?.lat &&
+    opened.addressLine !== '' &&
+    opened.addressLine !== addressLine;
   const cityCenter = useCityCenter(field.value ? city : '').data;
   const isFarFromCity = field.value && cityCenter && !isWithinCity(field.value, cityCenter);
 
@@ -40,6 +47,11 @@ export function DevicePositionSwitch({ form }: { form: ListingForm }): ReactElem
         />
       </ListGroup>
       {typeof data === 'string' && <LocationFailureNotice failure={data} />}
+      {isFromEarlierAddress && (
+        <Notice
+          message={`The saved location belongs to ${opened.addressLine}. Switch it off if this is another home.`}
+        />
+      )}
       {isFarFromCity && (
         <Notice
           tone="caution"

@@ -26,8 +26,10 @@ export function PlaceStep({ form }: { form: ListingForm }): ReactElement {
   const city = useController({ control, name: 'city' });
   const roomType = useController({ control, name: 'roomType' });
 
-  function changeCity(cityLabel: string): void {
-    if (city.field.value && cityLabel !== city.field.value) form.setValue('neighborhood', '');
+  function changeCity(cityLabel: string, neighborhood = ''): void {
+    const isAnotherCity = city.field.value !== '' && cityLabel !== city.field.value;
+    if (neighborhood || isAnotherCity)
+      form.setValue('neighborhood', neighborhood, { shouldDirty: true });
     city.field.onChange(cityLabel);
     if (!isUsCity(cityLabel)) form.setValue('zip', '');
   }

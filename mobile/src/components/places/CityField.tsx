@@ -5,7 +5,8 @@ import { PlacePickerSheet } from './PlacePickerSheet';
 interface CityFieldProps {
   /** A city's label, such as "Ann Arbor, MI". */
   value: string | null | undefined;
-  onChange: (city: string) => void;
+  /** `neighborhood` is set when the city was chosen through one of its neighborhoods. */
+  onChange: (city: string, neighborhood?: string) => void;
   label?: string;
   placeholder?: string;
   hint?: string;
@@ -33,7 +34,9 @@ export function CityField({
         mode="city"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        onSelect={(place) => onChange(place.city)}
+        onSelect={({ kind, city, label }) =>
+          onChange(city, kind === 'neighborhood' ? label.split(',')[0] : undefined)
+        }
       />
     </>
   );

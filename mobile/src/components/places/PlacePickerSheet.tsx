@@ -15,7 +15,7 @@ const wordingByMode = {
 };
 
 interface PlaceSearchProps {
-  /** `anywhere` adds campuses, ZIP codes and the device's location. */
+  /** `anywhere` adds campuses and the device's location. */
   mode: keyof typeof wordingByMode;
   onSelect: (place: PickedPlace) => void;
 }
@@ -41,7 +41,7 @@ function PlaceSearch({ mode, onSelect }: PlaceSearchProps): ReactElement {
       {searchText !== '' && (
         <PlaceResults
           searchText={searchText}
-          kind={mode === 'city' ? 'city' : undefined}
+          hasCampuses={mode === 'anywhere'}
           onSelect={onSelect}
         />
       )}

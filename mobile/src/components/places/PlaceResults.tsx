@@ -13,12 +13,16 @@ const placeIcons: Record<PlaceKind, IconName> = {
 
 interface PlaceResultsProps {
   searchText: string;
-  kind?: PlaceKind;
+  hasCampuses: boolean;
   onSelect: (place: Place) => void;
 }
 
-export function PlaceResults({ searchText, kind, onSelect }: PlaceResultsProps): ReactElement {
-  const query = usePlaceSearch(searchText, kind);
+export function PlaceResults({
+  searchText,
+  hasCampuses,
+  onSelect,
+}: PlaceResultsProps): ReactElement {
+  const query = usePlaceSearch(searchText, hasCampuses);
   return (
     <QueryState query={query} skeleton={<SkeletonRows count={4} className="p-0" />}>
       {(places) => (

@@ -2,23 +2,26 @@ import {
   listingEndpoints,
   type Neighborhood,
   type Place,
-  type PlaceKind,
   type Position,
 } from '@semestay/contract/listings';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
 
 const SUGGESTION_COUNT = 10;
 const NEIGHBORHOOD_SUGGESTION_COUNT = 4;
 const SUGGESTION_CACHE_MS = 60_000;
 
-export function usePlaceSearch(q: string, kind?: PlaceKind): UseQueryResult<Place[]> {
+/** Places near the city of the current search rank higher. */
+export function usePlaceSearch(q: string, hasCampuses: boolean): UseQueryResult<Place[]> {
+  const { city } = useListingFilters();
   return useQuery({
-    queryKey: ['places', kind, q],
+    queryKey: ['places', city, q],
     async queryFn() {
-      const query = { q, kind, limit: SUGGESTION_COUNT };
+      const query = { q, city, limit: SUGGESTION_COUNT };
       return (await callEndpoint(listingEndpoints.searchPlaces, { query })).items;
     },
+    select: (places) => places.filter((place) => hasCampuses || place.kind !== 'campus'),
     placeholderData: keepPreviousData,
     staleTime: SUGGESTION_CACHE_MS,
     gcTime: SUGGESTION_CACHE_MS,

@@ -7,7 +7,7 @@ import {
   upsertCampuses,
   type CampusValues,
 } from '../../queries/campuses';
-import { selectNearestCity } from '../../queries/cities';
+import { getCityAround } from '../../queries/cities';
 import type { Queryable } from '../queryable';
 import type { NamedCity } from './build-cities';
 import { findNearest } from './find-nearest';
@@ -41,7 +41,7 @@ async function readBundledCampuses(
         ({ city, primaryNames }) => primaryNames.includes(row.city) && isWithinCity(row, city),
       )
       .map(({ city }) => city);
-    const city = findNearest(row, namesakes) ?? (await selectNearestCity(database, row));
+    const city = findNearest(row, namesakes) ?? (await getCityAround(database, row));
     campuses.push({ ...row, city, studentCount: students });
   }
   return campuses;

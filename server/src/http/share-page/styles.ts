@@ -17,6 +17,7 @@ export const flyerStyles = `${sharePageStyles}
 .scan { display: flex; flex-wrap: wrap; align-items: center; gap: 16px; margin-top: auto;
   padding: 12px; border: 2px solid var(--foreground); border-radius: 24px; }
 .scan svg { display: block; width: 164px; border-radius: 8px; shape-rendering: crispEdges; }
+.description ~ .scan svg { width: 280px; }
 .scan div + div { display: flex; flex: 1 1 240px; flex-direction: column; gap: 6px; }
 .scan a { font-size: 0.8125rem; }
 @page { margin: 54pt; }

@@ -2,7 +2,7 @@ import { isWithinCity } from '@semestay/contract/listings';
 import type { Queryable } from '../../database/queryable';
 import { isSameCampus, type Campus } from '../../place-names/campus-names';
 import { countCampuses, listCampuses, upsertCampuses } from '../../queries/campuses';
-import { selectNearestCity } from '../../queries/cities';
+import { getCityAround } from '../../queries/cities';
 import { formatCampusName } from './format-campus-name';
 import { matchPlaces } from './match-places';
 import { CampusFileError, type CampusRecord } from './parse-campus-csv';
@@ -18,7 +18,7 @@ async function resolveCampusCity(
   const namedCity = namedCities.find((city) => isWithinCity(position, city));
   if (namedCity) return { ...namedCity, id: namedCity.cityId, name: namedCity.cityName };
 
-  const nearestCity = await selectNearestCity(database, position);
+  const nearestCity = await getCityAround(database, position);
   const isInAnotherCountry =
     namedCities.length > 0 &&
     namedCities.every((city) => city.countryCode !== nearestCity.countryCode);

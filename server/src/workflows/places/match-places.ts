@@ -97,14 +97,17 @@ export async function matchPlaces(
   return candidates.filter((place) => matches.has(place));
 }
 
-/** The places that `words` would name if one typo in the name were corrected. */
+/** The places that `words` would name if one typo in the name's expanded key were corrected. */
 export async function matchMisspelledPlaces(
   database: Queryable,
   words: string[],
 ): Promise<PlaceMatch[]> {
   const readings = listReadings(words)
     .filter((reading) => reading.qualifierWords.length <= MAX_QUALIFIER_WORDS_AFTER_TYPO)
-    .map((reading) => ({ ...reading, nameKeys: reading.nameKeys.flatMap(listTypoCorrections) }));
+    .map((reading) => ({
+      ...reading,
+      nameKeys: reading.nameKeys.slice(-1).flatMap(listTypoCorrections),
+    }));
   const candidates = await listPlacesByKeys(
     database,
     readings.flatMap((reading) => reading.nameKeys),

@@ -3,7 +3,7 @@ import type { Place, PlaceQuery, Position } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import { buildSearchKeys, omitStopWords } from '../../place-names/search-keys';
-import { selectNearestCity } from '../../queries/cities';
+import { getCityAround } from '../../queries/cities';
 import {
   listCampusesByWords,
   listPlacesByPrefix,
@@ -18,6 +18,7 @@ import { findOrigin } from './resolve-city';
 const ZIP_PREFIX = /^(\d{1,5})(?:-\d{0,4})?$/;
 /** Text that matches a place of 30,000 people or more is taken to have no typo. */
 const MIN_CONVINCING_WEIGHT = 4.5;
+const MAX_CONVINCING_COUNT = 10;
 
 async function listNamedPlaces(
   database: Queryable,
@@ -31,22 +32,24 @@ async function listNamedPlaces(
   // Ranking reorders the matches, and a place can match by several names.
   const limit = query.limit * 2;
 
-  const [exact, byWords, ...byPrefix] = await Promise.all([
+  const [exact, ...byPrefix] = await Promise.all([
     matchPlaces(database, query.q, 'prefix'),
-    campusWords.length > 0 ? listCampusesByWords(database, campusWords, query.limit) : [],
     ...buildSearchKeys(words).map((prefix) =>
       listPlacesByPrefix(database, prefix, { kinds, limit }),
     ),
   ]);
-  const matches = { exact: exact.filter(hasKind), prefix: byPrefix.flat(), words: byWords };
-  const isConvincing = [...matches.exact, ...matches.prefix].some(
+  const matches = { exact: exact.filter(hasKind), prefix: byPrefix.flat() };
+  // The weaker kinds of match are looked for only where they could reach the top of the list.
+  const convincingCount = [...matches.exact, ...matches.prefix].filter(
     (place) => place.weight >= MIN_CONVINCING_WEIGHT,
-  );
-  const misspelled = isConvincing ? [] : await matchMisspelledPlaces(database, words);
-  return rankPlaces(
-    { ...matches, typo: misspelled.filter(hasKind) },
-    await findOrigin(database, query),
-  );
+  ).length;
+  const needsCampuses = campusWords.length > 0 && convincingCount < MAX_CONVINCING_COUNT;
+  const [byWords, misspelled, origin] = await Promise.all([
+    needsCampuses ? listCampusesByWords(database, campusWords, query.limit) : [],
+    convincingCount === 0 ? matchMisspelledPlaces(database, words) : [],
+    findOrigin(database, query),
+  ]);
+  return rankPlaces({ ...matches, words: byWords, typo: misspelled.filter(hasKind) }, origin);
 }
 
 async function listMatches(database: Queryable, query: PlaceQuery): Promise<Place[]> {
@@ -64,6 +67,6 @@ export async function searchPlaces(context: Context, query: PlaceQuery): Promise
 }
 
 export async function getNearestCity(context: Context, position: Position): Promise<Place> {
-  const { label, lat, lng } = await selectNearestCity(context.database, position);
+  const { label, lat, lng } = await getCityAround(context.database, position);
   return { kind: 'city', label, city: label, lat, lng };
 }
