@@ -28,7 +28,7 @@ function hashTemplateSources() {
   const hash = createHash('sha256').update(computePlaceDataVersion());
   for (const directory of templateSourceDirectories) {
     for (const fileName of readdirSync(directory)) {
-      hash.update(readFileSync(path.join(directory, fileName)));
+      hash.update(fileName).update(readFileSync(path.join(directory, fileName)));
     }
   }
   return hash.digest('hex').slice(0, 12);

@@ -22,6 +22,12 @@ export const CONSENT_COLUMNS = `
      'answer', answer) ORDER BY id), '[]')
    FROM landlord_requests WHERE booking_id = booking.id) AS landlord_requests`;
 
+export function getConsentColumns(database: Queryable, bookingId: string): Promise<ConsentColumns> {
+  return database.queryRow(`SELECT ${CONSENT_COLUMNS} FROM bookings booking WHERE id = $1`, [
+    bookingId,
+  ]);
+}
+
 export interface LandlordRequestRow {
   id: number;
   bookingId: string;

@@ -3,6 +3,7 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createUserWithPassword, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
 import { arrivalInstructions, askLandlord } from '../../support/move-in';
+import { answerProposal, proposeTerms } from '../../support/proposals';
 import { startTestServer, TEST_START_TIME } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -55,6 +56,17 @@ describe('landlord consent', () => {
     const { sendAnswer, tenant, provider } = await sendRequest();
     await sendAnswer(form);
     for (const party of [tenant, provider]) expect(await listMails(party, subject)).toHaveLength(1);
+  });
+
+  test('is needed again for later dates', async () => {
+    const request = await sendRequest({ state: 'paid_escrow' });
+    const { tenant, provider, path, getConsent } = request;
+    await request.sendAnswer();
+    await answerProposal(provider, await proposeTerms(tenant, path, { endDate: '2027-09-03' }));
+    expect((await getConsent()).status).toBe('outdated');
+    expect(await listMails(provider, 'The new dates need landlord consent')).toHaveLength(1);
+    await (await askLandlord(server, request)).sendAnswer();
+    expect((await getConsent()).status).toBe('approved');
   });
 
   test('needs a name to approve', async () => {

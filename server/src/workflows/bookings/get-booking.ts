@@ -13,7 +13,7 @@ import { findBookingDetail, type BookingDetailRow } from '../../queries/booking-
 import { requireFound } from '../../refusal-error';
 import { buildSignedPhotoUrl } from '../media/photo-urls';
 import { getVisibleInstructions } from './move-in/arrival-instructions';
-import { toConsentRecord } from './move-in/ask-landlord';
+import { toConsentRecord } from './move-in/consent-status';
 import type { BookingKey } from './steps/perform-action';
 import { toBookingSummary } from './to-booking-summary';
 

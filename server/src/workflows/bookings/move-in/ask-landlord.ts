@@ -1,18 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import {
-  COUNTERPART,
-  getConsentStatus,
-  LANDLORD_LINK_DAYS,
-  moveInRefusals,
-  type ConsentRecord,
-} from '@semestay/contract/bookings';
+import { COUNTERPART, LANDLORD_LINK_DAYS, moveInRefusals } from '@semestay/contract/bookings';
 import { getDisplayName } from '@semestay/contract/chat';
 import { limits } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../../context';
 import type { Mail } from '../../../ports/mailer';
 import { getAgreementSource } from '../../../queries/agreements';
-import type { BookingDetailRow } from '../../../queries/booking-details';
 import { insertLandlordRequest, listOwnEmails } from '../../../queries/landlord-requests';
 import { createFieldRefusal } from '../../../refusal-error';
 import { queueMail } from '../../alerts/delivery';
@@ -91,15 +84,4 @@ export function askLandlord(
       topic: 'update',
     });
   });
-}
-
-export function toConsentRecord(context: Context, row: BookingDetailRow): ConsentRecord {
-  const answers = row.landlordRequests.flatMap(({ answer }) => answer ?? []);
-  const latest = row.landlordRequests.at(-1);
-  const isOpen = latest && !latest.answer && new Date(latest.expiresAt) > context.clock.now();
-  return {
-    status: getConsentStatus(row.consentStatement, answers, row),
-    openRequest: isOpen ? { email: latest.email, sentAt: latest.sentAt } : null,
-    answers,
-  };
 }

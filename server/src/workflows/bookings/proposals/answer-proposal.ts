@@ -24,6 +24,7 @@ import { assertSignatureFits } from '../agreements/sign-agreement';
 import { refuseOverfilling, reserveSpot } from '../answer-request';
 import { changeTerms } from '../change-terms';
 import { shortenStay } from '../finish-stay';
+import { alertIfConsentOutdated } from '../move-in/consent-status';
 import type { BookingChange, PartyChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { describeDeadline, recordEvent } from '../steps/record-event';
@@ -98,6 +99,7 @@ async function adoptTerms(
   );
   await closeOpenProposal(transaction, booking.id, 'accepted');
   const change = await changeTerms(half, mergeTerms(proposal));
+  await alertIfConsentOutdated(change);
 
   if (booking.state === 'requested') return reserveSpot(change, text);
   const title = 'Change agreed';
