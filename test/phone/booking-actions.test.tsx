@@ -12,7 +12,14 @@ function buildBooking(actions) {
   const mainAction = actions.find((action) => bookingActionRules[action].isAwaited) ?? null;
   const status = { ...sample.status, sentence: actions.join() };
   const [installment] = sample.schedule;
-  return { ...sample, actions, mainAction, status, schedule: [installment, installment] };
+  return {
+    ...sample,
+    proposal: null,
+    actions,
+    mainAction,
+    status,
+    schedule: [installment, installment],
+  };
 }
 
 // describeBooking returns a subset of bookingActions. No other action can displace one that has a

@@ -47,7 +47,7 @@ function getAmountDue(view: BookingView): AmountDue | null {
     return { dueDate: startDate, rentCents, depositCents, amountCents, hasFailed };
   }
   const dueRent = getDueRent(view);
-  if (!dueRent) return null;
+  if (!dueRent || view.booking.pausedAt) return null;
   const amountCents = sumAmounts(listJoinedRent(view.booking, dueRent.dueDate));
   return {
     dueDate: dueRent.dueDate,

@@ -74,6 +74,16 @@ describe('ending early', () => {
     expect(await provider.get(`/listings/${listing.id}`)).toMatchObject({ status: 'filled' });
   });
 
+  test('without a deposit keeps both accounts until the new last day', async () => {
+    const stay = await createBooking(server, {
+      state: 'released',
+      listingOverrides: { depositCents: 0 },
+    });
+    await stay.tenant.post(`${stay.path}/end/propose`);
+    await stay.provider.post(`${stay.path}/end/agree`);
+    expect(await isActive(stay)).toBe(true);
+  });
+
   test('frees the spot and makes the deposit due after the new last day', async () => {
     const { path, provider, listing } = await createProposal();
     await provider.post(`${path}/end/agree`);

@@ -9,6 +9,9 @@ import { Button } from '@/components/ui';
 import { listPlacedActions } from './action-placement';
 
 function getActionLabel(booking: BookingSummary, action: BookingAction): string {
+  // Beside an offer, a bare "Accept" or "Decline" would seem to answer the offer.
+  if (booking.proposal && action === 'accept') return 'Accept original terms';
+  if (booking.proposal && action === 'decline') return 'Decline request';
   const isRetry = action === 'pay' && booking.state === 'signed' && booking.amountDue?.hasFailed;
   return isRetry ? 'Try again' : bookingActionRules[action].label;
 }

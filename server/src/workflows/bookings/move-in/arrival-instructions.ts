@@ -73,7 +73,7 @@ async function remindProvider(change: BookingChange): Promise<void> {
 }
 
 export function listArrivalReminders(booking: LockedBooking): Reminder[] {
-  if (booking.state !== 'paid_escrow') return [];
+  if (booking.state !== 'paid_escrow' || booking.pausedAt) return [];
   const moveInDayStart = getStartOfDateInZone(booking.startDate, booking.timeZone);
   // After a late payment, the provider has an hour to write them unasked.
   const dueAt = max([
