@@ -14,6 +14,7 @@ function buildCard(id, title) {
     priceCents: 950_00,
     availableFrom: '2027-05-01',
     availableTo: '2027-08-31',
+    openDates: [{ from: '2027-05-01', to: '2027-08-31' }],
     spotsTotal: 1,
     spotsOpen: 1,
     photos: [],

@@ -1,6 +1,6 @@
 import type { Gender } from '@semestay/contract/accounts';
 import type { ReactElement } from 'react';
-import { SwitchRow } from '@/components/ui';
+import { ListRow, SwitchRow } from '@/components/ui';
 import { useMe } from '@/lib/api/me';
 import type { FilterFieldProps } from './SharedFilterFields';
 
@@ -24,14 +24,8 @@ export function SameGenderSwitch({
     ? descriptionsByDeck[deck][gender]
     : 'Add your gender in Edit profile to use this';
   if (!description && !value) return null;
-  return (
-    <SwitchRow
-      icon="male-female"
-      label="Only my gender"
-      description={description}
-      value={value}
-      isDisabled={!gender && !value}
-      onChange={(isOn) => onChange(isOn || undefined)}
-    />
-  );
+
+  const content = { icon: 'male-female', label: 'Only my gender', description } as const;
+  if (!gender && !value) return <ListRow {...content} />;
+  return <SwitchRow {...content} value={value} onChange={(isOn) => onChange(isOn || undefined)} />;
 }
