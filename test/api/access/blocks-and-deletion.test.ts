@@ -6,6 +6,7 @@ import { createListing, uploadPhoto } from '../../support/listings';
 import { connectSocket, sendMessage } from '../../support/socket-client';
 import { createTeam, saveListingForAll } from '../../support/teams';
 import { startTestServer } from '../../support/test-server';
+import { buildViewingProposal } from '../../support/viewings';
 import { getPhotoId, listRoutesHolding, readAllAnswers } from './read-all-answers';
 
 const server = await startTestServer();
@@ -39,6 +40,9 @@ const liveStay = await createBooking(server, {
 });
 await saveListingForAll([viewer], stay.listing.id);
 const { threadId } = stay.booking;
+const proposal = buildViewingProposal(server);
+const viewing = await viewer.post(`/threads/${threadId}/viewings`, proposal);
+await subject.post(`/viewings/${viewing.id}/confirm`, { startsAt: proposal.times[0] });
 const unreadMessage = await sendMessage(viewer, threadId, 'Are you there?');
 const { items: threads } = await viewer.get('/threads');
 const recordIds = [
@@ -53,7 +57,7 @@ const recordIds = [
   ...threads,
 ]
   .map(({ id }) => id)
-  .concat(teamId);
+  .concat(teamId, viewing.id);
 
 // They need no sign-in, so they have no caller to block.
 const SHARE_ROUTES = ['GET /l/:id', 'GET /l/:id/flyer', 'GET /listings/:id/preview'];
@@ -72,15 +76,26 @@ describe('a blocked caller', async () => {
   let answers;
   let socket;
 
+  /** Events arrive in order, so the alert named `title` follows any that are under way. */
+  async function flushEvents(title: string) {
+    await server.runDueWork();
+    await sendAlert(server, viewer, { title });
+    await socket.waitForEvent('alert:new', (alert) => alert.title === title);
+  }
+
   beforeAll(async () => {
     await subject.post('/blocks', { userId: viewer.id });
     socket = await connectSocket(viewer);
+    // The block itself cancels the viewing.
+    await flushEvents('First event');
+    socket.frames.length = 0;
     await subject.patch('/me', {
       name: 'Newfirst Newlast',
       bio: 'New bio',
       photoUrl: profilePhoto,
       quiz: Array(8).fill(1),
     });
+    await subject.put('/me/time-zone', { timeZone: 'Europe/Lisbon' });
     const schoolEmail = { email: 'subject@umich.edu' };
     await subject.post(
       '/me/school-email/verify',
@@ -102,11 +117,7 @@ describe('a blocked caller', async () => {
     subjectSocket.sendEvent('message:read', { threadId, messageId: unreadMessage.id });
     await subjectSocket.waitForEvent('message:read');
     await subjectSocket.close();
-    await server.runDueWork();
-
-    // Events arrive in order, so this one follows any that the changes caused.
-    await sendAlert(server, viewer, { title: 'Last event' });
-    await socket.waitForEvent('alert:new', ({ title }) => title === 'Last event');
+    await flushEvents('Last event');
     await socket.close();
     await viewer.post('/blocks', { userId: subject.id });
     answers = await readAllAnswers(viewer, [...recordIds, newListing.id]);
@@ -119,6 +130,7 @@ describe('a blocked caller', async () => {
     ['bio', 'New bio'],
     ['photo', getPhotoId(profilePhoto)],
     ['school badge', 'University of Michigan'],
+    ['time zone', 'Lisbon'],
     ['listing title', 'New title'],
     ['listing description', 'New description'],
     ['price', ':432187'],
@@ -144,7 +156,8 @@ describe('a blocked caller', async () => {
   });
 
   test('finds no read receipt in the history', async () => {
-    expect((await listHistory(viewer, threadId)).at(-1).readBy).toEqual([viewer.id]);
+    const history = await listHistory(viewer, threadId);
+    expect(history.find(({ id }) => id === unreadMessage.id).readBy).toEqual([viewer.id]);
   });
 });
 
