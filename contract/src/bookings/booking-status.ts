@@ -1,20 +1,17 @@
 import { z } from 'zod';
 import { formatCalendarDate, formatMoney } from '../core';
-import { closures } from './booking-closure';
 import {
   findPendingCharge,
-  getDueRent,
   hasSigned,
-  type BookingFacts,
   type BookingView,
   type PendingCharge,
 } from './booking-facts';
-import { COUNTERPART, getTextForRole } from './party-text';
-import { payoutHoldConditions } from './payments';
+import { COUNTERPART } from './party-text';
 import { mentionProposal } from './proposal-status';
-import { listOverdueRent } from './rent-periods';
-import { getFirstPaymentCents, sumAmounts, type RentInstallment } from './rent-schedule';
+import { getFirstPaymentCents } from './rent-schedule';
 import type { BookingState } from './transitions';
+import { describeClosure, describeRefund } from './closure-status';
+import { describeEndedStay, describeStay } from './stay-status';
 
 export const bookingStatusSchema = z.object({
   /** Two or three words, for a chip. */
@@ -25,7 +22,7 @@ export const bookingStatusSchema = z.object({
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
 /** `providerSentence` is omitted where both parties read the same sentence. */
-type Wording = [
+export type Wording = [
   label: string,
   tone: BookingStatus['tone'],
   tenantSentence: string,
@@ -104,115 +101,6 @@ function describeDispute({ booking }: BookingView): Wording {
     `You reported a problem. ${escrow}`,
     `${COUNTERPART} reported a problem. ${escrow}`,
   ];
-}
-
-function describeEndedStay(view: BookingView): Wording {
-  const { booking, today } = view;
-  const deposit = formatMoney(booking.depositCents);
-  const ending = booking.closureCause
-    ? 'Semestay support cancelled this stay.'
-    : `The stay ${today > booking.endDate ? 'ended' : 'ends'} on ${formatCalendarDate(booking.endDate)}.`;
-  if (booking.hasDepositChargeFailed) {
-    return [
-      'Deposit delayed',
-      'bad',
-      `We could not collect your deposit from ${COUNTERPART}. Support is following up.`,
-      'The charge to return the deposit did not go through.',
-    ];
-  }
-  switch (booking.depositStatus) {
-    case 'due':
-      return [
-        'Deposit due',
-        'caution',
-        `${ending} ${COUNTERPART} returns your ${deposit} deposit next.`,
-        `${ending} Return the ${deposit} deposit, less any deductions.`,
-      ];
-    case 'deductions_proposed':
-      return [
-        'Deductions listed',
-        'caution',
-        `${COUNTERPART} listed deductions from your deposit. Accept or contest them.`,
-        `${COUNTERPART} is reviewing your deductions.`,
-      ];
-    case 'contested':
-      return ['Under review', 'caution', 'Support is reviewing the deductions from the deposit.'];
-    default:
-      if (booking.closureCause) return describeClosure(view);
-      return [booking.state === 'cancelled' ? 'Ended early' : 'Stay complete', 'neutral', ending];
-  }
-}
-
-function describeDueRent({ booking, today }: BookingView, dueRent: RentInstallment): Wording {
-  const dueDate = formatCalendarDate(dueRent.dueDate);
-  const overdueCents = sumAmounts(listOverdueRent(booking, today));
-  if (overdueCents > 0) {
-    const failure = booking.hasChargeFailed ? ' The last charge did not go through.' : '';
-    return [
-      'Rent overdue',
-      'bad',
-      `${formatMoney(overdueCents)} of rent is overdue since ${dueDate}.${failure}`,
-    ];
-  }
-  const rent = `${formatMoney(dueRent.amountCents)} rent for ${dueDate}`;
-  return booking.hasChargeFailed
-    ? ['Payment failed', 'bad', `The ${rent} did not go through.`]
-    : ['Rent due', 'caution', `The ${rent} is due.`];
-}
-
-function describeStay(view: BookingView): Wording {
-  const { booking, role } = view;
-  const dueRent = getDueRent(view);
-  if (dueRent) return describeDueRent(view, dueRent);
-  if (booking.stayEndedAt) return describeEndedStay(view);
-  if (booking.heldPayoutReason && role === 'provider') {
-    return [
-      'Payout held',
-      'caution',
-      `Your payout is held until ${payoutHoldConditions[booking.heldPayoutReason]}.`,
-    ];
-  }
-  const next = booking.nextRent
-    ? `The next rent is ${formatMoney(booking.nextRent.amountCents)} on ${formatCalendarDate(booking.nextRent.dueDate)}.`
-    : `Rent is paid through ${formatCalendarDate(booking.endDate)}.`;
-  if (!booking.moveInConfirmedAt) {
-    const start = `stay began on ${formatCalendarDate(booking.startDate)}, and the escrow is released.`;
-    return [
-      'Stay in progress',
-      'good',
-      `Your ${start} ${next}`,
-      `${COUNTERPART}’s ${start} ${next}`,
-    ];
-  }
-  return [
-    'Stay in progress',
-    'good',
-    `You have moved in. ${next}`,
-    `${COUNTERPART} has moved in. ${next}`,
-  ];
-}
-
-/** For a booking that closed before any charge succeeded. */
-export function describeUnpaidClosure(booking: BookingFacts): string {
-  return findPendingCharge(booking, 'tenant')
-    ? 'The payment in progress is being stopped. If it still goes through, it is refunded in full.'
-    : 'Nothing was charged.';
-}
-
-function describeRefund({ booking, role }: BookingView): string {
-  const { refund } = booking;
-  if (!refund) return describeUnpaidClosure(booking);
-  if (refund.owedCents + refund.sentCents === 0) return 'No money was left to refund.';
-  const tenant = role === 'tenant' ? 'you' : COUNTERPART;
-  return refund.owedCents > 0
-    ? `A refund of ${formatMoney(refund.owedCents)} is on its way to ${tenant}.`
-    : `${formatMoney(refund.sentCents)} was refunded to ${tenant}.`;
-}
-
-function describeClosure(view: BookingView): Wording {
-  // Only support's own UPDATE of the state leaves no cause.
-  const { title, label = title, text } = closures[view.booking.closureCause ?? 'support'];
-  return [label, 'neutral', `${getTextForRole(text, view.role)} ${describeRefund(view)}`];
 }
 
 function describePause({ booking }: BookingView): Wording {

@@ -5,6 +5,7 @@ export * from './booking-closure';
 export * from './booking-deadline';
 export * from './booking-facts';
 export * from './booking-status';
+export { describeUnpaidClosure } from './closure-status';
 export * from './describe-booking';
 export * from './endpoints';
 export * from './identity';
