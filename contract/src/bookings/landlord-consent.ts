@@ -78,3 +78,7 @@ export function getConsentStatus(
   );
   return isStayCovered ? 'approved' : 'outdated';
 }
+
+export function isConsentMissing({ status }: ConsentRecord): boolean {
+  return status !== 'approved' && status !== 'not_needed';
+}

@@ -58,6 +58,15 @@ describe('landlord consent', () => {
     for (const party of [tenant, provider]) expect(await listMails(party, subject)).toHaveLength(1);
   });
 
+  test("is warned of on a parent's payment page until it is given", async () => {
+    const { tenant, path, sendAnswer } = await sendRequest({ state: 'signed' });
+    const { url } = await tenant.post(`${path}/payer-link`);
+    const readPage = async () => (await fetch(url)).text();
+    expect(await readPage()).toContain('no landlord’s consent');
+    await sendAnswer();
+    expect(await readPage()).not.toContain('no landlord’s consent');
+  });
+
   test('is needed again for later dates', async () => {
     const request = await sendRequest({ state: 'paid_escrow' });
     const { tenant, provider, path, getConsent } = request;

@@ -1,4 +1,4 @@
-import { isAcceptedAndLive, type Booking } from '@semestay/contract/bookings';
+import { isAcceptedAndLive, isConsentMissing, type Booking } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getCounterpartName } from '@/components/booking/party-names';
@@ -28,8 +28,7 @@ function describeNextStep(booking: Booking): string {
 
 /** For the screens that sign and pay. It renders nothing unless consent is missing. */
 export function ConsentWarning({ booking }: ConsentProps): ReactElement | null {
-  const { status } = booking.landlordConsent;
-  if (!isAcceptedAndLive(booking) || status === 'approved' || status === 'not_needed') return null;
+  if (!isAcceptedAndLive(booking) || !isConsentMissing(booking.landlordConsent)) return null;
   const { tone, title, message } = describeConsent(booking);
   return (
     <Notice

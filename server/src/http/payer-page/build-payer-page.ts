@@ -3,7 +3,13 @@ import { html } from '../pages/html';
 import type { Page } from '../pages/layout';
 import { buildMessagePage } from '../pages/parts';
 import { renderPayerNotices, renderPaymentForms, type RefusedForm } from './payment-forms';
-import { renderAgreement, renderEscrowPromise, renderSchedule, renderStay } from './stay-sections';
+import {
+  renderAgreement,
+  renderConsentWarning,
+  renderEscrowPromise,
+  renderSchedule,
+  renderStay,
+} from './stay-sections';
 
 const styles = `
 h2 { margin-top: 8px; }
@@ -20,7 +26,7 @@ const endedLinkPage = buildMessagePage({
 
 export function buildPayerPage(view: PayerView | undefined, refused?: RefusedForm): Page {
   if (!view) return endedLinkPage;
-  const introduction = [renderStay(view), renderEscrowPromise(view)];
+  const introduction = [renderStay(view), renderConsentWarning(view), renderEscrowPromise(view)];
   const forms = renderPaymentForms(view, refused);
   return {
     // A chat's link preview shows the title, so it names nobody.

@@ -1,5 +1,6 @@
 import {
   DISPUTE_WINDOW_HOURS,
+  isConsentMissing,
   parseAgreementText,
   summarizeRentSchedule,
   type Booking,
@@ -20,6 +21,18 @@ export function renderStay({ tenantName, booking }: PayerView): Html {
     Provider: `${getDisplayName(counterpart.name)}${counterpart.badges.idVerified ? ' (ID verified)' : ''}`,
     Dates: formatDateRange(startDate, endDate),
   });
+}
+
+export function renderConsentWarning({ booking }: PayerView): Html | false {
+  const isAboutToPay = booking.state === 'accepted' || booking.state === 'signed';
+  return (
+    isAboutToPay &&
+    isConsentMissing(booking.landlordConsent) &&
+    html`<p class="notice caution">
+      <strong>We have no landlord’s consent for these dates.</strong> Most leases need it in
+      writing, and without it a landlord may end a sublease.
+    </p>`
+  );
 }
 
 export function renderEscrowPromise({ tenantName, booking }: PayerView): Html | false {
