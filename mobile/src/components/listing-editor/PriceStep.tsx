@@ -41,6 +41,8 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
         onChange={dates.field.onChange}
         error={dates.fieldState.error?.message}
       />
+      {/* Below the switch, the footer would cover it. */}
+      <FieldError message={remainingDates.fieldState.error?.message} />
       <ListGroup>
         <Stepper
           label="Total spots"
@@ -58,7 +60,6 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
           onChange={remainingDates.field.onChange}
         />
       </ListGroup>
-      <FieldError message={remainingDates.fieldState.error?.message} />
       <UtilitiesFields form={form} />
     </>
   );
