@@ -44,6 +44,14 @@ const violationQueries = {
       generate_series(start_date, end_date, '1 day') day
     WHERE state NOT IN ('requested', 'declined', 'cancelled', 'refunded')
     GROUP BY listing.id, day HAVING count(*) > spots_total`,
+  'no day that paid stays fill is on offer': `
+    SELECT listing.id, day FROM listings listing JOIN bookings ON listing_id = listing.id,
+      generate_series(start_date, end_date, '1 day') day
+    WHERE bookings.spots_filled > 0 AND free_dates @> day::date
+    GROUP BY listing.id, day HAVING count(*) >= spots_total`,
+  'no event calls a party by their role': `
+    SELECT tenant_text, provider_text FROM booking_events
+    WHERE concat(tenant_title, tenant_text, provider_title, provider_text) ~* 'the (tenant|provider)'`,
   'rent paid + owed + waived equals the agreed schedule': 'TABLE rent_discrepancies',
   'the reconciliation is empty': 'SELECT * FROM support.reconciliation',
 };

@@ -16,7 +16,8 @@ export async function assertBookingsFit(
   const takenCount = letRemainingDates ? peakCount : bookingCount;
   if (takenCount <= spotsTotal) return;
   if (stored.letRemainingDates && peakCount <= spotsTotal) {
-    const message = 'Your bookings follow one another in the same spot, so “Let the remaining dates” has to stay on.';
+    const message =
+      'Your bookings follow one another in the same spot, so “Let the remaining dates” has to stay on.';
     throw createFieldRefusal(listingRefusals.spotsBelowTaken, 'letRemainingDates', message);
   }
   const message = `${takenCount} spots are already taken, so offer at least ${takenCount}.`;
