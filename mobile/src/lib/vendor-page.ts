@@ -10,7 +10,13 @@ export const client: Client = isBrowser ? 'web' : 'phone';
  * closes. The web build navigates to the page, which later loads the app again.
  */
 export async function openVendorPage(url: string): Promise<void> {
-  if (isBrowser) window.location.assign(url);
+  if (isBrowser) {
+    window.location.assign(url);
+    // This event comes only if the browser's Back button restores the page.
+    return new Promise((resolve) =>
+      window.addEventListener('pageshow', () => resolve(), { once: true }),
+    );
+  }
   // An ephemeral session spares iOS users the system's "wants to sign in" question.
-  else await openAuthSessionAsync(url, 'semestay://', { preferEphemeralSession: true });
+  await openAuthSessionAsync(url, 'semestay://', { preferEphemeralSession: true });
 }

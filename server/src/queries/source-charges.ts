@@ -30,8 +30,8 @@ export async function getPeriodChargeId(
 export function getRefundSource(transaction: Queryable, bookingId: string): Promise<RefundSource> {
   return transaction.queryRow(
     `SELECT charge.id, charge.payer_id, ledger.reversed_cents,
-            CASE WHEN ledger.named_cents > refunds.cents THEN ledger.named_cents ELSE charge.amount_cents END
-              - refunds.cents AS refundable_cents
+            CASE WHEN charge.purpose = 'rent_charge' AND ledger.named_cents > refunds.cents
+                 THEN ledger.named_cents ELSE charge.amount_cents END - refunds.cents AS refundable_cents
      FROM payments charge, LATERAL (
        SELECT coalesce(sum(amount_cents), 0) AS cents FROM payments
        WHERE booking_id = $1 AND source_id = charge.id AND kind = 'refund' AND status = 'succeeded'

@@ -6,8 +6,6 @@ import express from 'express';
 export const MINIMUM_CHARGE = 100;
 const DELAYS_MS = [5, 40, 15];
 
-export type HttpProcessor = Awaited<ReturnType<typeof startHttpProcessor>>;
-
 /**
  * A processor with an HTTP API of its own on loopback. It is as strict as a real one: nothing settles
  * at once, every id is its own, and no charge funds more than its amount.

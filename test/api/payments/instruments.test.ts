@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { shareBookingServer } from '../../support/booking-server';
-import { createBooking, setClockToDate } from '../../support/bookings';
+import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
 import { listMoneyMoves, listPayouts, wrapProcessor } from '../../support/money';
 import { removeInstrument } from '../../support/payments';
 import { createUser } from '../../support/users';
@@ -126,6 +126,21 @@ describe('the source charge', () => {
     expect(listReferences(stay, 'transfer', 'sourceReference')).toEqual(
       listReferences(stay, 'charge', 'reference'),
     );
+  });
+
+  test('that has returned the deposit refunds its rent in one payment', async () => {
+    const stay = await createEndedStay(server, { isProviderVerified: false });
+    await stay.provider.post(`${stay.path}/deposit/return`);
+    await server.database.execute(
+      "SELECT support.rule_on_held_payout(payout_id, 'refund_payout', 'No ID.') FROM support.held_payouts WHERE booking_id = $1",
+      [stay.id],
+    );
+    await server.runDueWork();
+    expect(await listMoneyMoves(server, stay)).toEqual([
+      'charge 145000',
+      'refund 50000',
+      'refund 95000',
+    ]);
   });
 
   test('of each refund is the charge that paid it', async () => {
