@@ -20,7 +20,7 @@ const templateSourceDirectories = [
 
 const getDatabaseUrl = (name: string) => replaceDatabaseName(getDevDatabaseUrl(), name);
 
-export function withAdminClient<Result>(work: (client: pg.Client) => Promise<Result>) {
+function withAdminClient<Result>(work: (client: pg.Client) => Promise<Result>) {
   return withClient(getDatabaseUrl('postgres'), work);
 }
 
