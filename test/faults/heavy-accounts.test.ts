@@ -4,6 +4,7 @@ import { limits } from '@semestay/contract/core';
 import getPort from 'get-port';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { withClient } from '../../dev/postgres';
+import { queueMail } from '../../server/src/workflows/alerts/delivery';
 import { createConversation } from '../support/chat';
 import { buildPhotoForm, generatePhoto, uploadPhoto } from '../support/listings';
 import { startTestServer } from '../support/test-server';
@@ -68,6 +69,49 @@ test("one account's 50 slow reads neither fill the pool nor all get in", async (
     return reads;
   });
   await Promise.all(reads);
+});
+
+test("one account's 50 slow writes do not go before another account's write", async () => {
+  const [user, bystander] = [await createUser(server), await createUser(server)];
+  await server.database.client.query({
+    text: `CREATE FUNCTION delay_edit() RETURNS trigger LANGUAGE plpgsql
+           AS 'BEGIN PERFORM pg_sleep(0.05); RETURN NEW; END';
+           CREATE TRIGGER delay_edit BEFORE UPDATE ON users
+           FOR EACH ROW WHEN (NEW.bio = 'Slow') EXECUTE FUNCTION delay_edit()`,
+  });
+  const bios = [];
+  const saveBio = async (account, bio) => bios.push((await account.patch('/me', { bio })).bio);
+  const writes = Array.from({ length: 50 }, () => saveBio(user, 'Slow'));
+  await Promise.race(writes);
+
+  await Promise.all([saveBio(bystander, 'Quick'), ...writes]);
+
+  expect(bios.indexOf('Quick')).toBeLessThan(15);
+});
+
+test('a sign-up code goes ahead of a backlog of 50 mails', async ({ onTestFinished }) => {
+  let resumeMailer;
+  const sendMail = vi
+    .spyOn(server.context.mailer, 'sendMail')
+    .mockReturnValue(new Promise((resolve) => (resumeMailer = resolve)));
+  onTestFinished(() => sendMail.mockRestore());
+  for (let count = 0; count < 50; count += 1) {
+    await queueMail(server.database, {
+      to: 'provider@example.com',
+      subject: 'Request',
+      text: 'Hello',
+    });
+  }
+  await server.api.post('/auth/signup', {
+    email: 'new@example.com',
+    password: 'violet kettle harbour',
+  });
+
+  resumeMailer();
+  await expect.poll(() => sendMail).toHaveBeenCalledTimes(51);
+
+  // Three mails were already being sent, and three workers take the next ones together.
+  expect(sendMail.mock.calls.findIndex(([{ to }]) => to === 'new@example.com')).toBeLessThan(15);
 });
 
 describe('twenty large uploads of one account', async () => {

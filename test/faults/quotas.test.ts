@@ -1,5 +1,5 @@
 import { limits } from '@semestay/contract/core';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { consumeQuota } from '../../server/src/workflows/operations/quotas';
 import { advanceClock } from '../support/accounts';
 import {
@@ -99,13 +99,26 @@ test.each([
   );
 });
 
-test('an account gets 300 photos a day', async () => {
+async function createUserWithOnePhotoLeft() {
   const user = await createUser(server);
   const quota = { noun: 'photos', maxCount: 300, subjectIds: [user.id] };
   for (let count = 0; count < 299; count += 1)
     await consumeQuota(server.context, server.database, quota);
+  return user;
+}
+
+test('an account gets 300 photos a day', async () => {
+  const user = await createUserWithOnePhotoLeft();
   await uploadPhoto(user);
   expect(await user.request('POST', '/media', buildPhotoForm(await generatePhoto()))).toMatchObject(
     buildRefusal('300 photos'),
   );
+});
+
+test('a photo that the disk could not store does not count', async () => {
+  const user = await createUserWithOnePhotoLeft();
+  const sendPhoto = async () =>
+    (await user.request('POST', '/media', buildPhotoForm(await generatePhoto()))).status;
+  vi.spyOn(server.context.fileStore, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  expect([await sendPhoto(), await sendPhoto()]).toEqual([503, 200]);
 });

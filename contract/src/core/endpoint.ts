@@ -8,8 +8,8 @@ export interface Endpoint {
   readonly summary: string;
   /** `user` requires a bearer token. */
   readonly access: 'public' | 'user';
-  /** For the health check, and for a download whose duration the client's connection decides. */
-  readonly isExemptFromReadLimit?: boolean;
+  /** For the health check, and for a photo transfer, whose duration the client's connection decides. */
+  readonly skipsCallerQueue?: boolean;
   readonly query?: z.ZodType;
   readonly body?: z.ZodType;
   /** Whether `body` may also arrive URL-encoded, as a page's form posts it. */

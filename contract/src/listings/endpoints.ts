@@ -22,7 +22,7 @@ export const listingEndpoints = {
   getPhoto: defineEndpoint({
     method: 'get',
     path: '/media/:id',
-    isExemptFromReadLimit: true,
+    skipsCallerQueue: true,
     summary: 'A photo file. It needs a signed URL unless it is on a published listing or a profile',
     access: 'public',
     query: photoQuerySchema,
@@ -30,6 +30,7 @@ export const listingEndpoints = {
   uploadPhoto: defineEndpoint({
     method: 'post',
     path: '/media',
+    skipsCallerQueue: true,
     summary: 'Uploads the photo in the multipart field "file"',
     access: 'user',
     response: uploadedPhotoSchema,

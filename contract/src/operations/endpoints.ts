@@ -5,7 +5,7 @@ export const operationsEndpoints = {
   getHealth: defineEndpoint({
     method: 'get',
     path: '/health',
-    isExemptFromReadLimit: true,
+    skipsCallerQueue: true,
     summary: 'Answers 200 once the server is ready to serve',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),

@@ -3,13 +3,14 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { KeyedQueue } from '../keyed-queue';
 import { RefusalError } from '../refusal-error';
 
-/** The most pool connections that one caller's reads can hold. Its other reads wait. */
-const CONCURRENT_READS_PER_CALLER = 3;
+/** The most pool connections that one caller's reads, or its writes, can hold. The others wait. */
+const CONCURRENCY_PER_CALLER = 3;
 
 /** Limits what one account, or one address without an account, can ask of this process. */
 export class CallerLimits {
-  private readonly reads = new KeyedQueue(CONCURRENT_READS_PER_CALLER);
-  private readonly writes = new RateLimiterMemory({
+  private readonly reads = new KeyedQueue(CONCURRENCY_PER_CALLER);
+  private readonly writes = new KeyedQueue(CONCURRENCY_PER_CALLER);
+  private readonly writeRates = new RateLimiterMemory({
     points: limits.writesPerAccountPerMinute,
     duration: 60,
   });
@@ -18,9 +19,9 @@ export class CallerLimits {
   admitRequest(endpoint: Endpoint, callerKey: string, handleRequest: () => unknown): unknown {
     const isSignedIn = endpoint.access === 'user';
     if (endpoint.method !== 'get') {
-      return isSignedIn ? this.countWrite(callerKey).then(handleRequest) : handleRequest();
+      return isSignedIn ? this.admitWrite(endpoint, callerKey, handleRequest) : handleRequest();
     }
-    if (endpoint.isExemptFromReadLimit) return handleRequest();
+    if (endpoint.skipsCallerQueue) return handleRequest();
 
     const maxOpenReads = isSignedIn ? limits.openReadsPerAccount : limits.openReadsPerAddress;
     if (this.reads.countTasks(callerKey) >= maxOpenReads)
@@ -28,9 +29,14 @@ export class CallerLimits {
     return this.reads.runTask(callerKey, handleRequest);
   }
 
-  private async countWrite(userId: string): Promise<void> {
-    await this.writes.consume(userId).catch(() => {
+  private async admitWrite(
+    endpoint: Endpoint,
+    userId: string,
+    handleRequest: () => unknown,
+  ): Promise<unknown> {
+    await this.writeRates.consume(userId).catch(() => {
       throw new RefusalError(coreRefusals.rateLimited);
     });
+    return endpoint.skipsCallerQueue ? handleRequest() : this.writes.runTask(userId, handleRequest);
   }
 }

@@ -22,6 +22,12 @@ export function incrementQuotaUsage(
   );
 }
 
+export async function decrementQuotaUsage(database: Queryable, key: string): Promise<void> {
+  await database.execute('UPDATE quota_usage SET used_count = used_count - 1 WHERE key = $1', [
+    key,
+  ]);
+}
+
 export async function deleteExpiredQuotaUsage(database: Queryable, now: Date): Promise<void> {
   await database.execute(
     `DELETE FROM quota_usage

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { KeyedQueue } from '../../keyed-queue';
 import { findOwnMedia, insertMedia } from '../../queries/media';
 import { RefusalError } from '../../refusal-error';
-import { consumeQuota } from '../operations/quotas';
+import { consumeQuota, releaseQuota, type DailyQuota } from '../operations/quotas';
 import { decodePhoto, type PhotoSource } from './decode-photo';
 import { encodePhoto, type EncodedPhoto } from './encode-photo';
 import { deletePhotoFiles, erasePhoto } from './erase-photos';
@@ -17,8 +17,13 @@ const limitProcessing = pLimit(2);
 // An account has one upload in `limitProcessing` at a time, so accounts take turns.
 const uploadsByAccount = new KeyedQueue(1);
 
+function getPhotoQuota(userId: string): DailyQuota {
+  return { noun: 'photos', maxCount: limits.photosPerDay, subjectIds: [userId] };
+}
+
 async function writePhotoFiles(
   context: Context,
+  userId: string,
   mediaId: string,
   files: EncodedPhoto['files'],
 ): Promise<void> {
@@ -28,7 +33,11 @@ async function writePhotoFiles(
     }
   } catch (error) {
     context.logger.warn({ reason: String(error) }, 'Could not write a photo to MEDIA_DIR');
-    await context.database.runTransaction((transaction) => erasePhoto(transaction, mediaId));
+    await context.database.runTransaction(async (transaction) => {
+      await erasePhoto(transaction, mediaId);
+      // The app retries a 503 by itself, which would use up the day's quota.
+      await releaseQuota(transaction, getPhotoQuota(userId));
+    });
     throw new RefusalError(listingRefusals.photoStorageUnavailable);
   }
 }
@@ -45,11 +54,7 @@ export async function storePhoto(
     userId,
     async () => {
       signal?.throwIfAborted();
-      await consumeQuota(context, database, {
-        noun: 'photos',
-        maxCount: limits.photosPerDay,
-        subjectIds: [userId],
-      });
+      await consumeQuota(context, database, getPhotoQuota(userId));
       return limitProcessing(async () => encodePhoto(await decodePhoto(source)));
     },
   );
@@ -62,7 +67,7 @@ export async function storePhoto(
     perceptualHash,
     now: clock.now(),
   });
-  await writePhotoFiles(context, id, files);
+  await writePhotoFiles(context, userId, id, files);
   // A deletion of the account since the insert may have looked for the files too early.
   if (!(await findOwnMedia(database, userId, id))) {
     await deletePhotoFiles(context, [id]);

@@ -4,6 +4,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import {
+  decrementQuotaUsage,
   deleteExpiredQuotaUsage,
   incrementQuotaUsage,
   type QuotaUsage,
@@ -19,9 +20,12 @@ export interface DailyQuota {
   subjectIds: string[];
 }
 
+function getQuotaKey({ noun, subjectIds }: DailyQuota): string {
+  return hash('sha256', [noun, ...subjectIds].join(':'), 'base64url');
+}
+
 function recordUse(context: Context, database: Queryable, quota: DailyQuota): Promise<QuotaUsage> {
-  const key = hash('sha256', [quota.noun, ...quota.subjectIds].join(':'), 'base64url');
-  return incrementQuotaUsage(database, key, context.clock.now());
+  return incrementQuotaUsage(database, getQuotaKey(quota), context.clock.now());
 }
 
 /** Counts one use, and throws a 429 refusal past the quota. A rollback returns the use. */
@@ -45,6 +49,11 @@ export async function tryConsumeQuota(
   quota: DailyQuota,
 ): Promise<boolean> {
   return (await recordUse(context, database, quota)).usedCount <= quota.maxCount;
+}
+
+/** Takes back a use whose work failed through no fault of the user. */
+export function releaseQuota(database: Queryable, quota: DailyQuota): Promise<void> {
+  return decrementQuotaUsage(database, getQuotaKey(quota));
 }
 
 export function purgeExpiredQuotaUsage({ database, clock }: Context): Promise<void> {
