@@ -14,14 +14,14 @@ import {
 } from '../../server/src/workflows/chat/viewings/arrange-viewings';
 import { getRelativeDate, type DemoState } from './demo-state';
 
-/** The tenant's first booking, as its provider addresses it. */
+/** The tenant's first booking, or else first request, as its provider addresses it. */
 function getProviderKey(
   { context, users }: DemoState,
   tenantName: string,
 ): Promise<BookingKey & { threadId: string }> {
   return context.database.queryRow(
     `SELECT id AS booking_id, provider_id AS user_id, thread_id FROM bookings
-     WHERE tenant_id = $1 ORDER BY created_at LIMIT 1`,
+     WHERE tenant_id = $1 ORDER BY state = 'requested', created_at LIMIT 1`,
     [users.getId(tenantName)],
   );
 }
