@@ -71,6 +71,28 @@ test('PostgreSQL cancels a slow write, so it cannot commit after its 503', async
   );
 });
 
+test.each([
+  ['last', async () => undefined],
+  ['before a query', (transaction) => transaction.execute('SELECT 1')],
+])(
+  'a submitted statement that fails %s rolls its transaction back with its own error',
+  async (_name, finishWork) => {
+    const user = await createUser(server);
+    const afterCommit = vi.fn();
+
+    const result = server.database.runTransaction(async (transaction) => {
+      transaction.afterCommit(afterCommit);
+      await transaction.submitStatement("UPDATE users SET name = 'Lost' WHERE id = $1", [user.id]);
+      await transaction.submitStatement('SELECT 1 / $1::integer', [0]);
+      await finishWork(transaction);
+    });
+
+    await expect(result).rejects.toThrow('division by zero');
+    expect(await user.get('/me')).toMatchObject({ name: user.name });
+    expect(afterCommit).not.toHaveBeenCalled();
+  },
+);
+
 test('both transactions of a deadlock complete', async () => {
   const heldKeys = new Set();
   const lockInOrder = (firstKey, secondKey) =>

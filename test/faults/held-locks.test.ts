@@ -62,6 +62,20 @@ test('a process stopped during an edit delays that listing alone', async ({ onTe
   expect(answers).toEqual(['ok', 'Edited', ...Array(10).fill('requested')]);
 });
 
+test('a read gets a connection while more transactions are stuck than the pool holds', async () => {
+  let endTransactions;
+  const end = new Promise((resolve) => (endTransactions = resolve));
+  const transactions = Array.from({ length: 12 }, () => server.database.runTransaction(() => end));
+
+  const health = await server.api.get('/health');
+  endTransactions('committed');
+
+  expect([health.status, ...(await Promise.all(transactions))]).toEqual([
+    'ok',
+    ...Array(12).fill('committed'),
+  ]);
+});
+
 test('PostgreSQL ends an idle transaction, which frees its locks', async ({ onTestFinished }) => {
   const database = createDatabase(createPool(server.databaseUrl, 1, server.context.logger, 1000));
   onTestFinished(() => database.pool.end());

@@ -1,5 +1,7 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { attemptTransaction, type Transaction, type TransactionWork } from './attempt-transaction';
 import { createLockRetrier } from './lock-retries';
 import { createQueryable, type Queryable, type QueryClient } from './queryable';
 import { typeParsers } from './type-parsers';
@@ -7,13 +9,10 @@ import { typeParsers } from './type-parsers';
 /** A statement that waits longer for a lock gives its connection back, and is retried. */
 const LOCK_TIMEOUT_MS = 200;
 const POOL_SHARE_FOR_LOCK_RETRIES = 0.3;
+/** The rest stays free for reads, even while every transaction waits for a lock. */
+const POOL_SHARE_FOR_TRANSACTIONS = 0.8;
 
-export interface Transaction extends Queryable {
-  /** Runs `callback` once the transaction has committed, and never after a rollback. */
-  afterCommit(callback: () => void): void;
-}
-
-type TransactionWork<Result> = (transaction: Transaction) => Promise<Result>;
+export type { Transaction };
 
 export interface Database extends Queryable {
   readonly pool: pg.Pool;
@@ -51,6 +50,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     types: typeParsers,
+    pipeline: true,
     ...(timeoutMs && buildTimeouts(timeoutMs)),
     // Compiling a plan takes far longer than any of these statements runs.
     onConnect: (client) => client.query('SET jit = off'),
@@ -63,42 +63,25 @@ export function createPool(
   return pool;
 }
 
-async function attemptTransaction<Result>(
-  pool: pg.Pool,
-  work: TransactionWork<Result>,
-): Promise<Result> {
-  const client = await pool.connect();
-  const commitCallbacks: (() => void)[] = [];
-  let result: Result;
-  try {
-    await client.query('BEGIN');
-    result = await work({
-      ...createQueryable(client),
-      afterCommit: (callback) => commitCallbacks.push(callback),
-    });
-    await client.query('COMMIT');
-  } catch (error) {
-    // A connection whose ROLLBACK failed may still be in the transaction, so it is destroyed.
-    await client.query('ROLLBACK').then(
-      () => client.release(),
-      () => client.release(true),
-    );
-    throw error;
-  }
-  client.release();
-  for (const callback of commitCallbacks) callback();
-  return result;
-}
-
 export function createDatabase(pool: pg.Pool): Database {
-  const runWithLockRetries = createLockRetrier(
-    Math.ceil(pool.options.max * POOL_SHARE_FOR_LOCK_RETRIES),
-  );
+  const { max: poolSize, connectionTimeoutMillis = Infinity } = pool.options;
+  const runWithLockRetries = createLockRetrier(Math.ceil(poolSize * POOL_SHARE_FOR_LOCK_RETRIES));
+  const limitTransactions = pLimit(Math.ceil(poolSize * POOL_SHARE_FOR_TRANSACTIONS));
   const client: QueryClient = { query: (config) => runWithLockRetries(() => pool.query(config)) };
+
+  function queueTransaction<Result>(work: TransactionWork<Result>): Promise<Result> {
+    const deadline = performance.now() + connectionTimeoutMillis;
+    return limitTransactions(() => {
+      if (performance.now() > deadline)
+        throw new Error('timeout exceeded in the transaction queue');
+      return attemptTransaction(pool, work);
+    });
+  }
+
   return {
     ...createQueryable(client),
     pool,
     client,
-    runTransaction: (work) => runWithLockRetries(() => attemptTransaction(pool, work)),
+    runTransaction: (work) => runWithLockRetries(() => queueTransaction(work)),
   };
 }

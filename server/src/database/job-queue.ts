@@ -14,7 +14,7 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   priority?: number,
 ): Promise<void> {
-  await database.execute('SELECT enqueue_job($1, $2, priority => $3)', [
+  await database.submitStatement('SELECT enqueue_job($1, $2, priority => $3)', [
     jobType.name,
     JSON.stringify(payload),
     priority,

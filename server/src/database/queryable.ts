@@ -11,6 +11,11 @@ export interface Queryable {
   queryRow<Row>(text: string, values?: unknown[]): Promise<Row>;
   /** Returns the number of affected rows. */
   execute(text: string, values?: unknown[]): Promise<number>;
+  /**
+   * Saves a round trip in a transaction, where it resolves once the statement is sent. Later
+   * statements still run after it, and its failure rejects the transaction instead of this call.
+   */
+  submitStatement(text: string, values?: unknown[]): Promise<void>;
 }
 
 export interface QueryClient {
@@ -67,6 +72,9 @@ export function createQueryable(client: QueryClient): Queryable {
     async execute(text, values) {
       const result = await client.query({ name: getStatement(text).name, text, values });
       return result.rowCount ?? 0;
+    },
+    async submitStatement(text, values) {
+      await client.query({ name: getStatement(text).name, text, values });
     },
   };
 }

@@ -84,7 +84,7 @@ export async function saveSignature(
   signature: { role: BookingRole; typedName: string },
   now: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     signature.role === 'tenant'
       ? 'UPDATE agreements SET tenant_signed_name = $2, tenant_signed_at = $3 WHERE booking_id = $1 AND NOT locked'
       : 'UPDATE agreements SET provider_signed_name = $2, provider_signed_at = $3 WHERE booking_id = $1 AND NOT locked',

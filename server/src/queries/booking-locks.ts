@@ -37,7 +37,7 @@ export interface LockedBooking extends BookingFactsRow {
 
 /** Locks the booking and its partner in id order, so that the halves of a pair never deadlock. */
 export async function lockBookingRows(transaction: Queryable, bookingId: string): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `SELECT FROM bookings
      WHERE id IN ($1, (SELECT partner_booking_id FROM bookings WHERE id = $1))
      ORDER BY id FOR NO KEY UPDATE`,

@@ -61,7 +61,7 @@ export async function saveBookingSchedule(
   bookingId: string,
   schedule: BookingSchedule,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE bookings
      SET processed_at = $2, next_due_at = $3, is_active = $4, awaits_tenant = $5,
          awaits_provider = $6, is_claimed = $7, minimum_charge_cents = $8

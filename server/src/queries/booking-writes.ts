@@ -20,7 +20,7 @@ export async function insertBooking(
   now: Date,
 ): Promise<void> {
   const { id, listingId, tenantId, threadId, partnerBookingId, note, startDate, endDate } = booking;
-  await transaction.execute(
+  await transaction.submitStatement(
     `INSERT INTO bookings (
        id, listing_id, tenant_id, thread_id, partner_booking_id, note, start_date, end_date,
        provider_id, rent_cents, deposit_cents, time_zone, home_terms,
@@ -41,7 +41,7 @@ export async function updateBookingState(
   { state, closureCause }: { state: BookingState; closureCause: ClosureCause | null },
   changedAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE bookings
      SET state = $2, state_changed_at = $3, closure_cause = $4,
          move_in_confirmed_at = CASE WHEN $2 = 'moved_in'::booking_state
@@ -68,7 +68,7 @@ export async function saveFirstChargeResult(
   bookingId: string,
   reference: string | null,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE bookings SET payment_intent_id = $2, has_first_charge_failed = $2::text IS NULL
      WHERE id = $1`,
     [bookingId, reference],

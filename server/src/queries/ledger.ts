@@ -24,7 +24,7 @@ export async function insertPosting(
   { from, to, amountCents, paymentId }: Posting,
   createdAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `INSERT INTO ledger_entries (posting_id, booking_id, payment_id, created_at, account, amount_cents)
      VALUES ($1, $2, $3, $4, $5, -$7::integer), ($1, $2, $3, $4, $6, $7)`,
     [randomUUID(), bookingId, paymentId, createdAt, from, to, amountCents],

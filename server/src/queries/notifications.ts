@@ -6,8 +6,8 @@ export async function sendNotifications(
   channel: string,
   payloads: string[],
 ): Promise<void> {
-  await database.execute('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload', [
-    channel,
-    payloads,
-  ]);
+  await database.submitStatement(
+    'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
+    [channel, payloads],
+  );
 }

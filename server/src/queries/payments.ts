@@ -120,7 +120,7 @@ export async function savePaymentResult(
   paymentId: string,
   result: FinalPaymentResult,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE payments
      SET status = $2, reference = coalesce($3, reference), failure_reason = $4, approval_url = NULL
      WHERE id = $1`,

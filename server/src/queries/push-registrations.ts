@@ -36,7 +36,7 @@ export async function insertPushJobs(
   jobName: string,
   alerts: AddressedAlert[],
 ): Promise<void> {
-  await database.execute(
+  await database.submitStatement(
     `SELECT enqueue_job($1, json_build_object('pushId', push_id, 'alert', alert), max_attempts => 5)
      FROM json_to_recordset($2) AS addressed ("userId" uuid, alert json)
      JOIN sessions ON sessions.user_id = "userId"

@@ -25,7 +25,7 @@ export async function insertReceipt(
   { title, purpose, payer, recipient, lines }: NewReceipt,
   issuedAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `INSERT INTO receipts (payment_id, title, purpose, payer, recipient, lines, issued_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
     [paymentId, title, purpose, payer, recipient, JSON.stringify(lines), issuedAt],

@@ -7,7 +7,7 @@ export async function saveRentPeriods(
   bookingId: string,
   periods: RentPeriod[],
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `WITH deletion AS (
        DELETE FROM rent_periods WHERE booking_id = $1 AND period_index >= cardinality($2::date[])
      )
@@ -32,7 +32,7 @@ export async function updateRentStatus(
   periodIndex: number,
   status: RentPeriod['status'],
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE rent_periods SET status = $3 WHERE booking_id = $1 AND period_index = $2',
     [bookingId, periodIndex, status],
   );

@@ -71,7 +71,7 @@ export async function retractSwipe(
   userId: string,
   targetId: string,
 ): Promise<void> {
-  await database.execute(
+  await database.submitStatement(
     `WITH retracted AS (
        DELETE FROM swipes WHERE user_id = $1 AND target_id = $2 RETURNING ${STORED_COLUMNS}
      )

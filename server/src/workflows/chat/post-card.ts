@@ -37,12 +37,13 @@ export async function postCard(
   };
   await disableSequentialScans(transaction);
   await insertMessages(transaction, [row]);
-  const events: UserEvent[] = [];
-  for (const [userId, cardBody] of Object.entries(card.cardBodies)) {
-    const body = await resolveReferences(transaction, cardBody, userId);
-    const data = toMessage(context, { ...row, body }, card.senderId ? [card.senderId] : []);
-    events.push({ userIds: [userId], frame: { event: 'message:new', data } });
-  }
+  const events = await Promise.all(
+    Object.entries(card.cardBodies).map(async ([userId, cardBody]): Promise<UserEvent> => {
+      const body = await resolveReferences(transaction, cardBody, userId);
+      const data = toMessage(context, { ...row, body }, card.senderId ? [card.senderId] : []);
+      return { userIds: [userId], frame: { event: 'message:new', data } };
+    }),
+  );
   await context.userEventBus.publishEvents(transaction, events);
   return thread.id;
 }

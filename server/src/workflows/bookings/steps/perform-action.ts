@@ -10,11 +10,11 @@ import { findBookingRole } from '../../../queries/booking-reads';
 import { resolveReferences } from '../../../queries/text-references';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { getBookingRevision } from '../booking-revision';
-import { advanceBookingToNow } from './advance-booking';
+import { advanceBookingToNow, completeDuePayments } from './advance-booking';
 import { getPartyId, type PartyChange } from './booking-change';
 import { planNextStep } from './plan-next-step';
 import { addressText } from './record-event';
-import { completeChange, findDuePayment, findUnsentPayment, lockBooking } from './run-due-steps';
+import { completeChange, findUnsentPayment, lockBooking } from './run-due-steps';
 
 /** A booking as addressed by one user, who may not be a party to it. */
 export interface BookingKey {
@@ -70,8 +70,7 @@ export async function performAction<Result>(
     });
     if (outcome) {
       // The action stands even if the processor does not answer: the sweep repeats the call.
-      if (findDuePayment(outcome.booking, outcome.at))
-        await advanceBookingToNow(context, bookingId);
+      await completeDuePayments(context, outcome.booking, { now: outcome.at, until: outcome.at });
       return outcome.result;
     }
     await advanceBookingToNow(context, bookingId);
