@@ -41,8 +41,8 @@ const violationQueries = {
     WHERE NOT is_active AND charged_cents <> paid_out_cents + refunded_cents`,
   'no day has more tenants than spots': `
     SELECT listing.id, day FROM listings listing JOIN bookings ON listing_id = listing.id,
-      generate_series(start_date, end_date, '1 day') day
-    WHERE state NOT IN ('requested', 'declined', 'cancelled', 'refunded')
+      generate_series(start_date, least(end_date, (stay_ended_at AT TIME ZONE time_zone)::date - 1), '1 day') day
+    WHERE state NOT IN ('requested', 'declined', 'cancelled', 'refunded') OR stay_ended_at IS NOT NULL
     GROUP BY listing.id, day HAVING count(*) > spots_total`,
   'no day that paid stays fill is on offer': `
     SELECT listing.id, day FROM listings listing JOIN bookings ON listing_id = listing.id,

@@ -3,11 +3,13 @@ import { addCalendarDays } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import fc from 'fast-check';
 import { bindToTransaction } from '../../../dev/demo/bind-to-transaction';
+import { listOpenPayments } from '../../../dev/stand-ins/processor/payment-store';
 import { createSession } from '../../../server/src/workflows/accounts/sessions/session-tokens';
 import { advanceBookingToNow } from '../../../server/src/workflows/bookings/steps/advance-booking';
 import { createApiClient } from '../../support/api-client';
 import { getToday } from '../../support/bookings';
 import { createListing } from '../../support/listings';
+import { settleOpenPayments } from '../../support/payments';
 import { callSupportFunction } from '../../support/runbook';
 import { createUser } from '../../support/users';
 
@@ -175,9 +177,13 @@ async function restoreBackup({ server }) {
   await server.setClock(now);
 }
 
-async function planFailure({ server }, choice) {
+/** Settles the payments that are processing, and has the next one of a kind fail or stay processing. */
+async function planOutcome({ server }, choice) {
   await server.database.execute('DELETE FROM stand_ins.planned_outcomes');
-  await server.failNext(pickItem(['charge', 'transfer', 'refund'], choice));
+  for (const { bookingId } of await listOpenPayments(server.database))
+    await settleOpenPayments(server, { id: bookingId });
+  const outcome = choice % 7 < 3 ? 'processing' : 'failure';
+  await server.planNext(pickItem(['charge', 'transfer', 'refund'], choice), outcome);
 }
 
 async function ruleAsSupport({ server }, choice) {
@@ -216,7 +222,7 @@ const stepTypes = {
   negotiateChange: { weight: 3, runStep: defineBookingStep(negotiateChange) },
   toggleSuspension: { weight: 2, runStep: toggleSuspension },
   restoreBackup: { weight: 1, runStep: restoreBackup },
-  planFailure: { weight: 4, runStep: planFailure },
+  planOutcome: { weight: 4, runStep: planOutcome },
   ruleAsSupport: { weight: 2, runStep: ruleAsSupport },
   toggleVerification: { weight: 1, runStep: toggleVerification },
 };

@@ -1,4 +1,5 @@
-import { bookingRefusals, findPendingCharge, isClosedState } from '@semestay/contract/bookings';
+import { isDeepStrictEqual } from 'node:util';
+import { bookingRefusals, isClosedState, listJoinedRent } from '@semestay/contract/bookings';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { requestChargeCancellation } from '../../../queries/payment-progress';
 import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
@@ -25,9 +26,18 @@ export function listRulingConflicts({ pendingRuling }: LockedBooking): PaymentPu
   return (pendingRuling && conflictsByRulingKind[pendingRuling.kind]) ?? [];
 }
 
+/** The amounts and rent periods that the tenant's pending charge pays. */
+function listChargedItems(booking: LockedBooking): unknown[] {
+  const { pendingPayments, rentPeriods, rentCents, depositCents } = booking;
+  if (hasPendingPayment(booking, 'first_charge')) return [rentCents, depositCents];
+  const charge = pendingPayments.find(({ purpose }) => purpose === 'rent_charge');
+  const period = rentPeriods.find(({ periodIndex }) => periodIndex === charge?.periodIndex);
+  return period ? listJoinedRent(booking, period.dueDate) : [];
+}
+
 /** Rent cannot be repriced or waived while it is being charged. */
-export function assertNoRentInProgress(booking: LockedBooking): void {
-  if (findPendingCharge(booking, 'tenant'))
+export function assertChargeUnaffected(booking: LockedBooking, changedBooking: LockedBooking): void {
+  if (!isDeepStrictEqual(listChargedItems(booking), listChargedItems(changedBooking)))
     throw new RefusalError(bookingRefusals.paymentInProgress);
 }
 

@@ -13,7 +13,7 @@ import { RefusalError } from '../../../refusal-error';
 import type { BookingChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { recordEvent } from '../steps/record-event';
-import { assertNoRentInProgress } from './payment-conflicts';
+import { assertChargeUnaffected } from './payment-conflicts';
 
 /** Completes a sentence that starts with whoever waived `period`. */
 export function describeWaiver({ amountCents, dueDate, endDate }: RentPeriod): string {
@@ -24,7 +24,8 @@ export async function waivePeriod(
   { transaction, booking }: BookingChange,
   { periodIndex }: RentPeriod,
 ): Promise<void> {
-  assertNoRentInProgress(booking);
+  const rentPeriods = booking.rentPeriods.filter((period) => period.periodIndex !== periodIndex);
+  assertChargeUnaffected(booking, { ...booking, rentPeriods });
   await updateRentStatus(transaction, booking.id, periodIndex, 'waived');
   await syncScheduledPayouts(transaction, booking.id);
 }
