@@ -2,7 +2,7 @@ import { formatCalendarDate, formatMoney } from '../core';
 import { getDueRent, type BookingView } from './booking-facts';
 import { COUNTERPART } from './party-text';
 import { payoutHoldConditions } from './payments';
-import { listOverdueRent } from './rent-periods';
+import { getPaidThroughDate, listOverdueRent } from './rent-periods';
 import { sumAmounts, type RentInstallment } from './rent-schedule';
 import type { Wording } from './booking-status';
 import { describeClosure } from './closure-status';
@@ -61,6 +61,14 @@ function describeDueRent({ booking, today }: BookingView, dueRent: RentInstallme
     : ['Rent due', 'caution', `The ${rent} is due.`];
 }
 
+function describeNextRent({ booking: { nextRent, rentPeriods, endDate } }: BookingView): string {
+  if (nextRent)
+    return `The next rent is ${formatMoney(nextRent.amountCents)} on ${formatCalendarDate(nextRent.dueDate)}.`;
+  return getPaidThroughDate(rentPeriods) === endDate
+    ? `Rent is paid through ${formatCalendarDate(endDate)}.`
+    : 'No more rent is due.';
+}
+
 export function describeStay(view: BookingView): Wording {
   const { booking, role } = view;
   const dueRent = getDueRent(view);
@@ -73,9 +81,7 @@ export function describeStay(view: BookingView): Wording {
       `Your payout is held until ${payoutHoldConditions[booking.heldPayoutReason]}.`,
     ];
   }
-  const next = booking.nextRent
-    ? `The next rent is ${formatMoney(booking.nextRent.amountCents)} on ${formatCalendarDate(booking.nextRent.dueDate)}.`
-    : `Rent is paid through ${formatCalendarDate(booking.endDate)}.`;
+  const next = describeNextRent(view);
   if (!booking.moveInConfirmedAt) {
     const start = `stay began on ${formatCalendarDate(booking.startDate)}, and the escrow is released.`;
     return [

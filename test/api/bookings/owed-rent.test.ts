@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { shareBookingServer } from '../../support/booking-server';
-import { createBooking, createEndedStay, createStayInArrears } from '../../support/bookings';
+import { createBooking, createEndedStay, createStayInArrears, setClockToDate } from '../../support/bookings';
 import { listAlertTitles, listMoneyMoves, listPayouts, listRentPeriods } from '../../support/money';
 
 const server = await shareBookingServer();
@@ -8,6 +8,29 @@ const mayRent = { dueDate: '2027-05-01', amountCents: 950_00 };
 
 const listLaterCharges = async (stay) =>
   (await listMoneyMoves(server, stay)).filter((move) => move.startsWith('charge')).slice(1);
+
+describe('after a long dispute', () => {
+  async function releaseOn(date, options = {}) {
+    const stay = await createBooking(server, { state: 'disputed', ...options });
+    await setClockToDate(server, date);
+    await server.database.execute("UPDATE bookings SET state = 'released' WHERE id = $1", [stay.id]);
+    return stay;
+  }
+
+  test('overdue rent is retried from the day of the ruling', async () => {
+    const stay = await releaseOn('2027-05-20');
+    await server.failNext('charge');
+    await server.runDueWork();
+    await setClockToDate(server, '2027-05-21');
+    expect(await listLaterCharges(stay)).toEqual(['charge 95000']);
+  });
+
+  test('the provider has 14 days from the ruling for the deposit', async () => {
+    const { provider, path } = await releaseOn('2027-05-20', { endDate: '2027-04-30' });
+    await server.runDueWork();
+    expect((await provider.get(path)).deadline.at).toBe('2027-06-02T04:00:00.000Z');
+  });
+});
 
 describe('overdue rent', () => {
   test('says how much and since when', async () => {
@@ -81,6 +104,14 @@ describe("the provider's waiver", () => {
       amountDue: { dueDate: '2027-06-01' },
     });
     expect((await listRentPeriods(stay))[1]).toBe('2027-05-01 95000 waived');
+  });
+
+  test('of the last rent is not called a payment', async () => {
+    const { path, tenant, provider } = await createBooking(server, { state: 'released', endDate: '2027-05-31' });
+    await tenant.put(`${path}/auto-pay`, { autoPay: false });
+    await setClockToDate(server, '2027-05-10');
+    await provider.post(`${path}/rent/waive`, { dueDate: '2027-05-01', amountCents: 950_00 });
+    expect((await tenant.get(path)).status.sentence).toBe('You have moved in. No more rent is due.');
   });
 
   test("removes the period's payout", async () => {

@@ -8,6 +8,7 @@ import {
   type PartyText,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
+import { markResumed } from '../../queries/booking-writes';
 import { settleDeposit, updateDepositChargeFailed } from '../../queries/deposit-returns';
 import { saveDisputeRuling } from '../../queries/disputes';
 import { markPayoutHeld, type UnpaidPayout } from '../../queries/payouts';
@@ -56,6 +57,8 @@ async function resolveDispute(change: BookingChange, ruling: SupportRuling): Pro
     at,
   );
   if (booking.state === 'released') {
+    // Retries and deadlines count from now, as after a suspension.
+    if (!booking.pausedAt) await markResumed(transaction, booking.id, change.context.clock.now());
     await releaseEscrow(change);
     await announceRuling(change, ruling, nameRecipient(`${amount} is released`, 'provider'));
   } else {

@@ -31,7 +31,7 @@ async function closeStay({ transaction, booking, at }: BookingChange): Promise<P
     return describeOwedRent(booking);
 
   await insertDueDeposit(transaction, booking.id);
-  const deposit = `${formatMoney(booking.depositCents)} deposit within ${DEPOSIT_RETURN_DAYS} days of the last day.`;
+  const deposit = `${formatMoney(booking.depositCents)} deposit within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`;
   return joinSentences(describeOwedRent(booking), {
     tenant: `${COUNTERPART} returns your ${deposit}`,
     provider: `You return the ${deposit}`,
@@ -65,7 +65,7 @@ export async function cancelStay(change: BookingChange, reason: PartyText): Prom
   const heldCents = sumAmounts(unpaidPayouts);
   const refund = `The ${formatMoney(heldCents)} that Semestay still holds is refunded to`;
   const text = joinSentences(
-    'Semestay support cancelled this stay.',
+    'Semestay support cancelled this stay, so it ends now.',
     heldCents > 0 ? { tenant: `${refund} you.`, provider: `${refund} ${COUNTERPART}.` } : '',
     await closeStay({ ...change, booking }),
     reason,

@@ -1,6 +1,7 @@
 import {
   COUNTERPART,
   getOtherRole,
+  isClosedState,
   isUnpaidState,
   joinSentences,
 } from '@semestay/contract/bookings';
@@ -17,6 +18,8 @@ const ADVICE = 'Never send money outside the app, and contact support with any q
 async function pauseBooking(change: BookingChange): Promise<void> {
   const { transaction, booking, at } = change;
   await markPaused(transaction, booking.id, at);
+  // Only a refund is left of such a booking, and the other party does not wait for anything.
+  if (isClosedState(booking.state) && !booking.stayEndedAt) return;
   const { escrowCents } = booking.money;
   const text = joinSentences(
     `Semestay support has suspended ${COUNTERPART}’s account. No rent is charged and no deadline runs for now.`,
