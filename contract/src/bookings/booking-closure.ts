@@ -10,6 +10,7 @@ export const closureCauses = [
   'taken_down',
   'declined',
   'not_answered',
+  'offer_not_answered',
   'archived',
   'dates_moved',
   'filled',
@@ -77,6 +78,11 @@ export const closures: Record<ClosureCause, Closure> = {
     state: 'declined',
     title: 'Request expired',
     text: describeMissedStep('provider', 'answer the request'),
+  },
+  offer_not_answered: {
+    state: 'declined',
+    title: 'Request expired',
+    text: describeMissedStep('tenant', 'answer the counter-offer'),
   },
   archived: {
     ...unavailability,

@@ -33,7 +33,6 @@ function getDepositDeadline(booking: BookingFacts, stayEndedAt: string): Date {
 export function getBookingDeadline(booking: BookingFacts): BookingDeadline | null {
   const { state, stayEndedAt, depositStatus, deductionsProposedAt, resumedAt } = booking;
   if (booking.pausedAt) return null;
-  if (state === 'signed' && booking.pendingCharges.length > 0) return null;
   if (depositStatus === 'due' && stayEndedAt) {
     return {
       at: getDepositDeadline(booking, stayEndedAt).toISOString(),

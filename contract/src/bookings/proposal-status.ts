@@ -1,12 +1,7 @@
 import type { BookingView } from './booking-facts';
 import type { BookingStatus } from './booking-status';
 import { COUNTERPART } from './party-text';
-
-const wordings = {
-  offer: { label: 'Offer made', predicate: 'offered other terms.' },
-  change: { label: 'Change proposed', predicate: 'proposed a change.' },
-  early_end: { label: 'End proposed', predicate: 'asked to end the stay early.' },
-};
+import { getProposalHeadline } from './proposal-wording';
 
 /** `status` with the booking's open proposal. A status that asks for attention keeps its place. */
 export function mentionProposal(
@@ -15,7 +10,7 @@ export function mentionProposal(
 ): BookingStatus {
   const { proposal, state } = booking;
   if (!proposal) return status;
-  const { label, predicate } = wordings[state === 'requested' ? 'offer' : proposal.kind];
+  const { title, label = title, predicate } = getProposalHeadline(state, proposal.kind);
   const isOwn = proposal.proposedBy === role;
   const sentence = `${isOwn ? 'You' : COUNTERPART} ${predicate}`;
   if (status.tone === 'caution' || status.tone === 'bad') {

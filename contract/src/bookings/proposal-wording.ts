@@ -2,6 +2,7 @@ import { formatCalendarDate, formatMoney } from '../core';
 import { listChangedTerms, type TermName } from './proposal-rules';
 import type { Proposal } from './proposals';
 import type { BookingTerms } from './rent-schedule';
+import type { BookingState } from './transitions';
 
 const termLabels: Record<TermName, string> = {
   startDate: 'Move-in',
@@ -9,6 +10,29 @@ const termLabels: Record<TermName, string> = {
   rentCents: 'Monthly rent',
   depositCents: 'Deposit',
 };
+
+interface ProposalHeadline {
+  /** The event's title. */
+  title: string;
+  /** The status label, where it is not `title`. */
+  label?: string;
+  /** Follows the proposer's name. */
+  predicate: string;
+}
+
+const headlines = {
+  offer: { title: 'Offer made', predicate: 'offered other terms.' },
+  change: { title: 'Change proposed', predicate: 'proposed a change.' },
+  early_end: {
+    title: 'Early end proposed',
+    label: 'End proposed',
+    predicate: 'asked to end the stay early.',
+  },
+};
+
+export function getProposalHeadline(state: BookingState, kind: Proposal['kind']): ProposalHeadline {
+  return headlines[state === 'requested' ? 'offer' : kind];
+}
 
 function formatTerm(value: BookingTerms[TermName]): string {
   return typeof value === 'number' ? formatMoney(value) : formatCalendarDate(value);

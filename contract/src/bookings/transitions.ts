@@ -119,8 +119,10 @@ export interface BookingTiming {
   disputeWindowRestartedAt: string | null;
   /** Set while a party is suspended. No deadline runs and no rent is charged. */
   pausedAt: string | null;
-  /** Every window starts afresh at this time. */
+  /** The end of a suspension or a dispute. Every window starts afresh at this time. */
   resumedAt: string | null;
+  /** A first payment that is in progress keeps the booking from lapsing. */
+  pendingCharges: unknown[];
 }
 
 /** The transition that the timer will make from the booking's state, if it has one. */
@@ -129,7 +131,8 @@ export function getTimedTransition(
 ): { to: BookingState; dueAt: Date } | undefined {
   const { state, startDate, timeZone } = booking;
   const transition = bookingTransitions.find(({ from, deadline }) => from === state && deadline);
-  if (!transition?.deadline || booking.pausedAt) return undefined;
+  const isBeingPaid = state === 'signed' && booking.pendingCharges.length > 0;
+  if (!transition?.deadline || booking.pausedAt || isBeingPaid) return undefined;
 
   const { hours, getStart, notAfterStartDate } = transition.deadline;
   const limits = [addHours(getStart(booking), hours)];

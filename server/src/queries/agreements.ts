@@ -67,13 +67,12 @@ export async function deleteUnlockedAgreement(
   ]);
 }
 
-/** The bookings of `userId` whose agreement is, or is about to be, open for signing. */
-export function listAcceptedBookings(
-  database: Queryable,
-  userId: string,
-): Promise<{ id: string }[]> {
+/** The bookings of `userId` with an agreement, or a proposed one, that may be open for signing. */
+export function listBookingsToSign(database: Queryable, userId: string): Promise<{ id: string }[]> {
   return database.queryRows(
-    "SELECT booking_id AS id FROM booking_parties WHERE user_id = $1 AND state = 'accepted'",
+    `SELECT booking_id AS id FROM booking_parties party
+     WHERE user_id = $1 AND (state = 'accepted' OR EXISTS (
+       SELECT FROM booking_proposals WHERE booking_id = party.booking_id AND status = 'open'))`,
     [userId],
   );
 }

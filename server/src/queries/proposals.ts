@@ -102,13 +102,13 @@ export async function canMoveBooking(
   return (await transaction.execute(statement, [bookingId, startDate, endDate])) > 0;
 }
 
-/** Whether the stay runs as long as was first signed, and its room is free on the day after. */
+/** Whether the stay runs as long as its agreement says, and its room is free on the day after. */
 export async function isExtensionWorthOffering(
   transaction: Queryable,
   bookingId: string,
 ): Promise<boolean> {
   const rowCount = await transaction.execute(
-    `SELECT FROM bookings booking JOIN agreements agreement ON booking_id = booking.id AND version = 1
+    `SELECT FROM bookings booking JOIN agreements agreement ON booking_id = booking.id AND version = agreement_version
      WHERE booking.id = $1 AND end_date >= (agreement.terms ->> 'endDate')::date
        AND can_move_booking(booking, start_date, end_date + 1)`,
     [bookingId],

@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { shareBookingServer } from '../../support/booking-server';
-import { createBooking, createEndedStay, createStayInArrears, setClockToDate } from '../../support/bookings';
+import {
+  createBooking,
+  createEndedStay,
+  createStayInArrears,
+  setClockToDate,
+} from '../../support/bookings';
 import { listAlertTitles, listMoneyMoves, listPayouts, listRentPeriods } from '../../support/money';
 
 const server = await shareBookingServer();
@@ -13,7 +18,9 @@ describe('after a long dispute', () => {
   async function releaseOn(date, options = {}) {
     const stay = await createBooking(server, { state: 'disputed', ...options });
     await setClockToDate(server, date);
-    await server.database.execute("UPDATE bookings SET state = 'released' WHERE id = $1", [stay.id]);
+    await server.database.execute("UPDATE bookings SET state = 'released' WHERE id = $1", [
+      stay.id,
+    ]);
     return stay;
   }
 
@@ -107,11 +114,16 @@ describe("the provider's waiver", () => {
   });
 
   test('of the last rent is not called a payment', async () => {
-    const { path, tenant, provider } = await createBooking(server, { state: 'released', endDate: '2027-05-31' });
+    const { path, tenant, provider } = await createBooking(server, {
+      state: 'released',
+      endDate: '2027-05-31',
+    });
     await tenant.put(`${path}/auto-pay`, { autoPay: false });
     await setClockToDate(server, '2027-05-10');
     await provider.post(`${path}/rent/waive`, { dueDate: '2027-05-01', amountCents: 950_00 });
-    expect((await tenant.get(path)).status.sentence).toBe('You have moved in. No more rent is due.');
+    expect((await tenant.get(path)).status.sentence).toBe(
+      'You have moved in. No more rent is due.',
+    );
   });
 
   test("removes the period's payout", async () => {

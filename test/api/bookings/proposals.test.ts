@@ -4,6 +4,7 @@ import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, createPairRequest, setClockToDate } from '../../support/bookings';
 import { createListing } from '../../support/listings';
 import { listAlertTitles, listMoneyMoves, listRentPeriods } from '../../support/money';
+import { createOpenCharge, settleOpenPayments } from '../../support/payments';
 import { answerProposal, proposeTerms, sendProposal } from '../../support/proposals';
 import { createUser } from '../../support/users';
 
@@ -87,6 +88,31 @@ describe('an offer', () => {
     );
     expect(body).toMatchObject({ state: 'requested', rentCents: 950_00, proposal: null });
     expect(await listAlertTitles(server, tenant)).toContain('Proposal declined');
+  });
+
+  test('of other dates outlives the dates that were requested', async () => {
+    const listingOverrides = { letRemainingDates: true };
+    const first = await createBooking(server, { state: 'signed', listingOverrides });
+    const { provider, listing } = first;
+    const { path, tenant } = await createBooking(server, {
+      provider,
+      listing,
+      startDate: '2027-08-01',
+    });
+    const proposal = await proposeTerms(provider, path, { startDate: '2027-08-21' });
+    await first.tenant.post(`${first.path}/charge`);
+    await server.runDueWork();
+    expect((await answerProposal(tenant, proposal)).body.state).toBe('accepted');
+  });
+
+  test("that is open when the request expires counts as the provider's answer", async () => {
+    const { path, provider } = await createBooking(server);
+    await setClockToDate(server, '2027-04-06');
+    await proposeTerms(provider, path, offer);
+    await setClockToDate(server, '2027-04-07');
+    await setClockToDate(server, '2027-04-08');
+    expect((await provider.get(path)).closureCause).toBe('offer_not_answered');
+    expect(await listAlertTitles(server, provider)).not.toContain('Reminder: one day left');
   });
 
   test('gives no preview of the agreement, which names the address', async () => {
@@ -232,7 +258,36 @@ describe('during the stay', () => {
   });
 });
 
+describe('while a charge is processing', () => {
+  test('a late arrival can be agreed after the time for paying', async () => {
+    const fixture = await createOpenCharge(server, 'processing');
+    await setClockToDate(server, '2027-04-06');
+    await agreeOnTerms(fixture, { startDate: '2027-05-25' });
+    await settleOpenPayments(server, fixture);
+    expect((await listRentPeriods(fixture))[0]).toBe('2027-05-25 95000 paid');
+  });
+
+  test.each([
+    ['07', 200],
+    ['08', 409],
+  ])('for the rent of month %s, accepting an extension answers %i', async (month, status) => {
+    const { path, tenant, provider } = await createStay(`2027-${month}-14`);
+    await server.planNext('charge', 'processing');
+    await setClockToDate(server, `2027-${month}-15`);
+    const proposal = await proposeTerms(tenant, path, extension);
+    expect((await answerProposal(provider, proposal)).status).toBe(status);
+  });
+});
+
 describe('a proposal lapses', () => {
+  test('when a name in its agreement changes', async () => {
+    const { path, tenant } = await createBooking(server, { state: 'signed' });
+    await proposeTerms(tenant, path, offer);
+    await tenant.patch('/me', { name: 'Robin Other' });
+    await server.runDueWork();
+    expect((await tenant.get(path)).proposal).toBeNull();
+  });
+
   test('after 72 hours', async () => {
     const { path, tenant, provider } = await createBooking(server);
     const proposal = await proposeTerms(tenant, path, offer);
@@ -290,6 +345,13 @@ describe('the tenant', () => {
   test('is offered an extension two weeks before the end', async () => {
     const { tenant } = await createStay('2027-08-06');
     expect(await listAlertTitles(server, tenant)).toContain(EXTENSION_TITLE);
+  });
+
+  test('is offered an extension after a change of dates', async () => {
+    const fixture = await createBooking(server, { state: 'paid_escrow' });
+    await agreeOnTerms(fixture, { endDate: '2027-06-20' });
+    await setClockToDate(server, '2027-06-06');
+    expect(await listAlertTitles(server, fixture.tenant)).toContain(EXTENSION_TITLE);
   });
 
   test('is offered no extension when the room is taken', async () => {

@@ -75,6 +75,24 @@ describe('suspending a provider', () => {
     expect((await stay.tenant.request('POST', `${stay.path}/charge`)).status).toBe(409);
   });
 
+  test('pauses a stay whose cancellation waits for a payout', async () => {
+    await server.planNext('transfer', 'processing');
+    const stay = await createBooking(server, { state: 'released' });
+    await cancelBooking(stay);
+    await suspendAccount(stay.provider);
+    expect((await stay.tenant.get(stay.path)).status.label).toBe('Booking paused');
+  });
+
+  test('announces no pause of a booking that is cancelled with it', async () => {
+    const { id, tenant, provider } = await createBooking(server, { state: 'paid_escrow' });
+    await queryAsSupport(
+      server,
+      `SELECT support.suspend_account('${provider.id}', 'Fraud'), support.cancel_booking('${id}', 'Fraud')`,
+    );
+    await server.runDueWork();
+    expect(await listAlertTitles(server, tenant)).not.toContain('Booking paused');
+  });
+
   test('lets support rule on a deposit that the provider cannot return', async () => {
     const stay = await createEndedStay(server);
     await suspendAccount(stay.provider);
@@ -156,6 +174,13 @@ describe("support's cancellation", () => {
       state: expectedState,
       money: { refundedCents },
     });
+  });
+
+  test('of a running stay opens its reviews at once', async () => {
+    const stay = await createBooking(server, { state: 'released' });
+    await cancelBooking(stay);
+    const review = { rating: 1, body: 'No keys.' };
+    expect((await stay.tenant.request('POST', `${stay.path}/reviews`, review)).status).toBe(200);
   });
 
   test('of a stay that was paid out makes the deposit due in 14 days', async () => {

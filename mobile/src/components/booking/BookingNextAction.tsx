@@ -1,7 +1,5 @@
 import type { BookingSummary } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
-import { ProposalCard } from '@/components/proposal/ProposalCard';
-import { useBooking } from '@/lib/api/bookings';
 import { BookingActionButtons } from './BookingActionButtons';
 import { SimilarPlacesButton } from './SimilarPlacesButton';
 import { useBookingActions } from './useBookingActions';
@@ -25,18 +23,6 @@ export function BookingMainAction({ booking, onStart }: BookingMainActionProps):
       />
       <SimilarPlacesButton booking={booking} />
       {confirmSheet}
-    </>
-  );
-}
-
-/** The open proposal and BookingMainAction, for a caller that has only the booking's id. */
-export function BookingNextAction({ bookingId }: { bookingId: string }): ReactElement | null {
-  const { data: booking } = useBooking(bookingId);
-  if (!booking) return null;
-  return (
-    <>
-      <ProposalCard booking={booking} />
-      <BookingMainAction booking={booking} />
     </>
   );
 }

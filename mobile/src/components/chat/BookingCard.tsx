@@ -1,25 +1,37 @@
+import { getProposalHeadline, type Booking } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { BookingNextAction } from '@/components/booking/BookingNextAction';
+import { BookingMainAction } from '@/components/booking/BookingNextAction';
+import { getCounterpartName } from '@/components/booking/party-names';
+import { ProposalCard } from '@/components/proposal/ProposalCard';
 import { AppText, Button, Card, IconTile } from '@/components/ui';
+import { useBooking } from '@/lib/api/bookings';
 import { formatClockTime } from '@/lib/format-message-time';
 import type { ChatRow } from './chat-rows';
 
-export function BookingCard({ row }: { row: ChatRow }): ReactElement {
-  const { content, sentAt, isLatestCard } = row;
-  const { bookingId } = content;
-  const [title, ...detailLines] = content.body.split('\n');
+interface EventCardProps {
+  row: ChatRow;
+  title: string;
+  detail: string;
+  children?: ReactNode;
+}
 
+function EventCard({
+  row: { sentAt, isLatestCard },
+  title,
+  detail,
+  children,
+}: EventCardProps): ReactElement {
   return (
     <Card className="my-1 w-full max-w-[400px] self-center">
       <View className="flex-row gap-3">
         <IconTile icon="calendar" tone={isLatestCard ? 'accent' : 'neutral'} />
         <View className="flex-1 gap-0.5">
           <AppText className="font-bold">{title}</AppText>
-          {detailLines.length > 0 && (
+          {detail !== '' && (
             <AppText variant="label" color="muted" className="font-regular">
-              {detailLines.join('\n')}
+              {detail}
             </AppText>
           )}
           <AppText variant="caption" color="muted">
@@ -27,18 +39,49 @@ export function BookingCard({ row }: { row: ChatRow }): ReactElement {
           </AppText>
         </View>
       </View>
-      {isLatestCard && bookingId ? (
-        <View className="gap-2">
-          <BookingNextAction bookingId={bookingId} />
-          <Button
-            label="View booking"
-            variant="soft"
-            tone="neutral"
-            size="small"
-            onPress={() => router.navigate(`/booking/${bookingId}`)}
-          />
-        </View>
-      ) : null}
+      {children}
     </Card>
+  );
+}
+
+/** Who made the open proposal, when `cardTitle` announces it. ProposalCard shows its terms. */
+function describeProposer(booking: Booking | undefined, cardTitle: string): string | undefined {
+  if (!booking?.proposal) return undefined;
+  const { title, predicate } = getProposalHeadline(booking.state, booking.proposal.kind);
+  const proposer =
+    booking.proposal.proposedBy === booking.role ? 'You' : getCounterpartName(booking);
+  return title === cardTitle ? `${proposer} ${predicate}` : undefined;
+}
+
+function LatestEventCard({
+  bookingId,
+  ...card
+}: EventCardProps & { bookingId: string }): ReactElement {
+  const { data: booking } = useBooking(bookingId);
+  return (
+    <EventCard {...card} detail={describeProposer(booking, card.title) ?? card.detail}>
+      <View className="gap-2">
+        {booking && <ProposalCard booking={booking} />}
+        {booking && <BookingMainAction booking={booking} />}
+        <Button
+          label="View booking"
+          variant="soft"
+          tone="neutral"
+          size="small"
+          onPress={() => router.navigate(`/booking/${bookingId}`)}
+        />
+      </View>
+    </EventCard>
+  );
+}
+
+export function BookingCard({ row }: { row: ChatRow }): ReactElement {
+  const { bookingId, body } = row.content;
+  const [title = '', ...detailLines] = body.split('\n');
+  const card = { row, title, detail: detailLines.join('\n') };
+  return row.isLatestCard && bookingId ? (
+    <LatestEventCard {...card} bookingId={bookingId} />
+  ) : (
+    <EventCard {...card} />
   );
 }

@@ -4,12 +4,13 @@ import {
   mergeTerms,
   type Booking,
 } from '@semestay/contract/bookings';
+import { formatCalendarDate } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { getCounterpartName } from '@/components/booking/party-names';
-import { AppText, Button, ScrollBody, SubmitButton } from '@/components/ui';
+import { AppText, Button, Notice, ScrollBody, SubmitButton } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { ChangePreview } from './ChangePreview';
 import { EarlyEndNotice } from './EarlyEndNotice';
@@ -21,6 +22,18 @@ export function EndStayView({ booking }: { booking: Booking }): ReactElement {
     mutationFn: () => sendBookingCommand(bookingEndpoints.proposeEnd, { id }),
     onSuccess: () => returnToBooking(id),
   });
+
+  if (endDate >= booking.endDate) {
+    return (
+      <ScrollBody footer={<Button label="Back to booking" onPress={() => returnToBooking(id)} />}>
+        <Notice
+          icon="calendar"
+          title={`The stay already ends on ${formatCalendarDate(booking.endDate)}`}
+          message="It can’t end sooner, because its last day never moves before today or before the last day paid for."
+        />
+      </ScrollBody>
+    );
+  }
 
   const footer = (
     <>

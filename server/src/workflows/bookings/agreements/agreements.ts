@@ -1,6 +1,6 @@
 import { COUNTERPART, type Agreement } from '@semestay/contract/bookings';
 import type { Context } from '../../../context';
-import { findAgreement, listAcceptedBookings } from '../../../queries/agreements';
+import { findAgreement, listBookingsToSign } from '../../../queries/agreements';
 import { requireFound } from '../../../refusal-error';
 import { advanceBookingToNow } from '../steps/advance-booking';
 import { performAction, type BookingKey } from '../steps/perform-action';
@@ -32,7 +32,7 @@ export async function reissueOutdatedAgreements(
   context: Context,
   { userId }: { userId: string },
 ): Promise<void> {
-  for (const { id } of await listAcceptedBookings(context.database, userId)) {
+  for (const { id } of await listBookingsToSign(context.database, userId)) {
     await advanceBookingToNow(context, id);
   }
 }

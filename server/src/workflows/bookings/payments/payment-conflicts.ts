@@ -36,7 +36,10 @@ function listChargedItems(booking: LockedBooking): unknown[] {
 }
 
 /** Rent cannot be repriced or waived while it is being charged. */
-export function assertChargeUnaffected(booking: LockedBooking, changedBooking: LockedBooking): void {
+export function assertChargeUnaffected(
+  booking: LockedBooking,
+  changedBooking: LockedBooking,
+): void {
   if (!isDeepStrictEqual(listChargedItems(booking), listChargedItems(changedBooking)))
     throw new RefusalError(bookingRefusals.paymentInProgress);
 }

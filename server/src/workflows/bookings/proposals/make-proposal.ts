@@ -4,6 +4,7 @@ import {
   describeProposal,
   findTermsProblem,
   getEarlyEndDate,
+  getProposalHeadline,
   isUnpaidState,
   joinSentences,
   listChangedTerms,
@@ -42,11 +43,6 @@ type ProposalContent = BookingTerms & Pick<OpenProposal, 'kind' | 'agreement' | 
 
 const UNSIGNED = { agreement: null, signedName: null };
 
-function getEventTitle({ kind, bookingState }: OpenProposal): string {
-  if (kind === 'early_end') return 'Early end proposed';
-  return bookingState === 'requested' ? 'Offer made' : 'Change proposed';
-}
-
 async function openProposal(change: PartyChange, content: ProposalContent): Promise<Proposal> {
   const { context, transaction, booking, actor, at } = change;
   await consumeQuota(context, transaction, {
@@ -69,14 +65,13 @@ async function openProposal(change: PartyChange, content: ProposalContent): Prom
     { label: 'It lapses on', at: record.expiresAt },
     booking.timeZone,
   );
-  const predicate =
-    content.kind === 'early_end' ? 'asked to end the stay early.' : 'proposed new terms.';
+  const { title, predicate } = getProposalHeadline(booking.state, content.kind);
 
   await applyToEachHalf(change, async (half, subject) => {
     await closeOpenProposal(transaction, half.booking.id, 'replaced');
     await insertProposal(transaction, half.booking.id, record);
     const text = joinSentences(subject, predicate, describeProposal(proposal), deadline);
-    await recordEvent(half, { title: getEventTitle(record), text, topic: 'deadline' });
+    await recordEvent(half, { title, text, topic: 'deadline' });
   });
   return proposal;
 }

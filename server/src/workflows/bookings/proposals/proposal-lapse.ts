@@ -54,12 +54,18 @@ function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {
   );
 }
 
+/** Whether the open proposal would move the booking to other dates, which still have a spot. */
+export function hasProposedDates(booking: LockedBooking): boolean {
+  const { proposal, startDate, endDate } = booking;
+  if (!proposal || !isStillTrue(booking, proposal)) return false;
+  return proposal.startDate !== startDate || proposal.endDate !== endDate;
+}
+
 async function lapseProposal(change: BookingChange, cause: string): Promise<void> {
-  const { transaction, booking, at } = change;
+  const { transaction, booking } = change;
   await closeOpenProposal(transaction, booking.id, 'lapsed');
   // The end of the booking has an event of its own.
-  const transition = getTimedTransition(booking);
-  if (isClosedState(transition && transition.dueAt <= at ? transition.to : booking.state)) return;
+  if (isClosedState(booking.state)) return;
   const text = `${cause} The dates and amounts stay as they were.`;
   await recordEvent(change, { title: 'Proposal lapsed', text, topic: 'deadline' });
 }

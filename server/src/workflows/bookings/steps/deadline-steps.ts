@@ -11,13 +11,13 @@ import type { LockedBooking } from '../../../queries/booking-locks';
 import { closeBooking } from '../close-booking';
 import { finishStay } from '../finish-stay';
 import { releaseEscrow } from '../payments/escrow';
-import { hasPendingPayment } from '../payments/payment-conflicts';
 import { changeState, type BookingChange, type BookingStep } from './booking-change';
 import { recordEvent } from './record-event';
 
 function getLapseCause(booking: LockedBooking): ClosureCause {
   if (booking.requestObstacle === 'reserved') return 'reserved';
-  if (booking.state === 'requested') return 'not_answered';
+  if (booking.state === 'requested')
+    return booking.proposal?.proposedBy === 'provider' ? 'offer_not_answered' : 'not_answered';
   if (booking.state === 'signed') return 'not_paid';
   if (!booking.hasAgreement) return 'not_sent';
   if (booking.hasTenantSigned) return 'not_signed_by_provider';
@@ -44,7 +44,7 @@ export function listDeadlineSteps(booking: LockedBooking): BookingStep[] {
     return [{ dueAt, applyChange: finishStay }];
   }
   const transition = getTimedTransition(booking);
-  if (!transition || hasPendingPayment(booking, 'first_charge')) return [];
+  if (!transition) return [];
   return [
     {
       dueAt: transition.dueAt,

@@ -20,7 +20,11 @@ import {
 import { listRefundSteps } from '../payments/refund-steps';
 import { listRentSteps } from '../payments/rent-steps';
 import { findReversalChange } from '../payments/reversal-steps';
-import { findProposalLapse, listProposalSteps } from '../proposals/proposal-lapse';
+import {
+  findProposalLapse,
+  hasProposedDates,
+  listProposalSteps,
+} from '../proposals/proposal-lapse';
 import type { ApplyChange, BookingStep } from './booking-change';
 import { listDeadlineSteps } from './deadline-steps';
 import { listReminderSteps } from './reminder-steps';
@@ -32,10 +36,10 @@ interface PlannedStep extends BookingStep {
 /** Steps that are due at the same time run in the order of this list. */
 function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined {
   const steps = [
-    ...listProposalSteps(booking),
     ...listPayoutSteps(booking),
     ...listRentSteps(booking),
     ...listDeadlineSteps(booking),
+    ...listProposalSteps(booking),
     ...listDepositSteps(booking),
     ...listRefundSteps(booking),
     ...listReminderSteps(booking),
@@ -50,7 +54,8 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   const suspensionChange = findSuspensionChange(booking);
   if (suspensionChange) return suspensionChange;
   const { requestObstacle } = booking;
-  if (requestObstacle === 'filled' || requestObstacle === 'dates_moved') {
+  const hasLostDates = requestObstacle === 'filled' || requestObstacle === 'dates_moved';
+  if (hasLostDates && !hasProposedDates(booking)) {
     return (change) => closeBooking(change, requestObstacle);
   }
   if (requestObstacle === 'archived') {
@@ -73,7 +78,7 @@ export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | u
   const applyChange =
     findReversalChange(booking) ??
     findChargeCancellation(booking) ??
-    (isRulingWaiting ? undefined : findImmediateChange(booking));
+    (isRulingWaiting ? findSuspensionChange(booking) : findImmediateChange(booking));
   if (applyChange) {
     // It goes ahead of overdue steps, which still take effect at their own due times.
     const effectiveAt = max([processedAt, min([now, timedStep?.dueAt ?? now])]);

@@ -40,8 +40,8 @@ function sendReminder(
 function listAwaitedRoles({ booking, at }: BookingChange): BookingRole[] {
   if (booking.depositStatus === 'due') return ['provider'];
   if (booking.depositStatus === 'deductions_proposed') return ['tenant'];
-  // A proposal has a deadline of its own.
-  const facts = { ...booking, proposal: null };
+  // A proposal has a deadline of its own, but a counter-offer also answers the request.
+  const facts = booking.state === 'requested' ? booking : { ...booking, proposal: null };
   return bookingRoles.filter((role) => describeBooking(facts, role, at).mainAction !== null);
 }
 
