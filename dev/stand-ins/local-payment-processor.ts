@@ -102,6 +102,10 @@ export function createLocalPaymentProcessor(
     transfer: (request) => processPayment('transfer', request),
     refund: (request) => processPayment('refund', request),
     getPayment: async (_kind, reference) => toResult(await getPayment(database, reference)),
+    async findPayment(_kind, idempotencyKey) {
+      const payment = await findPaymentByKey(database, idempotencyKey);
+      return payment ? toResult(payment) : null;
+    },
     async cancelCharge(reference) {
       await closePayment(database, reference, 'cancelled');
       return toResult(await getPayment(database, reference));

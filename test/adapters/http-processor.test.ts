@@ -27,8 +27,8 @@ describePaymentProcessor('HTTP processor', {
   processor: paymentProcessor,
   completeSetup: (url, instrument) => submitVendorPage(url, digitsByInstrument[instrument]),
   approveCharge: (url) => submitVendorPage(url, 'approve'),
-  async reverseCharge(makeCharge) {
-    const reference = await makeCharge();
+  async reversePayment(_kind, makePayment) {
+    const reference = await makePayment();
     vendor.openDispute(reference);
     return reference;
   },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { PaymentKind } from '@semestay/contract/bookings';
+import { expect } from 'vitest';
 import type {
   ChargeRequest,
   Holder,
@@ -22,14 +23,15 @@ export interface PaymentProcessorFixture {
   settlePayments(): unknown;
   /** Has the vendor forget its idempotency keys, as most do after a day. */
   forgetIdempotencyKeys(): unknown;
-  /** Has the bank take back the charge that `makeCharge` makes. Returns that charge's reference. */
-  reverseCharge(makeCharge: () => Promise<string>): Promise<string>;
+  /** Has the bank reverse the payment that `makePayment` makes. Returns that payment's reference. */
+  reversePayment(kind: PaymentKind, makePayment: () => Promise<string>): Promise<string>;
   /** The event requests that the vendor has sent since the last call. */
   takeEventRequests(): { body: Buffer; headers: IncomingHttpHeaders }[];
   /** The money that moved for a booking, according to the vendor's own record. */
   listMovements(bookingId: string): Promise<{ kind: string; amountCents: number }[]>;
 }
 
+export const nonEmptyText = expect.stringMatching(/\S/);
 export const returnUrl = 'https://semestay.example/return?path=/payouts';
 
 export function createSuiteHelpers(fixture: PaymentProcessorFixture) {
@@ -71,8 +73,8 @@ export function createSuiteHelpers(fixture: PaymentProcessorFixture) {
     waitForResult(kind, await processor[kind](request));
 
   /** A transfer or refund moves part of an earlier charge. */
-  async function buildRequest(kind: PaymentKind) {
-    const charge = await buildCharge();
+  async function buildRequest(kind: PaymentKind, knownCharge?: ChargeRequest) {
+    const charge = knownCharge ?? (await buildCharge());
     if (kind === 'charge') return charge;
     const { reference: sourceReference } = await makePayment('charge', charge);
     const request = {

@@ -48,9 +48,9 @@ describePaymentProcessor('payment stand-in', {
   // The stand-in settles at once, and never forgets a key.
   settlePayments: () => undefined,
   forgetIdempotencyKeys: () => undefined,
-  async reverseCharge(makeCharge) {
-    await planOutcome(database, 'charge', 'reversal');
-    return makeCharge();
+  async reversePayment(kind, makePayment) {
+    await planOutcome(database, kind, 'reversal');
+    return makePayment();
   },
   takeEventRequests: () => eventRequests.splice(0),
   listMovements: async (bookingId) =>

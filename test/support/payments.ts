@@ -25,6 +25,14 @@ export async function settleOpenPayments(server: TestServer, { id }: { id: strin
   await server.runDueWork();
 }
 
+export async function refundHeldPayouts(server: TestServer, { id }: { id: string }) {
+  await server.database.execute(
+    "SELECT support.rule_on_held_payout(payout_id, 'refund_payout', 'No answer.') FROM support.held_payouts WHERE booking_id = $1",
+    [id],
+  );
+  await server.runDueWork();
+}
+
 export async function submitPayerForm(url: string, fields: Record<string, string | number>) {
   const response = await fetch(url, { method: 'POST', body: new URLSearchParams(fields) });
   return { status: response.status, headers: response.headers, text: await response.text() };

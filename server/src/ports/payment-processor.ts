@@ -90,6 +90,8 @@ export interface PaymentProcessor {
   transfer(request: TransferRequest): Promise<PaymentResult>;
   refund(request: RefundRequest): Promise<PaymentResult>;
   getPayment(kind: PaymentKind, reference: string): Promise<PaymentResult>;
+  /** Moves no money. Returns null when no request with `idempotencyKey` has arrived. */
+  findPayment(kind: PaymentKind, idempotencyKey: string): Promise<PaymentResult | null>;
   /** Returns the charge's result afterwards, which is unchanged if it is too late to cancel. */
   cancelCharge(reference: string): Promise<PaymentResult>;
 

@@ -67,7 +67,7 @@ export function selectLockedBooking(
        failed_refunds.count AS failed_refund_count, failed_refunds.max AS refund_failed_at,
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'periodIndex', period_index, 'state', state, 'amountCents', amount_cents,
-          'depositCents', deposit_cents,
+          'rentCents', rent_cents, 'depositCents', deposit_cents,
           'payableAt', format_instant(payable_at), 'escalateAt', format_instant(escalate_at),
           'failureCount', failure_count) ORDER BY period_index), '[]')
         FROM payouts

@@ -82,6 +82,16 @@ export async function addCollectedDeposit(
   );
 }
 
+export async function waiveUncollectedDeposit(
+  transaction: Queryable,
+  bookingId: string,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE deposit_returns SET return_cents = collected_cents WHERE booking_id = $1',
+    [bookingId],
+  );
+}
+
 /** Marks the collected deposit as refunded, and returns the part that was not yet. */
 export async function takeUnrefundedDeposit(
   transaction: Queryable,

@@ -7,6 +7,7 @@ export interface UnpaidPayout {
   periodIndex: number;
   state: Exclude<PayoutState, 'paid'>;
   amountCents: number;
+  rentCents: number;
   depositCents: number;
   payableAt: string;
   escalateAt: string | null;

@@ -23,6 +23,23 @@ export async function getPeriodChargeId(
   return charge.id;
 }
 
+/** What is left of a charge after its refunded payout and, for the first one, its returned deposit. */
+export async function getUnreturnedCents(
+  transaction: Queryable,
+  chargeId: string,
+): Promise<number> {
+  const charge = await transaction.queryRow<{ cents: number }>(
+    `SELECT greatest(0, charge.amount_cents
+       - (SELECT coalesce(sum(amount_cents), 0) FROM ledger_entries
+          WHERE booking_id = charge.booking_id AND payment_id = $1 AND account = 'owed_to_tenant')
+       - (SELECT coalesce(sum(collected_cents), 0) FROM deposit_returns
+          WHERE booking_id = charge.booking_id AND charge.purpose = 'first_charge')) AS cents
+     FROM payments charge WHERE id = $1`,
+    [chargeId],
+  );
+  return charge.cents;
+}
+
 /**
  * The charge to which the tenant's money goes back next. Money whose ledger entry names a charge
  * goes back to that one. The rest goes to the oldest, which holds the escrow and the deposit.

@@ -44,15 +44,20 @@ export function createHttpProcessorAdapter(
     return response.json();
   }
 
+  /** The processor forgets idempotency keys, but not a payment's tag. */
+  async function findPayment(idempotencyKey: string) {
+    const [payment] = await callApi(`/payments?tag=${idempotencyKey}`);
+    return payment ? toResult(payment) : null;
+  }
+
   async function createPayment(
     { idempotencyKey, bookingId, amountCents }: PaymentRequest,
     fields: object,
   ) {
-    // The processor forgets idempotency keys, but not a payment's tag.
-    const [earlierPayment] = await callApi(`/payments?tag=${idempotencyKey}`);
     const body = { ...fields, tag: idempotencyKey, group: bookingId, amount: amountCents };
-    return toResult(
-      earlierPayment ?? (await callApi('/payments', body, { 'Idempotency-Key': idempotencyKey })),
+    return (
+      (await findPayment(idempotencyKey)) ??
+      toResult(await callApi('/payments', body, { 'Idempotency-Key': idempotencyKey }))
     );
   }
 
@@ -89,6 +94,7 @@ export function createHttpProcessorAdapter(
     refund: (request) =>
       createPayment(request, { type: 'refund', source: request.sourceReference }),
     getPayment: async (_kind, reference) => toResult(await callApi(`/payments/${reference}`)),
+    findPayment: (_kind, idempotencyKey) => findPayment(idempotencyKey),
     cancelCharge: async (reference) => toResult(await callApi(`/payments/${reference}/void`, {})),
 
     async verifyEvents(body, headers) {

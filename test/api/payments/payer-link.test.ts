@@ -138,6 +138,14 @@ describe("a payer's first payment", () => {
     ]);
   });
 
+  test('is not reported as failed when its refund is delayed', async () => {
+    const stay = await createStayWithPayer();
+    await stay.payer.submitForm(firstPayment);
+    await server.failNext('refund');
+    await stay.provider.post(`${stay.path}/cancel`);
+    expect(await listSubjects(stay.payer)).toEqual(['Your receipt for $1,450.00']);
+  });
+
   test('gets the deposit back, although the tenant paid the later rent', async () => {
     const stay = await createStayWithPayer();
     await stay.payer.submitForm(firstPayment);

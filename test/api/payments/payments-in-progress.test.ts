@@ -1,8 +1,10 @@
 import { describe, expect, test, vi } from 'vitest';
+import { deleteUser } from '../../support/accounts';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
 import { getBookingState, listAlertTitles, listMoneyMoves, listPayouts } from '../../support/money';
 import { createOpenCharge, settleOpenPayments } from '../../support/payments';
+import { callSupportFunction } from '../../support/runbook';
 import { submitVendorPage } from '../../support/vendor-pages';
 
 const server = await shareBookingServer();
@@ -133,6 +135,15 @@ describe('a first charge that is processing', () => {
     expect(await listMoneyMoves(server, stay)).toEqual([]);
   });
 
+  test('blocks deleting the account, also after the booking is cancelled', async ({
+    onTestFinished,
+  }) => {
+    onTestFinished(refuseCancellations().mockRestore);
+    const { tenant, path } = await createOpenCharge(server, 'processing');
+    await tenant.post(`${path}/cancel`);
+    await expect(deleteUser(server, tenant)).rejects.toThrow('409');
+  });
+
   test('is refunded when it is too late to cancel it', async ({ onTestFinished }) => {
     onTestFinished(refuseCancellations().mockRestore);
     const stay = await createOpenCharge(server, 'processing');
@@ -212,3 +223,25 @@ test('a deposit charge that needs approval is refunded once the provider approve
   await server.runDueWork();
   expect((await listMoneyMoves(server, stay)).slice(2)).toEqual(['charge 50000', 'refund 50000']);
 });
+
+test.for([
+  { hasArrived: true, lastMove: 'transfer 145000' },
+  { hasArrived: false, lastMove: 'refund 145000' },
+])(
+  "cancelling a suspended provider's booking after an unanswered transfer ends with $lastMove",
+  async ({ hasArrived, lastMove }, { onTestFinished }) => {
+    const { transfer } = processor;
+    const transferSpy = vi.spyOn(processor, 'transfer').mockImplementation(async (request) => {
+      if (hasArrived) await transfer(request);
+      throw new Error('Connection reset');
+    });
+    onTestFinished(transferSpy.mockRestore);
+    const stay = await createBooking(server, { state: 'released' });
+    await callSupportFunction(server, 'suspend_account', stay.provider.id);
+    transferSpy.mockRestore();
+    await callSupportFunction(server, 'cancel_booking', stay.id);
+    await server.setClock('2027-04-01T17:00:00Z');
+    expect(await getBookingState(stay)).toBe('cancelled');
+    expect(await listMoneyMoves(server, stay)).toEqual(['charge 145000', lastMove]);
+  },
+);

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { sendPaymentEvent } from '../../../dev/stand-ins/processor/events';
 import { shareBookingServer } from '../../support/booking-server';
-import { createBooking } from '../../support/bookings';
+import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
 import { listAlertTitles, listMoneyMoves, listPayouts } from '../../support/money';
+import { refundHeldPayouts } from '../../support/payments';
 
 const server = await shareBookingServer();
 
@@ -125,5 +126,22 @@ describe.each([
       'reversal 145000',
       `${kind} 145000`,
     ]);
+  });
+});
+
+test('a refund of a returned payout leaves the provider the deposit that they paid back', async () => {
+  const stay = await createEndedStay(server);
+  await stay.provider.post(`${stay.path}/deposit/return`);
+  const [{ transferId }] = await listPayouts(stay);
+  const reversal = { reference: 'return_1', amountCents: 1450_00, reason: 'closed' };
+  await sendPaymentEvent(`${server.url}/processor/events`, transferId, reversal);
+  await server.runDueWork();
+  await setClockToDate(server, '2027-06-05');
+  await refundHeldPayouts(server, stay);
+  await refundHeldPayouts(server, stay);
+  await resolveReversal(stay, 'resend');
+  expect((await stay.tenant.get(stay.path)).money).toMatchObject({
+    refundedCents: 1450_00,
+    paidOutCents: 500_00,
   });
 });

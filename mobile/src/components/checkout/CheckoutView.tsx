@@ -60,8 +60,10 @@ function LaterPayments({ booking }: { booking: Booking }): ReactElement | null {
 }
 
 function describeFailure({ status, latestCharge }: Booking): string {
-  const reason = latestCharge?.failureReason;
-  return reason ? `${status.sentence} ${explainPaymentFailure(reason)}` : status.sentence;
+  if (!latestCharge?.failureReason) return status.sentence;
+  // It may be a payer's card, or one that has been replaced since.
+  const card = latestCharge.methodLabel ? ` It was on ${latestCharge.methodLabel}.` : '';
+  return `${status.sentence}${card} ${explainPaymentFailure(latestCharge.failureReason)}`;
 }
 
 export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactElement {

@@ -38,7 +38,7 @@ function describeAmounts({ rentCents, depositCents, withheldCents }: Payout): st
   if (depositCents === 0 && withheldCents === 0) return undefined;
   const parts = [`Rent ${formatMoney(rentCents)}`];
   if (depositCents > 0) parts.push(`+ deposit ${formatMoney(depositCents)}`);
-  if (withheldCents > 0) parts.push(`− deposit returned ${formatMoney(withheldCents)}`);
+  if (withheldCents > 0) parts.push(`− refunded ${formatMoney(withheldCents)}`);
   return parts.join(' ');
 }
 

@@ -73,11 +73,12 @@ async function refundHeldPayout(
   ruling: SupportRuling,
   payout: UnpaidPayout,
 ): Promise<void> {
-  await refundPayout(change, payout);
+  const refundedCents = await refundPayout(change, payout);
+  if (refundedCents === 0) return;
   await announceRuling(
     change,
     ruling,
-    nameRecipient(`A held payout of ${formatMoney(payout.amountCents)} is refunded`, 'tenant'),
+    nameRecipient(`A held payout of ${formatMoney(refundedCents)} is refunded`, 'tenant'),
   );
 }
 

@@ -33,6 +33,11 @@ const effectsByPurpose: Record<PaymentPurpose, PaymentEffect> = {
   refund: { from: 'owed_to_tenant', to: 'refunded', applyResult: applyRefundResult },
 };
 
+/** A payer who started `payment` sees the processor's first answer on their page. */
+function isPayerWaiting({ client, progress }: PendingPayment): boolean {
+  return client !== null && progress === null;
+}
+
 export async function applyPaymentResult(
   change: BookingChange,
   payment: PendingPayment,
@@ -44,8 +49,7 @@ export async function applyPaymentResult(
     const posting = { from, to, amountCents: payment.amountCents, paymentId: payment.id };
     await postToLedger(change, posting);
     await issueReceipt(change, { ...payment, reference: result.reference });
-  } else if (payment.payer && (payment.client === null || payment.progress !== null)) {
-    // A payer who is declined at once sees it on their page.
+  } else if (payment.kind === 'charge' && payment.payer && !isPayerWaiting(payment)) {
     const subject = `Your payment of ${formatMoney(payment.amountCents)} did not go through`;
     await mailPayer(change, payment.payer, {
       subject,

@@ -1,9 +1,4 @@
-import {
-  COUNTERPART,
-  explainPaymentFailure,
-  getFirstPaymentCents,
-  joinSentences,
-} from '@semestay/contract/bookings';
+import { COUNTERPART, getFirstPaymentCents, joinSentences } from '@semestay/contract/bookings';
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import { saveFirstChargeResult } from '../../../queries/booking-writes';
@@ -13,7 +8,7 @@ import { updateRentStatus } from '../../../queries/rent-periods';
 import { changeState, type BookingChange } from '../steps/booking-change';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { openDisputeWindow } from './dispute-window';
-import { postToLedger, reservePayment } from './money-records';
+import { explainChargeFailure, postToLedger, reservePayment } from './money-records';
 
 export function reserveFirstCharge(change: BookingChange, origin: ChargeOrigin): Promise<string> {
   const { booking } = change;
@@ -43,7 +38,7 @@ export async function applyFirstChargeResult(
       title: 'Payment failed',
       text: joinSentences(
         `The payment of ${amount} did not go through.`,
-        explainPaymentFailure(result.failureReason),
+        explainChargeFailure(payment, result.failureReason),
         describeDeadline({ ...booking, pendingCharges: [] }),
       ),
       topic: 'money',

@@ -1,4 +1,10 @@
-import type { BookingRole, RentPeriod } from '@semestay/contract/bookings';
+import {
+  explainPaymentFailure,
+  sumAmounts,
+  type BookingRole,
+  type PaymentFailureReason,
+  type RentPeriod,
+} from '@semestay/contract/bookings';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { insertPosting, type Posting } from '../../../queries/ledger';
@@ -41,6 +47,21 @@ export function getRentPeriodOfPayment(
   return period;
 }
 
+/** The period of `payment`, and the later ones that were joined to it to make up `rentCents`. */
+export function listRentPeriodsOfPayment(
+  booking: LockedBooking,
+  payment: PendingPayment,
+  rentCents = payment.amountCents,
+): RentPeriod[] {
+  const firstPeriod = getRentPeriodOfPayment(booking, payment);
+  const periods = [firstPeriod];
+  for (const period of booking.rentPeriods.slice(firstPeriod.periodIndex + 1)) {
+    if (sumAmounts(periods) >= rentCents) break;
+    if (period.status === firstPeriod.status) periods.push(period);
+  }
+  return periods;
+}
+
 /** The payout that a pending transfer pays. */
 export function getPayoutOfPayment(booking: LockedBooking, payment: PendingPayment): UnpaidPayout {
   const payout = findUnpaidPayout(booking, payment.periodIndex);
@@ -60,4 +81,13 @@ export function getRetryTime(failedAt: Date | string, failureCount: number): Dat
 /** The party who pays a charge, or receives a transfer or refund. */
 export function getRoleOfPayment(booking: LockedBooking, { userId }: PendingPayment): BookingRole {
   return userId === booking.tenantId ? 'tenant' : 'provider';
+}
+
+/** For the tenant, who would otherwise replace their own card after a payer's was declined. */
+export function explainChargeFailure(
+  { payer }: PendingPayment,
+  reason: PaymentFailureReason,
+): string {
+  const explanation = explainPaymentFailure(reason);
+  return payer ? `It was on the card added through your link. ${explanation}` : explanation;
 }

@@ -6,20 +6,30 @@ import { insertReceipt, type NewReceipt } from '../../../queries/receipts';
 import { referToUser } from '../../alerts/text-references';
 import { mailReceipt } from '../payers/payer-mails';
 import { getPartyId, type BookingChange } from '../steps/booking-change';
-import { getRentPeriodOfPayment } from './money-records';
+import { getPayoutOfPayment, listRentPeriodsOfPayment } from './money-records';
 
 type Itemization = Pick<NewReceipt, 'purpose' | 'lines'>;
 
 function itemizeRent({ booking }: BookingChange, payment: PendingPayment): Itemization {
-  const { periodIndex, dueDate, endDate, amountCents } = getRentPeriodOfPayment(booking, payment);
-  const depositCents = periodIndex === 0 ? booking.depositCents : 0;
-  const withheldCents = amountCents + depositCents - payment.amountCents;
+  const depositCents = payment.periodIndex === 0 ? booking.depositCents : 0;
+  const rentCents =
+    payment.kind === 'transfer'
+      ? getPayoutOfPayment(booking, payment).rentCents
+      : payment.amountCents - depositCents;
+  const periods = listRentPeriodsOfPayment(booking, payment, rentCents);
+  const dateRanges = periods.map(({ dueDate, endDate }) => formatDateRange(dueDate, endDate));
   return {
-    purpose: `Rent for ${formatDateRange(dueDate, endDate)}${depositCents > 0 ? ', and the deposit' : ''}`,
+    purpose: `Rent for ${dateRanges.join(' and ')}${depositCents > 0 ? ', and the deposit' : ''}`,
     lines: [
-      { label: `Rent from ${formatCalendarDate(dueDate)}`, amountCents },
+      ...periods.map(({ dueDate, amountCents }) => ({
+        label: `Rent from ${formatCalendarDate(dueDate)}`,
+        amountCents,
+      })),
       { label: 'Deposit', amountCents: depositCents },
-      { label: 'Deposit returned to the tenant', amountCents: -withheldCents },
+      {
+        label: 'Refunded from this payout',
+        amountCents: payment.amountCents - rentCents - depositCents,
+      },
     ],
   };
 }
@@ -90,5 +100,6 @@ export async function issueReceipt(change: BookingChange, payment: PendingPaymen
     lines: lines.filter(({ amountCents }) => amountCents !== 0),
   };
   await insertReceipt(transaction, payment.id, receipt, at);
-  if (payment.payer) await mailReceipt(change, payment.payer, payment, receipt);
+  if (payment.payer && !payment.isOffset)
+    await mailReceipt(change, payment.payer, payment, receipt);
 }

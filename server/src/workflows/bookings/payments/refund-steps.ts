@@ -5,7 +5,11 @@ import type { LockedBooking } from '../../../queries/booking-locks';
 import { markDepositRefunded } from '../../../queries/deposit-returns';
 import type { PendingPayment } from '../../../queries/payments';
 import { withholdFromPayout, type UnpaidPayout } from '../../../queries/payouts';
-import { getPeriodChargeId, getRefundSource } from '../../../queries/source-charges';
+import {
+  getPeriodChargeId,
+  getRefundSource,
+  getUnreturnedCents,
+} from '../../../queries/source-charges';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
 import { getRetryTime, postToLedger, reservePayment } from './money-records';
@@ -31,17 +35,19 @@ export async function redirectPayoutToTenant(
   });
 }
 
-/** Makes a whole unpaid payout the tenant's. The first one settles the deposit that it includes. */
-export async function refundPayout(change: BookingChange, payout: UnpaidPayout): Promise<void> {
-  const chargeId = await getPeriodChargeId(
-    change.transaction,
-    change.booking.id,
-    payout.periodIndex,
-  );
-  await redirectPayoutToTenant(change, payout, payout.amountCents, chargeId);
-  if (payout.depositCents > 0) {
-    await markDepositRefunded(change.transaction, change.booking.id, payout.depositCents);
-  }
+/**
+ * Makes an unpaid payout the tenant's, and returns the amount. The first one settles its deposit.
+ * What the provider has already returned of that deposit from other money stays in the payout.
+ */
+export async function refundPayout(change: BookingChange, payout: UnpaidPayout): Promise<number> {
+  const { transaction, booking } = change;
+  const chargeId = await getPeriodChargeId(transaction, booking.id, payout.periodIndex);
+  const amountCents = Math.min(payout.amountCents, await getUnreturnedCents(transaction, chargeId));
+  if (amountCents === 0) return 0;
+  await redirectPayoutToTenant(change, payout, amountCents, chargeId);
+  if (payout.depositCents > 0)
+    await markDepositRefunded(transaction, booking.id, payout.depositCents);
+  return amountCents;
 }
 
 /** Refunds one charge. The step repeats while more is owed. */

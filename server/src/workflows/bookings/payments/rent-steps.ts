@@ -1,6 +1,5 @@
 import {
   COUNTERPART,
-  explainPaymentFailure,
   joinSentences,
   listJoinedRent,
   listUnpaidRent,
@@ -30,7 +29,12 @@ import { markRentChargeFailed, updateRentStatus } from '../../../queries/rent-pe
 import { findCoveringPayer, reduceRentCover } from '../payers/rent-cover';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
-import { getRentPeriodOfPayment, reservePayment } from './money-records';
+import {
+  explainChargeFailure,
+  getRentPeriodOfPayment,
+  listRentPeriodsOfPayment,
+  reservePayment,
+} from './money-records';
 import { hasPendingPayment } from './payment-conflicts';
 
 /** The unpaid periods that are already due, and the next one, once the stay has begun. */
@@ -101,18 +105,24 @@ function getPayoutTiming(chargedAt: Date, timeZone: string): PayoutTiming {
   };
 }
 
-/** A charge pays `firstPeriod`, and the periods after it that were joined to it. They share one payout. */
+async function updateChargedPeriods(
+  { transaction, booking }: BookingChange,
+  payment: PendingPayment,
+  status: 'paid' | 'waived',
+): Promise<void> {
+  for (const { periodIndex } of listRentPeriodsOfPayment(booking, payment)) {
+    await updateRentStatus(transaction, booking.id, periodIndex, status);
+  }
+}
+
+/** Periods that were joined in one charge share the payout of `firstPeriod`. */
 async function markRentPaid(
-  { transaction, booking, at }: BookingChange,
+  change: BookingChange,
   payment: PendingPayment,
   firstPeriod: RentPeriod,
 ): Promise<void> {
-  let remainingCents = payment.amountCents;
-  for (const { periodIndex, amountCents } of listUnpaidRent(booking)) {
-    if (periodIndex < firstPeriod.periodIndex || remainingCents <= 0) continue;
-    await updateRentStatus(transaction, booking.id, periodIndex, 'paid');
-    remainingCents -= amountCents;
-  }
+  const { transaction, booking, at } = change;
+  await updateChargedPeriods(change, payment, 'paid');
   await markPayoutFunded(transaction, booking.id, payment, getPayoutTiming(at, booking.timeZone));
   if (payment.amountCents > firstPeriod.amountCents)
     await syncScheduledPayouts(transaction, booking.id);
@@ -134,6 +144,15 @@ export async function applyRentChargeResult(
     return;
   }
 
+  // It had no unpaid neighbor to join, and no retry could succeed.
+  if (payment.amountCents < booking.minimumChargeCents) {
+    await updateChargedPeriods(change, payment, 'waived');
+    await syncScheduledPayouts(transaction, booking.id);
+    const text = `The ${rent} is too small to charge, so it is no longer owed.`;
+    await recordEvent(change, { title: 'Rent waived', text, topic: 'money' });
+    return;
+  }
+
   await markRentChargeFailed(transaction, booking.id, period.periodIndex, at);
   const retryDate = findNextChargeDate(booking, { ...period, chargeFailedAt: at.toISOString() });
   const outlook = retryDate
@@ -143,7 +162,7 @@ export async function applyRentChargeResult(
     title: 'Rent payment failed',
     text: joinSentences(
       `The ${rent} did not go through.`,
-      { tenant: explainPaymentFailure(result.failureReason), provider: '' },
+      { tenant: explainChargeFailure(payment, result.failureReason), provider: '' },
       outlook,
       {
         tenant: 'You can pay now.',

@@ -1,5 +1,6 @@
 import { APPROVAL_TIMEOUT_HOURS, PROCESSING_TIMEOUT_DAYS } from '@semestay/contract/bookings';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { max } from 'date-fns/max';
 import type { Context } from '../../../context';
 import type {
   Holder,
@@ -17,6 +18,8 @@ import { buildReturnUrl } from '../return-url';
 import { withVendorTimeout } from '../with-vendor-timeout';
 
 const ATTEMPT_COUNT = 2;
+/** A call that has not reached the processor after this long never will. */
+const LOST_CALL_HOURS = 1;
 
 const timeoutHoursByStatus = {
   needs_approval: APPROVAL_TIMEOUT_HOURS,
@@ -26,7 +29,7 @@ const timeoutHoursByStatus = {
 interface ProcessorCall {
   context: Context;
   processor: PaymentProcessor;
-  bookingId: string;
+  booking: LockedBooking;
   payment: PendingPayment;
 }
 
@@ -34,10 +37,10 @@ function getHolder({ payer, holder }: PendingPayment): Holder {
   return payer ? toHolder(payer) : holder;
 }
 
-function getApprovalReturnUrl({ context, bookingId, payment }: ProcessorCall): string {
+function getApprovalReturnUrl({ context, booking, payment }: ProcessorCall): string {
   return payment.payer
     ? buildPayerUrl(context, payment.payer.id)
-    : buildReturnUrl(context, `/booking/${bookingId}/payment`, payment.client ?? undefined);
+    : buildReturnUrl(context, `/booking/${booking.id}/payment`, payment.client ?? undefined);
 }
 
 async function findInstrumentId({
@@ -54,8 +57,12 @@ async function findInstrumentId({
 }
 
 async function sendPayment(call: ProcessorCall): Promise<PaymentResult> {
-  const { processor, bookingId, payment } = call;
-  const request = { idempotencyKey: payment.id, bookingId, amountCents: payment.amountCents };
+  const { processor, booking, payment } = call;
+  const request = {
+    idempotencyKey: payment.id,
+    bookingId: booking.id,
+    amountCents: payment.amountCents,
+  };
   if (payment.kind === 'refund') {
     const sourceReference = payment.source.reference;
     if (payment.isOffset) return { status: 'succeeded', reference: `${sourceReference} reversed` };
@@ -102,6 +109,22 @@ async function fetchResult(call: ProcessorCall): Promise<PaymentResult> {
   return shouldCancel ? withVendorTimeout(processor.cancelCharge(result.reference)) : result;
 }
 
+/** The first call may never have arrived, so a repeat could pay a suspended account. */
+function wouldPaySuspendedUser({ booking, payment }: ProcessorCall): boolean {
+  const isSuspended = booking.suspendedRoles.includes(getRoleOfPayment(booking, payment));
+  return isSuspended && payment.kind !== 'charge' && !payment.reference;
+}
+
+async function findEarlierResult(call: ProcessorCall): Promise<PaymentResult | undefined> {
+  const { context, processor, booking, payment } = call;
+  const now = context.clock.now();
+  const result = await withVendorTimeout(processor.findPayment(payment.kind, payment.id));
+  if (result) return result;
+  const lastCallAt = max([payment.progressAt, booking.pausedAt ?? now]);
+  const isLost = differenceInHours(now, lastCallAt) >= LOST_CALL_HOURS;
+  return isLost ? { status: 'failed', failureReason: 'cancelled' } : undefined;
+}
+
 /**
  * Sends `payment` or asks about it, and cancels a charge that is unwanted or abandoned.
  * Call it outside any transaction. Returns undefined when the result is unknown.
@@ -112,16 +135,12 @@ export async function callProcessor(
   payment: PendingPayment,
 ): Promise<PaymentResult | undefined> {
   const { paymentProcessor: processor, logger } = context;
-  // The first call may never have arrived, so a repeat could pay a suspended account.
-  const wouldPaySuspendedUser =
-    payment.kind !== 'charge' &&
-    !payment.reference &&
-    booking.suspendedRoles.includes(getRoleOfPayment(booking, payment));
-  if (!processor || wouldPaySuspendedUser) return undefined;
+  if (!processor) return undefined;
+  const call = { context, processor, booking, payment };
 
   for (let attempt = 1; attempt <= ATTEMPT_COUNT; attempt += 1) {
     try {
-      return await fetchResult({ context, processor, bookingId: booking.id, payment });
+      return await (wouldPaySuspendedUser(call) ? findEarlierResult(call) : fetchResult(call));
     } catch (error) {
       logger.warn({ err: error, idempotencyKey: payment.id, attempt }, 'Processor gave no result');
     }

@@ -12,3 +12,8 @@ export function isActive(booking: LockedBooking): boolean {
     booking.uncollectedDepositCents > 0;
   return isLive || isDepositOpen || isMoneyOwed;
 }
+
+/** Whether a payment or a reversal is open, which can make money owed on a booking that has ended. */
+export function hasUnsettledMoney({ pendingPayments, openReversals }: LockedBooking): boolean {
+  return pendingPayments.length > 0 || openReversals.length > 0;
+}

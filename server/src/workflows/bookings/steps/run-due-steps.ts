@@ -10,7 +10,7 @@ import {
 import { saveBookingSchedule } from '../../../queries/booking-schedule';
 import type { PendingPayment } from '../../../queries/payments';
 import type { BookingChange } from './booking-change';
-import { isActive } from './is-active';
+import { hasUnsettledMoney, isActive } from './is-active';
 import { planNextStep } from './plan-next-step';
 
 export interface StepHorizon {
@@ -80,7 +80,7 @@ export async function runDueSteps(
   await saveBookingSchedule(transaction, booking.id, {
     processedAt: booking.processedAt,
     nextDueAt: getNextDueTime(booking, now),
-    isActive: isActive(booking),
+    isActive: isActive(booking) || hasUnsettledMoney(booking),
     awaitsTenant: describeBooking(booking, 'tenant', processedAt).mainAction !== null,
     awaitsProvider: describeBooking(booking, 'provider', processedAt).mainAction !== null,
     hasUnsentPayment: findUnsentPayment(booking) !== undefined,
