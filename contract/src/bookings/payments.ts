@@ -11,7 +11,7 @@ const explanationsByFailureReason = {
   account_closed: 'The account is closed.',
   amount_too_small: 'The amount is too small to charge.',
   not_approved: 'It wasn’t approved with the bank.',
-  cancelled: 'It was cancelled before it went through.',
+  cancelled: 'It was cancelled.',
   no_instrument: 'No card or wallet has been added.',
 };
 export type PaymentFailureReason = keyof typeof explanationsByFailureReason;

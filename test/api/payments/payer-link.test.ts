@@ -158,6 +158,21 @@ describe("a payer's first payment", () => {
     ]);
   });
 
+  test('that awaits approval is cancelled with the link', async () => {
+    const { tenant, path, payer } = await createStayWithPayer({ card: 'always_needs_approval' });
+    await payer.submitForm(firstPayment);
+    await tenant.delete(`${path}/payer-link`);
+    expect((await tenant.get(path)).mainAction).toBe('pay');
+  });
+
+  test("that is no longer due is refused without the tenant's wording", async () => {
+    const { tenant, path, payer } = await createStayWithPayer();
+    await tenant.post(`${path}/charge`);
+    expect((await payer.submitForm({ ...firstPayment, amountCents: 1400_00 })).text).toContain(
+      'no longer due',
+    );
+  });
+
   test('that is declined says why, and covers no rent', async () => {
     const { tenant, path, payer } = await createStayWithPayer({ card: 'always_declined' });
     expect((await payer.submitForm({ ...firstPayment, coverCents: 1900_00 })).text).toContain(
@@ -200,6 +215,13 @@ describe('later rent that a payer covers', () => {
     await setClockToDate(server, '2027-05-01');
     expect((await listReceiptCards(stay)).slice(1)).toEqual(['charge 4242']);
     expect(await listAlertTitles(server, stay.tenant)).toContain('Your rent is no longer covered');
+  });
+
+  test('that is still open is cancelled when they stop', async () => {
+    const { tenant, path, payer } = await createCoveredStay({ card: 'always_needs_approval' });
+    await setClockToDate(server, '2027-05-01');
+    await payer.submitForm({ intent: 'stop_cover' });
+    expect((await tenant.get(path)).latestCharge.failureReason).toBe('cancelled');
   });
 
   test('returns to the tenant when the link is revoked', async () => {

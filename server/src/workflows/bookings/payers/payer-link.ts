@@ -3,13 +3,14 @@ import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import { findBookingRole } from '../../../queries/booking-reads';
 import { markPayerLinkRevoked, upsertPayerLink } from '../../../queries/payers';
+import { requestChargeCancellation } from '../../../queries/payment-progress';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { advanceBookingToNow } from '../steps/advance-booking';
 import type { ApplyChange } from '../steps/booking-change';
 import type { BookingKey } from '../steps/perform-action';
 import { lockBooking } from '../steps/run-due-steps';
 import { buildPayerUrl } from './payer-tokens';
-import { endRentCover } from './rent-cover';
+import { endRentCover, findCancellablePayerCharge } from './rent-cover';
 
 async function assertTenant(
   { database }: Context,
@@ -48,5 +49,7 @@ export async function revokePayerLink(context: Context, key: BookingKey): Promis
     const { transaction, booking, at } = change;
     await markPayerLinkRevoked(transaction, booking.id, at);
     if (booking.rentCover) await endRentCover(change, booking.rentCover);
+    const charge = findCancellablePayerCharge(booking);
+    if (charge) await requestChargeCancellation(transaction, charge.id, at);
   });
 }

@@ -7,6 +7,7 @@ import {
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { saveRentCover, type Payer, type RentCover } from '../../../queries/payers';
+import { requestChargeCancellation } from '../../../queries/payment-progress';
 import type { PendingPayment } from '../../../queries/payments';
 import type { BookingChange } from '../steps/booking-change';
 import { alertParty } from '../steps/record-event';
@@ -47,8 +48,21 @@ function alertTenant(change: BookingChange, title: string, text: string): Promis
   });
 }
 
+/** An open charge to a payer's card, unless their bank is already paying it. */
+export function findCancellablePayerCharge({
+  pendingPayments,
+}: LockedBooking): PendingPayment | undefined {
+  return pendingPayments.find(
+    ({ kind, payer, progress }) => kind === 'charge' && payer && progress !== 'processing',
+  );
+}
+
 export async function endRentCover(change: BookingChange, cover: RentCover): Promise<void> {
-  await saveRentCover(change.transaction, { ...cover, remainingCents: 0 });
+  const { transaction, booking, at } = change;
+  await saveRentCover(transaction, { ...cover, remainingCents: 0 });
+  const charge = findCancellablePayerCharge(booking);
+  // A charge that the payer started themselves does not depend on the cover.
+  if (charge?.client === null) await requestChargeCancellation(transaction, charge.id, at);
   await mailPayer(change, cover.payer, {
     subject: 'You no longer pay this rent',
     text: 'No more rent is charged to your card. Any refund of what you paid still goes back to it.',

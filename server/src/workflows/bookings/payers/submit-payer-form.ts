@@ -69,6 +69,17 @@ async function coverRent(
   });
 }
 
+/** A `wrongState` refusal quotes the booking's status, which is worded for the tenant. */
+function rethrowForPayer(error: unknown): never {
+  const { wrongState } = bookingRefusals;
+  if (error instanceof RefusalError && error.refusal.reason === wrongState.reason) {
+    throw new RefusalError(wrongState, {
+      message: 'That payment is no longer due, so nothing was charged.',
+    });
+  }
+  throw error;
+}
+
 async function payAmountDue(
   context: Context,
   access: PayerAccess,
@@ -80,7 +91,10 @@ async function payAmountDue(
   requireProcessor(context);
   await countAttempt(context, access);
   const key = { bookingId: access.bookingId, userId: access.tenantId };
-  const paymentId = await startCharge(context, key, rent, { client: 'web', payerId: payer.id });
+  const paymentId = await startCharge(context, key, rent, {
+    client: 'web',
+    payerId: payer.id,
+  }).catch(rethrowForPayer);
   const { status } = await getPaymentStatus(context.database, paymentId);
   if (form.coverCents && status !== 'failed')
     await coverRent(context, access, token, form.coverCents);
