@@ -42,6 +42,7 @@ export function listUnreadMessages(
               AS listing_title,
             unread.message_count, unread.first_sent_at, unread.last_sequence
      FROM thread_members member
+     JOIN threads thread ON thread.id = member.thread_id
      JOIN users reader ON reader.id = member.user_id
      JOIN users sender ON sender.id = member.counterpart_id
      CROSS JOIN LATERAL (
@@ -51,10 +52,9 @@ export function listUnreadMessages(
          AND sender_id = sender.id AND kind IN ('text', 'photo', 'listing')
      ) unread
      WHERE member.thread_id = ANY ($1) AND unread.message_count > 0
-       AND member.read_sequence >= (
-         SELECT CASE user_a WHEN reader.id THEN reminded_sequence_a ELSE reminded_sequence_b END
-         FROM threads WHERE id = member.thread_id
-       )
+       AND member.read_sequence >=
+         CASE user_a WHEN reader.id THEN reminded_sequence_a ELSE reminded_sequence_b END
+       AND NOT thread.is_unmatched
        AND num_nonnulls(reader.deleted_at, reader.suspended_at, sender.suspended_at) = 0
        AND NOT EXISTS (
          SELECT FROM blocked_pairs WHERE user_id = reader.id AND other_user_id = sender.id

@@ -92,6 +92,16 @@ describe('an unread message', () => {
     expect(await listSubjects(users.recipient)).toEqual([]);
   });
 
+  test('is not mailed after an unmatch', async () => {
+    const { recipient } = await sendFirstMessage();
+    await server.database.execute(
+      'UPDATE threads SET is_unmatched = true WHERE $1 IN (user_a, user_b)',
+      [recipient.id],
+    );
+    await advanceClock(15);
+    expect(await listSubjects(recipient)).toEqual([]);
+  });
+
   test.each(['message', 'unreadReminder'])('is not mailed with %s switched off', async (name) => {
     const { recipient } = await sendFirstMessage();
     await recipient.patch('/me/notification-settings', { [name]: false });
