@@ -1,7 +1,11 @@
--- An email address in lower case, or a phone number without its punctuation.
+-- An email address in lower case, or a phone number without its punctuation and its "(0)".
 CREATE FUNCTION normalize_contact(typed text) RETURNS text LANGUAGE sql IMMUTABLE
   RETURN CASE WHEN typed LIKE '%@%' THEN lower(regexp_replace(typed, '^\s+|\s+$', '', 'g'))
-              ELSE regexp_replace(typed, '[\s().-]', '', 'g') END;
+              ELSE regexp_replace(typed, '\(0\)|[\s().-]', '', 'g') END;
+
+-- "José  O’Neil" and "jose o'neil" are both "joseoneil".
+CREATE FUNCTION to_name_key(name text) RETURNS text LANGUAGE sql STABLE
+  RETURN regexp_replace(lower(unaccent(name)), '[\s''-]', '', 'g');
 
 CREATE FUNCTION support.find_user(search_text text)
 RETURNS TABLE (
@@ -9,7 +13,7 @@ RETURNS TABLE (
   created_at timestamptz, last_seen_at timestamptz, suspended_at timestamptz
 ) LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  term text := lower(btrim(coalesce(search_text, '')));
+  term text := to_name_key(coalesce(search_text, ''));
   contact text := normalize_contact(search_text);
 BEGIN
   IF length(term) < 2 THEN RAISE 'search_text must have at least 2 characters, not %', length(term); END IF;
@@ -20,7 +24,7 @@ BEGIN
            users.suspended_at
     FROM users
     WHERE deleted_at IS NULL AND (
-      users.id::text = term OR strpos(lower(users.name), term) > 0
+      replace(users.id::text, '-', '') = term OR strpos(to_name_key(users.name), term) > 0
       OR contact IN (users.email, users.school_email, users.phone)
       OR (contact ~ '^\d{7,}$' AND users.phone LIKE '%' || right(contact, 9))
     )

@@ -78,6 +78,15 @@ describe('a new case', () => {
       [{ contest_details: 'It was cracked' }],
     ]);
   });
+
+  test('about an overdue deposit is mailed too', async () => {
+    const { id, provider, path } = await createEndedStay(server);
+    await server.failNext('charge');
+    const mails = await captureSupportMails(() =>
+      provider.post(`${path}/deposit/return`, { deductions: [] }),
+    );
+    expect(await Promise.all(mails.map(runMailedQuery))).toMatchObject([[{ booking_id: id }]]);
+  });
 });
 
 test('a tenant who reports a problem is mailed when to expect an answer', async () => {
@@ -97,6 +106,7 @@ describe('account recovery', () => {
     const user = await createUser(server, { name: 'Zoë Graduate', phone: '+447911123456' });
     const searches = [
       'zoë grad',
+      'ZOE  Graduate',
       ` ${user.email.toUpperCase()}`,
       '+44 7911 123456',
       '07911 123456',
@@ -158,6 +168,14 @@ describe('account recovery', () => {
         { text: expect.stringContaining('Support changed the phone number') },
       ]);
     }
+  });
+
+  test('drops the trunk prefix of a phone number', async () => {
+    const user = await createUser(server);
+    await changeContact(user, '+44 (0) 7911 123457');
+    expect(await runSection('Finding the account', { search: user.id })).toMatchObject([
+      [{ phone: '+447911123457' }],
+    ]);
   });
 
   test('is audited', async () => {
