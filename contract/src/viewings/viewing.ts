@@ -41,7 +41,9 @@ function completeUrl(typed: string): string {
 
 function isVideoLink(typed: string): boolean {
   const urlSchema = z.url({ protocol: /^https?$/, hostname: z.regexes.domain });
-  return !/\s/.test(typed) && urlSchema.safeParse(completeUrl(typed)).success;
+  const url = completeUrl(typed);
+  // An email address would pass as a username and a host.
+  return !/\s/.test(typed) && urlSchema.safeParse(url).success && !new URL(url).username;
 }
 
 export const viewingProposalSchema = z

@@ -46,6 +46,7 @@ describe('a proposal', () => {
   test.each([
     { location: '' },
     { location: 'javascript:alert(1)' },
+    { location: 'maya@example.com' },
     { times: [] },
     { times: ['2027-04-01T14:00:00Z'] },
     { times: ['2027-07-01T14:00:00Z'] },
