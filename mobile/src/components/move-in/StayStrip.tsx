@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppText, Icon, SpringPressable } from '@/components/ui';
 import { useBooking, useBookings } from '@/lib/api/bookings';
+import { useToday } from '@/lib/api/server-info';
 import { describeNextDate } from './next-stay-date';
 
 /** A later stay renders nothing. It still loads, so that its arrival instructions are cached. */
@@ -14,6 +15,8 @@ function Stay({
   isFirst: boolean;
 }): ReactElement | null {
   const { data: booking } = useBooking(bookingId);
+  // Offline, `booking.today` is the day on which it was cached.
+  const today = useToday(booking?.timeZone);
   if (!booking || !isFirst) return null;
 
   return (
@@ -25,7 +28,7 @@ function Stay({
       <AppText variant="label" color="good" numberOfLines={1} className="flex-1">
         Your stay
         <AppText variant="label" color="good" className="font-regular">
-          {` · ${describeNextDate(booking)}`}
+          {` · ${describeNextDate(booking, today)}`}
         </AppText>
       </AppText>
       <Icon name="chevron-forward" size={16} color="good" />

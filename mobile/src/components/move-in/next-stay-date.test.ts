@@ -1,17 +1,25 @@
 import { expect, test } from 'vitest';
 import { describeNextDate } from './next-stay-date';
 
+const booking = {
+  state: 'released',
+  status: { label: 'Status label' },
+  startDate: '2027-05-15',
+  endDate: '2027-07-14',
+  rentPeriods: [{ dueDate: '2027-06-15', status: 'due' }],
+  amountDue: null,
+};
+
 test.each([
-  ['paid_escrow', '2026-12-01', 'due', 'Move in May 15, 2027'],
-  ['paid_escrow', '2027-05-14', 'due', 'Move in tomorrow'],
-  ['paid_escrow', '2027-05-15', 'due', 'Move in today'],
-  ['paid_escrow', '2027-05-16', 'due', 'Started May 15'],
-  ['released', '2027-05-16', 'due', 'Rent due Jun 15'],
-  ['released', '2027-06-16', 'due', 'Rent overdue since Jun 15'],
-  ['released', '2027-06-16', 'paid', 'Last day Jul 14'],
-])('a stay in %s on %s with its last rent %s reads "%s"', (state, today, status, text) => {
-  const rentPeriods = [{ dueDate: '2027-06-15', status }];
-  expect(
-    describeNextDate({ state, today, startDate: '2027-05-15', endDate: '2027-07-14', rentPeriods }),
-  ).toBe(text);
+  [{ state: 'paid_escrow' }, '2026-12-01', 'Move in May 15, 2027'],
+  [{ state: 'paid_escrow' }, '2027-05-14', 'Move in tomorrow'],
+  [{ state: 'paid_escrow' }, '2027-05-15', 'Move in today'],
+  [{ state: 'paid_escrow' }, '2027-05-16', 'Started May 15'],
+  [{ state: 'disputed' }, '2027-05-16', 'Status label'],
+  [{}, '2027-05-16', 'Rent due Jun 15'],
+  [{ amountDue: { amountCents: 950_00 } }, '2027-06-16', 'Rent overdue since Jun 15'],
+  [{ amountDue: null }, '2027-06-16', 'Status label'],
+  [{ rentPeriods: [{ dueDate: '2027-06-15', status: 'paid' }] }, '2027-06-16', 'Last day Jul 14'],
+])('a stay with %j on %s reads "%s"', (overrides, today, text) => {
+  expect(describeNextDate({ ...booking, ...overrides }, today)).toBe(text);
 });

@@ -7,21 +7,17 @@ function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
 }
 
 /** The next thing that happens in a paid stay: "Move in May 15". */
-export function describeNextDate({
-  state,
-  today,
-  startDate,
-  endDate,
-  rentPeriods,
-}: Booking): string {
+export function describeNextDate(booking: Booking, today: CalendarDate): string {
+  const { state, status, startDate, endDate, rentPeriods, amountDue } = booking;
+  if (state === 'disputed') return status.label;
   if (state === 'paid_escrow') {
     return startDate >= today
       ? `Move in ${formatUpcomingDate(startDate, today)}`
       : `Started ${formatCalendarDate(startDate, 'MMM d')}`;
   }
-  const dueDate = rentPeriods.find(({ status }) => status === 'due')?.dueDate;
+  const dueDate = rentPeriods.find((period) => period.status === 'due')?.dueDate;
   if (!dueDate) return `Last day ${formatUpcomingDate(endDate, today)}`;
-  return dueDate >= today
-    ? `Rent due ${formatUpcomingDate(dueDate, today)}`
-    : `Rent overdue since ${formatCalendarDate(dueDate, 'MMM d')}`;
+  if (dueDate >= today) return `Rent due ${formatUpcomingDate(dueDate, today)}`;
+  // `amountDue` is null while the booking is paused, and in a copy cached before `dueDate`.
+  return amountDue ? `Rent overdue since ${formatCalendarDate(dueDate, 'MMM d')}` : status.label;
 }
