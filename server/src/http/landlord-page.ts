@@ -50,6 +50,7 @@ function buildAnsweredPage(answer: LandlordAnswer, providerName: string): Page {
   };
 }
 
+/** An answer is final, so the disabled default button keeps the Enter key from approving. */
 function renderForm({ request, digest }: LandlordQuestion, refused?: RefusedAnswer): Html {
   const nameError = refused?.error.refusal.fields?.typedName;
   return html`<form method="post">
@@ -69,6 +70,7 @@ function renderForm({ request, digest }: LandlordQuestion, refused?: RefusedAnsw
         ${nameError ?? 'Typing it and approving gives your written consent, for these dates only.'}
       </p>
     </div>
+    <button disabled hidden></button>
     <button class="button" name="outcome" value="approved">Approve</button>
     <button class="button outline" name="outcome" value="declined" formnovalidate>Decline</button>
     <p class="muted">
