@@ -34,7 +34,7 @@ interface BookingTransition {
 }
 
 export const REQUEST_TIMEOUT_DAYS = 7;
-const LAPSE_HOURS = 72;
+export const LAPSE_HOURS = 72;
 export const DISPUTE_WINDOW_HOURS = 72;
 
 /** A new agreement starts a new period for signing it or paying on it. */

@@ -4,7 +4,9 @@ import {
   DEDUCTION_REVIEW_DAYS,
   DEPOSIT_RETURN_DAYS,
   DISPUTE_WINDOW_HOURS,
+  LAPSE_HOURS,
   PAYOUT_DELAY_DAYS,
+  PROPOSAL_HOURS,
   REQUEST_TIMEOUT_DAYS,
 } from '@semestay/contract/bookings';
 import { contentPageTitles, type ContentPageName } from '@semestay/contract/operations';
@@ -28,6 +30,8 @@ export async function buildContentPage(context: Context, name: ContentPageName):
     supportEmail,
     supportResponseHours,
     requestDays: REQUEST_TIMEOUT_DAYS,
+    lapseHours: LAPSE_HOURS,
+    proposalHours: PROPOSAL_HOURS,
     disputeHours: DISPUTE_WINDOW_HOURS,
     payoutDelayDays: PAYOUT_DELAY_DAYS,
     depositReturnDays: DEPOSIT_RETURN_DAYS,
