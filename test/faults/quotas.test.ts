@@ -2,6 +2,7 @@ import { limits } from '@semestay/contract/core';
 import { afterAll, expect, test, vi } from 'vitest';
 import { consumeQuota } from '../../server/src/workflows/operations/quotas';
 import { advanceClock } from '../support/accounts';
+import { createBooking } from '../support/bookings';
 import {
   buildPhotoForm,
   createListing,
@@ -121,4 +122,18 @@ test('a photo that the disk could not store does not count', async () => {
     (await user.request('POST', '/media', buildPhotoForm(await generatePhoto()))).status;
   vi.spyOn(server.context.fileStore, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
   expect([await sendPhoto(), await sendPhoto()]).toEqual([503, 200]);
+});
+
+test('arrival instructions are saved without an alert past the quota', async () => {
+  const { tenant, provider, path } = await createBooking(server, { state: 'paid_escrow' });
+  const maxCount = limits.arrivalAlertsPerBookingPerDay;
+  for (let count = 0; count <= maxCount; count += 1) {
+    await provider.put(`${path}/arrival-instructions`, { door: `Code ${count}` });
+  }
+  const alertCount = await server.database.execute(
+    "SELECT FROM alerts WHERE user_id = $1 AND title = 'New arrival instructions'",
+    [tenant.id],
+  );
+  expect(alertCount).toBe(maxCount);
+  expect((await tenant.get(path)).arrivalInstructions.door).toBe(`Code ${maxCount}`);
 });

@@ -1,5 +1,6 @@
 import { limits } from '@semestay/contract/core';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { deleteUser } from '../../support/accounts';
 import { createConversation, listBodies } from '../../support/chat';
 import { startServerWithMailbox } from '../../support/mailbox';
 import { queryAsSupport } from '../../support/runbook';
@@ -149,6 +150,7 @@ describe('a confirmed viewing', () => {
     ['the seeker', ({ seeker, id }) => seeker.post(`/viewings/${id}/cancel`)],
     ['the provider', ({ provider, id }) => provider.post(`/viewings/${id}/cancel`)],
     ['a block', ({ provider, seeker }) => provider.post('/blocks', { userId: seeker.id })],
+    ['a deletion', ({ provider }) => deleteUser(server, provider)],
     [
       'a suspension',
       ({ provider }) =>

@@ -249,6 +249,15 @@ describe('the price guide', () => {
     expect(await getPrices(seeker, { city })).toBeNull();
   });
 
+  test('is the same for all homes in one grid cell', async () => {
+    const city = 'Madison, WI';
+    for (const lat of [43.0651, 43.0749]) {
+      await createListings([500, 600, 700], { city, devicePosition: { lat, lng: -89.4 } });
+    }
+    // The homes are 5.2 and 4.5 miles from this point, and their cell is 4.8.
+    expect(await getPrices(seeker, { city, lat: 43.14, lng: -89.4 })).toMatchObject({ count: 6 });
+  });
+
   test('reaches across a city line, but not far', async () => {
     await createListings([500, 600, 700, 800, 900], { city: 'Somerville, MA', zip: '02143' });
     expect(await getPrices(seeker, { city: 'Cambridge, MA' })).toMatchObject({
