@@ -32,6 +32,10 @@ const landlordAnswerSchema = subleaseSchema.extend({
 });
 export type LandlordAnswer = z.infer<typeof landlordAnswerSchema>;
 
+/** The parties get the tenant's name and the address only with a signed agreement. */
+const visibleAnswerSchema = landlordAnswerSchema.partial({ tenantName: true, address: true });
+export type VisibleLandlordAnswer = z.infer<typeof visibleAnswerSchema>;
+
 const consentStatusSchema = z.enum([
   'missing',
   /** The provider says that the landlord agreed, and the landlord has not answered. */
@@ -50,7 +54,7 @@ export const consentRecordSchema = z.object({
   /** The latest mail whose link is unanswered and still works. */
   openRequest: z.object({ email: z.string(), sentAt: instantSchema }).nullable(),
   /** Oldest first. */
-  answers: z.array(landlordAnswerSchema),
+  answers: z.array(visibleAnswerSchema),
 });
 export type ConsentRecord = z.infer<typeof consentRecordSchema>;
 

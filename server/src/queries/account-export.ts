@@ -49,7 +49,8 @@ const statementsBySection = {
     SELECT thread_id, proposer_id, kind, location, to_json(times) AS times, status, starts_at, created_at
     FROM viewings WHERE $1 IN (proposer_id, invitee_id)`,
   landlordRequests: `
-    SELECT booking_id, email, sent_at, answer FROM landlord_requests WHERE ${IS_OWN_BOOKING} ORDER BY id`,
+    SELECT booking_id, email, sent_at, answer - 'tenantName' - 'address' AS answer
+    FROM landlord_requests WHERE ${IS_OWN_BOOKING} ORDER BY id`,
   arrivalInstructions: `
     SELECT booking_id, instructions FROM arrival_instructions
     JOIN bookings ON bookings.id = booking_id WHERE provider_id = $1`,

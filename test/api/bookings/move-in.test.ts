@@ -37,8 +37,15 @@ describe('landlord consent', () => {
     expect(await getConsent()).toMatchObject({ status: 'missing', openRequest: { email } });
   });
 
+  test('gives the tenant no street address before the agreement', async () => {
+    const { sendAnswer, tenant, path } = await sendRequest();
+    await sendAnswer();
+    const answers = [await tenant.get(path), await tenant.get('/me/export')];
+    expect(JSON.stringify(answers)).not.toContain('Hill Street');
+  });
+
   test('records who answered, from which address and when', async () => {
-    const { sendAnswer, email, getConsent } = await sendRequest();
+    const { sendAnswer, email, getConsent } = await sendRequest({ state: 'signed' });
     await sendAnswer();
     expect(await getConsent()).toMatchObject({
       status: 'approved',

@@ -1,4 +1,4 @@
-import type { Booking, ConsentStatus, LandlordAnswer } from '@semestay/contract/bookings';
+import type { Booking, ConsentStatus, VisibleLandlordAnswer } from '@semestay/contract/bookings';
 import { formatDateRange } from '@semestay/contract/core';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { formatInstantInZone } from '@/lib/format-instant';
@@ -43,7 +43,7 @@ export function describeConsent(booking: Booking): ConsentSummary {
   return summaries[booking.landlordConsent.status];
 }
 
-export function describeAnswer(answer: LandlordAnswer, booking: Booking): string {
+export function describeAnswer(answer: VisibleLandlordAnswer, booking: Booking): string {
   const { typedName, outcome, email, startDate, endDate, answeredAt } = answer;
   const giver = booking.role === 'provider' ? 'you' : getCounterpartName(booking);
   const decision = `${typedName ? `“${typedName}”` : 'Someone'} ${outcome} ${formatDateRange(startDate, endDate)}.`;

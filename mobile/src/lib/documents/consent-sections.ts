@@ -1,9 +1,11 @@
-import type { Booking, LandlordAnswer } from '@semestay/contract/bookings';
+import type { Booking, VisibleLandlordAnswer } from '@semestay/contract/bookings';
 import { formatDateRange } from '@semestay/contract/core';
 import { formatInstantInZone } from '../format-instant';
 import type { DocumentSection } from './document-html';
 
-function buildAnswerSection(answer: LandlordAnswer, timeZone: string): DocumentSection {
+const UNSIGNED_NOTE = 'Shown once both parties have signed';
+
+function buildAnswerSection(answer: VisibleLandlordAnswer, timeZone: string): DocumentSection {
   const { outcome, typedName, answeredAt } = answer;
   return {
     heading: `Request for landlord consent: ${outcome}`,
@@ -12,8 +14,8 @@ function buildAnswerSection(answer: LandlordAnswer, timeZone: string): DocumentS
       ['Typed name', typedName || 'None given'],
       ['Link sent to', answer.email],
       ['Answered at', `${formatInstantInZone(answeredAt, timeZone)} (${answeredAt})`],
-      ['Tenant', answer.tenantName],
-      ['Address', answer.address],
+      ['Tenant', answer.tenantName ?? UNSIGNED_NOTE],
+      ['Address', answer.address ?? UNSIGNED_NOTE],
       ['Dates', formatDateRange(answer.startDate, answer.endDate)],
     ],
   };

@@ -17,7 +17,7 @@ export function toConsentRecord(context: Context, row: BookingDetailRow): Consen
   return {
     status: getConsentStatus(row.consentStatement, answers, row),
     openRequest: isOpen ? { email: latest.email, sentAt: latest.sentAt } : null,
-    answers,
+    answers: row.address ? answers : answers.map(({ tenantName, address, ...answer }) => answer),
   };
 }
 
