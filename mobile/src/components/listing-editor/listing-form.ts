@@ -1,4 +1,4 @@
-import { calendarDateSchema, formatAmountInput, typedAmountSchema } from '@semestay/contract/core';
+import { calendarDateSchema, formatAmountInput, normalizePastedText, typedAmountSchema } from '@semestay/contract/core';
 import {
   findAvailabilityProblem,
   listingDefaults,
@@ -25,7 +25,8 @@ const datesSchema = z
 /** An empty field is null. A decimal comma is accepted, since some keypads offer no point. */
 const typedNumberSchema = z
   .string()
-  .transform((typed) => (typed.trim() ? Number(typed.replace(',', '.')) : null));
+  .overwrite(normalizePastedText)
+  .transform((typed) => (typed ? Number(typed.replace(/[,٫]/, '.')) : null));
 
 const { priceCents, roomType, bedrooms, bathrooms, housemateCount } = listingFieldsSchema.shape;
 
