@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { createUserWithPassword, generateEmail } from '../support/accounts';
+import { createUserWithPassword, deleteUser, generateEmail } from '../support/accounts';
 import { createConversation } from '../support/chat';
 import { createListing, generatePhoto } from '../support/listings';
 import { createUser } from '../support/users';
@@ -42,6 +42,22 @@ test.describe('with a second device', () => {
     await pressButton(page, 'Save');
     await page.getByText('Answers saved').waitFor();
     expect((await user.get('/me')).quiz).toEqual([1, 5, 2, 3, null, null, null, null]);
+  });
+
+  test('deleting the account there erases the drafts and the outbox here', async ({ server, openApp, allowNetworkErrors }) => {
+    allowNetworkErrors();
+    const { sender, threadId } = await createConversation(server);
+    const page = await openApp(sender, `/chat/${threadId}`);
+    await getComposer(page).fill('Unsent message');
+    await page.context().setOffline(true);
+    await page.getByText(/offline/i).first().waitFor();
+    await pressButton(page, 'Send');
+    await getComposer(page).fill('Unsent draft');
+
+    await deleteUser(server, sender);
+    await page.context().setOffline(false);
+    await page.getByText('This account was deleted.').waitFor();
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Unsent');
   });
 });
 

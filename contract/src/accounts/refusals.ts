@@ -47,6 +47,7 @@ export const accountRefusals = {
     reason: 'unusable_phone',
     message: 'We can’t text premium-rate or satellite numbers. Use a mobile number.',
   },
+  accountDeleted: { status: 401, reason: 'account_deleted', message: 'This account was deleted.' },
   accountSuspended: {
     status: 403,
     reason: 'account_suspended',

@@ -9,7 +9,6 @@ export async function loadDrafts(): Promise<void> {
   for (const store of draftStores) await store.loadDrafts();
 }
 
-/** For account deletion. A sign-out keeps the drafts. */
 export function clearDrafts(): void {
   for (const store of draftStores) store.clearDrafts();
 }

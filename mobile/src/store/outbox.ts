@@ -74,7 +74,6 @@ export function removeOutboxItem(itemId: string): void {
   useOutboxStore.setState({ items: items.filter(({ id }) => id !== itemId) });
 }
 
-/** For account deletion. A sign-out keeps the queue. */
 export function clearOutbox(): void {
   for (const { id } of useOutboxStore.getState().items) removeOutboxItem(id);
 }

@@ -7,6 +7,7 @@ import { removeSavedCards, removeSavedCardsJob } from '../workflows/accounts/rem
 import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
 import { reissueAgreementsJob } from '../workflows/accounts/update-profile';
 import { deliverMail, deliverSms, sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
+import { publishAccountChange, publishAccountChangeJob } from '../workflows/alerts/events/publish-change';
 import { deliverPush, sendPushJob } from '../workflows/alerts/pushes';
 import { reissueOutdatedAgreements } from '../workflows/bookings/agreements/agreements';
 import { mailSupportCases } from '../workflows/alerts/mail-support-cases';
@@ -47,6 +48,9 @@ export const jobs: Job[] = [
   defineJob(reviewRequestsJob, reviewRequests),
   defineJob(reissueAgreementsJob, reissueOutdatedAgreements),
   defineJob(notifyTakedownJob, notifyTakedown),
+  defineJob(publishAccountChangeJob, (context, { userId }) =>
+    context.database.runTransaction((transaction) => publishAccountChange(context, transaction, userId)),
+  ),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
   defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),
   defineJob(cancelClosedViewingsJob, cancelClosedViewings),

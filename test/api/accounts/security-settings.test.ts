@@ -225,18 +225,18 @@ describe('a signed-out device is told', () => {
         user.post('/me/password', { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }),
     ],
     ['Another of your devices', (user) => user.delete('/me/sessions')],
-    ['This account was deleted', (user) => user.delete('/me', { password: TEST_PASSWORD })],
+    ['This account was deleted', (user) => user.delete('/me', { password: TEST_PASSWORD }), 'account_deleted'],
     [
       'This account is suspended',
       (user) => queryAsSupport(server, `SELECT support.suspend_account('${user.id}', 'Scam.')`),
     ],
-  ])('"%s"', async (message, endSession) => {
+  ])('"%s"', async (message, endSession, reason = 'unauthorized') => {
     const user = await createUserWithPassword(server);
     const otherDevice = await signInDevice(server, user.email);
     await endSession(user);
     await expect
       .poll(async () => (await otherDevice.request('GET', '/me')).body)
-      .toEqual({ reason: 'unauthorized', message: expect.stringContaining(message) });
+      .toEqual({ reason, message: expect.stringContaining(message) });
   });
 });
 
@@ -278,6 +278,10 @@ describe('the school email', () => {
     ['columbia.edu', 'Columbia University'],
     ['bu.edu', 'Boston University'],
     ['iitb.ac.in', 'Indian Institute of Technology Bombay'],
+    ['zju.edu.cn', 'Zhejiang University'],
+    ['connect.hku.hk', 'University of Hong Kong'],
+    ['stu.sufe.edu.cn', 'sufe.edu.cn'],
+    ['example.edu.ng', 'example.edu.ng'],
     ['students.example.ac.in', 'example.ac.in'],
     ['harvard.example.edu', 'example.edu'],
   ])('at %s earns the badge %s', async (domain, name) => {
@@ -293,6 +297,10 @@ describe('the school email', () => {
     'umich.edu@example.com',
     'sam@free.edu.tf',
     'sam@australia.edu',
+    'sam@alumni.pku.edu.cn',
+    'sam@graduate.hku.hk',
+    'sam@o365.nuu.edu.tw',
+    'sam@p4ed.com',
     'sam@ac.in',
   ])('%s is refused', async (email) => {
     const { body } = await (

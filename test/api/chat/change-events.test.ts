@@ -3,6 +3,7 @@ import { createUserWithPassword, TEST_PASSWORD } from '../../support/accounts';
 import { createConversation, createThread } from '../../support/chat';
 import { swipeListing } from '../../support/discovery';
 import { createListing } from '../../support/listings';
+import { queryAsSupport } from '../../support/runbook';
 import { connectSocket } from '../../support/socket-client';
 import { createTeam } from '../../support/teams';
 import { startTestServer } from '../../support/test-server';
@@ -72,6 +73,27 @@ test('an account deletion reaches the other member of a thread', async () => {
   await createThread(server, user, counterpart);
   const deleteAccount = () => user.delete('/me', { password: TEST_PASSWORD });
   expect(await listChangedResources(counterpart, deleteAccount)).toContain('threads');
+});
+
+test('a suspension reaches the other member of a thread', async () => {
+  const { sender, recipient } = await createConversation(server);
+  async function suspendSender() {
+    await queryAsSupport(server, `SELECT support.suspend_account('${sender.id}', 'Scam.')`);
+    await server.runDueWork();
+  }
+  expect(await listChangedResources(recipient, suspendSender)).toContain('people');
+});
+
+test('a new name reaches the other member of a thread', async () => {
+  const { sender, recipient } = await createConversation(server);
+  const renameSender = () => sender.patch('/me', { name: 'Sam Okafor' });
+  expect(await listChangedResources(recipient, renameSender)).toContain('threads');
+});
+
+test("a block reaches the blocker's other devices", async () => {
+  const { sender, recipient } = await createConversation(server);
+  const blockRecipient = () => sender.post('/blocks', { userId: recipient.id });
+  expect(await listChangedResources(sender, blockRecipient)).toContain('threads');
 });
 
 test('a declined team invitation reaches the inviter', async () => {

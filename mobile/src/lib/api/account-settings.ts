@@ -11,9 +11,7 @@ import {
 } from '@semestay/contract/accounts';
 import type { EndpointBody, Page } from '@semestay/contract/core';
 import { type UseQueryResult } from '@tanstack/react-query';
-import { clearDrafts } from '@/store/drafts';
-import { clearOutbox } from '@/store/outbox';
-import { endSession } from '@/store/session';
+import { eraseAccountData } from '@/store/erase-account-data';
 import { saveJsonFile } from '../save-json-file';
 import type { ContactAndPassword } from './auth';
 import { callEndpoint } from './client';
@@ -100,7 +98,5 @@ export function useDeletionBlockers(): UseQueryResult<Page<DeletionBlocker>> {
 
 export async function deleteAccount(password: string): Promise<void> {
   await callEndpoint(accountEndpoints.deleteMe, { body: { password } });
-  clearOutbox();
-  clearDrafts();
-  await endSession();
+  await eraseAccountData();
 }

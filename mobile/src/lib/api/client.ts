@@ -1,3 +1,4 @@
+import { accountRefusals } from '@semestay/contract/accounts';
 import {
   refusalSchema,
   type Endpoint,
@@ -8,6 +9,7 @@ import {
 } from '@semestay/contract/core';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import { eraseAccountData } from '@/store/erase-account-data';
 import { endSession, useSessionStore } from '@/store/session';
 import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { recheckConnectivity } from '../connectivity';
@@ -48,7 +50,8 @@ async function throwApiError(error: AxiosError): Promise<never> {
   const currentHeader = getAuthorizationHeader();
   if (response.status === 401 && currentHeader && config?.headers.Authorization === currentHeader) {
     useSignInHintsStore.setState({ signOutReason: refusal.data.message });
-    await endSession();
+    const isDeleted = refusal.data.reason === accountRefusals.accountDeleted.reason;
+    await (isDeleted ? eraseAccountData() : endSession());
   }
   throw new ApiError(refusal.data, response.status);
 }

@@ -60,6 +60,7 @@ export async function confirmContactChange(
     await revokeCodes(transaction, userId);
     const subject = `Your Semestay account has a new ${contactLabels[kind].toLowerCase()}`;
     await queueSecurityNotice(context, transaction, account, subject);
+    await publishChange(context, transaction, [userId], ['account']);
     return getUser(context, transaction, userId);
   });
 }

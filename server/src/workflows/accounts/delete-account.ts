@@ -7,7 +7,7 @@ import type { Queryable } from '../../database/queryable';
 import * as erasure from '../../queries/account-erasure';
 import { selectActiveBookings } from '../../queries/booking-reads';
 import { RefusalError } from '../../refusal-error';
-import { publishAccountDeletion } from '../alerts/events/publish-change';
+import { publishAccountChange } from '../alerts/events/publish-change';
 import { eraseUserPhotos } from '../media/erase-photos';
 import { confirmPassword } from './passwords/confirm-password';
 import { queueSecurityNotice } from './queue-security-notice';
@@ -79,7 +79,7 @@ export async function deleteAccount(
     await eraseAccountData(transaction, userId, context.clock.now());
     await enqueueJob(transaction, eraseLateMessagesJob, { userId });
     await endSessions(context, transaction, { userId, cause: 'account_deleted' });
-    await publishAccountDeletion(context, transaction, userId);
+    await publishAccountChange(context, transaction, userId);
     await queueSecurityNotice(context, transaction, account, 'Your Semestay account was deleted');
   });
 }

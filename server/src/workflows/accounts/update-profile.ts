@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { enqueueJob, type JobType } from '../../database/job-queue';
 import { findUser, updateUserProfile } from '../../queries/users';
 import { createFieldRefusal, requireFound } from '../../refusal-error';
-import { publishChange } from '../alerts/events/publish-change';
+import { publishAccountChange, publishChange } from '../alerts/events/publish-change';
 import { attachOwnPhotos } from '../media/own-photos';
 import { resolveCity } from '../places/resolve-city';
 import { getUser } from './get-user';
@@ -52,6 +52,9 @@ export function updateProfile(
 
     await updateUserProfile(transaction, user);
     await publishChange(context, transaction, [userId], ['account']);
+    if (user.name !== storedUser.name || user.photoId !== storedUser.photoId) {
+      await publishAccountChange(context, transaction, userId);
+    }
     return getUser(context, transaction, userId);
   });
 }

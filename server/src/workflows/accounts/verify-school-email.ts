@@ -59,6 +59,7 @@ export async function confirmSchoolEmail(
       const isDuplicate = isConstraintViolation(error, 'users_school_email_key');
       throw isDuplicate ? new RefusalError(accountRefusals.contactInUse) : error;
     });
+    await publishChange(context, transaction, [userId], ['account']);
     return getUser(context, transaction, userId);
   });
 }

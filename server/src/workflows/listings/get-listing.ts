@@ -48,11 +48,7 @@ export async function getListing(
     maySeeAddress: isOwn || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
     origin,
-    housemateFit: row.isBlocked
-      ? null
-      : isOwn
-        ? null
-        : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+    housemateFit: row.isBlocked || isOwn ? null : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
   });
 }
 

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { accountRefusals } from '@semestay/contract/accounts';
 import { coreRefusals } from '@semestay/contract/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { subHours } from 'date-fns/subHours';
@@ -37,13 +38,12 @@ export async function createSession(
 
 const TOUCH_INTERVAL_MS = 10 * millisecondsInMinute;
 
-const messagesByEndCause: Record<SessionEndCause, string> = {
+const messagesByEndCause: Record<Exclude<SessionEndCause, 'account_deleted'>, string> = {
   password_changed:
     'Your password was changed. Sign in with the new one, or reset it if that wasn’t you.',
   contact_changed:
     'Support changed this account’s email or phone number. Sign in with the new one.',
   signed_out_remotely: 'Another of your devices signed this one out.',
-  account_deleted: 'This account was deleted.',
   suspended: 'This account is suspended.',
   idle: 'You haven’t used Semestay on this device for 30 days. Please sign in again.',
 };
@@ -68,6 +68,7 @@ export async function authenticateToken(
   if (session) return session;
 
   const end = await findSessionEnd(context.database, tokenHash);
+  if (end?.cause === 'account_deleted') throw new RefusalError(accountRefusals.accountDeleted);
   throw new RefusalError(coreRefusals.unauthorized, {
     message: end && messagesByEndCause[end.cause],
   });

@@ -1,6 +1,7 @@
 import type { Resource } from '@semestay/contract/chat';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
+import type { JobType } from '../../../database/job-queue';
 import { listContactIds, listListingFollowerIds } from '../../../queries/change-recipients';
 
 /** What two users see of each other depends on whether they are matched, blocked or deleted. */
@@ -36,7 +37,7 @@ export async function publishListingChange(
 }
 
 /** Reaches everyone who shares a thread with `userId`. */
-export async function publishAccountDeletion(
+export async function publishAccountChange(
   context: Context,
   transaction: Transaction,
   userId: string,
@@ -44,3 +45,6 @@ export async function publishAccountDeletion(
   const userIds = await listContactIds(transaction, userId);
   await publishChange(context, transaction, userIds, relationshipResources);
 }
+
+/** A database trigger queues it when support suspends or reinstates `userId`. */
+export const publishAccountChangeJob: JobType<{ userId: string }> = { name: 'publish_account_change' };

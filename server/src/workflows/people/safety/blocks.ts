@@ -28,6 +28,7 @@ export async function blockUser(
   await context.database.runTransaction(async (transaction) => {
     await preventAccountDeletion(transaction, [userId, blockedId]);
     await insertBlock(transaction, userId, blockedId, context.clock.now());
+    await publishChange(context, transaction, [userId], relationshipResources);
   });
 }
 
