@@ -44,13 +44,20 @@ test.describe('with a second device', () => {
     expect((await user.get('/me')).quiz).toEqual([1, 5, 2, 3, null, null, null, null]);
   });
 
-  test('deleting the account there erases the drafts and the outbox here', async ({ server, openApp, allowNetworkErrors }) => {
+  test('deleting the account there erases the drafts and the outbox here', async ({
+    server,
+    openApp,
+    allowNetworkErrors,
+  }) => {
     allowNetworkErrors();
     const { sender, threadId } = await createConversation(server);
     const page = await openApp(sender, `/chat/${threadId}`);
     await getComposer(page).fill('Unsent message');
     await page.context().setOffline(true);
-    await page.getByText(/offline/i).first().waitFor();
+    await page
+      .getByText(/offline/i)
+      .first()
+      .waitFor();
     await pressButton(page, 'Send');
     await getComposer(page).fill('Unsent draft');
 

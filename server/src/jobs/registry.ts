@@ -7,7 +7,10 @@ import { removeSavedCards, removeSavedCardsJob } from '../workflows/accounts/rem
 import { purgeExpiredAuthRecords } from '../workflows/accounts/sign-in/purge-expired-records';
 import { reissueAgreementsJob } from '../workflows/accounts/update-profile';
 import { deliverMail, deliverSms, sendMailJob, sendSmsJob } from '../workflows/alerts/delivery';
-import { publishAccountChange, publishAccountChangeJob } from '../workflows/alerts/events/publish-change';
+import {
+  publishAccountChange,
+  publishAccountChangeJob,
+} from '../workflows/alerts/events/publish-change';
 import { deliverPush, sendPushJob } from '../workflows/alerts/pushes';
 import { reissueOutdatedAgreements } from '../workflows/bookings/agreements/agreements';
 import { mailSupportCases } from '../workflows/alerts/mail-support-cases';
@@ -49,7 +52,9 @@ export const jobs: Job[] = [
   defineJob(reissueAgreementsJob, reissueOutdatedAgreements),
   defineJob(notifyTakedownJob, notifyTakedown),
   defineJob(publishAccountChangeJob, (context, { userId }) =>
-    context.database.runTransaction((transaction) => publishAccountChange(context, transaction, userId)),
+    context.database.runTransaction((transaction) =>
+      publishAccountChange(context, transaction, userId),
+    ),
   ),
   defineJob(deletePhotoFilesJob, (context, { mediaIds }) => deletePhotoFiles(context, mediaIds)),
   defineJob(flagReusedPhotosJob, (context, { listingId }) => flagReusedPhotos(context, listingId)),

@@ -79,7 +79,7 @@ export async function eraseProviderListings(
      SET status = 'archived', title = 'Deleted listing', description = '', address_line = '',
          unit = NULL, zip = NULL, house_rules = '', photo_ids = '{}', amenities = '{}',
          neighborhood = NULL, room_name = NULL, bedrooms = NULL, bathrooms = NULL,
-         housemate_count = NULL, utilities_cents = NULL, area_radius_miles = NULL,
+         housemate_count = NULL, utilities_cents = NULL, area_radius_miles = NULL, restricted_to_gender = NULL,
          position_source = 'city', lat = cities.lat, lng = cities.lng,
          coarse_lat = cities.lat, coarse_lng = cities.lng
      FROM cities

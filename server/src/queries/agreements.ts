@@ -16,6 +16,7 @@ interface HomeTerms {
 export interface AgreementSource {
   tenantName: string;
   providerName: string;
+  listingTitle: string;
   address: string;
   countryCode: string;
   homeTerms: HomeTerms;
@@ -27,6 +28,7 @@ export function getAgreementSource(
 ): Promise<AgreementSource> {
   return transaction.queryRow(
     `SELECT tenant.name AS tenant_name, provider.name AS provider_name,
+            listing_summary(listing, tenant.id) ->> 'title' AS listing_title,
             concat_ws(', ', listing.address_line, nullif(listing.unit, ''),
                       concat_ws(' ', city.label, nullif(listing.zip, ''))) AS address,
             city.country_code, booking.home_terms

@@ -69,7 +69,8 @@ export function findBookingDetail(
          ELSE 'open'
        END AS chat_status,
        (SELECT json_build_object(
-          'id', stay.id, 'listingTitle', title, 'startDate', start_date, 'endDate', end_date)
+          'id', stay.id, 'listingTitle', listing_summary(listings, $1) ->> 'title',
+          'startDate', start_date, 'endDate', end_date)
         FROM bookings stay JOIN listings ON listings.id = stay.listing_id
         WHERE booking.tenant_id = $1 AND booking.spots_reserved > 0
           AND stay.tenant_id = $1 AND stay.spots_filled > 0

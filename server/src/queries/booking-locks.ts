@@ -15,7 +15,6 @@ export interface LockedBooking extends BookingFactsRow {
   processedAt: string;
   remindedAt: string | null;
   autoPayEnabledOn: CalendarDate | null;
-  listingTitle: string;
   /** A party's name has changed since the agreement, which is not locked yet, was sent. */
   isAgreementOutdated: boolean;
   /** Why a payout would be held now. */
@@ -54,7 +53,6 @@ export function selectLockedBooking(
     `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN}, ${IS_PROPOSAL_OBSOLETE_COLUMN},
        booking.partner_booking_id, booking.processed_at, booking.reminded_at,
        booking.auto_pay_enabled_on,
-       (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
        booking.state = 'accepted' AND EXISTS (
          SELECT FROM users
          WHERE (id = booking.tenant_id AND name <> agreement.terms ->> 'tenantName')

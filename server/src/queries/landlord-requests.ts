@@ -33,6 +33,8 @@ export interface LandlordRequestRow {
   bookingId: string;
   email: string;
   answer: LandlordAnswer | null;
+  /** As the provider may see it, since the provider chooses who gets the link. */
+  tenantName: string;
   /** The booking's present dates. */
   startDate: CalendarDate;
   endDate: CalendarDate;
@@ -45,7 +47,8 @@ export function findLandlordRequest(
   now: Date,
 ): Promise<LandlordRequestRow | undefined> {
   return database.queryOptionalRow(
-    `SELECT request.id, booking_id, request.email, answer, start_date, end_date
+    `SELECT request.id, booking_id, request.email, answer, start_date, end_date,
+            (SELECT user_summary(users, provider_id) ->> 'name' FROM users WHERE id = tenant_id) AS tenant_name
      FROM landlord_requests request
      JOIN bookings booking ON booking.id = booking_id
      JOIN users provider ON provider.id = provider_id

@@ -1,3 +1,4 @@
+import { addCalendarDays } from '@semestay/contract/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { deleteUser, requestCode } from '../../support/accounts';
 import { createBooking, setClockToDate } from '../../support/bookings';
@@ -38,6 +39,7 @@ const liveStay = await createBooking(server, {
   provider: subject,
   tenant: viewer,
 });
+const overlappingStay = await createBooking(server, { state: 'accepted', tenant: viewer });
 await saveListingForAll([viewer], stay.listing.id);
 const { threadId } = stay.booking;
 const proposal = buildViewingProposal(server);
@@ -54,6 +56,7 @@ const recordIds = [
   hostedStay.listing,
   liveStay,
   liveStay.listing,
+  overlappingStay,
   ...threads,
 ]
   .map(({ id }) => id)
@@ -123,6 +126,10 @@ describe('a blocked caller', async () => {
     answers = await readAllAnswers(viewer, [...recordIds, newListing.id]);
     const thread = await viewer.post('/threads', { listingId: stay.listing.id });
     answers.push({ routeName: 'POST /threads', text: JSON.stringify(thread) });
+    const endDate = addCalendarDays(liveStay.booking.endDate, 1);
+    const { terms } = await viewer.post(`${liveStay.path}/proposals/preview`, { endDate });
+    // Only the title, because a signature needs the current name.
+    answers.push({ routeName: 'POST /bookings/:id/proposals/preview', text: terms.listingTitle });
   });
 
   test.each([

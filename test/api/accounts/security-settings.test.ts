@@ -225,7 +225,11 @@ describe('a signed-out device is told', () => {
         user.post('/me/password', { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }),
     ],
     ['Another of your devices', (user) => user.delete('/me/sessions')],
-    ['This account was deleted', (user) => user.delete('/me', { password: TEST_PASSWORD }), 'account_deleted'],
+    [
+      'This account was deleted',
+      (user) => user.delete('/me', { password: TEST_PASSWORD }),
+      'account_deleted',
+    ],
     [
       'This account is suspended',
       (user) => queryAsSupport(server, `SELECT support.suspend_account('${user.id}', 'Scam.')`),

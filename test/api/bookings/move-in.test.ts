@@ -44,6 +44,13 @@ describe('landlord consent', () => {
     expect(JSON.stringify(answers)).not.toContain('Hill Street');
   });
 
+  test("shows a blocked provider's landlord no new name of the tenant", async () => {
+    const { linkPath, tenant, provider } = await sendRequest({ state: 'signed' });
+    await tenant.post('/blocks', { userId: provider.id });
+    await tenant.patch('/me', { name: 'New Name' });
+    expect(await server.api.get(linkPath)).toContain('Robin O&#39;Test');
+  });
+
   test('records who answered, from which address and when', async () => {
     const { sendAnswer, email, getConsent } = await sendRequest({ state: 'signed' });
     await sendAnswer();
@@ -51,7 +58,12 @@ describe('landlord consent', () => {
       status: 'approved',
       openRequest: null,
       answers: [
-        { typedName: 'Pat Owner', email, answeredAt: expect.stringMatching(/^2027-04-01/) },
+        {
+          typedName: 'Pat Owner',
+          tenantName: "Robin O'Test",
+          email,
+          answeredAt: expect.stringMatching(/^2027-04-01/),
+        },
       ],
     });
   });

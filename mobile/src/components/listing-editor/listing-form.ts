@@ -1,4 +1,9 @@
-import { calendarDateSchema, formatAmountInput, normalizePastedText, typedAmountSchema } from '@semestay/contract/core';
+import {
+  calendarDateSchema,
+  formatAmountInput,
+  normalizePastedText,
+  typedAmountSchema,
+} from '@semestay/contract/core';
 import {
   findAvailabilityProblem,
   listingDefaults,

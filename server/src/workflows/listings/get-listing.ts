@@ -48,7 +48,8 @@ export async function getListing(
     maySeeAddress: isOwn || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
     origin,
-    housemateFit: row.isBlocked || isOwn ? null : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+    housemateFit:
+      row.isBlocked || isOwn ? null : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
   });
 }
 

@@ -47,4 +47,6 @@ export async function publishAccountChange(
 }
 
 /** A database trigger queues it when support suspends or reinstates `userId`. */
-export const publishAccountChangeJob: JobType<{ userId: string }> = { name: 'publish_account_change' };
+export const publishAccountChangeJob: JobType<{ userId: string }> = {
+  name: 'publish_account_change',
+};

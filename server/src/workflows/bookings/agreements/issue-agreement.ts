@@ -21,8 +21,8 @@ export async function draftAgreement(
   bookingTerms: BookingTerms = mergeTerms(booking),
 ): Promise<AgreementDraft> {
   const source = await getAgreementSource(transaction, booking.id);
-  const { listingTitle, timeZone } = booking;
-  const { tenantName, providerName, address } = source;
+  const { timeZone } = booking;
+  const { listingTitle, tenantName, providerName, address } = source;
   const terms = { listingTitle, tenantName, providerName, address, ...bookingTerms };
   const schedule = planRentPeriods(bookingTerms, booking.rentPeriods);
   const isAmendment = booking.hasTenantSigned && booking.hasProviderSigned;

@@ -46,8 +46,8 @@ export async function findLandlordQuestion(
     context.clock.now(),
   );
   if (!request) return undefined;
-  const { bookingId, startDate, endDate } = request;
-  const { tenantName, providerName, address } = await getAgreementSource(database, bookingId);
+  const { bookingId, tenantName, startDate, endDate } = request;
+  const { providerName, address } = await getAgreementSource(database, bookingId);
   const sublease = { tenantName: getDisplayName(tenantName), address, startDate, endDate };
   const digest = hash('sha256', JSON.stringify(sublease));
   return { request, providerName: getDisplayName(providerName), sublease, digest };
