@@ -16,6 +16,8 @@ type RequestObstacle = 'archived' | 'dates_moved' | 'filled' | 'reserved' | 'rem
 export interface PendingCharge {
   role: BookingRole;
   amountCents: number;
+  /** Null for a deposit's return. */
+  periodIndex: number | null;
   needsApproval: boolean;
   /** Someone pays it through the tenant's payer link. */
   isByPayer: boolean;

@@ -35,6 +35,8 @@ export const bookingDescriptionSchema = z.object({
   amountDue: amountDueSchema.nullable(),
   /** The tenant's payment whose result is not final. Zero when there is none. */
   pendingChargeCents: z.int(),
+  /** The rent period that this payment is for. */
+  pendingPeriodIndex: z.int().nullable(),
   /** What cancelling now would refund. Null when this party cannot cancel. */
   cancellationRefundCents: z.int().nullable(),
 });
@@ -69,6 +71,7 @@ export function describeBooking(
 ): BookingDescription {
   const view = { booking, role, today: getDateInZone(now, booking.timeZone) };
   const actions = listAllowedActions(view);
+  const pendingCharge = findPendingCharge(booking, 'tenant');
   const refundCents = booking.state === 'paid_escrow' ? getFirstPaymentCents(booking) : 0;
   return {
     today: view.today,
@@ -77,7 +80,8 @@ export function describeBooking(
     mainAction: findMainAction(view, actions),
     deadline: getBookingDeadline(booking),
     amountDue: getAmountDue(view),
-    pendingChargeCents: findPendingCharge(booking, 'tenant')?.amountCents ?? 0,
+    pendingChargeCents: pendingCharge?.amountCents ?? 0,
+    pendingPeriodIndex: pendingCharge?.periodIndex ?? null,
     cancellationRefundCents: actions.includes('cancel') ? refundCents : null,
   };
 }

@@ -37,7 +37,7 @@ export const FACT_COLUMNS = `
   booking.minimum_charge_cents,
   (SELECT coalesce(json_agg(json_build_object(
      'role', CASE user_id WHEN booking.tenant_id THEN 'tenant' ELSE 'provider' END,
-     'amountCents', amount_cents, 'isByPayer', payer_id IS NOT NULL,
+     'amountCents', amount_cents, 'periodIndex', period_index, 'isByPayer', payer_id IS NOT NULL,
      'needsApproval', approval_url IS NOT NULL AND NOT is_cancel_requested)), '[]')
    FROM payments charge
    WHERE booking_id = booking.id AND charge.status = 'pending' AND kind = 'charge') AS pending_charges,

@@ -181,6 +181,13 @@ describe("a payer's first payment", () => {
     expect((await tenant.get(path)).payerLink).toEqual({ rentCover: null });
   });
 
+  test('that was declined is no longer shown once the tenant has paid', async () => {
+    const { tenant, path, payer } = await createStayWithPayer({ card: 'always_declined' });
+    await payer.submitForm(firstPayment);
+    await tenant.post(`${path}/charge`);
+    expect(await readPage(payer.url)).not.toContain('did not go through');
+  });
+
   test('that needs approval is approved by the payer alone', async () => {
     const stay = await createStayWithPayer({ card: 'always_needs_approval' });
     const { text } = await stay.payer.submitForm(firstPayment);

@@ -168,6 +168,11 @@ describe('automatic rent', () => {
     expect(await listAlertTitles(server, tenant)).toContain('Approve your payment');
   });
 
+  test('that is processing names its period', async () => {
+    const { provider, path } = await createOpenRent('processing');
+    expect((await provider.get(path)).pendingPeriodIndex).toBe(1);
+  });
+
   test('that is processing cannot be waived', async () => {
     const { provider, path } = await createOpenRent('processing');
     const response = await provider.request('POST', `${path}/rent/waive`, {

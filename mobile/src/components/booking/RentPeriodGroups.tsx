@@ -9,15 +9,17 @@ const groups = [
   { name: 'overdue', label: 'Overdue', tone: 'bad', icon: 'alert-circle' },
   { name: 'paid', label: 'Paid', tone: 'good', icon: 'checkmark-circle' },
   { name: 'waived', label: 'Waived', tone: 'note', icon: 'gift' },
+  { name: 'pending', label: 'Being paid', tone: 'note', icon: 'hourglass' },
   { name: 'due', label: 'Due now', tone: 'caution', icon: 'time' },
   { name: 'upcoming', label: 'Upcoming', tone: 'neutral', icon: 'calendar' },
 ] as const;
 
 function getGroupName(
-  { amountDue, today }: Booking,
+  { amountDue, pendingPeriodIndex, today }: Booking,
   period: RentPeriod,
 ): (typeof groups)[number]['name'] {
   if (period.status !== 'due') return period.status;
+  if (period.periodIndex === pendingPeriodIndex) return 'pending';
   if (period.periodIndex === 0) return amountDue ? 'due' : 'upcoming';
   if (period.dueDate > today) return 'upcoming';
   return period.dueDate < today ? 'overdue' : 'due';

@@ -155,7 +155,10 @@ export function renderPayerNotices({ booking, payer }: PayerView): Html {
       </p>
       ${renderIntentButton('stop_cover', 'Stop covering rent', 'outline')}
     </form>`;
-  return html`${payer?.latestCharge && renderChargeResult(payer.latestCharge)}${stopForm}`;
+  const charge = payer?.latestCharge;
+  // A failure stops mattering once that amount has been paid another way.
+  const isOutdated = charge?.status === 'failed' && !booking.amountDue?.hasFailed;
+  return html`${charge && !isOutdated && renderChargeResult(charge)}${stopForm}`;
 }
 
 export function renderPaymentForms(view: PayerView, refused?: RefusedForm): Html {
