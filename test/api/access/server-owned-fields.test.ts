@@ -52,8 +52,9 @@ describe('a client cannot set', () => {
 
   test('the amount of a charge', async () => {
     const { id, path, tenant } = await createBooking(server, { state: 'signed' });
-    await tenant.post(`${path}/charge`, { amountCents: 1 });
-    expect(await server.listProcessorRecords(id)).toMatchObject([{ amountCents: 1450_00 }]);
+    const response = await tenant.request('POST', `${path}/charge`, { amountCents: 1 });
+    expect(response).toMatchObject({ status: 409, body: { reason: 'terms_changed' } });
+    expect(await server.listProcessorRecords(id)).toEqual([]);
   });
 });
 
