@@ -6,7 +6,7 @@ import {
   type Booking,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BookingPlaceRow } from '@/components/booking/BookingPlaceRow';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
 import { Deadline } from '@/components/booking/Deadline';
@@ -21,14 +21,17 @@ import { useIsOnline } from '@/lib/connectivity';
 import { AmountDueCard } from './AmountDueCard';
 import { TENANT_ESCROW_PROMISE } from './escrow-promise';
 import { OverlappingStayNotice } from './OverlappingStayNotice';
-import { PaymentSheet } from './PaymentSheet';
 
 interface CheckoutViewProps {
   booking: Booking;
   amountDue: AmountDue;
+  onPay: (amountDue: AmountDue) => void;
 }
 
-function OtherOwedRent({ booking, amountDue }: CheckoutViewProps): ReactElement | null {
+function OtherOwedRent({
+  booking,
+  amountDue,
+}: Omit<CheckoutViewProps, 'onPay'>): ReactElement | null {
   const periods = listUnpaidRent(booking).filter(
     ({ dueDate }) => dueDate > amountDue.dueDate && dueDate <= booking.today,
   );
@@ -66,18 +69,10 @@ function describeFailure({ status, latestCharge }: Booking): string {
   return `${status.sentence}${card} ${explainPaymentFailure(latestCharge.failureReason)}`;
 }
 
-export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactElement {
+export function CheckoutView({ booking, amountDue, onPay }: CheckoutViewProps): ReactElement {
   const paymentMode = useServerInfo().data?.paymentMode;
   const isOnline = useIsOnline();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // A refresh after a lost answer must not move the open sheet on to the next rent.
-  const [sheetPayment, setSheetPayment] = useState(amountDue);
   const isFirstPayment = amountDue.dueDate === booking.startDate;
-
-  function openSheet(): void {
-    setSheetPayment(amountDue);
-    setIsSheetOpen(true);
-  }
 
   const footer = (
     <>
@@ -95,46 +90,33 @@ export function CheckoutView({ booking, amountDue }: CheckoutViewProps): ReactEl
             : `Pay ${formatMoney(amountDue.amountCents)}`
         }
         isDisabled={!isOnline || paymentMode === 'not_set_up'}
-        onPress={openSheet}
+        onPress={() => onPay(amountDue)}
       />
     </>
   );
 
   return (
-    <>
-      <ScrollBody footer={footer}>
-        {amountDue.hasFailed && <Notice tone="bad" message={describeFailure(booking)} />}
-        <OverlappingStayNotice booking={booking} />
-        <BookingPlaceRow booking={booking} />
-        {isFirstPayment && <ConsentWarning booking={booking} />}
-        <AmountDueCard
-          amountDue={amountDue}
-          isFirstPayment={isFirstPayment}
-          today={booking.today}
-        />
-        {isFirstPayment && (
-          <>
-            <Notice
-              tone="good"
-              icon="shield-checkmark"
-              title="You’re protected"
-              message={TENANT_ESCROW_PROMISE}
-            />
-            <Deadline booking={booking} />
-          </>
-        )}
-        <InstrumentCard type="paymentMethod" description="For this payment and later rent" />
-        <PayerLinkRow booking={booking} />
-        <OtherOwedRent booking={booking} amountDue={amountDue} />
-        <LaterPayments booking={booking} />
-      </ScrollBody>
-      <PaymentSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        bookingId={booking.id}
-        payment={sheetPayment}
-        isTestMode={paymentMode === 'test'}
-      />
-    </>
+    <ScrollBody footer={footer}>
+      {amountDue.hasFailed && <Notice tone="bad" message={describeFailure(booking)} />}
+      <OverlappingStayNotice booking={booking} />
+      <BookingPlaceRow booking={booking} />
+      {isFirstPayment && <ConsentWarning booking={booking} />}
+      <AmountDueCard amountDue={amountDue} isFirstPayment={isFirstPayment} today={booking.today} />
+      {isFirstPayment && (
+        <>
+          <Notice
+            tone="good"
+            icon="shield-checkmark"
+            title="You’re protected"
+            message={TENANT_ESCROW_PROMISE}
+          />
+          <Deadline booking={booking} />
+        </>
+      )}
+      <InstrumentCard type="paymentMethod" description="For this payment and later rent" />
+      <PayerLinkRow booking={booking} />
+      <OtherOwedRent booking={booking} amountDue={amountDue} />
+      <LaterPayments booking={booking} />
+    </ScrollBody>
   );
 }

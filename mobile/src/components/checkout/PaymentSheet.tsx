@@ -5,7 +5,6 @@ import {
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
 import { InstrumentCard } from '@/components/payments/InstrumentCard';
@@ -21,6 +20,7 @@ import {
 import { applyBookingChange, useBooking } from '@/lib/api/bookings';
 import { isRefusal } from '@/lib/api/errors';
 import { useInstrument, useInstrumentSetup } from '@/lib/api/payments';
+import { useServerInfo } from '@/lib/api/server-info';
 import { useIsOnline } from '@/lib/connectivity';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useServices } from '@/lib/services';
@@ -28,7 +28,7 @@ import { useServices } from '@/lib/services';
 interface PaymentSheetProps extends SheetControlProps {
   bookingId: string;
   payment: RentInstallment;
-  isTestMode: boolean;
+  onPaid: () => void;
 }
 
 export function PaymentSheet({
@@ -36,9 +36,10 @@ export function PaymentSheet({
   onClose,
   bookingId,
   payment: { dueDate, amountCents },
-  isTestMode,
+  onPaid,
 }: PaymentSheetProps): ReactElement {
   const { paymentService } = useServices();
+  const isTestMode = useServerInfo().data?.paymentMode === 'test';
   const isOnline = useIsOnline();
   const hasNoMethod = useInstrument('paymentMethod').data?.label === null;
   const setup = useInstrumentSetup('paymentMethod');
@@ -58,7 +59,7 @@ export function PaymentSheet({
     playSuccessHaptic();
     showToast(`You paid ${formatMoney(amountCents)}.`);
     onClose();
-    router.dismissTo('/stays');
+    onPaid();
   }
 
   const footer = (

@@ -2,8 +2,7 @@ import { coreRefusals } from '@semestay/contract/core';
 import type { Match } from '@semestay/contract/discovery';
 import { useEffect, useState, type ReactElement } from 'react';
 import { MatchMoment } from '@/components/people/MatchMoment';
-import { showToast } from '@/components/ui';
-import { useHasVisibleSheet } from '@/components/ui/useSheetVisibility';
+import { showToast, useIsTopLayer } from '@/components/ui';
 import { isRefusal, type ApiError } from '@/lib/api/errors';
 import { peopleKeys } from '@/lib/api/people';
 import { queryClient } from '@/lib/api/query-client';
@@ -24,7 +23,8 @@ function reportRefusal(item: OutboxItem, error: ApiError): void {
 /** Acts on the server's answer to each queued swipe, whichever screen is open by then. */
 export function SwipeResultsHost(): ReactElement | null {
   const [match, setMatch] = useState<Match>();
-  const hasVisibleSheet = useHasVisibleSheet();
+  // iOS cannot present a modal from under a sheet.
+  const isTopLayer = useIsTopLayer();
 
   useEffect(
     () =>
@@ -45,6 +45,6 @@ export function SwipeResultsHost(): ReactElement | null {
     [],
   );
 
-  if (!match || hasVisibleSheet) return null;
+  if (!match || !isTopLayer) return null;
   return <MatchMoment match={match} onClose={() => setMatch(undefined)} />;
 }

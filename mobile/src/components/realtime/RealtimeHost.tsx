@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { AlertBanner } from '@/components/alerts/AlertBanner';
+import { useAlertBannerTimer } from '@/components/alerts/useAlertBannerTimer';
 import { useScreenAlertReadMarks } from '@/components/alerts/useScreenAlertReadMarks';
 import { useUnreadChatPrefetch } from '@/components/chat/useUnreadChatPrefetch';
+import { AlertBanner } from '@/components/ui/AlertBanner';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useTimeZoneReport } from '@/lib/api/viewings';
 import { startRealtime } from '@/lib/realtime/start-realtime';
@@ -21,6 +22,7 @@ export function RealtimeHost(): ReactElement {
   const token = useSessionStore((state) => state.token);
   const userId = useUserId();
   usePushRegistration();
+  useAlertBannerTimer();
   useScreenAlertReadMarks();
   useUnreadChatPrefetch();
   useTimeZoneReport();

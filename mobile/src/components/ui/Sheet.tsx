@@ -1,118 +1,69 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
-import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
-import { mergeClasses } from '@/theme/merge-classes';
-import { contentMaxWidth, maxTitleFontScale, radii } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
-import { AppText } from './AppText';
-import { HasTabBarContext } from './bottom-inset';
-import { IconButton } from './IconButton';
-import { ActionBar } from './ScreenBody';
-import { useSheetVisibility } from './useSheetVisibility';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, useEffectEvent, useId, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  registerSheet,
+  SheetManager,
+  SheetProvider,
+  useProviderContext,
+} from 'react-native-actions-sheet';
+import { SheetLayer, useIsTopLayer } from './SheetLayer';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-/** Leaves a strip of the screen visible above the tallest sheet. */
-const MAX_HEIGHT_RATIO = 0.92;
+const SHEET_ID = 'sheet';
 
-export interface SheetControlProps {
+export interface SheetControlProps extends Pick<SheetPanelProps, 'onClose'> {
   isOpen: boolean;
-  /** Called for the close button, the backdrop, a drag down, Escape and Android's back button. */
-  onClose: () => void;
 }
 
-interface SheetProps extends SheetControlProps {
-  title: string;
-  footer?: ReactNode;
-  /** Keeps one height while the content changes, as search results do. */
-  isTall?: boolean;
-  /** Mounted only while open. A sheet that opens on top of this one must be among them. */
-  children: ReactNode;
-}
+type SheetProps = SheetControlProps & SheetPanelProps;
 
-/**
- * ActionSheet repositions only when its own height changes. The backdrop follows the window, so a
- * change in its height (a rotation or a resize) toggles one point of padding.
- */
-function useResizePadding(): {
-  paddingTop: number;
-  handleBackdropLayout: (event: LayoutChangeEvent) => void;
-} {
-  const [paddingTop, setPaddingTop] = useState(0);
-  const backdropHeight = useRef(0);
+// A payload would reach the sheet one render late, which moves the cursor of a controlled input.
+const SheetPropsContext = createContext<SheetProps | null>(null);
 
-  function handleBackdropLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height !== backdropHeight.current) setPaddingTop((padding) => 1 - padding);
-    backdropHeight.current = layout.height;
-  }
+/** SheetManager mounts this for each opening, and unmounts it once it has closed. */
+function ManagedSheet(): ReactElement {
+  const props = use(SheetPropsContext);
+  if (!props) throw new Error('ManagedSheet requires a SheetPropsContext provider.');
+  const { isOpen, ...panelProps } = props;
+  const context = useProviderContext();
 
-  return { paddingTop, handleBackdropLayout };
-}
-
-export function Sheet({
-  isOpen,
-  onClose,
-  title,
-  footer,
-  isTall = false,
-  children,
-}: SheetProps): ReactElement {
-  const { colors } = useTheme();
-  const windowHeight = useWindowDimensions().height;
-  const { instanceKey, sheetRef, handleCloseStart, handleCloseEnd } = useSheetVisibility(
-    isOpen,
-    onClose,
-  );
-  const { paddingTop, handleBackdropLayout } = useResizePadding();
+  useEffect(() => {
+    if (!isOpen) void SheetManager.hide(SHEET_ID, { context });
+  }, [isOpen, context]);
 
   return (
-    <ActionSheet
-      key={instanceKey}
-      ref={sheetRef}
-      onBeforeClose={handleCloseStart}
-      onClose={handleCloseEnd}
-      // With a mouse, the drag gesture would take over text selection.
-      gestureEnabled={!isBrowser}
-      headerAlwaysVisible
-      disableElevation
-      overdrawEnabled={false}
-      overlayColor={colors['scrim-solid']}
-      defaultOverlayOpacity={0.6}
-      backdropProps={{ accessible: false, tabIndex: -1, onLayout: handleBackdropLayout }}
-      indicatorStyle={{ width: 40, height: 4, marginTop: 8, backgroundColor: colors.outline }}
-      containerStyle={{
-        height: isTall ? windowHeight * MAX_HEIGHT_RATIO : undefined,
-        maxWidth: contentMaxWidth,
-        backgroundColor: colors.page,
-        borderTopLeftRadius: radii.card,
-        borderTopRightRadius: radii.card,
-        borderTopWidth: 1,
-        borderColor: colors.hairline,
-      }}
-    >
-      <InertCoveredModals />
-      <HasTabBarContext value={false}>
-        <View
-          onAccessibilityEscape={onClose}
-          className={mergeClasses('shrink', isTall && 'grow')}
-          style={{ paddingTop, maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
-        >
-          <View className="flex-row items-center gap-3 px-4 pb-1">
-            <AppText
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={maxTitleFontScale}
-              className="flex-1"
-            >
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" size="small" onPress={onClose} />
-          </View>
-          <ScrollView {...scrollRegionProps} keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
-          </ScrollView>
-          {footer ? <ActionBar>{footer}</ActionBar> : null}
-        </View>
-      </HasTabBarContext>
-    </ActionSheet>
+    <SheetLayer>
+      <SheetPanel {...panelProps} />
+    </SheetLayer>
+  );
+}
+
+registerSheet(SHEET_ID, ManagedSheet);
+
+/**
+ * Each sheet has its own provider, so that its content keeps the caller's form and route. It is
+ * hidden while another screen covers its own, as after a tap on an alert.
+ */
+export function Sheet(props: SheetProps): ReactElement {
+  const context = useId();
+  const isOpen = useIsFocused() && props.isOpen;
+  // iOS cannot present a modal until its sibling has closed.
+  const shouldShow = useIsTopLayer() && isOpen;
+
+  const handleClose = useEffectEvent(() => {
+    if (isOpen) props.onClose();
+  });
+
+  useEffect(() => {
+    if (!shouldShow) return;
+    Keyboard.dismiss();
+    void SheetManager.show(SHEET_ID, { context, onClose: () => handleClose() });
+  }, [shouldShow, context]);
+
+  return (
+    <SheetPropsContext value={{ ...props, isOpen }}>
+      <SheetProvider context={context} />
+    </SheetPropsContext>
   );
 }

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
-import { useAnnouncement } from '@/lib/announce';
+import { announceMessage, liveRegionProps } from '@/lib/announce';
 import { getErrorMessage } from '@/lib/api/errors';
 import { floatingShadow, gutter } from '@/theme/tokens';
 import type { Tone } from '@/theme/tones';
@@ -9,7 +10,7 @@ import { AppText } from './AppText';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './bottom-inset';
 import { Icon } from './Icon';
 import { toneIcons } from './Notice';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useIsTopLayer } from './SheetLayer';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -17,29 +18,28 @@ const useToastStore = create<{ toast: { message: string; tone: Tone } | null }>(
   toast: null,
 }));
 
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(message: string, tone: Tone = 'good'): void {
   useToastStore.setState({ toast: { message, tone } });
+  announceMessage(message);
+  clearTimeout(dismissTimer);
+  dismissTimer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS);
 }
 
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), 'bad');
 }
 
-/** Shows the latest toast above the tab bar or the keyboard. Touches pass through it. */
+/** Shows the latest toast above the tab bar or the keyboard. Each layer has one. */
 export function ToastHost(): ReactElement {
-  const toast = useToastStore((state) => state.toast);
+  const isTopLayer = useIsTopLayer();
+  const toast = useToastStore((state) => (isTopLayer ? state.toast : null));
   const bottom = useTabBarOffset() + TAB_BAR_HEIGHT + gutter;
-  useAnnouncement(toast?.message);
-
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   return (
     <View
-      aria-live="polite"
+      {...liveRegionProps}
       className="pointer-events-none absolute w-full max-w-content self-center px-4"
       style={{ bottom }}
     >

@@ -40,6 +40,7 @@ export { SearchPill } from './SearchPill';
 export { Section } from './Section';
 export { SegmentedTabs } from './SegmentedTabs';
 export { Sheet, type SheetControlProps } from './Sheet';
+export { useIsTopLayer } from './SheetLayer';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { SkeletonPage } from './SkeletonPage';
 export { Spinner } from './Spinner';

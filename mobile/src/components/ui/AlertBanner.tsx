@@ -1,15 +1,17 @@
 import { router, usePathname } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, IconButton, IconTile, SpringPressable } from '@/components/ui';
-import { useAnnouncement } from '@/lib/announce';
+import { liveRegionProps } from '@/lib/announce';
 import type { PushAlert } from '@/lib/services';
 import { dismissAlertBanner, useAlertBannerStore } from '@/store/alert-banner';
 import { floatingShadow, motion } from '@/theme/tokens';
-
-const BANNER_DURATION_MS = 5000;
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { IconTile } from './IconTile';
+import { useIsTopLayer } from './SheetLayer';
+import { SpringPressable } from './SpringPressable';
 
 function AlertCard({ alert }: { alert: PushAlert }): ReactElement {
   function openAlert(): void {
@@ -46,23 +48,16 @@ function AlertCard({ alert }: { alert: PushAlert }): ReactElement {
   );
 }
 
-/** The latest alert, over every screen except the one that it would open. */
+/** The latest alert, over every screen except the one that it would open. Each layer has one. */
 export function AlertBanner(): ReactElement {
   const latestAlert = useAlertBannerStore((state) => state.alert);
   const isOnAlertScreen = usePathname() === latestAlert?.path;
-  const alert = isOnAlertScreen ? null : latestAlert;
+  const alert = useIsTopLayer() && !isOnAlertScreen ? latestAlert : null;
   const { top } = useSafeAreaInsets();
-  useAnnouncement(alert ? `${alert.title}. ${alert.body}` : undefined);
-
-  useEffect(() => {
-    if (!latestAlert) return;
-    const timer = setTimeout(dismissAlertBanner, isOnAlertScreen ? 0 : BANNER_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [latestAlert, isOnAlertScreen]);
 
   return (
     <View
-      aria-live="polite"
+      {...liveRegionProps}
       className="absolute w-full max-w-content self-center px-3"
       style={{ top }}
     >
