@@ -29,7 +29,14 @@ export function useDeckCards<Card extends DeckItem>(
   const cardsById = new Map(
     [...restoredCards, ...(query.data ?? [])].map((card) => [card.id, card]),
   );
-  const cards = [...cardsById.values()].filter(({ id }) => !swipedIds.includes(id));
+  // A refetch may bring a nearer card, which must not replace the one that is about to be swiped.
+  const [topCardId, setTopCardId] = useState<string>();
+  const unswipedCards = [...cardsById.values()].filter(({ id }) => !swipedIds.includes(id));
+  const cards = [
+    ...unswipedCards.filter(({ id }) => id === topCardId),
+    ...unswipedCards.filter(({ id }) => id !== topCardId),
+  ];
+  if (cards[0]?.id !== topCardId) setTopCardId(cards[0]?.id);
 
   const canLoadMore = query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
   const needsMoreCards = canLoadMore && cards.length < MIN_BUFFERED_CARDS;
@@ -64,6 +71,7 @@ export function useDeckCards<Card extends DeckItem>(
   function undoSwipe({ card, clientId }: UndoableSwipe<Card>): void {
     queueSwipeUndo(card.id, clientId);
     setRestoredCards([card, ...restoredCards]);
+    setTopCardId(card.id);
   }
 
   return { cards, swipeCard, undoLastSwipe: lastSwipe && (() => undoSwipe(lastSwipe)) };
