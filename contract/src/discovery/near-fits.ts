@@ -18,8 +18,8 @@ export type NearFit = z.infer<typeof nearFitSchema>;
 const splitStayOfferSchema = z.object({
   first: stayPartSchema,
   second: stayPartSchema,
-  /** Between the two. Null when either is placed only by its city. */
-  distanceMiles: z.number().nullable(),
+  /** Between their positions. Each home may be `areaRadiusMiles` from its position. */
+  distanceMiles: z.number(),
   totalRentCents: z.int(),
 });
 export type SplitStayOffer = z.infer<typeof splitStayOfferSchema>;

@@ -102,6 +102,12 @@ describe('an offer of two sublets', () => {
     await publishListing(secondStart, '08-31', { devicePosition: { lat, lng: -83.74 } });
     expect((await getNearFits()).splitStays).toEqual([]);
   });
+
+  test('is not made of a place that is known only by its city', async () => {
+    await publishListing('05-01', '06-30');
+    await publishListing('07-01', '08-31', { devicePosition: null });
+    expect((await getNearFits()).splitStays).toEqual([]);
+  });
 });
 
 describe('a request for two sublets', () => {
@@ -151,6 +157,19 @@ describe('a request for two sublets', () => {
     const stay = await requestBoth();
     await provider.post(`/bookings/${stay.second.id}/decline`);
     expect(await listFallThroughAlerts()).toMatchObject([{ path: `/booking/${stay.first.id}` }]);
+  });
+
+  test('leads the tenant to the other booking when a provider cancels one', async () => {
+    const stay = await requestBoth();
+    await provider.post(`/bookings/${stay.first.id}/accept`);
+    await provider.post(`/bookings/${stay.first.id}/cancel`);
+    expect(await listFallThroughAlerts()).toMatchObject([{ path: `/booking/${stay.second.id}` }]);
+  });
+
+  test('raises one alert when both requests lapse', async () => {
+    await requestBoth();
+    await server.setClock('2027-04-20T16:00:00Z');
+    expect(await listFallThroughAlerts()).toHaveLength(1);
   });
 
   test('raises no second alert when the tenant drops the other', async () => {

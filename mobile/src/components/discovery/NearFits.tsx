@@ -8,6 +8,7 @@ import { MovingDayRow, StayPartRow } from '@/components/split-stay/StayPartRow';
 import { Badge, Card, Divider, KeyValueRow, Notice, Section } from '@/components/ui';
 import { useNearFits } from '@/lib/api/deck';
 import { useListingFilters } from '@/store/deck-filters';
+import { describeMove } from './listing-wording';
 
 function formatMissingDays({ from, to }: DateRange): string {
   return [...new Set([from, to])].map((date) => formatCalendarDate(date, 'MMM d')).join(' – ');
@@ -38,7 +39,7 @@ function SplitStayCard({ offer }: { offer: SplitStayOffer }): ReactElement {
   return (
     <Card onPress={() => router.push({ pathname: '/split-stay', params })}>
       <StayPartRow part={first} />
-      <MovingDayRow date={second.startDate} distanceMiles={offer.distanceMiles} />
+      <MovingDayRow date={second.startDate} distance={describeMove(offer)} />
       <StayPartRow part={second} />
       <Divider />
       <KeyValueRow

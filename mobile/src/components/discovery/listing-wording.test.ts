@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { describeLocation } from './listing-wording';
+import { describeLocation, describeMove } from './listing-wording';
 
 const listing = {
   city: 'Ann Arbor, MI',
@@ -41,4 +41,16 @@ test('names the searched city as the origin, not the city of the listing', () =>
   expect(describeLocation({ ...listing, distanceMiles: 7 }, { city: 'Ypsilanti, MI' })).toBe(
     'Ann Arbor, 7.0 mi from central Ypsilanti',
   );
+});
+
+test.each([
+  [null, 'about 3 mi apart'],
+  [1.5, 'about 1 to 5 mi apart'],
+])('describes a move of 2.8 miles to an area of radius %s', (areaRadiusMiles, expected) => {
+  const offer = {
+    first: { listing: { areaRadiusMiles: null } },
+    second: { listing: { areaRadiusMiles } },
+    distanceMiles: 2.8,
+  };
+  expect(describeMove(offer)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import type { ListingCard } from '@semestay/contract/discovery';
+import type { ListingCard, SplitStayOffer } from '@semestay/contract/discovery';
 import type { SearchPlace } from '@/store/deck-filters';
 
 const MAX_MILES_WITH_DECIMAL = 10;
@@ -57,4 +57,12 @@ export function describeLocation(
     .filter(Boolean)
     .join(', ');
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "about 2 mi apart", or a range when either place is known only by its area. */
+export function describeMove({ first, second, distanceMiles }: SplitStayOffer): string {
+  const radiusMiles = (first.listing.areaRadiusMiles ?? 0) + (second.listing.areaRadiusMiles ?? 0);
+  if (radiusMiles > 0) return `${formatMileRange(distanceMiles, radiusMiles)} apart`;
+  // Both positions are rounded, so a fraction would claim too much.
+  return `about ${Math.max(1, Math.round(distanceMiles))} mi apart`;
 }

@@ -36,23 +36,16 @@ export function StayPartRow({
 
 interface MovingDayRowProps {
   date: CalendarDate;
-  /** Null when a place is known only by its city. */
-  distanceMiles?: number | null;
+  distance?: string;
 }
 
-function describeMove(distanceMiles: number | null): string {
-  if (distanceMiles === null) return 'ask how far apart';
-  // Both positions are approximate, so a fraction would claim too much.
-  return `about ${Math.max(1, Math.round(distanceMiles))} mi apart`;
-}
-
-export function MovingDayRow({ date, distanceMiles }: MovingDayRowProps): ReactElement {
+export function MovingDayRow({ date, distance }: MovingDayRowProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2 rounded-tile bg-accent-wash px-3 py-2">
       <Icon name="arrow-down" size={16} color="accent" />
       <AppText variant="label" color="accent" className="shrink">
         Move on {formatCalendarDate(date, 'EEE, MMM d')}
-        {distanceMiles !== undefined && ` · ${describeMove(distanceMiles)}`}
+        {distance !== undefined && ` · ${distance}`}
       </AppText>
     </View>
   );

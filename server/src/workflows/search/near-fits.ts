@@ -90,6 +90,11 @@ async function listNearFits(staySearch: StaySearch): Promise<NearFit[]> {
     }));
 }
 
+/** A listing that is placed only by its city may be any distance from another. */
+function hasPosition({ row }: Candidate): boolean {
+  return row.positionSource !== 'city';
+}
+
 function measureMove({ row: first }: Candidate, { row: second }: Candidate): number {
   return measureMiles(
     { lat: first.coarseLat, lng: first.coarseLng },
@@ -105,11 +110,10 @@ function toOffer(
 ): SplitStayOffer {
   const firstPart = toStayPart(staySearch, { ...first, to: addCalendarDays(movingDate, -1) });
   const secondPart = toStayPart(staySearch, { ...second, from: movingDate });
-  const arePlaced = [first, second].every(({ row }) => row.positionSource !== 'city');
   return {
     first: firstPart,
     second: secondPart,
-    distanceMiles: arePlaced ? measureMove(first, second) : null,
+    distanceMiles: measureMove(first, second),
     totalRentCents: firstPart.totalRentCents + secondPart.totalRentCents,
   };
 }
@@ -121,8 +125,10 @@ async function listSplitStays(staySearch: StaySearch): Promise<SplitStayOffer[]>
   const lastMonth = { from: getLatestStartDate(stay.to), to: stay.to };
   if (firstMonth.to >= lastMonth.from) return [];
 
-  const firsts = await listCandidates(staySearch, firstMonth);
-  let seconds = firsts.length > 0 ? await listCandidates(staySearch, lastMonth) : [];
+  const firsts = (await listCandidates(staySearch, firstMonth)).filter(hasPosition);
+  if (firsts.length === 0) return [];
+
+  let seconds = (await listCandidates(staySearch, lastMonth)).filter(hasPosition);
   const offers: SplitStayOffer[] = [];
   for (const first of firsts) {
     const dayAfterFirst = addCalendarDays(first.to, 1);

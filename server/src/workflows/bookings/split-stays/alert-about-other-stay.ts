@@ -14,7 +14,7 @@ export async function alertAboutOtherStay(change: BookingChange): Promise<void> 
   const otherDates = formatDateRange(other.startDate, other.endDate);
   await alertParty(change, 'tenant', 'other-stay', {
     title: 'One of your two sublets fell through',
-    text: `${lostDates} is no longer covered. Your other sublet, ${otherDates}, still stands. Open it to see your options.`,
+    text: `${lostDates} is no longer covered. Open your other sublet, ${otherDates}, to see your options.`,
     topic: 'deadline',
     path: `/booking/${other.id}`,
   });
