@@ -3,7 +3,7 @@ import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { min } from 'date-fns/min';
 import { z } from 'zod';
@@ -30,7 +30,7 @@ function formatUtcDate(date: Date): CalendarDate {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return formatUtcDate(addDays(new UTCDate(date), dayCount));
+  return formatUtcDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
 }
 
 /** Clamps to the month's last day: Jan 31 plus one month is Feb 28. */
@@ -50,8 +50,17 @@ export function countDaysBetween(earlierDate: CalendarDate, laterDate: CalendarD
   return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }
 
+// tzOffset is slow, and a list asks for today's date once for each of its items.
+const lastDatesByZone = new Map<string, { minute: number; date: CalendarDate }>();
+
 export function getDateInZone(instant: Date, timeZone: string): CalendarDate {
-  return formatUtcDate(addMinutes(instant, tzOffset(timeZone, instant)));
+  const minute = Math.floor(instant.getTime() / millisecondsInMinute);
+  const last = lastDatesByZone.get(timeZone);
+  if (last?.minute === minute) return last.date;
+
+  const date = formatUtcDate(addMinutes(instant, tzOffset(timeZone, instant)));
+  lastDatesByZone.set(timeZone, { minute, date });
+  return date;
 }
 
 /**
