@@ -42,3 +42,18 @@ CREATE TRIGGER queue_search_alerts AFTER INSERT OR UPDATE ON listings
     'spots_filled', 'spots_reserved', 'furnished', 'utilities_included', 'pets_allowed',
     'restricted_to_gender', 'amenities', 'words'
   );
+
+CREATE FUNCTION queue_alerts_for_verified_provider() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  PERFORM queue_search_alerts(json_build_object(
+    'listingId', id, 'isNewlyVerified', true, 'lastSavedAt', last_saved_at
+  ))
+  FROM listings, (SELECT max(created_at) AS last_saved_at FROM saved_searches) saved
+  WHERE provider_id = NEW.id AND status = 'active' AND last_saved_at IS NOT NULL;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER queue_search_alerts AFTER UPDATE ON users
+  FOR EACH ROW WHEN (NEW.is_verified AND NOT OLD.is_verified)
+  EXECUTE FUNCTION queue_alerts_for_verified_provider();

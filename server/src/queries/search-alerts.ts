@@ -7,6 +7,8 @@ export interface SearchAlertBatch {
   listingId: string;
   /** The old values of the changed columns. Without them, the listing counts as new. */
   previousValues?: Record<string, unknown>;
+  /** Set when the change is that the listing's provider became verified. */
+  isNewlyVerified?: boolean;
   /** A search that was saved after this already showed the changed listing. */
   lastSavedAt?: string;
   afterSearchId?: string;

@@ -14,6 +14,8 @@ const MAX_CHOICES = 6;
 export interface ResolvedCity extends City {
   /** Set when the text named a neighborhood of the city, as "Allston, MA" does. */
   neighborhood?: string;
+  /** The centre of that neighborhood, or else of the city. */
+  origin: Position;
 }
 
 // A city keeps its id, label and position through every reload, so entries need no expiry.
@@ -61,6 +63,7 @@ export async function resolveCity(
   const city = {
     ...(await getCity(database, place.cityId)),
     neighborhood: place.kind === 'neighborhood' ? place.name : undefined,
+    origin: { lat: place.lat, lng: place.lng },
   };
   citiesByTypedText.set(typedCity, city);
   return city;
@@ -71,5 +74,5 @@ export async function findOrigin(
   { lat, lng, city }: OriginQuery,
 ): Promise<Position | undefined> {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
-  return city === undefined ? undefined : resolveCity(database, city);
+  return city === undefined ? undefined : (await resolveCity(database, city)).origin;
 }

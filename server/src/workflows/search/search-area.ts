@@ -9,8 +9,10 @@ export type SearchedCity = Pick<City, 'id' | 'lat' | 'lng' | 'timeZone'>;
 export async function resolveSearchedCity(
   context: Context,
   { city }: PlaceFilters,
-): Promise<City | undefined> {
-  return city ? resolveCity(context.database, city) : undefined;
+): Promise<SearchedCity | undefined> {
+  if (!city) return undefined;
+  const { id, timeZone, origin } = await resolveCity(context.database, city);
+  return { id, timeZone, ...origin };
 }
 
 /** A stated radius is exact. Without one, the area is all of `city` and the default radius. */

@@ -41,9 +41,15 @@ export async function listSavedSearches(
 export async function saveSearch(
   context: Context,
   userId: string,
-  filters: SavedSearchFilters,
+  typedFilters: SavedSearchFilters,
 ): Promise<SavedSearch> {
-  const city = await resolveCity(context.database, filters.city);
+  const city = await resolveCity(context.database, typedFilters.city);
+  const isAroundNeighborhood = city.neighborhood !== undefined && typedFilters.lat === undefined;
+  const filters = {
+    ...typedFilters,
+    city: city.label,
+    ...(isAroundNeighborhood && { ...city.origin, originLabel: city.neighborhood }),
+  };
   return context.database.runTransaction(async (transaction) => {
     await preventAccountDeletion(transaction, [userId]);
     // The lock keeps simultaneous saves from passing the limit together.
@@ -53,7 +59,7 @@ export async function saveSearch(
       {
         userId,
         cityId: city.id,
-        filters: { ...filters, city: city.label },
+        filters,
         now: context.clock.now(),
       },
       buildSearchArea(filters, city),

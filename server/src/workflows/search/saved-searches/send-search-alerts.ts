@@ -44,6 +44,7 @@ export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Pro
     const now = context.clock.now();
     const searches = savedSearches
       .filter(({ filters, city }) => !filters.to || filters.to >= getSearchToday(now, city))
+      .filter(({ filters }) => !batch.isNewlyVerified || filters.verifiedOnly)
       .map(({ userId, filters, city }) => buildListingSearch(userId, filters, city, now));
     const key = `search:${listing.id}`;
     const userIds = await listNewlyMatchedUserIds(transaction, searches, batch, key);
