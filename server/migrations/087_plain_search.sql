@@ -10,10 +10,11 @@ DROP FUNCTION to_sphere_point;
 DROP TYPE listing_search, people_search;
 
 -- A point in space, in miles from the Earth's centre. Over 100 miles, the straight line between two
--- of them is 0.003 miles shorter than the great circle.
+-- of them is 0.003 miles shorter than the great circle. It is not STRICT, because that prevents inlining.
 CREATE FUNCTION to_earth_point(lat double precision, lng double precision) RETURNS cube
-LANGUAGE sql IMMUTABLE STRICT RETURN
-  cube(ARRAY[3958.8 * cosd(lat) * cosd(lng), 3958.8 * cosd(lat) * sind(lng), 3958.8 * sind(lat)]);
+LANGUAGE sql IMMUTABLE RETURN CASE WHEN lat IS NOT NULL AND lng IS NOT NULL THEN
+  cube(ARRAY[3958.8 * cosd(lat) * cosd(lng), 3958.8 * cosd(lat) * sind(lng), 3958.8 * sind(lat)])
+END;
 
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE TEXT SEARCH CONFIGURATION listing_text (COPY = english);
@@ -22,15 +23,22 @@ ALTER TEXT SEARCH CONFIGURATION listing_text
 
 CREATE TYPE gender AS ENUM ('woman', 'man', 'nonbinary');
 
+-- A number from 0 to below 1 that sorts as the id does. Its 44 bits add exactly to a quiz distance.
+CREATE FUNCTION to_fraction(id uuid) RETURNS double precision LANGUAGE sql IMMUTABLE RETURN
+  ('x' || replace(id::text, '-', ''))::bit(44)::bigint / 2 ^ 44;
+
 ALTER TABLE users
   ADD COLUMN gender gender,
   ADD COLUMN is_verified boolean NOT NULL
     GENERATED ALWAYS AS (id_status = 'verified' OR confirmed_school IS NOT NULL) STORED,
-  -- The answers as coordinates, or NULL for an incomplete quiz.
-  ADD COLUMN quiz_point cube
-    GENERATED ALWAYS AS (CASE WHEN array_position(quiz, NULL) IS NULL THEN cube(quiz) END) STORED;
+  -- The answers as coordinates, or NULL for an incomplete quiz. The last coordinate breaks ties,
+  -- so that a page does not read everyone who has the same score.
+  ADD COLUMN quiz_point cube GENERATED ALWAYS AS (
+    CASE WHEN array_position(quiz, NULL) IS NULL THEN cube(cube(quiz), to_fraction(id)) END
+  ) STORED;
 CREATE INDEX roommate_seekers_by_quiz ON users USING gist (quiz_point) WHERE looking_for_roommates;
 CREATE INDEX roommate_seekers_by_id ON users (id) WHERE looking_for_roommates;
+CREATE INDEX hidden_users ON users (id) WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL;
 
 -- A search finds the cells near its origin, and reads only the listings in them. Each coarse
 -- position in use is a cell. Each city has one more, for listings that are placed only by city.
@@ -88,8 +96,10 @@ ALTER TABLE listings
   ADD COLUMN cell_id bigint,
   ADD COLUMN earth_point cube NOT NULL
     GENERATED ALWAYS AS (to_earth_point(coarse_lat, coarse_lng)) STORED,
-  ADD COLUMN words tsvector NOT NULL
-    GENERATED ALWAYS AS (strip(to_tsvector('listing_text', title || ' ' || description))) STORED;
+  ADD COLUMN neighborhood text,
+  ADD COLUMN words tsvector NOT NULL GENERATED ALWAYS AS (
+    strip(to_tsvector('listing_text', title || ' ' || description || ' ' || coalesce(neighborhood, '')))
+  ) STORED;
 
 CREATE FUNCTION assign_listing_cell() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -141,3 +151,7 @@ CREATE INDEX listings_by_price ON listings (price_cents, published_at DESC, id D
   city_id, provider_id, room_type, spots_total, spots_filled, spots_reserved,
   furnished, utilities_included, pets_allowed, restricted_to_gender, free_dates, earth_point
 ) WHERE status = 'active';
+
+-- For rare words and amenities.
+CREATE INDEX listings_by_terms ON listings USING gin (words, amenities) WITH (fastupdate = off)
+  WHERE status = 'active';

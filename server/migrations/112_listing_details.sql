@@ -1,5 +1,4 @@
 ALTER TABLE listings
-  ADD COLUMN neighborhood text,
   ADD COLUMN room_name text,
   ADD COLUMN bedrooms smallint CHECK (bedrooms >= 0),
   ADD COLUMN bathrooms real CHECK (bathrooms > 0),

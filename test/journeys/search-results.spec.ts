@@ -117,7 +117,11 @@ test('two sublets are requested in one step, and a decline leads to the other', 
   openApp,
 }) => {
   await createListing(provider, { title: 'May room', zip: '48104', availableTo: '2027-06-30' });
-  const second = await createListing(provider, { title: 'July room', zip: '48104', availableFrom: '2027-07-01' });
+  const second = await createListing(provider, {
+    title: 'July room',
+    zip: '48104',
+    availableFrom: '2027-07-01',
+  });
   const page = await openApp(seeker);
   await reloadWithFilters(page, summerSearch);
 

@@ -1,8 +1,10 @@
 import type { DeckSort } from '@semestay/contract/discovery';
 import { MAX_TIME_AND_ID_KEY } from '../database/paging';
 import type { Queryable } from '../database/queryable';
+import { chooseScope, hasTerms, type Scope } from './deck-scopes';
 import { CARD_COLUMNS, CARD_JOINS, type ListingCardRow } from './listing-cards';
 import {
+  buildTermCondition,
   declareRecord,
   declareSearch,
   IS_UNSWIPED,
@@ -11,51 +13,12 @@ import {
   type ListingSearch,
 } from './listing-search';
 
-/** The cell of each city that reaches into the area. Its distance sorts it after the city's other cells. */
-const CITY_CELLS = `
-  SELECT id, city_id, (earth_point <-> origin) + city_radius_miles AS distance FROM listing_cells
-  WHERE city_radius_miles IS NOT NULL AND (
-    city_id = search."cityId"
-    OR (earth_point <-> origin) <= search."radiusMiles" + city_radius_miles
-      AND cube_enlarge(earth_point, city_radius_miles, 3) && cube_enlarge(origin, search."radiusMiles", 3)
-  )`;
-
-/** Every cell of the area. Its parts come sorted from their indexes, so a page reads only the nearest. */
-const CELLS_NEAREST_FIRST = `
-  (SELECT id, city_id, earth_point <-> origin AS distance FROM listing_cells
-   WHERE city_radius_miles IS NULL AND city_id = search."cityId"
-   ORDER BY distance)
-  UNION ALL
-  (SELECT id, city_id, earth_point <-> origin AS distance FROM listing_cells
-   WHERE city_radius_miles IS NULL AND city_id <> coalesce(search."cityId", 0)
-     AND earth_point <@ cube_enlarge(origin, search."radiusMiles", 3)
-     AND (earth_point <-> origin) <= search."radiusMiles"
-   ORDER BY distance)
-  UNION ALL
-  (${CITY_CELLS} ORDER BY distance)
-  ORDER BY distance`;
-
-/** Where to look: one index probe, with `condition`, for each row of `cells`. */
-interface Scope {
-  cells: string;
-  condition: string;
-}
-
-const BY_CELL: Scope = { cells: CELLS_NEAREST_FIRST, condition: 'listing.cell_id = cell.id' };
-const BY_CITY: Scope = { cells: CITY_CELLS, condition: 'listing.city_id = cell.city_id' };
-const EVERYWHERE: Scope = { cells: 'SELECT', condition: 'true' };
-
 /** The first sort key. Cards of equal rank come newest first. */
 const RANKS: Record<DeckSort, string> = {
   distance: 'cell.distance',
   price: 'listing.price_cents',
   newest: '0',
 };
-
-function chooseScope(search: ListingSearch, sort?: DeckSort): Scope {
-  if (search.radiusMiles === undefined) return EVERYWHERE;
-  return sort === 'distance' ? BY_CELL : BY_CITY;
-}
 
 /** A near fit stays on offer when it is saved, and leaves when it is passed or requested. */
 const IS_NEAR_FIT = `
@@ -64,9 +27,12 @@ const IS_NEAR_FIT = `
   AND (SELECT direction = 'pass' FROM swipes WHERE user_id = viewer.id AND target_id = listing.id)
     IS NOT TRUE`;
 
+/** As a subquery, it reads the table only for listings that pass the indexed filters. */
+const HAS_TERMS = `(SELECT ${buildTermCondition('stored')} FROM listings stored WHERE id = listing.id)`;
+
 function buildDeckCondition(search: ListingSearch, scope: Scope): string {
-  const matches = search.q || search.amenities ? MATCHES_SEARCH : MATCHES_INDEXED_FILTERS;
-  return `${scope.condition} AND ${search.uncoveredDates ? IS_NEAR_FIT : IS_UNSWIPED} AND ${matches}`;
+  return `${scope.condition} AND ${search.uncoveredDates ? IS_NEAR_FIT : IS_UNSWIPED}
+    AND ${MATCHES_INDEXED_FILTERS} ${hasTerms(search) ? `AND ${HAS_TERMS}` : ''}`;
 }
 
 interface DeckPage {
@@ -84,14 +50,17 @@ const PAGE_TYPES = { rank: 'float8', publishedAt: 'timestamptz', id: 'uuid', row
 const SEARCH_AND_PAGE = `${declareSearch('$1')}, ${declareRecord('page', '$2', PAGE_TYPES)}`;
 
 /** Without an origin, a sort by distance gives the newest first. */
-export function listDeckRows(
+export async function listDeckRows(
   database: Queryable,
   search: ListingSearch,
   { sort: requestedSort = 'distance', afterKey = [0, ...MAX_TIME_AND_ID_KEY], rowLimit }: DeckPage,
 ): Promise<DeckRow[]> {
   const sort = requestedSort === 'distance' && search.lat === undefined ? 'newest' : requestedSort;
   const [rank, publishedAt, id] = afterKey;
-  const scope = chooseScope(search, sort);
+  const scope = await chooseScope(database, search, sort);
+  // It ends the index scan. With another sort, it would make the planner choose the wrong index.
+  const priceBound =
+    sort === 'price' && search.maxPrice ? 'AND listing.price_cents <= search."maxPrice"' : '';
   // The rank ascends and the rest of the key descends, so they swap sides in the row comparison.
   return database.queryRows(
     `SELECT ${CARD_COLUMNS}, result.rank, result.published_at
@@ -101,7 +70,7 @@ export function listDeckRows(
          SELECT listing.id, ${RANKS[sort]} AS rank, listing.published_at
          FROM listings listing
          WHERE (page.rank, listing.published_at, listing.id) < (${RANKS[sort]}, page."publishedAt", page.id)
-           AND ${buildDeckCondition(search, scope)}
+           AND ${buildDeckCondition(search, scope)} ${priceBound}
          ORDER BY rank, listing.published_at DESC, listing.id DESC
          LIMIT page."rowLimit"
        ) candidate
@@ -121,7 +90,7 @@ export async function countDeckRows(
   search: ListingSearch,
   maxCount: number,
 ): Promise<number> {
-  const scope = chooseScope(search);
+  const scope = await chooseScope(database, search);
   const { count } = await database.queryRow<{ count: number }>(
     `SELECT count(*) FROM ${SEARCH_AND_PAGE}, LATERAL (
        SELECT FROM (${scope.cells}) cell, LATERAL (

@@ -5,17 +5,19 @@ import type { ListingStatus } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
 export interface HousemateQuizzes {
-  viewerQuiz: Quiz;
+  /** Null for a home where nobody lives. */
+  viewerQuiz: Quiz | null;
   housemateQuizzes: Quiz[];
 }
 
 /** The columns of HousemateQuizzes. `listing` and `viewerId` are SQL expressions. */
 export function buildQuizColumns(listing: string, viewerId: string): string {
+  const hasHousemates = `(${listing}.provider_lives_here OR ${listing}.spots_needed > 0)`;
   return `
-    (SELECT to_json(quiz) FROM users WHERE id = ${viewerId}) AS viewer_quiz,
+    (SELECT to_json(quiz) FROM users WHERE ${hasHousemates} AND id = ${viewerId}) AS viewer_quiz,
     to_json(ARRAY(
       SELECT quiz FROM users
-      WHERE id <> ${viewerId} AND id = ANY (ARRAY(
+      WHERE ${hasHousemates} AND id <> ${viewerId} AND id = ANY (ARRAY(
         SELECT ${listing}.provider_id WHERE ${listing}.provider_lives_here
         UNION ALL
         SELECT tenant_id FROM bookings WHERE listing_id = ${listing}.id AND bookings.spots_filled > 0

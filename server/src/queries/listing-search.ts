@@ -98,21 +98,25 @@ const HAS_VISIBLE_PROVIDER = `
   listing.provider_id <> viewer.id
   AND listing.provider_id <> ALL (ARRAY(SELECT other_user_id FROM blocked_pairs WHERE user_id = viewer.id))
   AND (
-    SELECT suspended_at IS NULL AND deleted_at IS NULL
-      AND (is_verified OR search."verifiedOnly" IS NOT TRUE)
-    FROM users WHERE id = listing.provider_id
-  )`;
+    SELECT true FROM users WHERE id = listing.provider_id AND (suspended_at IS NOT NULL OR deleted_at IS NOT NULL)
+  ) IS NOT TRUE
+  AND (search."verifiedOnly" IS NOT TRUE OR (SELECT is_verified FROM users WHERE id = listing.provider_id))`;
 
 /** All of MATCHES_SEARCH that the deck's indexes cover. */
 export const MATCHES_INDEXED_FILTERS = `
   listing.status = 'active' AND ${FITS_FILTERS} AND ${HAS_VISIBLE_PROVIDER} AND ${HAS_BOOKABLE_DATES}`;
 
-/** Whether `listing` is a result of `search`. A `q` of only stop words filters nothing. */
-export const MATCHES_SEARCH = `${MATCHES_INDEXED_FILTERS} AND coalesce(
-  listing.amenities @> search.amenities
-  AND (listing.words @@ searched_words OR numnode(searched_words) = 0),
-  true
-)`;
+/** A search's terms are its words and amenities. A `q` of only stop words filters nothing. */
+export function buildTermCondition(listing: string): string {
+  return `coalesce(
+    ${listing}.amenities @> search.amenities
+    AND (${listing}.words @@ searched_words OR numnode(searched_words) = 0),
+    true
+  )`;
+}
+
+/** Whether `listing` is a result of `search`. */
+export const MATCHES_SEARCH = `${MATCHES_INDEXED_FILTERS} AND ${buildTermCondition('listing')}`;
 
 export const IS_UNSWIPED = `(
   SELECT true FROM swipes WHERE user_id = viewer.id AND target_id = listing.id

@@ -68,32 +68,28 @@ const IS_IN_DECK = `${MATCHES_SEARCH} AND person.id NOT IN (
 )`;
 
 export interface RankedPersonRow extends PersonRow {
-  /** The sum of the differences from the viewer's answers. Null when either quiz is incomplete. */
+  /** The sum of the differences from the viewer's answers, plus a fraction that breaks ties. Null without a score. */
   quizDistance: number | null;
 }
 
-/** The people with a score, ordered by quiz distance, which the index gives, and then by id. */
+/** The people with a score, ordered by quiz distance, which the index gives. */
 export function listScoredPeople(
   database: Queryable,
   search: PeopleSearch,
-  after: { quizDistance: number; id: string },
+  afterDistance: number,
   rowLimit: number,
 ): Promise<RankedPersonRow[]> {
   return database.queryRows(
     `SELECT ${PERSON_COLUMNS}, result.quiz_distance
-     FROM ${SEARCH_AND_PAGE}, LATERAL (
-       SELECT nearest.id, quiz_distance FROM (
-         SELECT person.id, person.quiz_point <#> viewer.quiz_point AS quiz_distance FROM users person
-         WHERE viewer.quiz_point IS NOT NULL AND ${IS_IN_DECK}
-           AND (person.quiz_point <#> viewer.quiz_point, person.id) > (page."quizDistance", page.id)
-         ORDER BY quiz_distance
-         FETCH FIRST (page."rowLimit") ROWS WITH TIES
-       ) nearest
-       ORDER BY quiz_distance, nearest.id
+     FROM ${SEARCH_AND_PAGE}, cube_subset(viewer.quiz_point, '{1,2,3,4,5,6,7,8}') viewer_answers, LATERAL (
+       SELECT person.id, person.quiz_point <#> viewer_answers AS quiz_distance FROM users person
+       WHERE viewer_answers IS NOT NULL AND ${IS_IN_DECK}
+         AND person.quiz_point <#> viewer_answers > page."quizDistance"
+       ORDER BY quiz_distance
        LIMIT page."rowLimit"
      ) result JOIN (${PERSON_TABLES}) ON person.id = result.id
-     ORDER BY result.quiz_distance, result.id`,
-    [search, { ...after, rowLimit }],
+     ORDER BY result.quiz_distance`,
+    [search, { quizDistance: afterDistance, rowLimit }],
   );
 }
 

@@ -173,11 +173,13 @@ describe('q', async () => {
   const { listing } = await publishListing({
     title: 'Attic near the Café',
     description: 'Two balconies in a great location.',
+    neighborhood: 'Kerrytown',
   });
 
   test.each([
     ['BALCONY attic', true],
     ['cafe', true],
+    ['kerrytown attic', true],
     ['the', true],
     ["attic & ' % !", true],
     ['attic garden', false],
@@ -185,6 +187,20 @@ describe('q', async () => {
   ])('"%s" finds the listing: %s', async (q, isFound) => {
     expect((await listDeckIds(seeker, { city, q })).includes(listing.id)).toBe(isFound);
   });
+});
+
+test('a rare word keeps to the area, and its pages are nearest first', async () => {
+  const publishAt = async (place) => (await publishListing({ title: 'Yurt', ...place })).listing.id;
+  const ids = [await publishAt({ zip: '48104' }), await publishAt({})];
+  expect([
+    await listDeckIds(seeker, { city, q: 'yurt', limit: 1 }),
+    await listDeckIds(seeker, { city: 'Austin, TX', q: 'yurt' }),
+  ]).toEqual([ids, []]);
+});
+
+test('a neighborhood given as the city is the origin', async () => {
+  const { listing } = await publishListing({ city: 'Brooklyn, NY', neighborhood: 'Bushwick' });
+  expect(await listDeckIds(seeker, { city: 'Bushwick', radiusMiles: 1 })).toEqual([listing.id]);
 });
 
 test('a date range that has begun counts from today', async () => {

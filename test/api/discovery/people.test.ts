@@ -40,6 +40,12 @@ test('a card shows a profile edit at once', async () => {
   expect(await findPersonCard(person)).toMatchObject({ ...changes, compatibility: 50 });
 });
 
+test('people with identical answers are paged once each, in id order', async () => {
+  const ids = toIds(await Promise.all([createSeeker(), createSeeker(), createSeeker()]));
+  const pagedIds = toIds(await listAllItems(viewer, '/people', { limit: 1 }));
+  expect(pagedIds.filter((id) => ids.includes(id))).toEqual(ids.toSorted());
+});
+
 test('People leaves out the caller', async () => {
   expect(await findPersonCard(viewer)).toBeUndefined();
 });

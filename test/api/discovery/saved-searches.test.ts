@@ -147,9 +147,14 @@ describe('an alert', () => {
     const users = [await createUser(server), await createUser(server)];
     await users[0].post('/saved-searches', { ...filters, verifiedOnly: true });
     await users[1].post('/saved-searches', filters);
-    await server.database.execute("UPDATE users SET id_status = 'verified' WHERE id = $1", [newProvider.id]);
+    await server.database.execute("UPDATE users SET id_status = 'verified' WHERE id = $1", [
+      newProvider.id,
+    ]);
     await deliverAlerts();
-    expect([await listAlerts(users[0]), await listAlerts(users[1])]).toMatchObject([{ length: 1 }, []]);
+    expect([await listAlerts(users[0]), await listAlerts(users[1])]).toMatchObject([
+      { length: 1 },
+      [],
+    ]);
   });
 
   test('is not raised by a change to a listing that fitted when the search was saved', async () => {

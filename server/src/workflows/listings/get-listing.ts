@@ -49,7 +49,9 @@ export async function getListing(
     liveBookingId: row.liveBookingId,
     origin,
     housemateFit:
-      row.isBlocked || isOwn ? null : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+      row.isBlocked || isOwn || !row.viewerQuiz
+        ? null
+        : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
   });
 }
 

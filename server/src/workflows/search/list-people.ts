@@ -13,7 +13,7 @@ import { toPersonCard } from '../people/public-profiles';
 import { getSearchToday } from './resolve-listing-search';
 import { buildSearchArea, resolveSearchedCity } from './search-area';
 
-const sortKeySchema = z.tuple([z.int32().nullable(), idSchema]);
+const sortKeySchema = z.tuple([z.number().nullable(), idSchema]);
 const MIN_ID = '00000000-0000-0000-0000-000000000000';
 
 export async function resolvePeopleSearch(
@@ -39,13 +39,13 @@ export async function listPeople(
 ): Promise<Page<PersonCard>> {
   const { database } = context;
   const search = await resolvePeopleSearch(context, userId, filters);
-  const [quizDistance, id] = decodeCursor(cursor, sortKeySchema) ?? [0, MIN_ID];
+  const [quizDistance, id] = decodeCursor(cursor, sortKeySchema) ?? [-1, MIN_ID];
   const rowLimit = limit + 1;
 
   const isAfterScored = quizDistance === null;
   const rows = isAfterScored
     ? []
-    : await listScoredPeople(database, search, { quizDistance, id }, rowLimit);
+    : await listScoredPeople(database, search, quizDistance, rowLimit);
   if (rows.length < rowLimit) {
     const afterId = isAfterScored ? id : MIN_ID;
     rows.push(...(await listUnscoredPeople(database, search, afterId, rowLimit - rows.length)));

@@ -38,6 +38,6 @@ export function toListingCard(context: Context, row: ListingCardRow, origin: Ori
     restrictedToGender: row.restrictedToGender,
     photos: photoIds.map((photoId) => toCardPhotoUrl(buildPublicPhotoUrl(context, photoId))),
     coverPlaceholder: hasPublicPhotos ? row.coverPlaceholder : null,
-    housemateFit: computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+    housemateFit: row.viewerQuiz && computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
   };
 }
