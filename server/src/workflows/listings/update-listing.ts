@@ -39,7 +39,7 @@ async function applyChanges(
   transaction: Queryable,
   stored: ListingRow,
   { photos, devicePosition, ...fields }: ListingChanges,
-  city: ResolvedCity,
+  city: Omit<ResolvedCity, 'origin'>,
 ): Promise<ListingValues> {
   const photoIds = photos
     ? await attachOwnPhotos(context, transaction, {
