@@ -1,16 +1,19 @@
 import type { PaymentKind } from '@semestay/contract/bookings';
 import type { Database } from '../../server/src/database/database';
+import type { Queryable } from '../../server/src/database/queryable';
 import type {
   ChargeRequest,
   PaymentProcessor,
   PaymentRequest,
   PaymentResult,
+  RefundRequest,
 } from '../../server/src/ports/payment-processor';
 import { consumePlannedOutcome, type PlannedOutcome } from './planned-outcomes';
 import { sendPaymentEvent, verifyEvents } from './processor/events';
 import { findInstrument, insertSetup, setInstrument } from './processor/instrument-store';
 import {
   closePayment,
+  findBalanceCents,
   findPaymentByKey,
   getPayment,
   insertPayment,
@@ -28,7 +31,15 @@ export interface ProcessorUrls {
   eventUrl: string;
 }
 
-type AnyRequest = PaymentRequest & Partial<ChargeRequest>;
+type AnyRequest = PaymentRequest & Partial<ChargeRequest & RefundRequest>;
+
+async function exceedsCharges(
+  transaction: Queryable,
+  { sourceReference, amountCents }: AnyRequest,
+): Promise<boolean> {
+  if (!sourceReference) return false;
+  return amountCents > ((await findBalanceCents(transaction, sourceReference)) ?? Infinity);
+}
 
 function getInitialState(
   kind: PaymentKind,
@@ -74,12 +85,14 @@ export function createLocalPaymentProcessor(
   async function processPayment(kind: PaymentKind, request: AnyRequest): Promise<PaymentResult> {
     const { payment, plan } = await database.runTransaction(async (transaction) => {
       await transaction.execute('SELECT pg_advisory_xact_lock(hashtext($1), 0)', [
-        request.idempotencyKey,
+        request.bookingId,
       ]);
       const earlierPayment = await findPaymentByKey(transaction, request.idempotencyKey);
       if (earlierPayment) return { payment: earlierPayment };
       const plan = await consumePlannedOutcome(transaction, kind);
-      const state = getInitialState(kind, request, plan);
+      const state: PaymentState = (await exceedsCharges(transaction, request))
+        ? { failureReason: 'exceeds_charges' }
+        : getInitialState(kind, request, plan);
       return { payment: await insertPayment(transaction, kind, request, state), plan };
     });
     if (plan === 'reversal' && !payment.failureReason) await reversePayment(payment);

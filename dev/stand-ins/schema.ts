@@ -50,10 +50,12 @@ export async function createStandInSchema(database: Database): Promise<void> {
     ALTER TABLE stand_ins.payments
       ALTER COLUMN user_id DROP NOT NULL,
       ADD COLUMN IF NOT EXISTS reference text GENERATED ALWAYS AS ('test_' || kind || '_' || id::text) STORED,
+      ADD COLUMN IF NOT EXISTS source_reference text,
       ADD COLUMN IF NOT EXISTS open_status text,
       ADD COLUMN IF NOT EXISTS failure_reason text,
       ADD COLUMN IF NOT EXISTS return_url text,
       ADD COLUMN IF NOT EXISTS is_reversed boolean NOT NULL DEFAULT false;
+    CREATE INDEX IF NOT EXISTS payments_by_booking ON stand_ins.payments (booking_id);
     CREATE INDEX IF NOT EXISTS payments_by_reference ON stand_ins.payments (reference);
     ALTER TABLE stand_ins.identity_checks ADD COLUMN IF NOT EXISTS return_url text;
   `);

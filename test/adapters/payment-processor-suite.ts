@@ -121,6 +121,21 @@ export function describePaymentProcessor(name: string, fixture: PaymentProcessor
   });
 
   describe(`${name}: a charge`, () => {
+    test.each([
+      ['refund', 'transfer'],
+      ['transfer', 'refund'],
+    ] as const)(
+      'that funded a full %s funds no %s, as after a restore',
+      async (firstKind, kind) => {
+        const request = { ...(await buildRequest('transfer')), amountCents: 950_00 };
+        await makePayment(firstKind, request);
+        expect(await processor[kind]({ ...request, idempotencyKey: randomUUID() })).toEqual({
+          status: 'failed',
+          failureReason: 'exceeds_charges',
+        });
+      },
+    );
+
     test.each([{ amountCents: processor.minimumChargeCents }, { isPayerPresent: false }])(
       'succeeds with %o',
       async (fields) => {

@@ -12,6 +12,7 @@ const explanationsByFailureReason = {
   amount_too_small: 'The amount is too small to charge.',
   not_approved: 'It wasn’t approved with the bank.',
   cancelled: 'It was cancelled.',
+  exceeds_charges: 'This money has already been paid out or refunded.',
   no_instrument: 'No card or wallet has been added.',
 };
 export type PaymentFailureReason = keyof typeof explanationsByFailureReason;

@@ -50,17 +50,44 @@ export function listOpenPayments(database: Queryable): Promise<StoredPayment[]> 
   );
 }
 
+/**
+ * What is left of the charges of the booking that `sourceReference` belongs to. A charge that the
+ * stand-in did not make, as in generated data, has no balance and reduces none.
+ */
+export async function findBalanceCents(
+  database: Queryable,
+  sourceReference: string,
+): Promise<number | null> {
+  const { cents } = await database.queryRow<{ cents: number | null }>(
+    `SELECT sum(CASE kind WHEN 'charge' THEN amount_cents ELSE -amount_cents END)::bigint AS cents
+     FROM stand_ins.payments payment
+     WHERE booking_id = (SELECT booking_id FROM stand_ins.payments WHERE reference = $1)
+       AND CASE kind WHEN 'charge' THEN has_succeeded
+           ELSE (has_succeeded OR open_status IS NOT NULL) AND NOT is_reversed
+             AND EXISTS (SELECT FROM stand_ins.payments WHERE reference = payment.source_reference) END`,
+    [sourceReference],
+  );
+  return cents;
+}
+
 export function insertPayment(
   transaction: Queryable,
   kind: PaymentKind,
-  { idempotencyKey, bookingId, amountCents, returnUrl }: PaymentRequest & { returnUrl?: string },
+  {
+    idempotencyKey,
+    bookingId,
+    amountCents,
+    returnUrl,
+    sourceReference,
+  }: PaymentRequest & { returnUrl?: string; sourceReference?: string },
   { openStatus, failureReason }: PaymentState,
 ): Promise<StoredPayment> {
   const hasSucceeded = !openStatus && !failureReason;
   return transaction.queryRow(
     `INSERT INTO stand_ins.payments
-       (idempotency_key, kind, booking_id, amount_cents, return_url, open_status, failure_reason, has_succeeded)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+       (idempotency_key, kind, booking_id, amount_cents, return_url, open_status, failure_reason, has_succeeded,
+        source_reference)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      RETURNING ${PAYMENT_COLUMNS}`,
     [
       idempotencyKey,
@@ -71,6 +98,7 @@ export function insertPayment(
       openStatus,
       failureReason,
       hasSucceeded,
+      sourceReference,
     ],
   );
 }

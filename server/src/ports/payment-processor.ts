@@ -42,6 +42,10 @@ export interface ChargeRequest extends PaymentRequest {
   returnUrl: string;
 }
 
+/**
+ * It fails with `exceeds_charges` when the booking's transfers and refunds would add up to more than
+ * its charges. Only a database that is restored from a backup asks for that.
+ */
 export interface RefundRequest extends PaymentRequest {
   /** The reference of the charge that the money comes from. */
   sourceReference: string;

@@ -16,6 +16,11 @@ export const caseSources = {
   overdue_deposit: { view: 'support.overdue_deposits', idColumn: 'booking_id' },
   held_payout: { view: 'support.held_payouts', idColumn: 'payout_id', condition: 'needs_ruling' },
   reversal: { view: 'support.open_reversals', idColumn: 'reversal_id', timeColumn: 'posted_at' },
+  refused_refund: {
+    view: 'support.failed_refunds',
+    idColumn: 'booking_id',
+    condition: "failure_reason = 'exceeds_charges'",
+  },
   stuck_payment: { view: 'support.stuck_payments', idColumn: 'payment_id' },
 } satisfies Record<string, CaseSource>;
 

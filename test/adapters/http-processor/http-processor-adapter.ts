@@ -61,6 +61,17 @@ export function createHttpProcessorAdapter(
     );
   }
 
+  /** The processor would let one charge be both transferred and refunded in full. */
+  async function spendCharge(request: PaymentRequest, fields: object): Promise<PaymentResult> {
+    const payments = await callApi(`/groups/${request.bookingId}`);
+    const balance = payments
+      .filter(({ state, tag }) => state !== 'rejected' && tag !== request.idempotencyKey)
+      .reduce((total, { type, amount }) => total + (type === 'charge' ? amount : -amount), 0);
+    if (request.amountCents > balance)
+      return { status: 'failed', failureReason: 'exceeds_charges' };
+    return createPayment(request, fields);
+  }
+
   return {
     mode: 'test',
     minimumChargeCents: MINIMUM_CHARGE,
@@ -86,13 +97,12 @@ export function createHttpProcessorAdapter(
         return_url: request.returnUrl,
       }),
     transfer: (request) =>
-      createPayment(request, {
+      spendCharge(request, {
         type: 'transfer',
         source: request.sourceReference,
         instrument: request.payoutAccountId,
       }),
-    refund: (request) =>
-      createPayment(request, { type: 'refund', source: request.sourceReference }),
+    refund: (request) => spendCharge(request, { type: 'refund', source: request.sourceReference }),
     getPayment: async (_kind, reference) => toResult(await callApi(`/payments/${reference}`)),
     findPayment: (_kind, idempotencyKey) => findPayment(idempotencyKey),
     cancelCharge: async (reference) => toResult(await callApi(`/payments/${reference}/void`, {})),

@@ -24,6 +24,10 @@ export async function startHttpProcessor(signingSecret: string) {
     return record;
   }
 
+  function listPayments(group: string) {
+    return [...payments.values()].filter((payment) => payment.group === group);
+  }
+
   function queueEvent(topic: string, object) {
     undeliveredEvents.push({ id: randomUUID(), topic, object: { ...object } });
   }
@@ -87,6 +91,7 @@ export async function startHttpProcessor(signingSecret: string) {
   app.get('/payments', ({ query }, response) =>
     response.json([...payments.values()].filter(({ tag }) => tag === query.tag)),
   );
+  app.get('/groups/:group', ({ params }, response) => response.json(listPayments(params.group)));
   app.get('/payments/:id', ({ params }, response) => response.json(payments.get(params.id)));
   app.post('/payments/:id/void', ({ params }, response) => {
     const payment = payments.get(params.id);
@@ -105,8 +110,7 @@ export async function startHttpProcessor(signingSecret: string) {
 
   return {
     url,
-    listPayments: (group: string) =>
-      [...payments.values()].filter((payment) => payment.group === group),
+    listPayments,
     forgetIdempotencyKeys: () => requestsByKey.clear(),
 
     settlePayments() {

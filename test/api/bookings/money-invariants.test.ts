@@ -1,7 +1,12 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { cancelBooking } from '../../../server/src/workflows/bookings/cancel-booking';
+import { confirmMoveIn } from '../../../server/src/workflows/bookings/confirm-move-in';
 import { shareBookingServer } from '../../support/booking-server';
-import { wrapProcessor } from '../../support/money';
+import { createBooking, setClockToDate } from '../../support/bookings';
+import { runLostWork } from '../../support/lost-work';
+import { listMoneyMoves, wrapProcessor } from '../../support/money';
+import { callSupportFunction, queryAsSupport } from '../../support/runbook';
 import { createMarket, runStep, stepArbitrary } from './random-steps';
 
 const STEP_COUNT = 80;
@@ -95,3 +100,38 @@ test(
     });
   },
 );
+
+describe('a restore that has lost', () => {
+  async function createRestoredEscrow(performLostAction, options = {}) {
+    await server.database.execute('DELETE FROM stand_ins.planned_outcomes');
+    const fixture = await createBooking(server, { state: 'paid_escrow', ...options });
+    const key = { userId: fixture.tenant.id, bookingId: fixture.id };
+    await runLostWork(server, (context) => performLostAction(context, key));
+    return fixture;
+  }
+
+  test('a refund does not pay the escrow out, and lets support record the refund', async () => {
+    const fixture = await createRestoredEscrow(cancelBooking);
+    await setClockToDate(server, '2027-05-19');
+    await callSupportFunction(server, 'cancel_booking', fixture.id);
+    await queryAsSupport(
+      server,
+      "SELECT support.resolve_reversal(reversal_id, 'lost', 'Already refunded.') FROM support.open_reversals",
+    );
+    await server.runDueWork();
+    expect(await listMoneyMoves(server, fixture)).toEqual(['charge 145000', 'refund 145000']);
+    expect((await fixture.tenant.get(fixture.path)).money.refundedCents).toBe(1450_00);
+  });
+
+  test('a payout does not refund the escrow, and opens a support case', async () => {
+    const fixture = await createRestoredEscrow(confirmMoveIn, { startDate: '2027-04-01' });
+    await fixture.provider.post(`${fixture.path}/cancel`);
+    await server.runDueWork();
+    expect(await listMoneyMoves(server, fixture)).toEqual(['charge 145000', 'transfer 145000']);
+    expect(
+      await server.database.queryRows('SELECT kind FROM support_cases WHERE subject_id = $1', [
+        fixture.id,
+      ]),
+    ).toEqual([{ kind: 'refused_refund' }]);
+  });
+});

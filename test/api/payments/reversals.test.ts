@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { sendPaymentEvent } from '../../../dev/stand-ins/processor/events';
+import { markPaymentReversed } from '../../../dev/stand-ins/processor/payment-store';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
 import { listAlertTitles, listMoneyMoves, listPayouts } from '../../support/money';
@@ -134,6 +135,7 @@ test('a refund of a returned payout leaves the provider the deposit that they pa
   await stay.provider.post(`${stay.path}/deposit/return`);
   const [{ transferId }] = await listPayouts(stay);
   const reversal = { reference: 'return_1', amountCents: 1450_00, reason: 'closed' };
+  await markPaymentReversed(server.database, transferId);
   await sendPaymentEvent(`${server.url}/processor/events`, transferId, reversal);
   await server.runDueWork();
   await setClockToDate(server, '2027-06-05');

@@ -15,6 +15,7 @@ const caseDescriptions: Record<SupportCase['kind'], { noun: string; runbook: str
   overdue_deposit: { noun: 'overdue deposit', runbook: 'support.md#overdue-deposits' },
   held_payout: { noun: 'held payout', runbook: 'support.md#held-payouts' },
   reversal: { noun: 'reversed payment', runbook: 'support.md#chargebacks-and-returned-payments' },
+  refused_refund: { noun: 'refused refund', runbook: 'support.md#failed-payouts-and-refunds' },
   stuck_payment: { noun: 'stuck payment', runbook: 'support.md#stuck-payments' },
 };
 

@@ -4,6 +4,7 @@ import { addHours } from 'date-fns/addHours';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { markPayoutAccountMissing } from '../../../queries/instruments';
+import { insertReversal } from '../../../queries/payment-reversals';
 import type { PendingPayment } from '../../../queries/payments';
 import {
   markPayoutFailed,
@@ -110,6 +111,17 @@ export async function applyTransferResult(
   if (result.failureReason === 'no_instrument') {
     await markPayoutAccountMissing(transaction, booking.providerId, addHours(at, 1));
     return holdPayout({ ...change, booking: { ...booking, payoutHoldReason: 'account' } }, payout);
+  }
+  if (result.failureReason === 'exceeds_charges') {
+    // The payer has the money, as after a chargeback, so support resolves it as one.
+    const chargeId = await getPeriodChargeId(transaction, booking.id, payout.periodIndex);
+    const { id: reference, amountCents } = payment;
+    await insertReversal(transaction, chargeId, {
+      reference,
+      amountCents,
+      reason: result.failureReason,
+    });
+    return holdPayout({ ...change, booking: { ...booking, payoutHoldReason: 'review' } }, payout);
   }
   await markPayoutFailed(transaction, payout.id, getRetryTime(at, payout.failureCount + 1));
   if (payout.failureCount === 0) {
