@@ -25,7 +25,7 @@ test('leaving a request with a typed note asks first', async ({ server, openApp 
   const listing = await createListing(await createUser(server));
   const page = await openApp(await createUser(server), `/listing/${listing.id}`);
   await pressButton(page, 'Request to book');
-  const noteField = getField(page, 'Note to the provider (optional)');
+  const noteField = getField(page, `Note to ${listing.provider.name} (optional)`);
   await noteField.fill('Hello from Seoul');
 
   await confirmAction(page, 'Back', 'Keep editing');

@@ -28,8 +28,8 @@ export async function fillStepsFromPrice(
   page: Page,
   { title = 'Sunny room', price = '950.00' } = {},
 ) {
-  await getField(page, 'Monthly rent per spot (USD)').fill(price);
-  await getField(page, 'Deposit per spot (USD)').fill('500');
+  await getField(page, 'Monthly rent (USD)').fill(price);
+  await getField(page, 'Deposit (USD)').fill('500');
   await fillDateRange(page, 'Available dates', '2027-05-01', '2027-08-31');
   await continueToStep(page, 'Describe it');
   await getField(page, 'Title').fill(title);

@@ -17,7 +17,7 @@ import {
   fillStepsFromPrice,
 } from './listing-actions';
 
-const PRICE_LABEL = 'Monthly rent per spot (USD)';
+const PRICE_LABEL = 'Monthly rent (USD)';
 
 async function openEditor(server, openApp, stepName) {
   const provider = await createUser(server);

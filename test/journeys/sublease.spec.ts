@@ -34,8 +34,8 @@ async function publishListing(provider: KeyboardDriver) {
   await provider.activateControl('radio', /^Private room/);
   await provider.pressButton('Continue');
 
-  await provider.typeText('Monthly rent per spot (USD)', '950');
-  await provider.typeText('Deposit per spot (USD)', '500');
+  await provider.typeText('Monthly rent (USD)', '950');
+  await provider.typeText('Deposit (USD)', '500');
   await provider.pressButton(/^Available dates:/);
   await provider.pressButton('1');
   await provider.pressButton('30');

@@ -7,7 +7,7 @@ const variants = {
   light: phoneVariant,
   dark: { ...phoneVariant, colorScheme: 'dark' },
   full: phoneVariant,
-  narrow: { ...phoneVariant, viewport: { width: 320, height: 640 } },
+  small: { ...phoneVariant, viewport: { width: 360, height: 640 } },
   wide: { ...phoneVariant, viewport: { width: 1280, height: 800 } },
   'large-text': { ...phoneVariant, textSize: '200%' },
 } as const;

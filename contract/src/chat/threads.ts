@@ -14,6 +14,7 @@ export const threadSchema = z.object({
       id: z.uuid(),
       title: z.string(),
       priceCents: z.int(),
+      spotsTotal: z.int(),
       countryCode: z.string(),
       photoUrl: z.string().nullable(),
       isPublished: z.boolean(),

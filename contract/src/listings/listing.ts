@@ -90,6 +90,7 @@ export const listingPreviewSchema = listingSchema.pick({
   city: true,
   countryCode: true,
   priceCents: true,
+  spotsTotal: true,
   availableFrom: true,
   availableTo: true,
   openDates: true,

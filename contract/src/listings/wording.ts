@@ -7,6 +7,11 @@ export function formatListingAmount(cents: number, countryCode: string): string 
   return countryCode === 'US' ? formatMoney(cents) : `${formatMoney(cents)} USD`;
 }
 
+/** Appends "per spot" to `text` when the listing has several. */
+export function appendPerSpot(text: string, { spotsTotal }: Pick<Listing, 'spotsTotal'>): string {
+  return spotsTotal > 1 ? `${text} per spot` : text;
+}
+
 /** "May 1 – May 31, 2027 and Jul 1 – Aug 20, 2027" */
 export function formatDateRanges(dates: DateRange[]): string {
   return dates.map(({ from, to }) => formatDateRange(from, to)).join(' and ');
@@ -37,6 +42,10 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatHousemateCount(count: number): string {
+  return count === 0 ? 'No housemates' : formatCount(count, 'housemate');
+}
+
 /** ["3 bedrooms", "1.5 bathrooms", "2 housemates"], without what the provider left out. */
 export function listHomeSizeLabels({
   bedrooms,
@@ -46,9 +55,7 @@ export function listHomeSizeLabels({
   const labels: string[] = [];
   if (bedrooms !== null) labels.push(bedrooms === 0 ? 'Studio' : formatCount(bedrooms, 'bedroom'));
   if (bathrooms !== null) labels.push(formatCount(bathrooms, 'bathroom'));
-  if (housemateCount !== null) {
-    labels.push(housemateCount === 0 ? 'No housemates' : formatCount(housemateCount, 'housemate'));
-  }
+  if (housemateCount !== null) labels.push(formatHousemateCount(housemateCount));
   return labels;
 }
 

@@ -31,6 +31,7 @@ export const teamListingSchema = listingSchema
     availableFrom: true,
     availableTo: true,
     openDates: true,
+    spotsTotal: true,
     spotsOpen: true,
     myBookingId: true,
   })

@@ -20,6 +20,7 @@ export function selectTeamListings(
 ): Promise<TeamListingRow[]> {
   return database.queryRows(
     `SELECT listings.id, listings.title, cities.label AS city, listings.price_cents,
+            listings.spots_total,
             cities.country_code, listings.available_from, listings.available_to,
             listings.free_dates, cities.time_zone,
             listings.spots_total - listings.spots_reserved - listings.spots_filled AS spots_open,

@@ -28,6 +28,7 @@ export interface ThreadRow {
     id: string;
     title: string;
     priceCents: number;
+    spotsTotal: number;
     countryCode: string;
     coverId: string | null;
     isPublished: boolean;
@@ -84,7 +85,7 @@ export function selectThread(
             (SELECT json_build_object(
                       'id', id, 'title', title, 'priceCents', price_cents, 'coverId', photo_ids[1],
                       'countryCode', (SELECT country_code FROM cities WHERE id = city_id),
-                      'isPublished', status IN ('active', 'filled'))
+                      'spotsTotal', spots_total, 'isPublished', status IN ('active', 'filled'))
              FROM listings
              WHERE id = member.listing_id AND taken_down_at IS NULL
                AND find_blocker_snapshot(provider_id, $1) IS NULL) AS listing,

@@ -23,14 +23,13 @@ function PlaceChoices({ onChoose }: { onChoose: (listingId: string) => void }): 
               message="Places that you save or list appear here."
             />
           )}
-          {listings.map(({ id, title, photos, priceCents, countryCode }) => (
+          {listings.map(({ id, title, photos, ...pricing }) => (
             <Card key={id} onPress={() => onChoose(id)} className="p-3">
               <ListingRow
                 size="small"
                 title={title}
                 photoUrl={photos[0]}
-                priceCents={priceCents}
-                countryCode={countryCode}
+                pricing={pricing}
               />
             </Card>
           ))}

@@ -1,4 +1,4 @@
-import { formatListingAmount, toCardPhotoUrl } from '@semestay/contract/listings';
+import { appendPerSpot, formatListingAmount, toCardPhotoUrl } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,8 +23,8 @@ export function SharedPlace({ listingId }: { listingId: string }): ReactElement 
     >
       <Photo
         url={coverUrl && toCardPhotoUrl(coverUrl)}
-        fallback={<Icon name="home" size={32} color="accent" />}
-        className="h-32 bg-accent-wash"
+        fallback={<Icon name="home-outline" size={32} color="outline" />}
+        className="h-32"
       />
       <View className="gap-1 p-3">
         <AppText numberOfLines={2} className="font-bold">
@@ -33,7 +33,7 @@ export function SharedPlace({ listingId }: { listingId: string }): ReactElement 
         {listing && (
           <>
             <AppText variant="label">
-              {formatListingAmount(listing.priceCents, listing.countryCode)} a month per spot
+              {formatListingAmount(listing.priceCents, listing.countryCode)} {appendPerSpot('a month', listing)}
             </AppText>
             <AppText variant="caption" color="muted">
               {formatAvailability(listing, today)}

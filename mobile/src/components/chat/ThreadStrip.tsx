@@ -26,8 +26,7 @@ export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null
             size="small"
             title={listing.title}
             photoUrl={listing.photoUrl}
-            priceCents={listing.isPublished ? listing.priceCents : undefined}
-            countryCode={listing.countryCode}
+            pricing={listing.isPublished ? listing : undefined}
             description={listing.isPublished ? undefined : 'No longer listed'}
           />
         </View>

@@ -1,19 +1,22 @@
 import type { UserBadges as Badges } from '@semestay/contract/core';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { UserBadges } from '@/components/profile/UserBadges';
 import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
+import type { ColorName } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 const FADE_HEIGHT = 96;
+
+const TextColorContext = createContext<ColorName>('on-photo');
 
 interface CardLayoutProps {
   photoUrl: string | undefined;
   thumbhash?: string | null;
   fallbackIllustration: 'home' | 'people';
   badges: Badges;
-  /** Sits at the bottom, over a gradient that keeps white text readable on any photo. */
+  /** Sits at the bottom. Use CardText and CardFact, which stay readable with or without a photo. */
   children: ReactNode;
 }
 
@@ -26,25 +29,38 @@ export function CardLayout({
 }: CardLayoutProps): ReactElement {
   const { colors } = useTheme();
   const isVerified = badges.idVerified || badges.confirmedSchool !== null;
+  const illustration = <Illustration name={fallbackIllustration} />;
+  const badgeRow = (
+    <UserBadges
+      // Every account has a confirmed contact, so that badge gives way to the rarer ones.
+      badges={{ ...badges, contactConfirmed: badges.contactConfirmed && !isVerified }}
+      variant={photoUrl ? 'onPhoto' : 'regular'}
+      className="z-10 mx-4 mt-4 shrink overflow-hidden"
+    />
+  );
+
+  if (!photoUrl) {
+    return (
+      <View className="pointer-events-none flex-1 justify-end rounded-deck border border-hairline bg-raised">
+        {badgeRow}
+        <View className="flex-1 items-center justify-center overflow-hidden">{illustration}</View>
+        <View className="gap-1.5 px-5 pb-5">
+          <TextColorContext value="foreground">{children}</TextColorContext>
+        </View>
+      </View>
+    );
+  }
+
   return (
     <View className="pointer-events-none flex-1 justify-between">
       <Photo
         url={photoUrl}
         placeholder={thumbhash ? { thumbhash } : undefined}
         priority="high"
-        fallback={
-          <View className="h-full w-full items-center justify-center bg-accent pb-40">
-            <Illustration name={fallbackIllustration} />
-          </View>
-        }
+        fallback={<View className="pb-40">{illustration}</View>}
         className="absolute inset-0"
       />
-      <UserBadges
-        // Every account has a confirmed contact, so that badge gives way to the rarer ones.
-        badges={{ ...badges, contactConfirmed: badges.contactConfirmed && !isVerified }}
-        variant="onPhoto"
-        className="z-10 mx-4 mt-4 shrink overflow-hidden"
-      />
+      {badgeRow}
       <View>
         <LinearGradient
           colors={[colors['scrim-clear'], colors.scrim]}
@@ -58,13 +74,17 @@ export function CardLayout({
   );
 }
 
+export function CardText(props: Omit<ComponentProps<typeof AppText>, 'color'>): ReactElement {
+  return <AppText color={use(TextColorContext)} {...props} />;
+}
+
 export function CardFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon name={icon} size={16} color="on-photo" />
-      <AppText variant="label" color="on-photo" numberOfLines={2} className="shrink font-medium">
+      <Icon name={icon} size={16} color={use(TextColorContext)} />
+      <CardText variant="label" numberOfLines={2} className="shrink font-medium">
         {text}
-      </AppText>
+      </CardText>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@semestay/contract/core';
 import type { ListingCard } from '@semestay/contract/discovery';
 import {
+  appendPerSpot,
   formatListingAmount,
   formatOpenSpots,
   genderRestrictionLabels,
@@ -8,9 +9,9 @@ import {
 } from '@semestay/contract/listings';
 import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardFact, CardLayout } from '@/components/deck/CardLayout';
+import { CardFact, CardLayout, CardText } from '@/components/deck/CardLayout';
 import { formatAvailability } from '@/components/listing/listing-availability';
-import { AppText, Badge, ChipRow } from '@/components/ui';
+import { Badge, ChipRow } from '@/components/ui';
 import { useListingFilters } from '@/store/deck-filters';
 import { describeLocation } from './listing-wording';
 import { computeTotalRent } from './true-cost';
@@ -37,21 +38,21 @@ export const ListingCardFace = memo(function ListingCardFace({
       badges={card.providerBadges}
     >
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <AppText variant="heading" color="on-photo">
+        <CardText variant="heading">
           {formatListingAmount(card.priceCents, card.countryCode)}
-        </AppText>
-        <AppText variant="label" color="on-photo" className="font-medium">
-          a month per spot
-        </AppText>
+        </CardText>
+        <CardText variant="label" className="font-medium">
+          {appendPerSpot('a month', card)}
+        </CardText>
         {totalRentCents !== null && (
-          <AppText variant="label" color="on-photo" className="w-full">
+          <CardText variant="label" className="w-full">
             {formatListingAmount(totalRentCents, card.countryCode)} for your dates
-          </AppText>
+          </CardText>
         )}
       </View>
-      <AppText variant="title" color="on-photo" numberOfLines={2} className="pb-1">
+      <CardText variant="title" numberOfLines={2} className="pb-1">
         {card.title}
-      </AppText>
+      </CardText>
       <CardFact icon="calendar-outline" text={formatAvailability(card, today, filters.from)} />
       <CardFact icon="location-outline" text={describeLocation(card, filters)} />
       <CardFact

@@ -44,8 +44,7 @@ export function ListingResultCard({ card, today }: ListingResultCardProps): Reac
         <ListingRow
           title={card.title}
           photoUrl={card.photos[0]}
-          priceCents={card.priceCents}
-          countryCode={card.countryCode}
+          pricing={card}
           description={`${describeLocation(card, filters)}\n${formatAvailability(card, today, filters.from)}`}
         >
           {totalRentCents !== null && (

@@ -2,9 +2,9 @@ import { meetsMinimumStay, sumRent } from '@semestay/contract/bookings';
 import type { ListingCard, ListingFilters } from '@semestay/contract/discovery';
 import { findCoveringDates, listShownDates } from '@semestay/contract/listings';
 
-export type PricedListing = Pick<
+type PricedListing = Pick<
   ListingCard,
-  'priceCents' | 'depositCents' | 'countryCode' | 'availableFrom' | 'availableTo' | 'openDates'
+  'priceCents' | 'availableFrom' | 'availableTo' | 'openDates'
 >;
 
 /** The rent for the searched dates, or null when they are unset or cannot be booked at `listing`. */

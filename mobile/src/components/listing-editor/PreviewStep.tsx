@@ -1,16 +1,21 @@
+import type { UserSummary } from '@semestay/contract/core';
 import { isUsCity } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { DisplayedListing } from '@/components/listing/displayed-listing';
+import { HouseholdCard } from '@/components/listing/HouseholdCard';
 import { ListingContent } from '@/components/listing/ListingContent';
-import { ListingPrice } from '@/components/listing/ListingPrice';
-import { Notice } from '@/components/ui';
+import { ListingGallery } from '@/components/listing/ListingGallery';
+import { ListingSummary } from '@/components/listing/ListingSummary';
+import { Notice, QueryState } from '@/components/ui';
+import { useMe } from '@/lib/api/me';
 import { listingFormSchema } from './listing-form';
 import type { ListingEditor } from './useListingEditor';
 
 /** The form knows only whether its city is in the US, which is all that amounts depend on. */
 const UNKNOWN_COUNTRY_CODE = 'ZZ';
 
-export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement {
+function Preview({ editor, provider }: { editor: ListingEditor; provider: UserSummary }): ReactElement {
   const { data: fields, error } = listingFormSchema.safeParse(editor.form.getValues());
   if (error) {
     const message = error.issues.map((issue) => issue.message).join(' ');
@@ -19,6 +24,8 @@ export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement
 
   const listing: DisplayedListing = {
     ...fields,
+    provider,
+    housemateFit: null,
     addressLine: null,
     unit: null,
     countryCode: isUsCity(fields.city) ? 'US' : UNKNOWN_COUNTRY_CODE,
@@ -28,8 +35,18 @@ export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement
     coverPlaceholder: null,
   };
   return (
-    <ListingContent listing={listing}>
-      <ListingPrice listing={listing} />
-    </ListingContent>
+    <>
+      <View className="aspect-[4/3] w-full overflow-hidden rounded-card">
+        <ListingGallery photos={listing.photos} />
+      </View>
+      <ListingSummary listing={listing} />
+      <HouseholdCard listing={listing} />
+      <ListingContent listing={listing} />
+    </>
   );
+}
+
+export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement {
+  const query = useMe();
+  return <QueryState query={query}>{(user) => <Preview editor={editor} provider={user} />}</QueryState>;
 }

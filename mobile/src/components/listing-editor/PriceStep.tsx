@@ -1,4 +1,4 @@
-import { listingLimits } from '@semestay/contract/listings';
+import { appendPerSpot, listingLimits } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import {
@@ -21,16 +21,29 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
   const spots = useController({ control, name: 'spotsTotal' });
   const remainingDates = useController({ control, name: 'letRemainingDates' });
   const startDate = dates.field.value?.startDate ?? today;
+  const formatAmountLabel = (name: string): string =>
+ `${appendPerSpot(name, { spotsTotal: spots.field.value })} (USD)`;
 
   return (
     <>
-      <FormField control={control} name="price" kind="amount" label="Monthly rent per spot (USD)" />
+      <ListGroup>
+        <Stepper
+          label="Total spots"
+          description="One for each tenant"
+          min={1}
+          max={listingLimits.spotCount}
+          value={spots.field.value}
+          onChange={spots.field.onChange}
+          error={spots.fieldState.error?.message}
+        />
+</ListGroup>
+      <FormField control={control} name="price" kind="amount" label={formatAmountLabel('Monthly rent')} />
       <PriceGuideNotice form={form} />
       <FormField
         control={control}
         name="deposit"
         kind="amount"
-        label="Deposit per spot (USD)"
+        label={formatAmountLabel('Deposit')}
         hint="Leave it empty for no deposit. You return it within 14 days of the stay’s end."
       />
       <DateRangeField
@@ -44,15 +57,6 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
       {/* Below the switch, the footer would cover it. */}
       <FieldError message={remainingDates.fieldState.error?.message} />
       <ListGroup>
-        <Stepper
-          label="Total spots"
-          description="One for each tenant"
-          min={1}
-          max={listingLimits.spotCount}
-          value={spots.field.value}
-          onChange={spots.field.onChange}
-          error={spots.fieldState.error?.message}
-        />
         <SwitchRow
           label="Let the remaining dates"
           description="A booking takes only its own days. Any month or more that is left stays on offer."

@@ -1,10 +1,12 @@
+import { appendPerSpot } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { FormField, ListGroup, SwitchRow } from '@/components/ui';
 import type { ListingForm } from './listing-form';
 
 export function UtilitiesFields({ form }: { form: ListingForm }): ReactElement {
   const { field } = useController({ control: form.control, name: 'utilitiesIncluded' });
+  const spotsTotal = useWatch({ control: form.control, name: 'spotsTotal' });
 
   function changeIncluded(isIncluded: boolean): void {
     field.onChange(isIncluded);
@@ -29,7 +31,7 @@ export function UtilitiesFields({ form }: { form: ListingForm }): ReactElement {
           kind="amount"
           label="Estimated utilities (USD)"
           placeholder="Optional"
-          hint="A month, per spot. Semestay shows it and never charges it."
+          hint={`${appendPerSpot('A month', { spotsTotal })}. Semestay shows it and never charges it.`}
         />
       )}
     </>

@@ -14,8 +14,7 @@ export function PendingListingBanner(): ReactElement | null {
         size="small"
         title={listing.title}
         photoUrl={listing.photos[0]}
-        priceCents={listing.priceCents}
-        countryCode={listing.countryCode}
+        pricing={listing}
       />
     </View>
   );

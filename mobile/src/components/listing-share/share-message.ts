@@ -1,4 +1,5 @@
 import {
+  appendPerSpot,
   formatDateRanges,
   formatListingAmount,
   formatRoomSummary,
@@ -13,7 +14,7 @@ export function buildShareMessage(listing: Listing): string {
   return [
     listing.title,
     formatRoomSummary(listing),
-    `${price} a month${listing.spotsTotal > 1 ? ' per spot' : ''}, ${formatDateRanges(listShownDates(listing))}`,
+    `${price} ${appendPerSpot('a month', listing)}, ${formatDateRanges(listShownDates(listing))}`,
     listFeatureLabels(listing).join(' · '),
     `Details and booking: ${listing.shareUrl}`,
   ]

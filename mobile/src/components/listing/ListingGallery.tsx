@@ -9,12 +9,13 @@ interface ListingGalleryProps {
   coverPlaceholder?: string | null;
 }
 
+/** Fills its parent. */
 export function ListingGallery({ photos, coverPlaceholder }: ListingGalleryProps): ReactElement {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   if (photos.length === 0) {
     return (
-      <View className="items-center rounded-card bg-accent-wash pb-5">
+      <View className="flex-1 items-center justify-center bg-raised pt-8">
         <Illustration name="home" />
         <AppText variant="label" color="muted">
           No photos yet
@@ -27,7 +28,7 @@ export function ListingGallery({ photos, coverPlaceholder }: ListingGalleryProps
     <>
       <PhotoPager
         urls={photos}
-        className="aspect-[4/3] w-full overflow-hidden rounded-card bg-raised"
+        className="flex-1 bg-raised"
         renderPhoto={(url, index) => (
           <Pressable
             role="button"

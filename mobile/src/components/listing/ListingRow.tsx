@@ -1,4 +1,4 @@
-import { formatListingAmount, toCardPhotoUrl } from '@semestay/contract/listings';
+import { appendPerSpot, formatListingAmount, toCardPhotoUrl, type Listing } from '@semestay/contract/listings';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Photo } from '@/components/ui';
@@ -6,8 +6,7 @@ import { AppText, Icon, Photo } from '@/components/ui';
 interface ListingRowProps {
   title: string;
   photoUrl: string | null | undefined;
-  priceCents?: number;
-  countryCode?: string;
+  pricing?: Pick<Listing, 'priceCents' | 'countryCode' | 'spotsTotal'>;
   /** A line under the title, such as the city or the dates. */
   description?: string;
   size?: 'small' | 'regular';
@@ -19,8 +18,7 @@ interface ListingRowProps {
 export function ListingRow({
   title,
   photoUrl,
-  priceCents,
-  countryCode = 'US',
+  pricing,
   description,
   size = 'regular',
   children,
@@ -30,8 +28,8 @@ export function ListingRow({
     <View className="flex-row items-center gap-3">
       <Photo
         url={photoUrl && toCardPhotoUrl(photoUrl)}
-        fallback={<Icon name="home" size={isSmall ? 20 : 28} color="accent" />}
-        className={`bg-accent-wash ${isSmall ? 'h-12 w-12 rounded-tile' : 'h-20 w-20 rounded-control'}`}
+        fallback={<Icon name="home-outline" size={isSmall ? 20 : 28} color="outline" />}
+        className={isSmall ? 'h-12 w-12 rounded-tile' : 'h-20 w-20 rounded-control'}
       />
       <View className="flex-1 gap-0.5">
         <AppText
@@ -46,10 +44,9 @@ export function ListingRow({
             {description}
           </AppText>
         ) : null}
-        {priceCents !== undefined && (
+        {pricing && (
           <AppText variant="label" color="muted" className="font-regular">
-            <AppText variant="label">{formatListingAmount(priceCents, countryCode)}</AppText> a
-            month per spot
+            <AppText variant="label">{formatListingAmount(pricing.priceCents, pricing.countryCode)}</AppText> {appendPerSpot('a month', pricing)}
           </AppText>
         )}
         {children}

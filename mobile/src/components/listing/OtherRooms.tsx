@@ -19,8 +19,7 @@ export function OtherRooms({ listingId }: { listingId: string }): ReactElement |
             <ListingRow
               title={room.title}
               photoUrl={room.photos[0]}
-              priceCents={room.priceCents}
-              countryCode={room.countryCode}
+              pricing={room}
               description={[room.roomName, formatAvailability(room, today)]
                 .filter(Boolean)
                 .join('\n')}

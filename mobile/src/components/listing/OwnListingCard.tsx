@@ -33,8 +33,7 @@ export function OwnListingCard({
           title={listing.title}
           photoUrl={listing.photos[0]}
           description={formatAvailability(listing, today)}
-          priceCents={listing.priceCents}
-          countryCode={listing.countryCode}
+          pricing={listing}
         />
       </SpringPressable>
       <View className="flex-row items-center gap-2">

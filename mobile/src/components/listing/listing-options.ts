@@ -23,7 +23,7 @@ export const amenityIcons: Record<Amenity, IconName> = {
 };
 
 export const landlordConsentLabels: Record<LandlordConsent, { own: string; public: string }> = {
-  owner: { own: 'I own the home', public: 'The provider owns the home' },
+  owner: { own: 'I own the home', public: 'Let by the home’s owner' },
   granted: { own: 'My landlord has agreed', public: 'The landlord has agreed to a sublease' },
   pending: { own: 'I’ve asked and am waiting', public: 'The landlord has not agreed yet' },
   not_required: { own: 'My lease allows subletting', public: 'The lease allows subletting' },

@@ -1,9 +1,8 @@
 import type { PersonCard } from '@semestay/contract/discovery';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardFact, CardLayout } from '@/components/deck/CardLayout';
+import { CardFact, CardLayout, CardText } from '@/components/deck/CardLayout';
 import { ScoreRing } from '@/components/discovery/ScoreRing';
-import { AppText } from '@/components/ui';
 import { getDisplayName, getPortraitUrl, listPersonFacts } from './person-facts';
 import { TopicSummaryBadge } from './TopicBadges';
 
@@ -12,20 +11,21 @@ export const PersonCardFace = memo(function PersonCardFace({
 }: {
   card: PersonCard;
 }): ReactElement {
+  const photoUrl = getPortraitUrl(card);
   return (
-    <CardLayout photoUrl={getPortraitUrl(card)} fallbackIllustration="people" badges={card.badges}>
+    <CardLayout photoUrl={photoUrl} fallbackIllustration="people" badges={card.badges}>
       <View className="flex-row items-center gap-3 pb-1">
         <View className="flex-1">
-          <AppText variant="heading" color="on-photo" numberOfLines={2}>
+          <CardText variant="heading" numberOfLines={2}>
             {getDisplayName(card)}
-          </AppText>
+          </CardText>
           {card.school ? (
-            <AppText variant="label" color="on-photo" numberOfLines={1}>
+            <CardText variant="label" numberOfLines={1}>
               {card.school}
-            </AppText>
+            </CardText>
           ) : null}
         </View>
-        <ScoreRing label="Compatibility" score={card.compatibility} variant="onPhoto" />
+        <ScoreRing label="Compatibility" score={card.compatibility} variant={photoUrl ? 'onPhoto' : 'regular'} />
       </View>
       {listPersonFacts(card).map((fact) => (
         <CardFact key={fact.icon} {...fact} />

@@ -37,12 +37,12 @@ export function useOfferForm({ priceCents, depositCents }: Listing): OfferForm {
   };
 }
 
-export function OfferSection({ isOffering, setIsOffering, control }: OfferForm): ReactElement {
+export function OfferSection({ isOffering, setIsOffering, control, providerName }: OfferForm & { providerName: string }): ReactElement {
   return (
     <Card className={isOffering ? 'pt-1' : 'py-1'}>
       <SwitchRow
         label="Make an offer"
-        description="Name your price. The provider can accept, decline or counter."
+        description={`Name your price. ${providerName} can accept, decline or counter.`}
         value={isOffering}
         onChange={setIsOffering}
       />

@@ -4,6 +4,7 @@ import {
   meetsMinimumStay,
   sumAmounts,
 } from '@semestay/contract/bookings';
+import { getDisplayName } from '@semestay/contract/chat';
 import { formatMoney } from '@semestay/contract/core';
 import type { Listing } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ import { PriceChangeNotice } from './PriceChangeNotice';
 import { StayDatesSection } from './StayDatesSection';
 import { useStayRequestForm } from './useStayRequestForm';
 
-function TeamNotice({ teamId }: { teamId: string }): ReactElement {
+function TeamNotice({ teamId, providerName }: { teamId: string; providerName: string }): ReactElement {
   const { data: team, error } = useTeam(teamId);
   if (isUnavailableError(error)) {
     return (
@@ -42,7 +43,7 @@ function TeamNotice({ teamId }: { teamId: string }): ReactElement {
     <Notice
       icon="people"
       title={`Two spots, with ${teammateName}`}
-      message="The provider accepts you both or neither. You each sign and pay for your own."
+      message={`${providerName} accepts you both or neither. You each sign and pay for your own.`}
     />
   );
 }
@@ -54,6 +55,7 @@ export function RequestForm({
   listing: Listing;
   teamId?: string;
 }): ReactElement {
+  const providerName = getDisplayName(listing.provider.name);
   const offerForm = useOfferForm(listing);
   const { amounts, isOffering } = offerForm;
   const {
@@ -99,21 +101,20 @@ export function RequestForm({
         size="small"
         title={listing.title}
         photoUrl={listing.photos[0]}
-        priceCents={listing.priceCents}
-        countryCode={listing.countryCode}
+        pricing={listing}
       />
-      {teamId && <TeamNotice teamId={teamId} />}
+      {teamId && <TeamNotice teamId={teamId} providerName={providerName} />}
       <StayDatesSection
         requestableDates={requestableDates}
         value={selectedRange}
         onChange={selectRange}
       />
-      <OfferSection {...offerForm} />
+      <OfferSection {...offerForm} providerName={providerName} />
       {terms && <PaymentPreview terms={terms} depositCents={terms.depositCents} />}
       <FormField
         control={form.control}
         name="note"
-        label="Note to the provider (optional)"
+        label={`Note to ${providerName} (optional)`}
         kind="multiline"
         placeholder="Say who you are and what brings you to town."
       />

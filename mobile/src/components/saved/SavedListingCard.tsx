@@ -31,8 +31,7 @@ export function SavedListingCard({
         <ListingRow
           title={listing.title}
           photoUrl={listing.photos[0]}
-          priceCents={listing.priceCents}
-          countryCode={listing.countryCode}
+          pricing={listing}
           description={`${describeLocation(listing, filters)}\n${formatAvailability(listing, today)}`}
         >
           <ChangeBadges listing={listing} />

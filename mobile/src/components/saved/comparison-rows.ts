@@ -1,6 +1,6 @@
 import { formatDateRange, type CalendarDate } from '@semestay/contract/core';
 import type { SavedListing } from '@semestay/contract/discovery';
-import { formatListingAmount, roomTypeLabels } from '@semestay/contract/listings';
+import { appendPerSpot, formatListingAmount, roomTypeLabels } from '@semestay/contract/listings';
 import { describeLocation } from '@/components/discovery/listing-wording';
 import { computeTotalRent } from '@/components/discovery/true-cost';
 import { featureFilters } from '@/components/filters/filter-wording';
@@ -25,6 +25,10 @@ function listTotalRows({ from, to }: DeckFilters): ComparisonRow[] {
   return [{ label: `Total rent, ${formatDateRange(from, to)}`, formatValue }];
 }
 
+function formatSpotAmount(cents: number, listing: SavedListing): string {
+  return appendPerSpot(formatListingAmount(cents, listing.countryCode), listing);
+}
+
 function formatUtilities({ utilitiesIncluded, utilitiesCents, countryCode }: SavedListing): string {
   if (utilitiesIncluded) return 'Included';
   return utilitiesCents === null
@@ -41,14 +45,13 @@ export function listComparisonRows(filters: DeckFilters, today: CalendarDate): C
     }));
   return [
     {
-      label: 'Price a month, per spot',
-      formatValue: ({ priceCents, countryCode }) => formatListingAmount(priceCents, countryCode),
+      label: 'Price a month',
+      formatValue: (listing) => formatSpotAmount(listing.priceCents, listing),
     },
     ...listTotalRows(filters),
     {
-      label: 'Deposit, per spot',
-      formatValue: ({ depositCents, countryCode }) =>
-        formatListingAmount(depositCents, countryCode),
+      label: 'Deposit',
+      formatValue: (listing) => formatSpotAmount(listing.depositCents, listing),
     },
     { label: 'Utilities a month', formatValue: formatUtilities },
     { label: 'Housemate fit', formatValue: ({ housemateFit }) => String(housemateFit ?? '—') },

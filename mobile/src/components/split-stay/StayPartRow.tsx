@@ -23,8 +23,7 @@ export function StayPartRow({
     <ListingRow
       title={listing.title}
       photoUrl={listing.photos[0]}
-      priceCents={listing.priceCents}
-      countryCode={listing.countryCode}
+      pricing={listing}
       description={formatDateRange(startDate, endDate)}
     >
       {listing.restrictedToGender && (

@@ -14,7 +14,7 @@ export function TeamListingCard({
   teamId: string;
 }): ReactElement {
   const today = useToday();
-  const { id, title, photoUrl, city, countryCode, priceCents, spotsOpen } = listing;
+  const { id, title, photoUrl, city, spotsOpen } = listing;
   const hasEnoughSpots = spotsOpen >= TEAM_SIZE;
 
   return (
@@ -24,8 +24,7 @@ export function TeamListingCard({
           title={title}
           photoUrl={photoUrl}
           description={city}
-          priceCents={priceCents}
-          countryCode={countryCode}
+          pricing={listing}
         />
       </SpringPressable>
       <ChipRow>

@@ -1,3 +1,4 @@
+import { getDisplayName } from '@semestay/contract/chat';
 import { describeUnavailability, type Listing } from '@semestay/contract/listings';
 import { TEAM_SIZE } from '@semestay/contract/teams';
 import { router } from 'expo-router';
@@ -27,7 +28,7 @@ export function TeamListingNotice({
     <Notice
       icon="people"
       title={title}
-      message="Request two spots, and the provider accepts you both or neither."
+      message={`Request two spots, and ${getDisplayName(listing.provider.name)} accepts you both or neither.`}
       action={{
         label: 'Request one spot instead',
         onPress: () => router.navigate(`/listing/${listing.id}/request`),

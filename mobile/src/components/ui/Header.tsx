@@ -17,6 +17,7 @@ export interface HeaderProps {
   /** Replaces the centred title. */
   headerCenter?: ReactNode;
   headerRight?: ReactNode;
+  hasBorder?: boolean;
 }
 
 export function Header({
@@ -25,11 +26,12 @@ export function Header({
   onBack = () => navigateBack(backHref),
   headerCenter,
   headerRight,
+  hasBorder = true,
 }: HeaderProps): ReactElement {
   const [rightWidth, setRightWidth] = useState(BUTTON_SIZE);
 
   return (
-    <View className="flex-row items-center gap-2 border-b border-hairline px-4 py-2">
+    <View className={`flex-row items-center gap-2 border-hairline px-4 py-2 ${hasBorder ? 'border-b' : ''}`}>
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View className="flex-1">
         {headerCenter || (

@@ -12,12 +12,14 @@ import { OfflineBanner } from './OfflineBanner';
 interface ScreenProps extends HeaderProps {
   /** Replaces the default header; null shows none. */
   header?: ReactNode;
+  /** Leaves the top safe area to `header` and `children`. */
+  isUnderStatusBar?: boolean;
   /** A ScrollBody, a FixedBody or a PagedList, directly or inside a QueryState. */
   children: ReactNode;
 }
 
 /** The frame of every route: safe areas, Offline banner, header, width limit and page title. */
-export function Screen({ header, children, ...headerProps }: ScreenProps): ReactElement {
+export function Screen({ header, isUnderStatusBar = false, children, ...headerProps }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useDocumentTitle(headerProps.title);
@@ -27,7 +29,7 @@ export function Screen({ header, children, ...headerProps }: ScreenProps): React
       role="main"
       // A browser would otherwise let the keyboard reach the controls of a covered tab.
       className={mergeClasses('flex-1 overflow-hidden bg-page', !isFocused && 'web:invisible')}
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{ paddingTop: isUnderStatusBar ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {isFocused && <OfflineBanner />}
       <View className="w-full max-w-content flex-1 self-center">

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type ScrollViewProps, type ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -23,7 +23,7 @@ interface BodyProps {
   className?: string;
 }
 
-interface ScrollBodyProps extends BodyProps {
+interface ScrollBodyProps extends BodyProps, Pick<ScrollViewProps, 'onScroll'> {
   /** Pinned in an action bar above the safe area and the keyboard. */
   footer?: ReactNode;
   /** Enables pull to refresh. */
@@ -36,6 +36,7 @@ export function ScrollBody({
   className,
   footer,
   onRefresh,
+  onScroll,
 }: ScrollBodyProps): ReactElement {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
@@ -48,6 +49,7 @@ export function ScrollBody({
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset + gutter }}
       >
         <View className={mergeClasses('grow gap-4 p-4', className)}>{children}</View>

@@ -1,5 +1,6 @@
 import {
   amenityLabels,
+  appendPerSpot,
   formatDateRanges,
   formatListingAmount,
   formatOpenSpots,
@@ -33,8 +34,8 @@ export function renderListingSummary(listing: Listing, maxFactCount?: number): H
       <p class="muted">${formatRoomSummary(listing)}</p>
     </div>
     <p class="price muted">
-      <strong>${formatAmount(priceCents)}</strong> a month per spot<br />
-      ${depositCents > 0 ? `Deposit ${formatAmount(depositCents)} per spot` : 'No deposit'}
+      <strong>${formatAmount(priceCents)}</strong> ${appendPerSpot('a month', listing)}<br />
+      ${depositCents > 0 ? appendPerSpot(`Deposit ${formatAmount(depositCents)}`, listing) : 'No deposit'}
       ${utilitiesCents !== null && `· Utilities about ${formatAmount(utilitiesCents)} a month`}
     </p>
     <ul class="chips">

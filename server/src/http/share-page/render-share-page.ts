@@ -1,4 +1,5 @@
 import {
+  appendPerSpot,
   describeUnavailability,
   formatDateRanges,
   formatListingAmount,
@@ -35,7 +36,7 @@ export function renderSharePage(listing: Listing): Page {
   return {
     title: listing.title,
     preview: {
-      description: `${price} a month per spot · ${formatRoomSummary(listing)} · ${dates}`,
+      description: `${price} ${appendPerSpot('a month', listing)} · ${formatRoomSummary(listing)} · ${dates}`,
       url: listing.shareUrl,
       image: listing.photos[0],
     },
