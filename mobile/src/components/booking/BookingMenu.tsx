@@ -1,5 +1,4 @@
 import { bookingActionRules, type Booking, type BookingAction } from '@semestay/contract/bookings';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow, type IconName } from '@/components/ui';
 import { listPlacedActions } from './action-placement';
@@ -21,38 +20,9 @@ interface BookingMenuProps {
 }
 
 export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactElement {
-  const { id, actions, hasAgreement, receipts, conditionPhotos } = booking;
-  const photoActionLabels = actions
-    .filter((action) => action === 'add_move_in_photos' || action === 'add_move_out_photos')
-    .map((action) => bookingActionRules[action].label);
-
+  const { id, actions } = booking;
   return (
-    <>
-      {hasAgreement && (
-        <ListGroup title="Records">
-          <ListRow
-            icon="document-text"
-            label="Agreement"
-            onPress={() => router.push(`/booking/${id}/agreement`)}
-          />
-          {receipts.length > 0 && (
-            <ListRow
-              icon="receipt"
-              label="Receipts"
-              onPress={() => router.push(`/booking/${id}/receipts`)}
-            />
-          )}
-          {(photoActionLabels.length > 0 || conditionPhotos.length > 0) && (
-            <ListRow
-              icon="camera"
-              label="Room photos"
-              description={photoActionLabels.join(' · ') || undefined}
-              onPress={() => router.push(`/booking/${id}/photos`)}
-            />
-          )}
-        </ListGroup>
-      )}
-      <ListGroup title="Help">
+<ListGroup title="Help and changes">
         <SupportRow bookingId={id} />
         {listPlacedActions(actions, 'menu').map((action) => (
           <ListRow
@@ -64,6 +34,5 @@ export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactEleme
           />
         ))}
       </ListGroup>
-    </>
   );
 }

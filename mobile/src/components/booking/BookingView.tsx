@@ -4,36 +4,30 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DepositSection } from '@/components/deposit/DepositSection';
 import { DisputeSection } from '@/components/dispute/DisputeSection';
-import { ArrivalSection } from '@/components/move-in/ArrivalSection';
-import { ConsentSection } from '@/components/move-in/LandlordConsent';
-import { ProposalCard } from '@/components/proposal/ProposalCard';
-import { BookingInstruments } from '@/components/payments/BookingInstruments';
-import { PayerLinkRow } from '@/components/payments/PayerLinkRow';
 import { ReversalNotice } from '@/components/payments/ReversalNotice';
+import { ProposalCard } from '@/components/proposal/ProposalCard';
 import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
 import { listPlacedActions } from './action-placement';
 import { BookingActionButtons } from './BookingActionButtons';
+import { HistoryGroup, MoneyGroup, StayGroup } from './BookingDetailGroups';
 import { BookingMenu } from './BookingMenu';
 import { BookingPlaceRow } from './BookingPlaceRow';
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { ClosedChatCard } from './ClosedChatCard';
 import { Deadline } from './Deadline';
 import { EscrowProgress } from './EscrowProgress';
-import { MoneySection } from './MoneySection';
 import { PairNotice } from './PairNotice';
 import { isApplicant } from './party-names';
 import { PersonRow } from './PersonRow';
-import { RentSection } from './RentSection';
 import { SimilarPlacesButton } from './SimilarPlacesButton';
-import { Timeline } from './Timeline';
 import { useBookingActions } from './useBookingActions';
 
 function StatusSummary({ booking }: { booking: Booking }): ReactElement {
   return (
-    <View role="group" aria-label="Booking status" className="gap-4 pb-1">
+    <View role="group" aria-label="Booking status" className="gap-4">
       <View aria-live="polite" className="gap-2">
         <BookingStatusBadge status={booking.status} />
         <AppText variant="title">{booking.status.sentence}</AppText>
@@ -44,8 +38,35 @@ function StatusSummary({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
+const shortcutProps = { variant: 'soft', size: 'small', className: 'min-w-[45%] grow' } as const;
+
+function Shortcuts({ booking }: { booking: Booking }): ReactElement | null {
+  const { id, threadId, hasAgreement, chatStatus } = booking;
+  if (!hasAgreement && chatStatus !== 'open') return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {hasAgreement && (
+        <Button
+          {...shortcutProps}
+          label="Agreement"
+          icon="document-text"
+          onPress={() => router.push(`/booking/${id}/agreement`)}
+        />
+      )}
+      {chatStatus === 'open' && (
+        <Button
+          {...shortcutProps}
+          label="Message"
+          icon="chatbubble"
+          onPress={() => router.push(`/chat/${threadId}`)}
+        />
+      )}
+    </View>
+  );
+}
+
 function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
-  const { counterpart, address, note, chatStatus } = booking;
+  const { counterpart, address, note } = booking;
   return (
     <Card>
       <BookingPlaceRow
@@ -67,15 +88,6 @@ function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
         onPress={() => router.push(`/person/${counterpart.id}`)}
       />
       {note ? <AppText color="muted">Note with the request: “{note}”</AppText> : null}
-      {chatStatus === 'open' && (
-        <Button
-          label="Message"
-          icon="chatbubble"
-          variant="soft"
-          size="small"
-          onPress={() => router.push(`/chat/${booking.threadId}`)}
-        />
-      )}
     </Card>
   );
 }
@@ -83,7 +95,6 @@ function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
 export function BookingView({ booking }: { booking: Booking }): ReactElement {
   const { startAction, confirmSheet } = useBookingActions(booking);
   const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
-  const hasRent = !isClosedState(booking.state) || booking.stayEndedAt !== null;
 
   return (
     <>
@@ -96,6 +107,7 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
         }
       >
         <StatusSummary booking={booking} />
+        <Shortcuts booking={booking} />
         <ProposalCard booking={booking} />
         <SimilarPlacesButton booking={booking} />
         {isLive && booking.chatStatus !== 'open' && (
@@ -108,13 +120,9 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
         <DepositSection booking={booking} />
         {booking.stayEndedAt && <StayReviews booking={booking} />}
         <PlaceAndPerson booking={booking} />
-        <ArrivalSection booking={booking} />
-        <ConsentSection booking={booking} />
-        <MoneySection booking={booking} />
-        {hasRent && <RentSection booking={booking} />}
-        <BookingInstruments booking={booking} />
-        <PayerLinkRow booking={booking} />
-        <Timeline booking={booking} />
+        <StayGroup booking={booking} />
+        <MoneyGroup booking={booking} />
+        <HistoryGroup booking={booking} />
         <BookingMenu booking={booking} onAction={startAction} />
       </ScrollBody>
       {confirmSheet}

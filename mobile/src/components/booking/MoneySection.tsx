@@ -6,7 +6,7 @@ import {
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, Divider, KeyValueRow, Section } from '@/components/ui';
+import { AppText, DisclosureRow, Divider, KeyValueRow } from '@/components/ui';
 import { tones, type Tone } from '@/theme/tones';
 import { getCounterpartName, nameParty } from './party-names';
 
@@ -66,21 +66,10 @@ function PayerRows({ booking }: { booking: Booking }): ReactElement | null {
   );
 }
 
-/** The booking's ledger balances. */
-export function MoneySection({ booking }: { booking: Booking }): ReactElement {
-  const balances = listBalances(booking);
+function BalanceRows({ booking, balances }: { booking: Booking; balances: Balance[] }): ReactElement {
   const depositNote = describeReleasedDeposit(booking);
-  if (balances.length === 0) {
-    return (
-      <Section title="Where the money is">
-        <AppText color="muted">{describeUnpaidBooking(booking)}</AppText>
-      </Section>
-    );
-  }
-
   return (
-    <Section title="Where the money is">
-      <Card role="group" aria-label="Where the money is">
+    <>
         <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
           {balances.map(({ label, cents, tone }) => (
             <View key={label} className={tones[tone].solidClass} style={{ flexGrow: cents }} />
@@ -100,7 +89,28 @@ export function MoneySection({ booking }: { booking: Booking }): ReactElement {
             {depositNote}
           </AppText>
         )}
-      </Card>
-    </Section>
+</>
+  );
+}
+
+/** The booking's ledger balances. They start collapsed, unless money is going back to the tenant. */
+export function MoneySection({ booking }: { booking: Booking }): ReactElement {
+  const { money, pendingChargeCents } = booking;
+  const balances = listBalances(booking);
+  const emptySummary = pendingChargeCents > 0 ? 'On its way to escrow' : 'Nothing paid';
+  return (
+    <DisclosureRow
+      icon={money.escrowCents > 0 ? 'shield-checkmark' : 'wallet'}
+      tone={money.escrowCents > 0 ? 'good' : 'neutral'}
+      label="Where the money is"
+      description={balances.map(({ label }) => label).join(' · ') || emptySummary}
+      isExpandedByDefault={money.owedToTenantCents + money.refundedCents > 0}
+    >
+      {balances.length > 0 ? (
+        <BalanceRows booking={booking} balances={balances} />
+      ) : (
+        <AppText color="muted">{describeUnpaidBooking(booking)}</AppText>
+      )}
+    </DisclosureRow>
   );
 }

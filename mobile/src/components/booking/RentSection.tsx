@@ -1,8 +1,10 @@
-import { bookingActionRules, bookingEndpoints, type Booking } from '@semestay/contract/bookings';
+import { bookingActionRules, bookingEndpoints, listUnpaidRent, type Booking } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Card, KeyValueRow, Section, showErrorToast, SwitchRow } from '@/components/ui';
+import { View } from 'react-native';
+import { BookingInstruments } from '@/components/payments/BookingInstruments';
+import { DisclosureRow, KeyValueRow, showErrorToast, SwitchRow } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { RentPeriodGroups } from './RentPeriodGroups';
 
@@ -14,7 +16,7 @@ function describeAutoPay({ payerLink }: Booking, isOn: boolean): string {
     : 'We’ll tell you when rent is due, and you pay it here.';
 }
 
-function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
+export function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   const change = useMutation({
     mutationFn: (autoPay: boolean) =>
       sendBookingCommand(bookingEndpoints.setAutoPay, { id: booking.id }, { autoPay }),
@@ -34,18 +36,22 @@ function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
 }
 
 export function RentSection({ booking }: { booking: Booking }): ReactElement {
-  const terms = `${formatMoney(booking.rentCents)} a month, with a ${formatMoney(booking.depositCents)} deposit`;
+  const { role, rentCents, depositCents, depositReturn, today } = booking;
+  const hasOwedRent = listUnpaidRent(booking).some(({ dueDate }) => dueDate <= today);
+  const deposit = depositCents > 0 ? formatMoney(depositCents) : 'no';
   return (
-    <Section title="Rent" description={terms}>
-      <Card role="group" aria-label="Rent schedule">
+    <DisclosureRow
+      icon="calendar"
+      tone="neutral"
+      label={role === 'tenant' ? 'Rent and payments' : 'Rent and payouts'}
+      description={`${formatMoney(rentCents)} a month, ${deposit} deposit`}
+      isExpandedByDefault={hasOwedRent || depositReturn?.hasChargeFailed}
+    >
+      <View role="group" aria-label="Rent schedule" className="gap-3">
         <RentPeriodGroups booking={booking} />
         <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} isTotal />
-      </Card>
-      {booking.actions.includes('set_auto_pay') && booking.schedule.length > 1 && (
-        <Card className="py-1">
-          <AutoPaySwitch booking={booking} />
-        </Card>
-      )}
-    </Section>
+      </View>
+      <BookingInstruments booking={booking} />
+    </DisclosureRow>
   );
 }

@@ -1,28 +1,16 @@
 import type { Booking } from '@semestay/contract/bookings';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Section } from '@/components/ui';
+import { AppText, DisclosureRow } from '@/components/ui';
 import { formatInstantInZone } from '@/lib/format-instant';
 
-const COLLAPSED_ENTRY_COUNT = 3;
-
 export function Timeline({ booking }: { booking: Booking }): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const allEntries = [...booking.timeline].reverse();
-  const entries = isExpanded ? allEntries : allEntries.slice(0, COLLAPSED_ENTRY_COUNT);
-  const toggle = {
-    label: isExpanded ? 'Show less' : 'Show all',
-    onPress: () => setIsExpanded(!isExpanded),
-  };
-
+  const entries = [...booking.timeline].reverse();
   return (
-    <Section
-      title="Timeline"
-      action={allEntries.length > COLLAPSED_ENTRY_COUNT ? toggle : undefined}
-    >
-      <View role="list" className="px-1">
+    <DisclosureRow icon="time" tone="neutral" label="Timeline" description={entries[0] && `Latest: ${entries[0].title}`}>
+      <View role="list" className="-mb-4 pl-3.5">
         {entries.map(({ id, title, text, at }, index) => (
-          <View key={id} accessible role="listitem" className="flex-row gap-3">
+          <View key={id} accessible role="listitem" className="flex-row gap-[26px]">
             <View className="items-center gap-1 pt-1.5">
               <View
                 className={`h-3 w-3 rounded-full ${index === 0 ? 'bg-accent' : 'border-2 border-outline'}`}
@@ -41,6 +29,6 @@ export function Timeline({ booking }: { booking: Booking }): ReactElement {
           </View>
         ))}
       </View>
-    </Section>
+    </DisclosureRow>
   );
 }

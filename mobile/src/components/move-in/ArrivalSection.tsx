@@ -8,7 +8,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getCounterpartName } from '@/components/booking/party-names';
-import { AppText, Button, Card, CardHeader, IconTile, Section } from '@/components/ui';
+import { AppText, Button, DisclosureRow, Icon } from '@/components/ui';
 import { arrivalFields } from './arrival-fields';
 
 function InstructionRows({ instructions }: { instructions: ArrivalInstructions }): ReactElement[] {
@@ -16,7 +16,7 @@ function InstructionRows({ instructions }: { instructions: ArrivalInstructions }
     .filter(({ name }) => instructions[name])
     .map(({ name, label, icon }) => (
       <View key={name} className="flex-row gap-3">
-        <IconTile icon={icon} />
+        <View className="w-10 items-center"><Icon name={icon} color="accent" /></View>
         <View className="flex-1">
           <AppText variant="label" color="muted">
             {label}
@@ -32,39 +32,40 @@ export function describeArrivalAudience(booking: Booking): string {
   return `Only ${getCounterpartName(booking)} sees the instructions, ${condition}.`;
 }
 
-export function ArrivalSection({ booking }: { booking: Booking }): ReactElement | null {
+export function hasArrivalSection(booking: Booking): boolean {
+  const { role, state, arrivalInstructions } = booking;
+  // A tenant who has moved in without instructions is not waiting for any.
+  const isRelevant = role === 'provider' || arrivalInstructions !== null || state === 'paid_escrow';
+  return isAcceptedAndLive(booking) && isRelevant;
+}
+
+export function ArrivalSection({ booking }: { booking: Booking }): ReactElement {
   const { id, state, arrivalInstructions: instructions } = booking;
   const isProvider = booking.role === 'provider';
-  // A tenant who has moved in without instructions is not waiting for any.
-  const isRelevant = isProvider || instructions !== null || state === 'paid_escrow';
-  if (!isAcceptedAndLive(booking) || !isRelevant) return null;
-
   const tenantNote = instructions
     ? 'Kept on this device, so you have them offline.'
     : `We remind ${getCounterpartName(booking)} before you move in, and tell you when they are here.`;
-  const note = isProvider ? describeArrivalAudience(booking) : tenantNote;
 
   return (
-    <Section title="Arrival instructions" description={instructions ? note : undefined}>
-      <Card role="group" aria-label="Arrival instructions">
-        {instructions ? (
-          <InstructionRows instructions={instructions} />
-        ) : (
-          <CardHeader
-            leading={<IconTile icon="key" />}
-            title="Not written yet"
-            description={note}
-          />
-        )}
-        {isProvider && (
-          <Button
-            label={instructions ? 'Edit instructions' : 'Write instructions'}
-            variant="soft"
-            size="small"
-            onPress={() => router.navigate(`/booking/${id}/arrival`)}
-          />
-        )}
-      </Card>
-    </Section>
+    <DisclosureRow
+      icon="key"
+      tone="neutral"
+      label="Arrival instructions"
+      description={instructions ? undefined : 'Not written yet'}
+      isExpandedByDefault={state === 'paid_escrow' && (isProvider || instructions !== null)}
+    >
+      {instructions && <InstructionRows instructions={instructions} />}
+      <AppText variant="label" color="muted" className="font-regular">
+        {isProvider ? describeArrivalAudience(booking) : tenantNote}
+      </AppText>
+      {isProvider && (
+        <Button
+          label={instructions ? 'Edit instructions' : 'Write instructions'}
+          variant="soft"
+          size="small"
+          onPress={() => router.navigate(`/booking/${id}/arrival`)}
+        />
+      )}
+    </DisclosureRow>
   );
 }

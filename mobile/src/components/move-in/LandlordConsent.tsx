@@ -1,8 +1,8 @@
-import { isAcceptedAndLive, isConsentMissing, type Booking } from '@semestay/contract/bookings';
+import { isAcceptedAndLive, isConsentMissing, isUnpaidState, type Booking } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getCounterpartName } from '@/components/booking/party-names';
-import { AppText, Button, Card, CardHeader, IconTile, Notice, Section } from '@/components/ui';
+import { AppText, Button, DisclosureRow, Notice } from '@/components/ui';
 import { formatInstantInZone } from '@/lib/format-instant';
 import { describeAnswer, describeConsent } from './consent-wording';
 
@@ -40,33 +40,30 @@ export function ConsentWarning({ booking }: ConsentProps): ReactElement | null {
   );
 }
 
-export function ConsentSection({ booking }: ConsentProps): ReactElement | null {
+export function hasConsentSection(booking: Booking): boolean {
+  return isAcceptedAndLive(booking) || booking.landlordConsent.answers.length > 0;
+}
+
+export function ConsentSection({ booking }: ConsentProps): ReactElement {
   const { openRequest, answers } = booking.landlordConsent;
-  const isLive = isAcceptedAndLive(booking);
-  if (!isLive && answers.length === 0) return null;
   const { tone, title, message } = describeConsent(booking);
   const askAction = getAskAction(booking);
+  const isUrgent = isConsentMissing(booking.landlordConsent) && isUnpaidState(booking.state);
   const history = answers.map((answer) => describeAnswer(answer, booking));
-  if (isLive && openRequest) {
+  if (isAcceptedAndLive(booking) && openRequest) {
     const time = formatInstantInZone(openRequest.sentAt, booking.timeZone);
     history.push(`Awaiting an answer from ${openRequest.email}, asked ${time}.`);
   }
 
   return (
-    <Section title="Landlord consent">
-      <Card role="group" aria-label="Landlord consent">
-        <CardHeader
-          leading={<IconTile icon="document-text" tone={tone} />}
-          title={title}
-          description={message}
-        />
+    <DisclosureRow icon="ribbon" tone={tone} label="Landlord consent" description={title} isExpandedByDefault={isUrgent && askAction !== undefined}>
+<AppText variant="label" color="muted" className="font-regular">{message}</AppText>
         {history.map((line, index) => (
           <AppText key={index} variant="label" className="font-regular">
             {line}
           </AppText>
         ))}
         {askAction && <Button {...askAction} variant="soft" size="small" />}
-      </Card>
-    </Section>
+</DisclosureRow>
   );
 }

@@ -9,7 +9,7 @@ export function BookingInstruments({ booking }: { booking: Booking }): ReactElem
   const hasUnpaidRent = listUnpaidRent(booking).length > 0;
   if (role === 'tenant') {
     return hasUnpaidRent ? (
-      <InstrumentCard type="paymentMethod" description="For the rent that you pay" />
+      <InstrumentCard isInline type="paymentMethod" description="For the rent that you pay" />
     ) : null;
   }
 
@@ -18,9 +18,9 @@ export function BookingInstruments({ booking }: { booking: Booking }): ReactElem
     depositReturn && (depositReturn.status !== 'settled' || depositReturn.hasChargeFailed);
   return (
     <>
-      {hasComingPayout && <InstrumentCard type="payoutAccount" description="For your payouts" />}
+      {hasComingPayout && <InstrumentCard isInline type="payoutAccount" description="For your payouts" />}
       {mayOweDeposit && (
-        <InstrumentCard type="paymentMethod" description="For returning the deposit" />
+        <InstrumentCard isInline type="paymentMethod" description="For returning the deposit" />
       )}
     </>
   );

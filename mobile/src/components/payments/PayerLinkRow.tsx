@@ -2,7 +2,7 @@ import { isUnpaidState, listUnpaidRent, type Booking } from '@semestay/contract/
 import { formatMoney } from '@semestay/contract/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Card, ListRow } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 
 export function canSharePayerLink(booking: Booking): boolean {
   const hasComingPayment = isUnpaidState(booking.state) || listUnpaidRent(booking).length > 0;
@@ -16,19 +16,16 @@ export function describeRentCover({ payerLink }: Booking): string | undefined {
     : undefined;
 }
 
-export function PayerLinkRow({ booking }: { booking: Booking }): ReactElement | null {
-  if (!canSharePayerLink(booking)) return null;
+export function PayerLinkRow({ booking }: { booking: Booking }): ReactElement {
   const linkState = booking.payerLink
     ? 'Your link is on.'
-    : 'Send a parent a link. They need no account.';
+    : 'Send a parent a payment link.';
   return (
-    <Card className="py-2">
       <ListRow
         icon="people"
         label="Someone else pays"
         description={describeRentCover(booking) ?? linkState}
         onPress={() => router.push(`/booking/${booking.id}/payer`)}
       />
-    </Card>
   );
 }
