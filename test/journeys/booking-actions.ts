@@ -29,7 +29,7 @@ export async function confirmAction(
 /** From Checkout to My Stays. */
 export async function payAtCheckout(page: Page) {
   await confirmAction(page, /^Pay \$/, 'Confirm payment');
-  await expect(page).toHaveURL(/\/app\/stays$/);
+  await expect(page).toHaveURL(/\/app\/stays\?paid=/);
 }
 
 export async function addPhoto(page: Page) {

@@ -10,6 +10,7 @@ import {
   getGroup,
   payAtCheckout,
 } from './booking-actions';
+import { getAlertBanner } from './chat-actions';
 import { expect, test } from './fixtures';
 import { completeIdentityCheck } from './payment-actions';
 
@@ -33,6 +34,8 @@ test('acceptance 8: a payment in test mode is held in escrow, with no payout', a
   await expect(getGroup(page, 'Sunny room near campus')).toContainText(
     'Your $1,450.00 is held in escrow',
   );
+  await expect(getGroup(page, 'What happens next')).toContainText('Move in on May 15, 2027');
+  expect(await getAlertBanner(page).count()).toBe(0);
   expect(await getBookingState(fixture)).toBe('paid_escrow');
   expect(await listPayoutStates(fixture)).toEqual([]);
 });
@@ -97,7 +100,7 @@ test('a refused charge leaves the booking signed, and Try again pays once', asyn
   expect(await getBookingState(fixture)).toBe('signed');
 
   await getSheet(page, 'Payment').getByRole('button', { name: 'Try again' }).click();
-  await expect(page).toHaveURL(/\/stays$/);
+  await expect(page).toHaveURL(/\/stays\?paid=/);
   expect(await listMoneyMoves(server, fixture)).toEqual(['charge 145000']);
 });
 

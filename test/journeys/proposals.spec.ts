@@ -90,7 +90,7 @@ test('trying again after a lost answer does not pay the next rent', async ({ ser
   await expect(page.getByText('Also owed')).toHaveCount(0);
 
   await page.getByRole('dialog').getByRole('button', { name: 'Confirm payment' }).click();
-  await expect(page).toHaveURL(/\/app\/stays$/);
+  await expect(page).toHaveURL(/\/app\/stays\?paid=/);
   expect((await listRentPeriods(stay)).slice(1, 3)).toEqual([
     '2027-05-01 95000 paid',
     '2027-06-01 95000 due',

@@ -70,7 +70,7 @@ async function signAgreement(driver: KeyboardDriver, name: string) {
   await driver.typeText('Your full name', name);
   await driver.activateControl('checkbox', /^I agree/);
   await driver.pressButton('Sign agreement');
-  await expect(driver.page.getByRole('button', { name: 'Sign agreement' })).toBeHidden();
+  await expectScreenText(driver.page, /signed.*What happens next/);
 }
 
 test('two new accounts complete a sublease through the screens, by keyboard alone', async ({

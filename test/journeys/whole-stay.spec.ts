@@ -51,7 +51,7 @@ test('a stay from May 15 to Aug 20 runs to the return of the deposit, with the s
     await server.setClock('2027-05-15T04:05:00Z');
     await tenantPage.reload();
     await confirmAction(tenantPage, 'Confirm move-in', 'Yes, release');
-    await pressButton(tenantPage, /^Room photos/);
+    await pressButton(tenantPage, 'Add move-in photos');
     await addPhoto(tenantPage);
     await pressButton(tenantPage, 'Save to the record');
     await expectScreenText(tenantPage, 'Added by you on May 15, 2027');

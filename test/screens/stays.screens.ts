@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getField } from '../journeys/account-actions';
 import { pickDate } from '../journeys/app-actions';
+import { payAtCheckout } from '../journeys/booking-actions';
 import { createBooking, createEndedStay } from '../support/bookings';
 import { createListing, uploadPhoto } from '../support/listings';
 import type { TestServer } from '../support/test-server';
@@ -79,6 +81,16 @@ defineScreens([
     setup: openAs('tenant', '/booking/:id/agreement', { state: 'agreement_sent' }),
   },
   {
+    name: 'agreement-signed',
+    setup: openAs('tenant', '/booking/:id/agreement', { state: 'agreement_sent' }),
+    async steps(page) {
+      await getField(page, 'Your full name').fill("Robin O'Test");
+      await page.getByRole('checkbox', { name: 'I agree' }).click();
+      await pressButton('Sign agreement')(page);
+      await page.getByText('What happens next').waitFor();
+    },
+  },
+  {
     name: 'agreement-locked',
     setup: openAs('tenant', '/booking/:id/agreement', { state: 'signed' }),
   },
@@ -88,6 +100,12 @@ defineScreens([
     setup: openAs('tenant', '/booking/:id/checkout', { state: 'signed' }),
     steps: pressButton(/^Pay /),
   },
+  {
+    name: 'stays-after-payment',
+    setup: openAs('tenant', '/booking/:id/checkout', { state: 'signed' }),
+    steps: payAtCheckout,
+  },
+  { name: 'moved-in', setup: openAs('tenant', '/booking/:id/moved-in', { state: 'released' }) },
   {
     name: 'stays',
     hasQueryStates: true,

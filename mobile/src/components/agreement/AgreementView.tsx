@@ -2,12 +2,15 @@ import {
   bookingEndpoints,
   getOtherRole,
   isClosedState,
+  isUnpaidState,
   type Agreement,
   type Booking,
+  type SignatureInput,
 } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BookingActionButtons } from '@/components/booking/BookingActionButtons';
+import { returnToBooking } from '@/components/booking/BookingScreen';
 import { Deadline } from '@/components/booking/Deadline';
 import { SharePdfButton } from '@/components/booking/SharePdfButton';
 import { useBookingActions } from '@/components/booking/useBookingActions';
@@ -24,10 +27,15 @@ import {
 import { AgreementText, KeyTerms } from './AgreementText';
 import { SignatureBlock } from './SignatureBlock';
 import { SignatureForm } from './SignatureForm';
+import { SigningSuccess } from './SigningSuccess';
 
 interface AgreementProps {
   agreement: Agreement;
   booking: Booking;
+}
+
+interface SigningProps extends AgreementProps {
+  onSign: (signature: SignatureInput) => Promise<unknown>;
 }
 
 function SigningStatus({ agreement, booking }: AgreementProps): ReactElement {
@@ -57,7 +65,7 @@ function SigningStatus({ agreement, booking }: AgreementProps): ReactElement {
   return <Notice title={booking.status.label} message={message} />;
 }
 
-function Signatures({ agreement, booking }: AgreementProps): ReactElement {
+function Signatures({ agreement, booking, onSign }: SigningProps): ReactElement {
   const { role, actions, timeZone } = booking;
   return (
     <Section title="Signatures">
@@ -68,9 +76,7 @@ function Signatures({ agreement, booking }: AgreementProps): ReactElement {
           key={agreement.bodySha256}
           agreement={agreement}
           submitLabel="Sign agreement"
-          onSign={(signature) =>
-            sendBookingCommand(bookingEndpoints.signAgreement, { id: booking.id }, signature)
-          }
+          onSign={onSign}
         />
       ) : (
         <SignatureBlock signature={getSignature(agreement, role)} timeZone={timeZone} />
@@ -95,18 +101,8 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
   );
 }
 
-export function AgreementView({
-  booking,
-  version,
-}: {
-  booking: Booking;
-  version?: string;
-}): ReactElement {
-  const query = useAgreement(booking.id, version);
-  return (
-    <QueryState query={query} skeleton={<SkeletonPage />}>
-      {(agreement) => (
-        <ScrollBody
+function DocumentBody({ agreement, booking, onSign }: SigningProps): ReactElement {
+ return (        <ScrollBody
           onRefresh={refreshBookingQueries}
           footer={
             agreement.locked && <LockedAgreementActions agreement={agreement} booking={booking} />
@@ -124,7 +120,7 @@ export function AgreementView({
               buildHtml={() => buildAgreementHtml(agreement, booking)}
             />
           )}
-          <Signatures agreement={agreement} booking={booking} />
+          <Signatures agreement={agreement} booking={booking} onSign={onSign} />
           {agreement.version > 1 && (
             <Button
               label="Previous agreement"
@@ -136,8 +132,50 @@ export function AgreementView({
               }
             />
           )}
-        </ScrollBody>
-      )}
+        </ScrollBody>);
+}
+
+function SuccessBody({ agreement, booking, onRead }: AgreementProps & { onRead: () => void }): ReactElement {
+  const footer =
+    booking.mainAction === 'pay' ? (
+      <LockedAgreementActions agreement={agreement} booking={booking} />
+    ) : (
+      <Button label="View booking" onPress={() => returnToBooking(booking.id)} />
+    );
+  return (
+    <ScrollBody footer={footer} className="justify-center gap-2">
+      <SigningSuccess booking={booking} />
+      <Button label="Read the agreement" variant="ghost" size="small" onPress={onRead} />
+    </ScrollBody>
+  );
+}
+
+export function AgreementView({
+  booking,
+  version,
+}: {
+  booking: Booking;
+  version?: string;
+}): ReactElement {
+  const query = useAgreement(booking.id, version);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  // The booking decides, so that a signature whose answer was lost also ends in success.
+  const hasJustSigned = hasSubmitted && isUnpaidState(booking.state) && !booking.actions.includes('sign');
+
+  function submitSignature(signature: SignatureInput): Promise<unknown> {
+    setHasSubmitted(true);
+    return sendBookingCommand(bookingEndpoints.signAgreement, { id: booking.id }, signature);
+  }
+
+  return (
+    <QueryState query={query} skeleton={<SkeletonPage />}>
+      {(agreement) =>
+        hasJustSigned ? (
+          <SuccessBody agreement={agreement} booking={booking} onRead={() => setHasSubmitted(false)} />
+        ) : (
+          <DocumentBody agreement={agreement} booking={booking} onSign={submitSignature} />
+        )
+      }
     </QueryState>
   );
 }

@@ -132,7 +132,7 @@ function buildMoveInConfirmation(
     onConfirm: async () => {
       await applyBookingChange(paymentService.confirmRelease(booking.id));
       playSuccessHaptic();
-      showToast('Move-in confirmed. Welcome home.');
+      router.push(`/booking/${booking.id}/moved-in`);
     },
   };
 }

@@ -2,10 +2,7 @@ import {
   APPROVAL_TIMEOUT_HOURS,
   explainPaymentFailure,
   paymentEndpoints,
-  type Booking,
-  type LatestCharge,
 } from '@semestay/contract/bookings';
-import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -16,15 +13,8 @@ import { sendBookingCommand } from '@/lib/api/bookings';
 import { useChargePolling } from '@/lib/api/payments';
 import { useIsOnline } from '@/lib/connectivity';
 import { openVendorPage } from '@/lib/vendor-page';
-
-interface ChargeProps {
-  booking: Booking;
-  charge: LatestCharge;
-}
-
-function describeCharge({ amountCents, methodLabel }: LatestCharge): string {
-  return methodLabel ? `${formatMoney(amountCents)} from ${methodLabel}` : formatMoney(amountCents);
-}
+import { useMutedAlerts } from '@/store/alert-banner';
+import { describeCharge, PaymentSuccess, type ChargeProps } from './PaymentSuccess';
 
 function OpenCharge({ booking, charge }: ChargeProps): ReactElement {
   const { id } = booking;
@@ -97,31 +87,26 @@ function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
       onPress: () => router.replace(`/booking/${id}/checkout`),
     };
     return (
-      <EmptyState
+      <ScrollBody><EmptyState
         illustration="wallet"
         title="The payment didn’t go through"
         message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.`}
         action={actions.includes('pay') ? tryAgain : viewBooking}
-      />
+      /></ScrollBody>
     );
   }
   const goToStays = { label: 'Go to My Stays', onPress: () => router.dismissTo('/stays') };
+  const action = role === 'tenant' && state !== 'cancelled' ? goToStays : viewBooking;
   return (
-    <EmptyState
-      illustration="wallet"
-      title="Payment complete"
-      message={`${describeCharge(charge)} went through. ${booking.status.sentence}`}
-      action={role === 'tenant' && state !== 'cancelled' ? goToStays : viewBooking}
-    />
+    <ScrollBody footer={<Button {...action} />} className="justify-center">
+      <PaymentSuccess booking={booking} charge={charge} />
+    </ScrollBody>
   );
 }
 
 export function ChargeProgressView(props: ChargeProps): ReactElement {
+  useMutedAlerts(`/booking/${props.booking.id}`);
   const { status } = props.charge;
-  if (status === 'needs_approval' || status === 'processing') return <OpenCharge {...props} />;
-  return (
-    <ScrollBody>
-      <ClosedCharge {...props} />
-    </ScrollBody>
-  );
+  const isOpen = status === 'needs_approval' || status === 'processing';
+  return isOpen ? <OpenCharge {...props} /> : <ClosedCharge {...props} />;
 }

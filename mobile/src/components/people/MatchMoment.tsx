@@ -1,11 +1,12 @@
 import type { Match } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Avatar, Button, Icon } from '@/components/ui';
 import { useMe } from '@/lib/api/me';
+import { muteAlerts } from '@/store/alert-banner';
 import { getDisplayName } from './person-facts';
 
 const TITLE = 'It’s a match';
@@ -21,10 +22,12 @@ export function MatchMoment({
   const { data: user } = useMe();
   const insets = useSafeAreaInsets();
   const { counterpart } = match;
+  const chatPath = `/chat/${match.threadId}`;
+  useEffect(() => muteAlerts(chatPath), [chatPath]);
 
   function openChat(): void {
     onClose();
-    router.push(`/chat/${match.threadId}`);
+    router.push(chatPath);
   }
 
   return (

@@ -14,6 +14,7 @@ import type {
   EndpointResponse,
 } from '@semestay/contract/core';
 import { type UseQueryResult } from '@tanstack/react-query';
+import { muteAlerts } from '@/store/alert-banner';
 import { callEndpoint } from './client';
 import { listingKeys } from './listings';
 import { usePagedQuery, type PagedQuery } from './paged-query';
@@ -74,8 +75,9 @@ export async function refreshBookingQueries(): Promise<void> {
   await Promise.all(affectedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
-/** Resolves as `change` does, once the open screens show its effect. */
+/** Resolves as `change` does, once the open screens show its effect. It raises no banner. */
 export async function applyBookingChange<Result>(change: Promise<Result>): Promise<Result> {
+  const unmuteAlerts = muteAlerts('/booking/');
   try {
     const result = await change;
     await refreshBookingQueries();
@@ -84,7 +86,9 @@ export async function applyBookingChange<Result>(change: Promise<Result>): Promi
     // A refusal often means that the booking has changed since it was loaded.
     void refreshBookingQueries();
     throw error;
-  }
+  } finally {
+ unmuteAlerts();
+ }
 }
 
 /** Calls a `/bookings/:id/…` route that changes the booking. */

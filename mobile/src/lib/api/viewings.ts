@@ -6,6 +6,7 @@ import {
 } from '@semestay/contract/viewings';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
+import { muteAlerts } from '@/store/alert-banner';
 import { callEndpoint } from './client';
 import { queryClient } from './query-client';
 import { useScreenQuery } from './screen-query';
@@ -23,9 +24,11 @@ export function useThreadViewing(threadId: string): UseQueryResult<ThreadViewing
 
 /** Also refetches after a refusal, which often means that the other member has acted. */
 async function applyViewingChange(change: Promise<unknown>): Promise<void> {
+  const unmuteAlerts = muteAlerts('/chat/');
   try {
     await change;
   } finally {
+    unmuteAlerts();
     void queryClient.invalidateQueries({ queryKey: viewingsKey });
   }
 }

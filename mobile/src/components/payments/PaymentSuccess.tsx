@@ -1,0 +1,52 @@
+import { DISPUTE_WINDOW_HOURS, type Booking, type LatestCharge } from '@semestay/contract/bookings';
+import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
+import { useState, type ReactElement } from 'react';
+import { getCounterpartName } from '@/components/booking/party-names';
+import { SuccessState, type Fact } from '@/components/ui';
+
+export interface ChargeProps {
+  booking: Booking;
+  charge: LatestCharge;
+}
+
+export function describeCharge({ amountCents, methodLabel }: LatestCharge): string {
+  return methodLabel ? `${formatMoney(amountCents)} from ${methodLabel}` : formatMoney(amountCents);
+}
+
+function listEscrowSteps(booking: Booking): Fact[] {
+  const { startDate, today } = booking;
+  return [
+    {
+      icon: 'key-outline',
+      label: startDate > today ? `Move in on ${formatCalendarDate(startDate)}` : 'Move in from today',
+      description: `We hold the money, not ${getCounterpartName(booking)}.`,
+    },
+    {
+      icon: 'home-outline',
+      label: 'Confirm, or report a problem',
+      description: `${DISPUTE_WINDOW_HOURS} hours of silence counts as confirmation.`,
+    },
+  ];
+}
+
+export function PaymentSuccess({ booking, charge }: ChargeProps): ReactElement {
+  const { state, status } = booking;
+  const isInEscrow = state === 'paid_escrow';
+  const statusStep: Fact = { icon: 'calendar-outline', label: status.label, description: status.sentence };
+  return (
+    <SuccessState
+      icon={isInEscrow ? 'shield-checkmark' : 'checkmark'}
+      title={isInEscrow ? 'Your spot is secured' : 'Payment complete'}
+      message={`${describeCharge(charge)} went through.`}
+      nextSteps={isInEscrow ? listEscrowSteps(booking) : [statusStep]}
+    />
+  );
+}
+
+/** PaymentSuccess for the booking's latest charge, until the booking moves to another state. */
+export function RecentPayment({ booking }: { booking: Booking }): ReactElement | null {
+  const { state, latestCharge } = booking;
+  const [stateAtMount] = useState(state);
+  if (state !== stateAtMount || latestCharge?.status !== 'succeeded') return null;
+  return <PaymentSuccess booking={booking} charge={latestCharge} />;
+}
