@@ -36,8 +36,10 @@ const listingRowSchema = z.object({
   price: typedAmountSchema,
   deposit: typedAmountSchema,
   spots: z.coerce.number(),
+  housemates: z.coerce.number(),
   startsInDays: z.coerce.number(),
   months: z.coerce.number(),
+  /** Amenities, and the flags that `buildListing` reads. */
   features: wordListSchema,
   description: z.string(),
 });

@@ -5,7 +5,8 @@ import { acceptBooking } from '../../server/src/workflows/bookings/answer-reques
 import { confirmMoveIn } from '../../server/src/workflows/bookings/confirm-move-in';
 import { requestBooking } from '../../server/src/workflows/bookings/request-booking';
 import { returnDeposit } from '../../server/src/workflows/bookings/deposits/return-deposit';
-import { chargeBooking } from '../../server/src/workflows/bookings/payments/charge-booking';
+import { chargeBooking, setAutoPay } from '../../server/src/workflows/bookings/payments/charge-booking';
+import { proposeEnd } from '../../server/src/workflows/bookings/proposals/make-proposal';
 import { writeReview } from '../../server/src/workflows/bookings/reviews/write-review';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';
 import { sweepBookings } from '../run-due-work';
@@ -74,6 +75,12 @@ async function seedPaidBooking(state: DemoState, plan: BookingPlan): Promise<Par
   return parties;
 }
 
+async function seedRunningStay(state: DemoState, plan: BookingPlan): Promise<Parties> {
+  const parties = await seedPaidBooking(state, plan);
+  await confirmMoveIn(shiftContext(state.context, plan.startDay + 1), parties.tenant);
+  return parties;
+}
+
 async function seedReviewedStay(state: DemoState): Promise<void> {
   const plan = {
     tenantName: 'Zainab',
@@ -82,8 +89,7 @@ async function seedReviewedStay(state: DemoState): Promise<void> {
     startDay: -125,
     endDay: -65,
   };
-  const { tenant, provider } = await seedPaidBooking(state, plan);
-  await confirmMoveIn(shiftContext(state.context, plan.startDay + 1), tenant);
+  const { tenant, provider } = await seedRunningStay(state, plan);
 
   const context = shiftContext(state.context, plan.endDay + 3);
   await sweepBookings(context);
@@ -118,14 +124,28 @@ async function seedPartlyLetListing(state: DemoState): Promise<void> {
 export async function seedBookings(state: DemoState): Promise<void> {
   await seedReviewedStay(state);
 
-  const runningStay = await seedPaidBooking(state, {
+  const runningStay = await seedRunningStay(state, {
     tenantName: 'Jamal',
     listingTitle: 'Two rooms',
     requestDay: -52,
     startDay: -45,
     endDay: 100,
   });
-  await confirmMoveIn(shiftContext(state.context, -44), runningStay.tenant);
+  const overdueStay = await seedRunningStay(state, {
+    tenantName: 'Theo',
+    listingTitle: 'Garden studio',
+    requestDay: -40,
+    startDay: -34,
+    endDay: 10,
+  });
+  await setAutoPay(shiftContext(state.context, -30), overdueStay.tenant, { autoPay: false });
+  const endingStay = await seedRunningStay(state, {
+    tenantName: 'Ben',
+    listingTitle: 'Two rooms',
+    requestDay: -26,
+    startDay: -20,
+    endDay: 70,
+  });
   await sweepBookings(shiftContext(state.context, -5));
   await markInboxRead(state.context, runningStay.provider.userId);
 
@@ -143,6 +163,7 @@ export async function seedBookings(state: DemoState): Promise<void> {
   await seedProposal(shiftContext(state.context, -0.2), runningStay.tenant, {
     endDate: getRelativeDate(state.context, 114),
   });
+  await proposeEnd(shiftContext(state.context, -0.2), endingStay.tenant);
   await seedSentAgreement(state, {
     tenantName: 'Ana',
     listingTitle: 'Attic room',

@@ -64,12 +64,25 @@ test('shows the seeker a listing whose first weeks are let', async () => {
   expect(card.openDates[0].from > card.availableFrom).toBe(true);
 });
 
-test('gives the provider an offer and an extension to answer', async () => {
+test('gives the provider an offer, an extension and an early end to answer', async () => {
   const { items } = await marcus.get('/me/booking-tasks');
   expect(items.filter(({ proposal }) => proposal).map(({ state }) => state)).toEqual([
     'requested',
     'released',
+    'released',
   ]);
+});
+
+test('gives the provider a tenant whose rent is overdue', async () => {
+  const { items } = await marcus.get('/bookings');
+  expect(items.map(({ status }) => status.label)).toContain('Rent overdue');
+});
+
+test('gives a school badge to exactly those with a school email', async () => {
+  const mismatches = await server.database.queryRows(
+    'SELECT name FROM users WHERE (school_email IS NULL) <> (confirmed_school IS NULL)',
+  );
+  expect(mismatches).toEqual([]);
 });
 
 test('gives the phone account a move-in to confirm', async () => {

@@ -1,5 +1,5 @@
 import { addCalendarDays, addCalendarMonths } from '@semestay/contract/core';
-import { amenitySchema, type NewListing } from '@semestay/contract/listings';
+import { amenitySchema, type Amenity, type NewListing } from '@semestay/contract/listings';
 import type { Context } from '../../server/src/context';
 import { requireFound } from '../../server/src/refusal-error';
 import { createListing } from '../../server/src/workflows/listings/create-listing';
@@ -23,6 +23,18 @@ const houseRules = [
   'Do your dishes the same day. Trash goes out on Tuesday night.',
 ];
 
+/** No description contradicts these. */
+const commonAmenities: Amenity[][] = [
+  ['wifi', 'laundry', 'heating', 'dishwasher'],
+  ['wifi', 'laundry', 'bike_storage'],
+  ['wifi', 'laundry', 'heating', 'desk'],
+];
+
+function countBedrooms({ roomType, title, housemates }: ListingRow): number {
+  if (roomType === 'entire') return /studio/i.test(title) ? 0 : 1;
+  return Math.ceil((housemates + 1) / (roomType === 'shared' ? 2 : 1));
+}
+
 /** Spreads listings on a spiral around the campus, up to about two miles out. */
 function buildPosition(town: PersonRow['town'], index: number): { lat: number; lng: number } {
   const radiusDegrees = 0.006 + (index % 16) * 0.0013;
@@ -39,7 +51,7 @@ function buildListing(
   index: number,
 ): NewListing {
   const availableFrom = getRelativeDate(context, row.startsInDays);
-  const bedrooms = row.roomType === 'entire' ? 1 : row.spots + 3;
+  const bedrooms = countBedrooms(row);
   return {
     status: 'active',
     title: row.title,
@@ -52,12 +64,13 @@ function buildListing(
     roomType: row.roomType,
     roomName: row.roomName || null,
     bedrooms,
-    bathrooms: bedrooms > 2 ? 1.5 : 1,
-    housemateCount: bedrooms - 1,
+    bathrooms: Math.max(1, bedrooms / 2),
+    housemateCount: row.housemates,
     utilitiesCents: row.features.includes('utilities') ? null : 45_00 + (index % 5) * 10_00,
     priceCents: row.price,
     depositCents: row.deposit,
     spotsTotal: row.spots,
+    letRemainingDates: row.features.includes('remaining'),
     availableFrom,
     availableTo: addCalendarDays(addCalendarMonths(availableFrom, row.months), -1),
     furnished: row.features.includes('furnished'),
@@ -65,10 +78,10 @@ function buildListing(
     petsAllowed: row.features.includes('pets'),
     providerLivesHere: row.features.includes('host'),
     amenities: amenitySchema.options.filter(
-      (_, amenityIndex) => amenityIndex < 2 || (amenityIndex + index) % 3 === 0,
+      (amenity) => pickCyclically(commonAmenities, index).includes(amenity) || row.features.includes(amenity),
     ),
     houseRules: pickCyclically(houseRules, index),
-    landlordConsent: row.features.includes('host') ? 'owner' : 'granted',
+    landlordConsent: row.features.includes('owner') ? 'owner' : 'granted',
     builtBefore1978: index % 2 === 0,
   };
 }

@@ -17,17 +17,20 @@ async function insertAccount(
     .replace(/\p{M}| .*/gu, '')
     .toLowerCase();
   const isPhoneOnly = mailbox === 'kenji';
+  const hasSchoolBadge = person.badges.includes('school');
   const { id } = await context.database.queryRow<{ id: string }>(
     `INSERT INTO users
-       (name, email, phone, password_hash, confirmed_school, id_status, onboarded_at, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $7)
+       (name, email, phone, password_hash, school_email, confirmed_school, id_status,
+        onboarded_at, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8)
      RETURNING id`,
     [
       person.name,
       isPhoneOnly ? null : `${mailbox}@semestay.example`,
       isPhoneOnly ? DEMO_PHONE : null,
       passwordHash,
-      person.badges.includes('school') ? person.town.school : null,
+      hasSchoolBadge ? `${mailbox}@campus.example` : null,
+      hasSchoolBadge ? person.town.school : null,
       person.badges.includes('id') ? 'verified' : 'none',
       context.clock.now(),
     ],

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { IdentityConsentView } from '@/components/identity/IdentityConsentView';
 import { AccountQueryState } from '@/components/settings/AccountQueryState';
 import { EmptyState, Screen, ScrollBody } from '@/components/ui';
+import { useMutedAlerts } from '@/store/alert-banner';
 
 export default function IdentityScreen(): ReactElement {
+  useMutedAlerts('/payouts');
   return (
     <Screen title="Verify identity" backHref="/payouts">
       <AccountQueryState>

@@ -9,7 +9,7 @@ interface StayPartRowProps {
   part: {
     listing: Pick<
       Listing,
-      'title' | 'photos' | 'priceCents' | 'countryCode' | 'restrictedToGender'
+      'title' | 'photos' | 'priceCents' | 'spotsTotal' | 'countryCode' | 'restrictedToGender'
     >;
     startDate: CalendarDate;
     endDate: CalendarDate;
