@@ -55,8 +55,8 @@ async function seedProcessingCharge(state: DemoState): Promise<void> {
     tenantName: 'Noor',
     listingTitle: 'Garden studio',
     requestDay: -1,
-    startDay: 30,
-    endDay: 150,
+    startDay: 110,
+    endDay: 230,
   });
   await signWithProfileName(context, tenant);
   await planOutcome(context.database, 'charge', 'processing');

@@ -11,14 +11,12 @@ const reachedStepCounts: Partial<Record<BookingState, number>> = {
   signed: 2,
   paid_escrow: 3,
   disputed: 3,
-  moved_in: 4,
-  released: 4,
 };
 
-/** The way from a request to the release of the first payment. Hidden once a booking is over. */
+/** The way from a request to the release of the first payment. Hidden after that release. */
 export function EscrowProgress({ booking }: { booking: BookingSummary }): ReactElement | null {
   const reachedStepCount = reachedStepCounts[booking.state];
-  if (reachedStepCount === undefined || booking.stayEndedAt) return null;
+  if (reachedStepCount === undefined) return null;
 
   return (
     <View

@@ -26,7 +26,7 @@ export function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   const isOn = change.isPending ? change.variables : booking.autoPay;
 
   return (
-    <SwitchRow
+    <SwitchRow icon="refresh" tone="neutral"
       label={bookingActionRules.set_auto_pay.label}
       description={describeAutoPay(booking, isOn)}
       value={isOn}

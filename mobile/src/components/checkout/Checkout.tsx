@@ -18,8 +18,8 @@ export function Checkout({ booking }: { booking: Booking }): ReactElement {
   if (isSheetOpen && !amountDue) setIsSheetOpen(false);
 
   useEffect(() => {
-    if (hasPaid && isSheetClosed) router.dismissTo('/stays');
-  }, [hasPaid, isSheetClosed]);
+    if (hasPaid && isSheetClosed) router.dismissTo(`/stays?paid=${booking.id}`);
+  }, [hasPaid, isSheetClosed, booking.id]);
 
   function openSheet(payment: AmountDue): void {
     setSheetPayment(payment);

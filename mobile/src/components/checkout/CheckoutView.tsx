@@ -114,7 +114,7 @@ export function CheckoutView({ booking, amountDue, onPay }: CheckoutViewProps): 
         </>
       )}
       <InstrumentCard type="paymentMethod" description="For this payment and later rent" />
-      <PayerLinkRow booking={booking} />
+      <Card className="py-2"><PayerLinkRow booking={booking} /></Card>
       <OtherOwedRent booking={booking} amountDue={amountDue} />
       <LaterPayments booking={booking} />
     </ScrollBody>

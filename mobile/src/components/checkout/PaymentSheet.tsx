@@ -14,7 +14,6 @@ import {
   KeyValueRow,
   Notice,
   Sheet,
-  showToast,
   type SheetControlProps,
 } from '@/components/ui';
 import { applyBookingChange, useBooking } from '@/lib/api/bookings';
@@ -57,7 +56,6 @@ export function PaymentSheet({
 
   function finishPayment(): void {
     playSuccessHaptic();
-    showToast(`You paid ${formatMoney(amountCents)}.`);
     onClose();
     onPaid();
   }

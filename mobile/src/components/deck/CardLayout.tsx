@@ -29,7 +29,7 @@ export function CardLayout({
 }: CardLayoutProps): ReactElement {
   const { colors } = useTheme();
   const isVerified = badges.idVerified || badges.confirmedSchool !== null;
-  const illustration = <Illustration name={fallbackIllustration} />;
+  const illustration = <Illustration canShrink name={fallbackIllustration} />;
   const badgeRow = (
     <UserBadges
       // Every account has a confirmed contact, so that badge gives way to the rarer ones.
@@ -43,7 +43,7 @@ export function CardLayout({
     return (
       <View className="pointer-events-none flex-1 justify-end rounded-deck border border-hairline bg-raised">
         {badgeRow}
-        <View className="flex-1 items-center justify-center overflow-hidden">{illustration}</View>
+        <View className="flex-1 items-center justify-center overflow-hidden py-1">{illustration}</View>
         <View className="gap-1.5 px-5 pb-5">
           <TextColorContext value="foreground">{children}</TextColorContext>
         </View>

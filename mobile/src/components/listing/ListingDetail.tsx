@@ -25,7 +25,7 @@ const COVER_WINDOW_FRACTION = 0.37;
 
 function Cover({ children }: { children: ReactNode }): ReactElement {
   const { height } = useWindowDimensions();
-  return <View style={{ height: Math.round(height * COVER_WINDOW_FRACTION) }}>{children}</View>;
+  return <View className="max-h-96" style={{ height: Math.round(height * COVER_WINDOW_FRACTION) }}>{children}</View>;
 }
 
 function buildSearchFacts(listing: Listing, filters: DeckFilters): SearchFacts {

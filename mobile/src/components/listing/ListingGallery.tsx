@@ -15,8 +15,8 @@ export function ListingGallery({ photos, coverPlaceholder }: ListingGalleryProps
 
   if (photos.length === 0) {
     return (
-      <View className="flex-1 items-center justify-center bg-raised pt-8">
-        <Illustration name="home" />
+      <View className="flex-1 items-center justify-center bg-raised pb-3 pt-12">
+        <Illustration canShrink name="home" />
         <AppText variant="label" color="muted">
           No photos yet
         </AppText>

@@ -48,7 +48,7 @@ export function ArrivalSection({ booking }: { booking: Booking }): ReactElement 
 
   return (
     <DisclosureRow
-      icon="key"
+      icon="home"
       tone="neutral"
       label="Arrival instructions"
       description={instructions ? undefined : 'Not written yet'}

@@ -22,7 +22,7 @@ export function PayerLinkRow({ booking }: { booking: Booking }): ReactElement {
     : 'Send a parent a payment link.';
   return (
       <ListRow
-        icon="people"
+        icon="people" tone="neutral"
         label="Someone else pays"
         description={describeRentCover(booking) ?? linkState}
         onPress={() => router.push(`/booking/${booking.id}/payer`)}

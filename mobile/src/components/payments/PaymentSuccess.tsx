@@ -1,7 +1,6 @@
 import { DISPUTE_WINDOW_HOURS, type Booking, type LatestCharge } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import { useState, type ReactElement } from 'react';
-import { getCounterpartName } from '@/components/booking/party-names';
 import { SuccessState, type Fact } from '@/components/ui';
 
 export interface ChargeProps {
@@ -19,7 +18,7 @@ function listEscrowSteps(booking: Booking): Fact[] {
     {
       icon: 'key-outline',
       label: startDate > today ? `Move in on ${formatCalendarDate(startDate)}` : 'Move in from today',
-      description: `We hold the money, not ${getCounterpartName(booking)}.`,
+      description: 'Your money waits in escrow until you do.',
     },
     {
       icon: 'home-outline',
