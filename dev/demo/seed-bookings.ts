@@ -5,7 +5,10 @@ import { acceptBooking } from '../../server/src/workflows/bookings/answer-reques
 import { confirmMoveIn } from '../../server/src/workflows/bookings/confirm-move-in';
 import { requestBooking } from '../../server/src/workflows/bookings/request-booking';
 import { returnDeposit } from '../../server/src/workflows/bookings/deposits/return-deposit';
-import { chargeBooking, setAutoPay } from '../../server/src/workflows/bookings/payments/charge-booking';
+import {
+  chargeBooking,
+  setAutoPay,
+} from '../../server/src/workflows/bookings/payments/charge-booking';
 import { proposeEnd } from '../../server/src/workflows/bookings/proposals/make-proposal';
 import { writeReview } from '../../server/src/workflows/bookings/reviews/write-review';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';

@@ -78,7 +78,8 @@ function buildListing(
     petsAllowed: row.features.includes('pets'),
     providerLivesHere: row.features.includes('host'),
     amenities: amenitySchema.options.filter(
-      (amenity) => pickCyclically(commonAmenities, index).includes(amenity) || row.features.includes(amenity),
+      (amenity) =>
+        pickCyclically(commonAmenities, index).includes(amenity) || row.features.includes(amenity),
     ),
     houseRules: pickCyclically(houseRules, index),
     landlordConsent: row.features.includes('owner') ? 'owner' : 'granted',

@@ -8,7 +8,8 @@ export const testLogins = [
   },
   {
     contact: 'marcus@semestay.example',
-    description: 'Marcus rents out rooms: applicants, proposals, overdue rent, an early end, payouts',
+    description:
+      'Marcus rents out rooms: applicants, proposals, overdue rent, an early end, payouts',
   },
   {
     contact: DEMO_PHONE,

@@ -55,7 +55,7 @@ test('with dates set, the card, the detail and the comparison show the true cost
   await expect(getTopCard(page)).toContainText(/\$950\.00.*\$3,033\.87 for your dates/);
 
   await getTopCard(page).click();
-  await expect(page.getByText('$3,033.87', { exact: true })).toBeVisible();
+  await expect(page.getByText('$3,033.87 in rent for May 15 – Aug 20')).toBeVisible();
   await page.getByRole('button', { name: 'Save this place' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 

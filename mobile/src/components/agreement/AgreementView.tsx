@@ -102,40 +102,46 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
 }
 
 function DocumentBody({ agreement, booking, onSign }: SigningProps): ReactElement {
- return (        <ScrollBody
-          onRefresh={refreshBookingQueries}
-          footer={
-            agreement.locked && <LockedAgreementActions agreement={agreement} booking={booking} />
+  return (
+    <ScrollBody
+      onRefresh={refreshBookingQueries}
+      footer={
+        agreement.locked && <LockedAgreementActions agreement={agreement} booking={booking} />
+      }
+    >
+      <SigningStatus agreement={agreement} booking={booking} />
+      <KeyTerms terms={agreement.terms}>
+        <ConsentWarning booking={booking} />
+      </KeyTerms>
+      <AgreementText bodyText={agreement.bodyText} />
+      {!agreement.locked && (
+        <SharePdfButton
+          label="Share draft as PDF"
+          documentName={`${AGREEMENT_TITLE} draft`}
+          buildHtml={() => buildAgreementHtml(agreement, booking)}
+        />
+      )}
+      <Signatures agreement={agreement} booking={booking} onSign={onSign} />
+      {agreement.version > 1 && (
+        <Button
+          label="Previous agreement"
+          icon="archive-outline"
+          variant="ghost"
+          size="small"
+          onPress={() =>
+            router.push(`/booking/${booking.id}/agreement?version=${agreement.version - 1}`)
           }
-        >
-          <SigningStatus agreement={agreement} booking={booking} />
-          <KeyTerms terms={agreement.terms}>
-            <ConsentWarning booking={booking} />
-          </KeyTerms>
-          <AgreementText bodyText={agreement.bodyText} />
-          {!agreement.locked && (
-            <SharePdfButton
-              label="Share draft as PDF"
-              documentName={`${AGREEMENT_TITLE} draft`}
-              buildHtml={() => buildAgreementHtml(agreement, booking)}
-            />
-          )}
-          <Signatures agreement={agreement} booking={booking} onSign={onSign} />
-          {agreement.version > 1 && (
-            <Button
-              label="Previous agreement"
-              icon="archive-outline"
-              variant="ghost"
-              size="small"
-              onPress={() =>
-                router.push(`/booking/${booking.id}/agreement?version=${agreement.version - 1}`)
-              }
-            />
-          )}
-        </ScrollBody>);
+        />
+      )}
+    </ScrollBody>
+  );
 }
 
-function SuccessBody({ agreement, booking, onRead }: AgreementProps & { onRead: () => void }): ReactElement {
+function SuccessBody({
+  agreement,
+  booking,
+  onRead,
+}: AgreementProps & { onRead: () => void }): ReactElement {
   const footer =
     booking.mainAction === 'pay' ? (
       <LockedAgreementActions agreement={agreement} booking={booking} />
@@ -160,7 +166,8 @@ export function AgreementView({
   const query = useAgreement(booking.id, version);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   // The booking decides, so that a signature whose answer was lost also ends in success.
-  const hasJustSigned = hasSubmitted && isUnpaidState(booking.state) && !booking.actions.includes('sign');
+  const hasJustSigned =
+    hasSubmitted && isUnpaidState(booking.state) && !booking.actions.includes('sign');
 
   function submitSignature(signature: SignatureInput): Promise<unknown> {
     setHasSubmitted(true);
@@ -171,7 +178,11 @@ export function AgreementView({
     <QueryState query={query} skeleton={<SkeletonPage />}>
       {(agreement) =>
         hasJustSigned ? (
-          <SuccessBody agreement={agreement} booking={booking} onRead={() => setHasSubmitted(false)} />
+          <SuccessBody
+            agreement={agreement}
+            booking={booking}
+            onRead={() => setHasSubmitted(false)}
+          />
         ) : (
           <DocumentBody agreement={agreement} booking={booking} onSign={submitSignature} />
         )

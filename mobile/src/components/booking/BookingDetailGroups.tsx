@@ -45,7 +45,9 @@ export function MoneyGroup({ booking }: GroupProps): ReactElement {
     <ListGroup title="Money">
       <MoneySection booking={booking} />
       {(!isClosedState(state) || stayEndedAt !== null) && <RentSection booking={booking} />}
-      {actions.includes('set_auto_pay') && schedule.length > 1 && <AutoPaySwitch booking={booking} />}
+      {actions.includes('set_auto_pay') && schedule.length > 1 && (
+        <AutoPaySwitch booking={booking} />
+      )}
       {canSharePayerLink(booking) && <PayerLinkRow booking={booking} />}
     </ListGroup>
   );

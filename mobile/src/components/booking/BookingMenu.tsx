@@ -22,17 +22,17 @@ interface BookingMenuProps {
 export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactElement {
   const { id, actions } = booking;
   return (
-<ListGroup title="Help and changes">
-        <SupportRow bookingId={id} />
-        {listPlacedActions(actions, 'menu').map((action) => (
-          <ListRow
-            key={action}
-            icon={iconsByAction[action] ?? 'create'}
-            tone={action === 'cancel' ? 'bad' : 'neutral'}
-            label={bookingActionRules[action].label}
-            onPress={() => onAction(action)}
-          />
-        ))}
-      </ListGroup>
+    <ListGroup title="Help and changes">
+      <SupportRow bookingId={id} />
+      {listPlacedActions(actions, 'menu').map((action) => (
+        <ListRow
+          key={action}
+          icon={iconsByAction[action] ?? 'create'}
+          tone={action === 'cancel' ? 'bad' : 'neutral'}
+          label={bookingActionRules[action].label}
+          onPress={() => onAction(action)}
+        />
+      ))}
+    </ListGroup>
   );
 }

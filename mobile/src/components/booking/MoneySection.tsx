@@ -66,30 +66,36 @@ function PayerRows({ booking }: { booking: Booking }): ReactElement | null {
   );
 }
 
-function BalanceRows({ booking, balances }: { booking: Booking; balances: Balance[] }): ReactElement {
+function BalanceRows({
+  booking,
+  balances,
+}: {
+  booking: Booking;
+  balances: Balance[];
+}): ReactElement {
   const depositNote = describeReleasedDeposit(booking);
   return (
     <>
-        <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
-          {balances.map(({ label, cents, tone }) => (
-            <View key={label} className={tones[tone].solidClass} style={{ flexGrow: cents }} />
-          ))}
-        </View>
+      <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
         {balances.map(({ label, cents, tone }) => (
-          <View key={label} className="flex-row items-center gap-2">
-            <View className={`h-2.5 w-2.5 rounded-full ${tones[tone].solidClass}`} />
-            <View className="flex-1">
-              <KeyValueRow label={label} value={formatMoney(cents)} />
-            </View>
-          </View>
+          <View key={label} className={tones[tone].solidClass} style={{ flexGrow: cents }} />
         ))}
-        <PayerRows booking={booking} />
-        {depositNote && (
-          <AppText variant="caption" color="muted">
-            {depositNote}
-          </AppText>
-        )}
-</>
+      </View>
+      {balances.map(({ label, cents, tone }) => (
+        <View key={label} className="flex-row items-center gap-2">
+          <View className={`h-2.5 w-2.5 rounded-full ${tones[tone].solidClass}`} />
+          <View className="flex-1">
+            <KeyValueRow label={label} value={formatMoney(cents)} />
+          </View>
+        </View>
+      ))}
+      <PayerRows booking={booking} />
+      {depositNote && (
+        <AppText variant="caption" color="muted">
+          {depositNote}
+        </AppText>
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,9 @@
-import { bookingActionRules, bookingEndpoints, listUnpaidRent, type Booking } from '@semestay/contract/bookings';
+import {
+  bookingActionRules,
+  bookingEndpoints,
+  listUnpaidRent,
+  type Booking,
+} from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -26,7 +31,9 @@ export function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   const isOn = change.isPending ? change.variables : booking.autoPay;
 
   return (
-    <SwitchRow icon="refresh" tone="neutral"
+    <SwitchRow
+      icon="refresh"
+      tone="neutral"
       label={bookingActionRules.set_auto_pay.label}
       description={describeAutoPay(booking, isOn)}
       value={isOn}

@@ -7,7 +7,12 @@ import { formatInstantInZone } from '@/lib/format-instant';
 export function Timeline({ booking }: { booking: Booking }): ReactElement {
   const entries = [...booking.timeline].reverse();
   return (
-    <DisclosureRow icon="time" tone="neutral" label="Timeline" description={entries[0] && `Latest: ${entries[0].title}`}>
+    <DisclosureRow
+      icon="time"
+      tone="neutral"
+      label="Timeline"
+      description={entries[0] && `Latest: ${entries[0].title}`}
+    >
       <View role="list" className="-mb-4 pl-3.5">
         {entries.map(({ id, title, text, at }, index) => (
           <View key={id} accessible role="listitem" className="flex-row gap-[26px]">

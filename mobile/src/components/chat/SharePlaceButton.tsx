@@ -25,12 +25,7 @@ function PlaceChoices({ onChoose }: { onChoose: (listingId: string) => void }): 
           )}
           {listings.map(({ id, title, photos, ...pricing }) => (
             <Card key={id} onPress={() => onChoose(id)} className="p-3">
-              <ListingRow
-                size="small"
-                title={title}
-                photoUrl={photos[0]}
-                pricing={pricing}
-              />
+              <ListingRow size="small" title={title} photoUrl={photos[0]} pricing={pricing} />
             </Card>
           ))}
           {incompleteQuery && (

@@ -33,7 +33,8 @@ export function SharedPlace({ listingId }: { listingId: string }): ReactElement 
         {listing && (
           <>
             <AppText variant="label">
-              {formatListingAmount(listing.priceCents, listing.countryCode)} {appendPerSpot('a month', listing)}
+              {formatListingAmount(listing.priceCents, listing.countryCode)}{' '}
+              {appendPerSpot('a month', listing)}
             </AppText>
             <AppText variant="caption" color="muted">
               {formatAvailability(listing, today)}

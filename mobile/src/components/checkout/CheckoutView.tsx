@@ -114,7 +114,9 @@ export function CheckoutView({ booking, amountDue, onPay }: CheckoutViewProps): 
         </>
       )}
       <InstrumentCard type="paymentMethod" description="For this payment and later rent" />
-      <Card className="py-2"><PayerLinkRow booking={booking} /></Card>
+      <Card className="py-2">
+        <PayerLinkRow booking={booking} />
+      </Card>
       <OtherOwedRent booking={booking} amountDue={amountDue} />
       <LaterPayments booking={booking} />
     </ScrollBody>

@@ -43,7 +43,9 @@ export function CardLayout({
     return (
       <View className="pointer-events-none flex-1 justify-end rounded-deck border border-hairline bg-raised">
         {badgeRow}
-        <View className="flex-1 items-center justify-center overflow-hidden py-1">{illustration}</View>
+        <View className="flex-1 items-center justify-center overflow-hidden py-1">
+          {illustration}
+        </View>
         <View className="gap-1.5 px-5 pb-5">
           <TextColorContext value="foreground">{children}</TextColorContext>
         </View>

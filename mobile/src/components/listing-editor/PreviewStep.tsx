@@ -15,7 +15,13 @@ import type { ListingEditor } from './useListingEditor';
 /** The form knows only whether its city is in the US, which is all that amounts depend on. */
 const UNKNOWN_COUNTRY_CODE = 'ZZ';
 
-function Preview({ editor, provider }: { editor: ListingEditor; provider: UserSummary }): ReactElement {
+function Preview({
+  editor,
+  provider,
+}: {
+  editor: ListingEditor;
+  provider: UserSummary;
+}): ReactElement {
   const { data: fields, error } = listingFormSchema.safeParse(editor.form.getValues());
   if (error) {
     const message = error.issues.map((issue) => issue.message).join(' ');
@@ -48,5 +54,7 @@ function Preview({ editor, provider }: { editor: ListingEditor; provider: UserSu
 
 export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement {
   const query = useMe();
-  return <QueryState query={query}>{(user) => <Preview editor={editor} provider={user} />}</QueryState>;
+  return (
+    <QueryState query={query}>{(user) => <Preview editor={editor} provider={user} />}</QueryState>
+  );
 }

@@ -22,7 +22,7 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
   const remainingDates = useController({ control, name: 'letRemainingDates' });
   const startDate = dates.field.value?.startDate ?? today;
   const formatAmountLabel = (name: string): string =>
- `${appendPerSpot(name, { spotsTotal: spots.field.value })} (USD)`;
+    `${appendPerSpot(name, { spotsTotal: spots.field.value })} (USD)`;
 
   return (
     <>
@@ -36,8 +36,13 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
           onChange={spots.field.onChange}
           error={spots.fieldState.error?.message}
         />
-</ListGroup>
-      <FormField control={control} name="price" kind="amount" label={formatAmountLabel('Monthly rent')} />
+      </ListGroup>
+      <FormField
+        control={control}
+        name="price"
+        kind="amount"
+        label={formatAmountLabel('Monthly rent')}
+      />
       <PriceGuideNotice form={form} />
       <FormField
         control={control}

@@ -13,7 +13,9 @@ interface HouseholdCardProps {
 
 function describeHousehold({ providerLivesHere, housemateCount }: DisplayedListing): string {
   const relation = providerLivesHere ? 'Lives here' : 'Listed this place';
-  return housemateCount === null ? relation : `${relation} · ${formatHousemateCount(housemateCount)}`;
+  return housemateCount === null
+    ? relation
+    : `${relation} · ${formatHousemateCount(housemateCount)}`;
 }
 
 export function HouseholdCard({ listing, onOpenProvider }: HouseholdCardProps): ReactElement {

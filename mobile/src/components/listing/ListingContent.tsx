@@ -55,7 +55,9 @@ function SafetySection({ listing }: ListingProps): ReactElement {
         tone={isConsentMissing ? 'caution' : 'accent'}
         label={landlordConsentLabels[landlordConsent].public}
         description={
-          isConsentMissing ? `Ask ${providerName} before you sign.` : `As stated by ${providerName}.`
+          isConsentMissing
+            ? `Ask ${providerName} before you sign.`
+            : `As stated by ${providerName}.`
         }
       />
       <FactRow

@@ -1,6 +1,10 @@
 import { getDisplayName } from '@semestay/contract/chat';
 import { formatDateRange } from '@semestay/contract/core';
-import { describeUnavailability, formatListingAmount, type Listing } from '@semestay/contract/listings';
+import {
+  describeUnavailability,
+  formatListingAmount,
+  type Listing,
+} from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
@@ -25,7 +29,11 @@ const COVER_WINDOW_FRACTION = 0.37;
 
 function Cover({ children }: { children: ReactNode }): ReactElement {
   const { height } = useWindowDimensions();
-  return <View className="max-h-96" style={{ height: Math.round(height * COVER_WINDOW_FRACTION) }}>{children}</View>;
+  return (
+    <View className="max-h-96" style={{ height: Math.round(height * COVER_WINDOW_FRACTION) }}>
+      {children}
+    </View>
+  );
 }
 
 function buildSearchFacts(listing: Listing, filters: DeckFilters): SearchFacts {
@@ -60,7 +68,11 @@ interface ListingDetailProps extends Pick<ScrollViewProps, 'onScroll'> {
   onRefresh: () => Promise<unknown>;
 }
 
-export function ListingDetail({ listing, teamId, ...scrollProps }: ListingDetailProps): ReactElement {
+export function ListingDetail({
+  listing,
+  teamId,
+  ...scrollProps
+}: ListingDetailProps): ReactElement {
   const isOwn = useUserId() === listing.providerId;
   const filters = useListingFilters();
   const { provider } = listing;

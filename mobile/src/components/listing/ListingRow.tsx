@@ -1,4 +1,9 @@
-import { appendPerSpot, formatListingAmount, toCardPhotoUrl, type Listing } from '@semestay/contract/listings';
+import {
+  appendPerSpot,
+  formatListingAmount,
+  toCardPhotoUrl,
+  type Listing,
+} from '@semestay/contract/listings';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Photo } from '@/components/ui';
@@ -46,7 +51,10 @@ export function ListingRow({
         ) : null}
         {pricing && (
           <AppText variant="label" color="muted" className="font-regular">
-            <AppText variant="label">{formatListingAmount(pricing.priceCents, pricing.countryCode)}</AppText> {appendPerSpot('a month', pricing)}
+            <AppText variant="label">
+              {formatListingAmount(pricing.priceCents, pricing.countryCode)}
+            </AppText>{' '}
+            {appendPerSpot('a month', pricing)}
           </AppText>
         )}
         {children}

@@ -52,7 +52,11 @@ export function ListingSummary({
           {formatRoomSummary(listing)}
         </AppText>
         {listing.restrictedToGender && (
-          <Badge tone="note" label={genderRestrictionLabels[listing.restrictedToGender]} className="mt-1" />
+          <Badge
+            tone="note"
+            label={genderRestrictionLabels[listing.restrictedToGender]}
+            className="mt-1"
+          />
         )}
       </View>
       <View className="gap-3">

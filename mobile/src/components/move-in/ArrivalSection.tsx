@@ -16,7 +16,9 @@ function InstructionRows({ instructions }: { instructions: ArrivalInstructions }
     .filter(({ name }) => instructions[name])
     .map(({ name, label, icon }) => (
       <View key={name} className="flex-row gap-3">
-        <View className="w-10 items-center"><Icon name={icon} color="accent" /></View>
+        <View className="w-10 items-center">
+          <Icon name={icon} color="accent" />
+        </View>
         <View className="flex-1">
           <AppText variant="label" color="muted">
             {label}

@@ -1,4 +1,9 @@
-import { isAcceptedAndLive, isConsentMissing, isUnpaidState, type Booking } from '@semestay/contract/bookings';
+import {
+  isAcceptedAndLive,
+  isConsentMissing,
+  isUnpaidState,
+  type Booking,
+} from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getCounterpartName } from '@/components/booking/party-names';
@@ -56,14 +61,22 @@ export function ConsentSection({ booking }: ConsentProps): ReactElement {
   }
 
   return (
-    <DisclosureRow icon="ribbon" tone={tone} label="Landlord consent" description={title} isExpandedByDefault={isUrgent && askAction !== undefined}>
-<AppText variant="label" color="muted" className="font-regular">{message}</AppText>
-        {history.map((line, index) => (
-          <AppText key={index} variant="label" className="font-regular">
-            {line}
-          </AppText>
-        ))}
-        {askAction && <Button {...askAction} variant="soft" size="small" />}
-</DisclosureRow>
+    <DisclosureRow
+      icon="ribbon"
+      tone={tone}
+      label="Landlord consent"
+      description={title}
+      isExpandedByDefault={isUrgent && askAction !== undefined}
+    >
+      <AppText variant="label" color="muted" className="font-regular">
+        {message}
+      </AppText>
+      {history.map((line, index) => (
+        <AppText key={index} variant="label" className="font-regular">
+          {line}
+        </AppText>
+      ))}
+      {askAction && <Button {...askAction} variant="soft" size="small" />}
+    </DisclosureRow>
   );
 }

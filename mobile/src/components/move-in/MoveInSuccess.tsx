@@ -30,7 +30,8 @@ function listNextSteps(booking: Booking): Fact[] {
       icon: 'wallet-outline',
       label: `${formatMoney(nextRent.amountCents)} rent on ${formatCalendarDate(nextRent.dueDate)}`,
       description:
-        describeRentCover(booking) ?? (autoPay ? 'It is charged automatically.' : 'We’ll tell you when to pay it.'),
+        describeRentCover(booking) ??
+        (autoPay ? 'It is charged automatically.' : 'We’ll tell you when to pay it.'),
     });
   }
   steps.push({

@@ -18,7 +18,9 @@ export function BookingInstruments({ booking }: { booking: Booking }): ReactElem
     depositReturn && (depositReturn.status !== 'settled' || depositReturn.hasChargeFailed);
   return (
     <>
-      {hasComingPayout && <InstrumentCard isInline type="payoutAccount" description="For your payouts" />}
+      {hasComingPayout && (
+        <InstrumentCard isInline type="payoutAccount" description="For your payouts" />
+      )}
       {mayOweDeposit && (
         <InstrumentCard isInline type="paymentMethod" description="For returning the deposit" />
       )}

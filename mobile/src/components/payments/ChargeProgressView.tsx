@@ -87,12 +87,14 @@ function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
       onPress: () => router.replace(`/booking/${id}/checkout`),
     };
     return (
-      <ScrollBody><EmptyState
-        illustration="wallet"
-        title="The payment didn’t go through"
-        message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.`}
-        action={actions.includes('pay') ? tryAgain : viewBooking}
-      /></ScrollBody>
+      <ScrollBody>
+        <EmptyState
+          illustration="wallet"
+          title="The payment didn’t go through"
+          message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.`}
+          action={actions.includes('pay') ? tryAgain : viewBooking}
+        />
+      </ScrollBody>
     );
   }
   const goToStays = { label: 'Go to My Stays', onPress: () => router.dismissTo('/stays') };

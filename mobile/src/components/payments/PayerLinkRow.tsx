@@ -17,15 +17,14 @@ export function describeRentCover({ payerLink }: Booking): string | undefined {
 }
 
 export function PayerLinkRow({ booking }: { booking: Booking }): ReactElement {
-  const linkState = booking.payerLink
-    ? 'Your link is on.'
-    : 'Send a parent a payment link.';
+  const linkState = booking.payerLink ? 'Your link is on.' : 'Send a parent a payment link.';
   return (
-      <ListRow
-        icon="people" tone="neutral"
-        label="Someone else pays"
-        description={describeRentCover(booking) ?? linkState}
-        onPress={() => router.push(`/booking/${booking.id}/payer`)}
-      />
+    <ListRow
+      icon="people"
+      tone="neutral"
+      label="Someone else pays"
+      description={describeRentCover(booking) ?? linkState}
+      onPress={() => router.push(`/booking/${booking.id}/payer`)}
+    />
   );
 }

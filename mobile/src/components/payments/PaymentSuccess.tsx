@@ -17,7 +17,8 @@ function listEscrowSteps(booking: Booking): Fact[] {
   return [
     {
       icon: 'key-outline',
-      label: startDate > today ? `Move in on ${formatCalendarDate(startDate)}` : 'Move in from today',
+      label:
+        startDate > today ? `Move in on ${formatCalendarDate(startDate)}` : 'Move in from today',
       description: 'Your money waits in escrow until you do.',
     },
     {
@@ -31,7 +32,11 @@ function listEscrowSteps(booking: Booking): Fact[] {
 export function PaymentSuccess({ booking, charge }: ChargeProps): ReactElement {
   const { state, status } = booking;
   const isInEscrow = state === 'paid_escrow';
-  const statusStep: Fact = { icon: 'calendar-outline', label: status.label, description: status.sentence };
+  const statusStep: Fact = {
+    icon: 'calendar-outline',
+    label: status.label,
+    description: status.sentence,
+  };
   return (
     <SuccessState
       icon={isInEscrow ? 'shield-checkmark' : 'checkmark'}

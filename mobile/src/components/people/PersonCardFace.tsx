@@ -25,7 +25,11 @@ export const PersonCardFace = memo(function PersonCardFace({
             </CardText>
           ) : null}
         </View>
-        <ScoreRing label="Compatibility" score={card.compatibility} variant={photoUrl ? 'onPhoto' : 'regular'} />
+        <ScoreRing
+          label="Compatibility"
+          score={card.compatibility}
+          variant={photoUrl ? 'onPhoto' : 'regular'}
+        />
       </View>
       {listPersonFacts(card).map((fact) => (
         <CardFact key={fact.icon} {...fact} />

@@ -37,7 +37,12 @@ export function useOfferForm({ priceCents, depositCents }: Listing): OfferForm {
   };
 }
 
-export function OfferSection({ isOffering, setIsOffering, control, providerName }: OfferForm & { providerName: string }): ReactElement {
+export function OfferSection({
+  isOffering,
+  setIsOffering,
+  control,
+  providerName,
+}: OfferForm & { providerName: string }): ReactElement {
   return (
     <Card className={isOffering ? 'pt-1' : 'py-1'}>
       <SwitchRow

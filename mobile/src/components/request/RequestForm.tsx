@@ -27,7 +27,13 @@ import { PriceChangeNotice } from './PriceChangeNotice';
 import { StayDatesSection } from './StayDatesSection';
 import { useStayRequestForm } from './useStayRequestForm';
 
-function TeamNotice({ teamId, providerName }: { teamId: string; providerName: string }): ReactElement {
+function TeamNotice({
+  teamId,
+  providerName,
+}: {
+  teamId: string;
+  providerName: string;
+}): ReactElement {
   const { data: team, error } = useTeam(teamId);
   if (isUnavailableError(error)) {
     return (

@@ -20,12 +20,7 @@ export function TeamListingCard({
   return (
     <Card role="group" aria-label={title}>
       <SpringPressable onPress={() => router.push(`/listing/${id}?teamId=${teamId}`)}>
-        <ListingRow
-          title={title}
-          photoUrl={photoUrl}
-          description={city}
-          pricing={listing}
-        />
+        <ListingRow title={title} photoUrl={photoUrl} description={city} pricing={listing} />
       </SpringPressable>
       <ChipRow>
         <Badge icon="calendar" label={formatAvailability(listing, today)} />

@@ -31,7 +31,9 @@ export function Header({
   const [rightWidth, setRightWidth] = useState(BUTTON_SIZE);
 
   return (
-    <View className={`flex-row items-center gap-2 border-hairline px-4 py-2 ${hasBorder ? 'border-b' : ''}`}>
+    <View
+      className={`flex-row items-center gap-2 border-hairline px-4 py-2 ${hasBorder ? 'border-b' : ''}`}
+    >
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View className="flex-1">
         {headerCenter || (

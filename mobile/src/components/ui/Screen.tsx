@@ -19,7 +19,12 @@ interface ScreenProps extends HeaderProps {
 }
 
 /** The frame of every route: safe areas, Offline banner, header, width limit and page title. */
-export function Screen({ header, isUnderStatusBar = false, children, ...headerProps }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  isUnderStatusBar = false,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useDocumentTitle(headerProps.title);
@@ -29,7 +34,11 @@ export function Screen({ header, isUnderStatusBar = false, children, ...headerPr
       role="main"
       // A browser would otherwise let the keyboard reach the controls of a covered tab.
       className={mergeClasses('flex-1 overflow-hidden bg-page', !isFocused && 'web:invisible')}
-      style={{ paddingTop: isUnderStatusBar ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{
+        paddingTop: isUnderStatusBar ? 0 : insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       {isFocused && <OfflineBanner />}
       <View className="w-full max-w-content flex-1 self-center">

@@ -87,8 +87,8 @@ export async function applyBookingChange<Result>(change: Promise<Result>): Promi
     void refreshBookingQueries();
     throw error;
   } finally {
- unmuteAlerts();
- }
+    unmuteAlerts();
+  }
 }
 
 /** Calls a `/bookings/:id/…` route that changes the booking. */

@@ -67,7 +67,9 @@ export function renderSchedule({ rentPeriods, depositCents, totalRentCents }: Bo
 
 export function renderAgreement({ agreement, booking }: PayerView): Html {
   if (!agreement)
-    return html`<p class="muted">The agreement appears here once ${booking.counterpart.name || 'the provider'} has sent it.</p>`;
+    return html`<p class="muted">
+      The agreement appears here once ${booking.counterpart.name || 'the provider'} has sent it.
+    </p>`;
   const sections = parseAgreementText(agreement.bodyText).map(
     ({ heading, text }) =>
       html`<h3>${heading}</h3>

@@ -13,9 +13,18 @@ export default function ListingDetailScreen(): ReactElement {
       title={query.data?.title ?? 'Listing'}
       headerRight={query.data && <ListingHeaderActions listing={query.data} />}
     >
-{(onScroll) => (<QueryState query={query} skeleton={<ListingDetailSkeleton />}>
-        {(listing) => <ListingDetail listing={listing} teamId={teamId} onRefresh={query.refetch} onScroll={onScroll} />}
-      </QueryState>)}
+      {(onScroll) => (
+        <QueryState query={query} skeleton={<ListingDetailSkeleton />}>
+          {(listing) => (
+            <ListingDetail
+              listing={listing}
+              teamId={teamId}
+              onRefresh={query.refetch}
+              onScroll={onScroll}
+            />
+          )}
+        </QueryState>
+      )}
     </CoverScreen>
   );
 }
