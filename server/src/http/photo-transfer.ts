@@ -4,6 +4,7 @@ import { limits } from '@semestay/contract/core';
 import { listingRefusals } from '@semestay/contract/listings';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import { KeyedQueue } from '../keyed-queue';
 import { RefusalError } from '../refusal-error';
 
 /** `private`: a shared cache would keep serving a photo after its listing is unpublished. */
@@ -17,17 +18,16 @@ const parseUpload = promisify(
   }).single('file'),
 );
 
-/**
- * Passes the path of the uploaded file to `handleFile`, and removes the file afterwards.
- * `signal` aborts when the client disconnects.
- */
-export async function receivePhotoFile<Result>(
-  request: Request,
-  response: Response,
-  handleFile: (filePath: string, signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const disconnection = new AbortController();
-  response.once('close', () => disconnection.abort(new RefusalError(listingRefusals.photoMissing)));
+const STALLED_UPLOAD_TIMEOUT_MS = 30_000;
+
+// An account's other uploads stay unread, so it cannot fill the temporary directory.
+const uploadsByAccount = new KeyedQueue(2);
+
+/** Returns the path of the temporary file. */
+async function readUpload(request: Request, response: Response): Promise<string> {
+  // multer would wait forever for a request that closed while it was queued.
+  if (request.socket.destroyed) throw new RefusalError(listingRefusals.photoMissing);
+  request.setTimeout(STALLED_UPLOAD_TIMEOUT_MS);
   try {
     await parseUpload(request, response);
   } catch (error) {
@@ -42,11 +42,30 @@ export async function receivePhotoFile<Result>(
     );
   }
   if (!request.file) throw new RefusalError(listingRefusals.photoMissing);
-  try {
-    return await handleFile(request.file.path, disconnection.signal);
-  } finally {
-    await rm(request.file.path, { force: true });
-  }
+  request.setTimeout(0);
+  return request.file.path;
+}
+
+/**
+ * Passes the path of the file that `userId` uploads to `handleFile`, and removes the file afterwards.
+ * `signal` aborts when the client disconnects.
+ */
+export function receivePhotoFile<Result>(
+  userId: string,
+  request: Request,
+  response: Response,
+  handleFile: (filePath: string, signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const disconnection = new AbortController();
+  response.once('close', () => disconnection.abort(new RefusalError(listingRefusals.photoMissing)));
+  return uploadsByAccount.runTask(userId, async () => {
+    const filePath = await readUpload(request, response);
+    try {
+      return await handleFile(filePath, disconnection.signal);
+    } finally {
+      await rm(filePath, { force: true });
+    }
+  });
 }
 
 export function sendPhotoFile(response: Response, filePath: string): Promise<void> {

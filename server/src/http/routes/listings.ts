@@ -27,7 +27,7 @@ export const listingRoutes: Route[] = [
     sendPhotoFile(response, await getPhotoPath(context, params.id, query)),
   ),
   defineRoute(listingEndpoints.uploadPhoto, (context, { userId, request, response }) =>
-    receivePhotoFile(request, response, (filePath, signal) =>
+    receivePhotoFile(userId, request, response, (filePath, signal) =>
       storePhoto(context, userId, filePath, signal),
     ),
   ),
