@@ -3,6 +3,8 @@ import type { Queryable } from '../database/queryable';
 
 const RADIUS_MILES = 5;
 const MAX_LISTING_COUNT = 50;
+/** A subquery is computed once, where a bare call is computed for each row. */
+const ORIGIN = '(SELECT to_earth_point($1, $2))';
 
 interface PriceSearch extends Position {
   cityId: number;
@@ -20,10 +22,10 @@ export async function listNearbyPrices(
   const rows = await database.queryRows<{ priceCents: number }>(
     `SELECT price_cents FROM (
        SELECT price_cents FROM (
-         SELECT id, earth_point <-> to_earth_point($1, $2) AS distance FROM listing_cells
+         SELECT id, earth_point <-> ${ORIGIN} AS distance FROM listing_cells
          WHERE city_radius_miles IS NULL
-           AND earth_point <@ cube_enlarge(to_earth_point($1, $2), ${RADIUS_MILES}, 3)
-           AND earth_point <-> to_earth_point($1, $2) <= ${RADIUS_MILES}
+           AND earth_point <@ cube_enlarge(${ORIGIN}, ${RADIUS_MILES}, 3)
+           AND earth_point <-> ${ORIGIN} <= ${RADIUS_MILES}
          UNION ALL
          SELECT id, ${RADIUS_MILES} FROM listing_cells WHERE city_radius_miles IS NOT NULL AND city_id = $3
          ORDER BY distance

@@ -90,14 +90,14 @@ export function selectPublishedReviews(
   rowCount: number,
 ): Promise<(ReviewRow & { reviewCount: number; averageRating: number })[]> {
   return database.queryRows(
-    `SELECT reviews.id, user_summary(author, $2) AS author, author_role, rating, body, published_at,
-            reviews.created_at, totals.review_count, totals.average_rating
-     FROM reviews
-     JOIN users author ON author.id = author_id
-     CROSS JOIN (
+    `WITH totals AS (
        SELECT count(*) AS review_count, round(avg(rating), 1) AS average_rating
        FROM reviews WHERE subject_id = $1 AND published_at <= $3
-     ) totals
+     )
+     SELECT reviews.id, user_summary(author, $2) AS author, author_role, rating, body, published_at,
+            reviews.created_at, (SELECT review_count FROM totals), (SELECT average_rating FROM totals)
+     FROM reviews
+     JOIN users author ON author.id = author_id
      WHERE subject_id = $1 AND published_at <= $3 AND (published_at, reviews.id) < ($4, $5)
        AND EXISTS (SELECT FROM users WHERE id = $1 AND deleted_at IS NULL)
        AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $2 AND other_user_id = $1)
