@@ -18,7 +18,7 @@ export async function pickDate(scope: Page | Locator, date: string) {
       .last()
       .click();
 
-  await scope.getByTestId('btn-year').click();
+  await scope.getByRole('button', { name: /^Year:/ }).click();
   await pressButton('yyyy');
   await scope.getByTestId('btn-month').click();
   await pressButton('MMMM');

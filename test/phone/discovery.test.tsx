@@ -1,7 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { runInThisContext } from 'node:vm';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal, ScrollView } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { showAlertBanner } from '@/store/alert-banner';
+import { useDeckFiltersStore } from '@/store/deck-filters';
 import { queueSwipe } from '@/store/swipes';
+import { imitateMislabelledParts, imitateUnparsedLocaleString } from './hermes';
 import { apiMock, renderApp } from './render-app';
 
 function buildCard(id, title) {
@@ -78,11 +84,67 @@ test('a match that arrives under an open sheet shows once the sheet has closed',
   expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
 });
 
-test('the calendar opens in a sheet above the filters', async () => {
-  fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
-  fireEvent.press(await screen.findByLabelText('Dates: Any dates'));
+describe('the filter sheet', () => {
+  beforeEach(async () => {
+    fireEvent.press(screen.getByLabelText('Filters'));
+    await screen.findByText('Reset');
+  });
 
-  fireEvent.press(await screen.findByText('15'));
+  test('shows an alert above itself, and gives way to its screen', async () => {
+    act(() => showAlertBanner({ id: '1', title: 'Accepted', body: 'Sign.', path: '/activity' }));
+    fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByText('Accepted'));
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0));
+    expect(screen.getByText('Activity')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^From \w+ 15,/)).toBeOnTheScreen();
+  test('cannot be dragged shut while its content is scrolled', () => {
+    const sheet = screen.UNSAFE_getByType(ActionSheet);
+    const [content] = within(sheet).UNSAFE_getAllByType(ScrollView);
+    fireEvent(content, 'scrollEndDrag', { nativeEvent: { contentOffset: { y: 200 } } });
+    expect(sheet.props.gestureEnabled).toBe(false);
+  });
+
+  describe('has a calendar that', () => {
+    // Jest's own `process` is a copy, whose TZ has no effect.
+    const { env } = runInThisContext('process');
+    const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    let hermesSpy;
+
+    const openCalendar = () => fireEvent.press(screen.getByLabelText('Dates: Any dates'));
+
+    afterEach(() => {
+      env.TZ = deviceTimeZone;
+      hermesSpy?.mockRestore();
+    });
+
+    test.each([
+      ['Europe/Berlin', imitateMislabelledParts],
+      ['Asia/Kolkata', imitateMislabelledParts],
+      ['America/Sao_Paulo', imitateMislabelledParts],
+      ['Pacific/Auckland', imitateUnparsedLocaleString],
+    ])('selects the pressed days on Hermes in %s', async (timeZone, imitateHermes) => {
+      env.TZ = timeZone;
+      hermesSpy = imitateHermes(timeZone);
+      openCalendar();
+
+      fireEvent.press(await screen.findByText('15'));
+      fireEvent.press(screen.getByTestId('btn-next'));
+      for (const text of ['25', 'Use these dates', 'Show places'])
+        fireEvent.press(screen.getByText(text));
+
+      expect(new Date().getTimezoneOffset()).not.toBe(0);
+      expect(useDeckFiltersStore.getState().listingFilters).toMatchObject({
+        from: '2027-04-15',
+        to: '2027-05-25',
+      });
+    });
+
+    test('lists years from this one', async () => {
+      openCalendar();
+      fireEvent.press(await screen.findByLabelText('Year: 2027'));
+      expect(screen.queryByText('2026')).not.toBeOnTheScreen();
+      fireEvent.press(screen.getByText('2028'));
+      expect(screen.getByLabelText('Year: 2028')).toBeOnTheScreen();
+    });
+  });
 });

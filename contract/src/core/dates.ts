@@ -50,15 +50,44 @@ export function countDaysBetween(earlierDate: CalendarDate, laterDate: CalendarD
   return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }
 
-// tzOffset is slow, and a list asks for today's date once for each of its items.
+const formattersByKey = new Map<string, Intl.DateTimeFormat>();
+
+function createFormatter(
+  timeZone: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    // Hermes throws for a zone that is newer than the phone's system, such as Europe/Kyiv.
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
+/** Formatters are cached, because creating one is slow, most of all on Android. */
+export function formatInZone(
+  instant: Date,
+  timeZone: string,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const key = timeZone + JSON.stringify(options);
+  const formatter = formattersByKey.get(key) ?? createFormatter(timeZone, options);
+  formattersByKey.set(key, formatter);
+  return formatter.format(instant);
+}
+
+// A list asks for today's date once for each of its items.
 const lastDatesByZone = new Map<string, { minute: number; date: CalendarDate }>();
 
+/** Uses neither an offset nor formatToParts, both of which fail on Hermes. */
 export function getDateInZone(instant: Date, timeZone: string): CalendarDate {
   const minute = Math.floor(instant.getTime() / millisecondsInMinute);
   const last = lastDatesByZone.get(timeZone);
   if (last?.minute === minute) return last.date;
 
-  const date = formatUtcDate(addMinutes(instant, tzOffset(timeZone, instant)));
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const [month, day, year] = formatInZone(instant, timeZone, options).split('/');
+  const date = `${year}-${month}-${day}`;
   lastDatesByZone.set(timeZone, { minute, date });
   return date;
 }

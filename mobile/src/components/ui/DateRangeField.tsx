@@ -2,17 +2,10 @@ import { formatDateRange } from '@semestay/contract/core';
 import { useState, type ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import {
-  describeDateSelection,
-  type DateBounds,
-  type DateRange,
-  type PartialDateRange,
-} from './date-range';
+import { describeDateSelection, emptyRange, type DateBounds, type DateRange } from './date-range';
 import { DateRangeCalendar } from './DateRangeCalendar';
 import { PickerField } from './PickerField';
 import { Sheet } from './Sheet';
-
-const emptyRange: PartialDateRange = { startDate: null, endDate: null };
 
 interface DateRangeFieldProps extends DateBounds {
   label: string;

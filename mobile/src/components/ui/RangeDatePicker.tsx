@@ -1,18 +1,28 @@
 import type { CalendarDate } from '@semestay/contract/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { ComponentProps, ReactElement } from 'react';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
+import { useLayoutEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
+import DateTimePicker, { type CalendarDay, type DateType } from 'react-native-ui-datepicker';
+import { useToday } from '@/lib/api/server-info';
 import { fontFamilies, radii, typeScale, type Palette } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
-import type { DateBounds, PartialDateRange } from './date-range';
+import { AppText } from './AppText';
+import { CalendarDayCell, SelectedRangeContext } from './CalendarDayCell';
+import { extendRange, type DateBounds, type PartialDateRange } from './date-range';
 import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+import { YearChips } from './YearChips';
 
 const TARGET_SIZE = 44;
 const WEEKDAY_ROW_HEIGHT = 32;
 const MAX_WEEK_COUNT = 6;
 
-const navigationIcons = {
+function toCalendarDate(date: DateType): CalendarDate {
+  return format(Number(date), 'yyyy-MM-dd');
+}
+
+const calendarParts = {
+  Day: ({ date, text }: CalendarDay) => <CalendarDayCell date={toCalendarDate(date)} text={text} />,
   IconPrev: <Icon name="chevron-back" />,
   IconNext: <Icon name="chevron-forward" />,
 };
@@ -39,36 +49,15 @@ function createCalendarStyles(colors: Palette): ComponentProps<typeof DateTimePi
     button_prev: navigationButton,
     button_next: navigationButton,
     month_selector: target,
-    year_selector: target,
     month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
     weekday_label: { ...label, fontSize: typeScale.caption.fontSize, color: colors.muted },
     day: cell,
     month: cell,
-    year: cell,
-    day_label: label,
     month_label: label,
-    year_label: label,
-    selected,
     selected_month: selected,
-    selected_year: selected,
-    selected_label: selectedLabel,
     selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-    range_fill: { backgroundColor: colors['accent-wash'] },
-    range_middle: { backgroundColor: 'transparent' },
-    range_middle_label: { color: colors.accent },
     disabled: { opacity: 0.3 },
   };
-}
-
-// The picker works in the device's zone, so both conversions use local midnight.
-function toLocalDate(date: CalendarDate | null | undefined): Date | undefined {
-  return date ? parseISO(date) : undefined;
-}
-
-function toCalendarDate(date: DateType): CalendarDate | null {
-  return date ? format(date.valueOf(), 'yyyy-MM-dd') : null;
 }
 
 export interface RangeDatePickerProps extends DateBounds {
@@ -79,6 +68,11 @@ export interface RangeDatePickerProps extends DateBounds {
   isDateDisabled?: (date: CalendarDate) => boolean;
 }
 
+/**
+ * The library's own selection passes through dayjs.tz, which is wrong on Hermes: iOS mislabels the
+ * parts of "GMT+2", and no platform parses a locale string. Only `multiple` mode reports the pressed
+ * day without it, so that mode shows the month, and the range is kept and drawn here.
+ */
 export function RangeDatePicker({
   value,
   onChange,
@@ -88,38 +82,52 @@ export function RangeDatePicker({
   isDateDisabled,
 }: RangeDatePickerProps): ReactElement {
   const { colors } = useTheme();
+  const today = useToday();
+  const firstDate = minDate && minDate > today ? minDate : today;
+  const [openingDates] = useState([parseISO(`${value.startDate ?? firstDate}T12:00`)]);
+  const [year, setYear] = useState<number | 'choosing'>();
 
-  function selectRange({ startDate, endDate }: { startDate: DateType; endDate: DateType }): void {
-    onChange({ startDate: toCalendarDate(startDate), endDate: toCalendarDate(endDate) });
+  // The library keeps the first onChange that it is given.
+  const latestProps = useRef({ value, onChange });
+  useLayoutEffect(() => {
+    latestProps.current = { value, onChange };
+  });
+
+  function selectDate({ datePressed }: { datePressed?: DateType }): void {
+    const { value, onChange } = latestProps.current;
+    const date = toCalendarDate(datePressed);
+    onChange(isSingleDay ? { startDate: date, endDate: date } : extendRange(value, date));
   }
 
-  const selection = isSingleDay
-    ? ({
-        mode: 'single',
-        date: toLocalDate(value.startDate),
-        onChange: ({ date }: { date: DateType }) => selectRange({ startDate: date, endDate: date }),
-      } as const)
-    : ({
-        mode: 'range',
-        allowRangeReset: true,
-        startDate: toLocalDate(value.startDate),
-        endDate: toLocalDate(value.endDate),
-        onChange: selectRange,
-      } as const);
+  const renderYearButton = (shown: { year: string }): ReactElement => (
+    <SpringPressable
+      aria-label={`Year: ${shown.year}`}
+      aria-expanded={year === 'choosing'}
+      onPress={() => setYear((current) => (current === 'choosing' ? undefined : 'choosing'))}
+      className="min-h-11 min-w-11 items-center justify-center"
+    >
+      <AppText className="font-extrabold">{shown.year}</AppText>
+    </SpringPressable>
+  );
 
   return (
-    <DateTimePicker
-      {...selection}
-      minDate={toLocalDate(minDate)}
-      maxDate={toLocalDate(maxDate)}
-      disabledDates={(date) => {
-        const calendarDate = toCalendarDate(date);
-        return Boolean(calendarDate && isDateDisabled?.(calendarDate));
-      }}
-      containerHeight={WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * (TARGET_SIZE + 2)}
-      weekdaysHeight={WEEKDAY_ROW_HEIGHT}
-      components={navigationIcons}
-      styles={createCalendarStyles(colors)}
-    />
+    <SelectedRangeContext value={value}>
+      {year === 'choosing' && (
+        <YearChips firstDate={firstDate} lastDate={maxDate} onSelect={setYear} />
+      )}
+      <DateTimePicker
+        mode="multiple"
+        dates={openingDates}
+        onChange={selectDate}
+        year={year === 'choosing' ? undefined : year}
+        minDate={minDate}
+        maxDate={maxDate}
+        disabledDates={(date) => Boolean(isDateDisabled?.(toCalendarDate(date)))}
+        containerHeight={WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * (TARGET_SIZE + 2)}
+        weekdaysHeight={WEEKDAY_ROW_HEIGHT}
+        components={{ ...calendarParts, YearSelector: renderYearButton }}
+        styles={createCalendarStyles(colors)}
+      />
+    </SelectedRangeContext>
   );
 }

@@ -16,6 +16,18 @@ export interface DateBounds {
   maxDate?: CalendarDate;
 }
 
+export const emptyRange: PartialDateRange = { startDate: null, endDate: null };
+
+/** A press on `date` starts a range, or completes it in either direction. A second press undoes the start. */
+export function extendRange(
+  { startDate, endDate }: PartialDateRange,
+  date: CalendarDate,
+): PartialDateRange {
+  if (!startDate || endDate) return { startDate: date, endDate: null };
+  if (date === startDate) return emptyRange;
+  return date < startDate ? { startDate: date, endDate: startDate } : { startDate, endDate: date };
+}
+
 export function describeDateSelection({ startDate, endDate }: PartialDateRange): string {
   if (!startDate) return 'Choose the first day';
   if (!endDate) return `From ${formatCalendarDate(startDate)}. Now choose the last day`;

@@ -1,3 +1,4 @@
+import { formatInZone } from '@semestay/contract/core';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { setMinutes } from 'date-fns/setMinutes';
@@ -6,7 +7,6 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText, Chip, Sheet, SpringPressable, type SheetControlProps } from '@/components/ui';
 import { getDeviceTimeZone, useServerNow } from '@/lib/api/server-info';
-import { formatInZone } from '@/lib/format-instant';
 import type { Counterpart } from './viewing-times';
 
 const DAY_COUNT = 28;
@@ -33,12 +33,12 @@ function listDays(now: Date): Day[] {
 
 interface SlotButtonProps {
   slot: Date;
-  counterpart: Counterpart;
+  timeZones: [own: string, other: string];
   onPress: () => void;
 }
 
-function SlotButton({ slot, counterpart, onPress }: SlotButtonProps): ReactElement {
-  const [ownTime, otherTime] = [getDeviceTimeZone(), counterpart.timeZone].map((timeZone) =>
+function SlotButton({ slot, timeZones, onPress }: SlotButtonProps): ReactElement {
+  const [ownTime, otherTime] = timeZones.map((timeZone) =>
     formatInZone(slot, timeZone, { hour: 'numeric', minute: '2-digit' }),
   );
   return (
@@ -69,6 +69,7 @@ export function TimeSlotSheet({
   ...sheetProps
 }: TimeSlotSheetProps): ReactElement {
   const days = listDays(useServerNow());
+  const deviceTimeZone = getDeviceTimeZone();
   const [dayLabel, setDayLabel] = useState('Tomorrow');
   const selectedDay = days.find(({ label }) => label === dayLabel) ?? days[0];
 
@@ -96,7 +97,7 @@ export function TimeSlotSheet({
           <SlotButton
             key={slot.getTime()}
             slot={slot}
-            counterpart={counterpart}
+            timeZones={[deviceTimeZone, counterpart.timeZone]}
             onPress={() => onChoose(slot.toISOString())}
           />
         ))}

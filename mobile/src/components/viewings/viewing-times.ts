@@ -1,6 +1,6 @@
+import { formatInZone } from '@semestay/contract/core';
 import { localTimeFormat, viewingTimeFormat } from '@semestay/contract/viewings';
 import { getDeviceTimeZone } from '@/lib/api/server-info';
-import { formatInZone } from '@/lib/format-instant';
 
 export interface Counterpart {
   name: string;

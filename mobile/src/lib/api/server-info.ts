@@ -1,8 +1,7 @@
-import type { CalendarDate, EndpointResponse } from '@semestay/contract/core';
+import { getDateInZone, type CalendarDate, type EndpointResponse } from '@semestay/contract/core';
 import { operationsEndpoints } from '@semestay/contract/operations';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { formatDateInZone } from '../format-instant';
 import { callEndpoint } from './client';
 
 /** Cards and rows read the clock, and each of them would otherwise send a request as it mounts. */
@@ -40,5 +39,5 @@ export function getDeviceTimeZone(): string {
 /** Today's date in `timeZone` or else in the device's zone, by the server's clock. */
 export function useToday(timeZone?: string): CalendarDate {
   const now = useServerNow();
-  return timeZone ? formatDateInZone(now, timeZone) : format(now, 'yyyy-MM-dd');
+  return timeZone ? getDateInZone(now, timeZone) : format(now, 'yyyy-MM-dd');
 }
