@@ -14,11 +14,34 @@ function withLeftToRightLayout(config) {
   });
 }
 
+/** Makes the server's https links open the app. server/src/http/app-links.ts has the other half. */
+function buildLinkConfig(apiUrl) {
+  if (!apiUrl?.startsWith('https://')) return {};
+  const host = new URL(apiUrl).hostname;
+  // Each dot matches one character of a listing's id, which leaves its flyer to the browser.
+  const paths = [
+    { path: '/app' },
+    { pathPrefix: '/app/' },
+    { pathPattern: `/l/${'.'.repeat(36)}` },
+  ];
+  const intentFilter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: paths.map((pathRule) => ({ scheme: 'https', host, ...pathRule })),
+  };
+  return {
+    ios: { associatedDomains: [`applinks:${host}`] },
+    android: { intentFilters: [intentFilter] },
+  };
+}
+
 /** @param {import('expo/config').ConfigContext} context */
 module.exports = ({ projectRoot }) => {
   // Expo resolves asset paths from projectRoot, which differs for a project that extends this one.
   const getAssetPath = (fileName) =>
     path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+  const linkConfig = buildLinkConfig(process.env.EXPO_PUBLIC_API_URL);
 
   return {
     name: 'Semestay',
@@ -30,11 +53,13 @@ module.exports = ({ projectRoot }) => {
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
     ios: {
+      ...linkConfig.ios,
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
+      ...linkConfig.android,
       package: APPLICATION_ID,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
@@ -79,7 +104,9 @@ module.exports = ({ projectRoot }) => {
             'Semestay uses your location to show how far away places are, and to place your listing.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The App Store requires this text, because expo-location links the motion API.
+          motionUsagePermission:
+            'Semestay’s location feature can read motion data. Semestay never asks for it or stores it.',
         },
       ],
       withLeftToRightLayout,

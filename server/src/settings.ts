@@ -14,6 +14,12 @@ const proxyAddressSchema = z.union(
   [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'expected loopback, uniquelocal, IP addresses or subnets, separated by commas',
 );
+const fingerprintSchema = z
+  .string()
+  .regex(
+    /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+    'expected 32 hex bytes joined by colons, such as 14:6D:…',
+  );
 
 function isPostgresUrl(url: string): boolean {
   // The URL of a Unix socket may have a role and no host, which pg accepts and URL does not.
@@ -42,6 +48,18 @@ const environmentSchema = z.object({
     .default('loopback')
     .transform((list) => list.split(/\s*,\s*/))
     .pipe(z.array(proxyAddressSchema)),
+  APPLE_APP_ID: z
+    .string()
+    .regex(
+      /^[\dA-Z]+(\.[\w-]+)+$/,
+      'expected a team id and bundle id, such as ABCDE12345.com.semestay.app',
+    )
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(z.array(fingerprintSchema))
+    .optional(),
   WEB_DIR: z.string().default('dist/web'),
   CONTENT_DIR: z
     .string()

@@ -3,6 +3,7 @@ import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from '../context';
 import { RefusalError } from '../refusal-error';
+import { createAppLinksRouter } from './app-links';
 import { handleError } from './handle-error';
 import { mapDatabaseOutage } from './map-database-outage';
 import { mountRoutes } from './mount-routes';
@@ -25,6 +26,7 @@ export function createApp(context: Context, recordRequest?: RequestHandler): Exp
 
   mountRoutes(app, context, routes);
   app.use(fontRouter);
+  app.use(createAppLinksRouter(context.settings));
   app.use('/app', createWebAppRouter(context.settings.WEB_DIR));
   app.get('/', (_request, response) => response.redirect('/app'));
 

@@ -31,6 +31,13 @@ test("serves the operator's own text", async () => {
   expect(await server.api.get('/terms')).toContain('<h1>Our terms</h1>');
 });
 
+test.each(['apple-app-site-association', 'assetlinks.json'])(
+  'serves no %s without its setting',
+  async (name) => {
+    expect((await server.api.request('GET', `/.well-known/${name}`)).status).toBe(404);
+  },
+);
+
 test('refuses a CONTENT_DIR that lacks a page', () => {
   expect(() => parseSettings({ CONTENT_DIR: server.mediaDirectory })).toThrow(
     'CONTENT_DIR: expected a directory with help.md, terms.md and privacy.md',

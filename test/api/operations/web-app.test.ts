@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
+import { parseSettings } from '../../../server/src/settings';
 import { startTestServer } from '../../support/test-server';
 
 const page = '<!doctype html><title>Semestay</title>';
@@ -13,11 +14,33 @@ await writeFile(path.join(webDirectory, 'index.html'), page);
 await writeFile(path.join(webDirectory, '_expo/main.js'), script);
 await writeFile(path.join(webDirectory, '_expo/main.js.gz'), gzipSync(script));
 await writeFile(path.join(webDirectory, '_expo/main.js.br'), brotliCompressSync(script));
-const server = await startTestServer({ environment: { WEB_DIR: webDirectory } });
+const APPLE_APP_ID = 'ABCDE12345.com.semestay.app';
+const fingerprints = ['AB', 'CD'].map((byte) => Array(32).fill(byte).join(':'));
+const server = await startTestServer({
+  environment: {
+    WEB_DIR: webDirectory,
+    APPLE_APP_ID,
+    ANDROID_CERT_SHA256: fingerprints.join(', ').toLowerCase(),
+  },
+});
 
 afterAll(async () => {
   await server.stop();
   await rm(webDirectory, { recursive: true });
+});
+
+test('names APPLE_APP_ID in the association file', async () => {
+  const { applinks } = await server.api.get('/.well-known/apple-app-site-association');
+  expect(applinks.details[0].appIDs).toEqual([APPLE_APP_ID]);
+});
+
+test('names each fingerprint of ANDROID_CERT_SHA256 in assetlinks.json', async () => {
+  const [{ target }] = await server.api.get('/.well-known/assetlinks.json');
+  expect(target.sha256_cert_fingerprints).toEqual(fingerprints);
+});
+
+test.each(['APPLE_APP_ID', 'ANDROID_CERT_SHA256'])('refuses a malformed %s', (name) => {
+  expect(() => parseSettings({ [name]: 'com.semestay.app' })).toThrow(`${name}: expected`);
 });
 
 test('redirects / to the app', async () => {

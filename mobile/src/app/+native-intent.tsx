@@ -1,0 +1,5 @@
+import { getLinkHref } from '@/lib/link-href';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return getLinkHref(path);
+}
