@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { Image } from 'react-native';
+import { Image, type ImageSize } from 'react-native';
 import { isBrowser } from './browser';
 
 const MAX_EDGE_PIXELS = 1600;
@@ -12,10 +12,20 @@ function getFileName(uri: string): string {
   return uri.replace(/.*\//, '');
 }
 
-async function compressWithManipulator(uri: string, format: SaveFormat): Promise<string> {
-  const { width, height } = await new Promise<{ width: number; height: number }>(
-    (resolve, reject) => Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
+/** Rejects a file that is no image. A phone may report one as having no size. */
+async function readImageSize(uri: string): Promise<ImageSize> {
+  const size = await new Promise<ImageSize>((resolve, reject) =>
+    Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
   );
+  if (size.width > 0 && size.height > 0) return size;
+  throw new Error(`uri is not a decodable image: ${uri}`);
+}
+
+async function compressWithManipulator(
+  uri: string,
+  { width, height }: ImageSize,
+  format: SaveFormat,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   if (isBrowser) context.extent({ width, height, backgroundColor: 'white' });
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
@@ -32,7 +42,9 @@ async function compressWithManipulator(uri: string, format: SaveFormat): Promise
  * cannot, so it sends a PNG, which the server flattens.
  */
 export async function compressPhoto(uri: string): Promise<string> {
-  if (ALPHA_CAPABLE_FILE.test(uri)) return compressWithManipulator(uri, SaveFormat.PNG);
+  // For a file that it cannot decode, the compressor raises a native exception that ends the app.
+  const size = await readImageSize(uri);
+  if (ALPHA_CAPABLE_FILE.test(uri)) return compressWithManipulator(uri, size, SaveFormat.PNG);
   if (!isBrowser && !isRunningInExpoGo()) {
     // The import throws where the native module is missing.
     const compressor = await import('react-native-compressor');
@@ -47,5 +59,5 @@ export async function compressPhoto(uri: string): Promise<string> {
     // The compressor returns the source file, in its own format, when the JPEG is no smaller.
     if (getFileName(compressedUri) !== getFileName(uri)) return compressedUri;
   }
-  return compressWithManipulator(uri, SaveFormat.JPEG);
+  return compressWithManipulator(uri, size, SaveFormat.JPEG);
 }

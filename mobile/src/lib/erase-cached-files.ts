@@ -6,7 +6,7 @@ import { isBrowser } from './browser';
 /** Where expo-print, expo-image-picker and expo-image-manipulator write, inside the cache. */
 const LIBRARY_DIRECTORY_NAMES = ['Print', 'ImagePicker', 'ImageManipulator'];
 
-/** The loose files are the data export and compressed photos, beside expo-asset's copies of fonts. */
+/** The loose files are exports, PDFs and compressed photos, beside expo-asset's copies of fonts. */
 function isAccountData(entry: Directory | File): boolean {
   return entry instanceof File
     ? !entry.name.startsWith('ExponentAsset')

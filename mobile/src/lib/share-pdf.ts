@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { PAGE_MARGIN } from '@/theme/print-stylesheet';
@@ -22,5 +23,12 @@ export async function sharePdf(html: string, dialogTitle: string): Promise<void>
   if (isBrowser) return printInBrowser(html);
   const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
   const { uri } = await Print.printToFileAsync({ html, margins });
-  await Sharing.shareAsync(uri, { dialogTitle, mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  // expo-print names its file with a UUID.
+  const namedFile = new File(Paths.cache, `Semestay-${dialogTitle.replace(/\W+/g, '-')}.pdf`);
+  await new File(uri).move(namedFile, { overwrite: true });
+  await Sharing.shareAsync(namedFile.uri, {
+    dialogTitle,
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+  });
 }

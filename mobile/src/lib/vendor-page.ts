@@ -17,6 +17,10 @@ export async function openVendorPage(url: string): Promise<void> {
       window.addEventListener('pageshow', () => resolve(), { once: true }),
     );
   }
-  // An ephemeral session spares iOS users the system's "wants to sign in" question.
-  await openAuthSessionAsync(url, 'semestay://', { preferEphemeralSession: true });
+  await openAuthSessionAsync(url, 'semestay://', {
+    // Spares iOS users the system's "wants to sign in" question.
+    preferEphemeralSession: true,
+    // Android would otherwise close the page when the user switches to their bank's app.
+    showInRecents: true,
+  });
 }

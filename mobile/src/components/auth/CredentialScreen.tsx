@@ -64,7 +64,7 @@ export function CredentialScreen<Input extends FieldValues, Output>({
   );
 
   return (
-    <Screen title={title} header={header}>
+    <Screen title={title} header={header} backHref={backHref}>
       <PendingListingBanner />
       <ScrollBody footer={footer}>
         <IconTile icon={icon} size="large" />

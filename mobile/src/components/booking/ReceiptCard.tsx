@@ -1,5 +1,5 @@
 import type { Booking, Receipt } from '@semestay/contract/bookings';
-import { formatMoney } from '@semestay/contract/core';
+import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { AppText, Card, CardHeader, Divider, IconTile, KeyValueRow } from '@/components/ui';
 import { buildReceiptHtml, getInstrumentHeading } from '@/lib/documents/receipt-document';
@@ -41,7 +41,10 @@ export function ReceiptCard({
       {receipt.instrumentLabel && (
         <KeyValueRow label={getInstrumentHeading(receipt)} value={receipt.instrumentLabel} />
       )}
-      <SharePdfButton documentName="Receipt" buildHtml={() => buildReceiptHtml(receipt, booking)} />
+      <SharePdfButton
+        documentName={`Receipt ${getDateInZone(new Date(receipt.at), booking.timeZone)}`}
+        buildHtml={() => buildReceiptHtml(receipt, booking)}
+      />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { Message } from '@semestay/contract/chat';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { Button, Spinner } from '@/components/ui';
 import { loadNextPage, type PagedQuery } from '@/lib/api/paged-query';
 import type { ChatRow } from './chat-rows';
@@ -67,7 +67,7 @@ export function MessageList({ rows, history, isProvider }: MessageListProps): Re
         ListFooterComponent={<EarlierMessagesState history={history} />}
         maintainVisibleContentPosition={scrollAnchoring}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'interactive'}
         contentContainerClassName="py-2"
       />
       {!isAtEnd && unreadCount > 0 && (

@@ -60,7 +60,7 @@ export function IdentityCard({ summary }: { summary: PayoutSummary }): ReactElem
 
   return (
     <Card>
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         <CardHeader
           leading={<IconTile icon={icon} tone={tone} />}
           title={title}

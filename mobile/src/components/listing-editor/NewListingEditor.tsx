@@ -2,7 +2,7 @@ import { listingLimits } from '@semestay/contract/listings';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, IconButton, ProgressBar } from '@/components/ui';
+import { AppText, Button, HardwareBackHandler, IconButton, ProgressBar } from '@/components/ui';
 import { useDraftPhotoUploads } from '@/hooks/useDraftPhotoUploads';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { createListing } from '@/lib/api/listings';
@@ -96,6 +96,9 @@ export function NewListingEditor(): ReactElement {
           {progressLabel}
         </AppText>
       </View>
+      {editor.stepIndex > 0 && (
+        <HardwareBackHandler onBack={() => editor.openStep(editor.stepIndex - 1)} />
+      )}
       <EditorBody editor={editor} actions={<StepActions editor={editor} />} />
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { getFontLimitStyle } from '@/lib/browser';
+import { getFontLimitStyle, isBrowser } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
 import { maxFontScale, maxTitleFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
 
@@ -40,6 +40,8 @@ export function AppText({
 
   return (
     <Text
+      // React Native's Text, unlike its View, ignores aria-live.
+      accessibilityLiveRegion={!isBrowser && textProps['aria-live'] ? 'polite' : undefined}
       maxFontSizeMultiplier={maxScale}
       className={mergeClasses('max-w-full', variantClasses[variant], `text-${color}`, className)}
       style={[

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '@/lib/announce';
+import { liveRegionProps, useAnnouncement } from '@/lib/announce';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -22,7 +22,7 @@ export function FieldError({ message, id }: FieldErrorProps): ReactElement | nul
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View id={id} role="alert" aria-live="polite" className="flex-row gap-1.5 px-1">
+    <View id={id} role="alert" {...liveRegionProps} className="flex-row gap-1.5 px-1">
       <Icon name="alert-circle" size={16} color="bad" />
       <AppText variant="label" color="bad" className="flex-1 font-medium">
         {message}

@@ -41,7 +41,6 @@ export function Notice({
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'assertive' : undefined}
       className={mergeClasses('gap-3 rounded-control p-4', washClass, className)}
     >
       <View className="flex-row gap-2.5">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '@/lib/announce';
+import { liveRegionProps, useAnnouncement } from '@/lib/announce';
 import { useIsOnline } from '@/lib/connectivity';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -10,7 +10,7 @@ export function OfflineBanner(): ReactElement {
   useAnnouncement(isOnline ? undefined : 'Offline');
 
   return (
-    <View aria-live="polite">
+    <View {...liveRegionProps}>
       {!isOnline && (
         <View className="flex-row items-center justify-center gap-2 bg-caution-wash px-4 py-1.5">
           <Icon name="cloud-offline" size={16} color="caution" />

@@ -3,9 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDocumentTitle } from '@/lib/browser';
+import { navigateBack } from '@/lib/navigation';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
 import { HasTabBarContext } from './bottom-inset';
+import { HardwareBackHandler } from './HardwareBackHandler';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -27,7 +29,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  useDocumentTitle(headerProps.title);
+  const { title, backHref, onBack = () => navigateBack(backHref) } = headerProps;
+  const hasParent = header === undefined || backHref !== undefined;
+  useDocumentTitle(title);
 
   return (
     <View
@@ -40,6 +44,7 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
+      {hasParent && <HardwareBackHandler onBack={onBack} />}
       {isFocused && <OfflineBanner />}
       <View className="w-full max-w-content flex-1 self-center">
         {header === undefined ? <Header {...headerProps} /> : header}

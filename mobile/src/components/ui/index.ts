@@ -23,6 +23,7 @@ export { FactRow, type Fact } from './FactRow';
 export { Field } from './Field';
 export { FieldError, FieldLayout } from './FieldLayout';
 export { FormField } from './FormField';
+export { HardwareBackHandler } from './HardwareBackHandler';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
