@@ -51,6 +51,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/phone/server/global-setup.cjs',
+  globalTeardown: '<rootDir>/test/phone/server/global-teardown.cjs',
   maxWorkers: 2,
   testTimeout: 180_000,
 };

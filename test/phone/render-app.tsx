@@ -64,27 +64,28 @@ afterEach(async () => {
 interface RenderAppOptions {
   /** What the device has stored; `unchanged` leaves that to the test. */
   session?: 'signedIn' | 'needsProfile' | 'signedOut' | 'unchanged';
+  user?: { id: string; token: string };
   services?: Partial<AppServices>;
 }
 
-async function storeSession(session: RenderAppOptions['session']) {
+async function storeSession(session: RenderAppOptions['session'], user) {
   const isSignedIn = session !== 'signedOut';
   const state = {
     onboardedAt: NOW,
-    userId: isSignedIn ? USER_ID : null,
+    userId: isSignedIn ? user.id : null,
     hasProfile: session === 'signedIn',
   };
   await AsyncStorage.setItem('semestay.session', JSON.stringify({ state, version: 1 }));
-  if (isSignedIn) secureStoreItems.set('semestay.token', TOKEN);
+  if (isSignedIn) secureStoreItems.set('semestay.token', user.token);
 }
 
 /** Launches the app's real routes at `path`. Query it with the testing library's `screen`. */
 export async function renderApp(
   path: string,
-  { session = 'signedIn', services }: RenderAppOptions = {},
+  { session = 'signedIn', user = { id: USER_ID, token: TOKEN }, services }: RenderAppOptions = {},
 ) {
-  if (session !== 'unchanged') await storeSession(session);
-  await initializeApp(API_URL);
+  if (session !== 'unchanged') await storeSession(session, user);
+  await initializeApp(services?.apiUrl ?? API_URL);
   render(
     <ServicesContext value={{ ...productionServices, ...services }}>
       <ExpoRoot context={getMockContext('mobile/src/app')} location={path} />

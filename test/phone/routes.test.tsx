@@ -27,9 +27,39 @@ const queriesByPath = {
   '/saved/compare': `?ids=${RECORD_ID}`,
 };
 
+const requestableListing = { status: 'active', providerId: RECORD_ID, myBookingId: null };
+
+/** With the plain sample, these routes would stop at a notice. */
+const listingChangesByPath = {
+  '/listing/[id]/request': requestableListing,
+  '/split-stay': requestableListing,
+  '/listing/[id]/share': { status: 'active' },
+};
+
+/** A name, a title, a place, an amount, a date or an address from sample-response.ts. */
+const SAMPLE_VALUE = /Zoë|Sunny room|Ann Arbor|950|May 15|zoe@example/;
+
+/** Blank forms, switches and photos show none of those. */
+const pathsWithoutRecords = [
+  '/+not-found',
+  '/onboarding',
+  '/reset',
+  '/sign-in',
+  '/sign-up',
+  '/booking/[id]/photos',
+  '/listing/new',
+  '/listing/[id]/edit?step=photos',
+  '/settings/appearance',
+  '/settings/contact/[kind]',
+  '/settings/notifications',
+  '/settings/password',
+  '/settings/quiz',
+  '/settings/school-email',
+];
+
 const routePaths = getMockContext('mobile/src/app')
   .keys()
-  .filter((fileName) => !fileName.includes('_layout'))
+  .filter((fileName) => !/_layout|native-intent/.test(fileName))
   .map((fileName) => fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 
 const editorStepPaths = editorSteps.slice(1).map(({ name }) => `/listing/[id]/edit?step=${name}`);
@@ -46,9 +76,11 @@ const sampleResponses = Object.values(endpointsByFeature)
   // A literal path goes first, because a path with a parameter can match it too.
   .sort((first, second) => first.path.includes(':') - second.path.includes(':'))
   .map(({ path, response }) => ({
+    path,
     pathPattern: new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`),
     body: buildSampleResponse(response),
   }));
+const listingResponse = sampleResponses.find(({ path }) => path === '/listings/:id');
 
 beforeEach(() => {
   setupAllComponents();
@@ -65,12 +97,20 @@ function listUnwrappedStrings(node) {
 
 test.each([...routePaths, ...editorStepPaths])('%s renders its records', async (routePath) => {
   const path = routePath.replace('[id]', RECORD_ID).replace('[kind]', 'phone');
+  apiMock
+    .onGet(listingResponse.pathPattern)
+    .reply(200, { ...listingResponse.body, ...listingChangesByPath[routePath] });
 
   await renderApp(path + (queriesByPath[path] ?? ''), { session: sessionsByPath[path] });
   for (let round = 0; round < QUERY_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }
 
+  const sampleValues = [
+    ...screen.queryAllByText(SAMPLE_VALUE),
+    ...screen.queryAllByDisplayValue(SAMPLE_VALUE),
+  ];
+  expect(sampleValues.length > 0).toBe(!pathsWithoutRecords.includes(routePath));
   expect(screen.queryAllByRole('button', { includeHiddenElements: true })).not.toHaveLength(0);
   expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
   expect(screen.queryAllByText(/Something went wrong|This didn’t load/)).toHaveLength(0);

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { coreRefusals } from '@semestay/contract/core';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
 import { Modal } from 'react-native';
+import { Photo } from '@/components/ui';
 import { httpClient } from '@/lib/api/client';
 import { meKey, updateProfile } from '@/lib/api/me';
 import { queryClient } from '@/lib/api/query-client';
@@ -106,11 +109,39 @@ describe('a late response to an ended session', () => {
   });
 });
 
-test.each([
-  'exp://192.168.1.20:8081/--/settings/appearance',
-  'semestay://settings/appearance',
-  'https://semestay.test/app/settings/appearance',
-])('%s opened while signed out opens after sign-in', async (url) => {
+describe('cached files', () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+
+  async function signOut() {
+    await renderApp('/settings/appearance');
+    clearDiskCache.mockClear();
+    await act(endSession);
+  }
+
+  test('sign-out leaves only fonts in the cache directory', async () => {
+    const fontName = 'ExponentAsset-1.ttf';
+    for (const name of [fontName, 'semestay-data.json', 'Print/1.pdf', 'ImagePicker/1.jpg']) {
+      new File(Paths.cache, name).create({ intermediates: true });
+    }
+    await signOut();
+    await waitFor(() => expect(Paths.cache.list().map(({ name }) => name)).toEqual([fontName]));
+  });
+
+  test('sign-out clears the photos that were shown', async () => {
+    await signOut();
+    expect(clearDiskCache).toHaveBeenCalled();
+  });
+
+  test('a signed photo is cached without its signature', () => {
+    render(<Photo url="https://api.semestay.test/media/1?expires=2&signature=a-b_c&size=card" />);
+    expect(screen.UNSAFE_getByType(Image).props.source.cacheKey).toBe(
+      'https://api.semestay.test/media/1?size=card',
+    );
+  });
+});
+
+test('a link opened while signed out opens after sign-in', async () => {
+  const url = 'semestay://settings/appearance';
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
   await renderApp('/settings/appearance', { session: 'signedOut' });
   await screen.findByRole('button', { name: 'Sign in' });

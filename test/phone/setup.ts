@@ -22,10 +22,14 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 // that sheets use. The real module runs under Jest.
 jest.dontMock('react-native-reanimated');
 
+// React Native installs its own at startup.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+
 Object.assign(jest.requireMock('expo-linking'), {
   createURL: (path) => `semestay://${path}`,
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
   getInitialURL: jest.fn(async () => null),
+  getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(async () => undefined),
   openURL: jest.fn(async () => true),
 });
