@@ -7,6 +7,7 @@ const THREAD_ID = '00000000-0000-4000-8000-0000000000aa';
 let alertCount = 0;
 
 beforeEach(() => {
+  apiMock.onGet('/me/notification-settings').reply(200, { message: true, booking: true });
   apiMock
     .onGet('/me/unread-counts')
     .reply(200, { messageCount: 0, alertCount: 0, requestCount: 0 });

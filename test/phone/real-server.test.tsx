@@ -7,6 +7,7 @@ import './flows/outbox';
 import './flows/photos';
 import './flows/sharing';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-device', () => ({ modelName: 'Test Phone', osName: 'TestOS' }));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),

@@ -16,6 +16,7 @@ const scalarSamples: [RegExp, unknown][] = [
   [/^month:/, '2027-05'],
   [/^timeZone:/, 'America/Detroit'],
   [/^countryCode:/, 'US'],
+  [/^unit:/, '2B'],
   [/^zip:/, '48104'],
   [/^phone:/, '+12025550142'],
   [/email:string$/i, 'zoe@example.com'],

@@ -28,7 +28,7 @@ import { useBookingActions } from './useBookingActions';
 function StatusSummary({ booking }: { booking: Booking }): ReactElement {
   return (
     <View role="group" aria-label="Booking status" className="gap-4">
-      <View aria-live="polite" className="gap-2">
+      <View aria-live="polite" collapsable={false} className="gap-2">
         <BookingStatusBadge status={booking.status} />
         <AppText variant="title">{booking.status.sentence}</AppText>
       </View>

@@ -40,7 +40,12 @@ export function CoverScreen({ children, ...headerProps }: CoverScreenProps): Rea
   );
 
   return (
-    <Screen title={headerProps.title} header={header} isUnderStatusBar={isUnderStatusBar}>
+    <Screen
+      title={headerProps.title}
+      backHref="/"
+      header={header}
+      isUnderStatusBar={isUnderStatusBar}
+    >
       {children((event) => scrollOffset.set(event.nativeEvent.contentOffset.y))}
     </Screen>
   );

@@ -12,7 +12,7 @@ import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps extends HeaderProps {
-  /** Replaces the default header; null shows none. */
+  /** Replaces the default header; null shows none. Android's Back then needs `backHref`. */
   header?: ReactNode;
   /** Leaves the top safe area to `header` and `children`. */
   isUnderStatusBar?: boolean;
