@@ -38,6 +38,8 @@ const fixture = await createBooking(server, {
   provider,
   listingOverrides: { photos: [photoUrl] },
 });
+// No test here reads these tables, whose rows and indexes make each restore slow.
+await server.database.execute('TRUNCATE place_names, zip_codes, neighborhoods');
 const backupDirectory = await runScript('backup.sh', source);
 
 afterAll(async () => {

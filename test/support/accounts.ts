@@ -8,6 +8,8 @@ import { createUser, type TestUser } from './users';
 export const TEST_PASSWORD = 'maple harbor lantern';
 export const NEW_PASSWORD = 'velvet canyon bicycle';
 
+const testPasswordHash = await hashNewPassword(TEST_PASSWORD);
+
 export const generateEmail = (domain = 'example.com') => `${randomUUID().slice(0, 8)}@${domain}`;
 
 const AREA_CODES = [212, 312, 415, 617, 734];
@@ -23,12 +25,12 @@ export const generatePhone = () => {
 export async function createUserWithPassword(...parameters: Parameters<typeof createUser>) {
   const [server] = parameters;
   const user = await createUser(...parameters);
-  await updatePasswordHash(server.database, user.id, await hashNewPassword(TEST_PASSWORD));
+  await updatePasswordHash(server.database, user.id, testPasswordHash);
   return user;
 }
 
 export async function deleteUser(server: TestServer, user: TestUser) {
-  await updatePasswordHash(server.database, user.id, await hashNewPassword(TEST_PASSWORD));
+  await updatePasswordHash(server.database, user.id, testPasswordHash);
   await user.delete('/me', { password: TEST_PASSWORD });
 }
 

@@ -1,5 +1,5 @@
 import { inboundEventSchemas } from '@semestay/contract/chat';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { connectSocket } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
@@ -35,6 +35,11 @@ test('every socket event has a row', () => {
 describe.each(Object.entries(routeCases))('%s', (routeName, { expected, prepareRequest }) => {
   const endpoint = endpointsByName[routeName];
   let request;
+
+  // Otherwise a scenario that moves the clock bills the stays of every earlier route.
+  beforeAll(() =>
+    server.database.execute('UPDATE bookings SET next_due_at = NULL WHERE next_due_at IS NOT NULL'),
+  );
 
   async function sendAsClient(selectClient) {
     request ??= await prepareRequest(server);

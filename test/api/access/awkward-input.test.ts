@@ -7,17 +7,17 @@ import { connectSocket } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { awkwardPathIds, createMutationArbitrary } from './awkward-values';
 import { routeCases } from './cases';
-import { createFingerprintReader } from './data-fingerprint';
 import { endpointsByName } from './endpoints-by-name';
 import { sendRequest } from './route-case';
 import { createSocketScenario, socketCases } from './socket-cases';
+import { createWriteLog } from './write-log';
 
 const SEED = 20270108;
 const RUNS_PER_FIELD = Number(process.env.RUNS_PER_FIELD ?? 6);
 
 const server = await startTestServer();
 afterAll(server.stop);
-const readFingerprint = await createFingerprintReader(server);
+const { takeWrites, discardWrites } = await createWriteLog(server);
 
 /** The schema's fields, and one that it does not have. */
 function listFieldNames(schema) {
@@ -36,23 +36,32 @@ function assertForMutations(schema, checkMutation) {
 
 /** Returns whether the request was accepted. A refusal must be well formed and change nothing. */
 async function expectSuccessOrCleanRefusal(routeName, request) {
-  const fingerprint = await readFingerprint();
+  await discardWrites();
   const response = await sendRequest(request.caller, routeName, request);
   expect(response.status).toBeLessThan(500);
   if (response.status < 400) return true;
 
   const isHtmlPage = response.headers.get('Content-Type').includes('html');
   if (!isHtmlPage) expect(refusalSchema.parse(response.body).message).not.toBe('');
-  expect(await readFingerprint()).toEqual(fingerprint);
+  expect(await takeWrites()).toEqual([]);
   return false;
 }
 
 describe.each(Object.entries(routeCases))('%s', (routeName, { prepareRequest }) => {
   const endpoint = endpointsByName[routeName];
   const part = endpoint.body ? 'body' : 'query';
+  let request;
+
+  // A request with a wrong id leaves the scenario usable for the next test.
+  if (endpoint.path.includes(':')) {
+    test('accepts or cleanly refuses awkward ids', async () => {
+      request ??= await prepareRequest(server);
+      for (const id of awkwardPathIds)
+        await expectSuccessOrCleanRefusal(routeName, { ...request, id });
+    });
+  }
 
   test(`accepts or cleanly refuses awkward ${part} values`, async () => {
-    let request;
     await assertForMutations(endpoint[part], async (mutation) => {
       request ??= await prepareRequest(server);
       const mutatedRequest = { ...request, [part]: { ...request[part], ...mutation } };
@@ -61,14 +70,6 @@ describe.each(Object.entries(routeCases))('%s', (routeName, { prepareRequest }) 
       if (isAccepted && ['post', 'delete'].includes(endpoint.method)) request = undefined;
     });
   });
-
-  if (endpoint.path.includes(':')) {
-    test('accepts or cleanly refuses awkward ids', async () => {
-      const request = await prepareRequest(server);
-      for (const id of awkwardPathIds)
-        await expectSuccessOrCleanRefusal(routeName, { ...request, id });
-    });
-  }
 });
 
 test.each(Object.entries(socketCases))(
@@ -77,14 +78,14 @@ test.each(Object.entries(socketCases))(
     await assertForMutations(inboundEventSchemas[event], async (mutation) => {
       const scenario = await createSocketScenario(server);
       const socket = await connectSocket(scenario.recipient);
-      const fingerprint = await readFingerprint();
+      await discardWrites();
       socket.sendEvent(event, { ...buildData(scenario), ...mutation });
       await socket.waitForIdle();
       await socket.close();
 
       const [refusal] = socket.listEvents('message:refused');
       expect(refusal?.reason).not.toBe('internal_error');
-      if (refusal) expect(await readFingerprint()).toEqual(fingerprint);
+      if (refusal) expect(await takeWrites()).toEqual([]);
     });
   },
 );
