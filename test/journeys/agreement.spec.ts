@@ -31,7 +31,7 @@ test('the browser prints the locked agreement with its text, signatures and hash
     listingOverrides: { houseRules },
   });
   const agreement = await tenant.get(`${path}/agreement`);
-  const page = await openApp(tenant, `/booking/${id}/agreement`);
+  const page = await openApp(tenant, `/booking/${id}/agreement`, { hasOwnContext: true });
   // Headless Chromium shows no print dialog, so each frame reports what it would print.
   let printedText = '';
   await page.exposeFunction('recordPrintedText', (text: string) => (printedText = text));

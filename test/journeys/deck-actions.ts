@@ -49,6 +49,10 @@ export async function searchPlace(
 
 export async function reloadWithFilters(page: Page, listingFilters: object, view = 'deck') {
   const stored = JSON.stringify({ state: { listingFilters, view }, version: 2 });
-  await page.addInitScript((value) => localStorage.setItem('semestay.deck-filters', value), stored);
+  const initScript = await page.addInitScript(
+    (value) => localStorage.setItem('semestay.deck-filters', value),
+    stored,
+  );
   await page.reload();
+  await initScript.dispose();
 }

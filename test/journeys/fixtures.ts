@@ -5,11 +5,11 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import getPort from 'get-port';
 import { buildLocalStorage, type SignedInUser } from '../support/browser-storage';
+import { phoneViewport } from '../support/chromium';
 import { takeErrorLogs } from '../support/error-logs';
 import { TEST_START_TIME, type TestServer } from '../support/test-server';
-import { startWebServer } from '../support/web-server';
+import { startWebServer, type WebServer } from '../support/web-server';
 
 export { expect };
 
@@ -19,7 +19,7 @@ const NETWORK_ERROR_LINE = /^(Failed to load resource|WebSocket connection to .*
 interface OpenAppOptions extends BrowserContextOptions {
   /** Starts with empty storage, so that onboarding shows. */
   isFreshInstall?: boolean;
-  /** For a test that changes its context for good, as `page.clock` does. */
+  /** For a test that changes its page or context for good, as `page.clock` does. */
   hasOwnContext?: true;
   /** The path is that of a server-rendered page, and not a route of the app. */
   isPublicPage?: boolean;
@@ -32,7 +32,7 @@ export type OpenApp = (
 ) => Promise<Page>;
 
 interface Fixtures {
-  /** This test's own server, database and clock. */
+  /** The worker's server, without the data of earlier tests and at the test start time. */
   server: TestServer;
   /** Opens a route on a new device, signed in as `user`, or signed out for null. */
   openApp: OpenApp;
@@ -42,10 +42,9 @@ interface Fixtures {
 }
 
 interface WorkerFixtures {
-  /** Every server of a worker listens on this port, so that cached files keep their URLs. */
-  serverPort: number;
-  /** Holds the first device of each test. Its caches halve the CPU time of loading the app. */
-  workerContext: BrowserContext;
+  workerServer: WebServer;
+  /** Blank pages, each in its own context. Reusing one halves the CPU time of an app load. */
+  idlePages: Page[];
 }
 
 async function loadApp(page: Page, path: string, storageItems: { name: string; value: string }[]) {
@@ -57,11 +56,19 @@ async function loadApp(page: Page, path: string, storageItems: { name: string; v
   await initScript.dispose();
 }
 
-async function resetWorkerContext(context: BrowserContext) {
-  const appPages = context.pages().slice(1);
-  await Promise.all(appPages.map((page) => page.close()));
+/** Returns the one blank page that is left in the context of `usedPage`. */
+async function resetDevice(usedPage: Page) {
+  const context = usedPage.context();
+  const page = usedPage.isClosed() ? await context.newPage() : usedPage;
+  for (const otherPage of context.pages()) if (otherPage !== page) await otherPage.close();
   context.removeAllListeners('console').removeAllListeners('weberror');
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.setViewportSize(phoneViewport);
+  await page.mouse.up();
+  await page.mouse.move(0, 0);
   await context.setOffline(false);
+  return page;
 }
 
 function recordConsoleProblems(context: BrowserContext, lines: string[]) {
@@ -74,27 +81,25 @@ function recordConsoleProblems(context: BrowserContext, lines: string[]) {
 }
 
 export const test = baseTest.extend<Fixtures, WorkerFixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
-  serverPort: [async ({}, use) => use(await getPort()), { scope: 'worker' }],
-
-  workerContext: [
-    async ({ browser }, use) => {
-      const context = await browser.newContext();
-      // This blank page keeps the renderer process alive between tests.
-      await context.newPage();
-      await use(context);
-      await context.close();
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
+    async ({}, use) => {
+      const server = await startWebServer();
+      await use(server);
+      await server.stop();
     },
     { scope: 'worker' },
   ],
 
-  baseURL: ({ serverPort }, use) => use(`http://127.0.0.1:${serverPort}`),
+  // eslint-disable-next-line no-empty-pattern -- as above
+  idlePages: [({}, use) => use([]), { scope: 'worker' }],
 
-  server: async ({ serverPort }, use) => {
-    const server = await startWebServer(serverPort);
-    await use(server);
-    await server.stop();
+  server: async ({ workerServer }, use) => {
+    await workerServer.resetState();
+    await use(workerServer);
   },
+
+  baseURL: ({ server }, use) => use(server.url),
 
   // eslint-disable-next-line no-empty-pattern -- as above
   consoleLog: async ({}, use) => {
@@ -112,25 +117,25 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
     });
   },
 
-  // Depends on `server` so that every device is closed before the server stops.
-  openApp: async ({ browser, workerContext, reducedMotion, server: _server, consoleLog }, use) => {
-    const contexts: BrowserContext[] = [];
+  // Depends on `server` so that every device has left the app before a server stops.
+  openApp: async ({ browser, idlePages, reducedMotion, server: _server, consoleLog }, use) => {
+    const releaseCallbacks: (() => Promise<unknown>)[] = [];
     await use(async (user, path = '/', openOptions = {}) => {
       const { isFreshInstall, hasOwnContext, isPublicPage, ...options } = openOptions;
-      const needsNewContext =
-        hasOwnContext || Object.keys(options).length > 0 || contexts.includes(workerContext);
-      const context = needsNewContext ? await browser.newContext(options) : workerContext;
-      contexts.push(context);
+      const isReusable = !hasOwnContext && Object.keys(options).length === 0;
+      const idlePage = isReusable ? idlePages.pop() : undefined;
+      const context = idlePage?.context() ?? (await browser.newContext(options));
+      const page = idlePage ?? (await context.newPage());
+      releaseCallbacks.unshift(async () =>
+        isReusable ? idlePages.push(await resetDevice(page)) : context.close(),
+      );
       recordConsoleProblems(context, consoleLog.lines);
-      const page = await context.newPage();
-      await page.emulateMedia({ reducedMotion });
+      await page.emulateMedia({ reducedMotion, colorScheme: 'light' });
       const storageItems = isFreshInstall ? [] : buildLocalStorage(user, TEST_START_TIME);
       await loadApp(page, isPublicPage ? path : `/app${path}`, storageItems);
       return page;
     });
-    for (const context of contexts) {
-      await (context === workerContext ? resetWorkerContext(context) : context.close());
-    }
+    for (const releaseDevice of releaseCallbacks) await releaseDevice();
     expect(takeErrorLogs(), 'server error logs').toEqual([]);
   },
 });

@@ -10,9 +10,9 @@ import { waitForStableLayout } from '../screens/variants';
 const CACHE_TIMESTAMP = /("(?:timestamp|dataUpdatedAt|dehydratedAt)":)\d+/g;
 
 const test = journeyTest.extend<{ releasedDevice: Page }>({
-  server: async ({ serverPort }, use) => {
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
+  server: async ({}, use) => {
     const server = await startUpgradedServer({
-      PORT: String(serverPort),
       WEB_DIR: String(process.env.WEB_BUILD_DIR),
     });
     await use(server);
@@ -26,7 +26,7 @@ const test = journeyTest.extend<{ releasedDevice: Page }>({
       key,
       value.replace(CACHE_TIMESTAMP, (_match, prefix) => prefix + Date.now()),
     ]);
-    const page = await openApp(null);
+    const page = await openApp(null, '/', { hasOwnContext: true });
     await page.getByRole('heading', { name: 'Sign in' }).waitFor();
     await page.goto('/health');
     await page.evaluate(

@@ -20,10 +20,9 @@ function listViolations(page: Page, tagsOrRules: string[]) {
   }, tagsOrRules);
 }
 
-/** Checks the current screen against WCAG 2.2 AA in both themes. */
+/** Checks a loaded screen, which starts in the light theme, against WCAG 2.2 AA in both themes. */
 export async function expectNoViolations(page: Page) {
   await page.evaluate(axeSource);
-  await applyVariant(page, 'light');
   expect.soft(await listViolations(page, WCAG_22_AA_TAGS), 'light theme').toEqual([]);
   await applyVariant(page, 'dark');
   expect.soft(await listViolations(page, COLOR_RULES), 'dark theme').toEqual([]);

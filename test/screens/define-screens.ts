@@ -5,7 +5,6 @@ import { isApiUrl } from '../journeys/app-actions';
 import { expect, test as journeyTest, type OpenApp } from '../journeys/fixtures';
 import type { SignedInUser } from '../support/browser-storage';
 import type { TestServer } from '../support/test-server';
-import { startWebServer } from '../support/web-server';
 import { expectNoViolations } from './accessibility';
 import { applyVariant, selectedVariantNames, waitForStableLayout } from './variants';
 
@@ -28,12 +27,7 @@ export interface ScreenDefinition {
   hasQueryStates?: boolean;
 }
 
-let fileServer: TestServer;
-
-const test = journeyTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
-  server: ({}, use) => use(fileServer),
-});
+const test = journeyTest.extend({ server: ({ workerServer }, use) => use(workerServer) });
 
 async function waitUntilLoaded(page: Page) {
   await page.locator('main, [role=main]').first().waitFor({ state: 'attached' });
@@ -41,12 +35,12 @@ async function waitUntilLoaded(page: Page) {
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }
 
-async function openScreen(screen: ScreenDefinition, openApp: OpenApp) {
-  const { user, path: routePath, ...options } = await screen.setup(fileServer);
+async function openScreen(screen: ScreenDefinition, server: TestServer, openApp: OpenApp) {
+  const { user, path: routePath, ...options } = await screen.setup(server);
   const page = await openApp(user, routePath, options);
   await waitUntilLoaded(page);
   if (screen.steps) {
-    await screen.steps(page, fileServer);
+    await screen.steps(page, server);
     await waitUntilLoaded(page);
   }
   return page;
@@ -63,9 +57,12 @@ async function captureVariants(page: Page, name: string) {
 }
 
 async function reloadWithoutCache(page: Page, handleApiRequest: (route: Route) => unknown) {
-  await page.addInitScript(() => localStorage.removeItem('semestay.query-cache'));
+  const initScript = await page.addInitScript(() =>
+    localStorage.removeItem('semestay.query-cache'),
+  );
   await page.route(isApiUrl, handleApiRequest);
   await page.reload();
+  await initScript.dispose();
   await page.getByRole('main').waitFor();
 }
 
@@ -84,23 +81,20 @@ async function captureQueryStates(page: Page, name: string) {
  * on one server, so list a screen that needs an empty database first.
  */
 export function defineScreens(screens: ScreenDefinition[]) {
-  test.beforeAll(async ({ serverPort }) => {
-    fileServer = await startWebServer(serverPort);
-  });
-  test.afterAll(() => fileServer.stop());
+  test.beforeAll(({ workerServer }) => workerServer.resetState());
   test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
 
   for (const screen of screens) {
     test(
       `${screen.name} meets WCAG 2.2 AA in both themes`,
       { tag: '@axe' },
-      async ({ openApp }) => {
-        await expectNoViolations(await openScreen(screen, openApp));
+      async ({ server, openApp }) => {
+        await expectNoViolations(await openScreen(screen, server, openApp));
       },
     );
 
-    test(`${screen.name} is captured`, { tag: '@capture' }, async ({ openApp }) => {
-      const page = await openScreen(screen, openApp);
+    test(`${screen.name} is captured`, { tag: '@capture' }, async ({ server, openApp }) => {
+      const page = await openScreen(screen, server, openApp);
       await captureVariants(page, screen.name);
       if (screen.hasQueryStates) await captureQueryStates(page, screen.name);
     });

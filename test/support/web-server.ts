@@ -1,8 +1,21 @@
-import { startTestServer } from './test-server';
+import { createDataReset } from './data-reset';
+import { startTestServer, TEST_START_TIME } from './test-server';
 
-/** A test server that also serves the web export. */
-export function startWebServer(port: number) {
-  return startTestServer({
-    environment: { PORT: String(port), WEB_DIR: String(process.env.WEB_BUILD_DIR) },
+export type WebServer = Awaited<ReturnType<typeof startWebServer>>;
+
+/** A test server that also serves the web export, and that tests can use one after another. */
+export async function startWebServer() {
+  const server = await startTestServer({
+    environment: { WEB_DIR: String(process.env.WEB_BUILD_DIR) },
   });
+  const resetData = await createDataReset(server.database);
+  return {
+    ...server,
+    /** Deletes all that earlier tests stored, and sets the clock back. */
+    async resetState() {
+      await server.runDueWork();
+      await resetData();
+      await server.devServer.standIns.clock.setTime(new Date(TEST_START_TIME));
+    },
+  };
 }
