@@ -60,7 +60,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.config.{js,cjs}', 'test/phone/**'],
+    files: ['**/*.config.{js,cjs}', 'mobile/*.js', 'test/phone/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -2,3 +2,8 @@ declare module '*.png' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

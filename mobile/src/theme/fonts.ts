@@ -3,9 +3,9 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
+import { IconSet } from './icon-set';
 
 /** Extended Latin, Greek, Cyrillic and Vietnamese. */
 const EXTENDED_UNICODE_RANGE = 'U+0100-052F, U+1E00-1FFF';
@@ -44,4 +44,4 @@ function prepareTextFonts(): typeof interFonts {
   return interFonts;
 }
 
-export const fontAssets = { ...prepareTextFonts(), ...Ionicons.font };
+export const fontAssets = { ...prepareTextFonts(), ...IconSet.font };

@@ -1,8 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { IconSet } from '@/theme/icon-set';
 import type { ColorName } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+/** Write a name as one string. The font gains its glyph when Metro next starts. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
@@ -14,5 +16,5 @@ interface IconProps {
 /** Decorative: the text or control beside it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }
