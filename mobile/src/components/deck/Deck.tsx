@@ -11,10 +11,10 @@ import {
 import { View } from 'react-native';
 import { FixedBody, QueryState } from '@/components/ui';
 import type { DeckItem, DeckQuery } from '@/lib/api/deck-query';
+import { CardStack, type CardExit } from './CardStack';
 import type { DeckDefinition } from './deck-definition';
 import { DeckControls } from './DeckControls';
 import { DeckSkeleton } from './DeckSkeleton';
-import { SwipeCard } from './SwipeCard';
 import { useDeckCards } from './useDeckCards';
 
 const PREFETCHED_PHOTO_COUNT = 8;
@@ -44,33 +44,38 @@ function DeckContent<Card extends DeckItem>({
 }: DeckProps<Card>): ReactElement {
   const { cards, swipeCard, undoLastSwipe } = useDeckCards(deckQuery, definition.targetType);
   // A swipe is stored at once. Its card stays mounted only to animate away.
-  const [exits, setExits] = useState<{ card: Card; position: SwipeDirection }[]>([]);
+  const [exits, setExits] = useState<CardExit<Card>[]>([]);
   usePhotoPrefetch(
     cards.slice(0, PREFETCHED_PHOTO_COUNT).map((card) => definition.listPhotoUrls(card)[0]),
   );
 
   const handleSwipe = useCallback(
-    (card: Card, direction: SwipeDirection) => {
+    (card: Card, direction: SwipeDirection, wasDragged: boolean) => {
       swipeCard(card, direction);
       setExits((others) => [
-        { card, position: direction },
+        { card, position: direction, wasDragged },
         ...others.filter((exit) => exit.card.id !== card.id),
       ]);
     },
     [swipeCard],
+  );
+  const handleDragSwipe = useCallback(
+    (card: Card, direction: SwipeDirection) => handleSwipe(card, direction, true),
+    [handleSwipe],
   );
   const handleExitEnd = useCallback((cardId: string) => {
     setExits((current) => current.filter(({ card }) => card.id !== cardId));
   }, []);
 
   const [topCard, nextCard] = cards;
-  // The card behind mounts in a later, interruptible render, which keeps the swipe's frame short.
-  const isNextCardReady = useDeferredValue(nextCard?.id) === nextCard?.id;
-  const layers = [
-    ...(nextCard && isNextCardReady ? [{ card: nextCard, position: 'behind' as const }] : []),
-    ...(topCard ? [{ card: topCard, position: 'top' as const }] : []),
-    ...exits.filter(({ card }) => !cards.some(({ id }) => id === card.id)),
-  ];
+  const currentStack = {
+    topCard,
+    nextCard,
+    exits: exits.filter(({ card }) => !cards.some(({ id }) => id === card.id)),
+  };
+  // A dragged card leaves without React, so the stack can follow in an interruptible render.
+  const deferredStack = useDeferredValue(currentStack);
+  const stack = currentStack.exits[0]?.wasDragged ? deferredStack : currentStack;
 
   const { isLoading, isSuccess, hasNextPage, error, isPaused, refetch } = deckQuery.query;
   const isExhausted = isSuccess && !hasNextPage;
@@ -78,18 +83,13 @@ function DeckContent<Card extends DeckItem>({
   return (
     <>
       <View className="flex-1">
-        {layers.length > 0 ? (
-          <View className="m-4 flex-1">
-            {layers.map((layer) => (
-              <SwipeCard
-                key={layer.card.id}
-                definition={definition}
-                onSwipe={handleSwipe}
-                onExitEnd={handleExitEnd}
-                {...layer}
-              />
-            ))}
-          </View>
+        {topCard || currentStack.exits.length > 0 ? (
+          <CardStack
+            {...stack}
+            definition={definition}
+            onSwipe={handleDragSwipe}
+            onExitEnd={handleExitEnd}
+          />
         ) : (
           <QueryState
             query={{ data: isExhausted ? cards : undefined, error, isPaused, refetch }}
@@ -102,7 +102,7 @@ function DeckContent<Card extends DeckItem>({
       {(isLoading || topCard || undoLastSwipe) && (
         <DeckControls
           likeLabel={definition.likeLabel}
-          onSwipe={topCard && ((direction) => handleSwipe(topCard, direction))}
+          onSwipe={topCard && ((direction) => handleSwipe(topCard, direction, false))}
           onUndo={undoLastSwipe}
         />
       )}

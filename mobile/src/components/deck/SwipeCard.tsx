@@ -16,9 +16,8 @@ import { motion, radii } from '@/theme/tokens';
 import type { DeckDefinition } from './deck-definition';
 import { PhotoControls } from './PhotoControls';
 import { SwipeStamp } from './SwipeStamp';
-import { useCardDrag } from './useCardDrag';
+import { EXIT_DURATION_MS, useCardDrag } from './useCardDrag';
 
-const EXIT_DURATION_MS = 260;
 const TILT_DEGREES_PER_POINT = 0.04;
 const BEHIND_SCALE_REDUCTION = 0.06;
 const BEHIND_RISE_PERCENT = 4.5;
@@ -29,7 +28,7 @@ const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden', borderRadius: radii.deck },
 });
 
-interface SwipeCardProps<Card> {
+export interface SwipeCardProps<Card> {
   definition: DeckDefinition<Card>;
   card: Card;
   /** A direction means that the card was swiped and is leaving that way. */
@@ -55,6 +54,8 @@ function SwipeCardView<Card extends DeckItem>({
   const exitDistance = useWindowDimensions().width * 1.2;
   const { gesture, offsetX, hasDragged } = useCardDrag(
     useCallback((direction) => onSwipe(card, direction), [card, onSwipe]),
+    useCallback(() => onExitEnd(cardId), [cardId, onExitEnd]),
+    exitDistance,
   );
 
   useEffect(() => {

@@ -1,13 +1,14 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withSpring, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { playThresholdHaptic } from '@/lib/haptics';
 import { motion } from '@/theme/tokens';
 
 /** The horizontal distance, in points, past which a released card is swiped. */
 export const SWIPE_THRESHOLD = 110;
+export const EXIT_DURATION_MS = 260;
 const ACTIVATION_DISTANCE = 8;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
@@ -19,7 +20,11 @@ interface CardDrag {
   hasDragged: SharedValue<boolean>;
 }
 
-export function useCardDrag(onSwipe: (direction: SwipeDirection) => void): CardDrag {
+export function useCardDrag(
+  onSwipe: (direction: SwipeDirection) => void,
+  onExitEnd: () => void,
+  exitDistance: number,
+): CardDrag {
   const offsetX = useSharedValue(0);
   const hasDragged = useSharedValue(false);
 
@@ -40,11 +45,18 @@ export function useCardDrag(onSwipe: (direction: SwipeDirection) => void): CardD
           // A card that is flicked back towards the centre is not swiped to the other side.
           if (isReleased && projectedX * Math.sign(translationX) > SWIPE_THRESHOLD) {
             scheduleOnRN(onSwipe, translationX > 0 ? 'like' : 'pass');
+            // The exit starts here, without waiting for React. SwipeCard's effect continues it.
+            const exitX = Math.sign(translationX) * exitDistance;
+            offsetX.set(
+              withTiming(exitX, { duration: EXIT_DURATION_MS }, (isFinished) => {
+                if (isFinished) scheduleOnRN(onExitEnd);
+              }),
+            );
           } else {
             offsetX.set(withSpring(0, motion.spring));
           }
         }),
-    [hasDragged, offsetX, onSwipe],
+    [exitDistance, hasDragged, offsetX, onExitEnd, onSwipe],
   );
 
   return { gesture, offsetX, hasDragged };
