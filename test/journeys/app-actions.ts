@@ -46,3 +46,10 @@ export async function waitForCachedText(page: Page, text: string) {
 export function isApiUrl(url: URL) {
   return !/^\/(app|health)(\/|$)/.test(url.pathname);
 }
+
+/** A browser downloads the screens other than the deck a moment later; wait before going offline. */
+export async function waitForScreenDownload(page: Page) {
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => /\/index-\w+\.js$/.test(name)),
+  );
+}

@@ -1,6 +1,7 @@
 import { createBooking } from '../support/bookings';
 import { pressButton } from './account-actions';
 import { expectScreenText, getGroup } from './booking-actions';
+import { waitForScreenDownload } from './app-actions';
 import { expect, test } from './fixtures';
 
 test("Checkout warns until the landlord approves the provider's request", async ({
@@ -41,6 +42,7 @@ test('a tenant reaches the arrival instructions from the first tab, offline', as
   const page = await openApp(tenant);
   const stayStrip = page.getByRole('button', { name: /Move in May 15/ });
   await stayStrip.waitFor();
+  await waitForScreenDownload(page);
   await page.context().setOffline(true);
   await stayStrip.click();
   await expect(getGroup(page, 'Arrival instructions')).toContainText('Side door, code 4821#');

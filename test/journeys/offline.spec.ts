@@ -10,7 +10,7 @@ import {
 import { swipePerson } from '../support/discovery';
 import { createListing } from '../support/listings';
 import { createUser } from '../support/users';
-import { openTab, waitForCachedText } from './app-actions';
+import { openTab, waitForCachedText, waitForScreenDownload } from './app-actions';
 import { getComposer, getMessages, getThreadRow, sendText } from './chat-actions';
 import { getTopCard, pressDeckButton } from './deck-actions';
 import { expect, test } from './fixtures';
@@ -20,6 +20,7 @@ test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
 const getOfflineBanner = (page: Page) => page.getByText('Offline', { exact: true });
 
 async function enableAirplaneMode(page: Page) {
+  await waitForScreenDownload(page);
   await page.context().setOffline(true);
   await getOfflineBanner(page).waitFor();
 }
@@ -191,4 +192,21 @@ test('an unopened chat can be read offline, and stays read', async ({ server, op
 
   await disableAirplaneMode(page);
   await expect.poll(() => recipient.get('/me/unread-counts')).toMatchObject({ messageCount: 0 });
+});
+
+test('a screen whose download failed opens when the connection returns', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(server), '/', { hasOwnContext: true });
+  await page.route('**/index-*.js', (route) => route.abort());
+  await page.getByRole('navigation').waitFor();
+  await page.context().setOffline(true);
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+
+  await page.unrouteAll();
+  await disableAirplaneMode(page);
+
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });

@@ -45,3 +45,21 @@ test('a screen first opened offline loads when the connection returns', async ({
 
   await expect(page.getByText('Garden studio')).toBeVisible();
 });
+
+test('a restart requests the deck before it refreshes other cached data', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(server));
+  await waitForCachedText(page, '["bookings","tasks"]');
+  await page.goto('about:blank');
+  const apiPaths = [];
+  page.on('request', (request) => {
+    const url = new URL(request.url());
+    if (['/listings', '/me/booking-tasks'].includes(url.pathname)) apiPaths.push(url.pathname);
+  });
+
+  await page.goto('/app/');
+
+  await expect.poll(() => apiPaths.slice(0, 2)).toEqual(['/listings', '/me/booking-tasks']);
+});

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { contactSchema, createPhoneSchema, emailSchema, formatContact } from './contact';
+import { contactSchema, createPhoneSchema, formatContact } from './contact';
+import { emailSchema } from './email';
 
 const getMessage = (schema, typed) => schema.safeParse(typed).error?.issues[0].message;
 

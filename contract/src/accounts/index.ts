@@ -1,5 +1,6 @@
 export * from './contact';
 export * from './credentials';
+export * from './email';
 export * from './endpoints';
 export * from './personal-data';
 export * from './quiz';

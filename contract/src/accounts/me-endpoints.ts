@@ -1,27 +1,13 @@
 import { z } from 'zod';
 import { createPageSchema, defineEndpoint, pageQuerySchema } from '../core';
-import { contactSchema, emailSchema } from './contact';
+import { contactSchema } from './contact';
 import { existingPasswordSchema, newPasswordSchema } from './credentials';
+import { emailSchema } from './email';
 import { dataExportSchema, deletionBlockerSchema } from './personal-data';
 import { challengeSchema, codeAnswerSchema, deviceSessionSchema } from './sessions';
-import { profilePatchSchema, userSchema } from './user';
+import { userSchema } from './user';
 
 export const meEndpoints = {
-  getMe: defineEndpoint({
-    method: 'get',
-    path: '/me',
-    summary: "The caller's account",
-    access: 'user',
-    response: userSchema,
-  }),
-  updateMe: defineEndpoint({
-    method: 'patch',
-    path: '/me',
-    summary: 'Changes the given profile fields',
-    access: 'user',
-    body: profilePatchSchema,
-    response: userSchema,
-  }),
   deleteMe: defineEndpoint({
     method: 'delete',
     path: '/me',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema } from '../accounts';
+import { emailSchema } from '../accounts/core';
 import { defineEndpoint, type RefusalDefinitions } from '../core';
 import { arrivalInstructionsInputSchema } from './arrival-instructions';
 import { landlordOutcomeSchema } from './landlord-consent';

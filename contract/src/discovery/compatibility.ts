@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { quizTopics, type Quiz, type QuizTopicKey } from '../accounts';
+import { quizTopics, type Quiz, type QuizTopicKey } from '../accounts/core';
 
 const MAX_AGREEING_DIFFERENCE = 1;
 

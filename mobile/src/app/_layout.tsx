@@ -5,8 +5,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ScreenPreloader } from '@/components/navigation/ScreenPreloader';
 import { ToastHost } from '@/components/ui/Toast';
 import { queryClient } from '@/lib/api/query-client';
+import { isBrowser } from '@/lib/browser';
 import { selectSessionStatus, useSessionStore } from '@/store/session';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
 import { fontAssets } from '@/theme/fonts';
@@ -45,6 +47,7 @@ export default function RootLayout(): ReactElement | null {
             </Stack>
             <ToastHost />
           </AppThemeProvider>
+          {isBrowser && <ScreenPreloader />}
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

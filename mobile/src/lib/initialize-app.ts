@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useAppearanceStore } from '@/store/appearance';
 import { useDeckFiltersStore } from '@/store/deck-filters';
 import { loadDrafts } from '@/store/drafts';
@@ -8,15 +9,24 @@ import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { useSwipesStore } from '@/store/swipes';
 import { httpClient } from './api/client';
 import { monitorConnectivity } from './connectivity';
-import { eraseCachedFiles } from './erase-cached-files';
 import { trackIncomingLinks } from './pending-link';
+import { deferRestoredQueries } from './realtime/restored-queries';
+
+/** The platform check keeps expo-file-system out of a browser's first script. */
+async function erasePhoneFiles(): Promise<void> {
+  if (Platform.OS !== 'web') {
+    const { eraseCachedFiles } = await import('./erase-cached-files');
+    await eraseCachedFiles();
+  }
+}
 
 /** Points the app at `apiUrl` and loads what the device stored. */
 export async function initializeApp(apiUrl: string): Promise<void> {
   httpClient.defaults.baseURL = apiUrl;
   monitorConnectivity(apiUrl);
+  deferRestoredQueries();
   useSessionStore.subscribe(switchOutboxAccount);
-  addSignOutListener(eraseCachedFiles);
+  addSignOutListener(erasePhoneFiles);
   await useSignInHintsStore.persist.rehydrate();
   await useAppearanceStore.persist.rehydrate();
   await useDeckFiltersStore.persist.rehydrate();
@@ -27,5 +37,5 @@ export async function initializeApp(apiUrl: string): Promise<void> {
   await restoreSession();
   await trackIncomingLinks();
   // The app may have been closed before a sign-out finished erasing.
-  if (!useSessionStore.getState().token) void eraseCachedFiles();
+  if (!useSessionStore.getState().token) void erasePhoneFiles();
 }

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useResumeCodeEntry } from '@/components/auth/pending-challenge';
+import { useResumeCodeEntry } from '@/components/auth/code-entry-navigation';
 import { usePendingListingId } from '@/lib/pending-link';
 
 export default function AuthLayout(): ReactElement {

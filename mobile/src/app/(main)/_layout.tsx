@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useResumeCodeEntry } from '@/components/auth/pending-challenge';
+import { useResumeCodeEntry } from '@/components/auth/code-entry-navigation';
 import { SwipeResultsHost } from '@/components/discovery/SwipeResultsHost';
 import { useCurrentFilterDates } from '@/components/filters/useCurrentFilterDates';
 import { RealtimeHost } from '@/components/realtime/RealtimeHost';

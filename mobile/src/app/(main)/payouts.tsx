@@ -1,15 +1,3 @@
-import type { ReactElement } from 'react';
-import { PayoutsView } from '@/components/payouts/PayoutsView';
-import { QueryState, Screen, SkeletonPage } from '@/components/ui';
-import { usePayoutSummary } from '@/lib/api/payouts';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function PayoutsScreen(): ReactElement {
-  const query = usePayoutSummary();
-  return (
-    <Screen title="Payouts" backHref="/profile">
-      <QueryState query={query} skeleton={<SkeletonPage />}>
-        {(summary) => <PayoutsView summary={summary} />}
-      </QueryState>
-    </Screen>
-  );
-}
+export default deferScreen('PayoutsScreen');

@@ -7,7 +7,8 @@ import {
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
-import { Card, Checkbox, FormField, SubmitButton } from '@/components/ui';
+import { Card, Checkbox, SubmitButton } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useMe } from '@/lib/api/me';
 import { useIsOnline } from '@/lib/connectivity';

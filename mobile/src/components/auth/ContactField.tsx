@@ -2,7 +2,8 @@ import { contactLabels } from '@semestay/contract/accounts';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormField, SegmentedTabs } from '@/components/ui';
+import { SegmentedTabs } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import type { ContactFormValues } from './contact-form';
 import { PhoneField } from './PhoneField';
 

@@ -1,7 +1,7 @@
 import { passwordRules } from '@semestay/contract/accounts';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { FormField } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 
 const NEW_PASSWORD_HINT = `At least ${passwordRules.minLength} characters. A few unrelated words work well.`;
 

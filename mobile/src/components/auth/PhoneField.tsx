@@ -1,7 +1,8 @@
 import { contactLabels } from '@semestay/contract/accounts';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { AppText, FormField, Icon, SpringPressable } from '@/components/ui';
+import { AppText, Icon, SpringPressable } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import type { ContactFormValues } from './contact-form';
 import { getCountry } from './countries';
 import { CountryPickerSheet } from './CountryPickerSheet';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
 import { selectUnexpiredCode, useSentCodeStore } from '@/store/sent-code';
 import { useUserId } from '@/store/session';
-import { pushCodeEntry } from './pending-challenge';
+import { pushCodeEntry } from './code-entry-navigation';
 
 /** The way back to a code entry screen that was left while its code still works. */
 export function SentCodeNotice(): ReactElement | null {

@@ -1,6 +1,7 @@
 import type { BookingGroup, BookingScope, BookingSummary } from '@semestay/contract/bookings';
 import { useState, type ReactElement } from 'react';
-import { PagedList, QueryState, SegmentedTabs } from '@/components/ui';
+import { QueryState, SegmentedTabs } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import {
   refreshBookingQueries,
   useBooking,

@@ -7,12 +7,12 @@ import {
   AppText,
   Button,
   ConfirmSheet,
-  FormField,
   ScrollBody,
   Sheet,
   SubmitButton,
   type SheetControlProps,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { DepositSection } from './DepositSection';

@@ -18,11 +18,11 @@ import {
   Card,
   ConfirmSheet,
   DiscardGuard,
-  FormField,
   IconButton,
   ScrollBody,
   Section,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import {

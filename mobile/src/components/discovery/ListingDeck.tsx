@@ -4,12 +4,14 @@ import { Deck } from '@/components/deck/Deck';
 import type { DeckDefinition } from '@/components/deck/deck-definition';
 import { EmptyDeckBody } from '@/components/deck/EmptyDeckBody';
 import { describeRadius } from '@/components/filters/filter-wording';
+import { deferScreen } from '@/components/navigation/defer-screen';
 import { refreshListingDeck, useListingDeck } from '@/lib/api/deck';
 import { useToday } from '@/lib/api/server-info';
 import { useListingFilters } from '@/store/deck-filters';
-import { EndOfResults } from './EndOfResults';
 import { ListingCardFace, TodayContext } from './ListingCardFace';
 import { ResultsBar } from './ResultsBar';
+
+const EndOfResults = deferScreen('EndOfResults');
 
 const definition: DeckDefinition<ListingCard> = {
   targetType: 'listing',

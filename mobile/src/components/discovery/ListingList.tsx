@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { describeRadius } from '@/components/filters/filter-wording';
-import { PagedList, SegmentedTabs } from '@/components/ui';
+import { SegmentedTabs } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { refreshListingDeck, useDeckCount, useListingList } from '@/lib/api/deck';
 import { useToday } from '@/lib/api/server-info';
 import { useDeckFiltersStore, useListingFilters } from '@/store/deck-filters';

@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { listFilterLabels, summarizeFilters } from '@/components/filters/filter-wording';
 import { getPlaceName, toSearchPlace } from '@/components/filters/place-filters';
-import { PlacePickerSheet } from '@/components/places/PlacePickerSheet';
+import { deferSheet } from '@/components/navigation/defer-screen';
 import { IconButton, SearchPill } from '@/components/ui';
 import { setListingFilters, useListingFilters } from '@/store/deck-filters';
+
+const PlacePickerSheet = deferSheet('PlacePickerSheet');
 
 export function SearchHeader({ onEditFilters }: { onEditFilters: () => void }): ReactElement {
   const filters = useListingFilters();

@@ -6,7 +6,7 @@ import {
 } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
-import { FormField } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';

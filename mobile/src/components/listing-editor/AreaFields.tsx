@@ -2,7 +2,8 @@ import { isUsCity } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { AppText, Chip, ChipRow, FormField } from '@/components/ui';
+import { AppText, Chip, ChipRow } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useNeighborhoods } from '@/lib/api/places';
 import type { ListingForm } from './listing-form';
 

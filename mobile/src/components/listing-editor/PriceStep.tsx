@@ -1,14 +1,8 @@
 import { appendPerSpot, listingLimits } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  DateRangeField,
-  FieldError,
-  FormField,
-  ListGroup,
-  Stepper,
-  SwitchRow,
-} from '@/components/ui';
+import { DateRangeField, FieldError, ListGroup, Stepper, SwitchRow } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useToday } from '@/lib/api/server-info';
 import type { ListingForm } from './listing-form';
 import { PriceGuideNotice } from './PriceGuideNotice';

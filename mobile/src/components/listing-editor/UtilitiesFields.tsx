@@ -1,7 +1,8 @@
 import { appendPerSpot } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { FormField, ListGroup, SwitchRow } from '@/components/ui';
+import { ListGroup, SwitchRow } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import type { ListingForm } from './listing-form';
 
 export function UtilitiesFields({ form }: { form: ListingForm }): ReactElement {

@@ -1,7 +1,8 @@
 import type { ListingGroup } from '@semestay/contract/listings';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { ConfirmSheet, EmptyState, Notice, PagedList } from '@/components/ui';
+import { ConfirmSheet, EmptyState, Notice } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { deleteListing, updateListing, useOwnListings } from '@/lib/api/listings';
 import { useHasListingDraft } from '@/store/listing-draft';
 import { OwnListingCard } from './OwnListingCard';

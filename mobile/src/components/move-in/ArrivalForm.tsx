@@ -5,14 +5,8 @@ import {
 } from '@semestay/contract/bookings';
 import { useEffect, type ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
-import {
-  DiscardGuard,
-  FormField,
-  Notice,
-  ScrollBody,
-  showToast,
-  SubmitButton,
-} from '@/components/ui';
+import { DiscardGuard, Notice, ScrollBody, showToast, SubmitButton } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { arrivalFields } from './arrival-fields';

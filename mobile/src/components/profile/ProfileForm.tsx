@@ -1,7 +1,8 @@
 import type { User } from '@semestay/contract/accounts';
 import { useState, type ReactElement } from 'react';
 import { SendPhotosButton } from '@/components/room-photos/SendPhotosButton';
-import { DiscardGuard, FormField, Notice, ScrollBody } from '@/components/ui';
+import { DiscardGuard, Notice, ScrollBody } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateProfile } from '@/lib/api/me';

@@ -2,15 +2,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { CityField } from '@/components/places/CityField';
-import {
-  AppText,
-  Button,
-  Card,
-  DateRangeField,
-  FormField,
-  SwitchRow,
-  type DateRange,
-} from '@/components/ui';
+import { AppText, Button, Card, DateRangeField, SwitchRow, type DateRange } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useToday } from '@/lib/api/server-info';
 import type { ProfileFormControl } from './profile-form';
 

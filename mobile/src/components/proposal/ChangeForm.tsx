@@ -19,11 +19,11 @@ import {
   AppText,
   DateField,
   DiscardGuard,
-  FormField,
   Notice,
   ScrollBody,
   SubmitButton,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { createChangeFormSchema, toFormInput, type ChangeFormInput } from './change-form-schema';

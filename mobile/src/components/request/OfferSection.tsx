@@ -6,7 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { typedAmountsSchema } from '@/components/proposal/change-form-schema';
-import { Card, FormField, SwitchRow } from '@/components/ui';
+import { Card, SwitchRow } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 
 type Amounts = Pick<BookingTerms, 'rentCents' | 'depositCents'>;
 

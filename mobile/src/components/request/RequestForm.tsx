@@ -14,11 +14,11 @@ import {
   describeDateSelection,
   DiscardGuard,
   FieldError,
-  FormField,
   Notice,
   ScrollBody,
   SubmitButton,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { isRefusal, isUnavailableError } from '@/lib/api/errors';
 import { useTeam } from '@/lib/api/teams';
 import { OfferSection, useOfferForm } from './OfferSection';

@@ -6,13 +6,13 @@ import { returnToBooking, UnavailableStep } from '@/components/booking/BookingSc
 import { PersonRow } from '@/components/booking/PersonRow';
 import {
   DiscardGuard,
-  FormField,
   Notice,
   QueryState,
   ScrollBody,
   SkeletonPage,
   SubmitButton,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useBookingReviews, writeReview } from '@/lib/api/reviews';
 import { RatingField } from './Stars';

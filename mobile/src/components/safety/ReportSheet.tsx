@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import {
   AppText,
-  FormField,
   RadioGroup,
   Sheet,
   showToast,
   SubmitButton,
   type SheetControlProps,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendReport } from '@/lib/api/safety';
 

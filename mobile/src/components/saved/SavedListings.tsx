@@ -1,15 +1,8 @@
 import type { SavedListing } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import {
-  ActionBar,
-  Button,
-  ConfirmSheet,
-  EmptyState,
-  FixedBody,
-  PagedList,
-  showToast,
-} from '@/components/ui';
+import { ActionBar, Button, ConfirmSheet, EmptyState, FixedBody, showToast } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { removeCachedSavedListing, useSavedListings } from '@/lib/api/saved';
 import { queueSwipeUndo } from '@/store/swipes';
 import { MAX_COMPARED_LISTINGS } from './comparison-rows';

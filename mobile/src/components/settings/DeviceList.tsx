@@ -1,12 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import {
-  AppText,
-  Button,
-  ConfirmSheet,
-  EmptyState,
-  PagedList,
-  SkeletonRows,
-} from '@/components/ui';
+import { AppText, Button, ConfirmSheet, EmptyState, SkeletonRows } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { signOutDevice, signOutOtherDevices, useDeviceSessions } from '@/lib/api/account-settings';
 import { DeviceCard } from './DeviceCard';
 

@@ -7,13 +7,13 @@ import { z } from 'zod';
 import {
   Card,
   DiscardGuard,
-  FormField,
   KeyValueRow,
   Notice,
   ScrollBody,
   SpringPressable,
   SubmitButton,
 } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { requestSplitStay } from '@/lib/api/split-stays';
 import { MovingDayRow, StayPartRow } from './StayPartRow';

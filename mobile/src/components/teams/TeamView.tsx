@@ -1,7 +1,8 @@
 import type { Team } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EmptyState, PagedList, ScrollBody, Section } from '@/components/ui';
+import { EmptyState, ScrollBody, Section } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useTeamListings } from '@/lib/api/teams';
 import { navigateBack } from '@/lib/navigation';
 import { LeaveTeamButton } from './LeaveTeamButton';

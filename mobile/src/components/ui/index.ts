@@ -1,3 +1,4 @@
+// FormField and PagedList are left out, which keeps their libraries out of a browser's first script.
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
@@ -22,7 +23,6 @@ export { EmptyState } from './EmptyState';
 export { FactRow, type Fact } from './FactRow';
 export { Field } from './Field';
 export { FieldError, FieldLayout } from './FieldLayout';
-export { FormField } from './FormField';
 export { HardwareBackHandler } from './HardwareBackHandler';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
@@ -32,7 +32,6 @@ export { KeyValueRow } from './KeyValueRow';
 export { ListGroup, ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { ErrorNotice, Notice } from './Notice';
-export { PagedList } from './PagedList';
 export { Photo } from './Photo';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';

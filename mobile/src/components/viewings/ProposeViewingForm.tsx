@@ -2,7 +2,8 @@ import { viewingProposalSchema, type Viewing } from '@semestay/contract/viewings
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { DiscardGuard, FormField, RadioGroup, ScrollBody, SubmitButton } from '@/components/ui';
+import { DiscardGuard, RadioGroup, ScrollBody, SubmitButton } from '@/components/ui';
+import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { proposeViewing } from '@/lib/api/viewings';
 import { TimesField } from './TimesField';

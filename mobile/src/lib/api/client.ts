@@ -1,4 +1,4 @@
-import { accountRefusals } from '@semestay/contract/accounts';
+import { accountRefusals } from '@semestay/contract/accounts/core';
 import {
   refusalSchema,
   type Endpoint,

@@ -1,4 +1,4 @@
-import { accountEndpoints, type ProfilePatch, type User } from '@semestay/contract/accounts';
+import { profileEndpoints, type ProfilePatch, type User } from '@semestay/contract/accounts/core';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { useUserId } from '@/store/session';
 import { callEndpoint } from './client';
@@ -11,7 +11,7 @@ export function useMe(): UseQueryResult<User> {
   const isSignedIn = useUserId() !== null;
   return useScreenQuery({
     queryKey: meKey,
-    queryFn: ({ signal }) => callEndpoint(accountEndpoints.getMe, { signal }),
+    queryFn: ({ signal }) => callEndpoint(profileEndpoints.getMe, { signal }),
     enabled: isSignedIn,
   });
 }
@@ -23,7 +23,7 @@ export function cacheChangedUser(user: User): void {
 }
 
 export async function updateProfile(patch: ProfilePatch): Promise<User> {
-  const user = await callEndpoint(accountEndpoints.updateMe, { body: patch });
+  const user = await callEndpoint(profileEndpoints.updateMe, { body: patch });
   cacheChangedUser(user);
   return user;
 }

@@ -14,7 +14,14 @@ export function useRefetchOnFocus({
 }: Pick<UseQueryResult, 'refetch' | 'isEnabled'>): void {
   const navigation = useNavigation();
   useEffect(() => {
-    if (isEnabled) return navigation.addListener('focus', () => refetch({ cancelRefetch: false }));
+    if (!isEnabled) return;
+    // A new screen gets a focus event too, but `refetchOnMount` decides for it.
+    let wasCovered = !navigation.isFocused();
+    const unsubscribeCallbacks = [
+      navigation.addListener('blur', () => (wasCovered = true)),
+      navigation.addListener('focus', () => wasCovered && refetch({ cancelRefetch: false })),
+    ];
+    return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   }, [navigation, refetch, isEnabled]);
 }
 

@@ -1,5 +1,5 @@
 import type { Resource } from '@semestay/contract/chat';
-import type { QueryKey } from '@tanstack/react-query';
+import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { alertKeys } from '../api/alerts';
 import { bookingKeys } from '../api/bookings';
 import { deckKeys } from '../api/deck';
@@ -30,9 +30,15 @@ export function refreshResources(resources: Resource[]): void {
   scheduleRefresh(...resources.flatMap((resource) => queryKeysByResource[resource]));
 }
 
-/** Refetches what an event could have changed while none was received. */
-export function catchUpQueries(): void {
+export function listCatchUpKeys(): QueryKey[] {
   // Searches wait for the next focus: after a server restart, every device would send one at once.
   const { search, ...otherKeys } = queryKeysByResource;
-  scheduleRefresh(serverInfoQuery.queryKey, ...Object.values(otherKeys).flat());
+  const keys = [serverInfoQuery.queryKey, ...Object.values(otherKeys).flat()];
+  // A query under two of the keys would be fetched twice.
+  return keys.filter((key) => !keys.some((other) => other !== key && partialMatchKey(key, other)));
+}
+
+/** Refetches what an event could have changed while none was received. */
+export function catchUpQueries(): void {
+  scheduleRefresh(...listCatchUpKeys());
 }

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { BookingAttentionStrip } from '@/components/booking/BookingAttentionStrip';
 import { ListingDeck } from '@/components/discovery/ListingDeck';
-import { ListingList } from '@/components/discovery/ListingList';
 import { SearchHeader } from '@/components/discovery/SearchHeader';
-import { ListingFilterSheet } from '@/components/filters/ListingFilterSheet';
 import { StayStrip } from '@/components/move-in/StayStrip';
+import { deferScreen, deferSheet } from '@/components/navigation/defer-screen';
 import { TabScreen } from '@/components/ui';
 import { useDeckFiltersStore } from '@/store/deck-filters';
+
+const ListingFilterSheet = deferSheet('ListingFilterSheet');
+const ListingList = deferScreen('ListingList');
 
 export default function SwipeScreen(): ReactElement {
   const [isEditingFilters, setIsEditingFilters] = useState(false);

@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
-import { DiscardDraftButton } from '@/components/listing-editor/DiscardDraftButton';
-import { NewListingEditor } from '@/components/listing-editor/NewListingEditor';
-import { Screen } from '@/components/ui';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function NewListingScreen(): ReactElement {
-  return (
-    <Screen title="New listing" backHref="/my-listings" headerRight={<DiscardDraftButton />}>
-      <NewListingEditor />
-    </Screen>
-  );
-}
+export default deferScreen('NewListingScreen');

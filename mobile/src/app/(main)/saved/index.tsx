@@ -1,19 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { SavedListings } from '@/components/saved/SavedListings';
-import { IconButton, Screen } from '@/components/ui';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function SavedScreen(): ReactElement {
-  const searchesButton = (
-    <IconButton
-      icon="notifications-outline"
-      label="Saved searches"
-      onPress={() => router.push('/searches')}
-    />
-  );
-  return (
-    <Screen title="Saved" headerRight={searchesButton}>
-      <SavedListings />
-    </Screen>
-  );
-}
+export default deferScreen('SavedScreen');

@@ -1,29 +1,3 @@
-import type { ReactElement } from 'react';
-import { BlockedUserCard } from '@/components/safety/BlockedUserCard';
-import { AppText, EmptyState, PagedList, Screen, SkeletonRows } from '@/components/ui';
-import { useBlockedUsers } from '@/lib/api/safety';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function BlockedUsersScreen(): ReactElement {
-  return (
-    <Screen title="Blocked people" backHref="/profile">
-      <PagedList
-        query={useBlockedUsers()}
-        header={
-          <AppText color="muted">
-            People you block can’t find you, message you or request your places.
-          </AppText>
-        }
-        getKey={(user) => user.id}
-        renderItem={(user) => <BlockedUserCard user={user} />}
-        skeleton={<SkeletonRows count={3} />}
-        empty={
-          <EmptyState
-            illustration="shield"
-            title="You haven’t blocked anyone"
-            message="To block someone, open the menu on their profile, their listing or your chat."
-          />
-        }
-      />
-    </Screen>
-  );
-}
+export default deferScreen('BlockedUsersScreen');

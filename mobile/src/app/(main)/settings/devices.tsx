@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { DeviceList } from '@/components/settings/DeviceList';
-import { Screen } from '@/components/ui';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function DevicesScreen(): ReactElement {
-  return (
-    <Screen title="Devices" backHref="/settings/security">
-      <DeviceList />
-    </Screen>
-  );
-}
+export default deferScreen('DevicesScreen');

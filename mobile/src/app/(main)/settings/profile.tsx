@@ -1,20 +1,3 @@
-import type { ReactElement } from 'react';
-import { ProfileForm } from '@/components/profile/ProfileForm';
-import { AccountQueryState } from '@/components/settings/AccountQueryState';
-import { Screen, showToast } from '@/components/ui';
-import { navigateBack } from '@/lib/navigation';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-function closeEditor(): void {
-  showToast('Profile saved');
-  navigateBack('/profile');
-}
-
-export default function EditProfileScreen(): ReactElement {
-  return (
-    <Screen title="Edit profile" backHref="/profile">
-      <AccountQueryState isFresh>
-        {(user) => <ProfileForm user={user} submitLabel="Save" onSaved={closeEditor} />}
-      </AccountQueryState>
-    </Screen>
-  );
-}
+export default deferScreen('EditProfileScreen');

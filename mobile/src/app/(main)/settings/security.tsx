@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
-import { AccountQueryState } from '@/components/settings/AccountQueryState';
-import { SecurityMenu } from '@/components/settings/SecurityMenu';
-import { Screen } from '@/components/ui';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function SecurityScreen(): ReactElement {
-  return (
-    <Screen title="Security" backHref="/profile">
-      <AccountQueryState>{(user) => <SecurityMenu user={user} />}</AccountQueryState>
-    </Screen>
-  );
-}
+export default deferScreen('SecurityScreen');

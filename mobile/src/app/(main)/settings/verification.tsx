@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
-import { AccountQueryState } from '@/components/settings/AccountQueryState';
-import { VerificationView } from '@/components/settings/VerificationView';
-import { Screen } from '@/components/ui';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function VerificationScreen(): ReactElement {
-  return (
-    <Screen title="Verification" backHref="/profile">
-      <AccountQueryState>{(user) => <VerificationView user={user} />}</AccountQueryState>
-    </Screen>
-  );
-}
+export default deferScreen('VerificationScreen');

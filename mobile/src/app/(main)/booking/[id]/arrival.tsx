@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { ArrivalForm } from '@/components/move-in/ArrivalForm';
-import { MoveInScreen } from '@/components/move-in/MoveInScreen';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function ArrivalInstructionsScreen(): ReactElement {
-  return (
-    <MoveInScreen title="Arrival instructions">
-      {(booking) => <ArrivalForm booking={booking} />}
-    </MoveInScreen>
-  );
-}
+export default deferScreen('ArrivalInstructionsScreen');

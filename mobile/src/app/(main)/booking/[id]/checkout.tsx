@@ -1,9 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { Checkout } from '@/components/checkout/Checkout';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function CheckoutScreen(): ReactElement {
-  return (
-    <BookingScreen title="Checkout">{(booking) => <Checkout booking={booking} />}</BookingScreen>
-  );
-}
+export default deferScreen('CheckoutScreen');

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { EndStayView } from '@/components/proposal/EndStayView';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function EndStayScreen(): ReactElement {
-  return (
-    <BookingScreen title="End the stay early" requiredAction="propose_end">
-      {(booking) => <EndStayView booking={booking} />}
-    </BookingScreen>
-  );
-}
+export default deferScreen('EndStayScreen');

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { BookingView } from '@/components/booking/BookingView';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function BookingDetailScreen(): ReactElement {
-  return (
-    <BookingScreen title="Booking" backHref="/stays">
-      {(booking) => <BookingView booking={booking} />}
-    </BookingScreen>
-  );
-}
+export default deferScreen('BookingDetailScreen');

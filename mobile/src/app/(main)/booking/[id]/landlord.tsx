@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { AskLandlordForm } from '@/components/move-in/AskLandlordForm';
-import { MoveInScreen } from '@/components/move-in/MoveInScreen';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function AskLandlordScreen(): ReactElement {
-  return (
-    <MoveInScreen title="Ask your landlord">
-      {(booking) => <AskLandlordForm booking={booking} />}
-    </MoveInScreen>
-  );
-}
+export default deferScreen('AskLandlordScreen');

@@ -1,18 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen, UnavailableStep } from '@/components/booking/BookingScreen';
-import { canSharePayerLink } from '@/components/payments/PayerLinkRow';
-import { PayerLinkView } from '@/components/payments/PayerLinkView';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function PayerLinkScreen(): ReactElement {
-  return (
-    <BookingScreen title="Someone else pays">
-      {(booking) =>
-        canSharePayerLink(booking) ? (
-          <PayerLinkView booking={booking} />
-        ) : (
-          <UnavailableStep booking={booking} title="Nothing left to pay" />
-        )
-      }
-    </BookingScreen>
-  );
-}
+export default deferScreen('PayerLinkScreen');

@@ -1,17 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen, UnavailableStep } from '@/components/booking/BookingScreen';
-import { ChargeProgressView } from '@/components/payments/ChargeProgressView';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function PaymentScreen(): ReactElement {
-  return (
-    <BookingScreen title="Payment">
-      {(booking) =>
-        booking.latestCharge ? (
-          <ChargeProgressView booking={booking} charge={booking.latestCharge} />
-        ) : (
-          <UnavailableStep booking={booking} title="No payment in progress" />
-        )
-      }
-    </BookingScreen>
-  );
-}
+export default deferScreen('PaymentScreen');

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { DisputeReplyForm } from '@/components/dispute/DisputeReplyForm';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function DisputeReplyScreen(): ReactElement {
-  return (
-    <BookingScreen title="Your reply" requiredAction="reply_to_dispute">
-      {(booking) => <DisputeReplyForm booking={booking} />}
-    </BookingScreen>
-  );
-}
+export default deferScreen('DisputeReplyScreen');

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { ReportProblemForm } from '@/components/dispute/ReportProblemForm';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function ReportProblemScreen(): ReactElement {
-  return (
-    <BookingScreen title="Report a problem" requiredAction="dispute">
-      {(booking) => <ReportProblemForm booking={booking} />}
-    </BookingScreen>
-  );
-}
+export default deferScreen('ReportProblemScreen');

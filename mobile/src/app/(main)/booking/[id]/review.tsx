@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { ReviewForm } from '@/components/reviews/ReviewForm';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function ReviewScreen(): ReactElement {
-  return (
-    <BookingScreen title="Write a review">
-      {(booking) => <ReviewForm booking={booking} />}
-    </BookingScreen>
-  );
-}
+export default deferScreen('ReviewScreen');

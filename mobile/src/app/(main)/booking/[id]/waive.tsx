@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { BookingScreen } from '@/components/booking/BookingScreen';
-import { WaiveRentView } from '@/components/booking/WaiveRentView';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function WaiveRentScreen(): ReactElement {
-  return (
-    <BookingScreen title="Waive rent" requiredAction="waive_rent">
-      {(booking) => <WaiveRentView booking={booking} />}
-    </BookingScreen>
-  );
-}
+export default deferScreen('WaiveRentScreen');

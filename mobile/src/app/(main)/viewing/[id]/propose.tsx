@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { ProposeViewingForm } from '@/components/viewings/ProposeViewingForm';
-import { ViewingScreen } from '@/components/viewings/ViewingScreen';
+import { deferScreen } from '@/components/navigation/defer-screen';
 
-export default function ProposeViewingScreen(): ReactElement {
-  return (
-    <ViewingScreen title="Propose a viewing">
-      {(state) => <ProposeViewingForm {...state} />}
-    </ViewingScreen>
-  );
-}
+export default deferScreen('ProposeViewingScreen');
