@@ -30,8 +30,9 @@ export function selectTeamListings(
      FROM team_memberships membership
      JOIN swipes own_swipe ON own_swipe.user_id = membership.user_id
        AND own_swipe.target_type = 'listing' AND own_swipe.direction = 'like'
-     JOIN swipes teammate_swipe ON teammate_swipe.user_id = membership.teammate_id
-       AND teammate_swipe.target_id = own_swipe.target_id AND teammate_swipe.direction = 'like'
+       -- As a join, this lets the planner read everyone who saved each listing.
+       AND (SELECT direction = 'like' FROM swipes
+            WHERE user_id = membership.teammate_id AND target_id = own_swipe.target_id)
      JOIN listings ON listings.id = own_swipe.target_id AND listings.status IN ('active', 'filled')
      JOIN cities ON cities.id = listings.city_id
      WHERE membership.id = $1 AND membership.user_id = $2 AND membership.status = 'active'
