@@ -70,6 +70,17 @@ defineScreens([
     },
   },
   {
+    name: 'listing-editor-preview-with-booking',
+    setup: async (server) => {
+      const { provider, booking } = await createBooking(server, {
+        state: 'paid_escrow',
+        listingOverrides: { ...SUMMER, spotsTotal: 3 },
+      });
+      return { user: provider, path: `/listing/${booking.listingId}/edit?step=preview` };
+    },
+    steps: (page) => page.getByText('2 of 3 spots open').waitFor(),
+  },
+  {
     name: 'checkout-overlap',
     setup: async (server) => {
       const { tenant } = await createBooking(server, { state: 'paid_escrow' });

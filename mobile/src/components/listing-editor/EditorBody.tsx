@@ -1,3 +1,4 @@
+import type { Listing } from '@semestay/contract/listings';
 import type { ReactElement, ReactNode } from 'react';
 import { PhotoUploadGrid } from '@/components/photos/PhotoUploadGrid';
 import { ErrorNotice, ScrollBody, Section } from '@/components/ui';
@@ -10,10 +11,11 @@ import type { ListingEditor } from './useListingEditor';
 
 interface EditorBodyProps {
   editor: ListingEditor;
+  savedListing?: Listing;
   actions: ReactNode;
 }
 
-export function EditorBody({ editor, actions }: EditorBodyProps): ReactElement {
+export function EditorBody({ editor, savedListing, actions }: EditorBodyProps): ReactElement {
   const { form, step } = editor;
   const footer = (
     <>
@@ -30,7 +32,7 @@ export function EditorBody({ editor, actions }: EditorBodyProps): ReactElement {
       {step.name === 'details' && <DetailsStep form={form} />}
       {step.name === 'rules' && <RulesStep form={form} />}
       {step.name === 'photos' && <PhotoUploadGrid uploads={editor.uploads} isOrdered />}
-      {step.name === 'preview' && <PreviewStep editor={editor} />}
+      {step.name === 'preview' && <PreviewStep editor={editor} savedListing={savedListing} />}
     </ScrollBody>
   );
 }

@@ -42,6 +42,7 @@ export function ExistingListingEditor({
       <SegmentedTabs tabs={stepTabs} value={editor.stepIndex} onChange={editor.openStep} />
       <EditorBody
         editor={editor}
+        savedListing={listing}
         actions={<Button label="Save" isLoading={isSaving} onPress={editor.saveListing} />}
       />
       <DiscardGuard isDirty={(isDirty || havePhotosChanged) && !isSaving && !isSubmitSuccessful} />

@@ -1,5 +1,5 @@
 import type { UserSummary } from '@semestay/contract/core';
-import { isUsCity } from '@semestay/contract/listings';
+import { isUsCity, type Listing } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DisplayedListing } from '@/components/listing/displayed-listing';
@@ -15,13 +15,33 @@ import type { ListingEditor } from './useListingEditor';
 /** The form knows only whether its city is in the US, which is all that amounts depend on. */
 const UNKNOWN_COUNTRY_CODE = 'ZZ';
 
+interface PreviewStepProps {
+  editor: ListingEditor;
+  savedListing?: Listing;
+}
+
+/** Subtracts the bookings of `savedListing`. Only the server knows the open dates of edited terms. */
+function getOpenings(
+  fields: Pick<Listing, 'spotsTotal' | 'availableFrom' | 'availableTo'>,
+  savedListing?: Listing,
+): Pick<Listing, 'spotsOpen' | 'openDates'> {
+  if (!savedListing) return { spotsOpen: fields.spotsTotal, openDates: [] };
+  const addedSpotCount = fields.spotsTotal - savedListing.spotsTotal;
+  const isUnchanged =
+    addedSpotCount === 0 &&
+    fields.availableFrom === savedListing.availableFrom &&
+    fields.availableTo === savedListing.availableTo;
+  return {
+    spotsOpen: Math.max(0, savedListing.spotsOpen + addedSpotCount),
+    openDates: isUnchanged ? savedListing.openDates : [],
+  };
+}
+
 function Preview({
   editor,
+  savedListing,
   provider,
-}: {
-  editor: ListingEditor;
-  provider: UserSummary;
-}): ReactElement {
+}: PreviewStepProps & { provider: UserSummary }): ReactElement {
   const { data: fields, error } = listingFormSchema.safeParse(editor.form.getValues());
   if (error) {
     const message = error.issues.map((issue) => issue.message).join(' ');
@@ -35,8 +55,7 @@ function Preview({
     addressLine: null,
     unit: null,
     countryCode: isUsCity(fields.city) ? 'US' : UNKNOWN_COUNTRY_CODE,
-    openDates: [],
-    spotsOpen: fields.spotsTotal,
+    ...getOpenings(fields, savedListing),
     photos: editor.uploads.urls,
     coverPlaceholder: null,
   };
@@ -52,9 +71,7 @@ function Preview({
   );
 }
 
-export function PreviewStep({ editor }: { editor: ListingEditor }): ReactElement {
+export function PreviewStep(props: PreviewStepProps): ReactElement {
   const query = useMe();
-  return (
-    <QueryState query={query}>{(user) => <Preview editor={editor} provider={user} />}</QueryState>
-  );
+  return <QueryState query={query}>{(user) => <Preview {...props} provider={user} />}</QueryState>;
 }
