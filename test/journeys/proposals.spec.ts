@@ -6,12 +6,7 @@ import { getField, pressButton } from './account-actions';
 import { pickDate } from './app-actions';
 import { confirmAction, expectBookingStatus, expectScreenText, getGroup } from './booking-actions';
 import { expect, test } from './fixtures';
-
-async function submitSignature(page, { name }, buttonLabel) {
-  await getField(page, 'Your full name').fill(name);
-  await page.getByRole('checkbox', { name: /^I agree/ }).click();
-  await pressButton(page, buttonLabel);
-}
+import { submitSignature } from './signature-actions';
 
 test('an offer from the request form is countered and accepted', async ({ server, openApp }) => {
   const provider = await createUser(server, { name: 'Maya Chen' });
@@ -55,11 +50,9 @@ test('a stay is extended with a new agreement, and the old one stays on record',
   await submitSignature(tenantPage, tenant, 'Sign and send');
   await expectBookingStatus(tenantPage, 'Change proposed');
 
-  await submitSignature(
-    await openApp(provider, `/booking/${id}/proposal`),
-    provider,
-    'Sign and accept',
-  );
+  const providerPage = await openApp(provider, `/booking/${id}/proposal`);
+  await submitSignature(providerPage, provider, 'Sign and accept');
+  await expect(getGroup(providerPage, 'What happens next')).toContainText('Sep 3, 2027');
   await expectBookingStatus(tenantPage, 'The next rent is $429.03 on Aug 21, 2027.');
   await pressButton(tenantPage, 'Agreement');
   await pressButton(tenantPage, 'Previous agreement');

@@ -1,4 +1,5 @@
 import { pickDate } from '../journeys/app-actions';
+import { submitSignature } from '../journeys/signature-actions';
 import { createBooking, createEndedStay, createStayInArrears } from '../support/bookings';
 import { createListing } from '../support/listings';
 import { proposeTerms } from '../support/proposals';
@@ -53,6 +54,14 @@ defineScreens([
     },
   },
   { name: 'proposal-booking', setup: openAs('provider', '/booking/:id', createLateArrival) },
+  {
+    name: 'proposal-signed',
+    setup: openAs('provider', '/booking/:id/proposal', createLateArrival),
+    async steps(page) {
+      await submitSignature(page, { name: 'Maya Chen' }, 'Sign and accept');
+      await page.getByText('What happens next').waitFor();
+    },
+  },
   {
     name: 'proposal-form',
     setup: openAs('tenant', '/booking/:id/change', { state: 'paid_escrow' }),

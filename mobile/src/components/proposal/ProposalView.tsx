@@ -5,6 +5,7 @@ import {
   type Booking,
   type Proposal,
   type ProposalAcceptance,
+  type SignatureInput,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
@@ -21,7 +22,7 @@ import { BookingConfirmSheet } from '@/components/booking/BookingConfirmSheet';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { AppText, Button, ErrorNotice, Notice, ScrollBody, Section } from '@/components/ui';
-import { refreshBookingQueries, sendBookingCommand } from '@/lib/api/bookings';
+import { acceptProposal, refreshBookingQueries, sendBookingCommand } from '@/lib/api/bookings';
 import { EarlyEndNotice } from './EarlyEndNotice';
 import { ProposalCard } from './ProposalCard';
 import { RemainingRent } from './RemainingRent';
@@ -31,16 +32,16 @@ interface ProposalProps {
   proposal: Proposal;
 }
 
-async function acceptProposal(
-  { id, bookingId }: Proposal,
+interface ProposalViewProps extends ProposalProps {
+  onSign: (signature: SignatureInput) => Promise<unknown>;
+}
+
+async function confirmAcceptance(
+  proposal: Proposal,
   acceptance: ProposalAcceptance,
 ): Promise<void> {
-  await sendBookingCommand(
-    proposalEndpoints.acceptProposal,
-    { id: bookingId, proposalId: id },
-    acceptance,
-  );
-  returnToBooking(bookingId);
+  await acceptProposal(proposal, acceptance);
+  returnToBooking(proposal.bookingId);
 }
 
 function buildConfirmation({ booking, proposal }: ProposalProps): Confirmation {
@@ -50,7 +51,7 @@ function buildConfirmation({ booking, proposal }: ProposalProps): Confirmation {
       message: 'Rent up to that day stays owed, and none is due for later days.',
       confirmLabel: 'Yes, end the stay',
       isDestructive: true,
-      onConfirm: () => acceptProposal(proposal, {}),
+      onConfirm: () => confirmAcceptance(proposal, {}),
     };
   }
   const { condition, option, isRequired } = describeRemainingDatesChoice(booking);
@@ -66,7 +67,7 @@ function buildConfirmation({ booking, proposal }: ProposalProps): Confirmation {
     confirmLabel: 'Yes, accept',
     option: keepsDates ? option : undefined,
     onConfirm: (isOptionOn) =>
-      acceptProposal(proposal, { letRemainingDates: isOptionOn || isRequired }),
+      confirmAcceptance(proposal, { letRemainingDates: isOptionOn || isRequired }),
   };
 }
 
@@ -114,7 +115,7 @@ function describeNextStep({ booking, proposal }: ProposalProps): string {
     : `${name} proposes this. Nothing changes unless you agree.`;
 }
 
-export function ProposalView({ booking, proposal }: ProposalProps): ReactElement {
+export function ProposalView({ booking, proposal, onSign }: ProposalViewProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { agreement, kind } = proposal;
   const canAccept = proposal.proposedBy !== booking.role;
@@ -157,11 +158,7 @@ export function ProposalView({ booking, proposal }: ProposalProps): ReactElement
         >
           <AgreementText bodyText={agreement.bodyText} />
           {canAccept && (
-            <SignatureForm
-              agreement={agreement}
-              submitLabel="Sign and accept"
-              onSign={(signature) => acceptProposal(proposal, signature)}
-            />
+            <SignatureForm agreement={agreement} submitLabel="Sign and accept" onSign={onSign} />
           )}
         </Section>
       )}

@@ -1,11 +1,14 @@
 import {
   bookingEndpoints,
+  proposalEndpoints,
   type Booking,
   type BookingCounts,
   type BookingListQuery,
   type BookingRequest,
   type BookingScope,
   type BookingSummary,
+  type Proposal,
+  type ProposalAcceptance,
 } from '@semestay/contract/bookings';
 import type {
   Endpoint,
@@ -98,6 +101,17 @@ export function sendBookingCommand<E extends Endpoint>(
   body?: EndpointBodyInput<E>,
 ): Promise<EndpointResponse<E>> {
   return applyBookingChange(callEndpoint(endpoint, { params, body }));
+}
+
+export function acceptProposal(
+  { id, bookingId }: Proposal,
+  acceptance: ProposalAcceptance,
+): Promise<unknown> {
+  return sendBookingCommand(
+    proposalEndpoints.acceptProposal,
+    { id: bookingId, proposalId: id },
+    acceptance,
+  );
 }
 
 export function requestBooking(request: BookingRequest): Promise<Booking> {
