@@ -132,10 +132,13 @@ defineScreens([
       return { user, path: `/chat/${threadId}` };
     },
     async steps(page, server) {
+      // Any refetch after the suspension removes the composer, so the message is queued first.
+      await page.context().setOffline(true);
+      await sendText(page, 'I only pay in the app.');
       await server.database.execute(
         `UPDATE users SET suspended_at = now() WHERE email = 'scammer@example.com'`,
       );
-      await sendText(page, 'I only pay in the app.');
+      await page.context().setOffline(false);
       await page.getByText('closed to new messages').waitFor();
     },
   },
