@@ -34,6 +34,9 @@ export const maxFontScale = 2;
 /** Titles start large and grow less, as on iOS and Android, so that their words stay whole. */
 export const maxTitleFontScale = 1.5;
 
+/** At this scale a deck card holds all of its text, and three tabs share a row. */
+export const maxCompactFontScale = 1.35;
+
 export const pixelsPerRem = 16;
 
 export const radii = { tile: 14, control: 18, card: 24, deck: 28 } as const;

@@ -16,7 +16,7 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactElement {
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-1">
         <AppText className="font-bold">{item.title}</AppText>
-        <AppText variant="label" color="muted" numberOfLines={4} className="font-regular">
+        <AppText variant="label" color="muted" numberOfLines={10} className="font-regular">
           {item.body}
         </AppText>
         <AppText variant="caption" color={item.isRead ? 'muted' : 'accent'} className="mt-1">

@@ -10,6 +10,7 @@ import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
 import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
+import { maxTitleFontScale } from '@/theme/tokens';
 import { listPlacedActions } from './action-placement';
 import { BookingActionButtons } from './BookingActionButtons';
 import { HistoryGroup, MoneyGroup, StayGroup } from './BookingDetailGroups';
@@ -30,7 +31,9 @@ function StatusSummary({ booking }: { booking: Booking }): ReactElement {
     <View role="group" aria-label="Booking status" className="gap-4">
       <View aria-live="polite" collapsable={false} className="gap-2">
         <BookingStatusBadge status={booking.status} />
-        <AppText variant="title">{booking.status.sentence}</AppText>
+        <AppText variant="title" maxFontSizeMultiplier={maxTitleFontScale}>
+          {booking.status.sentence}
+        </AppText>
       </View>
       <EscrowProgress booking={booking} />
       <Deadline booking={booking} />

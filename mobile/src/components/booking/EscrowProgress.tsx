@@ -1,7 +1,7 @@
 import type { BookingState, BookingSummary } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui';
+import { AppText, FontScaleLimit } from '@/components/ui';
 
 const stepLabels = ['Accepted', 'Signed', 'In escrow', 'Released'];
 
@@ -30,13 +30,15 @@ export function EscrowProgress({ booking }: { booking: BookingSummary }): ReactE
         return (
           <View key={label} className="min-w-[23%] grow gap-1.5">
             <View className={`h-1.5 rounded-full ${isReached ? 'bg-good' : 'bg-hairline'}`} />
-            <AppText
-              variant="caption"
-              color={isReached ? 'good' : 'muted'}
-              className={isReached ? 'pr-1 font-bold' : 'pr-1'}
-            >
-              {label}
-            </AppText>
+            <FontScaleLimit>
+              <AppText
+                variant="caption"
+                color={isReached ? 'good' : 'muted'}
+                className={isReached ? 'pr-1 font-bold' : 'pr-1'}
+              >
+                {label}
+              </AppText>
+            </FontScaleLimit>
           </View>
         );
       })}

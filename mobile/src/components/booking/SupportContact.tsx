@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListRow } from '@/components/ui';
+import { FontScaleLimit, ListRow } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
 import { composeSupportMail } from '@/lib/compose-support-mail';
 
@@ -26,7 +26,9 @@ export function SupportBar(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View className="border-t border-hairline px-4" style={{ paddingBottom: insets.bottom }}>
-      <SupportRow />
+      <FontScaleLimit>
+        <SupportRow />
+      </FontScaleLimit>
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function LinkRows({ segments, color, onOpenLink }: MessageLinksProps): Re
       className="min-h-11 flex-row items-center gap-2 border-t border-hairline px-3.5 py-1"
     >
       <Icon name="open-outline" size={16} color={color} />
-      <AppText variant="label" color={color} className="shrink">
+      <AppText variant="label" color={color} className="min-w-0 shrink">
         {link.host}
       </AppText>
     </SpringPressable>

@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { FontScaleLimit } from '@/components/ui';
 import type { DeckItem } from '@/lib/api/deck-query';
 import { compositorLayerStyle } from '@/lib/compositor-layer';
 import { motion, radii } from '@/theme/tokens';
@@ -97,7 +98,9 @@ function SwipeCardView<Card extends DeckItem>({
           onPress={() => handlePress(() => router.push(getHref(card)))}
           style={styles.surface}
         >
-          <CardFace card={card} photoIndex={photoIndex} />
+          <FontScaleLimit>
+            <CardFace card={card} photoIndex={photoIndex} />
+          </FontScaleLimit>
           <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
           <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
         </Pressable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button } from '@/components/ui';
+import { AppText, Button, FontScaleLimit } from '@/components/ui';
 import { useDeckFiltersStore } from '@/store/deck-filters';
 
 const switchesByView = {
@@ -12,17 +12,19 @@ const switchesByView = {
 export function ResultsBar({ summary }: { summary: string }): ReactElement {
   const { otherView, ...button } = switchesByView[useDeckFiltersStore((state) => state.view)];
   return (
-    <View className="-mb-2 flex-row items-center gap-2 pl-5 pr-2">
-      <AppText aria-live="polite" variant="label" color="muted" className="flex-1 font-medium">
-        {summary}
-      </AppText>
-      <Button
-        {...button}
-        variant="ghost"
-        size="small"
-        className="px-3"
-        onPress={() => useDeckFiltersStore.setState({ view: otherView })}
-      />
-    </View>
+    <FontScaleLimit>
+      <View className="-mb-2 flex-row items-center gap-2 pl-5 pr-2">
+        <AppText aria-live="polite" variant="label" color="muted" className="flex-1 font-medium">
+          {summary}
+        </AppText>
+        <Button
+          {...button}
+          variant="ghost"
+          size="small"
+          className="px-3"
+          onPress={() => useDeckFiltersStore.setState({ view: otherView })}
+        />
+      </View>
+    </FontScaleLimit>
   );
 }

@@ -1,7 +1,7 @@
 import { isPaidState } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AppText, Icon, SpringPressable } from '@/components/ui';
+import { AppText, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
 import { useBooking, useBookings } from '@/lib/api/bookings';
 import { useToday } from '@/lib/api/server-info';
 import { describeNextDate } from './next-stay-date';
@@ -25,12 +25,14 @@ function Stay({
       className="mx-4 mt-2 min-h-11 flex-row items-center gap-2.5 rounded-control bg-good-wash px-4 py-2"
     >
       <Icon name="key" size={18} color="good" />
-      <AppText variant="label" color="good" numberOfLines={1} className="flex-1">
-        Your stay
-        <AppText variant="label" color="good" className="font-regular">
-          {` · ${describeNextDate(booking, today)}`}
+      <FontScaleLimit>
+        <AppText variant="label" color="good" numberOfLines={1} className="flex-1">
+          Your stay
+          <AppText variant="label" color="good" className="font-regular">
+            {` · ${describeNextDate(booking, today)}`}
+          </AppText>
         </AppText>
-      </AppText>
+      </FontScaleLimit>
       <Icon name="chevron-forward" size={16} color="good" />
     </SpringPressable>
   );

@@ -28,11 +28,11 @@ export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactEleme
   const header = (
     <>
       {!isVerified && <IdentityCard summary={summary} />}
+      <BalanceCard summary={summary} />
       <InstrumentCard
         type="payoutAccount"
         description={hasNoAccount ? 'Payouts are held until you add one' : 'Receives your payouts'}
       />
-      <BalanceCard summary={summary} />
       <PayoutChart months={summary.months} />
       {isVerified && <IdentityCard summary={summary} />}
       <View className="-mx-4 -mt-2">

@@ -49,7 +49,7 @@ export function MatchMoment({
                 <View className={ringClass}>
                   <Avatar name={user?.name ?? ''} photoUrl={user?.photoUrl} size="extraLarge" />
                 </View>
-                <View className="z-10 -mx-7 -mb-3 rounded-full border-4 border-page bg-accent p-3">
+                <View className="z-10 -mx-7 -mb-3 h-14 w-14 items-center justify-center rounded-full border-4 border-page bg-accent">
                   <Icon name="heart" size={26} color="on-accent" />
                 </View>
                 <View className={ringClass}>

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFact, CardLayout, CardText } from '@/components/deck/CardLayout';
 import { ScoreRing } from '@/components/discovery/ScoreRing';
+import { getSchoolLine } from '@/components/profile/school-line';
 import { getDisplayName, getPortraitUrl, listPersonFacts } from './person-facts';
 import { TopicSummaryBadge } from './TopicBadges';
 
@@ -12,6 +13,7 @@ export const PersonCardFace = memo(function PersonCardFace({
   card: PersonCard;
 }): ReactElement {
   const photoUrl = getPortraitUrl(card);
+  const schoolLine = getSchoolLine(card);
   return (
     <CardLayout photoUrl={photoUrl} fallbackIllustration="people" badges={card.badges}>
       <View className="flex-row items-center gap-3 pb-1">
@@ -19,9 +21,9 @@ export const PersonCardFace = memo(function PersonCardFace({
           <CardText variant="heading" numberOfLines={2}>
             {getDisplayName(card)}
           </CardText>
-          {card.school ? (
+          {schoolLine ? (
             <CardText variant="label" numberOfLines={1}>
-              {card.school}
+              {schoolLine}
             </CardText>
           ) : null}
         </View>

@@ -1,6 +1,7 @@
 import type { PublicProfile } from '@semestay/contract/discovery';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getSchoolLine } from '@/components/profile/school-line';
 import { UserBadges } from '@/components/profile/UserBadges';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { TeamUpButton } from '@/components/teams/TeamUpButton';
@@ -40,6 +41,7 @@ export function PublicProfileView({
   onRefresh,
 }: PublicProfileViewProps): ReactElement {
   const facts = listPersonFacts(profile);
+  const schoolLine = getSchoolLine(profile);
   const hasAction = !isOwn && (profile.lookingForRoommates || profile.matchThreadId !== null);
 
   return (
@@ -49,9 +51,9 @@ export function PublicProfileView({
         <AppText role="heading" variant="heading" className="pt-2 text-center">
           {getDisplayName(profile)}
         </AppText>
-        {profile.school ? (
+        {schoolLine ? (
           <AppText color="muted" className="text-center">
-            {profile.school}
+            {schoolLine}
           </AppText>
         ) : null}
         <UserBadges badges={profile.badges} className="justify-center pt-2" />

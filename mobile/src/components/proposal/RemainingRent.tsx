@@ -12,8 +12,8 @@ import { OwedRentRow } from '@/components/booking/OwedRentRow';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { AppText, Card, KeyValueRow, Section } from '@/components/ui';
 
-function describePaidRent({ state, money }: Booking): string {
-  if (isUnpaidState(state)) return 'For one spot, in USD';
+function describePaidRent({ state, money, pair }: Booking): string {
+  if (isUnpaidState(state)) return pair ? 'For one spot, in USD' : 'In USD';
   return state === 'paid_escrow'
     ? `The ${formatMoney(money.escrowCents)} stays in escrow until move-in.`
     : 'Rent that is already paid is not repriced or refunded.';

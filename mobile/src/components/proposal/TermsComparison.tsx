@@ -38,12 +38,12 @@ export function TermsComparison({ booking, terms }: TermsComparisonProps): React
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
-          <View className="flex-row items-center gap-2">
-            <AppText color="muted" isTabular className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText color="muted" isTabular className="min-w-[42%]">
               {previousValue}
             </AppText>
             <Icon name="arrow-forward" size={16} color="accent" />
-            <AppText isTabular className="flex-1 text-right font-bold">
+            <AppText isTabular className="min-w-[42%] text-right font-bold">
               {value}
             </AppText>
           </View>

@@ -25,8 +25,8 @@ function ColumnHeader({ listing }: { listing: SavedListing }): ReactElement {
     >
       <Photo
         url={listing.photos[0]}
-        fallback={<Icon name="home" size={28} color="accent" />}
-        className="h-28 rounded-control bg-accent-wash"
+        fallback={<Icon name="home-outline" size={28} color="outline" />}
+        className="h-28 rounded-control"
       />
       <AppText variant="label" numberOfLines={3}>
         {listing.title}

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { getFontLimitStyle, isBrowser } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
 import { maxFontScale, maxTitleFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 const variantClasses: Record<TextVariant, string> = {
   display: 'text-display font-black tracking-[-0.8px]',
@@ -35,7 +36,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const isLargeTitle = variant === 'display' || variant === 'heading';
-  const defaultMaxScale = isLargeTitle ? maxTitleFontScale : maxFontScale;
+  const defaultMaxScale = Math.min(
+    isLargeTitle ? maxTitleFontScale : maxFontScale,
+    use(MaxFontScaleContext),
+  );
   const maxScale = isFixedSize ? 1 : (maxFontSizeMultiplier ?? defaultMaxScale);
 
   return (

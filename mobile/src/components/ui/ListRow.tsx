@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { RowContent, rowClass, type RowContentProps } from './RowContent';
@@ -31,7 +32,11 @@ export function ListRow({
           {value}
         </AppText>
       ) : null}
-      {trailing ? <View className="max-w-[50%]">{trailing}</View> : null}
+      {trailing ? (
+        <View className="max-w-[50%]">
+          <FontScaleLimit>{trailing}</FontScaleLimit>
+        </View>
+      ) : null}
     </>
   );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
@@ -19,14 +20,16 @@ export function SearchPill({ title, subtitle, onPress }: SearchPillProps): React
     >
       <Icon name="search" color="accent" />
       <View className="flex-1">
-        <AppText variant="label" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {subtitle}
+        <FontScaleLimit>
+          <AppText variant="label" numberOfLines={1}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="muted" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </FontScaleLimit>
       </View>
     </SpringPressable>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { SpringPressable } from './SpringPressable';
 
 interface SegmentedTabsProps<Value> {
@@ -17,32 +18,34 @@ export function SegmentedTabs<Value>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="mx-4 mb-1 mt-3 flex-row flex-wrap rounded-deck bg-raised p-1">
-      {tabs.map((tab) => {
-        const isSelected = tab.value === value;
-        const color = isSelected ? 'page' : 'muted';
-        return (
-          <SpringPressable
-            key={tab.label}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(tab.value)}
-            className={mergeClasses(
-              'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
-              isSelected ? 'bg-foreground' : 'bg-raised',
-            )}
-          >
-            <AppText variant="label" color={color}>
-              {tab.label}
-            </AppText>
-            {tab.count !== undefined && (
-              <AppText variant="label" color={color} className="font-regular">
-                {tab.count}
+    <FontScaleLimit>
+      <View role="tablist" className="mx-4 mb-1 mt-3 flex-row flex-wrap rounded-deck bg-raised p-1">
+        {tabs.map((tab) => {
+          const isSelected = tab.value === value;
+          const color = isSelected ? 'page' : 'muted';
+          return (
+            <SpringPressable
+              key={tab.label}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(tab.value)}
+              className={mergeClasses(
+                'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
+                isSelected ? 'bg-foreground' : 'bg-raised',
+              )}
+            >
+              <AppText variant="label" color={color}>
+                {tab.label}
               </AppText>
-            )}
-          </SpringPressable>
-        );
-      })}
-    </View>
+              {tab.count !== undefined && (
+                <AppText variant="label" color={color} className="font-regular">
+                  {tab.count}
+                </AppText>
+              )}
+            </SpringPressable>
+          );
+        })}
+      </View>
+    </FontScaleLimit>
   );
 }

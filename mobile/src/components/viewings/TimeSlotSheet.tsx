@@ -47,7 +47,9 @@ function SlotButton({ slot, timeZones, onPress }: SlotButtonProps): ReactElement
         onPress={onPress}
         className="min-h-12 items-center justify-center rounded-tile bg-raised px-1 py-2"
       >
-        <AppText variant="label">{ownTime}</AppText>
+        <AppText variant="label" className="text-center">
+          {ownTime}
+        </AppText>
         {otherTime !== ownTime && (
           <AppText variant="caption" color="muted" className="text-center">
             {otherTime} there

@@ -27,10 +27,10 @@ a { color: var(--accent); }
 .notice.caution { background: var(--caution-wash); color: var(--caution); }
 .notice.bad { background: var(--bad-wash); color: var(--bad); }
 .facts { padding: 4px 16px; border-radius: 24px; background: var(--raised); }
-.facts div { display: flex; justify-content: space-between; gap: 16px; padding: 12px 0; }
+.facts div { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 12px 0; }
 .facts div + div { border-top: 1px solid var(--hairline); }
 .facts dt { flex: none; max-width: 50%; color: var(--muted); }
-.facts dd { font-weight: 700; text-align: right; }
+.facts dd { flex: 1 1 6em; font-weight: 700; text-align: right; }
 .button { display: block; width: 100%; padding: 16px; border: 1px solid var(--accent);
   border-radius: 18px; background: var(--accent); color: var(--on-accent); font: inherit;
   font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
