@@ -11,8 +11,9 @@ export async function startWebServer() {
   const resetData = await createDataReset(server.database);
   return {
     ...server,
-    /** Deletes all that earlier tests stored, and sets the clock back. */
+    /** Deletes all that earlier tests stored, restores the stand-ins and sets the clock back. */
     async resetState() {
+      Object.assign(server.context, server.devServer.standIns.services);
       await server.runDueWork();
       await resetData();
       await server.devServer.standIns.clock.setTime(new Date(TEST_START_TIME));
