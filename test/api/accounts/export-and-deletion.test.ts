@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { bindToTransaction } from '../../../dev/demo/bind-to-transaction';
+import { createDatabase, createPool } from '../../../server/src/database/database';
 import { storeMessageBatch } from '../../../server/src/workflows/chat/store-message-batch';
 import { createUserWithPassword, requestCode, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking, setClockToDate } from '../../support/bookings';
@@ -136,6 +137,17 @@ describe('after deletion', () => {
 });
 
 describe('deletion against a simultaneous request', () => {
+  // A lock timeout would send a waiter to the back of the queue, so these requests run without one.
+  beforeAll(() => {
+    const pool = createPool(server.databaseUrl, 5, server.context.logger);
+    server.context.database = createDatabase(pool);
+    return async () => {
+      server.context.database = database;
+      await server.runDueWork();
+      await pool.end();
+    };
+  });
+
   /** Queues both requests, in order, behind a lock on the user's row, then releases it. */
   async function raceRequests(user, sendRequests) {
     const pendingResponses = [];
