@@ -10,7 +10,7 @@ test('treats a call that never settles as an unknown result', async () => {
   const context = { logger: createLogger('silent'), paymentProcessor: { getPayment } };
   const result = callProcessor(
     context,
-    { id: 'booking' },
+    { id: 'booking', suspendedRoles: [] },
     { id: 'key', kind: 'charge', reference: 'charge_1' },
   );
   await vi.runAllTimersAsync();
