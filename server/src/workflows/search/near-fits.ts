@@ -48,13 +48,14 @@ interface Candidate extends DateRange {
 async function listCandidates(
   { context, search, stay }: StaySearch,
   needed: DateRange,
+  rowLimit = CANDIDATE_COUNT,
 ): Promise<Candidate[]> {
   const partSearch = {
     ...search,
     dates: toSqlDateRange(needed),
     uncoveredDates: toSqlDateRange(stay),
   };
-  const rows = await listDeckRows(context.database, partSearch, { rowLimit: CANDIDATE_COUNT });
+  const rows = await listDeckRows(context.database, partSearch, { rowLimit });
   return rows.flatMap((row) =>
     row.freeDates
       .filter(({ from, to }) => from <= needed.from && to >= needed.to)
@@ -77,7 +78,10 @@ async function listNearFits(staySearch: StaySearch): Promise<NearFit[]> {
   const firstEndDate = addCalendarDays(stay.to, -MAX_MISSING_DAYS);
   if (lastStartDate > firstEndDate) return [];
 
-  const candidates = await listCandidates(staySearch, { from: lastStartDate, to: firstEndDate });
+  const needed = { from: lastStartDate, to: firstEndDate };
+  // When `needed` is a month or more, the filter below drops no candidate.
+  const rowLimit = meetsMinimumStay(needed.from, needed.to) ? MAX_OFFERS : CANDIDATE_COUNT;
+  const candidates = await listCandidates(staySearch, needed, rowLimit);
   return candidates
     .filter(({ from, to }) => meetsMinimumStay(from, to))
     .slice(0, MAX_OFFERS)
