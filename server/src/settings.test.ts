@@ -18,6 +18,10 @@ test('parses the required settings', () => {
   });
 });
 
+test('defaults SUPPORT_EMAIL to the address in MAIL_FROM', () => {
+  expect(parseSettings(requiredSettings).SUPPORT_EMAIL).toBe('support@semestay.example');
+});
+
 test('accepts the URL of a Unix socket', () => {
   const DATABASE_URL = 'postgres://semestay@/semestay?host=/var/run/postgresql';
   expect(parseSettings({ ...requiredSettings, DATABASE_URL })).toMatchObject({ DATABASE_URL });

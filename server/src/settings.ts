@@ -70,10 +70,15 @@ const environmentSchema = z.object({
     .default(contentDirectory),
 });
 
-export type Settings = z.infer<typeof environmentSchema>;
+const settingsSchema = environmentSchema.transform((settings) => ({
+  ...settings,
+  SUPPORT_EMAIL: settings.SUPPORT_EMAIL ?? settings.MAIL_FROM.replace(/^.*<|>$/g, ''),
+}));
+
+export type Settings = z.infer<typeof settingsSchema>;
 
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = environmentSchema.safeParse(environment);
+  const result = settingsSchema.safeParse(environment);
   if (!result.success) {
     const problems = result.error.issues.map(({ path, message }) => {
       const name = String(path[0]);

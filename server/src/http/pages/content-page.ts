@@ -12,7 +12,6 @@ import {
 import { contentPageTitles, type ContentPageName } from '@semestay/contract/operations';
 import { marked } from 'marked';
 import type { Context } from '../../context';
-import { getServerInfo } from '../../workflows/operations/server-status';
 import { Html } from './html';
 import type { Page } from './layout';
 
@@ -25,10 +24,9 @@ li + li { margin-top: 8px; }
 
 /** Renders `CONTENT_DIR/<name>.md`. The operator writes that file, so its markup is trusted. */
 export async function buildContentPage(context: Context, name: ContentPageName): Promise<Page> {
-  const { supportEmail, supportResponseHours } = getServerInfo(context);
   const values: Record<string, string | number> = {
-    supportEmail,
-    supportResponseHours,
+    supportEmail: context.settings.SUPPORT_EMAIL,
+    supportResponseHours: context.settings.SUPPORT_RESPONSE_HOURS,
     requestDays: REQUEST_TIMEOUT_DAYS,
     lapseHours: LAPSE_HOURS,
     proposalHours: PROPOSAL_HOURS,

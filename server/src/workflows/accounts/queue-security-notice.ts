@@ -2,7 +2,6 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import type { Credentials } from '../../queries/credentials';
 import { queueContactMessage } from '../alerts/delivery';
-import { getServerInfo } from '../operations/server-status';
 
 /** Reports a sensitive change to the contacts that `account` had before it. */
 export async function queueSecurityNotice(
@@ -11,7 +10,7 @@ export async function queueSecurityNotice(
   account: Pick<Credentials, 'email' | 'phone'>,
   subject: string,
 ): Promise<void> {
-  const text = `${subject}. If this was not you, write to ${getServerInfo(context).supportEmail} now.`;
+  const text = `${subject}. If this was not you, write to ${context.settings.SUPPORT_EMAIL} now.`;
   for (const contact of [account.email, account.phone]) {
     if (contact) await queueContactMessage(transaction, contact, { subject, text });
   }

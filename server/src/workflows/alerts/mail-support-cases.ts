@@ -3,7 +3,6 @@ import type { Context } from '../../context';
 import type { Mail } from '../../ports/mailer';
 import { caseSources, syncSupportCases, type SupportCase } from '../../queries/support-cases';
 import { tryConsumeQuota } from '../operations/quotas';
-import { getServerInfo } from '../operations/server-status';
 import { queueMail } from './delivery';
 
 const CASES_PER_PASS = 100;
@@ -29,7 +28,7 @@ function buildCaseMail(context: Context, { kind, subjectId }: SupportCase): Mail
     `The next steps are in docs/${runbook}`,
   ];
   return {
-    to: getServerInfo(context).supportEmail,
+    to: context.settings.SUPPORT_EMAIL,
     subject: `New ${noun} (${subjectId.slice(0, 8)})`,
     text: `${paragraphs.join('\n\n')}\n`,
   };

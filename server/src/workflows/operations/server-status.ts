@@ -16,11 +16,9 @@ export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
 type ServerInfo = EndpointResponse<typeof operationsEndpoints.getServerInfo>;
 
 export function getServerInfo(context: Context): ServerInfo {
-  const { SUPPORT_EMAIL, MAIL_FROM } = context.settings;
-  const senderAddress = MAIL_FROM.replace(/^.*<|>$/g, '');
   return {
     now: context.clock.now().toISOString(),
-    supportEmail: SUPPORT_EMAIL ?? senderAddress,
+    supportEmail: context.settings.SUPPORT_EMAIL,
     supportResponseHours: context.settings.SUPPORT_RESPONSE_HOURS,
     paymentMode: context.paymentProcessor?.mode ?? 'not_set_up',
     hasIdentityChecks: context.identityVerifier !== undefined,

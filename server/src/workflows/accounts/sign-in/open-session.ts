@@ -8,7 +8,6 @@ import type { Transaction } from '../../../database/database';
 import type { Credentials } from '../../../queries/credentials';
 import { recordOnboarding } from '../../../queries/users';
 import { RefusalError } from '../../../refusal-error';
-import { getServerInfo } from '../../operations/server-status';
 import { createDeviceToken } from '../attempt-limits/device-tokens';
 import { getUser } from '../get-user';
 import { createSession } from '../sessions/session-tokens';
@@ -23,7 +22,7 @@ export async function openSession(
   if (isSuspended) {
     const { accountSuspended } = accountRefusals;
     throw new RefusalError(accountSuspended, {
-      message: `${accountSuspended.message} Write to ${getServerInfo(context).supportEmail} for help.`,
+      message: `${accountSuspended.message} Write to ${context.settings.SUPPORT_EMAIL} for help.`,
     });
   }
   if (onboardedAt) await recordOnboarding(transaction, userId, onboardedAt);

@@ -5,7 +5,6 @@ import type { NewReceipt } from '../../../queries/receipts';
 import { resolveReferences } from '../../../queries/text-references';
 import { queueMail } from '../../alerts/delivery';
 import { referToListing, referToUser } from '../../alerts/text-references';
-import { getServerInfo } from '../../operations/server-status';
 import type { BookingChange } from '../steps/booking-change';
 import { buildPayerUrl } from './payer-tokens';
 
@@ -20,7 +19,7 @@ export async function mailPayer(
     text,
     hasLink &&
       `Your page, where you can pay, change your card or stop. Keep it to yourself:\n${buildPayerUrl(context, payer.id)}`,
-    `Questions? Write to ${getServerInfo(context).supportEmail}\n`,
+    `Questions? Write to ${context.settings.SUPPORT_EMAIL}\n`,
   ];
   const body = await resolveReferences(
     transaction,

@@ -1,7 +1,6 @@
 import type { Context } from '../../../context';
 import type { JobType } from '../../../database/job-queue';
 import { notifyUser } from '../../alerts/notify-user';
-import { getServerInfo } from '../../operations/server-status';
 
 interface Takedown {
   auditId: number;
@@ -16,14 +15,13 @@ export function notifyTakedown(
   context: Context,
   { auditId, providerId, title }: Takedown,
 ): Promise<void> {
-  const { supportEmail } = getServerInfo(context);
   return context.database.runTransaction((transaction) =>
     notifyUser(context, transaction, {
       userId: providerId,
       key: `takedown:${auditId}`,
       category: 'booking',
       title: 'Your listing was taken down',
-      body: `Our support team took down “${title}”. If you think this is a mistake, write to ${supportEmail}.`,
+      body: `Our support team took down “${title}”. If you think this is a mistake, write to ${context.settings.SUPPORT_EMAIL}.`,
       path: '/my-listings',
     }),
   );
