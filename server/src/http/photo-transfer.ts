@@ -20,8 +20,9 @@ const parseUpload = promisify(
 
 const STALLED_UPLOAD_TIMEOUT_MS = 30_000;
 
-// An account's other uploads stay unread, so it cannot fill the temporary directory.
-const uploadsByAccount = new KeyedQueue(2);
+// An account's other uploads stay unread, so it can neither fill the temporary directory nor
+// occupy every decoder.
+const uploadsByAccount = new KeyedQueue(1);
 
 /** Returns the path of the temporary file. */
 async function readUpload(request: Request, response: Response): Promise<string> {

@@ -2,7 +2,6 @@ import { coreRefusals, limits } from '@semestay/contract/core';
 import { listingRefusals, photoSizeSchema, type UploadedPhoto } from '@semestay/contract/listings';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { KeyedQueue } from '../../keyed-queue';
 import { findOwnMedia, insertMedia } from '../../queries/media';
 import { RefusalError } from '../../refusal-error';
 import { consumeQuota, releaseQuota, type DailyQuota } from '../operations/quotas';
@@ -14,8 +13,6 @@ import { buildSignedPhotoUrl } from './photo-urls';
 
 // A progressive 50-megapixel JPEG takes 150 MB or more to decode. Other uploads wait on disk.
 const limitProcessing = pLimit(2);
-// An account has one upload in `limitProcessing` at a time, so accounts take turns.
-const uploadsByAccount = new KeyedQueue(1);
 
 function getPhotoQuota(userId: string): DailyQuota {
   return { noun: 'photos', maxCount: limits.photosPerDay, subjectIds: [userId] };
@@ -50,13 +47,10 @@ export async function storePhoto(
   signal?: AbortSignal,
 ): Promise<UploadedPhoto> {
   const { database, clock } = context;
-  const { files, placeholder, perceptualHash } = await uploadsByAccount.runTask(
-    userId,
-    async () => {
-      signal?.throwIfAborted();
-      await consumeQuota(context, database, getPhotoQuota(userId));
-      return limitProcessing(async () => encodePhoto(await decodePhoto(source)));
-    },
+  signal?.throwIfAborted();
+  await consumeQuota(context, database, getPhotoQuota(userId));
+  const { files, placeholder, perceptualHash } = await limitProcessing(async () =>
+    encodePhoto(await decodePhoto(source)),
   );
   signal?.throwIfAborted();
 
