@@ -100,9 +100,17 @@ test.each([
   );
 });
 
+test('rewording a quota keeps its count', async () => {
+  const quota = { name: 'reportsPerDay', maxCount: 1, subjectIds: [crypto.randomUUID()] };
+  await consumeQuota(server.context, server.database, { ...quota, noun: 'reports' });
+  await expect(
+    consumeQuota(server.context, server.database, { ...quota, noun: 'complaints' }),
+  ).rejects.toThrow('daily limit of 1 complaints');
+});
+
 async function createUserWithOnePhotoLeft() {
   const user = await createUser(server);
-  const quota = { noun: 'photos', maxCount: 300, subjectIds: [user.id] };
+  const quota = { name: 'photosPerDay', noun: 'photos', subjectIds: [user.id] };
   for (let count = 0; count < 299; count += 1)
     await consumeQuota(server.context, server.database, quota);
   return user;

@@ -1,4 +1,3 @@
-import { limits } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import type { Mail } from '../../ports/mailer';
 import { caseSources, syncSupportCases, type SupportCase } from '../../queries/support-cases';
@@ -43,8 +42,7 @@ export function mailSupportCases(context: Context): Promise<void> {
     )) {
       // Each kind has its own quota, so that a flood of reports hides no dispute.
       const isWithinQuota = await tryConsumeQuota(context, transaction, {
-        noun: 'mails to support',
-        maxCount: limits.supportMailsPerKindPerDay,
+        name: 'supportMailsPerKindPerDay',
         subjectIds: [newCase.kind],
       });
       if (isWithinQuota) await queueMail(transaction, buildCaseMail(context, newCase));

@@ -1,4 +1,3 @@
-import { limits } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { consumeQuota } from '../operations/quotas';
@@ -11,13 +10,13 @@ export async function consumeRequestQuotas(
   listingId: string,
 ): Promise<void> {
   await consumeQuota(context, transaction, {
+    name: 'bookingRequestsPerDay',
     noun: 'booking requests',
-    maxCount: limits.bookingRequestsPerDay,
     subjectIds: [userId],
   });
   await consumeQuota(context, transaction, {
+    name: 'bookingRequestsPerListingPerDay',
     noun: 'requests for one place',
-    maxCount: limits.bookingRequestsPerListingPerDay,
     subjectIds: [userId, listingId],
   });
 }

@@ -1,5 +1,5 @@
 import { chatRefusals, type Thread } from '@semestay/contract/chat';
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import type { Queryable } from '../../database/queryable';
@@ -37,8 +37,8 @@ export async function openThread(
   if (!listing.isPublished) throw new RefusalError(coreRefusals.notFound);
   await assertNotBlocked(database, userId, listing.providerId);
   await consumeQuota(context, database, {
+    name: 'newChatsPerDay',
     noun: 'new chats',
-    maxCount: limits.newChatsPerDay,
     subjectIds: [userId],
   });
   const threadId = await ensureThread(context, database, key).catch((error: unknown) => {

@@ -1,6 +1,6 @@
 import { getContactKind } from '@semestay/contract/accounts';
 import { getDisplayName } from '@semestay/contract/chat';
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
@@ -59,8 +59,7 @@ async function remindMember(
   const settings = await getNotificationSettings(transaction, unread.userId);
   if (!settings.message || !settings.unreadReminder) return;
   const isWithinQuota = await tryConsumeQuota(context, transaction, {
-    noun: 'reminders of unread messages',
-    maxCount: limits.unreadRemindersPerDay,
+    name: 'unreadRemindersPerDay',
     subjectIds: [unread.userId],
   });
   if (!isWithinQuota) return;

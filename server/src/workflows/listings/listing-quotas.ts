@@ -22,8 +22,9 @@ export async function assertListingQuotas(
   const overrides = await lockListingQuotas(transaction, providerId);
   if (isNew) {
     await consumeQuota(context, transaction, {
+      name: 'newListingsPerDay',
       noun: 'new listings',
-      maxCount: overrides.dailyListingQuota ?? limits.newListingsPerDay,
+      maxCount: overrides.dailyListingQuota,
       subjectIds: [providerId],
     });
   }

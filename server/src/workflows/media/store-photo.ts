@@ -1,10 +1,10 @@
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import { listingRefusals, photoSizeSchema, type UploadedPhoto } from '@semestay/contract/listings';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { findOwnMedia, insertMedia } from '../../queries/media';
 import { RefusalError } from '../../refusal-error';
-import { consumeQuota, releaseQuota, type DailyQuota } from '../operations/quotas';
+import { consumeQuota, releaseQuota, type UserQuota } from '../operations/quotas';
 import { decodePhoto, type PhotoSource } from './decode-photo';
 import { encodePhoto, type EncodedPhoto } from './encode-photo';
 import { deletePhotoFiles, erasePhoto } from './erase-photos';
@@ -14,8 +14,8 @@ import { buildSignedPhotoUrl } from './photo-urls';
 // A progressive 50-megapixel JPEG takes 150 MB or more to decode. Other uploads wait on disk.
 const limitProcessing = pLimit(2);
 
-function getPhotoQuota(userId: string): DailyQuota {
-  return { noun: 'photos', maxCount: limits.photosPerDay, subjectIds: [userId] };
+function getPhotoQuota(userId: string): UserQuota {
+  return { name: 'photosPerDay', noun: 'photos', subjectIds: [userId] };
 }
 
 async function writePhotoFiles(

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals, limits } from '@semestay/contract/core';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
@@ -11,17 +11,27 @@ import {
 } from '../../queries/quotas';
 import { RefusalError } from '../../refusal-error';
 
-/** Allows `maxCount` uses in the 24 hours from the first one. */
-export interface DailyQuota {
-  /** What is counted, in the plural and in users' words: "new chats". */
-  noun: string;
-  maxCount: number;
+/** Allows `limits[name]` uses in the 24 hours from the first one. */
+interface DailyQuota {
+  /** Part of the stored key, so renaming a limit restarts its counts. */
+  name: Extract<keyof typeof limits, `${string}PerDay`>;
+  /** Replaces `limits[name]` for this subject. */
+  maxCount?: number | null;
   /** Whose uses are counted together: the ids of an account, a booking, or a pair of them. */
   subjectIds: string[];
 }
 
-function getQuotaKey({ noun, subjectIds }: DailyQuota): string {
-  return hash('sha256', [noun, ...subjectIds].join(':'), 'base64url');
+export interface UserQuota extends DailyQuota {
+  /** What is counted, in the plural and in users' words: "new chats". */
+  noun: string;
+}
+
+function getQuotaKey({ name, subjectIds }: DailyQuota): string {
+  return hash('sha256', [name, ...subjectIds].join(':'), 'base64url');
+}
+
+function getMaxCount({ name, maxCount }: DailyQuota): number {
+  return maxCount ?? limits[name];
 }
 
 function recordUse(context: Context, database: Queryable, quota: DailyQuota): Promise<QuotaUsage> {
@@ -32,13 +42,13 @@ function recordUse(context: Context, database: Queryable, quota: DailyQuota): Pr
 export async function consumeQuota(
   context: Context,
   database: Queryable,
-  quota: DailyQuota,
+  quota: UserQuota,
 ): Promise<void> {
   const { usedCount, resetsAt } = await recordUse(context, database, quota);
-  if (usedCount <= quota.maxCount) return;
+  if (usedCount <= getMaxCount(quota)) return;
   const wait = formatDistanceStrict(resetsAt, context.clock.now(), { roundingMethod: 'ceil' });
   throw new RefusalError(coreRefusals.quotaExceeded, {
-    message: `You have reached the daily limit of ${quota.maxCount} ${quota.noun}. Try again in ${wait}.`,
+    message: `You have reached the daily limit of ${getMaxCount(quota)} ${quota.noun}. Try again in ${wait}.`,
   });
 }
 
@@ -48,7 +58,7 @@ export async function tryConsumeQuota(
   database: Queryable,
   quota: DailyQuota,
 ): Promise<boolean> {
-  return (await recordUse(context, database, quota)).usedCount <= quota.maxCount;
+  return (await recordUse(context, database, quota)).usedCount <= getMaxCount(quota);
 }
 
 /** Takes back a use whose work failed through no fault of the user. */

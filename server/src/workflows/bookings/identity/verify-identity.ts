@@ -5,7 +5,7 @@ import {
   type IdentityStart,
   type StartedIdentityCheck,
 } from '@semestay/contract/bookings';
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import type { IdentityVerifier } from '../../../ports/identity-verifier';
 import {
@@ -31,8 +31,8 @@ async function startNewCheck(
   client: Client | undefined,
 ): Promise<StartedIdentityCheck> {
   await consumeQuota(context, context.database, {
+    name: 'identityChecksPerDay',
     noun: 'identity checks',
-    maxCount: limits.identityChecksPerDay,
     subjectIds: [userId],
   });
   const returnUrl = buildReturnUrl(context, '/payouts', client);

@@ -5,7 +5,7 @@ import {
   isPaidState,
   type ArrivalInstructions,
 } from '@semestay/contract/bookings';
-import { formatCalendarDate, getStartOfDateInZone, limits } from '@semestay/contract/core';
+import { formatCalendarDate, getStartOfDateInZone } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
@@ -29,8 +29,7 @@ const REMINDER_NOTICE_HOURS = 62;
 /** Door codes and passwords stay out of the alert, which also goes by mail. */
 async function alertTenant(change: BookingChange): Promise<void> {
   const isWithinQuota = await tryConsumeQuota(change.context, change.transaction, {
-    noun: 'alerts about arrival instructions',
-    maxCount: limits.arrivalAlertsPerBookingPerDay,
+    name: 'arrivalAlertsPerBookingPerDay',
     subjectIds: [change.booking.id],
   });
   if (!isWithinQuota) return;

@@ -1,7 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { COUNTERPART, LANDLORD_LINK_DAYS, moveInRefusals } from '@semestay/contract/bookings';
 import { getDisplayName } from '@semestay/contract/chat';
-import { limits } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../../context';
 import type { Mail } from '../../../ports/mailer';
@@ -32,13 +31,13 @@ async function assertMayAsk(change: BookingChange, email: string): Promise<void>
     throw createFieldRefusal(moveInRefusals.ownEmail, 'email');
   }
   await consumeQuota(context, transaction, {
+    name: 'landlordMailsPerBookingPerDay',
     noun: 'emails to a landlord for one booking',
-    maxCount: limits.landlordMailsPerBookingPerDay,
     subjectIds: [booking.id],
   });
   await consumeQuota(context, transaction, {
+    name: 'landlordMailsPerDay',
     noun: 'emails to landlords',
-    maxCount: limits.landlordMailsPerDay,
     subjectIds: [booking.providerId],
   });
 }

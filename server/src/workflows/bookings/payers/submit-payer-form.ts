@@ -4,7 +4,7 @@ import {
   rentReferenceSchema,
   type PayerForm,
 } from '@semestay/contract/bookings';
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import {
   insertPayer,
@@ -25,8 +25,8 @@ import { startRentCover, stopRentCover } from './rent-cover';
 /** The page needs no account, so this bounds card testing and mail. */
 function countAttempt(context: Context, { bookingId }: PayerAccess): Promise<void> {
   return consumeQuota(context, context.database, {
+    name: 'payerAttemptsPerBookingPerDay',
     noun: 'tries for this booking',
-    maxCount: limits.payerAttemptsPerBookingPerDay,
     subjectIds: [bookingId],
   });
 }

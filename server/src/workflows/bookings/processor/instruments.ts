@@ -3,7 +3,7 @@ import {
   type InstrumentSetup,
   type SavedInstrument,
 } from '@semestay/contract/bookings';
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../../context';
 import type {
@@ -55,8 +55,8 @@ export async function startUserSetup(
 ): Promise<{ url: string }> {
   const { database } = context;
   await consumeQuota(context, database, {
+    name: 'instrumentSetupsPerDay',
     noun: 'changes of card or payout account',
-    maxCount: limits.instrumentSetupsPerDay,
     subjectIds: [userId],
   });
   const holder = await getUserHolder(database, userId, type);

@@ -18,7 +18,7 @@ import {
   type ProposalInput,
   type TermsChange,
 } from '@semestay/contract/bookings';
-import { coreRefusals, getDateInZone, limits } from '@semestay/contract/core';
+import { coreRefusals, getDateInZone } from '@semestay/contract/core';
 import type { Context } from '../../../context';
 import {
   canMoveBooking,
@@ -46,8 +46,8 @@ const UNSIGNED = { agreement: null, signedName: null };
 async function openProposal(change: PartyChange, content: ProposalContent): Promise<Proposal> {
   const { context, transaction, booking, actor, at } = change;
   await consumeQuota(context, transaction, {
+    name: 'proposalsPerBookingPerDay',
     noun: 'proposals for one booking',
-    maxCount: limits.proposalsPerBookingPerDay,
     subjectIds: [getPartyId(booking, actor), booking.id],
   });
   const record: OpenProposal = {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import {
   viewingLimits,
   viewingRefusals,
@@ -78,8 +78,8 @@ export function proposeViewing(
     if (current?.startsAt) throw new RefusalError(viewingRefusals.alreadyConfirmed);
     assertTimesInRange(proposal.times, now);
     await consumeQuota(context, transaction, {
+      name: 'viewingProposalsPerPersonPerDay',
       noun: 'viewing proposals to one person',
-      maxCount: limits.viewingProposalsPerPersonPerDay,
       subjectIds: [userId, thread.counterpartId],
     });
 

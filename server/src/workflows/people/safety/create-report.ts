@@ -1,4 +1,3 @@
-import { limits } from '@semestay/contract/core';
 import { safetyRefusals, type ReportInput } from '@semestay/contract/safety';
 import type { Context } from '../../../context';
 import { selectReportedContent, upsertReport } from '../../../queries/reports';
@@ -17,8 +16,8 @@ export async function createReport(
   );
   if (reportedContent.authorId === reporterId) throw new RefusalError(safetyRefusals.ownAccount);
   await consumeQuota(context, database, {
+    name: 'reportsPerDay',
     noun: 'reports',
-    maxCount: limits.reportsPerDay,
     subjectIds: [reporterId],
   });
   await upsertReport(database, { ...input, ...reportedContent, reporterId, now: clock.now() });

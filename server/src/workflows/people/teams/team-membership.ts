@@ -1,4 +1,4 @@
-import { coreRefusals, limits } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import { teamRefusals, type Team } from '@semestay/contract/teams';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
@@ -36,8 +36,8 @@ export function inviteTeammate(context: Context, userId: string, inviteeId: stri
     const team = requireFound(await findTeamByTeammate(transaction, userId, inviteeId));
     if (hasChanged) {
       await consumeQuota(context, transaction, {
+        name: 'teamInvitationsPerPersonPerDay',
         noun: 'team invitations to one person',
-        maxCount: limits.teamInvitationsPerPersonPerDay,
         subjectIds: [userId, inviteeId],
       });
       const event = team.status === 'active' ? 'accepted' : 'invited';
