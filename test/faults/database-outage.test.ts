@@ -71,6 +71,28 @@ test('PostgreSQL cancels a slow write, so it cannot commit after its 503', async
   );
 });
 
+test('a transaction that times out in the queue counts as an outage', async ({
+  onTestFinished,
+}) => {
+  const pool = new pg.Pool({
+    connectionString: server.databaseUrl,
+    max: 1,
+    connectionTimeoutMillis: 60_000,
+    pipeline: true,
+  });
+  onTestFinished(() => pool.end());
+  const database = createDatabase(pool);
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => vi.useRealTimers());
+
+  const results = Promise.all([
+    database.runTransaction(async () => vi.advanceTimersByTime(60_001)),
+    database.runTransaction(async () => undefined),
+  ]);
+
+  await expect(results).rejects.toSatisfy(isDatabaseOutage);
+});
+
 test.each([
   ['last', async () => undefined],
   ['before a query', (transaction) => transaction.execute('SELECT 1')],

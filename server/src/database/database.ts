@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { attemptTransaction, type Transaction, type TransactionWork } from './attempt-transaction';
 import { createLockRetrier } from './lock-retries';
 import { createQueryable, type Queryable, type QueryClient } from './queryable';
+import { QueueTimeoutError } from './queue-timeout-error';
 import { typeParsers } from './type-parsers';
 
 /** A statement that waits longer for a lock gives its connection back, and is retried. */
@@ -72,8 +73,11 @@ export function createDatabase(pool: pg.Pool): Database {
   function queueTransaction<Result>(work: TransactionWork<Result>): Promise<Result> {
     const deadline = performance.now() + connectionTimeoutMillis;
     return limitTransactions(() => {
-      if (performance.now() > deadline)
-        throw new Error('timeout exceeded in the transaction queue');
+      if (performance.now() > deadline) {
+        throw new QueueTimeoutError(
+          `A transaction was queued for over ${connectionTimeoutMillis} ms`,
+        );
+      }
       return attemptTransaction(pool, work);
     });
   }

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { isLockConflict } from './lock-retries';
+import { QueueTimeoutError } from './queue-timeout-error';
 
 /** SQLSTATE codes for a failed connection, a shutdown, a start-up and too many connections. */
 const OUTAGE_SQLSTATE = /^(0800.|57P0[1-3]|53300)$/;
@@ -13,6 +14,7 @@ const DRIVER_ERROR_MESSAGE =
 
 /** Whether `error` means that PostgreSQL is unreachable or too busy, as opposed to a failed statement. */
 export function isDatabaseOutage(error: unknown): boolean {
+  if (error instanceof QueueTimeoutError) return true;
   if (error instanceof pg.DatabaseError) {
     const { code = '' } = error;
     return OUTAGE_SQLSTATE.test(code) || TIMEOUT_SQLSTATE.test(code) || isLockConflict(error);
