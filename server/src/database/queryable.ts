@@ -22,9 +22,11 @@ export interface QueryClient {
   query(config: pg.QueryConfig | pg.QueryArrayConfig): Promise<pg.QueryResult>;
 }
 
+type RowBuilder = (columns: unknown[]) => unknown;
+
 interface Statement {
   name: string;
-  rowKeys?: string[];
+  buildRow?: RowBuilder;
 }
 
 const statementsByText = new Map<string, Statement>();
@@ -42,20 +44,25 @@ function toCamelCase(columnName: string): string {
   return columnName.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
 }
 
-function buildRow<Row>(keys: string[], columns: unknown[]): Row {
-  const row: Record<string, unknown> = {};
-  keys.forEach((key, index) => {
-    row[key] = columns[index];
-  });
-  return row as Row;
+function createRowBuilder(fields: pg.FieldDef[]): RowBuilder {
+  const keys = fields.map(({ name }) => toCamelCase(name));
+  // V8 turns an object that gains many computed keys into a hash table. A copy keeps its layout.
+  const emptyRow: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
+  return (columns) => {
+    const row = { ...emptyRow };
+    keys.forEach((key, index) => {
+      row[key] = columns[index];
+    });
+    return row;
+  };
 }
 
 export function createQueryable(client: QueryClient): Queryable {
   async function queryRows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const statement = getStatement(text);
     const result = await client.query({ name: statement.name, text, values, rowMode: 'array' });
-    const keys = (statement.rowKeys ??= result.fields.map((field) => toCamelCase(field.name)));
-    return result.rows.map((columns) => buildRow<Row>(keys, columns));
+    statement.buildRow ??= createRowBuilder(result.fields);
+    return result.rows.map(statement.buildRow) as Row[];
   }
 
   return {
