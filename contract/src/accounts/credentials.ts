@@ -1,14 +1,8 @@
 import { z } from 'zod';
 import { countCharacters, normalizePastedText } from '../core';
+import { codeRules } from './code-rules';
 
 export const passwordRules = { minLength: 10, maxLength: 128 } as const;
-
-export const codeRules = {
-  digitCount: 6,
-  lifetimeMinutes: 10,
-  maxAttempts: 5,
-  resendDelaySeconds: 60,
-} as const;
 
 /** A password that is compared with a stored one. It is never trimmed. */
 export const existingPasswordSchema = z

@@ -1,5 +1,4 @@
 import { authEndpoints } from './auth-endpoints';
 import { meEndpoints } from './me-endpoints';
-import { profileEndpoints } from './profile-endpoints';
 
-export const accountEndpoints = { ...authEndpoints, ...profileEndpoints, ...meEndpoints };
+export const accountEndpoints = { ...authEndpoints, ...meEndpoints };

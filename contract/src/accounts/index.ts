@@ -1,3 +1,4 @@
+export * from './code-rules';
 export * from './contact';
 export * from './credentials';
 export * from './email';

@@ -5,9 +5,24 @@ import { existingPasswordSchema, newPasswordSchema } from './credentials';
 import { emailSchema } from './email';
 import { dataExportSchema, deletionBlockerSchema } from './personal-data';
 import { challengeSchema, codeAnswerSchema, deviceSessionSchema } from './sessions';
-import { userSchema } from './user';
+import { profilePatchSchema, userSchema } from './user';
 
 export const meEndpoints = {
+  getMe: defineEndpoint({
+    method: 'get',
+    path: '/me',
+    summary: "The caller's account",
+    access: 'user',
+    response: userSchema,
+  }),
+  updateMe: defineEndpoint({
+    method: 'patch',
+    path: '/me',
+    summary: 'Changes the given profile fields',
+    access: 'user',
+    body: profilePatchSchema,
+    response: userSchema,
+  }),
   deleteMe: defineEndpoint({
     method: 'delete',
     path: '/me',

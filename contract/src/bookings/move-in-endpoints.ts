@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema } from '../accounts/core';
+import { emailSchema } from '../accounts';
 import { defineEndpoint, type RefusalDefinitions } from '../core';
 import { arrivalInstructionsInputSchema } from './arrival-instructions';
 import { landlordOutcomeSchema } from './landlord-consent';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema } from '../accounts/core';
+import { emailSchema } from '../accounts';
 import { calendarDateSchema, createTextSchema, defineEndpoint } from '../core';
 
 export const payerLinkSchema = z.object({

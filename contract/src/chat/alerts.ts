@@ -1,7 +1,5 @@
 import { z } from 'zod';
 import { instantSchema } from '../core';
-import { getMessagePreview, type Message } from './messages';
-import { getDisplayName } from './threads';
 
 /** Whether each category raises banners and pushes. Mail about a deadline or money always goes. */
 export const categorySwitchesSchema = z.object({
@@ -42,17 +40,3 @@ export const unreadCountsSchema = z.object({
   requestCount: z.int(),
 });
 export type UnreadCounts = z.infer<typeof unreadCountsSchema>;
-
-/** The alert takes the message's id, so that its push and its socket event show one banner. */
-export function buildMessageAlert(
-  message: Pick<Message, 'id' | 'threadId' | 'kind' | 'body'>,
-  senderName: string,
-): Alert {
-  return {
-    id: message.id,
-    category: 'message',
-    title: getDisplayName(senderName),
-    body: getMessagePreview(message),
-    path: `/chat/${message.threadId}`,
-  };
-}

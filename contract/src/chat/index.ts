@@ -3,4 +3,6 @@ export * from './endpoints';
 export * from './messages';
 export * from './refusals';
 export * from './socket';
+export * from './socket-constants';
 export * from './threads';
+export * from './wording';

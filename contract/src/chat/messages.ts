@@ -46,13 +46,3 @@ export function getMessageKind(photo?: string | null, listingId?: string | null)
   if (photo) return 'photo';
   return listingId ? 'listing' : 'text';
 }
-
-const previewsByKind: Partial<Record<MessageKind, string>> = {
-  photo: 'Sent a photo',
-  listing: 'Shared a place',
-  erased: 'Message deleted',
-};
-
-export function getMessagePreview({ kind, body }: Pick<Message, 'kind' | 'body'>): string {
-  return body || (previewsByKind[kind] ?? '');
-}

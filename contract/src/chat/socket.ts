@@ -3,16 +3,6 @@ import { idSchema, photoUrlSchema } from '../core';
 import type { Alert } from './alerts';
 import { messageBodySchema, type Message } from './messages';
 
-export const SOCKET_PATH = '/socket';
-/** The first subprotocol. The second is the session token. */
-export const SOCKET_PROTOCOL = 'bearer';
-
-export const socketCloseCodes = {
-  internalError: 1011,
-  serverRestart: 1012,
-  sessionEnded: 4401,
-} as const;
-
 /** The `data` schema of every event that a client may send. */
 export const inboundEventSchemas = {
   'message:send': z

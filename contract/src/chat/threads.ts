@@ -41,8 +41,3 @@ export const inboxThreadSchema = z.object({
   unreadCount: z.int(),
 });
 export type InboxThread = z.infer<typeof inboxThreadSchema>;
-
-/** An account that has not finished Profile Setup has an empty name. */
-export function getDisplayName(name: string): string {
-  return name || 'Semestay member';
-}

@@ -6,24 +6,10 @@ import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { min } from 'date-fns/min';
-import { z } from 'zod';
+import type { DateRange } from './date-schemas';
 
 /** `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
 export type CalendarDate = string;
-
-export const calendarDateSchema = z.iso
-  .date({ error: 'Enter a date as YYYY-MM-DD.', abort: true })
-  .refine((date) => date >= '2000' && date < '2200', {
-    error: 'Check the year of this date.',
-    abort: true,
-  });
-
-/** Both ends are included. */
-export const dateRangeSchema = z.object({ from: calendarDateSchema, to: calendarDateSchema });
-export type DateRange = z.infer<typeof dateRangeSchema>;
-
-/** ISO 8601 in UTC. */
-export const instantSchema = z.iso.datetime();
 
 function formatUtcDate(date: Date): CalendarDate {
   return date.toISOString().slice(0, 10);

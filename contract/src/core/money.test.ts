@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { limits } from './limits';
-import { formatAmountInput, formatMoney, typedAmountSchema } from './money';
+import { formatAmountInput, formatMoney } from './format-money';
+import { typedAmountSchema } from './money';
 
 test.each([
   ['950', 95000],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { quizTopics, type Quiz, type QuizTopicKey } from '../accounts/core';
+import { quizTopics, type Quiz, type QuizTopicKey } from '../accounts';
 
 const MAX_AGREEING_DIFFERENCE = 1;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema, centsSchema, createTextSchema, type CalendarDate } from '../core';
+import { calendarDateSchema, centsSchema, createTextSchema } from '../core';
 import {
   amenitySchema,
   listingLimits,
@@ -7,6 +7,7 @@ import {
   roomTypeSchema,
   typedCitySchema,
 } from '../listings';
+import { searchRadii } from './filter-rules';
 
 const BOOLEANS_BY_TEXT: Record<string, boolean> = { true: true, false: false };
 
@@ -33,12 +34,6 @@ const spotsSchema = z
   .min(1, spotsMessage)
   .max(listingLimits.spotCount, spotsMessage);
 
-export const searchRadii = {
-  defaultMiles: 10,
-  maxMiles: 100,
-  /** What the app and the suggestions offer. */
-  choices: [1, 3, 5, 10, 25, 50, 100],
-};
 const radiusMessage = `radiusMiles must be a number from 1 to ${searchRadii.maxMiles}.`;
 const radiusSchema = z
   .number(radiusMessage)
@@ -125,12 +120,3 @@ export const peopleFiltersSchema = placeFiltersSchema
     error: 'The highest budget cannot be below the lowest.',
   });
 export type PeopleFilters = z.infer<typeof peopleFiltersSchema>;
-
-/** `filters`, with a date range that has begun counted from `today`. */
-export function skipPastDays<Filters extends { from?: CalendarDate; to?: CalendarDate }>(
-  filters: Filters,
-  today: CalendarDate,
-): Filters {
-  const { from = today, to = today } = filters;
-  return from < today && today <= to ? { ...filters, from: today } : filters;
-}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { userSchema } from '../accounts/core';
+import { userSchema } from '../accounts';
 import { pageQuerySchema } from '../core';
 import { quizComparisonSchema } from './compatibility';
 import { peopleFiltersSchema } from './filters';

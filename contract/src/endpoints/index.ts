@@ -18,8 +18,7 @@ import { safetyEndpoints } from '../safety';
 import { teamEndpoints } from '../teams';
 import { viewingEndpoints } from '../viewings';
 
-/** Every REST route, by feature and operation name. */
-export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
+const features = {
   accounts: accountEndpoints,
   listings: listingEndpoints,
   discovery: discoveryEndpoints,
@@ -37,3 +36,15 @@ export const endpointsByFeature: Record<string, Record<string, Endpoint>> = {
   safety: safetyEndpoints,
   operations: operationsEndpoints,
 };
+
+/** Every REST route, by feature and operation name. */
+export const endpointsByFeature: Record<string, Record<string, Endpoint>> = features;
+
+type ValueOf<Group> = Group extends unknown ? Group[keyof Group] : never;
+
+export type EndpointsByRoute = {
+  [E in ValueOf<ValueOf<typeof features>> as `${Uppercase<E['method']>} ${E['path']}`]: E;
+};
+
+/** An endpoint's method and path, such as `GET /listings/:id`. */
+export type ApiRoute = keyof EndpointsByRoute;

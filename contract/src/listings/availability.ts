@@ -1,9 +1,16 @@
 import { meetsMinimumStay } from '../bookings/rent-schedule';
-import { addCalendarMonths, limits, type CalendarDate, type DateRange } from '../core';
+import type { CalendarDate, DateRange } from '../core';
+import { addCalendarMonths } from '../core/dates';
+import { limits } from '../core/limits';
+import type { ListingStatus } from './options';
 
 interface Availability {
   availableFrom: CalendarDate;
   availableTo: CalendarDate;
+}
+
+export function isPublishedStatus(status: ListingStatus): boolean {
+  return status === 'active' || status === 'filled';
 }
 
 /** Whether a minimum stay that starts `today` or later fits into the listing's dates. */

@@ -3,29 +3,14 @@ import { z } from 'zod';
 export const roomTypeSchema = z.enum(['private', 'shared', 'entire'], 'Choose a room type.');
 export type RoomType = z.infer<typeof roomTypeSchema>;
 
-export const roomTypeLabels: Record<RoomType, string> = {
-  private: 'Private room',
-  shared: 'Shared room',
-  entire: 'Entire place',
-};
-
 export const restrictedGenderSchema = z.enum(
   ['woman', 'man'],
   'restrictedToGender must be woman, man or null.',
 );
 export type RestrictedGender = z.infer<typeof restrictedGenderSchema>;
 
-export const genderRestrictionLabels: Record<RestrictedGender, string> = {
-  woman: 'Women only',
-  man: 'Men only',
-};
-
 export const listingStatusSchema = z.enum(['draft', 'active', 'filled', 'archived']);
 export type ListingStatus = z.infer<typeof listingStatusSchema>;
-
-export function isPublishedStatus(status: ListingStatus): boolean {
-  return status === 'active' || status === 'filled';
-}
 
 export const amenitySchema = z.enum(
   [
@@ -45,21 +30,6 @@ export const amenitySchema = z.enum(
   'Choose amenities from the list.',
 );
 export type Amenity = z.infer<typeof amenitySchema>;
-
-export const amenityLabels: Record<Amenity, string> = {
-  wifi: 'Wi-Fi',
-  laundry: 'Laundry',
-  air_conditioning: 'Air conditioning',
-  heating: 'Heating',
-  dishwasher: 'Dishwasher',
-  desk: 'Desk',
-  private_bathroom: 'Private bathroom',
-  parking: 'Parking',
-  bike_storage: 'Bike storage',
-  gym: 'Gym',
-  outdoor_space: 'Outdoor space',
-  step_free_access: 'Step-free access',
-};
 
 export const landlordConsentSchema = z.enum(
   ['owner', 'granted', 'pending', 'not_required', 'not_stated'],

@@ -14,9 +14,3 @@ export type PhotoQuery = z.infer<typeof photoQuerySchema>;
 
 export const uploadedPhotoSchema = z.object({ id: z.uuid(), url: z.string() });
 export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
-
-/** The URL of the card-size variant (under 100 kB) of a public or signed photo URL. */
-export function toCardPhotoUrl(url: string): string {
-  if (url.endsWith('size=card')) return url;
-  return `${url}${url.includes('?') ? '&' : '?'}size=card`;
-}

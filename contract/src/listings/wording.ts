@@ -1,6 +1,9 @@
-import { formatDateRange, formatMoney, type DateRange } from '../core';
+import type { DateRange } from '../core';
+import { formatDateRange } from '../core/dates';
+import { formatMoney } from '../core/format-money';
+import { isPublishedStatus } from './availability';
 import type { Listing } from './listing';
-import { genderRestrictionLabels, isPublishedStatus, roomTypeLabels } from './options';
+import { genderRestrictionLabels, roomTypeLabels } from './option-labels';
 
 /** "$950.00", or "$950.00 USD" for a listing outside the US. */
 export function formatListingAmount(cents: number, countryCode: string): string {

@@ -1,13 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { operationsEndpoints } from '@semestay/contract/operations';
+import type { operationsEndpoints } from '@semestay/contract/operations';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+const HEALTH_PATH: typeof operationsEndpoints.getHealth.path = '/health';
+
 /** Feeds server reachability and the foreground state to TanStack Query's managers. */
 export function monitorConnectivity(apiUrl: string): void {
   NetInfo.configure({
-    reachabilityUrl: apiUrl + operationsEndpoints.getHealth.path,
+    reachabilityUrl: apiUrl + HEALTH_PATH,
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });

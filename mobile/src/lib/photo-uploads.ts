@@ -1,4 +1,4 @@
-import { toCardPhotoUrl } from '@semestay/contract/listings';
+import { toCardPhotoUrl } from '@semestay/contract/schemaless';
 import { randomUUID } from 'expo-crypto';
 
 export type UploadState =

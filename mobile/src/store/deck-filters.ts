@@ -1,12 +1,11 @@
 import type { CalendarDate } from '@semestay/contract/core';
-import {
-  searchRadii,
-  skipPastDays,
-  type DeckSort,
-  type ListingFilters,
-  type PeopleFilters,
-  type PlaceFilters,
+import type {
+  DeckSort,
+  ListingFilters,
+  PeopleFilters,
+  PlaceFilters,
 } from '@semestay/contract/discovery';
+import { searchRadii, skipPastDays } from '@semestay/contract/schemaless';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { createPersistOptions } from './persist-options';

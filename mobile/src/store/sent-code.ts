@@ -1,4 +1,4 @@
-import { codeRules } from '@semestay/contract/accounts/core';
+import { codeRules } from '@semestay/contract/schemaless';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';

@@ -6,7 +6,7 @@ import {
   formatOpenSpots,
   genderRestrictionLabels,
   roomTypeLabels,
-} from '@semestay/contract/listings';
+} from '@semestay/contract/schemaless';
 import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFact, CardLayout, CardText } from '@/components/deck/CardLayout';

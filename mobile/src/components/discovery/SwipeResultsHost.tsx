@@ -1,5 +1,5 @@
-import { coreRefusals } from '@semestay/contract/core';
 import type { Match } from '@semestay/contract/discovery';
+import { coreRefusals } from '@semestay/contract/schemaless';
 import { useEffect, useState, type ReactElement } from 'react';
 import { MatchMoment } from '@/components/people/MatchMoment';
 import { showToast, useIsTopLayer } from '@/components/ui';

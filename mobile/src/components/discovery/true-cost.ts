@@ -1,6 +1,10 @@
-import { meetsMinimumStay, sumRent } from '@semestay/contract/bookings';
 import type { ListingCard, ListingFilters } from '@semestay/contract/discovery';
-import { findCoveringDates, listShownDates } from '@semestay/contract/listings';
+import {
+  findCoveringDates,
+  listShownDates,
+  meetsMinimumStay,
+  sumRent,
+} from '@semestay/contract/schemaless';
 
 type PricedListing = Pick<
   ListingCard,

@@ -1,6 +1,10 @@
-import { formatDateRange, formatMoney } from '@semestay/contract/core';
 import type { ListingFilters, PeopleFilters, PlaceFilters } from '@semestay/contract/discovery';
-import { amenityLabels, roomTypeLabels } from '@semestay/contract/listings';
+import {
+  amenityLabels,
+  formatDateRange,
+  formatMoney,
+  roomTypeLabels,
+} from '@semestay/contract/schemaless';
 
 export const featureFilters = [
   { name: 'furnished', label: 'Furnished', icon: 'bed-outline' },

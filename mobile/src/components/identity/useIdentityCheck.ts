@@ -1,4 +1,4 @@
-import { identityEndpoints, type IdentityStatus } from '@semestay/contract/bookings';
+import type { IdentityStatus } from '@semestay/contract/bookings';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { refreshBookingQueries } from '@/lib/api/bookings';
 import { callEndpoint } from '@/lib/api/client';
@@ -39,7 +39,7 @@ export function useStartIdentityCheck(): UseMutationResult<
   const { identityService } = useServices();
   return useMutation({
     mutationFn: async (check) => {
-      if (check === 'new') await callEndpoint(identityEndpoints.cancelIdentityCheck);
+      if (check === 'new') await callEndpoint('POST /identity/cancel');
       return identityService.start();
     },
     onSettled: refreshIdentityQueries,

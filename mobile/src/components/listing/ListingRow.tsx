@@ -1,9 +1,5 @@
-import {
-  appendPerSpot,
-  formatListingAmount,
-  toCardPhotoUrl,
-  type Listing,
-} from '@semestay/contract/listings';
+import type { Listing } from '@semestay/contract/listings';
+import { appendPerSpot, formatListingAmount, toCardPhotoUrl } from '@semestay/contract/schemaless';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Photo } from '@/components/ui';

@@ -1,5 +1,11 @@
-import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
-import { findCoveringDates, listShownDates, type Listing } from '@semestay/contract/listings';
+import type { CalendarDate } from '@semestay/contract/core';
+import type { Listing } from '@semestay/contract/listings';
+import {
+  findCoveringDates,
+  formatCalendarDate,
+  formatDateRange,
+  listShownDates,
+} from '@semestay/contract/schemaless';
 
 /** Accepted bookings reserve spots before payment fills them, and a reservation can lapse. */
 export function describeReservation({ spotsOpen }: Listing): string | null {

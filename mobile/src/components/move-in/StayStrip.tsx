@@ -1,4 +1,4 @@
-import { isPaidState } from '@semestay/contract/bookings';
+import { isPaidState } from '@semestay/contract/schemaless';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppText, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';

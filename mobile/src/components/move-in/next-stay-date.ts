@@ -1,5 +1,6 @@
 import type { Booking } from '@semestay/contract/bookings';
-import { countDaysBetween, formatCalendarDate, type CalendarDate } from '@semestay/contract/core';
+import type { CalendarDate } from '@semestay/contract/core';
+import { countDaysBetween, formatCalendarDate } from '@semestay/contract/schemaless';
 
 function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
   const pattern = date.slice(0, 4) === today.slice(0, 4) ? 'MMM d' : undefined;

@@ -1,6 +1,10 @@
-import { formatCalendarDate, formatDateRange, formatMoney } from '@semestay/contract/core';
 import type { PersonCard } from '@semestay/contract/discovery';
-import { toCardPhotoUrl } from '@semestay/contract/listings';
+import {
+  formatCalendarDate,
+  formatDateRange,
+  formatMoney,
+  toCardPhotoUrl,
+} from '@semestay/contract/schemaless';
 import type { IconName } from '@/components/ui';
 
 interface PersonFact {

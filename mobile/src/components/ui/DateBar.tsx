@@ -1,4 +1,5 @@
-import { countDaysBetween, type DateRange } from '@semestay/contract/core';
+import type { DateRange } from '@semestay/contract/core';
+import { countDaysBetween } from '@semestay/contract/schemaless';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

@@ -1,4 +1,5 @@
-import { formatCalendarDate, type CalendarDate } from '@semestay/contract/core';
+import type { CalendarDate } from '@semestay/contract/core';
+import { formatCalendarDate } from '@semestay/contract/schemaless';
 import { useState, type ReactElement } from 'react';
 import type { DateBounds, PartialDateRange } from './date-range';
 import { DateRangeCalendar } from './DateRangeCalendar';

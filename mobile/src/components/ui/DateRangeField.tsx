@@ -1,4 +1,4 @@
-import { formatDateRange } from '@semestay/contract/core';
+import { formatDateRange } from '@semestay/contract/schemaless';
 import { useState, type ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Button } from './Button';

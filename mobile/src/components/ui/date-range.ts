@@ -1,4 +1,5 @@
-import { formatCalendarDate, formatDateRange, type CalendarDate } from '@semestay/contract/core';
+import type { CalendarDate } from '@semestay/contract/core';
+import { formatCalendarDate, formatDateRange } from '@semestay/contract/schemaless';
 
 export interface DateRange {
   startDate: CalendarDate;

@@ -1,4 +1,4 @@
-import { bookingEndpoints, type Agreement } from '@semestay/contract/bookings';
+import type { Agreement } from '@semestay/contract/bookings';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { bookingKeys } from './bookings';
 import { callEndpoint } from './client';
@@ -8,7 +8,7 @@ export function useAgreement(bookingId: string, version?: string): UseQueryResul
   return useScreenQuery({
     queryKey: [...bookingKeys.agreement(bookingId), version ?? 'current'],
     queryFn: () =>
-      callEndpoint(bookingEndpoints.getAgreement, {
+      callEndpoint('GET /bookings/:id/agreement', {
         params: { id: bookingId },
         query: { version },
       }),

@@ -1,9 +1,4 @@
-import {
-  chatEndpoints,
-  type ActivityItem,
-  type NotificationSettings,
-  type UnreadCounts,
-} from '@semestay/contract/chat';
+import type { ActivityItem, NotificationSettings, UnreadCounts } from '@semestay/contract/chat';
 import {
   queryOptions,
   useMutation,
@@ -23,12 +18,12 @@ export const alertKeys = {
 
 const settingsQuery = queryOptions({
   queryKey: ['notification-settings'],
-  queryFn: () => callEndpoint(chatEndpoints.getNotificationSettings),
+  queryFn: () => callEndpoint('GET /me/notification-settings'),
 });
 
 const unreadCountsQuery = queryOptions({
   queryKey: alertKeys.unreadCounts,
-  queryFn: () => callEndpoint(chatEndpoints.getUnreadCounts),
+  queryFn: () => callEndpoint('GET /me/unread-counts'),
 });
 
 /** Sends the request even when no open screen shows the counts. Never rejects. */
@@ -45,20 +40,20 @@ export function useActivity(isEnabled = true): PagedQuery<ActivityItem> {
   return usePagedQuery({
     enabled: isEnabled,
     queryKey: alertKeys.activity,
-    fetchPage: (cursor) => callEndpoint(chatEndpoints.listActivity, { query: { cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /activity', { query: { cursor } }),
   });
 }
 
 export function useMarkActivityRead(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (newestAlertId: string) =>
-      callEndpoint(chatEndpoints.markActivityRead, { params: { id: newestAlertId } }),
+      callEndpoint('POST /activity/:id/read', { params: { id: newestAlertId } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.all }),
   });
 }
 
 export async function markScreenAlertsRead(path: string): Promise<void> {
-  await callEndpoint(chatEndpoints.markScreenAlertsRead, { body: { path } });
+  await callEndpoint('POST /activity/read', { body: { path } });
   await queryClient.invalidateQueries({ queryKey: alertKeys.all });
 }
 
@@ -79,11 +74,11 @@ export function useUpdateNotificationSettings(): UseMutationResult<
     // Changes run one at a time, so the last answer holds all of them.
     scope: { id: 'notification-settings' },
     mutationFn: (body: Partial<NotificationSettings>) =>
-      callEndpoint(chatEndpoints.updateNotificationSettings, { body }),
+      callEndpoint('PATCH /me/notification-settings', { body }),
     onSuccess: (settings) => queryClient.setQueryData(settingsQuery.queryKey, settings),
   });
 }
 
 export function savePushId(pushId: string): Promise<void> {
-  return callEndpoint(chatEndpoints.registerPush, { body: { pushId } });
+  return callEndpoint('PUT /me/push-registration', { body: { pushId } });
 }

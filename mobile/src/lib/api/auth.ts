@@ -1,5 +1,4 @@
 import {
-  accountEndpoints,
   getContactKind,
   type Challenge,
   type CodeAnswer,
@@ -40,7 +39,7 @@ async function storeSignInResult(result: SignInResult): Promise<void> {
 
 export async function signIn(credentials: ContactAndPassword): Promise<void> {
   const body = addDeviceDetails(credentials);
-  await storeSignInResult(await callEndpoint(accountEndpoints.signIn, { body }));
+  await storeSignInResult(await callEndpoint('POST /auth/login', { body }));
 }
 
 async function trySignIn(credentials?: ContactAndPassword): Promise<boolean> {
@@ -49,7 +48,7 @@ async function trySignIn(credentials?: ContactAndPassword): Promise<boolean> {
 }
 
 export async function requestSignUp(body: ContactAndPassword): Promise<Challenge> {
-  const challenge = await callEndpoint(accountEndpoints.signUp, { body });
+  const challenge = await callEndpoint('POST /auth/signup', { body });
   pendingSignUp = body;
   return challenge;
 }
@@ -57,17 +56,17 @@ export async function requestSignUp(body: ContactAndPassword): Promise<Challenge
 export function confirmSignUp(answer: CodeAnswer): Promise<void> {
   const body = addDeviceDetails(answer);
   return redeemCode(
-    () => callEndpoint(accountEndpoints.confirmSignUp, { body }).then(storeSignInResult),
+    () => callEndpoint('POST /auth/verify', { body }).then(storeSignInResult),
     () => trySignIn(pendingSignUp),
   );
 }
 
 export function resendCode(challengeId: string): Promise<Challenge> {
-  return callEndpoint(accountEndpoints.resendCode, { body: addDeviceToken({ challengeId }) });
+  return callEndpoint('POST /auth/resend', { body: addDeviceToken({ challengeId }) });
 }
 
 export function requestPasswordReset(contact: ContactFields): Promise<Challenge> {
-  return callEndpoint(accountEndpoints.requestPasswordReset, { body: addDeviceToken(contact) });
+  return callEndpoint('POST /auth/reset/request', { body: addDeviceToken(contact) });
 }
 
 export function confirmPasswordReset(
@@ -76,13 +75,13 @@ export function confirmPasswordReset(
 ): Promise<void> {
   const body = addDeviceDetails(answer);
   return redeemCode(
-    () => callEndpoint(accountEndpoints.confirmPasswordReset, { body }).then(storeSignInResult),
+    () => callEndpoint('POST /auth/reset/confirm', { body }).then(storeSignInResult),
     () => trySignIn({ [getContactKind(contact)]: contact, password: answer.password }),
   );
 }
 
 export async function signOut(): Promise<void> {
-  callEndpoint(accountEndpoints.signOut).catch(() => {
+  callEndpoint('POST /auth/logout').catch(() => {
     // Signing out must work offline. The device drops the token, which then expires unused.
   });
   await endSession();

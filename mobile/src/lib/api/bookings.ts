@@ -1,14 +1,12 @@
-import {
-  bookingEndpoints,
-  proposalEndpoints,
-  type Booking,
-  type BookingCounts,
-  type BookingListQuery,
-  type BookingRequest,
-  type BookingScope,
-  type BookingSummary,
-  type Proposal,
-  type ProposalAcceptance,
+import type {
+  Booking,
+  BookingCounts,
+  BookingListQuery,
+  BookingRequest,
+  BookingScope,
+  BookingSummary,
+  Proposal,
+  ProposalAcceptance,
 } from '@semestay/contract/bookings';
 import type {
   Endpoint,
@@ -16,6 +14,7 @@ import type {
   EndpointParams,
   EndpointResponse,
 } from '@semestay/contract/core';
+import type { ApiRoute } from '@semestay/contract/endpoints';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { muteAlerts } from '@/store/alert-banner';
 import { callEndpoint } from './client';
@@ -38,7 +37,7 @@ export const bookingKeys = {
 };
 
 export function fetchBooking(bookingId: string): Promise<Booking> {
-  return callEndpoint(bookingEndpoints.getBooking, { params: { id: bookingId } });
+  return callEndpoint('GET /bookings/:id', { params: { id: bookingId } });
 }
 
 export function useBooking(bookingId: string, { enabled = true } = {}): UseQueryResult<Booking> {
@@ -52,15 +51,14 @@ export function useBooking(bookingId: string, { enabled = true } = {}): UseQuery
 export function useBookings(filter: BookingFilter): PagedQuery<BookingSummary> {
   return usePagedQuery({
     queryKey: bookingKeys.list(filter),
-    fetchPage: (cursor) =>
-      callEndpoint(bookingEndpoints.listBookings, { query: { ...filter, cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /bookings', { query: { ...filter, cursor } }),
   });
 }
 
 export function useBookingCounts(scope: BookingScope): UseQueryResult<BookingCounts> {
   return useScreenQuery({
     queryKey: bookingKeys.counts(scope),
-    queryFn: () => callEndpoint(bookingEndpoints.countBookings, { query: scope }),
+    queryFn: () => callEndpoint('GET /me/booking-counts', { query: scope }),
   });
 }
 
@@ -68,8 +66,7 @@ export function useBookingCounts(scope: BookingScope): UseQueryResult<BookingCou
 export function useBookingTasks(): PagedQuery<BookingSummary> {
   return usePagedQuery({
     queryKey: bookingKeys.tasks,
-    fetchPage: (cursor) =>
-      callEndpoint(bookingEndpoints.listBookingsNeedingMe, { query: { cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /me/booking-tasks', { query: { cursor } }),
   });
 }
 
@@ -100,20 +97,21 @@ export function sendBookingCommand<E extends Endpoint>(
   params: EndpointParams<E>,
   body?: EndpointBodyInput<E>,
 ): Promise<EndpointResponse<E>> {
-  return applyBookingChange(callEndpoint(endpoint, { params, body }));
+  const route = `${endpoint.method.toUpperCase()} ${endpoint.path}` as ApiRoute;
+  const change = callEndpoint(route, { params, body } as object);
+  return applyBookingChange(change as Promise<EndpointResponse<E>>);
 }
 
 export function acceptProposal(
   { id, bookingId }: Proposal,
   acceptance: ProposalAcceptance,
 ): Promise<unknown> {
-  return sendBookingCommand(
-    proposalEndpoints.acceptProposal,
-    { id: bookingId, proposalId: id },
-    acceptance,
+  const request = { params: { id: bookingId, proposalId: id }, body: acceptance };
+  return applyBookingChange(
+    callEndpoint('POST /bookings/:id/proposals/:proposalId/accept', request),
   );
 }
 
 export function requestBooking(request: BookingRequest): Promise<Booking> {
-  return applyBookingChange(callEndpoint(bookingEndpoints.requestBooking, { body: request }));
+  return applyBookingChange(callEndpoint('POST /bookings', { body: request }));
 }

@@ -1,12 +1,12 @@
-import { accountRefusals } from '@semestay/contract/accounts/core';
-import {
-  refusalSchema,
-  type Endpoint,
-  type EndpointBodyInput,
-  type EndpointParams,
-  type EndpointQueryInput,
-  type EndpointResponse,
+import type {
+  EndpointBodyInput,
+  EndpointParams,
+  EndpointQueryInput,
+  EndpointResponse,
+  Refusal,
 } from '@semestay/contract/core';
+import type { ApiRoute, EndpointsByRoute } from '@semestay/contract/endpoints';
+import { accountRefusals } from '@semestay/contract/schemaless';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { eraseAccountData } from '@/store/erase-account-data';
@@ -37,23 +37,24 @@ function assertCurrentSession(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
-async function throwApiError(error: AxiosError): Promise<never> {
+async function throwApiError(error: AxiosError<Partial<Refusal> | null>): Promise<never> {
   const { code, config, response } = error;
   if (code === 'ERR_CANCELED') throw error;
 
-  const refusal = refusalSchema.safeParse(response?.data);
-  if (!response || !refusal.success) {
+  // The error body of a proxy lacks these fields.
+  const { reason, message, fields } = response?.data ?? {};
+  if (!response || typeof reason !== 'string' || typeof message !== 'string') {
     if (onlineManager.isOnline()) recheckConnectivity();
     throw new ApiError(unreachableRefusal, null);
   }
   // A late 401 for an earlier token must not end the current session.
   const currentHeader = getAuthorizationHeader();
   if (response.status === 401 && currentHeader && config?.headers.Authorization === currentHeader) {
-    useSignInHintsStore.setState({ signOutReason: refusal.data.message });
-    const isDeleted = refusal.data.reason === accountRefusals.accountDeleted.reason;
+    useSignInHintsStore.setState({ signOutReason: message });
+    const isDeleted = reason === accountRefusals.accountDeleted.reason;
     await (isDeleted ? eraseAccountData() : endSession());
   }
-  throw new ApiError(refusal.data, response.status);
+  throw new ApiError({ reason, message, fields }, response.status);
 }
 
 httpClient.interceptors.request.use(
@@ -67,10 +68,14 @@ httpClient.interceptors.request.use(
 );
 httpClient.interceptors.response.use(assertCurrentSession, throwApiError);
 
-interface EndpointRequest<E extends Endpoint> {
-  params?: EndpointParams<E>;
-  query?: EndpointQueryInput<E>;
-  body?: EndpointBodyInput<E>;
+export type RouteParams<Route extends ApiRoute> = EndpointParams<EndpointsByRoute[Route]>;
+export type RouteBody<Route extends ApiRoute> = EndpointBodyInput<EndpointsByRoute[Route]>;
+export type RouteResponse<Route extends ApiRoute> = EndpointResponse<EndpointsByRoute[Route]>;
+
+interface RouteRequest<Route extends ApiRoute> {
+  params?: RouteParams<Route>;
+  query?: EndpointQueryInput<EndpointsByRoute[Route]>;
+  body?: RouteBody<Route>;
   signal?: AbortSignal;
 }
 
@@ -82,13 +87,15 @@ function buildPath(template: string, params: Record<string, string> = {}): strin
   });
 }
 
-export async function callEndpoint<E extends Endpoint>(
-  endpoint: E,
-  { params, query, body, signal }: EndpointRequest<E> = {},
-): Promise<EndpointResponse<E>> {
-  const response = await httpClient.request<EndpointResponse<E>>({
-    method: endpoint.method,
-    url: buildPath(endpoint.path, params),
+/** The compiler checks `route` and its request against the contract, so a call loads no schema. */
+export async function callEndpoint<Route extends ApiRoute>(
+  route: Route,
+  { params, query, body, signal }: RouteRequest<Route> = {},
+): Promise<RouteResponse<Route>> {
+  const [method, pathTemplate = ''] = route.split(' ');
+  const response = await httpClient.request<RouteResponse<Route>>({
+    method,
+    url: buildPath(pathTemplate, params),
     params: query,
     data: body,
     signal,

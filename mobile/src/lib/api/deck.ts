@@ -1,10 +1,9 @@
-import {
-  discoveryEndpoints,
-  type DeckCount,
-  type DeckSort,
-  type DeckSuggestions,
-  type ListingCard,
-  type NearFits,
+import type {
+  DeckCount,
+  DeckSort,
+  DeckSuggestions,
+  ListingCard,
+  NearFits,
 } from '@semestay/contract/discovery';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { DeckFilters } from '@/store/deck-filters';
@@ -26,7 +25,7 @@ export const deckKeys = {
 
 export function useListingDeck({ originLabel, ...filters }: DeckFilters): DeckQuery<ListingCard> {
   return useDeckQuery(deckKeys.cards, filters, (cursor) =>
-    callEndpoint(discoveryEndpoints.listDeck, { query: { ...filters, cursor } }),
+    callEndpoint('GET /listings', { query: { ...filters, cursor } }),
   );
 }
 
@@ -37,7 +36,7 @@ export function useListingList(
 ): PagedQuery<ListingCard> {
   const swipedIds = useSwipesStore((state) => state.swipedIds);
   const { query } = useDeckQuery(deckKeys.list, { ...filters, sort }, (cursor) =>
-    callEndpoint(discoveryEndpoints.listDeck, { query: { ...filters, sort, cursor } }),
+    callEndpoint('GET /listings', { query: { ...filters, sort, cursor } }),
   );
   if (!query.data) return query;
   return { ...query, data: query.data.filter(({ id }) => !swipedIds.includes(id)) };
@@ -46,7 +45,7 @@ export function useListingList(
 export function useNearFits({ originLabel, ...query }: DeckFilters): UseQueryResult<NearFits> {
   return useScreenQuery({
     queryKey: [...deckKeys.nearFits, query],
-    queryFn: () => callEndpoint(discoveryEndpoints.getNearFits, { query }),
+    queryFn: () => callEndpoint('GET /deck/near-fits', { query }),
     enabled: Boolean(query.from && query.to),
     ...uncachedOptions,
   });
@@ -59,7 +58,7 @@ export function useDeckCount(
   const hasQueuedSwipes = useHasQueuedSwipes(isEnabled);
   return useScreenQuery({
     queryKey: [...deckKeys.count, query],
-    queryFn: ({ signal }) => callEndpoint(discoveryEndpoints.countDeck, { query, signal }),
+    queryFn: ({ signal }) => callEndpoint('GET /deck/count', { query, signal }),
     enabled: isEnabled && !hasQueuedSwipes,
     placeholderData: keepPreviousData,
     ...uncachedOptions,
@@ -74,7 +73,7 @@ export function useDeckSuggestions({
   const hasQueuedSwipes = useHasQueuedSwipes();
   return useScreenQuery({
     queryKey: [...deckKeys.suggestions, query],
-    queryFn: () => callEndpoint(discoveryEndpoints.getDeckSuggestions, { query }),
+    queryFn: () => callEndpoint('GET /deck/suggestions', { query }),
     enabled: !hasQueuedSwipes,
     ...uncachedOptions,
   });
@@ -85,6 +84,6 @@ export function refreshListingDeck(): Promise<void> {
 }
 
 export async function restorePassedListings({ originLabel, ...query }: DeckFilters): Promise<void> {
-  await callEndpoint(discoveryEndpoints.restorePassedListings, { query });
+  await callEndpoint('DELETE /deck/passes', { query });
   await refreshListingDeck();
 }

@@ -1,4 +1,5 @@
-import { coreRefusals, type Refusal } from '@semestay/contract/core';
+import type { Refusal } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/schemaless';
 
 /** No refusal arrived: the device is offline, the request timed out, or a proxy answered. */
 export const unreachableRefusal = {

@@ -1,18 +1,16 @@
-import {
-  listingEndpoints,
-  type Listing,
-  type ListingChanges,
-  type ListingCounts,
-  type ListingGroup,
-  type ListingPreview,
-  type ListingQuery,
-  type NewListing,
-  type OwnListing,
-  type PriceGuide,
-  type PriceGuideQuery,
+import type {
+  Listing,
+  ListingChanges,
+  ListingCounts,
+  ListingGroup,
+  ListingPreview,
+  ListingQuery,
+  NewListing,
+  OwnListing,
+  PriceGuide,
+  PriceGuideQuery,
 } from '@semestay/contract/listings';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { z } from 'zod';
 import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
 import { isUnavailableError } from './errors';
@@ -27,7 +25,7 @@ export const listingKeys = {
 } as const;
 
 export function fetchListing(listingId: string, query?: ListingQuery): Promise<Listing> {
-  return callEndpoint(listingEndpoints.getListing, { params: { id: listingId }, query });
+  return callEndpoint('GET /listings/:id', { params: { id: listingId }, query });
 }
 
 /** Its distance is measured from the place of the current search. */
@@ -45,7 +43,7 @@ export function useListing(
 export function useOtherRooms(listingId: string): UseQueryResult<ListingPreview[]> {
   return useScreenQuery({
     queryKey: [...listingKeys.all, 'other-rooms', listingId],
-    queryFn: () => callEndpoint(listingEndpoints.listOtherRooms, { params: { id: listingId } }),
+    queryFn: () => callEndpoint('GET /listings/:id/other-rooms', { params: { id: listingId } }),
     select: (page) => page.items,
   });
 }
@@ -54,7 +52,7 @@ export function useListingPreview(listingId: string | undefined): UseQueryResult
   return useQuery({
     queryKey: ['listing-preview', listingId],
     queryFn: listingId
-      ? () => callEndpoint(listingEndpoints.getListingPreview, { params: { id: listingId } })
+      ? () => callEndpoint('GET /listings/:id/preview', { params: { id: listingId } })
       : skipToken,
     meta: { persist: false },
   });
@@ -63,7 +61,7 @@ export function useListingPreview(listingId: string | undefined): UseQueryResult
 export function usePriceGuide(query: PriceGuideQuery | undefined): UseQueryResult<PriceGuide> {
   return useQuery({
     queryKey: ['price-guide', query],
-    queryFn: query ? () => callEndpoint(listingEndpoints.getPriceGuide, { query }) : skipToken,
+    queryFn: query ? () => callEndpoint('GET /price-guide', { query }) : skipToken,
     meta: { persist: false },
   });
 }
@@ -81,15 +79,14 @@ export function useEditableListing(listingId: string): UseQueryResult<Listing> {
 export function useOwnListings(group: ListingGroup): PagedQuery<OwnListing> {
   return usePagedQuery({
     queryKey: [...listingKeys.own, group],
-    fetchPage: (cursor) =>
-      callEndpoint(listingEndpoints.listOwnListings, { query: { group, cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /me/listings', { query: { group, cursor } }),
   });
 }
 
 export function useOwnListingCounts(): UseQueryResult<ListingCounts> {
   return useScreenQuery({
     queryKey: [...listingKeys.own, 'counts'],
-    queryFn: () => callEndpoint(listingEndpoints.countOwnListings),
+    queryFn: () => callEndpoint('GET /me/listings/counts'),
   });
 }
 
@@ -100,18 +97,18 @@ async function cacheSavedListing(listing: Listing): Promise<Listing> {
 }
 
 export async function createListing(body: NewListing): Promise<Listing> {
-  return cacheSavedListing(await callEndpoint(listingEndpoints.createListing, { body }));
+  return cacheSavedListing(await callEndpoint('POST /listings', { body }));
 }
 
 export async function updateListing(listingId: string, body: ListingChanges): Promise<Listing> {
   return cacheSavedListing(
-    await callEndpoint(listingEndpoints.updateListing, { params: { id: listingId }, body }),
+    await callEndpoint('PATCH /listings/:id', { params: { id: listingId }, body }),
   );
 }
 
 export async function deleteListing(listingId: string): Promise<void> {
   try {
-    await callEndpoint(listingEndpoints.deleteListing, { params: { id: listingId } });
+    await callEndpoint('DELETE /listings/:id', { params: { id: listingId } });
   } catch (error) {
     // A retry after a lost answer finds the listing gone.
     if (!isUnavailableError(error)) throw error;
@@ -121,7 +118,5 @@ export async function deleteListing(listingId: string): Promise<void> {
 }
 
 export async function fetchFlyerHtml(listingId: string): Promise<string> {
-  return z
-    .string()
-    .parse(await callEndpoint(listingEndpoints.getFlyer, { params: { id: listingId } }));
+  return String(await callEndpoint('GET /l/:id/flyer', { params: { id: listingId } }));
 }

@@ -1,4 +1,4 @@
-import { profileEndpoints, type ProfilePatch, type User } from '@semestay/contract/accounts/core';
+import type { ProfilePatch, User } from '@semestay/contract/accounts';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { useUserId } from '@/store/session';
 import { callEndpoint } from './client';
@@ -11,7 +11,7 @@ export function useMe(): UseQueryResult<User> {
   const isSignedIn = useUserId() !== null;
   return useScreenQuery({
     queryKey: meKey,
-    queryFn: ({ signal }) => callEndpoint(profileEndpoints.getMe, { signal }),
+    queryFn: ({ signal }) => callEndpoint('GET /me', { signal }),
     enabled: isSignedIn,
   });
 }
@@ -23,7 +23,7 @@ export function cacheChangedUser(user: User): void {
 }
 
 export async function updateProfile(patch: ProfilePatch): Promise<User> {
-  const user = await callEndpoint(profileEndpoints.updateMe, { body: patch });
+  const user = await callEndpoint('PATCH /me', { body: patch });
   cacheChangedUser(user);
   return user;
 }

@@ -41,6 +41,6 @@ export async function uploadPhoto({
 /** A current URL for one of this account's uploads, whose signature may have expired. */
 export async function renewPhotoUrl(url: string): Promise<string> {
   const id = new URL(url).pathname.replace(/.*\//, '');
-  const photo = await callEndpoint(listingEndpoints.getOwnPhotoUrl, { params: { id } });
+  const photo = await callEndpoint('GET /media/:id/url', { params: { id } });
   return photo.url;
 }

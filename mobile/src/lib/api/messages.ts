@@ -1,4 +1,4 @@
-import { chatEndpoints, type Message, type ReadMark } from '@semestay/contract/chat';
+import type { Message, ReadMark } from '@semestay/contract/chat';
 import { noop } from '@tanstack/react-query';
 import {
   applyReadMark,
@@ -21,7 +21,7 @@ function buildHistoryQuery(threadId: string): PagedQueryOptions<Message> {
   return {
     queryKey: threadKeys.messages(threadId),
     fetchPage: (cursor) =>
-      callEndpoint(chatEndpoints.listMessages, { params: { id: threadId }, query: { cursor } }),
+      callEndpoint('GET /threads/:id/messages', { params: { id: threadId }, query: { cursor } }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { paymentEndpoints, type SavedInstrument } from '@semestay/contract/bookings';
+import type { SavedInstrument } from '@semestay/contract/bookings';
 import {
   useMutation,
   useQuery,
@@ -15,24 +15,24 @@ import { useServerInfo } from './server-info';
 
 const CHARGE_POLL_INTERVAL_MS = 10_000;
 
-const endpointsByType = {
+const routesByType = {
   paymentMethod: {
-    read: paymentEndpoints.getPaymentMethod,
-    setUp: paymentEndpoints.setUpPaymentMethod,
+    read: 'GET /me/payment-method',
+    setUp: 'POST /me/payment-method/setup',
   },
   payoutAccount: {
-    read: paymentEndpoints.getPayoutAccount,
-    setUp: paymentEndpoints.setUpPayoutAccount,
+    read: 'GET /me/payout-account',
+    setUp: 'POST /me/payout-account/setup',
   },
-};
-export type InstrumentType = keyof typeof endpointsByType;
+} as const;
+export type InstrumentType = keyof typeof routesByType;
 
 export function useInstrument(type: InstrumentType): UseQueryResult<SavedInstrument> {
   const paymentMode = useServerInfo().data?.paymentMode;
   return useScreenQuery({
     enabled: paymentMode === 'live' || paymentMode === 'test',
     queryKey: ['instruments', type],
-    queryFn: () => callEndpoint(endpointsByType[type].read),
+    queryFn: () => callEndpoint(routesByType[type].read),
   });
 }
 
@@ -41,7 +41,7 @@ export function useInstrumentSetup(type: InstrumentType): UseMutationResult<void
   const returnPath = usePathname();
   return useMutation({
     mutationFn: async () => {
-      const { url } = await callEndpoint(endpointsByType[type].setUp, {
+      const { url } = await callEndpoint(routesByType[type].setUp, {
         body: { client, returnPath },
       });
       await openVendorPage(url);
@@ -55,7 +55,7 @@ export function useChargePolling(bookingId: string): void {
   useQuery({
     queryKey: ['charge-check', bookingId],
     queryFn: async () => {
-      const booking = await callEndpoint(paymentEndpoints.checkPayment, {
+      const booking = await callEndpoint('POST /bookings/:id/charge/check', {
         params: { id: bookingId },
       });
       queryClient.setQueryData(bookingKeys.detail(bookingId), booking);

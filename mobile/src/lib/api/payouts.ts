@@ -1,9 +1,8 @@
-import {
-  bookingEndpoints,
-  type DepositCharge,
-  type Payout,
-  type PayoutListQuery,
-  type PayoutSummary,
+import type {
+  DepositCharge,
+  Payout,
+  PayoutListQuery,
+  PayoutSummary,
 } from '@semestay/contract/bookings';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
@@ -21,7 +20,7 @@ export const payoutKeys = {
 export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
   return useScreenQuery({
     queryKey: payoutKeys.summary,
-    queryFn: () => callEndpoint(bookingEndpoints.getPayoutSummary),
+    queryFn: () => callEndpoint('GET /payouts/summary'),
   });
 }
 
@@ -30,8 +29,8 @@ export function usePayouts(group: PayoutGroup): PagedQuery<Payout | DepositCharg
     queryKey: payoutKeys.list(group),
     fetchPage: (cursor) =>
       group === 'deposits'
-        ? callEndpoint(bookingEndpoints.listDepositCharges, { query: { cursor } })
-        : callEndpoint(bookingEndpoints.listPayouts, { query: { group, cursor } }),
+        ? callEndpoint('GET /payouts/deposit-charges', { query: { cursor } })
+        : callEndpoint('GET /payouts', { query: { group, cursor } }),
     placeholderData: keepPreviousData,
   });
 }

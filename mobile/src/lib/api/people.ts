@@ -1,9 +1,4 @@
-import {
-  discoveryEndpoints,
-  type DeckCount,
-  type PersonCard,
-  type PublicProfile,
-} from '@semestay/contract/discovery';
+import type { DeckCount, PersonCard, PublicProfile } from '@semestay/contract/discovery';
 import { type UseQueryResult } from '@tanstack/react-query';
 import type { PeopleDeckFilters } from '@/store/deck-filters';
 import { useHasQueuedSwipes } from '@/store/swipes';
@@ -24,7 +19,7 @@ export function usePeopleDeck({
   ...filters
 }: PeopleDeckFilters): DeckQuery<PersonCard> {
   return useDeckQuery(peopleKeys.cards, filters, (cursor) =>
-    callEndpoint(discoveryEndpoints.listPeople, { query: { ...filters, cursor } }),
+    callEndpoint('GET /people', { query: { ...filters, cursor } }),
   );
 }
 
@@ -35,7 +30,7 @@ export function usePassedPeopleCount({
 }: PeopleDeckFilters): UseQueryResult<DeckCount> {
   return useScreenQuery({
     queryKey: [...peopleKeys.passes, query],
-    queryFn: () => callEndpoint(discoveryEndpoints.countPassedPeople, { query }),
+    queryFn: () => callEndpoint('GET /deck/people/passes', { query }),
     enabled: !useHasQueuedSwipes(),
     ...uncachedOptions,
   });
@@ -49,13 +44,13 @@ export async function restorePassedPeople({
   originLabel,
   ...query
 }: PeopleDeckFilters): Promise<void> {
-  await callEndpoint(discoveryEndpoints.restorePassedPeople, { query });
+  await callEndpoint('DELETE /deck/people/passes', { query });
   await refreshPeople();
 }
 
 export function usePublicProfile(id: string): UseQueryResult<PublicProfile> {
   return useScreenQuery({
     queryKey: [...peopleKeys.profiles, id],
-    queryFn: () => callEndpoint(discoveryEndpoints.getPublicProfile, { params: { id } }),
+    queryFn: () => callEndpoint('GET /people/:id', { params: { id } }),
   });
 }

@@ -1,9 +1,4 @@
-import {
-  listingEndpoints,
-  type Neighborhood,
-  type Place,
-  type Position,
-} from '@semestay/contract/listings';
+import type { Neighborhood, Place, Position } from '@semestay/contract/listings';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
@@ -19,7 +14,7 @@ export function usePlaceSearch(q: string, hasCampuses: boolean): UseQueryResult<
     queryKey: ['places', city, q],
     async queryFn() {
       const query = { q, city, limit: SUGGESTION_COUNT };
-      return (await callEndpoint(listingEndpoints.searchPlaces, { query })).items;
+      return (await callEndpoint('GET /places', { query })).items;
     },
     select: (places) => places.filter((place) => hasCampuses || place.kind !== 'campus'),
     placeholderData: keepPreviousData,
@@ -34,7 +29,7 @@ export function useNeighborhoods(city: string, q: string): UseQueryResult<Neighb
     queryKey: ['neighborhoods', city, q],
     async queryFn() {
       const query = { city, q, limit: NEIGHBORHOOD_SUGGESTION_COUNT };
-      return (await callEndpoint(listingEndpoints.listNeighborhoods, { query })).items;
+      return (await callEndpoint('GET /places/neighborhoods', { query })).items;
     },
     enabled: city !== '' && q !== '',
     placeholderData: keepPreviousData,
@@ -47,8 +42,7 @@ export function useNeighborhoods(city: string, q: string): UseQueryResult<Neighb
 export function useCityCenter(city: string): UseQueryResult<Position | undefined> {
   return useQuery({
     queryKey: ['city-center', city],
-    queryFn: () =>
-      callEndpoint(listingEndpoints.searchPlaces, { query: { q: city, kind: 'city' } }),
+    queryFn: () => callEndpoint('GET /places', { query: { q: city, kind: 'city' } }),
     select: (page) => page.items.find((place) => place.label === city),
     enabled: city !== '',
     staleTime: 'static',
@@ -57,5 +51,5 @@ export function useCityCenter(city: string): UseQueryResult<Position | undefined
 }
 
 export function fetchNearestCity(position: Position): Promise<Place> {
-  return callEndpoint(listingEndpoints.getNearestCity, { query: position });
+  return callEndpoint('GET /places/nearest', { query: position });
 }

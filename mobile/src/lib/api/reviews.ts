@@ -1,9 +1,4 @@
-import {
-  reviewEndpoints,
-  type BookingReviews,
-  type ReviewInput,
-  type ReviewPage,
-} from '@semestay/contract/reviews';
+import type { BookingReviews, ReviewInput, ReviewPage } from '@semestay/contract/reviews';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -26,7 +21,7 @@ export function useUserReviews(userId: string): UseInfiniteQueryResult<InfiniteD
   const query = useInfiniteQuery({
     queryKey: reviewKeys.list(userId),
     queryFn: ({ pageParam }) =>
-      callEndpoint(reviewEndpoints.listUserReviews, {
+      callEndpoint('GET /people/:id/reviews', {
         params: { id: userId },
         query: { cursor: pageParam, limit: REVIEW_PAGE_SIZE },
       }),
@@ -40,12 +35,12 @@ export function useUserReviews(userId: string): UseInfiniteQueryResult<InfiniteD
 export function useBookingReviews(bookingId: string): UseQueryResult<BookingReviews> {
   return useScreenQuery({
     queryKey: bookingKeys.reviews(bookingId),
-    queryFn: () => callEndpoint(reviewEndpoints.getBookingReviews, { params: { id: bookingId } }),
+    queryFn: () => callEndpoint('GET /bookings/:id/reviews', { params: { id: bookingId } }),
   });
 }
 
 export async function writeReview(bookingId: string, review: ReviewInput): Promise<void> {
-  const reviews = await callEndpoint(reviewEndpoints.writeReview, {
+  const reviews = await callEndpoint('POST /bookings/:id/reviews', {
     params: { id: bookingId },
     body: review,
   });

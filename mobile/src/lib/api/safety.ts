@@ -1,5 +1,5 @@
 import type { UserSummary } from '@semestay/contract/core';
-import { safetyEndpoints, type ReportInput } from '@semestay/contract/safety';
+import type { ReportInput } from '@semestay/contract/safety';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
@@ -14,26 +14,26 @@ export const blockKeys = {
 export function useBlockedUsers(): PagedQuery<UserSummary> {
   return usePagedQuery({
     queryKey: blockKeys.list,
-    fetchPage: (cursor) => callEndpoint(safetyEndpoints.listBlockedUsers, { query: { cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /blocks', { query: { cursor } }),
   });
 }
 
 export function useIsBlocked(userId: string): boolean {
   const query = useScreenQuery({
     queryKey: blockKeys.status(userId),
-    queryFn: () => callEndpoint(safetyEndpoints.getBlockStatus, { params: { userId } }),
+    queryFn: () => callEndpoint('GET /blocks/:userId', { params: { userId } }),
   });
   return query.data?.isBlocked ?? false;
 }
 
 export async function setBlocked(userId: string, isBlocked: boolean): Promise<void> {
-  if (isBlocked) await callEndpoint(safetyEndpoints.blockUser, { body: { userId } });
-  else await callEndpoint(safetyEndpoints.unblockUser, { params: { userId } });
+  if (isBlocked) await callEndpoint('POST /blocks', { body: { userId } });
+  else await callEndpoint('DELETE /blocks/:userId', { params: { userId } });
   queryClient.setQueryData(blockKeys.status(userId), { isBlocked });
   // A block changes both decks, Saved, threads and teams.
   void queryClient.invalidateQueries();
 }
 
 export function sendReport(report: ReportInput): Promise<void> {
-  return callEndpoint(safetyEndpoints.createReport, { body: report });
+  return callEndpoint('POST /reports', { body: report });
 }

@@ -1,8 +1,7 @@
-import {
-  discoveryEndpoints,
-  type SavedSearch,
-  type SavedSearchFilters,
-  type SearchDigestSettings,
+import type {
+  SavedSearch,
+  SavedSearchFilters,
+  SearchDigestSettings,
 } from '@semestay/contract/discovery';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
@@ -16,29 +15,28 @@ const digestSettingsKey = ['search-digest'] as const;
 export function useSavedSearches(): PagedQuery<SavedSearch> {
   return usePagedQuery({
     queryKey: savedSearchesKey,
-    fetchPage: (cursor) =>
-      callEndpoint(discoveryEndpoints.listSavedSearches, { query: { cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /saved-searches', { query: { cursor } }),
   });
 }
 
 export async function createSavedSearch(filters: SavedSearchFilters): Promise<void> {
-  await callEndpoint(discoveryEndpoints.createSavedSearch, { body: filters });
+  await callEndpoint('POST /saved-searches', { body: filters });
   await queryClient.invalidateQueries({ queryKey: savedSearchesKey });
 }
 
 export async function deleteSavedSearch(id: string): Promise<void> {
-  await callEndpoint(discoveryEndpoints.deleteSavedSearch, { params: { id } });
+  await callEndpoint('DELETE /saved-searches/:id', { params: { id } });
   await queryClient.invalidateQueries({ queryKey: savedSearchesKey });
 }
 
 export function useDigestSettings(): UseQueryResult<SearchDigestSettings> {
   return useScreenQuery({
     queryKey: digestSettingsKey,
-    queryFn: () => callEndpoint(discoveryEndpoints.getSearchDigestSettings),
+    queryFn: () => callEndpoint('GET /me/search-digest'),
   });
 }
 
 export async function updateDigestSettings(body: SearchDigestSettings): Promise<void> {
-  const settings = await callEndpoint(discoveryEndpoints.setSearchDigestSettings, { body });
+  const settings = await callEndpoint('PUT /me/search-digest', { body });
   queryClient.setQueryData(digestSettingsKey, settings);
 }

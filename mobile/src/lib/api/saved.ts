@@ -1,4 +1,4 @@
-import { discoveryEndpoints, type SavedListing } from '@semestay/contract/discovery';
+import type { SavedListing } from '@semestay/contract/discovery';
 import type { OriginQuery } from '@semestay/contract/listings';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { useListingFilters } from '@/store/deck-filters';
@@ -19,13 +19,13 @@ export function useSavedListings(): PagedQuery<SavedListing> {
   return usePagedQuery({
     queryKey: [...savedKeys.lists, { city, lat, lng }],
     fetchPage: (cursor) =>
-      callEndpoint(discoveryEndpoints.listSavedListings, { query: { city, lat, lng, cursor } }),
+      callEndpoint('GET /me/saved-listings', { query: { city, lat, lng, cursor } }),
   });
 }
 
 async function fetchSavedListing(id: string, query: OriginQuery): Promise<SavedListing | null> {
   try {
-    return await callEndpoint(discoveryEndpoints.getSavedListing, { params: { id }, query });
+    return await callEndpoint('GET /me/saved-listings/:id', { params: { id }, query });
   } catch (error) {
     if (isUnavailableError(error)) return null;
     throw error;

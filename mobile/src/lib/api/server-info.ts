@@ -1,19 +1,19 @@
-import { getDateInZone, type CalendarDate, type EndpointResponse } from '@semestay/contract/core';
-import { operationsEndpoints } from '@semestay/contract/operations';
+import type { CalendarDate } from '@semestay/contract/core';
+import { getDateInZone } from '@semestay/contract/schemaless';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { callEndpoint } from './client';
+import { callEndpoint, type RouteResponse } from './client';
 
 /** Cards and rows read the clock, and each of them would otherwise send a request as it mounts. */
 const CLOCK_STALE_TIME_MS = 10_000;
 
-interface ServerInfo extends EndpointResponse<typeof operationsEndpoints.getServerInfo> {
+interface ServerInfo extends RouteResponse<'GET /server-info'> {
   /** The server's clock minus the device's. */
   clockOffsetMs: number;
 }
 
 async function fetchServerInfo(): Promise<ServerInfo> {
-  const serverInfo = await callEndpoint(operationsEndpoints.getServerInfo);
+  const serverInfo = await callEndpoint('GET /server-info');
   return { ...serverInfo, clockOffsetMs: Date.parse(serverInfo.now) - Date.now() };
 }
 

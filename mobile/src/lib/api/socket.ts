@@ -1,10 +1,5 @@
-import {
-  SOCKET_PATH,
-  SOCKET_PROTOCOL,
-  type InboundEventInput,
-  type InboundEventName,
-  type OutboundFrame,
-} from '@semestay/contract/chat';
+import type { InboundEventInput, InboundEventName, OutboundFrame } from '@semestay/contract/chat';
+import { SOCKET_PATH, SOCKET_PROTOCOL } from '@semestay/contract/schemaless';
 import { getBackoffDelayMs } from '../backoff';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;

@@ -1,10 +1,7 @@
-import { splitStayEndpoints, type SplitStay } from '@semestay/contract/bookings';
-import type { EndpointBodyInput } from '@semestay/contract/core';
+import type { SplitStay } from '@semestay/contract/bookings';
 import { applyBookingChange } from './bookings';
-import { callEndpoint } from './client';
+import { callEndpoint, type RouteBody } from './client';
 
-export function requestSplitStay(
-  body: EndpointBodyInput<typeof splitStayEndpoints.requestSplitStay>,
-): Promise<SplitStay> {
-  return applyBookingChange(callEndpoint(splitStayEndpoints.requestSplitStay, { body }));
+export function requestSplitStay(body: RouteBody<'POST /split-stays'>): Promise<SplitStay> {
+  return applyBookingChange(callEndpoint('POST /split-stays', { body }));
 }

@@ -1,4 +1,3 @@
-import { discoveryEndpoints } from '@semestay/contract/discovery';
 import { type QueryKey } from '@tanstack/react-query';
 import { useOutboxStore } from '@/store/outbox';
 import { findQueuedLikeStatus } from '@/store/swipes';
@@ -15,7 +14,7 @@ export function useIsLiked(targetId: string): boolean {
   const queuedStatus = useOutboxStore((state) => findQueuedLikeStatus(state.items, targetId));
   const { data } = useScreenQuery({
     queryKey: getLikeStatusKey(targetId),
-    queryFn: () => callEndpoint(discoveryEndpoints.getLikeStatus, { params: { targetId } }),
+    queryFn: () => callEndpoint('GET /swipes/:targetId', { params: { targetId } }),
   });
   return queuedStatus ?? data?.isLiked ?? false;
 }
@@ -28,7 +27,7 @@ export function cacheLikeStatus(targetId: string, isLiked: boolean): void {
 }
 
 export async function endMatch(userId: string): Promise<void> {
-  await callEndpoint(discoveryEndpoints.endMatch, { params: { id: userId } });
+  await callEndpoint('DELETE /people/:id/match', { params: { id: userId } });
   // It changes the profile, the like, the thread and the team.
   void queryClient.invalidateQueries();
 }

@@ -1,9 +1,4 @@
-import {
-  teamEndpoints,
-  type Team,
-  type TeamListing,
-  type TeamLookup,
-} from '@semestay/contract/teams';
+import type { Team, TeamListing, TeamLookup } from '@semestay/contract/teams';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
 import { usePagedQuery, type PagedQuery } from './paged-query';
@@ -22,14 +17,14 @@ export const teamKeys = {
 export function useTeams(): PagedQuery<Team> {
   return usePagedQuery({
     queryKey: teamKeys.list,
-    fetchPage: (cursor) => callEndpoint(teamEndpoints.listTeams, { query: { cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /teams', { query: { cursor } }),
   });
 }
 
 export function useTeam(teamId: string): UseQueryResult<Team> {
   return useScreenQuery({
     queryKey: teamKeys.detail(teamId),
-    queryFn: () => callEndpoint(teamEndpoints.getTeam, { params: { id: teamId } }),
+    queryFn: () => callEndpoint('GET /teams/:id', { params: { id: teamId } }),
   });
 }
 
@@ -37,14 +32,14 @@ export function useTeamListings(teamId: string): PagedQuery<TeamListing> {
   return usePagedQuery({
     queryKey: teamKeys.listings(teamId),
     fetchPage: (cursor) =>
-      callEndpoint(teamEndpoints.listTeamListings, { params: { id: teamId }, query: { cursor } }),
+      callEndpoint('GET /teams/:id/listings', { params: { id: teamId }, query: { cursor } }),
   });
 }
 
 export function useTeamLookup(userId: string): UseQueryResult<TeamLookup> {
   return useScreenQuery({
     queryKey: teamKeys.lookup(userId),
-    queryFn: () => callEndpoint(teamEndpoints.lookUpTeam, { params: { id: userId } }),
+    queryFn: () => callEndpoint('GET /people/:id/team', { params: { id: userId } }),
   });
 }
 
@@ -53,18 +48,18 @@ function refreshTeamQueries(): Promise<void> {
 }
 
 export async function inviteTeammate(userId: string): Promise<void> {
-  await callEndpoint(teamEndpoints.inviteTeammate, { body: { userId } });
+  await callEndpoint('POST /teams', { body: { userId } });
   await refreshTeamQueries();
 }
 
 export async function acceptTeamInvitation(teamId: string): Promise<void> {
-  const acceptance = callEndpoint(teamEndpoints.acceptTeamInvitation, { params: { id: teamId } });
+  const acceptance = callEndpoint('POST /teams/:id/accept', { params: { id: teamId } });
   // A refusal means that the invitation is gone.
   await acceptance.finally(refreshTeamQueries);
 }
 
 export async function leaveTeam(teamId: string): Promise<void> {
-  await callEndpoint(teamEndpoints.leaveTeam, { params: { id: teamId } });
+  await callEndpoint('DELETE /teams/:id', { params: { id: teamId } });
   queryClient.removeQueries({ queryKey: teamKeys.detail(teamId) });
   queryClient.removeQueries({ queryKey: teamKeys.listings(teamId) });
   void refreshTeamQueries();

@@ -1,4 +1,4 @@
-import { chatEndpoints, type InboxThread, type Thread } from '@semestay/contract/chat';
+import type { InboxThread, Thread } from '@semestay/contract/chat';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { showErrorToast } from '@/components/ui';
@@ -15,13 +15,13 @@ export const threadKeys = {
 };
 
 function fetchThread(threadId: string): Promise<Thread> {
-  return callEndpoint(chatEndpoints.getThread, { params: { id: threadId } });
+  return callEndpoint('GET /threads/:id', { params: { id: threadId } });
 }
 
 export function useInbox(): PagedQuery<InboxThread> {
   return usePagedQuery({
     queryKey: threadKeys.inbox,
-    fetchPage: (cursor) => callEndpoint(chatEndpoints.listThreads, { query: { cursor } }),
+    fetchPage: (cursor) => callEndpoint('GET /threads', { query: { cursor } }),
   });
 }
 
@@ -62,8 +62,7 @@ export function loadThread(threadId: string): Promise<Thread> {
 /** `mutate(listingId)` navigates to the chat with that listing's provider, or shows a toast. */
 export function useOpenThread(): UseMutationResult<Thread, Error, string> {
   return useMutation({
-    mutationFn: (listingId: string) =>
-      callEndpoint(chatEndpoints.openThread, { body: { listingId } }),
+    mutationFn: (listingId: string) => callEndpoint('POST /threads', { body: { listingId } }),
     onSuccess(thread) {
       queryClient.setQueryData(threadKeys.detail(thread.id), thread);
       void queryClient.invalidateQueries({ queryKey: threadKeys.inbox });

@@ -1,9 +1,4 @@
-import {
-  viewingEndpoints,
-  type ThreadViewing,
-  type ViewingChoice,
-  type ViewingProposal,
-} from '@semestay/contract/viewings';
+import type { ThreadViewing, ViewingChoice, ViewingProposal } from '@semestay/contract/viewings';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import { muteAlerts } from '@/store/alert-banner';
@@ -18,7 +13,7 @@ const viewingsKey = [...threadKeys.all, 'viewing'];
 export function useThreadViewing(threadId: string): UseQueryResult<ThreadViewing> {
   return useScreenQuery({
     queryKey: [...viewingsKey, threadId],
-    queryFn: () => callEndpoint(viewingEndpoints.getThreadViewing, { params: { id: threadId } }),
+    queryFn: () => callEndpoint('GET /threads/:id/viewing', { params: { id: threadId } }),
   });
 }
 
@@ -35,18 +30,16 @@ async function applyViewingChange(change: Promise<unknown>): Promise<void> {
 
 export function proposeViewing(threadId: string, body: ViewingProposal): Promise<void> {
   return applyViewingChange(
-    callEndpoint(viewingEndpoints.proposeViewing, { params: { id: threadId }, body }),
+    callEndpoint('POST /threads/:id/viewings', { params: { id: threadId }, body }),
   );
 }
 
 export function confirmViewing(id: string, body: ViewingChoice): Promise<void> {
-  return applyViewingChange(
-    callEndpoint(viewingEndpoints.confirmViewing, { params: { id }, body }),
-  );
+  return applyViewingChange(callEndpoint('POST /viewings/:id/confirm', { params: { id }, body }));
 }
 
 export function cancelViewing(id: string): Promise<void> {
-  return applyViewingChange(callEndpoint(viewingEndpoints.cancelViewing, { params: { id } }));
+  return applyViewingChange(callEndpoint('POST /viewings/:id/cancel', { params: { id } }));
 }
 
 /** A query, so that it waits for a connection and repeats when a traveller reopens the app. */
@@ -55,7 +48,7 @@ export function useTimeZoneReport(): void {
     queryKey: ['time-zone-report'],
     queryFn: async () => {
       const timeZone = getDeviceTimeZone();
-      await callEndpoint(viewingEndpoints.setTimeZone, { body: { timeZone } });
+      await callEndpoint('PUT /me/time-zone', { body: { timeZone } });
       return timeZone;
     },
     staleTime: millisecondsInHour,

@@ -1,12 +1,11 @@
-import {
-  buildMessageAlert,
-  chatRefusals,
-  type Alert,
-  type AlertCategory,
-  type Message,
-  type OutboundFrame,
-  type Resource,
+import type {
+  Alert,
+  AlertCategory,
+  Message,
+  OutboundFrame,
+  Resource,
 } from '@semestay/contract/chat';
+import { buildMessageAlert, chatRefusals } from '@semestay/contract/schemaless';
 import { noop } from '@tanstack/react-query';
 import { showAlertBanner } from '@/store/alert-banner';
 import { alertKeys, loadNotificationSettings } from '../api/alerts';

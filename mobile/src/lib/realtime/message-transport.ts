@@ -1,5 +1,5 @@
 import type { OutboundFrame } from '@semestay/contract/chat';
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/schemaless';
 import type { OutboxItem } from '@/store/outbox';
 import { useSocketStore } from '@/store/socket';
 import { ApiError, unreachableRefusal } from '../api/errors';

@@ -1,5 +1,5 @@
-import { coreRefusals } from '@semestay/contract/core';
 import type { Swipe } from '@semestay/contract/discovery';
+import { coreRefusals } from '@semestay/contract/schemaless';
 import { settleOutboxItem, useOutboxStore, type OutboxItem } from '@/store/outbox';
 import { ApiError, isRefusal, isTransientError } from '../api/errors';
 import { getBackoffDelayMs } from '../backoff';

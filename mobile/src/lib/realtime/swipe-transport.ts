@@ -1,4 +1,3 @@
-import { discoveryEndpoints } from '@semestay/contract/discovery';
 import { onlineManager } from '@tanstack/react-query';
 import { useOutboxStore, type OutboxItem } from '@/store/outbox';
 import { getSwipeTargetId } from '@/store/swipes';
@@ -23,11 +22,11 @@ export const swipeTransport: OutboxTransport<Extract<OutboxItem, { kind: 'swipe'
       if (item.kind === 'swipe') {
         // Sending a like could make a match, which its undo cannot take back.
         if (isSuperseded(item)) return undefined;
-        return callEndpoint(discoveryEndpoints.createSwipe, { body: item.swipe });
+        return callEndpoint('POST /swipes', { body: item.swipe });
       }
       // An undo is always sent: an earlier attempt at its swipe may have arrived unanswered.
       const { targetId, clientId } = item;
-      await callEndpoint(discoveryEndpoints.undoSwipe, {
+      await callEndpoint('DELETE /swipes/:targetId', {
         params: { targetId },
         query: { clientId },
       });

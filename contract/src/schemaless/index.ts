@@ -1,0 +1,22 @@
+// What a browser's first script needs of the contract. None of these files may import zod.
+export { codeRules } from '../accounts/code-rules';
+export { accountRefusals } from '../accounts/refusals';
+export { isPaidState } from '../bookings/arrival-instructions';
+export { meetsMinimumStay, sumRent } from '../bookings/rent-schedule';
+export { DISPUTE_WINDOW_HOURS } from '../bookings/transitions';
+export { chatRefusals } from '../chat/refusals';
+export { SOCKET_PATH, SOCKET_PROTOCOL } from '../chat/socket-constants';
+export { buildMessageAlert } from '../chat/wording';
+export {
+  countDaysBetween,
+  formatCalendarDate,
+  formatDateRange,
+  getDateInZone,
+} from '../core/dates';
+export { formatMoney } from '../core/format-money';
+export { coreRefusals } from '../core/refusals';
+export { searchRadii, skipPastDays } from '../discovery/filter-rules';
+export { findCoveringDates, listShownDates } from '../listings/availability';
+export { toCardPhotoUrl } from '../listings/card-photo-url';
+export { amenityLabels, genderRestrictionLabels, roomTypeLabels } from '../listings/option-labels';
+export { appendPerSpot, formatListingAmount, formatOpenSpots } from '../listings/wording';
