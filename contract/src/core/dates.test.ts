@@ -1,5 +1,15 @@
+import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addCalendarMonths, formatDateRange, getDateInZone, getStartOfDateInZone } from './dates';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  formatDateRange,
+  getDateInZone,
+  getStartOfDateInZone,
+} from './dates';
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -7,6 +17,26 @@ afterEach(() => {
 
 test('clamps an added month to its last day', () => {
   expect(addCalendarMonths('2027-01-31', 1)).toBe('2027-02-28');
+});
+
+test.each([
+  { unit: 'days', addUnits: addCalendarDays, addWithDateFns: addDays },
+  { unit: 'months', addUnits: addCalendarMonths, addWithDateFns: addMonths },
+])('adds $unit as date-fns does', ({ addUnits, addWithDateFns }) => {
+  const dates = fc
+    .date({ min: new Date('2000-01-01'), max: new Date('2199-12-31'), noInvalidDate: true })
+    .map((instant) => instant.toISOString().slice(0, 10));
+  fc.assert(
+    fc.property(dates, fc.integer({ min: -700, max: 700 }), (date, count) => {
+      const expectedInstant = addWithDateFns(new UTCDate(date), count).toISOString();
+      expect(addUnits(date, count)).toBe(expectedInstant.slice(0, 10));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test.each([addCalendarDays, addCalendarMonths])('%o throws for an invalid date', (addUnits) => {
+  expect(() => addUnits('2027-13-01', 1)).toThrow(RangeError);
 });
 
 test.each([

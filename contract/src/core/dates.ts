@@ -1,27 +1,32 @@
 import { tzOffset } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
-import { addDays } from 'date-fns/addDays';
-import { addMinutes } from 'date-fns/addMinutes';
-import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-import { min } from 'date-fns/min';
 import type { DateRange } from './date-schemas';
 
 /** `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
 export type CalendarDate = string;
 
-function formatUtcDate(date: Date): CalendarDate {
-  return date.toISOString().slice(0, 10);
+/** `toISOString` takes several times as long, and a list needs several dates for each item. */
+function formatUtcDate(timestamp: number): CalendarDate {
+  if (Number.isNaN(timestamp)) throw new RangeError('Expected a date as YYYY-MM-DD');
+  const date = new Date(timestamp);
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+  return `${String(date.getUTCFullYear()).padStart(4, '0')}-${month}-${day}`;
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return formatUtcDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
+  return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** Clamps to the month's last day: Jan 31 plus one month is Feb 28. */
 export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return formatUtcDate(addMonths(new UTCDate(date), monthCount));
+  const start = new Date(date);
+  const year = start.getUTCFullYear();
+  const monthIndex = start.getUTCMonth() + monthCount;
+  const lastDayOfMonth = Date.UTC(year, monthIndex + 1, 0);
+  return formatUtcDate(Math.min(Date.UTC(year, monthIndex, start.getUTCDate()), lastDayOfMonth));
 }
 
 /** The result ends before it starts when the ranges share no day. */
@@ -83,10 +88,13 @@ export function getDateInZone(instant: Date, timeZone: string): CalendarDate {
  * TZDate is not used, because it resolves a repeated time by the zone of the process.
  */
 export function getStartOfDateInZone(date: CalendarDate, timeZone: string): Date {
-  const utcMidnight = new UTCDate(date);
-  const adjacentDays = [addDays(utcMidnight, -1), addDays(utcMidnight, 1)];
-  const candidates = adjacentDays.map((day) => addMinutes(utcMidnight, -tzOffset(timeZone, day)));
-  return new Date(min(candidates.filter((instant) => getDateInZone(instant, timeZone) >= date)));
+  const utcMidnight = Date.parse(date);
+  const candidates = [utcMidnight - millisecondsInDay, utcMidnight + millisecondsInDay].map(
+    (adjacentDay) => utcMidnight - tzOffset(timeZone, new Date(adjacentDay)) * millisecondsInMinute,
+  );
+  const [earlier, later] = [Math.min(...candidates), Math.max(...candidates)];
+  const startsEarlier = earlier < later && getDateInZone(new Date(earlier), timeZone) >= date;
+  return new Date(startsEarlier ? earlier : later);
 }
 
 /** "May 15, 2027", or the given date-fns `pattern`. */
