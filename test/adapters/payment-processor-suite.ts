@@ -145,6 +145,11 @@ export function describePaymentProcessor(name: string, fixture: PaymentProcessor
       },
     );
 
+    test.each(['transfer', 'refund'] as const)('funds a %s of one cent', async (kind) => {
+      const request = { ...(await buildRequest(kind)), amountCents: 1 };
+      expect(await makePayment(kind, request)).toMatchObject({ status: 'succeeded' });
+    });
+
     test('that is repeated on another card, as after a restore, returns the first payment', async () => {
       const request = await buildCharge();
       const firstResult = await makePayment('charge', request);

@@ -47,6 +47,7 @@ beforeEach(() => {
     supportEmail: 'support@semestay.test',
     supportResponseHours: 48,
     paymentMode: 'test',
+    minimumChargeCents: 50,
     hasIdentityChecks: true,
     hasSms: true,
   });

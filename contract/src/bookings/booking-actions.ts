@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../core';
 import {
+  findNextRent,
   findPendingCharge,
   findProposer,
   getDueRent,
@@ -163,7 +164,7 @@ const actionRules = {
     label: 'Pay rent automatically',
     role: 'tenant',
     isAvailable: ({ booking }) =>
-      ['paid_escrow', 'disputed'].includes(booking.state) || booking.nextRent !== null,
+      ['paid_escrow', 'disputed'].includes(booking.state) || findNextRent(booking) !== undefined,
   },
   waive_rent: {
     label: 'Waive rent',

@@ -2,8 +2,8 @@ import type { CalendarDate } from '../core';
 import type { ClosureCause } from './booking-closure';
 import type { PayoutHoldReason } from './payments';
 import type { Proposal } from './proposals';
+import { listRentCharges, type RentCharge } from './rent-charges';
 import type { RentPeriod } from './rent-periods';
-import type { RentInstallment } from './rent-schedule';
 import type { BookingRole, BookingTiming } from './transitions';
 
 export const depositStatuses = ['due', 'deductions_proposed', 'contested', 'settled'] as const;
@@ -27,6 +27,7 @@ export interface PendingCharge {
 export interface BookingFacts extends BookingTiming {
   endDate: CalendarDate;
   rentCents: number;
+  joinedRentCents: number;
   depositCents: number;
   hasAgreement: boolean;
   hasTenantSigned: boolean;
@@ -38,8 +39,6 @@ export interface BookingFacts extends BookingTiming {
   refund: { owedCents: number; sentCents: number } | null;
   /** In order, so a period's position is its `periodIndex`. */
   rentPeriods: RentPeriod[];
-  /** The oldest unpaid rent of a stay that has begun. It may not be due yet. */
-  nextRent: RentInstallment | null;
   /** A charge for the oldest unpaid amount has failed. */
   hasChargeFailed: boolean;
   autoPay: boolean;
@@ -87,8 +86,15 @@ export function hasSigned(booking: BookingFacts, role: BookingRole): boolean {
   return role === 'tenant' ? booking.hasTenantSigned : booking.hasProviderSigned;
 }
 
-export function getDueRent({ booking, today }: BookingView): RentInstallment | null {
-  return booking.nextRent && booking.nextRent.dueDate <= today ? booking.nextRent : null;
+/** The oldest unpaid rent of a stay that has begun. It may not be due yet. */
+export function findNextRent(booking: BookingFacts): RentCharge | undefined {
+  const hasBegun = booking.state === 'released' || booking.stayEndedAt !== null;
+  return hasBegun ? listRentCharges(booking)[0] : undefined;
+}
+
+export function getDueRent({ booking, today }: BookingView): RentCharge | null {
+  const nextRent = findNextRent(booking);
+  return nextRent && nextRent.dueDate <= today ? nextRent : null;
 }
 
 export function findPendingCharge(

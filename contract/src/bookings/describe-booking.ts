@@ -9,13 +9,14 @@ import {
   type BookingView,
 } from './booking-facts';
 import { bookingStatusSchema, getBookingStatus } from './booking-status';
-import { listJoinedRent } from './rent-periods';
 import { getFirstPaymentCents, sumAmounts } from './rent-schedule';
 import type { BookingRole } from './transitions';
 
 const amountDueSchema = z.object({
   dueDate: z.iso.date(),
   rentCents: z.int(),
+  /** The part of `rentCents` that is for later periods, so that no charge is below the minimum. */
+  joinedRentCents: z.int(),
   /** Zero except in the first payment. */
   depositCents: z.int(),
   amountCents: z.int(),
@@ -43,19 +44,21 @@ export const bookingDescriptionSchema = z.object({
 type BookingDescription = z.infer<typeof bookingDescriptionSchema>;
 
 function getAmountDue(view: BookingView): AmountDue | null {
-  const { state, startDate, rentCents, depositCents, hasChargeFailed: hasFailed } = view.booking;
-  if (state === 'signed') {
-    const amountCents = getFirstPaymentCents(view.booking);
-    return { dueDate: startDate, rentCents, depositCents, amountCents, hasFailed };
+  const { booking } = view;
+  const { startDate, joinedRentCents, depositCents, hasChargeFailed: hasFailed } = booking;
+  if (booking.state === 'signed') {
+    const amountCents = getFirstPaymentCents(booking);
+    const rentCents = amountCents - depositCents;
+    return { dueDate: startDate, rentCents, joinedRentCents, depositCents, amountCents, hasFailed };
   }
   const dueRent = getDueRent(view);
-  if (!dueRent || view.booking.pausedAt) return null;
-  const amountCents = sumAmounts(listJoinedRent(view.booking, dueRent.dueDate));
+  if (!dueRent || booking.pausedAt) return null;
   return {
     dueDate: dueRent.dueDate,
-    rentCents: amountCents,
+    rentCents: dueRent.amountCents,
+    joinedRentCents: sumAmounts(dueRent.periods.slice(1)),
     depositCents: 0,
-    amountCents,
+    amountCents: dueRent.amountCents,
     hasFailed,
   };
 }

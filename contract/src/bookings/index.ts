@@ -23,6 +23,7 @@ export * from './proposal-wording';
 export * from './proposals';
 export * from './records';
 export * from './refusals';
+export * from './rent-charges';
 export * from './rent-periods';
 export * from './rent-schedule';
 export * from './split-stays';

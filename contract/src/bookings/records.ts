@@ -48,6 +48,8 @@ export const bookingSummarySchema = bookingDescriptionSchema.extend({
   endDate: z.iso.date(),
   timeZone: z.string(),
   rentCents: z.int(),
+  /** Rent after the first month that the first payment includes. */
+  joinedRentCents: z.int(),
   depositCents: z.int(),
   totalRentCents: z.int(),
   state: z.enum(bookingStates),
@@ -161,6 +163,8 @@ export const bookingSchema = bookingSummarySchema.extend({
   schedule: z.array(rentInstallmentSchema),
   /** `schedule`, with each period's last day and status. */
   rentPeriods: z.array(rentPeriodSchema),
+  /** Rent below this amount is charged together with its neighbor. */
+  minimumChargeCents: z.int(),
   /** The `dueDate` of each installment that is paid. */
   paidDueDates: z.array(z.iso.date()),
   /** The last day of the latest paid period. */

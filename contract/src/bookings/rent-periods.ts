@@ -19,42 +19,38 @@ export const rentPeriodSchema = rentInstallmentSchema.extend({
 });
 export type RentPeriod = z.infer<typeof rentPeriodSchema>;
 
-interface RentRecord {
+export interface RentRecord {
   state: BookingState;
   stayEndedAt: string | null;
   rentPeriods: RentPeriod[];
+  joinedRentCents: number;
 }
 
 export function toInstallment({ dueDate, amountCents }: RentInstallment): RentInstallment {
   return { dueDate, amountCents };
 }
 
-/** The unpaid rent after the first payment, oldest first. A booking that never began has none. */
-export function listUnpaidRent({ state, stayEndedAt, rentPeriods }: RentRecord): RentPeriod[] {
-  if (isClosedState(state) && stayEndedAt === null) return [];
-  return rentPeriods
-    .slice(1)
-    .filter(({ status, amountCents }) => status === 'due' && amountCents > 0);
-}
-
-/** The periods that the charge for `dueDate` pays, so that no charge falls below the minimum. */
-export function listJoinedRent(
-  booking: RentRecord & { minimumChargeCents: number },
-  dueDate: CalendarDate,
-): RentPeriod[] {
-  const periods = listUnpaidRent(booking).filter((period) => period.dueDate >= dueDate);
-  const totalCents = sumAmounts(periods);
-  let joinedCents = 0;
-  for (const [index, { amountCents }] of periods.entries()) {
-    joinedCents += amountCents;
-    if (Math.min(joinedCents, totalCents - joinedCents) >= booking.minimumChargeCents)
-      return periods.slice(0, index + 1);
+/** The first month, and the following periods that `joinedRentCents` pays in full. */
+export function listFirstPaymentPeriods({
+  rentPeriods,
+  joinedRentCents,
+}: Pick<RentRecord, 'rentPeriods' | 'joinedRentCents'>): RentPeriod[] {
+  const periods = rentPeriods.slice(0, 1);
+  let remainingCents = joinedRentCents;
+  for (const period of rentPeriods.slice(1)) {
+    if (period.amountCents === 0 || period.amountCents > remainingCents) break;
+    periods.push(period);
+    remainingCents -= period.amountCents;
   }
   return periods;
 }
 
-export function listLaterRent(booking: RentRecord, today: CalendarDate): RentPeriod[] {
-  return listUnpaidRent(booking).filter(({ dueDate }) => dueDate > today);
+/** The unpaid rent after the first payment, oldest first. A booking that never began has none. */
+export function listUnpaidRent(booking: RentRecord): RentPeriod[] {
+  if (isClosedState(booking.state) && booking.stayEndedAt === null) return [];
+  return booking.rentPeriods
+    .slice(listFirstPaymentPeriods(booking).length)
+    .filter(({ status, amountCents }) => status === 'due' && amountCents > 0);
 }
 
 export function listOverdueRent(booking: RentRecord, today: CalendarDate): RentPeriod[] {

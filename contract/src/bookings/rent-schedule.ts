@@ -5,6 +5,7 @@ import {
   countDaysBetween,
   formatCalendarDate,
   formatDateRange,
+  formatMoney,
   type CalendarDate,
 } from '../core';
 
@@ -114,7 +115,20 @@ export function summarizeRentSchedule(schedule: RentInstallment[]): RentSchedule
   return runs.flatMap(summarizeRun);
 }
 
-/** The payment that goes into escrow: the first month plus the deposit. */
-export function getFirstPaymentCents(booking: { rentCents: number; depositCents: number }): number {
-  return booking.rentCents + booking.depositCents;
+interface FirstPaymentParts {
+  rentCents: number;
+  joinedRentCents: number;
+  depositCents: number;
+}
+
+/** The payment that goes into escrow: the first month, any rent that joins it, and the deposit. */
+export function getFirstPaymentCents(parts: FirstPaymentParts): number {
+  return parts.rentCents + parts.joinedRentCents + parts.depositCents;
+}
+
+/** "the first month and the deposit, $1,450.00 in all" */
+export function describeFirstPaymentParts(parts: FirstPaymentParts): string {
+  const { joinedRentCents } = parts;
+  const joinedRent = joinedRentCents > 0 ? `, ${formatMoney(joinedRentCents)} of later rent` : '';
+  return `the first month${joinedRent} and the deposit, ${formatMoney(getFirstPaymentCents(parts))} in all`;
 }

@@ -1,5 +1,5 @@
 import { formatCalendarDate, formatMoney } from '../core';
-import { getDueRent, type BookingView } from './booking-facts';
+import { findNextRent, getDueRent, type BookingView } from './booking-facts';
 import { COUNTERPART } from './party-text';
 import { payoutHoldConditions } from './payments';
 import { getPaidThroughDate, listOverdueRent } from './rent-periods';
@@ -61,7 +61,9 @@ function describeDueRent({ booking, today }: BookingView, dueRent: RentInstallme
     : ['Rent due', 'caution', `The ${rent} is due.`];
 }
 
-function describeNextRent({ booking: { nextRent, rentPeriods, endDate } }: BookingView): string {
+function describeNextRent({ booking }: BookingView): string {
+  const { rentPeriods, endDate } = booking;
+  const nextRent = findNextRent(booking);
   if (nextRent)
     return `The next rent is ${formatMoney(nextRent.amountCents)} on ${formatCalendarDate(nextRent.dueDate)}.`;
   return getPaidThroughDate(rentPeriods) === endDate

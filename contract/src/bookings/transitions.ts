@@ -35,6 +35,8 @@ interface BookingTransition {
 
 export const REQUEST_TIMEOUT_DAYS = 7;
 export const LAPSE_HOURS = 72;
+/** The time to pay again after a first payment that was in progress has failed. */
+export const PAYMENT_RETRY_HOURS = 24;
 export const DISPUTE_WINDOW_HOURS = 72;
 
 /** A new agreement starts a new period for signing it or paying on it. */
@@ -123,6 +125,8 @@ export interface BookingTiming {
   resumedAt: string | null;
   /** A first payment that is in progress keeps the booking from lapsing. */
   pendingCharges: unknown[];
+  /** Set when such a payment has failed late. The booking does not lapse before this time. */
+  paymentRetryUntil: string | null;
 }
 
 /** The transition that the timer will make from the booking's state, if it has one. */
@@ -137,5 +141,7 @@ export function getTimedTransition(
   const { hours, getStart, notAfterStartDate } = transition.deadline;
   const limits = [addHours(getStart(booking), hours)];
   if (notAfterStartDate) limits.push(getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone));
-  return { to: transition.to, dueAt: min(limits) };
+  const dueAt = min(limits);
+  const retryUntil = state === 'signed' ? booking.paymentRetryUntil : null;
+  return { to: transition.to, dueAt: max([dueAt, retryUntil ?? dueAt]) };
 }

@@ -46,6 +46,8 @@ export const operationsEndpoints = {
       /** How soon support answers a reported problem. */
       supportResponseHours: z.int(),
       paymentMode: z.enum(['live', 'test', 'not_set_up']),
+      /** The smallest amount that the payment processor charges. */
+      minimumChargeCents: z.int(),
       hasIdentityChecks: z.boolean(),
       hasSms: z.boolean(),
     }),

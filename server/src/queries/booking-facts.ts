@@ -14,7 +14,7 @@ export interface BookingFactsRow extends BookingFacts {
 export const FACT_COLUMNS = `
   booking.id, booking.listing_id, booking.tenant_id, booking.provider_id, booking.state,
   booking.state_changed_at, booking.start_date, booking.end_date, booking.time_zone,
-  booking.rent_cents, booking.deposit_cents, booking.auto_pay, ${PROPOSAL_COLUMN},
+  booking.rent_cents, booking.joined_rent_cents, booking.deposit_cents, booking.auto_pay, ${PROPOSAL_COLUMN},
   booking.stay_ended_at, booking.paused_at, booking.resumed_at,
   booking.move_in_confirmed_at, booking.closure_cause, booking.dispute_window_restarted_at,
   (SELECT closure_cause FROM bookings WHERE id = booking.partner_booking_id) AS partner_closure_cause,
@@ -31,10 +31,9 @@ export const FACT_COLUMNS = `
      'amountCents', amount_cents, 'status', period.status,
      'chargeFailedAt', format_instant(charge_failed_at)) ORDER BY period_index), '[]')
    FROM rent_periods period WHERE booking_id = booking.id) AS rent_periods,
-  next_rent.installment AS next_rent,
   coalesce(next_rent.has_failed, booking.has_first_charge_failed) AS has_charge_failed,
   (SELECT reply FROM disputes WHERE booking_id = booking.id) IS NOT NULL AS has_dispute_reply,
-  booking.minimum_charge_cents,
+  booking.minimum_charge_cents, booking.payment_retry_until,
   (SELECT coalesce(json_agg(json_build_object(
      'role', CASE user_id WHEN booking.tenant_id THEN 'tenant' ELSE 'provider' END,
      'amountCents', amount_cents, 'periodIndex', period_index, 'isByPayer', payer_id IS NOT NULL,
@@ -51,8 +50,7 @@ export const FACT_JOINS = `
     ON agreement.booking_id = booking.id AND agreement.version = booking.agreement_version
   LEFT JOIN deposit_returns deposit ON deposit.booking_id = booking.id
   LEFT JOIN LATERAL (
-    SELECT json_build_object('dueDate', due_date, 'amountCents', amount_cents) AS installment,
-           charge_failed_at IS NOT NULL AS has_failed
+    SELECT charge_failed_at IS NOT NULL AS has_failed
     FROM rent_periods
     WHERE booking_id = booking.id AND status = 'due' AND amount_cents > 0
       AND (booking.state = 'released' OR booking.stay_ended_at IS NOT NULL)

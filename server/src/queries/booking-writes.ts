@@ -1,4 +1,4 @@
-import type { BookingState, BookingTerms, ClosureCause } from '@semestay/contract/bookings';
+import type { BookingState, ClosureCause, RentPlan } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
@@ -11,6 +11,7 @@ export interface NewBooking {
   note: string;
   startDate: CalendarDate;
   endDate: CalendarDate;
+  joinedRentCents: number;
 }
 
 /** Copies the provider, the time zone and every term from the listing. */
@@ -24,13 +25,24 @@ export async function insertBooking(
     `INSERT INTO bookings (
        id, listing_id, tenant_id, thread_id, partner_booking_id, note, start_date, end_date,
        provider_id, rent_cents, deposit_cents, time_zone, home_terms,
-       state, state_changed_at, created_at, processed_at)
+       state, state_changed_at, created_at, processed_at, joined_rent_cents)
      SELECT $1, listing.id, $3, $4, $5, $6, $7, $8,
             listing.provider_id, listing.price_cents, listing.deposit_cents, city.time_zone,
-            get_home_terms(listing), 'requested', $9, $9, $9
+            get_home_terms(listing), 'requested', $9, $9, $9, $10
      FROM listings listing JOIN cities city ON city.id = listing.city_id
      WHERE listing.id = $2`,
-    [id, listingId, tenantId, threadId, partnerBookingId, note, startDate, endDate, now],
+    [
+      id,
+      listingId,
+      tenantId,
+      threadId,
+      partnerBookingId,
+      note,
+      startDate,
+      endDate,
+      now,
+      booking.joinedRentCents,
+    ],
   );
 }
 
@@ -59,6 +71,17 @@ export async function restartDisputeWindow(
   await transaction.execute('UPDATE bookings SET dispute_window_restarted_at = $2 WHERE id = $1', [
     bookingId,
     restartedAt,
+  ]);
+}
+
+export async function extendPaymentDeadline(
+  transaction: Queryable,
+  bookingId: string,
+  retryUntil: Date,
+): Promise<void> {
+  await transaction.submitStatement('UPDATE bookings SET payment_retry_until = $2 WHERE id = $1', [
+    bookingId,
+    retryUntil,
   ]);
 }
 
@@ -91,11 +114,13 @@ export async function updateAutoPay(
 export async function updateBookingTerms(
   transaction: Queryable,
   bookingId: string,
-  { startDate, endDate, rentCents, depositCents }: BookingTerms,
+  { startDate, endDate, rentCents, depositCents, joinedRentCents }: RentPlan,
 ): Promise<void> {
   await transaction.execute(
-    'UPDATE bookings SET start_date = $2, end_date = $3, rent_cents = $4, deposit_cents = $5 WHERE id = $1',
-    [bookingId, startDate, endDate, rentCents, depositCents],
+    `UPDATE bookings
+     SET start_date = $2, end_date = $3, rent_cents = $4, deposit_cents = $5, joined_rent_cents = $6
+     WHERE id = $1`,
+    [bookingId, startDate, endDate, rentCents, depositCents, joinedRentCents],
   );
 }
 

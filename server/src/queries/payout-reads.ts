@@ -22,9 +22,9 @@ const FROM_PAYOUTS = `
   JOIN bookings booking ON booking.id = payout.booking_id
   CROSS JOIN LATERAL (
     SELECT (payout.paid_at AT TIME ZONE booking.time_zone)::date AS paid_date,
-           (SELECT due_date FROM rent_periods
+           (SELECT due_date FROM unpaid_rent
             WHERE booking_id = booking.id AND period_index = payout.period_index
-              AND payout.payable_at IS NULL AND due_date < ${TODAY}) AS rent_overdue_since
+              AND due_date < ${TODAY} AND NOT is_being_charged) AS rent_overdue_since
   ) timing
   WHERE payout.provider_id = $1`;
 
@@ -97,7 +97,7 @@ export function getProviderPayoutSummary(
        FROM (
          SELECT date, amount_cents, false AS is_escrow FROM own_payouts WHERE state = 'scheduled' AND NOT is_overdue
          UNION ALL
-         SELECT greatest(start_date, ${TODAY}), rent_cents + deposit_cents, true
+         SELECT greatest(start_date, ${TODAY}), rent_cents + joined_rent_cents + deposit_cents, true
          FROM bookings booking WHERE provider_id = $1 AND state = 'paid_escrow' AND paused_at IS NULL
        ) upcoming
        GROUP BY date ORDER BY date LIMIT 1

@@ -27,7 +27,7 @@ export async function insertFirstPayout(
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO payouts (booking_id, provider_id, period_index, rent_cents, deposit_cents, due_date, payable_at)
-     SELECT id, provider_id, 0, rent_cents, deposit_cents, $2, $3 FROM bookings WHERE id = $1`,
+     SELECT id, provider_id, 0, rent_cents + joined_rent_cents, deposit_cents, $2, $3 FROM bookings WHERE id = $1`,
     [bookingId, dueDate, payableAt],
   );
 }

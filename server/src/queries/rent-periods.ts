@@ -29,12 +29,12 @@ export async function saveRentPeriods(
 export async function updateRentStatus(
   transaction: Queryable,
   bookingId: string,
-  periodIndex: number,
+  periods: RentPeriod[],
   status: RentPeriod['status'],
 ): Promise<void> {
   await transaction.submitStatement(
-    'UPDATE rent_periods SET status = $3 WHERE booking_id = $1 AND period_index = $2',
-    [bookingId, periodIndex, status],
+    'UPDATE rent_periods SET status = $3 WHERE booking_id = $1 AND period_index = ANY ($2)',
+    [bookingId, periods.map(({ periodIndex }) => periodIndex), status],
   );
 }
 

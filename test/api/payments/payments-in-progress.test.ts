@@ -1,10 +1,21 @@
 import { describe, expect, test, vi } from 'vitest';
 import { deleteUser } from '../../support/accounts';
 import { shareBookingServer } from '../../support/booking-server';
-import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
-import { getBookingState, listAlertTitles, listMoneyMoves, listPayouts } from '../../support/money';
+import {
+  createBooking,
+  createEndedStay,
+  createStayInArrears,
+  setClockToDate,
+} from '../../support/bookings';
+import {
+  getBookingState,
+  listAlertTitles,
+  listMoneyMoves,
+  listPayouts,
+  listRentPeriods,
+} from '../../support/money';
 import { createOpenCharge, settleOpenPayments } from '../../support/payments';
-import { callSupportFunction } from '../../support/runbook';
+import { callSupportFunction, queryAsSupport } from '../../support/runbook';
 import { submitVendorPage } from '../../support/vendor-pages';
 
 const server = await shareBookingServer();
@@ -173,6 +184,29 @@ describe('automatic rent', () => {
     expect((await provider.get(path)).pendingPeriodIndex).toBe(1);
   });
 
+  test('that is processing is not overdue for support', async () => {
+    const { id } = await createOpenRent('processing');
+    await setClockToDate(server, '2027-05-03');
+    const statement = `SELECT FROM support.overdue_rent WHERE booking_id = '${id}'`;
+    expect(await queryAsSupport(server, statement)).toEqual([]);
+  });
+
+  test('that is processing is not overdue on Payouts', async () => {
+    const { provider } = await createOpenRent('processing');
+    await setClockToDate(server, '2027-05-03');
+    expect((await provider.get('/payouts/summary')).overdueRentCents).toBe(0);
+  });
+
+  test('that is processing is cancelled when support waives it', async () => {
+    const stay = await createOpenRent('processing');
+    await queryAsSupport(
+      server,
+      `SELECT support.waive_rent('${stay.id}', '2027-05-01', 95000, 'No heating.')`,
+    );
+    await server.runDueWork();
+    expect((await listRentPeriods(stay))[1]).toBe('2027-05-01 95000 waived');
+  });
+
   test('that is processing cannot be waived', async () => {
     const { provider, path } = await createOpenRent('processing');
     const response = await provider.request('POST', `${path}/rent/waive`, {
@@ -208,6 +242,14 @@ describe('automatic rent', () => {
       latestCharge: { failureReason: 'cancelled' },
     });
   });
+});
+
+test('support still sees the overdue rent that an open charge does not pay', async () => {
+  const { id, tenant, path } = await createStayInArrears(server);
+  await server.planNext('charge', 'processing');
+  await tenant.request('POST', `${path}/charge`);
+  const statement = `SELECT rent_due_date::text FROM support.overdue_rent WHERE booking_id = '${id}'`;
+  expect(await queryAsSupport(server, statement)).toEqual([{ rent_due_date: '2027-06-01' }]);
 });
 
 test('a transfer that is processing does not delay the next rent', async () => {

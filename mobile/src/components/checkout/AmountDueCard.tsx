@@ -15,16 +15,23 @@ export function AmountDueCard({
   isFirstPayment,
   today,
 }: AmountDueCardProps): ReactElement {
+  const { dueDate, joinedRentCents, depositCents } = amountDue;
+  const rentCents = amountDue.rentCents - joinedRentCents;
   return (
     <Card variant="raised">
       {isFirstPayment ? (
-        <>
-          <KeyValueRow label="First month" value={formatMoney(amountDue.rentCents)} />
-          <KeyValueRow label="Deposit" value={formatMoney(amountDue.depositCents)} />
-        </>
+        <KeyValueRow label="First month" value={formatMoney(rentCents)} />
       ) : (
-        <OwedRentRow rent={amountDue} today={today} />
+        <OwedRentRow rent={{ dueDate, amountCents: rentCents }} today={today} />
       )}
+      {joinedRentCents > 0 && (
+        <KeyValueRow
+          label="Later rent, paid early"
+          description="So that no payment is too small to charge"
+          value={formatMoney(joinedRentCents)}
+        />
+      )}
+      {isFirstPayment && <KeyValueRow label="Deposit" value={formatMoney(depositCents)} />}
       <KeyValueRow label="Platform fee" value={formatMoney(0)} valueColor="good" />
       <Divider />
       <KeyValueRow label="Total in USD" value={formatMoney(amountDue.amountCents)} isTotal />

@@ -1,7 +1,7 @@
 import {
   explainPaymentFailure,
   listLaterRent,
-  listUnpaidRent,
+  listRentCharges,
   type AmountDue,
   type Booking,
 } from '@semestay/contract/bookings';
@@ -32,7 +32,7 @@ function OtherOwedRent({
   booking,
   amountDue,
 }: Omit<CheckoutViewProps, 'onPay'>): ReactElement | null {
-  const periods = listUnpaidRent(booking).filter(
+  const periods = listRentCharges(booking).filter(
     ({ dueDate }) => dueDate > amountDue.dueDate && dueDate <= booking.today,
   );
   if (periods.length === 0) return null;

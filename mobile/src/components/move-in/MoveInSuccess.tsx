@@ -3,7 +3,7 @@ import {
   CONDITION_PHOTO_DAYS,
   DEPOSIT_RETURN_DAYS,
   getFirstPaymentCents,
-  listUnpaidRent,
+  listRentCharges,
   type Booking,
 } from '@semestay/contract/bookings';
 import { addCalendarDays, formatCalendarDate, formatMoney } from '@semestay/contract/core';
@@ -16,7 +16,7 @@ import { navigateBack } from '@/lib/navigation';
 
 function listNextSteps(booking: Booking): Fact[] {
   const { actions, startDate, endDate, autoPay, depositCents } = booking;
-  const [nextRent] = listUnpaidRent(booking);
+  const [nextRent] = listRentCharges(booking);
   const steps: Fact[] = [];
   if (actions.includes('add_move_in_photos')) {
     steps.push({

@@ -8,6 +8,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
+import { Deadline } from '@/components/booking/Deadline';
 import { Button, EmptyState, ErrorNotice, ScrollBody } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { useChargePolling } from '@/lib/api/payments';
@@ -94,6 +95,7 @@ function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
           message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.`}
           action={actions.includes('pay') ? tryAgain : viewBooking}
         />
+        {state === 'signed' && <Deadline booking={booking} />}
       </ScrollBody>
     );
   }

@@ -1,4 +1,4 @@
-import { listUnpaidRent, type Booking } from '@semestay/contract/bookings';
+import { listRentCharges, type Booking } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { SigningSuccess } from '@/components/agreement/SigningSuccess';
@@ -7,7 +7,7 @@ import { Button, ScrollBody, SuccessState, type Fact } from '@/components/ui';
 
 function listNextSteps(booking: Booking): Fact[] {
   const { startDate, endDate, today } = booking;
-  const [nextRent] = listUnpaidRent(booking);
+  const [nextRent] = listRentCharges(booking);
   const steps: Fact[] = [];
   if (startDate >= today) {
     steps.push({ icon: 'key-outline', label: `Move-in is on ${formatCalendarDate(startDate)}` });

@@ -1,10 +1,11 @@
 import {
   getFirstPaymentCents,
   isUnpaidState,
-  listUnpaidRent,
-  planRentPeriods,
+  listRentCharges,
+  planRent,
   type Booking,
   type BookingTerms,
+  type RentPlan,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
@@ -12,11 +13,13 @@ import { OwedRentRow } from '@/components/booking/OwedRentRow';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { AppText, Card, KeyValueRow, Section } from '@/components/ui';
 
-function describePaidRent({ state, money, pair }: Booking): string {
+function describePaidRent({ state, money, pair }: Booking, plan: RentPlan): string {
   if (isUnpaidState(state)) return pair ? 'For one spot, in USD' : 'In USD';
-  return state === 'paid_escrow'
-    ? `The ${formatMoney(money.escrowCents)} stays in escrow until move-in.`
-    : 'Rent that is already paid is not repriced or refunded.';
+  if (state !== 'paid_escrow') return 'Rent that is already paid is not repriced or refunded.';
+  const escrowCents = getFirstPaymentCents(plan);
+  const refundCents = money.escrowCents - escrowCents;
+  const refund = refundCents > 0 ? ` The other ${formatMoney(refundCents)} is refunded.` : '';
+  return `The ${formatMoney(escrowCents)} stays in escrow until move-in.${refund}`;
 }
 
 /** What would still be paid if `booking` changed to `terms`. */
@@ -28,19 +31,22 @@ export function RemainingRent({
   terms: BookingTerms;
 }): ReactElement {
   const { today, state } = booking;
-  const periods = listUnpaidRent({
-    ...booking,
-    rentPeriods: planRentPeriods(terms, booking.rentPeriods),
-  });
+  const plan = planRent(booking, terms);
+  const periods = listRentCharges({ ...booking, ...plan });
   const owedPeriods = periods.filter(({ dueDate }) => dueDate <= today);
 
   return (
-    <Section title="Left to pay" description={describePaidRent(booking)}>
+    <Section title="Left to pay" description={describePaidRent(booking, plan)}>
       <Card role="group" aria-label="Left to pay">
         {isUnpaidState(state) ? (
           <KeyValueRow
             label="First month and deposit"
-            value={formatMoney(getFirstPaymentCents(terms))}
+            description={
+              plan.joinedRentCents > 0
+                ? `With ${formatMoney(plan.joinedRentCents)} of later rent`
+                : undefined
+            }
+            value={formatMoney(getFirstPaymentCents(plan))}
           />
         ) : (
           periods.length === 0 && <AppText color="muted">No more rent is due.</AppText>

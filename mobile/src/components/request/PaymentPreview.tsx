@@ -1,6 +1,6 @@
 import {
-  buildRentSchedule,
-  getFirstPaymentCents,
+  describeFirstPaymentParts,
+  planUnpaidRent,
   sumAmounts,
   type StayTerms,
 } from '@semestay/contract/bookings';
@@ -8,6 +8,7 @@ import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { Card, Divider, KeyValueRow, Notice, Section } from '@/components/ui';
+import { useServerInfo } from '@/lib/api/server-info';
 
 interface PaymentPreviewProps {
   terms: StayTerms;
@@ -15,10 +16,9 @@ interface PaymentPreviewProps {
 }
 
 export function PaymentPreview({ terms, depositCents }: PaymentPreviewProps): ReactElement {
-  const schedule = buildRentSchedule(terms);
-  const firstPayment = formatMoney(
-    getFirstPaymentCents({ rentCents: terms.rentCents, depositCents }),
-  );
+  const minimumChargeCents = useServerInfo().data?.minimumChargeCents ?? 0;
+  const plan = planUnpaidRent({ ...terms, depositCents }, minimumChargeCents);
+  const schedule = plan.rentPeriods;
 
   return (
     <Section title="Payment schedule" description="For one spot, in USD">
@@ -31,7 +31,7 @@ export function PaymentPreview({ terms, depositCents }: PaymentPreviewProps): Re
       <Notice
         tone="good"
         icon="shield-checkmark"
-        message={`You pay nothing now. Once you have both signed, the first month and the deposit, ${firstPayment} in all, go into escrow.`}
+        message={`You pay nothing now. Once you have both signed, ${describeFirstPaymentParts(plan)}, go into escrow.`}
       />
     </Section>
   );

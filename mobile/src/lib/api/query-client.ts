@@ -10,7 +10,7 @@ import { isTransientError } from './errors';
 import { serializeQueryCache } from './serialize-query-cache';
 
 /** Increment when the shape of a cached response changes; older caches are then discarded. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 /** As long as an idle session, so that a tenant who lands without data has the door code. */
 const CACHE_MAX_AGE_MS = 30 * millisecondsInDay;
 

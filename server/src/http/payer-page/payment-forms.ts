@@ -10,6 +10,7 @@ import {
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import type { RefusalError } from '../../refusal-error';
 import type { PayerState, PayerView } from '../../workflows/bookings/payers/payer-view';
+import { formatDeadline } from '../../workflows/bookings/steps/record-event';
 import { html, type Html } from '../pages/html';
 import { renderFacts, renderLinkButton } from '../pages/parts';
 
@@ -74,15 +75,18 @@ function renderChargeResult({
 }
 
 function renderAmountDue(
-  { state }: Booking,
-  { dueDate, rentCents, depositCents, amountCents }: AmountDue,
+  { state, deadline, timeZone }: Booking,
+  { dueDate, rentCents, joinedRentCents, depositCents, amountCents }: AmountDue,
 ): Html {
-  const parts: Record<string, string> =
-    state === 'signed'
-      ? { 'First month': formatMoney(rentCents), Deposit: formatMoney(depositCents) }
-      : { [`Rent due ${formatCalendarDate(dueDate)}`]: formatMoney(rentCents) };
+  const rentLabel = state === 'signed' ? 'First month' : `Rent due ${formatCalendarDate(dueDate)}`;
+  const parts = {
+    [rentLabel]: formatMoney(rentCents - joinedRentCents),
+    ...(joinedRentCents > 0 && { 'Later rent, paid early': formatMoney(joinedRentCents) }),
+    ...(state === 'signed' && { Deposit: formatMoney(depositCents) }),
+  };
   return html`<h2>Due now</h2>
-    ${renderFacts({ ...parts, Fees: formatMoney(0), 'Total in USD': formatMoney(amountCents) })}`;
+    ${renderFacts({ ...parts, Fees: formatMoney(0), 'Total in USD': formatMoney(amountCents) })}
+    ${state === 'signed' && deadline && html`<p>${formatDeadline(deadline, timeZone)}</p>`}`;
 }
 
 function describeNothingDue({ state, pendingChargeCents, amountDue }: Booking): string {

@@ -1,7 +1,8 @@
-import { planRentPeriods, type BookingTerms } from '@semestay/contract/bookings';
+import { mergeTerms, planRent, type BookingTerms } from '@semestay/contract/bookings';
 import { updateBookingTerms } from '../../queries/booking-writes';
 import { syncScheduledPayouts } from '../../queries/payouts';
 import { saveRentPeriods } from '../../queries/rent-periods';
+import { reallocateEscrow } from './payments/escrow';
 import { assertChargeUnaffected } from './payments/payment-conflicts';
 import type { BookingChange } from './steps/booking-change';
 
@@ -11,11 +12,12 @@ export async function changeTerms<Change extends BookingChange>(
   terms: Partial<BookingTerms>,
 ): Promise<Change> {
   const { transaction } = change;
-  const rentPeriods = planRentPeriods({ ...change.booking, ...terms }, change.booking.rentPeriods);
-  const booking = { ...change.booking, ...terms, rentPeriods };
+  const plan = planRent(change.booking, mergeTerms(change.booking, terms));
+  const booking = { ...change.booking, ...plan };
   assertChargeUnaffected(change.booking, booking);
-  await updateBookingTerms(transaction, booking.id, booking);
-  await saveRentPeriods(transaction, booking.id, rentPeriods);
+  await updateBookingTerms(transaction, booking.id, plan);
+  if (booking.state === 'paid_escrow') await reallocateEscrow(change, plan);
+  else await saveRentPeriods(transaction, booking.id, plan.rentPeriods);
   if (booking.state === 'released') await syncScheduledPayouts(transaction, booking.id);
   return { ...change, booking };
 }

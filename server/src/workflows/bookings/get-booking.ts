@@ -67,6 +67,7 @@ export async function getBooking(
     ...toBookingSummary(context, row),
     schedule: rentPeriods.map(toInstallment),
     rentPeriods,
+    minimumChargeCents: row.minimumChargeCents,
     paidDueDates: rentPeriods
       .filter(({ status }) => status === 'paid')
       .map(({ dueDate }) => dueDate),

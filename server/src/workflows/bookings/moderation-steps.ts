@@ -1,5 +1,6 @@
 import {
   COUNTERPART,
+  findNextRent,
   getOtherRole,
   isClosedState,
   isUnpaidState,
@@ -45,7 +46,9 @@ async function resumeBooking(change: BookingChange): Promise<void> {
 
   const text = joinSentences(
     'Semestay support has lifted the suspension, so this booking continues.',
-    booking.nextRent ? 'Rent is collected again, including any that fell due in the meantime.' : '',
+    findNextRent(booking)
+      ? 'Rent is collected again, including any that fell due in the meantime.'
+      : '',
     describeDeadline({ ...booking, pausedAt: null, resumedAt: now.toISOString() }),
   );
   await recordEvent(change, { title: 'Booking resumed', text, topic: 'money' });

@@ -3,9 +3,10 @@ import {
   bookingRefusals,
   COUNTERPART,
   joinSentences,
-  planRentPeriods,
+  planUnpaidRent,
   type Booking,
   type BookingRequest,
+  type RentPeriod,
 } from '@semestay/contract/bookings';
 import {
   formatCalendarDate,
@@ -34,6 +35,7 @@ import { preventAccountDeletion } from '../accounts/lock-account';
 import { referToUser } from '../alerts/text-references';
 import { ensureThread } from '../chat/open-thread';
 import { postTextMessage } from '../chat/post-text-message';
+import { getMinimumChargeCents } from '../operations/minimum-charge';
 import { getBooking } from './get-booking';
 import { addOffer } from './proposals/make-proposal';
 import { consumeRequestQuotas } from './request-quotas';
@@ -43,6 +45,7 @@ import { completeChange } from './steps/run-due-steps';
 interface SpotRequest extends Omit<NewBooking, 'threadId'> {
   providerId: string;
   requesterId: string;
+  rentPeriods: RentPeriod[];
 }
 
 function assertDatesFit(
@@ -91,13 +94,13 @@ function assertTermsUnchanged(
   });
 }
 
-/** Locks the listing, checks that `tenantIds` may request it, and returns its provider's id. */
+/** Locks the listing, checks that `tenantIds` may request it, and returns it. */
 async function admitRequest(
   context: Context,
   transaction: Transaction,
   request: BookingRequest,
   tenantIds: string[],
-): Promise<string> {
+): Promise<BookableListing & { providerId: string }> {
   const providerId = requireFound(await findListingProviderId(transaction, request.listingId));
   await preventAccountDeletion(transaction, [providerId, ...tenantIds]);
   const listing = requireFound(await lockBookableListing(transaction, request.listingId));
@@ -117,7 +120,7 @@ async function admitRequest(
       message: tenantIds.length > 1 ? pairMessage : undefined,
     });
   }
-  return providerId;
+  return { ...listing, providerId };
 }
 
 async function requestSpot(
@@ -134,7 +137,7 @@ async function requestSpot(
   await insertBooking(transaction, { ...spot, threadId }, at);
 
   const booking = await selectLockedBooking(transaction, spot.id);
-  await saveRentPeriods(transaction, booking.id, planRentPeriods(booking));
+  await saveRentPeriods(transaction, booking.id, spot.rentPeriods);
   const change = { context, transaction, booking, actor: 'tenant', at } as const;
   const terms = `${formatDateRange(booking.startDate, booking.endDate)} at ${formatMoney(booking.rentCents)} a month.`;
   await recordEvent(change, {
@@ -167,9 +170,18 @@ export async function storeRequest(
   const teammateId =
     request.teamId && requireFound(await findActiveTeammateId(transaction, request.teamId, userId));
   const tenantIds = teammateId ? [userId, teammateId] : [userId];
-  const providerId = await admitRequest(context, transaction, request, tenantIds);
+  const { providerId, priceCents, depositCents } = await admitRequest(
+    context,
+    transaction,
+    request,
+    tenantIds,
+  );
   await consumeRequestQuotas(context, transaction, userId, request.listingId);
 
+  const rentPlan = planUnpaidRent(
+    { startDate: request.startDate, endDate: request.endDate, rentCents: priceCents, depositCents },
+    getMinimumChargeCents(context),
+  );
   const teammateBookingId = randomUUID();
   const ownSpot = { id: bookingId, tenantId: userId, note: request.note };
   const spots = teammateId
@@ -183,7 +195,7 @@ export async function storeRequest(
     await requestSpot(
       context,
       transaction,
-      { ...request, ...spot, providerId, requesterId: userId },
+      { ...request, ...rentPlan, ...spot, providerId, requesterId: userId },
       now,
     );
   }

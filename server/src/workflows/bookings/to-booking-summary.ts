@@ -39,6 +39,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
     endDate: row.endDate,
     timeZone: row.timeZone,
     rentCents: row.rentCents,
+    joinedRentCents: row.joinedRentCents,
     depositCents: row.depositCents,
     totalRentCents: sumAmounts(row.rentPeriods),
     state: row.state,

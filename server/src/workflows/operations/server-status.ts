@@ -3,6 +3,7 @@ import { operationsRefusals, type operationsEndpoints } from '@semestay/contract
 import type { Context } from '../../context';
 import { pingDatabase } from '../../queries/health';
 import { RefusalError } from '../../refusal-error';
+import { getMinimumChargeCents } from './minimum-charge';
 
 export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
   await pingDatabase(context.database);
@@ -21,6 +22,7 @@ export function getServerInfo(context: Context): ServerInfo {
     supportEmail: context.settings.SUPPORT_EMAIL,
     supportResponseHours: context.settings.SUPPORT_RESPONSE_HOURS,
     paymentMode: context.paymentProcessor?.mode ?? 'not_set_up',
+    minimumChargeCents: getMinimumChargeCents(context),
     hasIdentityChecks: context.identityVerifier !== undefined,
     hasSms: context.smsSender !== undefined,
   };

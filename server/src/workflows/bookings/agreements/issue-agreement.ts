@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import {
   joinSentences,
   mergeTerms,
-  planRentPeriods,
+  planRent,
   type AgreementDraft,
   type BookingTerms,
   type PartyText,
@@ -21,12 +21,18 @@ export async function draftAgreement(
   bookingTerms: BookingTerms = mergeTerms(booking),
 ): Promise<AgreementDraft> {
   const source = await getAgreementSource(transaction, booking.id);
-  const { timeZone } = booking;
+  const { timeZone, minimumChargeCents } = booking;
   const { listingTitle, tenantName, providerName, address } = source;
   const terms = { listingTitle, tenantName, providerName, address, ...bookingTerms };
-  const schedule = planRentPeriods(bookingTerms, booking.rentPeriods);
   const isAmendment = booking.hasTenantSigned && booking.hasProviderSigned;
-  const bodyText = renderAgreement({ ...source, ...terms, timeZone, schedule, isAmendment });
+  const bodyText = renderAgreement({
+    ...source,
+    ...terms,
+    ...planRent(booking, bookingTerms),
+    timeZone,
+    minimumChargeCents,
+    isAmendment,
+  });
   return { terms, bodyText, bodySha256: hash('sha256', bodyText) };
 }
 

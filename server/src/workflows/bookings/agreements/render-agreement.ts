@@ -7,14 +7,15 @@ import {
   sumAmounts,
   summarizeRentSchedule,
   type AgreementTerms,
-  type RentInstallment,
+  type RentPlan,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import { roomTypeLabels, type LandlordConsent } from '@semestay/contract/listings';
 import type { AgreementSource } from '../../../queries/agreements';
 
 type AgreementInput = AgreementTerms &
-  AgreementSource & { timeZone: string; schedule: RentInstallment[]; isAmendment: boolean };
+  AgreementSource &
+  RentPlan & { timeZone: string; minimumChargeCents: number; isAmendment: boolean };
 type Section = [heading: string, ...paragraphs: string[]];
 
 const ESCROW_PROMISE = `The first month and the deposit are held in escrow until the tenant confirms move-in. The tenant can report a problem within ${DISPUTE_WINDOW_HOURS} hours of the start of move-in day. ${DISPUTE_WINDOW_HOURS} hours of silence counts as confirmation.`;
@@ -39,8 +40,15 @@ function nameParty(name: string): string {
   return name || 'the account holder who signs below';
 }
 
+function renderSmallRent({ rentPeriods, minimumChargeCents }: AgreementInput): string[] {
+  if (!rentPeriods.some(({ amountCents }) => amountCents < minimumChargeCents)) return [];
+  return [
+    `Rent below ${formatMoney(minimumChargeCents)} is too small to charge alone, so it is charged together with the neighboring payment, on the earlier of their dates. If no other payment is left and its own charge fails, it is waived. The first payment is never waived: if it is too small to charge, the booking lapses unless the parties agree on higher amounts.`,
+  ];
+}
+
 function renderRent(input: AgreementInput): Section {
-  const { schedule } = input;
+  const schedule = input.rentPeriods;
   return [
     'Rent',
     `The rent is ${formatMoney(input.rentCents)} a month for one spot. All amounts are in US dollars (USD), and there is no platform fee. A last part-month is charged by the day.`,
@@ -49,11 +57,18 @@ function renderRent(input: AgreementInput): Section {
       return `${label}: ${formatMoney(amountCents)}${repetition}`;
     }),
     `Total rent: ${formatMoney(sumAmounts(schedule))}`,
+    ...renderSmallRent(input),
   ];
 }
 
-function renderDeposit({ depositCents }: AgreementInput): Section {
+function renderDeposit({ depositCents, minimumChargeCents }: AgreementInput): Section {
   if (depositCents === 0) return ['Deposit', 'There is no deposit.'];
+  if (depositCents < minimumChargeCents) {
+    return [
+      'Deposit',
+      `The deposit is ${formatMoney(depositCents)}. That is too small to charge to the provider after the stay, so it goes back to the tenant out of the first payout.`,
+    ];
+  }
   return [
     'Deposit',
     `The deposit is ${formatMoney(depositCents)}. It goes to the provider when the escrow is released.`,

@@ -1,9 +1,4 @@
-import {
-  listJoinedRent,
-  listLaterRent,
-  sumAmounts,
-  type RentPeriod,
-} from '@semestay/contract/bookings';
+import { listLaterRent, sumAmounts, type RentCharge } from '@semestay/contract/bookings';
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { saveRentCover, type Payer, type RentCover } from '../../../queries/payers';
@@ -13,26 +8,24 @@ import type { BookingChange } from '../steps/booking-change';
 import { alertParty } from '../steps/record-event';
 import { mailPayer } from './payer-mails';
 
-/** The payer who is charged for `period`. Rent beyond what they agreed to stays with the tenant. */
+/** The payer who is charged for this rent. Rent beyond what they agreed to stays with the tenant. */
 export function findCoveringPayer(
   booking: LockedBooking,
-  { dueDate }: RentPeriod,
+  { dueDate, amountCents }: RentCharge,
 ): Payer | undefined {
   const cover = booking.rentCover;
   if (!cover || dueDate <= cover.startsAfter) return undefined;
-  return sumAmounts(listJoinedRent(booking, dueDate)) <= cover.remainingCents
-    ? cover.payer
-    : undefined;
+  return amountCents <= cover.remainingCents ? cover.payer : undefined;
 }
 
 /** Counts a succeeded rent charge against what its payer agreed to. */
 export async function reduceRentCover(
   { transaction, booking }: BookingChange,
   payment: PendingPayment,
-  period: RentPeriod,
+  charge: RentCharge,
 ): Promise<void> {
   const cover = booking.rentCover;
-  if (!cover || !payment.payer || payment.payer.id !== findCoveringPayer(booking, period)?.id)
+  if (!cover || !payment.payer || payment.payer.id !== findCoveringPayer(booking, charge)?.id)
     return;
   await saveRentCover(transaction, {
     ...cover,

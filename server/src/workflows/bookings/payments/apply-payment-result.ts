@@ -1,4 +1,4 @@
-import { explainPaymentFailure } from '@semestay/contract/bookings';
+import { explainPaymentFailure, type PaymentFailureReason } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { Posting } from '../../../queries/ledger';
@@ -10,6 +10,8 @@ import {
 import { applyDepositChargeResult } from '../deposits/collect-deposit';
 import { mailPayer } from '../payers/payer-mails';
 import type { BookingChange } from '../steps/booking-change';
+import { describeDeadline } from '../steps/record-event';
+import { reloadBooking } from '../steps/run-due-steps';
 import { applyFirstChargeResult } from './escrow';
 import { postToLedger } from './money-records';
 import { applyTransferResult } from './payout-steps';
@@ -38,6 +40,19 @@ function isPayerWaiting({ client, progress }: PendingPayment): boolean {
   return client !== null && progress === null;
 }
 
+async function mailFailureToPayer(
+  change: BookingChange,
+  payment: PendingPayment,
+  reason: PaymentFailureReason,
+): Promise<void> {
+  if (payment.kind !== 'charge' || !payment.payer || isPayerWaiting(payment)) return;
+  const subject = `Your payment of ${formatMoney(payment.amountCents)} did not go through`;
+  const deadline =
+    payment.purpose === 'first_charge' ? describeDeadline(await reloadBooking(change)) : '';
+  const text = `${subject}. ${explainPaymentFailure(reason)} ${deadline}`.trimEnd();
+  await mailPayer(change, payment.payer, { subject, text });
+}
+
 export async function applyPaymentResult(
   change: BookingChange,
   payment: PendingPayment,
@@ -49,12 +64,7 @@ export async function applyPaymentResult(
     const posting = { from, to, amountCents: payment.amountCents, paymentId: payment.id };
     await postToLedger(change, posting);
     await issueReceipt(change, { ...payment, reference: result.reference });
-  } else if (payment.kind === 'charge' && payment.payer && !isPayerWaiting(payment)) {
-    const subject = `Your payment of ${formatMoney(payment.amountCents)} did not go through`;
-    await mailPayer(change, payment.payer, {
-      subject,
-      text: `${subject}. ${explainPaymentFailure(result.failureReason)}`,
-    });
   }
   await applyResult(change, payment, result);
+  if (result.status === 'failed') await mailFailureToPayer(change, payment, result.failureReason);
 }

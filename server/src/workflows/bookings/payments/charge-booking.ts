@@ -21,7 +21,7 @@ import type { BookingChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { reserveFirstCharge } from './escrow';
 import { getRoleOfPayment } from './money-records';
-import { listCurrentRentPeriods, reserveRentCharge } from './rent-steps';
+import { listCurrentRentCharges, reserveRentCharge } from './rent-steps';
 
 function reserveOldestAmountDue(
   change: BookingChange,
@@ -34,9 +34,9 @@ function reserveOldestAmountDue(
     const message = 'The amount due has changed, so nothing was charged. Check it and pay again.';
     throw new RefusalError(bookingRefusals.termsChanged, { message });
   }
-  const [oldestPeriod] = listCurrentRentPeriods(change.booking);
-  return oldestPeriod
-    ? reserveRentCharge(change, oldestPeriod, origin)
+  const [oldestCharge] = listCurrentRentCharges(change.booking);
+  return oldestCharge
+    ? reserveRentCharge(change, oldestCharge, origin)
     : reserveFirstCharge(change, origin);
 }
 

@@ -1,13 +1,21 @@
-import { COUNTERPART, getFirstPaymentCents, joinSentences } from '@semestay/contract/bookings';
+import {
+  COUNTERPART,
+  getFirstPaymentCents,
+  joinSentences,
+  listFirstPaymentPeriods,
+  type RentPlan,
+} from '@semestay/contract/bookings';
 import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import { saveFirstChargeResult } from '../../../queries/booking-writes';
 import type { ChargeOrigin, PendingPayment } from '../../../queries/payments';
 import { insertFirstPayout, syncScheduledPayouts } from '../../../queries/payouts';
-import { updateRentStatus } from '../../../queries/rent-periods';
+import { saveRentPeriods, updateRentStatus } from '../../../queries/rent-periods';
+import { getPeriodChargeId } from '../../../queries/source-charges';
 import { changeState, type BookingChange } from '../steps/booking-change';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { openDisputeWindow } from './dispute-window';
+import { recordFirstChargeFailure } from './first-charge-failure';
 import { explainChargeFailure, postToLedger, reservePayment } from './money-records';
 
 export function reserveFirstCharge(change: BookingChange, origin: ChargeOrigin): Promise<string> {
@@ -33,21 +41,14 @@ export async function applyFirstChargeResult(
   const isCancelled = booking.state === 'cancelled';
   if (result.status === 'failed') {
     if (isCancelled) return;
-    await saveFirstChargeResult(transaction, booking.id, null);
-    await recordEvent(change, {
-      title: 'Payment failed',
-      text: joinSentences(
-        `The payment of ${amount} did not go through.`,
-        explainChargeFailure(payment, result.failureReason),
-        describeDeadline({ ...booking, pendingCharges: [] }),
-      ),
-      topic: 'money',
-      audience: 'tenant',
-    });
-    return;
+    return recordFirstChargeFailure(
+      change,
+      payment,
+      explainChargeFailure(payment, result.failureReason),
+    );
   }
   await saveFirstChargeResult(transaction, booking.id, result.reference);
-  await updateRentStatus(transaction, booking.id, 0, 'paid');
+  await updateRentStatus(transaction, booking.id, listFirstPaymentPeriods(booking), 'paid');
   if (isCancelled) {
     return postToLedger(change, {
       from: 'escrow',
@@ -69,6 +70,20 @@ export async function applyFirstChargeResult(
     ),
     topic: 'money',
   });
+}
+
+/** Stores the periods of `plan`, and refunds the joined rent that pays none of them in full. */
+export async function reallocateEscrow(change: BookingChange, plan: RentPlan): Promise<void> {
+  const { transaction, booking } = change;
+  // The database refuses to reprice or delete a period while it is paid.
+  await updateRentStatus(transaction, booking.id, listFirstPaymentPeriods(booking).slice(1), 'due');
+  await saveRentPeriods(transaction, booking.id, plan.rentPeriods);
+  await updateRentStatus(transaction, booking.id, listFirstPaymentPeriods(plan), 'paid');
+
+  const amountCents = booking.joinedRentCents - plan.joinedRentCents;
+  if (amountCents === 0) return;
+  const paymentId = await getPeriodChargeId(transaction, booking.id, 0);
+  await postToLedger(change, { from: 'escrow', to: 'owed_to_tenant', amountCents, paymentId });
 }
 
 /** Makes the escrow the provider's, and schedules a payout for every rent period. */

@@ -31,6 +31,13 @@ export function postToLedger(
   return insertPosting(transaction, booking.id, posting, at);
 }
 
+export function isTooSmallToCharge(
+  { minimumChargeCents }: { minimumChargeCents: number },
+  amountCents: number,
+): boolean {
+  return amountCents > 0 && amountCents < minimumChargeCents;
+}
+
 export function findUnpaidPayout(
   booking: LockedBooking,
   periodIndex: number | null,

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { bookingRefusals, isClosedState, listJoinedRent } from '@semestay/contract/bookings';
+import { bookingRefusals, isClosedState, listRentCharges } from '@semestay/contract/bookings';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { requestChargeCancellation } from '../../../queries/payment-progress';
 import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
@@ -28,11 +28,13 @@ export function listRulingConflicts({ pendingRuling }: LockedBooking): PaymentPu
 
 /** The amounts and rent periods that the tenant's pending charge pays. */
 function listChargedItems(booking: LockedBooking): unknown[] {
-  const { pendingPayments, rentPeriods, rentCents, depositCents } = booking;
-  if (hasPendingPayment(booking, 'first_charge')) return [rentCents, depositCents];
-  const charge = pendingPayments.find(({ purpose }) => purpose === 'rent_charge');
-  const period = rentPeriods.find(({ periodIndex }) => periodIndex === charge?.periodIndex);
-  return period ? listJoinedRent(booking, period.dueDate) : [];
+  const { pendingPayments, rentCents, joinedRentCents, depositCents } = booking;
+  if (hasPendingPayment(booking, 'first_charge')) return [rentCents, joinedRentCents, depositCents];
+  const payment = pendingPayments.find(({ purpose }) => purpose === 'rent_charge');
+  const charge = listRentCharges(booking).find(({ periods }) =>
+    periods.some(({ periodIndex }) => periodIndex === payment?.periodIndex),
+  );
+  return charge?.periods ?? [];
 }
 
 /** Rent cannot be repriced or waived while it is being charged. */

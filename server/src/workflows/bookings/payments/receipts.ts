@@ -1,4 +1,4 @@
-import { getOtherRole, type BookingRole } from '@semestay/contract/bookings';
+import { getOtherRole, isClosedState, type BookingRole } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatDateRange } from '@semestay/contract/core';
 import { takeUnrefundedDeposit } from '../../../queries/deposit-returns';
 import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
@@ -45,7 +45,7 @@ async function itemizeRefund(
   { transaction, booking }: BookingChange,
   { amountCents, source }: PendingPayment,
 ): Promise<Itemization> {
-  const isEscrowRefund = booking.state !== 'released' && booking.stayEndedAt === null;
+  const isEscrowRefund = isClosedState(booking.state) && booking.stayEndedAt === null;
   // Only the first charge included the deposit.
   const maxDepositCents = source?.periodIndex === 0 ? amountCents : 0;
   const depositCents = isEscrowRefund

@@ -1,12 +1,11 @@
 import {
   COUNTERPART,
+  findNextRent,
   joinSentences,
-  listJoinedRent,
-  listUnpaidRent,
+  listRentCharges,
   PAYOUT_DELAY_DAYS,
   RENT_RETRY_DAYS,
-  sumAmounts,
-  type RentPeriod,
+  type RentCharge,
 } from '@semestay/contract/bookings';
 import {
   addCalendarDays,
@@ -32,64 +31,65 @@ import { recordEvent } from '../steps/record-event';
 import {
   explainChargeFailure,
   getRentPeriodOfPayment,
+  isTooSmallToCharge,
   listRentPeriodsOfPayment,
   reservePayment,
 } from './money-records';
 import { hasPendingPayment } from './payment-conflicts';
 
-/** The unpaid periods that are already due, and the next one, once the stay has begun. */
-export function listCurrentRentPeriods(booking: LockedBooking): RentPeriod[] {
+/** The charges that are already due, and the next one, once the stay has begun. */
+export function listCurrentRentCharges(booking: LockedBooking): RentCharge[] {
   if (booking.pausedAt) return [];
   // Support's ruling changes the state before the server has released the escrow.
-  if (!booking.nextRent || booking.money.escrowCents > 0) return [];
+  if (!findNextRent(booking) || booking.money.escrowCents > 0) return [];
   const today = getDateInZone(new Date(booking.processedAt), booking.timeZone);
-  const unpaidPeriods = listUnpaidRent(booking);
-  const dueCount = unpaidPeriods.filter(({ dueDate }) => dueDate <= today).length;
-  return unpaidPeriods.slice(0, dueCount + 1);
+  const charges = listRentCharges(booking);
+  const dueCount = charges.filter(({ dueDate }) => dueDate <= today).length;
+  return charges.slice(0, dueCount + 1);
 }
 
-export function isChargedAutomatically(booking: LockedBooking, period: RentPeriod): boolean {
-  if (findCoveringPayer(booking, period)) return true;
+export function isChargedAutomatically(booking: LockedBooking, charge: RentCharge): boolean {
+  if (findCoveringPayer(booking, charge)) return true;
   const { autoPay, autoPayEnabledOn } = booking;
-  return autoPay && (!autoPayEnabledOn || period.dueDate > autoPayEnabledOn);
+  return autoPay && (!autoPayEnabledOn || charge.dueDate > autoPayEnabledOn);
 }
 
-/** The date of the period's next automatic charge: its due date, then each retry date. */
-function findNextChargeDate(booking: LockedBooking, period: RentPeriod): CalendarDate | undefined {
-  if (!isChargedAutomatically(booking, period)) return undefined;
-  if (!period.chargeFailedAt) return period.dueDate;
-  const failureDate = getDateInZone(new Date(period.chargeFailedAt), booking.timeZone);
+/** The date of the charge's next automatic attempt: its due date, then each retry date. */
+function findNextChargeDate(booking: LockedBooking, charge: RentCharge): CalendarDate | undefined {
+  if (!isChargedAutomatically(booking, charge)) return undefined;
+  if (!charge.chargeFailedAt) return charge.dueDate;
+  const failureDate = getDateInZone(new Date(charge.chargeFailedAt), booking.timeZone);
   const resumedDate =
     booking.resumedAt && getDateInZone(new Date(booking.resumedAt), booking.timeZone);
-  const firstDate = resumedDate && resumedDate > period.dueDate ? resumedDate : period.dueDate;
+  const firstDate = resumedDate && resumedDate > charge.dueDate ? resumedDate : charge.dueDate;
   const retryDates = RENT_RETRY_DAYS.map((days) => addCalendarDays(firstDate, days));
   return retryDates.find((retryDate) => retryDate > failureDate);
 }
 
 export function reserveRentCharge(
   change: BookingChange,
-  { periodIndex, dueDate }: RentPeriod,
+  { periodIndex, amountCents }: RentCharge,
   origin?: ChargeOrigin,
 ): Promise<string> {
-  const { booking } = change;
+  const userId = change.booking.tenantId;
   return reservePayment(change, {
     ...origin,
     purpose: 'rent_charge',
     periodIndex,
-    userId: booking.tenantId,
-    amountCents: sumAmounts(listJoinedRent(booking, dueDate)),
+    userId,
+    amountCents,
   });
 }
 
 export function listRentSteps(booking: LockedBooking): BookingStep[] {
   if (hasPendingPayment(booking, 'rent_charge')) return [];
-  return listCurrentRentPeriods(booking).flatMap((period) => {
-    const chargeDate = findNextChargeDate(booking, period);
+  return listCurrentRentCharges(booking).flatMap((charge) => {
+    const chargeDate = findNextChargeDate(booking, charge);
     if (!chargeDate) return [];
     return {
       dueAt: getStartOfDateInZone(chargeDate, booking.timeZone),
       applyChange: (change) =>
-        reserveRentCharge(change, period, { payerId: findCoveringPayer(booking, period)?.id }),
+        reserveRentCharge(change, charge, { payerId: findCoveringPayer(booking, charge)?.id }),
     };
   });
 }
@@ -105,27 +105,12 @@ function getPayoutTiming(chargedAt: Date, timeZone: string): PayoutTiming {
   };
 }
 
-async function updateChargedPeriods(
-  { transaction, booking }: BookingChange,
-  payment: PendingPayment,
-  status: 'paid' | 'waived',
-): Promise<void> {
-  for (const { periodIndex } of listRentPeriodsOfPayment(booking, payment)) {
-    await updateRentStatus(transaction, booking.id, periodIndex, status);
-  }
-}
-
-/** Periods that were joined in one charge share the payout of `firstPeriod`. */
-async function markRentPaid(
-  change: BookingChange,
-  payment: PendingPayment,
-  firstPeriod: RentPeriod,
-): Promise<void> {
+/** Periods that were joined in one charge share the payout of the first. */
+async function markRentPaid(change: BookingChange, charge: RentCharge): Promise<void> {
   const { transaction, booking, at } = change;
-  await updateChargedPeriods(change, payment, 'paid');
-  await markPayoutFunded(transaction, booking.id, payment, getPayoutTiming(at, booking.timeZone));
-  if (payment.amountCents > firstPeriod.amountCents)
-    await syncScheduledPayouts(transaction, booking.id);
+  await updateRentStatus(transaction, booking.id, charge.periods, 'paid');
+  await markPayoutFunded(transaction, booking.id, charge, getPayoutTiming(at, booking.timeZone));
+  if (charge.periods.length > 1) await syncScheduledPayouts(transaction, booking.id);
 }
 
 export async function applyRentChargeResult(
@@ -134,27 +119,31 @@ export async function applyRentChargeResult(
   result: FinalPaymentResult,
 ): Promise<void> {
   const { transaction, booking, at } = change;
-  const period = getRentPeriodOfPayment(booking, payment);
-  const rent = `${formatMoney(payment.amountCents)} rent for ${formatCalendarDate(period.dueDate)}`;
+  const charge = {
+    ...getRentPeriodOfPayment(booking, payment),
+    amountCents: payment.amountCents,
+    periods: listRentPeriodsOfPayment(booking, payment),
+  };
+  const rent = `${formatMoney(payment.amountCents)} rent for ${formatCalendarDate(charge.dueDate)}`;
 
   if (result.status === 'succeeded') {
-    await markRentPaid(change, payment, period);
-    await reduceRentCover(change, payment, period);
+    await markRentPaid(change, charge);
+    await reduceRentCover(change, payment, charge);
     await recordEvent(change, { title: 'Rent paid', text: `The ${rent} is paid.`, topic: 'money' });
     return;
   }
 
   // It had no unpaid neighbor to join, and no retry could succeed.
-  if (payment.amountCents < booking.minimumChargeCents) {
-    await updateChargedPeriods(change, payment, 'waived');
+  if (isTooSmallToCharge(booking, payment.amountCents)) {
+    await updateRentStatus(transaction, booking.id, charge.periods, 'waived');
     await syncScheduledPayouts(transaction, booking.id);
     const text = `The ${rent} is too small to charge, so it is no longer owed.`;
     await recordEvent(change, { title: 'Rent waived', text, topic: 'money' });
     return;
   }
 
-  await markRentChargeFailed(transaction, booking.id, period.periodIndex, at);
-  const retryDate = findNextChargeDate(booking, { ...period, chargeFailedAt: at.toISOString() });
+  await markRentChargeFailed(transaction, booking.id, charge.periodIndex, at);
+  const retryDate = findNextChargeDate(booking, { ...charge, chargeFailedAt: at.toISOString() });
   const outlook = retryDate
     ? `We try again on ${formatCalendarDate(retryDate)}.`
     : 'It will not be tried again automatically.';

@@ -22,11 +22,13 @@ export function describeWaiver({ amountCents, dueDate, endDate }: RentPeriod): s
 
 export async function waivePeriod(
   { transaction, booking }: BookingChange,
-  { periodIndex }: RentPeriod,
+  period: RentPeriod,
 ): Promise<void> {
-  const rentPeriods = booking.rentPeriods.filter((period) => period.periodIndex !== periodIndex);
+  const rentPeriods = booking.rentPeriods.filter(
+    ({ periodIndex }) => periodIndex !== period.periodIndex,
+  );
   assertChargeUnaffected(booking, { ...booking, rentPeriods });
-  await updateRentStatus(transaction, booking.id, periodIndex, 'waived');
+  await updateRentStatus(transaction, booking.id, [period], 'waived');
   await syncScheduledPayouts(transaction, booking.id);
 }
 

@@ -10,7 +10,7 @@ import {
   listChangedTerms,
   mergeTerms,
   needsNewSignatures,
-  planRentPeriods,
+  planRent,
   signatureInputSchema,
   type AgreementDraft,
   type BookingTerms,
@@ -56,7 +56,7 @@ async function openProposal(change: PartyChange, content: ProposalContent): Prom
     proposedBy: actor,
     bookingState: booking.state,
     previousEndDate: booking.endDate,
-    periodCount: planRentPeriods(content, booking.rentPeriods).length,
+    periodCount: planRent(booking, content).rentPeriods.length,
     createdAt: at.toISOString(),
     expiresAt: getProposalExpiry(change, content).toISOString(),
   };

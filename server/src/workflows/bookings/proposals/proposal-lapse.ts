@@ -2,7 +2,7 @@ import {
   getPaidThroughDate,
   getTimedTransition,
   isClosedState,
-  planRentPeriods,
+  planRent,
   PROPOSAL_HOURS,
 } from '@semestay/contract/bookings';
 import { addCalendarDays, getStartOfDateInZone, type CalendarDate } from '@semestay/contract/core';
@@ -38,10 +38,11 @@ export function getProposalExpiry({ booking, at }: BookingChange, proposal: Prop
 }
 
 /** A payment has covered days that the proposal drops, or a part-month that it extends. */
-function isOvertakenByRent({ state, rentPeriods }: LockedBooking, proposal: OpenProposal): boolean {
+function isOvertakenByRent(booking: LockedBooking, proposal: OpenProposal): boolean {
+  const { state, rentPeriods } = booking;
   const paidThroughDate = state === 'released' && getPaidThroughDate(rentPeriods);
   if (paidThroughDate && paidThroughDate > proposal.endDate) return true;
-  return planRentPeriods(proposal, rentPeriods).length !== proposal.periodCount;
+  return planRent(booking, proposal).rentPeriods.length !== proposal.periodCount;
 }
 
 function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {

@@ -1,6 +1,6 @@
 import {
   mergeTerms,
-  planRentPeriods,
+  planRent,
   sumAmounts,
   toInstallment,
   type Proposal,
@@ -17,7 +17,7 @@ export function toProposal(booking: BookingFactsRow, proposal: OpenProposal, now
     proposal,
     kind === 'early_end' && proposal.endDate < today ? { endDate: today } : {},
   );
-  const schedule = planRentPeriods(terms, booking.rentPeriods).map(toInstallment);
+  const schedule = planRent(booking, terms).rentPeriods.map(toInstallment);
   return {
     id,
     bookingId: booking.id,

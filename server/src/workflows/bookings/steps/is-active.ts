@@ -1,4 +1,4 @@
-import { isClosedState } from '@semestay/contract/bookings';
+import { findNextRent, isClosedState } from '@semestay/contract/bookings';
 import type { LockedBooking } from '../../../queries/booking-locks';
 
 /** Whether `booking` is live, or some of its money is still owed. */
@@ -6,7 +6,7 @@ export function isActive(booking: LockedBooking): boolean {
   const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
   const isDepositOpen = booking.depositStatus !== null && booking.depositStatus !== 'settled';
   const isMoneyOwed =
-    booking.nextRent !== null ||
+    findNextRent(booking) !== undefined ||
     booking.unpaidPayouts.length > 0 ||
     booking.money.owedToTenantCents > 0 ||
     booking.uncollectedDepositCents > 0;

@@ -5,6 +5,7 @@ import type { LockedBooking } from '../../../queries/booking-locks';
 import { reissueAgreement } from '../agreements/issue-agreement';
 import { applyRuling } from '../apply-ruling';
 import { closeBooking } from '../close-booking';
+import { findEarlyDepositReturn } from '../deposits/collect-deposit';
 import { listDepositSteps } from '../deposits/deposit-steps';
 import { findSuspensionChange } from '../moderation-steps';
 import {
@@ -65,6 +66,8 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   if (booking.isAgreementOutdated) return reissueAgreement;
   const proposalLapse = findProposalLapse(booking);
   if (proposalLapse) return proposalLapse;
+  const depositReturn = findEarlyDepositReturn(booking);
+  if (depositReturn) return depositReturn;
   const heldPayout = findReleasableHeldPayout(booking);
   return heldPayout && ((change) => reserveTransfer(change, heldPayout));
 }

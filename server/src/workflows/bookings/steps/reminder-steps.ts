@@ -2,10 +2,8 @@ import {
   bookingRoles,
   describeBooking,
   getBookingDeadline,
-  listJoinedRent,
-  sumAmounts,
   type BookingRole,
-  type RentPeriod,
+  type RentCharge,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney, getStartOfDateInZone } from '@semestay/contract/core';
 import { isEqual } from 'date-fns/isEqual';
@@ -15,7 +13,7 @@ import type { LockedBooking } from '../../../queries/booking-locks';
 import { markReminded } from '../../../queries/booking-schedule';
 import { listArrivalReminders } from '../move-in/arrival-instructions';
 import { findCoveringPayer } from '../payers/rent-cover';
-import { isChargedAutomatically, listCurrentRentPeriods } from '../payments/rent-steps';
+import { isChargedAutomatically, listCurrentRentCharges } from '../payments/rent-steps';
 import { listPlanReminders } from '../proposals/plan-reminders';
 import type { BookingChange, BookingStep, Reminder } from './booking-change';
 import { alertParty, describeDeadline, recordEvent } from './record-event';
@@ -81,13 +79,13 @@ function listDeadlineReminders(booking: LockedBooking): Reminder[] {
   return reminders;
 }
 
-function listRentReminders(booking: LockedBooking, period: RentPeriod): Reminder[] {
-  if (period.chargeFailedAt) return [];
-  const dueAt = getStartOfDateInZone(period.dueDate, booking.timeZone);
-  const amount = formatMoney(sumAmounts(listJoinedRent(booking, period.dueDate)));
-  const date = formatCalendarDate(period.dueDate);
-  const isAutomatic = isChargedAutomatically(booking, period);
-  const payer = findCoveringPayer(booking, period);
+function listRentReminders(booking: LockedBooking, charge: RentCharge): Reminder[] {
+  if (charge.chargeFailedAt) return [];
+  const dueAt = getStartOfDateInZone(charge.dueDate, booking.timeZone);
+  const amount = formatMoney(charge.amountCents);
+  const date = formatCalendarDate(charge.dueDate);
+  const isAutomatic = isChargedAutomatically(booking, charge);
+  const payer = findCoveringPayer(booking, charge);
   const text = `${amount} rent ${isAutomatic ? 'will be charged' : 'is due'}${payer ? ` to ${payer.name}` : ''} on ${date}.`;
   const advanceNotice: Reminder = {
     dueAt: subHours(dueAt, RENT_NOTICE_HOURS),
@@ -109,7 +107,7 @@ export function listReminderSteps(booking: LockedBooking): BookingStep[] {
     ...listArrivalReminders(booking),
     ...listDeadlineReminders(booking),
     ...listPlanReminders(booking),
-    ...listCurrentRentPeriods(booking).flatMap((period) => listRentReminders(booking, period)),
+    ...listCurrentRentCharges(booking).flatMap((charge) => listRentReminders(booking, charge)),
   ];
   return reminders
     .filter(({ dueAt }) => dueAt > sentUntil)

@@ -9,6 +9,7 @@ import {
 } from '../../../queries/booking-locks';
 import { saveBookingSchedule } from '../../../queries/booking-schedule';
 import type { PendingPayment } from '../../../queries/payments';
+import { getMinimumChargeCents } from '../../operations/minimum-charge';
 import type { BookingChange } from './booking-change';
 import { hasUnsettledMoney, isActive } from './is-active';
 import { planNextStep } from './plan-next-step';
@@ -84,7 +85,7 @@ export async function runDueSteps(
     awaitsTenant: describeBooking(booking, 'tenant', processedAt).mainAction !== null,
     awaitsProvider: describeBooking(booking, 'provider', processedAt).mainAction !== null,
     hasUnsentPayment: findUnsentPayment(booking) !== undefined,
-    minimumChargeCents: context.paymentProcessor?.minimumChargeCents ?? 0,
+    minimumChargeCents: getMinimumChargeCents(context),
   });
   return booking;
 }
