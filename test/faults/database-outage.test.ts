@@ -115,6 +115,18 @@ test.each([
   },
 );
 
+test('statements that are sent together fail with the error of the first', async () => {
+  const result = server.database.runTransaction(async (transaction) => {
+    const [, second] = await Promise.allSettled([
+      transaction.execute('SELECT 1 / $1::integer', [0]),
+      transaction.execute('SELECT 1'),
+    ]);
+    throw second.reason;
+  });
+
+  await expect(result).rejects.toThrow('division by zero');
+});
+
 test('both transactions of a deadlock complete', async () => {
   const heldKeys = new Set();
   const lockInOrder = (firstKey, secondKey) =>

@@ -1,5 +1,7 @@
-import type pg from 'pg';
+import pg from 'pg';
 import { createQueryable, type Queryable } from './queryable';
+
+const IN_FAILED_TRANSACTION = '25P02';
 
 export interface Transaction extends Queryable {
   /** Runs `callback` once the transaction has committed, and never after a rollback. */
@@ -14,25 +16,29 @@ export async function attemptTransaction<Result>(
   work: TransactionWork<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  const queryable = createQueryable(client);
+  const statementErrors: unknown[] = [];
+  const queryable = createQueryable({
+    query(config) {
+      const query = client.query(config);
+      query.catch((error: unknown) => statementErrors.push(error));
+      return query;
+    },
+  });
   const commitCallbacks: (() => void)[] = [];
-  const submissions: Promise<unknown>[] = [];
   let result: Result;
   try {
     await client.query('BEGIN');
     result = await work({
+      afterCommit: (callback) => commitCallbacks.push(callback),
       ...queryable,
       async submitStatement(text, values) {
-        const submission = queryable.execute(text, values);
-        submissions.push(submission);
-        // Its rejection is handled when the transaction ends.
-        submission.catch(() => undefined);
+        // Its error is thrown when the transaction ends.
+        queryable.execute(text, values).catch(() => undefined);
       },
-      afterCommit: (callback) => commitCallbacks.push(callback),
     });
     // After a failed statement, COMMIT rolls back without an error of its own.
     await client.query('COMMIT');
-    await Promise.all(submissions);
+    if (statementErrors.length > 0) throw statementErrors[0];
   } catch (error) {
     // A connection whose ROLLBACK failed may still be in the transaction, so it is destroyed.
     await client.query('ROLLBACK').then(
@@ -40,8 +46,8 @@ export async function attemptTransaction<Result>(
       () => client.release(true),
     );
     // The first failure is the cause. Later statements only report that the transaction is aborted.
-    for (const submission of submissions) await submission;
-    throw error;
+    const isAborted = error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION;
+    throw isAborted ? statementErrors[0] : error;
   }
   client.release();
   for (const callback of commitCallbacks) callback();
