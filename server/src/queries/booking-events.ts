@@ -7,16 +7,16 @@ export interface EventWording {
 }
 
 /** A party without a wording does not see the event. */
-export function insertBookingEvent(
+export async function insertBookingEvent(
   transaction: Queryable,
   bookingId: string,
   { tenant, provider }: Partial<Record<BookingRole, EventWording>>,
   createdAt: Date,
-): Promise<{ id: number }> {
-  return transaction.queryRow(
+): Promise<void> {
+  await transaction.submitStatement(
     `INSERT INTO booking_events (
        booking_id, tenant_title, tenant_text, provider_title, provider_text, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+     VALUES ($1, $2, $3, $4, $5, $6)`,
     [bookingId, tenant?.title, tenant?.text, provider?.title, provider?.text, createdAt],
   );
 }

@@ -96,7 +96,7 @@ export async function lockOwnListing(
   providerId: string,
   listingId: string,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'SELECT FROM listings WHERE id = $2 AND provider_id = $1 FOR NO KEY UPDATE',
     [providerId, listingId],
   );
@@ -109,7 +109,7 @@ export async function updateListingValues(
   values: ListingValues,
   now: Date,
 ): Promise<void> {
-  await database.execute(
+  await database.submitStatement(
     `UPDATE listings
      SET (${VALUE_COLUMNS}) = (${qualifyColumns('input')}),
          updated_at = $3,

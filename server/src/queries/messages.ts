@@ -79,8 +79,8 @@ export async function insertMessages(transaction: Queryable, rows: MessageRow[])
               array_agg(sender_id) AS sender_ids
        FROM inserted GROUP BY thread_id
      ) AS added
-     WHERE threads.id = added.thread_id AND threads.id = ANY($2)`,
-    [JSON.stringify(rows), rows.map((row) => row.threadId)],
+     WHERE threads.id = added.thread_id AND threads.id = ANY (ARRAY(SELECT thread_id FROM inserted))`,
+    [JSON.stringify(rows)],
   );
 }
 

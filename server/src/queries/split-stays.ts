@@ -30,7 +30,7 @@ export async function linkStays(
   firstId: string,
   secondId: string,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE bookings SET other_stay_id = CASE id WHEN $1 THEN $2 ELSE $1 END WHERE id IN ($1, $2)',
     [firstId, secondId],
   );

@@ -9,14 +9,16 @@ export async function consumeRequestQuotas(
   userId: string,
   listingId: string,
 ): Promise<void> {
-  await consumeQuota(context, transaction, {
-    name: 'bookingRequestsPerDay',
-    noun: 'booking requests',
-    subjectIds: [userId],
-  });
-  await consumeQuota(context, transaction, {
-    name: 'bookingRequestsPerListingPerDay',
-    noun: 'requests for one place',
-    subjectIds: [userId, listingId],
-  });
+  await Promise.all([
+    consumeQuota(context, transaction, {
+      name: 'bookingRequestsPerDay',
+      noun: 'booking requests',
+      subjectIds: [userId],
+    }),
+    consumeQuota(context, transaction, {
+      name: 'bookingRequestsPerListingPerDay',
+      noun: 'requests for one place',
+      subjectIds: [userId, listingId],
+    }),
+  ]);
 }

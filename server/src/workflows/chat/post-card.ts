@@ -26,24 +26,27 @@ export async function postCard(
   card: Card,
 ): Promise<string> {
   const now = context.clock.now();
-  const thread = await upsertThread(transaction, threadKey, now);
+  const [thread, ...wordings] = await Promise.all([
+    upsertThread(transaction, threadKey, now),
+    ...Object.entries(card.cardBodies).map(async ([userId, cardBody]) => ({
+      userId,
+      body: await resolveReferences(transaction, cardBody, userId),
+    })),
+  ]);
   const row: MessageRow = {
-    ...card,
     id: randomUUID(),
     threadId: thread.id,
     sequence: thread.lastSequence + 1,
     clientId: null,
     sentAt: now.toISOString(),
+    ...card,
   };
   await disableSequentialScans(transaction);
   await insertMessages(transaction, [row]);
-  const events = await Promise.all(
-    Object.entries(card.cardBodies).map(async ([userId, cardBody]): Promise<UserEvent> => {
-      const body = await resolveReferences(transaction, cardBody, userId);
-      const data = toMessage(context, { ...row, body }, card.senderId ? [card.senderId] : []);
-      return { userIds: [userId], frame: { event: 'message:new', data } };
-    }),
-  );
+  const events = wordings.map(({ userId, body }): UserEvent => {
+    const data = toMessage(context, { ...row, body }, card.senderId ? [card.senderId] : []);
+    return { userIds: [userId], frame: { event: 'message:new', data } };
+  });
   await context.userEventBus.publishEvents(transaction, events);
   return thread.id;
 }

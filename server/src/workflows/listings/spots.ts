@@ -12,6 +12,7 @@ export async function assertBookingsFit(
   stored: ListingRow,
   { spotsTotal, letRemainingDates }: ListingValues,
 ): Promise<void> {
+  if (spotsTotal === stored.spotsTotal && letRemainingDates === stored.letRemainingDates) return;
   const { bookingCount, peakCount } = await getSpotUsage(transaction, stored.id);
   const takenCount = letRemainingDates ? peakCount : bookingCount;
   if (takenCount <= spotsTotal) return;

@@ -70,12 +70,13 @@ export function recordSwipe(
 ): Promise<Swipe> {
   return context.database.runTransaction(async (transaction) => {
     const userIds = request.targetType === 'user' ? [userId, request.targetId] : [userId];
-    await preventAccountDeletion(transaction, userIds);
-    // Without the lock, two simultaneous likes would each miss the other and make no match.
-    await lockSwipePair(transaction, userId, request.targetId);
-    const swipe =
-      (await selectSwipeByClientId(transaction, userId, request.clientId)) ??
-      (await storeSwipe(context, transaction, userId, request));
+    const [, , earlierSwipe] = await Promise.all([
+      preventAccountDeletion(transaction, userIds),
+      // Without the lock, two simultaneous likes would each miss the other and make no match.
+      lockSwipePair(transaction, userId, request.targetId),
+      selectSwipeByClientId(transaction, userId, request.clientId),
+    ]);
+    const swipe = earlierSwipe ?? (await storeSwipe(context, transaction, userId, request));
     if (swipe.targetId !== request.targetId) {
       throw new RefusalError(discoveryRefusals.clientIdReused);
     }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   bookingRoles,
   getBookingDeadline,
@@ -99,12 +100,7 @@ export async function recordEvent(change: BookingChange, event: BookingEvent): P
   const { context, transaction, booking, actor, at } = change;
   const readers = event.audience ? [event.audience] : bookingRoles;
   const wordings = readers.map((role) => [role, addressAlert(booking, role, event)] as const);
-  const { id } = await insertBookingEvent(
-    transaction,
-    booking.id,
-    Object.fromEntries(wordings),
-    at,
-  );
+  await insertBookingEvent(transaction, booking.id, Object.fromEntries(wordings), at);
   if (!event.audience) {
     const isParty = actor === 'tenant' || actor === 'provider';
     await postBookingCard(context, transaction, {
@@ -116,6 +112,6 @@ export async function recordEvent(change: BookingChange, event: BookingEvent): P
     });
   }
   for (const role of readers) {
-    if (role !== actor) await alertParty(change, role, `event:${id}`, event);
+    if (role !== actor) await alertParty(change, role, `event:${randomUUID()}`, event);
   }
 }
