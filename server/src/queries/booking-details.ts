@@ -64,7 +64,7 @@ export function findBookingDetail(
        ${CONSENT_COLUMNS}, ${ARRIVAL_COLUMN},
        CASE
          WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = counterpart.id) THEN 'blocked'
-         WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = counterpart.id AND blocked_id = $1)
+         WHEN block.blocker_id IS NOT NULL
            OR counterpart.deleted_at IS NOT NULL OR counterpart.suspended_at IS NOT NULL THEN 'closed'
          ELSE 'open'
        END AS chat_status,

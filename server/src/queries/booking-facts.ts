@@ -26,11 +26,13 @@ export const FACT_COLUMNS = `
   agreement.id IS NOT NULL AS has_agreement, agreement.sent_at AS agreement_sent_at,
   agreement.tenant_signed_at IS NOT NULL AS has_tenant_signed,
   agreement.provider_signed_at IS NOT NULL AS has_provider_signed,
-  (SELECT coalesce(json_agg(json_build_object(
-     'periodIndex', period_index, 'dueDate', due_date, 'endDate', period.end_date,
-     'amountCents', amount_cents, 'status', period.status,
-     'chargeFailedAt', format_instant(charge_failed_at)) ORDER BY period_index), '[]')
-   FROM rent_periods period WHERE booking_id = booking.id) AS rent_periods,
+  to_json(ARRAY(
+    SELECT period FROM (
+      SELECT period_index AS "periodIndex", due_date AS "dueDate", end_date AS "endDate",
+             amount_cents AS "amountCents", status, format_instant(charge_failed_at) AS "chargeFailedAt"
+      FROM rent_periods WHERE booking_id = booking.id
+    ) period ORDER BY "periodIndex"
+  )) AS rent_periods,
   coalesce(next_rent.has_failed, booking.has_first_charge_failed) AS has_charge_failed,
   (SELECT reply FROM disputes WHERE booking_id = booking.id) IS NOT NULL AS has_dispute_reply,
   booking.minimum_charge_cents, booking.payment_retry_until,

@@ -1,3 +1,4 @@
+import type { Quiz } from '@semestay/contract/accounts';
 import type {
   BookingCounts,
   BookingListQuery,
@@ -18,26 +19,35 @@ export interface BookingSummaryRow extends BookingFactsRow {
   createdAt: string;
   role: BookingRole;
   counterpart: UserSummaryRow;
-  counterpartQuiz: (number | null)[];
-  ownQuiz: (number | null)[];
+  counterpartQuiz: Quiz;
+  ownQuiz: Quiz;
   listing: { title: string; city: string; coverId: string | null; status: ListingStatus };
-  /** Null unless the reader is the provider of a request, as are the two columns after it. */
+  /** Null unless the reader is the provider of a request. */
   emptyDates: DateRange[] | null;
   listingPriceCents: number;
   letRemainingDates: boolean;
   pair: { bookingId: string; partner: UserSummaryRow; hasDroppedOut: boolean } | null;
 }
 
-/** The columns of `BookingSummaryRow` for the user `$1`. They need `SUMMARY_JOINS`. */
+/**
+ * The columns of `BookingSummaryRow` for the user `$1`. They need `SUMMARY_JOINS`. A function that
+ * takes the viewer runs a statement for each row, so only a blocked reader calls one.
+ */
 export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
   booking.thread_id, booking.note, booking.payment_intent_id, booking.created_at,
   CASE booking.tenant_id WHEN $1 THEN 'tenant' ELSE 'provider' END AS role,
-  user_summary(counterpart, $1) AS counterpart,
-  CASE WHEN find_blocker_snapshot(counterpart.id, $1) IS NULL THEN counterpart.quiz
-    ELSE array_fill(NULL::smallint, ARRAY[8]) END AS counterpart_quiz,
-  (SELECT quiz FROM users WHERE id = $1) AS own_quiz,
-  vacancy.empty_dates, vacancy.listing_price_cents, vacancy.let_remaining_dates,
-  (SELECT listing_summary(listings, $1) FROM listings WHERE id = booking.listing_id) AS listing,
+  CASE WHEN block.blocker_id IS NULL THEN user_summary(counterpart)
+    ELSE user_summary(counterpart, $1) END AS counterpart,
+  CASE WHEN block.blocker_id IS NULL
+    THEN build_listing_summary(listing, (SELECT label FROM cities WHERE id = listing.city_id))
+    ELSE listing_summary(listing, $1) END AS listing,
+  to_json(CASE WHEN block.blocker_id IS NULL THEN counterpart.quiz
+    ELSE array_fill(NULL::smallint, ARRAY[8]) END) AS counterpart_quiz,
+  (SELECT to_json(quiz) FROM users WHERE id = $1) AS own_quiz,
+  CASE WHEN booking.state = 'requested' AND booking.provider_id = $1
+    THEN get_dates_with_room(listing, listing.spots_total - 1, true)
+      - datemultirange(daterange(booking.start_date, booking.end_date, '[]')) END AS empty_dates,
+  listing.price_cents AS listing_price_cents, listing.let_remaining_dates,
   (SELECT json_build_object(
      'bookingId', partner.id,
      'partner', (SELECT user_summary(users, $1) FROM users WHERE id = partner.tenant_id),
@@ -45,16 +55,10 @@ export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
    FROM bookings partner WHERE partner.id = booking.partner_booking_id) AS pair`;
 
 export const SUMMARY_JOINS = `${FACT_JOINS}
-  LEFT JOIN LATERAL (
-    SELECT get_dates_with_room(listings, spots_total - 1, true)
-             - datemultirange(daterange(booking.start_date, booking.end_date, '[]')) AS empty_dates,
-           price_cents AS listing_price_cents, let_remaining_dates
-    FROM listings
-    WHERE id = booking.listing_id AND booking.state = 'requested' AND booking.provider_id = $1
-    LIMIT 1
-  ) vacancy ON true
+  JOIN listings listing ON listing.id = booking.listing_id
   JOIN users counterpart ON counterpart.id =
-    CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END`;
+    CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END
+  LEFT JOIN blocks block ON block.blocker_id = counterpart.id AND block.blocked_id = $1`;
 
 const FROM_PARTIES_IN_SCOPE = `
   FROM booking_parties
