@@ -3,7 +3,7 @@ import type { TeamListing } from '@semestay/contract/teams';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 
-interface TeamListingRow extends Omit<TeamListing, 'photoUrl' | 'openDates'> {
+export interface TeamListingRow extends Omit<TeamListing, 'photoUrl' | 'openDates'> {
   freeDates: DateRange[];
   timeZone: string;
   coverPhotoId: string | null;

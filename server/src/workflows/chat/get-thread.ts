@@ -12,8 +12,8 @@ export async function getThread(
 ): Promise<Thread> {
   const row = requireFound(await selectThread(context.database, userId, threadId));
   return {
-    ...row,
     memberIds: [userId, row.counterpart.id].toSorted(),
+    ...row,
     counterpart: toUserSummary(context, row.counterpart),
     listing: row.listing && toThreadListing(context, row.listing),
   };
@@ -25,5 +25,5 @@ function toThreadListing(
 ): Thread['listing'] {
   // The photos of an unpublished listing are private to its provider.
   const photoUrl = listing.isPublished ? buildCoverPhotoUrl(context, coverId, 'active') : null;
-  return { ...listing, photoUrl };
+  return { photoUrl, ...listing };
 }

@@ -19,6 +19,7 @@ export function toListing(
   row: ListingRow,
   { maySeeAddress, liveBookingId = null, housemateFit = null, origin }: ViewerFacts,
 ): Listing {
+  const { freeDates, timeZone } = row;
   const spotsOpen = row.spotsTotal - row.spotsFilled - row.spotsReserved;
   return {
     id: row.id,
@@ -35,7 +36,7 @@ export function toListing(
     city: row.city,
     zip: row.zip,
     countryCode: row.countryCode,
-    timeZone: row.timeZone,
+    timeZone,
     neighborhood: row.neighborhood,
     positionSource: row.positionSource,
     distanceMiles: measureListingDistance(row, origin),
@@ -50,11 +51,11 @@ export function toListing(
     depositCents: row.depositCents,
     availableFrom: row.availableFrom,
     availableTo: row.availableTo,
-    hasBookableDates: hasBookableDates(row, getDateInZone(context.clock.now(), row.timeZone)),
+    hasBookableDates: hasBookableDates(row, getDateInZone(context.clock.now(), timeZone)),
     spotsTotal: row.spotsTotal,
     spotsFilled: row.spotsFilled,
     spotsOpen,
-    openDates: listOpenDates(context, { ...row, spotsOpen }),
+    openDates: listOpenDates(context, { freeDates, spotsOpen, timeZone }),
     letRemainingDates: row.letRemainingDates,
     photos: row.photoIds.map((photoId) => buildListingPhotoUrl(context, photoId, row.status)),
     coverPlaceholder: row.coverPlaceholder,

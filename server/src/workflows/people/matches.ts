@@ -26,7 +26,7 @@ import { ensureThread } from '../chat/open-thread';
 import { removeTeam } from './teams/team-membership';
 
 export function toMatch(context: Context, row: MatchRow): Match {
-  return { ...row, listingId: null, counterpart: toUserSummary(context, row.counterpart) };
+  return { listingId: null, ...row, counterpart: toUserSummary(context, row.counterpart) };
 }
 
 async function announceMatch(

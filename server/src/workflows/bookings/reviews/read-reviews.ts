@@ -30,13 +30,14 @@ export async function getBookingReviews(
 ): Promise<BookingReviews> {
   const stay = requireFound(await findReviewedStay(context.database, bookingId, userId));
   const now = context.clock.now();
+  const reviewWindow = getReviewWindow(stay);
   const writtenRow = stay.reviews.find((row) => row.authorRole === stay.role);
   const receivedRow = stay.reviews.find(
     (row) => row.authorRole !== stay.role && new Date(row.publishedAt) <= now,
   );
   return {
-    canWrite: getReviewRefusal(stay, now) === null,
-    windowClosesAt: getReviewWindow(stay).closesAt.toISOString(),
+    canWrite: getReviewRefusal(stay, reviewWindow, now) === null,
+    windowClosesAt: reviewWindow.closesAt.toISOString(),
     writtenReview: writtenRow ? toReview(context, writtenRow) : null,
     receivedReview: receivedRow ? toReview(context, receivedRow) : null,
   };

@@ -6,11 +6,13 @@ import {
 import { REVIEW_WINDOW_DAYS, reviewRefusals } from '@semestay/contract/reviews';
 import type { ReviewedStayRow } from '../../../queries/reviews';
 
-/** The window opens after the stay's last day, in the listing's zone. */
-export function getReviewWindow({ endDate, timeZone }: ReviewedStayRow): {
+interface ReviewWindow {
   opensAt: Date;
   closesAt: Date;
-} {
+}
+
+/** The window opens after the stay's last day, in the listing's zone. */
+export function getReviewWindow({ endDate, timeZone }: ReviewedStayRow): ReviewWindow {
   const openingDate = addCalendarDays(endDate, 1);
   return {
     opensAt: getStartOfDateInZone(openingDate, timeZone),
@@ -19,8 +21,11 @@ export function getReviewWindow({ endDate, timeZone }: ReviewedStayRow): {
 }
 
 /** Why this party cannot review `stay` at `now`; null when they can. */
-export function getReviewRefusal(stay: ReviewedStayRow, now: Date): RefusalDefinition | null {
-  const { opensAt, closesAt } = getReviewWindow(stay);
+export function getReviewRefusal(
+  stay: ReviewedStayRow,
+  { opensAt, closesAt }: ReviewWindow,
+  now: Date,
+): RefusalDefinition | null {
   if (!stay.hasStayEnded || now < opensAt) return reviewRefusals.stayNotEnded;
   if (stay.reviews.some((review) => review.authorRole === stay.role)) {
     return reviewRefusals.alreadyWritten;

@@ -22,7 +22,8 @@ export async function writeReview(
     await lockStayReviews(transaction, bookingId);
     const stay = requireFound(await findReviewedStay(transaction, bookingId, userId));
     const now = context.clock.now();
-    const refusal = getReviewRefusal(stay, now);
+    const reviewWindow = getReviewWindow(stay);
+    const refusal = getReviewRefusal(stay, reviewWindow, now);
     if (refusal) throw new RefusalError(refusal);
 
     await insertReview(transaction, {
@@ -31,7 +32,7 @@ export async function writeReview(
       authorId: userId,
       authorRole: stay.role,
       subjectId: stay.counterpartId,
-      publishedAt: getReviewWindow(stay).closesAt,
+      publishedAt: reviewWindow.closesAt,
       createdAt: now,
     });
     const isSecondReview = stay.reviews.length > 0;

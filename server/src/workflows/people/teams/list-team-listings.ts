@@ -7,11 +7,28 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../../database/paging';
-import { selectTeamListings } from '../../../queries/team-listings';
+import { selectTeamListings, type TeamListingRow } from '../../../queries/team-listings';
 import { findTeam } from '../../../queries/teams';
 import { requireFound } from '../../../refusal-error';
 import { listOpenDates } from '../../listings/list-open-dates';
 import { buildCoverPhotoUrl } from '../../media/photo-urls';
+
+function toTeamListing(context: Context, row: TeamListingRow): TeamListing {
+  return {
+    id: row.id,
+    title: row.title,
+    city: row.city,
+    countryCode: row.countryCode,
+    priceCents: row.priceCents,
+    availableFrom: row.availableFrom,
+    availableTo: row.availableTo,
+    spotsTotal: row.spotsTotal,
+    spotsOpen: row.spotsOpen,
+    openDates: listOpenDates(context, row),
+    myBookingId: row.myBookingId,
+    photoUrl: buildCoverPhotoUrl(context, row.coverPhotoId, 'active'),
+  };
+}
 
 export async function listTeamListings(
   context: Context,
@@ -26,10 +43,6 @@ export async function listTeamListings(
     rows,
     limit,
     (row) => [row.savedAt, row.id],
-    ({ coverPhotoId, savedAt, freeDates, timeZone, ...listing }) => ({
-      ...listing,
-      openDates: listOpenDates(context, { ...listing, freeDates, timeZone }),
-      photoUrl: buildCoverPhotoUrl(context, coverPhotoId, 'active'),
-    }),
+    (row) => toTeamListing(context, row),
   );
 }
