@@ -7,6 +7,8 @@ import { flyerStyles } from './styles';
 
 /** More would push the QR code onto a second sheet. */
 const MAX_FACT_COUNT = 8;
+/** Scanners read all eight masks, and scoring them to pick one takes most of a code's time. */
+const QR_OPTIONS = { ecc: 'M', border: 3, maskPattern: 2 } as const;
 
 export function renderFlyer(listing: Listing): Page {
   const unavailability = describeUnavailability(listing);
@@ -24,7 +26,7 @@ export function renderFlyer(listing: Listing): Page {
       ${!coverUrl && html`<p class="description" dir="auto">${listing.description}</p>`}
       <section class="scan">
         <div role="img" aria-label="QR code of the link">
-          ${new Html(renderSVG(listing.shareUrl, { ecc: 'M', border: 3 }))}
+          ${new Html(renderSVG(listing.shareUrl, QR_OPTIONS))}
         </div>
         <div>
           <h2>Scan to see it and book</h2>
