@@ -19,54 +19,71 @@ export interface PlaceMatch extends WeightedKey, Position {
   regionCode: string | null;
 }
 
-interface MatchOptions {
+interface PrefixSearch {
+  /** One or two. */
+  prefixes: string[];
   kinds: NamedPlaceKind[];
+  /** For each prefix. */
   limit: number;
 }
 
 const NAME_COLUMNS = 'kind, place_id, search_key, weight, is_primary';
+const FROM_NAMES_WITH_KEYS =
+  'FROM place_names WHERE search_key IN (SELECT json_array_elements_text($1))';
 const MAX_SHORT_PREFIX_LENGTH = 2;
 
+/** A prefix followed by this sorts after every text that starts with the prefix. */
+export const LAST_CHARACTER = '\u{10FFFF}';
+
 /** Joins the rows of place_names that `namesQuery` selects to their places, heaviest first. */
-function buildMatchQuery(namesQuery: string): string {
+function buildMatchQuery(namesQuery: string, extraColumns = ''): string {
   return `
     SELECT names.kind, search_key, weight, is_primary, place.name, place.lat, place.lng, city_id,
-           cities.name AS city_name, label AS city_label, country_code, region_code
+           cities.name AS city_name, label AS city_label, country_code, region_code ${extraColumns}
     FROM (${namesQuery}) AS names
     JOIN places place ON place.kind = names.kind AND place.id = place_id
     JOIN cities ON cities.id = city_id
     ORDER BY weight DESC, place_id`;
 }
 
-/** Sorts after every text that starts with `prefix`. */
-export function getPrefixUpperBound(prefix: string): string {
-  return `${prefix}\u{10FFFF}`;
-}
-
 export function listPlacesByKeys(database: Queryable, searchKeys: string[]): Promise<PlaceMatch[]> {
-  return database.queryRows(
-    buildMatchQuery(
-      `SELECT ${NAME_COLUMNS} FROM place_names
-       WHERE search_key IN (SELECT json_array_elements_text($1))`,
-    ),
-    [JSON.stringify(searchKeys)],
-  );
+  return database.queryRows(buildMatchQuery(`SELECT ${NAME_COLUMNS} ${FROM_NAMES_WITH_KEYS}`), [
+    JSON.stringify(searchKeys),
+  ]);
 }
 
-export function listPlacesByPrefix(
+const SELECT_NAMES_WITH_PREFIX = `
+  SELECT ${NAME_COLUMNS} FROM place_names
+  WHERE search_key >= prefix AND search_key < prefix || '${LAST_CHARACTER}' AND kind = ANY (kinds)`;
+
+/** Without the VALUES list, each search's parameters would make PostgreSQL plan this again. */
+const SELECT_BY_KEYS_OR_PREFIXES = buildMatchQuery(
+  `SELECT ${NAME_COLUMNS}, false AS is_by_prefix ${FROM_NAMES_WITH_KEYS}
+   UNION ALL
+   SELECT ${NAME_COLUMNS}, true
+   FROM (VALUES ($4, $2::place_kind[], $3::integer), ($5, $2, $3)) search (prefix, kinds, row_limit), LATERAL (
+     ${SELECT_NAMES_WITH_PREFIX} AND length(prefix) <= ${MAX_SHORT_PREFIX_LENGTH} AND weight >= 5
+     UNION ALL
+     ${SELECT_NAMES_WITH_PREFIX} AND length(prefix) > ${MAX_SHORT_PREFIX_LENGTH}
+     ORDER BY weight DESC LIMIT row_limit
+   ) heaviest`,
+  ', is_by_prefix',
+);
+
+/** What `listPlacesByKeys` finds, and the heaviest places whose key starts with one of `prefixes`. */
+export async function listPlacesByKeysOrPrefixes(
   database: Queryable,
-  prefix: string,
-  { kinds, limit }: MatchOptions,
-): Promise<PlaceMatch[]> {
-  const sizeCondition = prefix.length <= MAX_SHORT_PREFIX_LENGTH ? 'AND weight >= 5' : '';
-  return database.queryRows(
-    buildMatchQuery(
-      `SELECT ${NAME_COLUMNS} FROM place_names
-       WHERE search_key >= $1 AND search_key < $2 AND kind = ANY ($3) ${sizeCondition}
-       ORDER BY weight DESC LIMIT $4`,
-    ),
-    [prefix, getPrefixUpperBound(prefix), kinds, limit],
+  searchKeys: string[],
+  { prefixes, kinds, limit }: PrefixSearch,
+): Promise<{ byKey: PlaceMatch[]; byPrefix: PlaceMatch[] }> {
+  const rows = await database.queryRows<PlaceMatch & { isByPrefix: boolean }>(
+    SELECT_BY_KEYS_OR_PREFIXES,
+    [JSON.stringify(searchKeys), kinds, limit, prefixes[0], prefixes[1]],
   );
+  return {
+    byKey: rows.filter((row) => !row.isByPrefix),
+    byPrefix: rows.filter((row) => row.isByPrefix),
+  };
 }
 
 /** The campuses that have a word starting with each of `wordPrefixes`, which hold only letters and digits. */

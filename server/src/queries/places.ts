@@ -1,6 +1,6 @@
 import type { Neighborhood, Place, Position } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
-import { getPrefixUpperBound } from './place-names';
+import { LAST_CHARACTER } from './place-names';
 
 export interface ZipCode extends Position {
   town: string;
@@ -17,7 +17,7 @@ export function listZipCodesByPrefix(
             (SELECT label FROM cities WHERE id = city_id) AS city, lat, lng
      FROM zip_codes WHERE zip >= $1 AND zip < $2
      ORDER BY zip LIMIT $3`,
-    [prefix, getPrefixUpperBound(prefix), limit],
+    [prefix, prefix + LAST_CHARACTER, limit],
   );
 }
 

@@ -13,7 +13,7 @@ async function resolveCampusCity(
   record: CampusRecord,
 ): Promise<Campus['city']> {
   const position = { lat: record.latitude, lng: record.longitude };
-  const places = await matchPlaces(database, `${record.city}, ${record.state}`, 'exact');
+  const places = await matchPlaces(database, `${record.city}, ${record.state}`);
   const namedCities = places.filter((place) => place.kind !== 'campus');
   const namedCity = namedCities.find((city) => isWithinCity(position, city));
   if (namedCity) return { ...namedCity, id: namedCity.cityId, name: namedCity.cityName };

@@ -71,30 +71,44 @@ function selectNearQualifyingCity(candidates: PlaceMatch[], readings: Reading[])
   });
 }
 
-/** The places whose complete name or nickname starts `typedPlace` and fits the rest of it, heaviest first. */
-export async function matchPlaces(
-  database: Queryable,
-  typedPlace: string,
-  qualifierMatch: QualifierMatch,
-): Promise<PlaceMatch[]> {
+/** In "Munich, Bavaria, Germany" the region is one that we have no name for. */
+function omitRegion(typedPlace: string): string | undefined {
+  const [name, region, country, ...otherParts] = typedPlace.split(',');
+  return region && country && otherParts.length === 0 ? `${name},${country}` : undefined;
+}
+
+/** The search keys of the candidates that `selectMatchingPlaces` needs. */
+export function listCandidateKeys(typedPlace: string): string[] {
   const readings = listReadings(parseTypedPlace(typedPlace));
   const qualifierReadings = readings.flatMap((reading) => listReadings(reading.qualifierWords));
-  const candidates = await listPlacesByKeys(
-    database,
-    [...readings, ...qualifierReadings].flatMap((reading) => reading.nameKeys),
-  );
+  const keys = [...readings, ...qualifierReadings].flatMap((reading) => reading.nameKeys);
+  const placeWithoutRegion = omitRegion(typedPlace);
+  return placeWithoutRegion ? [...keys, ...listCandidateKeys(placeWithoutRegion)] : keys;
+}
+
+/** The `candidates` whose complete name or nickname starts `typedPlace` and fits the rest of it. */
+export function selectMatchingPlaces(
+  candidates: PlaceMatch[],
+  typedPlace: string,
+  qualifierMatch: QualifierMatch,
+): PlaceMatch[] {
+  const readings = listReadings(parseTypedPlace(typedPlace));
   const matches = new Set([
     ...selectQualified(candidates, readings, qualifierMatch),
     ...selectNearQualifyingCity(candidates, readings),
   ]);
-
-  const [name, region, country, ...otherParts] = typedPlace.split(',');
-  if (matches.size === 0 && region && country && otherParts.length === 0) {
-    // In "Munich, Bavaria, Germany" the region is one that we have no name for.
-    const places = await matchPlaces(database, `${name},${country}`, qualifierMatch);
+  const placeWithoutRegion = omitRegion(typedPlace);
+  if (matches.size === 0 && placeWithoutRegion) {
+    const places = selectMatchingPlaces(candidates, placeWithoutRegion, qualifierMatch);
     return places.filter((place) => place.regionCode === null);
   }
   return candidates.filter((place) => matches.has(place));
+}
+
+/** The places that `typedPlace` names in full, heaviest first. */
+export async function matchPlaces(database: Queryable, typedPlace: string): Promise<PlaceMatch[]> {
+  const candidates = await listPlacesByKeys(database, listCandidateKeys(typedPlace));
+  return selectMatchingPlaces(candidates, typedPlace, 'exact');
 }
 
 /** The places that `words` would name if one typo in the name's expanded key were corrected. */
@@ -108,9 +122,7 @@ export async function matchMisspelledPlaces(
       ...reading,
       nameKeys: reading.nameKeys.slice(-1).flatMap(listTypoCorrections),
     }));
-  const candidates = await listPlacesByKeys(
-    database,
-    readings.flatMap((reading) => reading.nameKeys),
-  );
-  return selectQualified(candidates, readings, 'prefix');
+  const searchKeys = readings.flatMap((reading) => reading.nameKeys);
+  if (searchKeys.length === 0) return [];
+  return selectQualified(await listPlacesByKeys(database, searchKeys), readings, 'prefix');
 }

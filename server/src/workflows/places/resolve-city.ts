@@ -46,7 +46,7 @@ export async function resolveCity(
   const cachedCity = citiesByTypedText.get(typedCity);
   if (cachedCity) return cachedCity;
 
-  const places = await matchPlaces(database, typedCity, 'exact');
+  const places = await matchPlaces(database, typedCity);
   const matches = places.filter((place) => place.kind !== 'campus');
   if (matches.length === 0) throw createFieldRefusal(listingRefusals.cityUnknown, field);
 

@@ -6,12 +6,17 @@ import { buildSearchKeys, omitStopWords } from '../../place-names/search-keys';
 import { getCityAround } from '../../queries/cities';
 import {
   listCampusesByWords,
-  listPlacesByPrefix,
+  listPlacesByKeysOrPrefixes,
   type NamedPlaceKind,
   type PlaceMatch,
 } from '../../queries/place-names';
 import { listZipCodesByPrefix } from '../../queries/places';
-import { matchMisspelledPlaces, matchPlaces, parseTypedPlace } from './match-places';
+import {
+  listCandidateKeys,
+  matchMisspelledPlaces,
+  parseTypedPlace,
+  selectMatchingPlaces,
+} from './match-places';
 import { rankPlaces } from './rank-places';
 import { findOrigin } from './resolve-city';
 
@@ -29,18 +34,20 @@ async function listNamedPlaces(
   if (words.length === 0) return [];
   const campusWords = kinds.includes('campus') ? omitStopWords(words) : [];
   const hasKind = (place: PlaceMatch): boolean => kinds.includes(place.kind);
-  // Ranking reorders the matches, and a place can match by several names.
-  const limit = query.limit * 2;
 
-  const [exact, ...byPrefix] = await Promise.all([
-    matchPlaces(database, query.q, 'prefix'),
-    ...buildSearchKeys(words).map((prefix) =>
-      listPlacesByPrefix(database, prefix, { kinds, limit }),
-    ),
-  ]);
-  const matches = { exact: exact.filter(hasKind), prefix: byPrefix.flat() };
+  const { byKey, byPrefix } = await listPlacesByKeysOrPrefixes(
+    database,
+    listCandidateKeys(query.q),
+    {
+      prefixes: buildSearchKeys(words),
+      kinds,
+      // Ranking reorders the matches, and a place can match by several names.
+      limit: query.limit * 2,
+    },
+  );
+  const exact = selectMatchingPlaces(byKey, query.q, 'prefix').filter(hasKind);
   // The weaker kinds of match are looked for only where they could reach the top of the list.
-  const convincingCount = [...matches.exact, ...matches.prefix].filter(
+  const convincingCount = [...exact, ...byPrefix].filter(
     (place) => place.weight >= MIN_CONVINCING_WEIGHT,
   ).length;
   const needsCampuses = campusWords.length > 0 && convincingCount < MAX_CONVINCING_COUNT;
@@ -49,7 +56,10 @@ async function listNamedPlaces(
     convincingCount === 0 ? matchMisspelledPlaces(database, words) : [],
     findOrigin(database, query),
   ]);
-  return rankPlaces({ ...matches, words: byWords, typo: misspelled.filter(hasKind) }, origin);
+  return rankPlaces(
+    { exact, prefix: byPrefix, words: byWords, typo: misspelled.filter(hasKind) },
+    origin,
+  );
 }
 
 async function listMatches(database: Queryable, query: PlaceQuery): Promise<Place[]> {
