@@ -60,6 +60,11 @@ export const getWrongCode = (code: string) => (code === '000000' ? '000001' : '0
 
 type Contact = { email?: string | null; phone?: string | null; password?: string };
 
+export async function getSignInStatus(server: TestServer, contact: Contact) {
+  const body = { password: TEST_PASSWORD, ...contact };
+  return (await server.api.request('POST', '/auth/login', body)).status;
+}
+
 /** Posts to a route that issues a challenge, and returns the body that answers it. */
 export async function requestCode(
   server: TestServer,

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import type { TestUser } from './users';
 
 const buildSignature = (user: TestUser) => ({ typedName: user.name, consent: true });
@@ -17,4 +18,11 @@ export function answerProposal(user: TestUser, { id, bookingId }, answer = 'acce
     ...buildSignature(user),
     ...body,
   });
+}
+
+/** The tenant proposes `terms` and the provider accepts. Returns the provider's booking. */
+export async function agreeOnTerms({ path, tenant, provider }, terms: object) {
+  const { status, body } = await answerProposal(provider, await proposeTerms(tenant, path, terms));
+  assert.equal(status, 200);
+  return body;
 }

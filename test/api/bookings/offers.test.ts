@@ -1,0 +1,174 @@
+import { limits } from '@semestay/contract/core';
+import { describe, expect, test } from 'vitest';
+import { shareBookingServer } from '../../support/booking-server';
+import { createBooking, createPairRequest, setClockToDate } from '../../support/bookings';
+import { createListing } from '../../support/listings';
+import { listAlertTitles } from '../../support/money';
+import { agreeOnTerms, answerProposal, proposeTerms, sendProposal } from '../../support/proposals';
+import { createUser } from '../../support/users';
+
+const server = await shareBookingServer();
+const offer = { rentCents: 900_00 };
+
+describe('an offer', () => {
+  test('shows old and new terms and the difference in rent', async () => {
+    const { path, tenant } = await createBooking(server);
+    expect(await tenant.post(`${path}/proposals`, offer)).toMatchObject({
+      rentCents: 900_00,
+      previousTerms: { rentCents: 950_00 },
+      rentDifferenceCents: -159_68,
+      expiresAt: expect.stringMatching(/^2027-04-04T15/),
+    });
+  });
+
+  test("that is accepted accepts the booking, and leaves the listing's price", async () => {
+    const fixture = await createBooking(server);
+    expect(await agreeOnTerms(fixture, offer)).toMatchObject({
+      state: 'accepted',
+      rentCents: 900_00,
+      totalRentCents: 2874_19,
+    });
+    expect((await fixture.provider.get(`/listings/${fixture.listing.id}`)).priceCents).toBe(950_00);
+  });
+
+  test('can come with the request', async () => {
+    const listing = await createListing(await createUser(server));
+    const request = {
+      listingId: listing.id,
+      startDate: '2027-05-15',
+      endDate: '2027-08-20',
+      offer,
+    };
+    expect(await (await createUser(server)).post('/bookings', request)).toMatchObject({
+      rentCents: 950_00,
+      proposal: { ...offer, rentDifferenceCents: -159_68 },
+    });
+  });
+
+  test('is replaced by a counter-offer, which the tenant can accept', async () => {
+    const { path, tenant, provider } = await createBooking(server);
+    const proposal = await proposeTerms(tenant, path, offer);
+    const counterOffer = await proposeTerms(provider, path, { rentCents: 925_00 });
+    expect(await answerProposal(provider, proposal)).toMatchObject({
+      status: 409,
+      body: { reason: 'proposal_closed' },
+    });
+    expect((await answerProposal(tenant, counterOffer)).body).toMatchObject({
+      state: 'accepted',
+      rentCents: 925_00,
+    });
+  });
+
+  test('that is declined leaves the request open, and tells its proposer', async () => {
+    const { path, tenant, provider } = await createBooking(server);
+    const { body } = await answerProposal(
+      provider,
+      await proposeTerms(tenant, path, offer),
+      'decline',
+    );
+    expect(body).toMatchObject({ state: 'requested', rentCents: 950_00, proposal: null });
+    expect(await listAlertTitles(server, tenant)).toContain('Proposal declined');
+  });
+
+  test('of other dates outlives the dates that were requested', async () => {
+    const listingOverrides = { letRemainingDates: true };
+    const first = await createBooking(server, { state: 'signed', listingOverrides });
+    const { provider, listing } = first;
+    const { path, tenant } = await createBooking(server, {
+      provider,
+      listing,
+      startDate: '2027-08-01',
+    });
+    const proposal = await proposeTerms(provider, path, { startDate: '2027-08-21' });
+    await first.tenant.post(`${first.path}/charge`);
+    await server.runDueWork();
+    expect((await answerProposal(tenant, proposal)).body.state).toBe('accepted');
+  });
+
+  test("that is open when the request expires counts as the provider's answer", async () => {
+    const { path, provider } = await createBooking(server);
+    await setClockToDate(server, '2027-04-06');
+    await proposeTerms(provider, path, offer);
+    await setClockToDate(server, '2027-04-07');
+    await setClockToDate(server, '2027-04-08');
+    expect((await provider.get(path)).closureCause).toBe('offer_not_answered');
+    expect(await listAlertTitles(server, provider)).not.toContain('Reminder: one day left');
+  });
+
+  test('gives no preview of the agreement, which names the address', async () => {
+    const { path, tenant } = await createBooking(server, { state: 'accepted' });
+    expect((await tenant.request('POST', `${path}/proposals/preview`, offer)).status).toBe(409);
+  });
+
+  test('is refused past the daily quota', async () => {
+    const { path, tenant } = await createBooking(server);
+    for (let count = 0; count < limits.proposalsPerBookingPerDay; count++)
+      await proposeTerms(tenant, path, offer);
+    expect((await sendProposal(tenant, path, offer)).status).toBe(429);
+  });
+});
+
+describe('a pair', () => {
+  const listRents = ({ provider, paths }) =>
+    Promise.all(paths.map(async (path) => (await provider.get(path)).rentCents));
+
+  test("is accepted together on one teammate's offer", async () => {
+    const pair = await createPairRequest(server);
+    await agreeOnTerms({ ...pair, path: pair.paths[0] }, offer);
+    expect(await pair.listStates()).toEqual(['accepted', 'accepted']);
+    expect(await listRents(pair)).toEqual([900_00, 900_00]);
+    expect(await listAlertTitles(server, pair.teammate)).toContain('Offer made');
+  });
+
+  test('changes one by one after acceptance', async () => {
+    const pair = await createPairRequest(server);
+    await pair.provider.post(`${pair.paths[0]}/accept`);
+    await agreeOnTerms({ ...pair, path: pair.paths[0] }, offer);
+    expect(await listRents(pair)).toEqual([900_00, 950_00]);
+  });
+});
+
+describe('the agreement', () => {
+  test('that is not yet signed by both is reissued', async () => {
+    const fixture = await createBooking(server, { state: 'agreement_sent' });
+    await agreeOnTerms(fixture, offer);
+    expect(await fixture.tenant.get(`${fixture.path}/agreement`)).toMatchObject({
+      version: 1,
+      locked: false,
+      terms: offer,
+    });
+  });
+
+  test('that is signed binds until the second signature, and stays on record', async () => {
+    const { path, tenant, provider } = await createBooking(server, { state: 'signed' });
+    const original = await tenant.get(`${path}/agreement`);
+    const draft = await tenant.post(`${path}/proposals/preview`, offer);
+    const proposal = await proposeTerms(tenant, path, {
+      ...offer,
+      expectedSha256: draft.bodySha256,
+    });
+    expect(await tenant.get(`${path}/agreement`)).toEqual(original);
+
+    await answerProposal(provider, proposal);
+    expect(await tenant.get(`${path}/agreement`)).toMatchObject({
+      ...draft,
+      version: 2,
+      locked: true,
+    });
+    expect(await tenant.get(`${path}/agreement?version=1`)).toEqual({
+      ...original,
+      replacedAt: expect.any(String),
+    });
+    expect((await tenant.get(path)).amountDue.amountCents).toBe(1400_00);
+  });
+
+  test.each([{ typedName: undefined }, { typedName: 'Someone Else' }, { consent: undefined }])(
+    'is signed by neither party with %o',
+    async (signature) => {
+      const { path, tenant, provider } = await createBooking(server, { state: 'signed' });
+      expect((await sendProposal(tenant, path, { ...offer, ...signature })).status).toBe(400);
+      const proposal = await proposeTerms(tenant, path, offer);
+      expect((await answerProposal(provider, proposal, 'accept', signature)).status).toBe(400);
+    },
+  );
+});
