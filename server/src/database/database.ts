@@ -53,8 +53,8 @@ export function createPool(
     types: typeParsers,
     pipeline: true,
     ...(timeoutMs && buildTimeouts(timeoutMs)),
-    // Compiling a plan takes far longer than any of these statements runs.
-    onConnect: (client) => client.query('SET jit = off'),
+    // Compiling a plan takes far longer than any of these statements runs. `typeParsers` need UTC.
+    onConnect: (client) => client.query("SET jit = off; SET TIME ZONE 'UTC'"),
   });
   const logConnectionError = (error: Error): void => {
     logger.warn({ reason: error.message }, 'PostgreSQL connection lost');

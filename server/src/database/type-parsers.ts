@@ -6,16 +6,22 @@ const DATEMULTIRANGE = 4535;
 
 /** PostgreSQL prints each range as "[first day,day after the last)". */
 function parseDateRanges(text: string): DateRange[] {
-  return Array.from(text.matchAll(/\[([\d-]+),([\d-]+)\)/g), ([, from = '', dayAfter = '']) => ({
-    from,
-    to: addCalendarDays(dayAfter, -1),
+  return (text.match(/[\d-]{10},[\d-]{10}/g) ?? []).map((bounds) => ({
+    from: bounds.slice(0, 10),
+    to: addCalendarDays(bounds.slice(-10), -1),
   }));
+}
+
+/** In a UTC session, `text` is like "2027-05-15 09:30:00.25+00", with up to six decimals. */
+function parseInstant(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
 /** Makes rows match the contract: date strings, ISO instants, and numbers for sums and counts. */
 export const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(DATE, (text) => text);
 typeParsers.setTypeParser(DATEMULTIRANGE, parseDateRanges);
-typeParsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+typeParsers.setTypeParser(TIMESTAMPTZ, parseInstant);
 typeParsers.setTypeParser(INT8, Number);
 typeParsers.setTypeParser(NUMERIC, Number);
