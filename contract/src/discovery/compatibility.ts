@@ -36,7 +36,9 @@ export function computeCompatibility(quizA: Quiz, quizB: Quiz): number | null {
 
 /** The same score over all housemates who completed the quiz. */
 export function computeHousemateFit(quiz: Quiz, housemateQuizzes: Quiz[]): number | null {
-  return scoreDifferences(housemateQuizzes.flatMap((other) => listDifferences(quiz, other)));
+  const differences: number[] = [];
+  for (const other of housemateQuizzes) differences.push(...listDifferences(quiz, other));
+  return scoreDifferences(differences);
 }
 
 /** All that one user may learn about another user's quiz. */

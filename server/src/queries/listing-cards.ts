@@ -4,25 +4,24 @@ import type { ListingCard } from '@semestay/contract/discovery';
 import type { ListingStatus } from '@semestay/contract/listings';
 import type { Queryable } from '../database/queryable';
 
+/** Each is null when it does not count towards the housemate fit. */
 export interface HousemateQuizzes {
-  /** Null for a home where nobody lives. */
   viewerQuiz: Quiz | null;
-  housemateQuizzes: Quiz[];
+  providerQuiz: Quiz | null;
+  tenantQuizzes: Quiz[] | null;
 }
 
-/** The columns of HousemateQuizzes. `listing` and `viewerId` are SQL expressions. */
-export function buildQuizColumns(listing: string, viewerId: string): string {
-  const hasHousemates = `(${listing}.provider_lives_here OR ${listing}.spots_needed > 0)`;
+/** The columns of HousemateQuizzes. Each parameter is the SQL name of a row. */
+export function buildQuizColumns(listing: string, provider: string, viewer: string): string {
+  const hasTenants = `${listing}.spots_needed > 0`;
   return `
-    (SELECT to_json(quiz) FROM users WHERE ${hasHousemates} AND id = ${viewerId}) AS viewer_quiz,
-    to_json(ARRAY(
-      SELECT quiz FROM users
-      WHERE ${hasHousemates} AND id <> ${viewerId} AND id = ANY (ARRAY(
-        SELECT ${listing}.provider_id WHERE ${listing}.provider_lives_here
-        UNION ALL
+    CASE WHEN ${listing}.provider_lives_here OR ${hasTenants} THEN to_json(${viewer}.quiz) END AS viewer_quiz,
+    CASE WHEN ${listing}.provider_lives_here THEN to_json(${provider}.quiz) END AS provider_quiz,
+    CASE WHEN ${hasTenants} THEN to_json(ARRAY(
+      SELECT quiz FROM users tenant WHERE tenant.id <> ${viewer}.id AND tenant.id = ANY (ARRAY(
         SELECT tenant_id FROM bookings WHERE listing_id = ${listing}.id AND bookings.spots_filled > 0
       ))
-    )) AS housemate_quizzes`;
+    )) END AS tenant_quizzes`;
 }
 
 export interface ListingCardRow
@@ -47,8 +46,8 @@ export const CARD_COLUMNS = `
   listing.zip, listing.neighborhood, listing.area_radius_miles,
   listing.position_source, listing.coarse_lat, listing.coarse_lng,
   city.label AS city, city.country_code, city.time_zone,
-  user_summary(provider) -> 'badges' AS provider_badges,
-  ${buildQuizColumns('listing', 'viewer.id')}`;
+  user_badges(provider) AS provider_badges,
+  ${buildQuizColumns('listing', 'provider', 'viewer')}`;
 
 export const CARD_JOINS = `
   JOIN users provider ON provider.id = listing.provider_id

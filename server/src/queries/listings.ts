@@ -120,7 +120,7 @@ export function findListingForViewer(
   return database.queryOptionalRow(
     `SELECT ${LISTING_COLUMNS}, live_booking_id, has_signed_live_booking, has_stayed,
             user_summary(users, $1) AS provider,
-            ${buildQuizColumns('listings', '$1')},
+            ${buildQuizColumns('listings', 'users', 'viewer')},
             EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
               AS is_blocked
      FROM get_visible_listing((SELECT stored FROM listings stored WHERE id = $2), $1) AS ${LISTING_TABLES}
@@ -130,7 +130,8 @@ export function findListingForViewer(
                 AS has_signed_live_booking,
               count(stay_ended_at) > 0 AS has_stayed
        FROM bookings WHERE listing_id = $2 AND tenant_id = $1
-     ) AS viewer
+     ) AS viewer_bookings
+     JOIN (SELECT id, quiz FROM users) viewer ON viewer.id = $1
      WHERE users.deleted_at IS NULL`,
     [viewerId, listingId],
   );

@@ -14,7 +14,7 @@ export interface PersonRow extends Omit<PersonCard, 'photoUrl' | keyof QuizCompa
 
 /** The columns of PersonRow, from `viewer` and PERSON_TABLES. */
 const PERSON_COLUMNS = `
-  person.id, person.name, person.photo_id, user_summary(person) -> 'badges' AS badges,
+  person.id, person.name, person.photo_id, user_badges(person) AS badges,
   person.school, person.bio, city.label AS roommate_city, person.roommate_from, person.roommate_to,
   person.roommate_budget_cents, to_json(person.quiz) AS quiz, to_json(viewer.quiz) AS viewer_quiz,
   person.show_quiz_answers`;

@@ -14,7 +14,7 @@ export interface UserRow extends Omit<
 export function findUser(database: Queryable, userId: string): Promise<UserRow | undefined> {
   return database.queryOptionalRow(
     `SELECT users.id, email, phone, users.name, photo_id, school, school_email, bio, quiz,
-            user_summary(users) -> 'badges' AS badges, looking_for_roommates, roommate_city_id,
+            user_badges(users) AS badges, looking_for_roommates, roommate_city_id,
             cities.label AS roommate_city, roommate_from, roommate_to, roommate_budget_cents,
             id_status, payout_account_id, push_id, onboarded_at, created_at,
             gender, show_quiz_answers, to_json(quiz_change_times) AS quiz_change_times

@@ -1,5 +1,4 @@
 import { coreRefusals, type Page } from '@semestay/contract/core';
-import { computeHousemateFit } from '@semestay/contract/discovery';
 import {
   isPublishedStatus,
   listingPreviewSchema,
@@ -18,6 +17,7 @@ import {
 } from '../../queries/listings';
 import { RefusalError, requireFound } from '../../refusal-error';
 import { findOrigin } from '../places/resolve-city';
+import { getHousemateFit } from './get-housemate-fit';
 import { toListing } from './to-listing';
 
 /**
@@ -49,9 +49,7 @@ export async function getListing(
     liveBookingId: row.liveBookingId,
     origin,
     housemateFit:
-      row.isBlocked || isOwn || !row.viewerQuiz
-        ? null
-        : computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+      row.isBlocked || isOwn ? null : getHousemateFit(row),
   });
 }
 

@@ -6,6 +6,8 @@ import { buildPublicPhotoUrl } from '../media/photo-urls';
 
 /** The quiz answers in `row` go no further. Topics need a match or the person's consent. */
 export function toPersonCard(context: Context, row: PersonRow): PersonCard {
+  const { compatibility, agreesOn, differsOn } = compareQuizzes(row.viewerQuiz, row.quiz);
+  const showsTopics = row.showQuizAnswers || Boolean(row.matchThreadId);
   return {
     id: row.id,
     name: row.name,
@@ -17,8 +19,9 @@ export function toPersonCard(context: Context, row: PersonRow): PersonCard {
     roommateFrom: row.roommateFrom,
     roommateTo: row.roommateTo,
     roommateBudgetCents: row.roommateBudgetCents,
-    ...compareQuizzes(row.viewerQuiz, row.quiz),
-    ...(!row.showQuizAnswers && !row.matchThreadId && { agreesOn: [], differsOn: [] }),
+    compatibility,
+    agreesOn: showsTopics ? agreesOn : [],
+    differsOn: showsTopics ? differsOn : [],
   };
 }
 
@@ -37,9 +40,9 @@ export async function getPublicProfile(
   const row = requireFound(await findVisiblePerson(context.database, viewerId, personId));
   const { lookingForRoommates, matchThreadId } = row;
   return {
-    ...toPersonCard(context, row),
-    ...(!lookingForRoommates && HIDDEN_PREFERENCES),
     lookingForRoommates,
     matchThreadId,
+    ...toPersonCard(context, row),
+    ...(!lookingForRoommates && HIDDEN_PREFERENCES),
   };
 }

@@ -23,11 +23,11 @@ export async function resolvePeopleSearch(
 ): Promise<PeopleSearch> {
   const city = await resolveSearchedCity(context, filters);
   return {
+    viewerId,
     ...skipPastDays(filters, getSearchToday(context.clock.now(), city)),
     ...buildSearchArea(filters, city),
     // A person names a whole city, which every radius around a place in that city reaches.
     cityId: city?.id,
-    viewerId,
   };
 }
 

@@ -19,15 +19,14 @@ import { toListingCard } from './to-listing-card';
 
 function toSavedListing(context: Context, row: SavedListingRow, origin: Origin = {}): SavedListing {
   const { savedAt, savedPriceCents, bedrooms, bathrooms, housemateCount, utilitiesCents } = row;
-  return {
-    ...toListingCard(context, row, origin),
+  return Object.assign(toListingCard(context, row, origin), {
     savedAt,
     savedPriceCents,
     bedrooms,
     bathrooms,
     housemateCount,
     utilitiesCents,
-  };
+  });
 }
 
 export async function listSavedListings(

@@ -1,7 +1,8 @@
-import { computeHousemateFit, type ListingCard, type Origin } from '@semestay/contract/discovery';
+import type { ListingCard, Origin } from '@semestay/contract/discovery';
 import { isPublishedStatus, toCardPhotoUrl } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { ListingCardRow } from '../../queries/listing-cards';
+import { getHousemateFit } from '../listings/get-housemate-fit';
 import { listOpenDates } from '../listings/list-open-dates';
 import { measureListingDistance } from '../listings/measure-listing-distance';
 import { buildPublicPhotoUrl } from '../media/photo-urls';
@@ -38,6 +39,6 @@ export function toListingCard(context: Context, row: ListingCardRow, origin: Ori
     restrictedToGender: row.restrictedToGender,
     photos: photoIds.map((photoId) => toCardPhotoUrl(buildPublicPhotoUrl(context, photoId))),
     coverPlaceholder: hasPublicPhotos ? row.coverPlaceholder : null,
-    housemateFit: row.viewerQuiz && computeHousemateFit(row.viewerQuiz, row.housemateQuizzes),
+    housemateFit: getHousemateFit(row),
   };
 }
