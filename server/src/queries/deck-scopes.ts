@@ -1,82 +1,76 @@
-import type { DeckSort } from '@semestay/contract/discovery';
-import type { Queryable } from '../database/queryable';
-import { buildTermCondition, declareSearch, type ListingSearch } from './listing-search';
-
-/** The cell of each city that reaches into the area. Its distance sorts it after the city's other cells. */
-const CITY_CELLS = `
-  SELECT id, city_id, (earth_point <-> origin) + city_radius_miles AS distance FROM listing_cells
-  WHERE city_radius_miles IS NOT NULL AND (
-    city_id = search."cityId"
-    OR (earth_point <-> origin) <= search."radiusMiles" + city_radius_miles
-      AND cube_enlarge(earth_point, city_radius_miles, 3) && cube_enlarge(origin, search."radiusMiles", 3)
-  )`;
-
-/** Every cell of the area. Its parts come sorted from their indexes, so a page reads only the nearest. */
-const CELLS_NEAREST_FIRST = `
-  (SELECT id, city_id, earth_point <-> origin AS distance FROM listing_cells
-   WHERE city_radius_miles IS NULL AND city_id = search."cityId"
-   ORDER BY distance)
-  UNION ALL
-  (SELECT id, city_id, earth_point <-> origin AS distance FROM listing_cells
-   WHERE city_radius_miles IS NULL AND city_id <> coalesce(search."cityId", 0)
-     AND earth_point <@ cube_enlarge(origin, search."radiusMiles", 3)
-     AND (earth_point <-> origin) <= search."radiusMiles"
-   ORDER BY distance)
-  UNION ALL
-  (${CITY_CELLS} ORDER BY distance)
-  ORDER BY distance`;
-
 /** Where to look: one index probe, with `condition`, for each row of `cells`. */
 export interface Scope {
   cells: string;
   condition: string;
 }
 
-const BY_CELL: Scope = { cells: CELLS_NEAREST_FIRST, condition: 'listing.cell_id = cell.id' };
-const BY_CITY: Scope = { cells: CITY_CELLS, condition: 'listing.city_id = cell.city_id' };
-const EVERYWHERE: Scope = { cells: 'SELECT', condition: 'true' };
+/** Rings around the origin. The last has no end, because a city may reach beyond the radius. */
+const RINGS = `
+  SELECT ordinality, min_miles,
+    CASE WHEN max_miles < search."radiusMiles" THEN max_miles ELSE 'Infinity' END AS max_miles
+  FROM unnest('{0,1,2,4,8,16,32}'::float8[], '{1,2,4,8,16,32,Infinity}'::float8[])
+    WITH ORDINALITY AS ring (min_miles, max_miles)
+  WHERE min_miles < search."radiusMiles"`;
 
-const TERM_SAMPLE_SIZE = 500;
-const MAX_RARE_TERM_MATCHES = 2;
+/** A city's own cell sorts after all of the city's positions. */
+const CELLS = `(
+  SELECT id, city_id, earth_point, city_radius_miles,
+    (earth_point <-> origin) + coalesce(city_radius_miles, 0) AS distance
+  FROM listing_cells
+) cell`;
 
-export function hasTerms({ q, amenities }: ListingSearch): boolean {
-  return Boolean(q || amenities?.length);
-}
+/** Beyond the radius, the area holds the searched city, and the own cell of each city that reaches in. */
+const CELLS_UP_TO_RING = `
+  SELECT id, distance FROM ${CELLS}
+  WHERE distance <= search."radiusMiles"
+    AND earth_point <@ cube_enlarge(origin, least(ring.max_miles, search."radiusMiles"), 3)
+  UNION ALL
+  SELECT id, distance FROM ${CELLS}
+  WHERE distance > search."radiusMiles" AND ring.max_miles = 'Infinity' AND (
+    city_id = search."cityId"
+    OR city_radius_miles IS NOT NULL
+      AND cube_enlarge(earth_point, city_radius_miles, 3) && cube_enlarge(origin, search."radiusMiles", 3)
+  )`;
 
-/** Ids are random, so the first ones are a fair sample. A wrong estimate only costs time. */
-async function areTermsRare(database: Queryable, search: ListingSearch): Promise<boolean> {
-  // The index of terms finds nothing for a `q` of only stop words.
-  const { areRare } = await database.queryRow<{ areRare: boolean }>(
-    `SELECT numnode(searched_words) IS DISTINCT FROM 0 AND NOT EXISTS (
-       SELECT FROM (SELECT words, amenities FROM listings ORDER BY id LIMIT ${TERM_SAMPLE_SIZE}) sample
-       WHERE ${buildTermCondition('sample')}
-       OFFSET ${MAX_RARE_TERM_MATCHES}
-     ) AS are_rare
-     FROM ${declareSearch('$1')}`,
-    [search],
-  );
-  return areRare;
-}
+/** PostgreSQL sorts one ring at a time, so a page reads only the nearest cells. */
+export const BY_CELL: Scope = {
+  cells: `
+    SELECT id, ring.ordinality AS ring, distance FROM (${RINGS}) ring, LATERAL (${CELLS_UP_TO_RING}) cell
+    WHERE distance >= ring.min_miles AND distance < ring.max_miles
+    ORDER BY ring.ordinality, distance`,
+  condition: 'listing.cell_id = cell.id',
+};
 
-/** Each listing with the searched terms, wherever it is. */
-function buildTermScope({ q, amenities }: ListingSearch): Scope {
+/** An index can test the box around the area, but not the circle. */
+const IS_IN_BOUNDING_BOX = [1, 2, 3]
+  .map(
+    (axis) => `listing.earth_point -> ${axis}
+      BETWEEN (origin -> ${axis}) - cell.reach_miles AND (origin -> ${axis}) + cell.reach_miles`,
+  )
+  .join(' AND ');
+
+/** The area lies within two circles: that of the radius, and that of the searched city. */
+export const BY_REGION: Scope = {
+  cells: `
+    SELECT region, max((center <-> origin) + radius_miles) AS reach_miles
+    FROM (
+      SELECT origin, search."radiusMiles"
+      UNION ALL
+      SELECT earth_point, city_radius_miles FROM listing_cells
+      WHERE city_id = search."cityId" AND city_radius_miles IS NOT NULL
+    ) circle (center, radius_miles), list_regions(center, radius_miles) region
+    GROUP BY region`,
+  condition: `to_region(listing.earth_point) = cell.region AND ${IS_IN_BOUNDING_BOX}`,
+};
+
+export const EVERYWHERE: Scope = { cells: 'SELECT', condition: 'true' };
+
+/** Each listing that meets `rareCondition`, wherever it is. The condition needs an index of its own. */
+export function buildRareScope(rareCondition: string): Scope {
   return {
     cells: `
-      SELECT id, (
-        SELECT (earth_point <-> origin) + coalesce(city_radius_miles, 0) FROM listing_cells WHERE id = cell_id
-      ) AS distance
-      FROM listings WHERE status = 'active'
-        ${q ? 'AND words @@ searched_words' : ''} ${amenities ? 'AND amenities @> search.amenities' : ''}`,
+      SELECT id, 1 AS ring, (SELECT distance FROM ${CELLS} WHERE cell.id = cell_id)
+      FROM listings WHERE status = 'active' AND ${rareCondition}`,
     condition: 'listing.id = cell.id',
   };
-}
-
-export async function chooseScope(
-  database: Queryable,
-  search: ListingSearch,
-  sort?: DeckSort,
-): Promise<Scope> {
-  if (hasTerms(search) && (await areTermsRare(database, search))) return buildTermScope(search);
-  if (search.radiusMiles === undefined) return EVERYWHERE;
-  return sort === 'distance' ? BY_CELL : BY_CITY;
 }

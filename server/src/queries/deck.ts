@@ -1,7 +1,8 @@
+import { limits } from '@semestay/contract/core';
 import type { DeckSort } from '@semestay/contract/discovery';
 import { MAX_TIME_AND_ID_KEY } from '../database/paging';
 import type { Queryable } from '../database/queryable';
-import { chooseScope, hasTerms, type Scope } from './deck-scopes';
+import { buildRareScope, BY_CELL, BY_REGION, EVERYWHERE, type Scope } from './deck-scopes';
 import { CARD_COLUMNS, CARD_JOINS, type ListingCardRow } from './listing-cards';
 import {
   buildTermCondition,
@@ -12,12 +13,33 @@ import {
   MATCHES_SEARCH,
   type ListingSearch,
 } from './listing-search';
+import { findRareCondition } from './rare-filters';
 
-/** The first sort key. Cards of equal rank come newest first. */
-const RANKS: Record<DeckSort, string> = {
-  distance: 'cell.distance',
-  price: 'listing.price_cents',
-  newest: '0',
+interface SortClauses {
+  /** The first sort key. Cards of equal rank come newest first. */
+  rank: string;
+  /** The same order, in terms that let PostgreSQL stop early. */
+  order: string;
+  /** What the cursor and the filters imply about where an index scan starts and ends. */
+  scanBounds: string;
+}
+
+const CLAUSES_BY_SORT: Record<DeckSort, SortClauses> = {
+  distance: {
+    rank: 'cell.distance',
+    order: 'cell.ring, cell.distance',
+    scanBounds: 'cell.distance >= page.rank',
+  },
+  price: {
+    rank: 'listing.price_cents',
+    order: 'candidate.rank',
+    scanBounds: `listing.price_cents BETWEEN page.rank::integer AND coalesce(search."maxPrice", ${limits.amountCents})`,
+  },
+  newest: {
+    rank: '0',
+    order: 'candidate.rank',
+    scanBounds: 'listing.published_at <= page."publishedAt"',
+  },
 };
 
 /** A near fit stays on offer when it is saved, and leaves when it is passed or requested. */
@@ -30,9 +52,21 @@ const IS_NEAR_FIT = `
 /** As a subquery, it reads the table only for listings that pass the indexed filters. */
 const HAS_TERMS = `(SELECT ${buildTermCondition('stored')} FROM listings stored WHERE id = listing.id)`;
 
+async function chooseScope(
+  database: Queryable,
+  search: ListingSearch,
+  sort?: DeckSort,
+): Promise<Scope> {
+  const rareCondition = await findRareCondition(database, search);
+  if (rareCondition) return buildRareScope(rareCondition);
+  if (search.radiusMiles === undefined) return EVERYWHERE;
+  return sort === 'distance' ? BY_CELL : BY_REGION;
+}
+
 function buildDeckCondition(search: ListingSearch, scope: Scope): string {
+  const hasTerms = Boolean(search.q || search.amenities?.length);
   return `${scope.condition} AND ${search.uncoveredDates ? IS_NEAR_FIT : IS_UNSWIPED}
-    AND ${MATCHES_INDEXED_FILTERS} ${hasTerms(search) ? `AND ${HAS_TERMS}` : ''}`;
+    AND ${MATCHES_INDEXED_FILTERS} ${hasTerms ? `AND ${HAS_TERMS}` : ''}`;
 }
 
 interface DeckPage {
@@ -56,31 +90,28 @@ export async function listDeckRows(
   { sort: requestedSort = 'distance', afterKey = [0, ...MAX_TIME_AND_ID_KEY], rowLimit }: DeckPage,
 ): Promise<DeckRow[]> {
   const sort = requestedSort === 'distance' && search.lat === undefined ? 'newest' : requestedSort;
-  const [rank, publishedAt, id] = afterKey;
+  const { rank, order, scanBounds } = CLAUSES_BY_SORT[sort];
+  const [afterRank, publishedAt, id] = afterKey;
   const scope = await chooseScope(database, search, sort);
-  // It ends the index scan. With another sort, it would make the planner choose the wrong index.
-  const priceBound =
-    sort === 'price' && search.maxPrice ? 'AND listing.price_cents <= search."maxPrice"' : '';
   // The rank ascends and the rest of the key descends, so they swap sides in the row comparison.
   return database.queryRows(
     `SELECT ${CARD_COLUMNS}, result.rank, result.published_at
      FROM ${SEARCH_AND_PAGE}, LATERAL (
        SELECT candidate.id, candidate.rank, candidate.published_at
        FROM (${scope.cells}) cell, LATERAL (
-         SELECT listing.id, ${RANKS[sort]} AS rank, listing.published_at
+         SELECT listing.id, ${rank} AS rank, listing.published_at
          FROM listings listing
-         WHERE (page.rank, listing.published_at, listing.id) < (${RANKS[sort]}, page."publishedAt", page.id)
-           AND ${buildDeckCondition(search, scope)} ${priceBound}
+         WHERE (page.rank, listing.published_at, listing.id) < (${rank}, page."publishedAt", page.id)
+           AND ${scanBounds} AND ${buildDeckCondition(search, scope)}
          ORDER BY rank, listing.published_at DESC, listing.id DESC
          LIMIT page."rowLimit"
        ) candidate
-       ORDER BY ${sort === 'distance' ? RANKS.distance : 'candidate.rank'},
-         candidate.published_at DESC, candidate.id DESC
+       ORDER BY ${order}, candidate.published_at DESC, candidate.id DESC
        LIMIT page."rowLimit"
      ) result
      JOIN listings listing ON listing.id = result.id ${CARD_JOINS}
      ORDER BY result.rank, result.published_at DESC, result.id DESC`,
-    [search, { rank, publishedAt, id, rowLimit }],
+    [search, { rank: afterRank, publishedAt, id, rowLimit }],
   );
 }
 

@@ -19,6 +19,8 @@ export interface ListingSearch extends SearchArea {
   earliestEndDates: CalendarDate[];
   /** A PostgreSQL daterange that must be free throughout. */
   dates?: string;
+  /** The last day of `dates`. */
+  lastDate?: CalendarDate;
   /** For near fits: a daterange that must not be free throughout. */
   uncoveredDates?: string;
   maxPrice?: number;
@@ -43,6 +45,7 @@ const SEARCH_FIELD_TYPES: Record<keyof ListingSearch, string> = {
   lng: 'float8',
   radiusMiles: 'float8',
   dates: 'daterange',
+  lastDate: 'date',
   uncoveredDates: 'daterange',
   maxPrice: 'integer',
   roomType: 'room_type',
@@ -67,7 +70,7 @@ export function declareSearch(json: string): string {
   return `${declareRecord('search', json, SEARCH_FIELD_TYPES)}
     JOIN users viewer ON viewer.id = search."viewerId"
     CROSS JOIN to_earth_point(search.lat, search.lng) AS origin
-    CROSS JOIN plainto_tsquery('listing_text', search.q) AS searched_words`;
+    CROSS JOIN to_listing_query(search.q) AS searched_words`;
 }
 
 // A filter that is off is NULL, so its comparison is NULL and coalesce passes it.
@@ -85,6 +88,11 @@ const FITS_FILTERS = `coalesce(
     OR (listing.earth_point <-> origin) <= search."radiusMiles"),
   true
 )`;
+
+/** FITS_FILTERS implies it, but an index tests these bounds sooner. */
+const SPANS_DATES = `
+  upper(listing.free_dates) >= coalesce(upper(search.dates), '-infinity')
+  AND lower(listing.free_dates) <= coalesce(lower(search.dates), 'infinity')`;
 
 // Only a listing in its last bookable days needs its time zone looked up.
 const HAS_BOOKABLE_DATES = `(
@@ -104,7 +112,8 @@ const HAS_VISIBLE_PROVIDER = `
 
 /** All of MATCHES_SEARCH that the deck's indexes cover. */
 export const MATCHES_INDEXED_FILTERS = `
-  listing.status = 'active' AND ${FITS_FILTERS} AND ${HAS_VISIBLE_PROVIDER} AND ${HAS_BOOKABLE_DATES}`;
+  listing.status = 'active' AND ${SPANS_DATES} AND ${FITS_FILTERS}
+  AND ${HAS_VISIBLE_PROVIDER} AND ${HAS_BOOKABLE_DATES}`;
 
 /** A search's terms are its words and amenities. A `q` of only stop words filters nothing. */
 export function buildTermCondition(listing: string): string {

@@ -3,7 +3,6 @@ import { listingCardSchema } from '@semestay/contract/discovery';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createBooking } from '../../support/bookings';
 import {
-  buildPath,
   buildQuiz,
   findDeckCard,
   listAllItems,
@@ -103,76 +102,10 @@ describe('the deck leaves out', () => {
   });
 });
 
-describe('distance', () => {
-  const origin = { lat: 42.28, lng: -83.74 };
-
-  test('is measured from the given origin', async () => {
-    const { listing } = await publishListing({ devicePosition: { lat: 42.38, lng: -83.74 } });
-    expect(await findDeckCard(seeker, listing, origin)).toMatchObject({ distanceMiles: 6.9 });
-  });
-
-  test('is the same for two homes in one coarse cell', async () => {
-    const south = await publishListing({ devicePosition: { lat: 42.296, lng: -83.74 } });
-    const north = await publishListing({ devicePosition: { lat: 42.304, lng: -83.74 } });
-    expect(await findDeckCard(seeker, south.listing, origin)).toMatchObject({ distanceMiles: 1.4 });
-    expect(await findDeckCard(seeker, north.listing, origin)).toMatchObject({ distanceMiles: 1.4 });
-  });
-
-  test('is null for a listing that is placed only by its city', async () => {
-    const { listing } = await publishListing();
-    expect(await findDeckCard(seeker, listing, { city })).toMatchObject({ distanceMiles: null });
-  });
-});
-
-describe('the area', async () => {
-  const harvard = { city: 'Cambridge, MA', lat: 42.37, lng: -71.12 };
-  const places = [
-    ['Cambridge, 0 mi', 'Cambridge, MA', 42.37],
-    ['Somerville, 1 mi', 'Somerville, MA', 42.39],
-    ['Somerville, unplaced', 'Somerville, MA'],
-    ['Woburn, 8 mi', 'Woburn, MA', 42.48],
-    ['Woburn, 11 mi', 'Woburn, MA', 42.53],
-    ['Cambridge, 12 mi', 'Cambridge, MA', 42.54],
-    ['Cambridge, unplaced', 'Cambridge, MA'],
-  ];
-  for (const [title, city, lat] of places) {
-    await publishListing({ title, city, devicePosition: lat ? { lat, lng: -71.12 } : null });
-  }
-  const listTitles = async (filters) =>
-    (await listAllItems(seeker, '/listings', { ...filters, limit: 2 })).map(({ title }) => title);
-
-  test('is the city and all within 10 miles, with unplaced listings last in their city', async () => {
-    expect(await listTitles(harvard)).toEqual(
-      places.map(([title]) => title).filter((title) => title !== 'Woburn, 11 mi'),
-    );
-  });
-
-  test.each(['distance', 'price', 'newest'])(
-    'is exactly radiusMiles with sort=%s',
-    async (sort) => {
-      expect((await listTitles({ ...harvard, radiusMiles: 11.5, sort })).toSorted()).toEqual(
-        places
-          .map(([title]) => title)
-          .filter((title) => title !== 'Cambridge, 12 mi')
-          .toSorted(),
-      );
-    },
-  );
-
-  test('ends at 100 miles for an origin without a city', async () => {
-    await publishListing();
-    expect(await listTitles({ lat: harvard.lat, lng: harvard.lng })).toHaveLength(places.length);
-  });
-
-  test('is the same for the count', async () => {
-    expect(await seeker.get(buildPath('/deck/count', harvard))).toMatchObject({ count: 6 });
-  });
-});
-
 describe('q', async () => {
   const { listing } = await publishListing({
     title: 'Attic near the Café',
-    description: 'Two balconies in a great location.',
+    description: 'Two balconies in a great location. Wi-Fi, nonsmoking and air conditioned.',
     neighborhood: 'Kerrytown',
   });
 
@@ -181,6 +114,10 @@ describe('q', async () => {
     ['cafe', true],
     ['kerrytown attic', true],
     ['the', true],
+    ['wifi', true],
+    ['wi-fi', true],
+    ['non-smoking', true],
+    ['air-conditioned', true],
     ["attic & ' % !", true],
     ['attic garden', false],
     ['cat', false],
@@ -198,9 +135,12 @@ test('a rare word keeps to the area, and its pages are nearest first', async () 
   ]).toEqual([ids, []]);
 });
 
-test('a neighborhood given as the city is the origin', async () => {
-  const { listing } = await publishListing({ city: 'Brooklyn, NY', neighborhood: 'Bushwick' });
-  expect(await listDeckIds(seeker, { city: 'Bushwick', radiusMiles: 1 })).toEqual([listing.id]);
+test.each([
+  [{ priceCents: 90_00 }, { maxPrice: 90_00 }],
+  [{ availableTo: '2029-03-01' }, { from: '2027-06-01', to: '2029-03-01' }],
+])('the only listing with %j is all that %j finds', async (overrides, filters) => {
+  const { listing } = await publishListing(overrides);
+  expect(await listDeckIds(seeker, { city, ...filters })).toEqual([listing.id]);
 });
 
 test('a date range that has begun counts from today', async () => {

@@ -48,8 +48,7 @@ export async function getListing(
     maySeeAddress: isOwn || row.hasSignedLiveBooking,
     liveBookingId: row.liveBookingId,
     origin,
-    housemateFit:
-      row.isBlocked || isOwn ? null : getHousemateFit(row),
+    housemateFit: row.isBlocked || isOwn ? null : getHousemateFit(row),
   });
 }
 

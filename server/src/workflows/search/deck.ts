@@ -1,4 +1,4 @@
-import type { Page } from '@semestay/contract/core';
+import { limits, type Page } from '@semestay/contract/core';
 import {
   MAX_DECK_COUNT,
   type DeckCount,
@@ -13,7 +13,10 @@ import { countDeckRows, listDeckRows } from '../../queries/deck';
 import { resolveListingSearch } from './resolve-listing-search';
 import { toListingCard } from './to-listing-card';
 
-const sortKeySchema = z.tuple([z.number(), ...timeAndIdKeySchema.def.items]);
+const sortKeySchema = z.tuple([
+  z.number().min(0).max(limits.amountCents),
+  ...timeAndIdKeySchema.def.items,
+]);
 
 export async function listDeck(
   context: Context,

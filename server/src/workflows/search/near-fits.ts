@@ -53,6 +53,7 @@ async function listCandidates(
   const partSearch = {
     ...search,
     dates: toSqlDateRange(needed),
+    lastDate: needed.to,
     uncoveredDates: toSqlDateRange(stay),
   };
   const rows = await listDeckRows(context.database, partSearch, { rowLimit });

@@ -29,13 +29,14 @@ export function buildListingSearch(
   const localDates = [-1, 0, 1].map((days) => addCalendarDays(getDateInZone(now, 'UTC'), days));
   const firstDate = from ?? to;
   return {
-    ...filters,
-    ...buildSearchArea(filters, city),
     viewerId,
     now,
     localDates,
     earliestEndDates: localDates.map(getEarliestEndDate),
     dates: firstDate && toSqlDateRange({ from: firstDate, to: to ?? firstDate }),
+    lastDate: to ?? from,
+    ...filters,
+    ...buildSearchArea(filters, city),
   };
 }
 
