@@ -1,5 +1,15 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumLaunchOptions, phoneViewport } from './test/support/chromium';
+import { chromiumLaunchOptions, DISABLED_FEATURES, phoneViewport } from './test/support/chromium';
+
+/** A page lives for seconds: too short to repay optimizing its code or collecting its garbage early. */
+const V8_FLAGS = [
+  '--no-maglev',
+  '--no-turbofan',
+  '--no-flush-bytecode',
+  '--single-threaded-gc',
+  '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
+];
 
 export default defineConfig({
   globalSetup: './test/support/export-web-build.ts',
@@ -14,9 +24,15 @@ export default defineConfig({
   use: {
     launchOptions: {
       ...chromiumLaunchOptions,
-      // The pages of a context share one renderer process, and with it the compiled bundle.
       args: [
         ...chromiumLaunchOptions.args,
+        // Headless Chromium otherwise paints a toolbar for every navigation.
+        '--kiosk',
+        '--in-process-gpu',
+        // A navigation keeps its frame and compositor.
+        `--disable-features=${DISABLED_FEATURES},RenderDocument,ProactivelySwapBrowsingInstance`,
+        `--js-flags=${V8_FLAGS.join(' ')}`,
+        // The pages of a context share one renderer process, and with it the compiled bundle.
         '--renderer-process-limit=1',
         '--disable-site-isolation-trials',
       ],

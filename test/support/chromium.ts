@@ -2,7 +2,7 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-const DISABLED_FEATURES = [
+export const DISABLED_FEATURES = [
   // Chromium's own interface, which costs more CPU time for each window than the app does.
   'InitialWebUI',
   'PreloadTopChromeWebUI',
