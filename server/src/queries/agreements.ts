@@ -49,7 +49,7 @@ export async function insertAgreement(
   { terms, bodyText, bodySha256 }: AgreementDraft,
   sentAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `WITH agreement AS (
        INSERT INTO agreements (booking_id, version, terms, body_text, body_sha256, sent_at)
        SELECT $1, count(*) + 1, $2, $3, $4, $5 FROM agreements WHERE booking_id = $1
@@ -64,7 +64,7 @@ export async function deleteUnlockedAgreement(
   transaction: Queryable,
   bookingId: string,
 ): Promise<void> {
-  await transaction.execute('DELETE FROM agreements WHERE booking_id = $1 AND NOT locked', [
+  await transaction.submitStatement('DELETE FROM agreements WHERE booking_id = $1 AND NOT locked', [
     bookingId,
   ]);
 }

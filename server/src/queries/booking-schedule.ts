@@ -84,7 +84,7 @@ export async function markReminded(
   bookingId: string,
   reminderTime: Date,
 ): Promise<void> {
-  await transaction.execute('UPDATE bookings SET reminded_at = $2 WHERE id = $1', [
+  await transaction.submitStatement('UPDATE bookings SET reminded_at = $2 WHERE id = $1', [
     bookingId,
     reminderTime,
   ]);

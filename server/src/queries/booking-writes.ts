@@ -68,10 +68,10 @@ export async function restartDisputeWindow(
   bookingId: string,
   restartedAt: Date,
 ): Promise<void> {
-  await transaction.execute('UPDATE bookings SET dispute_window_restarted_at = $2 WHERE id = $1', [
-    bookingId,
-    restartedAt,
-  ]);
+  await transaction.submitStatement(
+    'UPDATE bookings SET dispute_window_restarted_at = $2 WHERE id = $1',
+    [bookingId, restartedAt],
+  );
 }
 
 export async function extendPaymentDeadline(
@@ -104,7 +104,7 @@ export async function updateAutoPay(
   autoPay: boolean,
   today: CalendarDate,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE bookings SET auto_pay = $2, auto_pay_enabled_on = CASE WHEN $2 THEN $3::date END
      WHERE id = $1 AND auto_pay <> $2`,
     [bookingId, autoPay, today],
@@ -116,7 +116,7 @@ export async function updateBookingTerms(
   bookingId: string,
   { startDate, endDate, rentCents, depositCents, joinedRentCents }: RentPlan,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE bookings
      SET start_date = $2, end_date = $3, rent_cents = $4, deposit_cents = $5, joined_rent_cents = $6
      WHERE id = $1`,
@@ -129,7 +129,7 @@ export async function markPaused(
   bookingId: string,
   pausedAt: Date,
 ): Promise<void> {
-  await transaction.execute('UPDATE bookings SET paused_at = $2 WHERE id = $1', [
+  await transaction.submitStatement('UPDATE bookings SET paused_at = $2 WHERE id = $1', [
     bookingId,
     pausedAt,
   ]);
@@ -140,10 +140,10 @@ export async function markResumed(
   bookingId: string,
   resumedAt: Date,
 ): Promise<void> {
-  await transaction.execute('UPDATE bookings SET paused_at = NULL, resumed_at = $2 WHERE id = $1', [
-    bookingId,
-    resumedAt,
-  ]);
+  await transaction.submitStatement(
+    'UPDATE bookings SET paused_at = NULL, resumed_at = $2 WHERE id = $1',
+    [bookingId, resumedAt],
+  );
 }
 
 export async function markStayEnded(
@@ -151,7 +151,7 @@ export async function markStayEnded(
   bookingId: string,
   endedAt: Date,
 ): Promise<void> {
-  await transaction.execute('UPDATE bookings SET stay_ended_at = $2 WHERE id = $1', [
+  await transaction.submitStatement('UPDATE bookings SET stay_ended_at = $2 WHERE id = $1', [
     bookingId,
     endedAt,
   ]);

@@ -2,7 +2,9 @@ import type { Deduction } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 
 export async function insertDueDeposit(transaction: Queryable, bookingId: string): Promise<void> {
-  await transaction.execute('INSERT INTO deposit_returns (booking_id) VALUES ($1)', [bookingId]);
+  await transaction.submitStatement('INSERT INTO deposit_returns (booking_id) VALUES ($1)', [
+    bookingId,
+  ]);
 }
 
 export async function saveDeductions(
@@ -11,7 +13,7 @@ export async function saveDeductions(
   proposal: { deductions: Deduction[]; returnCents: number },
   now: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE deposit_returns
      SET status = 'deductions_proposed', deductions = $2, return_cents = $3,
          deductions_proposed_at = $4
@@ -24,9 +26,10 @@ export async function markDeductionsAccepted(
   transaction: Queryable,
   bookingId: string,
 ): Promise<void> {
-  await transaction.execute("UPDATE deposit_returns SET status = 'settled' WHERE booking_id = $1", [
-    bookingId,
-  ]);
+  await transaction.submitStatement(
+    "UPDATE deposit_returns SET status = 'settled' WHERE booking_id = $1",
+    [bookingId],
+  );
 }
 
 export async function markDeductionsContested(
@@ -34,7 +37,7 @@ export async function markDeductionsContested(
   bookingId: string,
   details: string,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     "UPDATE deposit_returns SET status = 'contested', contest_details = $2 WHERE booking_id = $1",
     [bookingId, details],
   );
@@ -47,7 +50,7 @@ export async function settleDeposit(
   returnCents: number,
   rulingNote: string | null = null,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE deposit_returns
      SET status = 'settled', return_cents = greatest($2, collected_cents), ruling_note = $3,
          has_charge_failed = false
@@ -62,7 +65,7 @@ export async function markDepositRefunded(
   bookingId: string,
   depositCents: number,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `INSERT INTO deposit_returns (booking_id, status, return_cents, collected_cents)
      VALUES ($1, 'settled', $2, $2)
      ON CONFLICT (booking_id) DO UPDATE
@@ -76,7 +79,7 @@ export async function addCollectedDeposit(
   bookingId: string,
   amountCents: number,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE deposit_returns SET collected_cents = collected_cents + $2 WHERE booking_id = $1',
     [bookingId, amountCents],
   );
@@ -86,7 +89,7 @@ export async function waiveUncollectedDeposit(
   transaction: Queryable,
   bookingId: string,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE deposit_returns SET return_cents = collected_cents WHERE booking_id = $1',
     [bookingId],
   );
@@ -113,7 +116,7 @@ export async function updateDepositChargeFailed(
   bookingId: string,
   hasFailed: boolean,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE deposit_returns SET has_charge_failed = $2 WHERE booking_id = $1',
     [bookingId, hasFailed],
   );

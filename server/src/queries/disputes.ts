@@ -7,7 +7,7 @@ export async function insertDispute(
   dispute: { reason: DisputeReason; details: string },
   now: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'INSERT INTO disputes (booking_id, reason, details, opened_at) VALUES ($1, $2, $3, $4)',
     [bookingId, dispute.reason, dispute.details, now],
   );
@@ -19,7 +19,7 @@ export async function saveDisputeReply(
   reply: string,
   now: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE disputes SET reply = $2, replied_at = $3 WHERE booking_id = $1',
     [bookingId, reply, now],
   );
@@ -31,7 +31,7 @@ export async function saveDisputeRuling(
   ruling: { outcome: BookingState; note: string | null },
   ruledAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE disputes SET outcome = $2, ruling_note = $3, ruled_at = $4 WHERE booking_id = $1',
     [bookingId, ruling.outcome, ruling.note, ruledAt],
   );

@@ -57,7 +57,7 @@ export async function savePaymentProgress(
   paymentId: string,
   { progress, progressAt, reference, approvalUrl, checkCount, nextCheckAt }: PaymentProgress,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE payments
      SET progress = $2, progress_at = $3, reference = $4, approval_url = $5, check_count = $6,
          next_check_at = $7
@@ -71,7 +71,7 @@ export async function requestChargeCancellation(
   paymentId: string,
   at: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE payments SET is_cancel_requested = true, next_check_at = $2 WHERE id = $1',
     [paymentId, at],
   );

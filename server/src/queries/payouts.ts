@@ -25,7 +25,7 @@ export async function insertFirstPayout(
   bookingId: string,
   { payableAt, dueDate }: PayoutTiming,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `INSERT INTO payouts (booking_id, provider_id, period_index, rent_cents, deposit_cents, due_date, payable_at)
      SELECT id, provider_id, 0, rent_cents + joined_rent_cents, deposit_cents, $2, $3 FROM bookings WHERE id = $1`,
     [bookingId, dueDate, payableAt],
@@ -37,7 +37,7 @@ export async function syncScheduledPayouts(
   transaction: Queryable,
   bookingId: string,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `WITH unpaid AS (
        SELECT period_index, due_date, amount_cents FROM rent_periods
        WHERE booking_id = $1 AND status = 'due' AND amount_cents > 0
@@ -61,7 +61,7 @@ export async function markPayoutFunded(
   charge: { periodIndex: number | null; amountCents: number },
   { payableAt, dueDate }: PayoutTiming,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE payouts SET rent_cents = $3, payable_at = $4, due_date = $5
      WHERE booking_id = $1 AND period_index = $2`,
     [bookingId, charge.periodIndex, charge.amountCents, payableAt, dueDate],
@@ -69,7 +69,9 @@ export async function markPayoutFunded(
 }
 
 export async function markPayoutScheduled(transaction: Queryable, payoutId: string): Promise<void> {
-  await transaction.execute("UPDATE payouts SET state = 'scheduled' WHERE id = $1", [payoutId]);
+  await transaction.submitStatement("UPDATE payouts SET state = 'scheduled' WHERE id = $1", [
+    payoutId,
+  ]);
 }
 
 /** `escalateAt` is when the payout goes to support, or null when it has. */
@@ -78,10 +80,10 @@ export async function markPayoutHeld(
   payoutId: string,
   escalateAt: Date | null,
 ): Promise<void> {
-  await transaction.execute("UPDATE payouts SET state = 'held', escalate_at = $2 WHERE id = $1", [
-    payoutId,
-    escalateAt,
-  ]);
+  await transaction.submitStatement(
+    "UPDATE payouts SET state = 'held', escalate_at = $2 WHERE id = $1",
+    [payoutId, escalateAt],
+  );
 }
 
 export async function markPayoutFailed(
@@ -89,7 +91,7 @@ export async function markPayoutFailed(
   payoutId: string,
   retryAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE payouts SET state = 'failed', payable_at = $2, failure_count = failure_count + 1
      WHERE id = $1`,
     [payoutId, retryAt],
@@ -102,7 +104,7 @@ export async function markPayoutPaid(
   transferId: string,
   paidAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     "UPDATE payouts SET state = 'paid', transfer_id = $2, paid_at = $3 WHERE id = $1",
     [payoutId, transferId, paidAt],
   );
@@ -115,10 +117,10 @@ export async function withholdFromPayout(
   amountCents: number,
 ): Promise<void> {
   if (amountCents === payout.amountCents) {
-    await transaction.execute('DELETE FROM payouts WHERE id = $1', [payout.id]);
+    await transaction.submitStatement('DELETE FROM payouts WHERE id = $1', [payout.id]);
     return;
   }
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE payouts SET withheld_cents = withheld_cents + $2 WHERE id = $1',
     [payout.id, amountCents],
   );

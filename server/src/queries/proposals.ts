@@ -45,7 +45,7 @@ export async function insertProposal(
 ): Promise<void> {
   const { id, kind, proposedBy, startDate, endDate, rentCents, depositCents } = proposal;
   const { bookingState, previousEndDate, periodCount, agreement, signedName } = proposal;
-  await transaction.execute(
+  await transaction.submitStatement(
     `INSERT INTO booking_proposals (
        booking_id, id, kind, proposed_by, start_date, end_date, rent_cents, deposit_cents,
        booking_state, previous_end_date, period_count, agreement, signed_name, created_at, expires_at)
@@ -75,7 +75,7 @@ export async function closeOpenProposal(
   bookingId: string,
   outcome: ProposalOutcome,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     `UPDATE booking_proposals SET status = $2, agreement = NULL, signed_name = NULL
      WHERE booking_id = $1 AND status = 'open'`,
     [bookingId, outcome],

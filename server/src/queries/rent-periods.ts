@@ -44,7 +44,7 @@ export async function markRentChargeFailed(
   periodIndex: number,
   failedAt: Date,
 ): Promise<void> {
-  await transaction.execute(
+  await transaction.submitStatement(
     'UPDATE rent_periods SET charge_failed_at = $3 WHERE booking_id = $1 AND period_index = $2',
     [bookingId, periodIndex, failedAt],
   );

@@ -13,6 +13,7 @@ import {
   formatDateRange,
   formatMoney,
   getDateInZone,
+  type DateRange,
 } from '@semestay/contract/core';
 import { formatDateRanges } from '@semestay/contract/listings';
 import type { Context } from '../../context';
@@ -67,17 +68,7 @@ function assertDatesFit(
   }
 }
 
-async function assertDatesUnfilled(
-  transaction: Transaction,
-  { listingId, startDate, endDate }: BookingRequest,
-  spotCount: number,
-): Promise<void> {
-  const filledDates = await listFilledDates(
-    transaction,
-    listingId,
-    { from: startDate, to: endDate },
-    spotCount,
-  );
+function assertDatesUnfilled(filledDates: DateRange[]): void {
   if (filledDates.length === 0) return;
   throw new RefusalError(bookingRefusals.listingFull, {
     message: `This place is already booked ${formatDateRanges(filledDates)}. Choose other dates.`,
@@ -101,9 +92,15 @@ async function admitRequest(
   request: BookingRequest,
   tenantIds: string[],
 ): Promise<BookableListing & { providerId: string }> {
-  const providerId = requireFound(await findListingProviderId(transaction, request.listingId));
-  await preventAccountDeletion(transaction, [providerId, ...tenantIds]);
-  const listing = requireFound(await lockBookableListing(transaction, request.listingId));
+  const { listingId, startDate, endDate } = request;
+  const providerId = requireFound(await findListingProviderId(transaction, listingId));
+  const [, lockedListing, filledDates, isAlreadyBooked] = await Promise.all([
+    preventAccountDeletion(transaction, [providerId, ...tenantIds]),
+    lockBookableListing(transaction, listingId),
+    listFilledDates(transaction, listingId, { from: startDate, to: endDate }, tenantIds.length),
+    hasLiveBooking(transaction, listingId, tenantIds),
+  ]);
+  const listing = requireFound(lockedListing);
 
   if (tenantIds.includes(providerId)) throw new RefusalError(bookingRefusals.ownListing);
   for (const tenantId of tenantIds) await assertNotBlocked(transaction, tenantId, providerId);
@@ -111,10 +108,10 @@ async function admitRequest(
   if (listing.unfilledSpotCount < tenantIds.length)
     throw new RefusalError(bookingRefusals.listingFull);
   assertDatesFit(listing, request, context.clock.now());
-  await assertDatesUnfilled(transaction, request, tenantIds.length);
+  assertDatesUnfilled(filledDates);
   assertTermsUnchanged(listing, request);
 
-  if (await hasLiveBooking(transaction, request.listingId, tenantIds)) {
+  if (isAlreadyBooked) {
     const pairMessage = 'You or your teammate already have a request or booking for this place.';
     throw new RefusalError(bookingRefusals.alreadyBooked, {
       message: tenantIds.length > 1 ? pairMessage : undefined,
