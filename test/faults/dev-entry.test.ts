@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import { afterAll, expect, test } from 'vitest';
 import { isUrlServing, spawnProcess } from '../../dev/managed-process';
 import { createApiClient } from '../support/api-client';
@@ -11,6 +10,7 @@ import {
   signUpByEmail,
   signUpPassword,
 } from '../support/api-only-setup';
+import { findFreePort } from '../support/ports';
 import { reserveTestDatabase } from '../support/test-database';
 import { TEST_START_TIME } from '../support/test-server';
 
@@ -18,7 +18,7 @@ const missingDatabase = reserveTestDatabase();
 const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'semestay-media-'));
 
 async function startDevEntry() {
-  const [port, consolePort] = [await getPort(), await getPort()];
+  const [port, consolePort] = [await findFreePort(), await findFreePort()];
   const child = spawnProcess('npm', ['run', 'dev:server'], {
     env: {
       ...process.env,

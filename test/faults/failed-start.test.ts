@@ -1,5 +1,4 @@
 import { createServer } from 'node:net';
-import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { getDevDatabaseUrl } from '../../dev/postgres';
 import { migrateDatabase } from '../../server/src/database/migrate';
@@ -7,6 +6,7 @@ import { explainDatabaseErrors } from '../../server/src/lifecycle/explain-databa
 import { listenOnPort } from '../../server/src/lifecycle/listen-on-port';
 import { prepareMediaDirectory } from '../../server/src/lifecycle/prepare-media-directory';
 import { createLogger } from '../../server/src/logger';
+import { findFreePort } from '../support/ports';
 import { reserveTestDatabase } from '../support/test-database';
 
 function migrateWithExplanation(databaseUrl) {
@@ -16,7 +16,7 @@ function migrateWithExplanation(databaseUrl) {
 }
 
 test('names the address of an unreachable PostgreSQL', async () => {
-  const address = `127.0.0.1:${await getPort()}`;
+  const address = `127.0.0.1:${await findFreePort()}`;
   await expect(
     migrateWithExplanation(`postgres://semestay:secret@${address}/semestay`),
   ).rejects.toThrow(
@@ -39,7 +39,7 @@ test('says how to create a missing database', async () => {
 });
 
 test('names the setting of a port that is in use', async ({ onTestFinished }) => {
-  const address = { port: await getPort(), host: '127.0.0.1' };
+  const address = { port: await findFreePort(), host: '127.0.0.1' };
   const firstServer = createServer();
   await listenOnPort(firstServer, 'PORT', address);
   onTestFinished(() => void firstServer.close());

@@ -1,16 +1,16 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { limits } from '@semestay/contract/core';
-import getPort from 'get-port';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { withClient } from '../../dev/postgres';
 import { queueMail } from '../../server/src/workflows/alerts/delivery';
 import { createConversation } from '../support/chat';
 import { buildPhotoForm, generatePhoto, uploadPhoto } from '../support/listings';
+import { findFreePort } from '../support/ports';
 import { startTestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 
-const metricsPort = await getPort();
+const metricsPort = await findFreePort();
 const server = await startTestServer({ environment: { METRICS_PORT: String(metricsPort) } });
 afterAll(server.stop);
 

@@ -1,14 +1,14 @@
-import getPort from 'get-port';
 import { afterAll, expect, test, vi } from 'vitest';
 import { isUrlServing } from '../../dev/managed-process';
 import { startSmtpReceiver } from '../../dev/stand-ins/smtp-receiver';
 import { createSmtpMailer } from '../../server/src/adapters/smtp-mailer';
 import { countJobsByState } from '../../server/src/queries/job-queue';
 import { queueSms } from '../../server/src/workflows/alerts/delivery';
+import { findFreePort } from '../support/ports';
 import { startTestServer } from '../support/test-server';
 
 const sms = { to: '+12025550142', text: 'Hello' };
-const smtpPort = await getPort();
+const smtpPort = await findFreePort();
 const mailer = createSmtpMailer(`smtp://127.0.0.1:${smtpPort}`, 'support@semestay.example');
 const server = await startTestServer({ overrideServices: (services) => ({ ...services, mailer }) });
 afterAll(server.stop);

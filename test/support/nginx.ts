@@ -1,9 +1,9 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import which from 'which';
 import { isUrlServing, spawnProcess } from '../../dev/managed-process';
+import { findFreePort } from './ports';
 
 /** Debian installs nginx outside an ordinary user's PATH. */
 export const nginxPath = which.sync('nginx', {
@@ -17,12 +17,12 @@ const sitePath = path.join(import.meta.dirname, '../../deploy/nginx/semestay.con
 export async function startNginx(upstreamPorts: number[]) {
   if (!nginxPath) throw new Error('nginx is not on PATH or in /usr/sbin');
   const directory = await mkdtemp(path.join(tmpdir(), 'semestay-nginx-'));
-  const port = await getPort();
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const site = (await readFile(sitePath, 'utf8'))
     .replace(/:800([12])/g, (_match, number) => `:${upstreamPorts[number - 1]}`)
     .replace(/^ *(ssl_|listen \[::\]).*/gm, '')
-    .replace('listen 80;', `listen 127.0.0.1:${await getPort()};`)
+    .replace('listen 80;', `listen 127.0.0.1:${await findFreePort()};`)
     .replace(/listen 443.*/, `listen 127.0.0.1:${port};`)
     .replace('/var/log/nginx', directory);
   const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']

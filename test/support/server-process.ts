@@ -1,9 +1,9 @@
 import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import getPort from 'get-port';
 import { isUrlServing, spawnProcess, type ManagedProcess } from '../../dev/managed-process';
 import { createApiClient } from './api-client';
+import { findFreePort } from './ports';
 import type { TestServer } from './test-server';
 
 const rootDirectory = path.resolve(import.meta.dirname, '../..');
@@ -44,7 +44,7 @@ export async function startServerProcess(
 ) {
   if (!bundlePathsByEntry.has(entry)) bundlePathsByEntry.set(entry, bundleEntry(entry));
   const bundlePath = await bundlePathsByEntry.get(entry);
-  const port = await getPort();
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   let child: ManagedProcess;
   let earlierLogs = '';

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { connect, createServer, type NetConnectOpts, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import getPort from 'get-port';
+import { findFreePort } from './ports';
 
 /** A loopback proxy to `target`. Stopping it looks to its clients like an outage of the target. */
 export async function startTcpProxy(target: NetConnectOpts) {
-  const port = await getPort();
+  const port = await findFreePort();
   const sockets = new Set<Socket>();
   const server = createServer({ noDelay: true }, (socket) => {
     sockets.add(socket);

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import { runDueWork, waitForJobs } from '../../dev/run-due-work';
 import { listProcessorRecords } from '../../dev/stand-ins/processor/payment-store';
 import { listMessages } from '../../dev/stand-ins/message-store';
@@ -12,6 +11,7 @@ import {
 } from '../../dev/stand-ins/planned-outcomes';
 import { startDevServer, type DevServerOptions } from '../../dev/start-dev-server';
 import { createApiClient } from './api-client';
+import { findFreePort } from './ports';
 import { createTestDatabase } from './test-database';
 
 /** Every test server's clock starts here, so tests can use literal dates. */
@@ -39,7 +39,7 @@ export async function startTestServer({
     environment: {
       DATABASE_URL: testDatabase.url,
       DATABASE_POOL_SIZE: '5',
-      PORT: String(await getPort()),
+      PORT: String(await findFreePort()),
       MEDIA_DIR: mediaDirectory,
       LOG_LEVEL: 'error',
       ...environment,

@@ -1,11 +1,11 @@
-import getPort from 'get-port';
 import { afterAll, expect, test } from 'vitest';
 import { createListing } from '../../support/listings';
+import { findFreePort } from '../../support/ports';
 import { connectSocket } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
-const metricsPort = await getPort();
+const metricsPort = await findFreePort();
 const server = await startTestServer({ environment: { METRICS_PORT: String(metricsPort) } });
 const user = await createUser(server);
 afterAll(server.stop);

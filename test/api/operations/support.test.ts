@@ -1,14 +1,14 @@
 import { addHours } from 'date-fns/addHours';
-import getPort from 'get-port';
 import { afterAll, describe, expect, test } from 'vitest';
 import { generateEmail, requestCode, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking, createEndedStay } from '../../support/bookings';
+import { findFreePort } from '../../support/ports';
 import { queryAsSupport, readRunbookSections, runRunbookSection } from '../../support/runbook';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
 const SUPPORT_EMAIL = 'help@semestay.example';
-const metricsPort = await getPort();
+const metricsPort = await findFreePort();
 const server = await startTestServer({
   environment: { SUPPORT_EMAIL, SUPPORT_RESPONSE_HOURS: '12', METRICS_PORT: String(metricsPort) },
 });

@@ -1,10 +1,10 @@
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import getPort from 'get-port';
 import { createUserWithPassword, TEST_PASSWORD } from '../../support/accounts';
 import { createBooking } from '../../support/bookings';
 import { createConversation } from '../../support/chat';
 import { createListing, generatePhoto } from '../../support/listings';
+import { findFreePort } from '../../support/ports';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 import { submitVendorPage } from '../../support/vendor-pages';
@@ -28,7 +28,7 @@ const fixtures = {
   submitVendorPage: ({ url, choice }) => submitVendorPage(url, choice),
 };
 
-const port = await getPort();
+const port = await findFreePort();
 createServer(async (request, response) => {
   try {
     const { name, options } = Object(await json(request));
