@@ -3,6 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { coreRefusals } from '@semestay/contract/core';
 import { isApiUrl } from '../journeys/app-actions';
 import { expect, test as journeyTest, type OpenApp } from '../journeys/fixtures';
+import { unscheduleBookings } from '../support/bookings';
 import type { SignedInUser } from '../support/browser-storage';
 import type { TestServer } from '../support/test-server';
 import { expectNoViolations } from './accessibility';
@@ -36,6 +37,7 @@ async function waitUntilLoaded(page: Page) {
 }
 
 async function openScreen(screen: ScreenDefinition, server: TestServer, openApp: OpenApp) {
+  await unscheduleBookings(server);
   const { user, path: routePath, ...options } = await screen.setup(server);
   const page = await openApp(user, routePath, options);
   await waitUntilLoaded(page);

@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeEach, expect } from 'vitest';
 import type { Services } from '../../server/src/ports/services';
+import { unscheduleBookings } from './bookings';
 import { startTestServer, TEST_START_TIME } from './test-server';
 
 /**
@@ -15,7 +16,7 @@ export async function shareBookingServer(overrideServices = (services: Services)
       }),
   });
   beforeEach(async () => {
-    await server.database.execute('UPDATE bookings SET next_due_at = NULL');
+    await unscheduleBookings(server);
     await server.devServer.standIns.clock.setTime(new Date(TEST_START_TIME));
   });
   afterEach(async () => {

@@ -43,6 +43,13 @@ export function setClockToDate(server: TestServer, date: string) {
   return server.setClock(`${date}T16:00:00Z`);
 }
 
+/** Takes every existing booking out of the sweep, so that moving the clock does not bill it. */
+export function unscheduleBookings(server: TestServer) {
+  return server.database.execute(
+    'UPDATE bookings SET next_due_at = NULL WHERE next_due_at IS NOT NULL',
+  );
+}
+
 export function signAgreement(user: TestUser, bookingId: string) {
   return user.post(`/bookings/${bookingId}/agreement/sign`, {
     typedName: user.name,

@@ -1,5 +1,6 @@
 import { inboundEventSchemas } from '@semestay/contract/chat';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { unscheduleBookings } from '../../support/bookings';
 import { connectSocket } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
@@ -37,9 +38,7 @@ describe.each(Object.entries(routeCases))('%s', (routeName, { expected, prepareR
   let request;
 
   // Otherwise a scenario that moves the clock bills the stays of every earlier route.
-  beforeAll(() =>
-    server.database.execute('UPDATE bookings SET next_due_at = NULL WHERE next_due_at IS NOT NULL'),
-  );
+  beforeAll(() => unscheduleBookings(server));
 
   async function sendAsClient(selectClient) {
     request ??= await prepareRequest(server);

@@ -1,7 +1,7 @@
 import { inboundEventSchemas } from '@semestay/contract/chat';
 import { refusalSchema } from '@semestay/contract/core';
 import fc from 'fast-check';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { connectSocket } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
@@ -18,6 +18,14 @@ const RUNS_PER_FIELD = Number(process.env.RUNS_PER_FIELD ?? 6);
 const server = await startTestServer();
 afterAll(server.stop);
 const { takeWrites, discardWrites } = await createWriteLog(server);
+
+// A search that has had its alert and digest would otherwise be alerted to every later listing.
+afterEach(() =>
+  server.database.execute(
+    `DELETE FROM saved_searches
+     WHERE user_id IN (SELECT user_id FROM search_digests WHERE isfinite(last_sent_at))`,
+  ),
+);
 
 /** The schema's fields, and one that it does not have. */
 function listFieldNames(schema) {

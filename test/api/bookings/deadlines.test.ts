@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { startDueBookingWork } from '../../../server/src/workflows/bookings/steps/sweep-bookings';
 import { shareBookingServer } from '../../support/booking-server';
-import { createBooking, setClockToDate } from '../../support/bookings';
+import { createBooking, setClockToDate, unscheduleBookings } from '../../support/bookings';
 import {
   getBookingState,
   listAlertTitles,
@@ -140,7 +140,7 @@ test('a lapse frees the reserved spot', async () => {
 
 test('a deadline holds before any sweep has seen it', async () => {
   const fixture = await createBooking(server, { state: 'paid_escrow', startDate: '2027-04-01' });
-  await server.database.execute('UPDATE bookings SET next_due_at = NULL');
+  await unscheduleBookings(server);
   await server.setClock('2027-04-04T04:00:00Z');
   const { status } = await fixture.tenant.request('POST', `${fixture.path}/dispute`, {
     details: 'Late',

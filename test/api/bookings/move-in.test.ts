@@ -1,7 +1,12 @@
 import { limits } from '@semestay/contract/core';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createUserWithPassword, TEST_PASSWORD } from '../../support/accounts';
-import { createBooking, createEndedStay, setClockToDate } from '../../support/bookings';
+import {
+  createBooking,
+  createEndedStay,
+  setClockToDate,
+  unscheduleBookings,
+} from '../../support/bookings';
 import { arrivalInstructions, askLandlord } from '../../support/move-in';
 import { answerProposal, proposeTerms } from '../../support/proposals';
 import { startTestServer, TEST_START_TIME } from '../../support/test-server';
@@ -10,7 +15,7 @@ import { createUser } from '../../support/users';
 const server = await startTestServer();
 afterAll(server.stop);
 beforeEach(async () => {
-  await server.database.execute('UPDATE bookings SET next_due_at = NULL');
+  await unscheduleBookings(server);
   await server.devServer.standIns.clock.setTime(new Date(TEST_START_TIME));
 });
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { deleteUser } from '../../support/accounts';
-import { createBooking, setClockToDate } from '../../support/bookings';
+import { createBooking, setClockToDate, unscheduleBookings } from '../../support/bookings';
 import { getBookingState, listAlertTitles, listMoneyMoves } from '../../support/money';
 import { createPayer, submitPayerForm } from '../../support/payments';
 import { startTestServer, TEST_START_TIME } from '../../support/test-server';
@@ -10,7 +10,7 @@ import { submitVendorPage } from '../../support/vendor-pages';
 const server = await startTestServer();
 afterAll(server.stop);
 beforeEach(async () => {
-  await server.database.execute('UPDATE bookings SET next_due_at = NULL');
+  await unscheduleBookings(server);
   await server.devServer.standIns.clock.setTime(new Date(TEST_START_TIME));
 });
 

@@ -1,11 +1,12 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { deleteUser } from '../../support/accounts';
-import { createBooking, createEndedStay } from '../../support/bookings';
+import { createBooking, createEndedStay, unscheduleBookings } from '../../support/bookings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
 const server = await startTestServer();
 afterAll(server.stop);
+beforeEach(() => unscheduleBookings(server));
 
 const reader = await createUser(server);
 const review = { rating: 4, body: "Quiet <b>and</b> 100% clean, O'Test 🏠" };
