@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
 
 // Directories of those packages that are CommonJS already. Babel is most of a first run's time.
 const COMPILED_DIRECTORIES = [
+  '/react-native/Libraries/Renderer/implementations/',
   '/expo-router/build/react-navigation/(core|native|routers)/',
   '/react-native-(svg|screens|safe-area-context)/lib/commonjs/',
 ];
@@ -37,7 +38,7 @@ function createProject(platform) {
     ],
     transform: {
       '\\.[jt]sx?$': [
-        'babel-jest',
+        require.resolve('./test/phone/babel-transformer.cjs'),
         {
           configFile: require.resolve('./mobile/babel.config.js'),
           plugins: ['dynamic-import-node'],
@@ -53,6 +54,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/phone/server/global-setup.cjs',
   globalTeardown: '<rootDir>/test/phone/server/global-teardown.cjs',
-  maxWorkers: 2,
+  // On an empty cache, a second worker would transform the same files at the same time.
+  maxWorkers: 1,
   testTimeout: 180_000,
 };
