@@ -9,7 +9,7 @@ export default function exportWebBuild() {
   const outputDirectory = path.join(devAppDirectory, 'dist');
   // Minifying nearly doubles the export's time. The release test runs the minified build.
   const exportOptions = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
-  execFileSync('npx', ['expo', 'export', ...exportOptions, '--max-workers', '2'], {
+  execFileSync('npx', ['expo', 'export', ...exportOptions, '--max-workers', '1'], {
     cwd: devAppDirectory,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
