@@ -73,12 +73,18 @@ export interface ListingRow extends ListingValues {
   updatedAt: string;
 }
 
-/** How the reader of a listing is related to it. */
-export interface ListingViewer extends HousemateQuizzes {
+/** What decides whether a user may read a listing. */
+export interface ListingAccess {
+  status: ListingStatus;
+  providerId: string;
   liveBookingId: string | null;
-  hasSignedLiveBooking: boolean;
   hasStayed: boolean;
   isBlocked: boolean;
+}
+
+/** How the reader of a listing is related to it. */
+export interface ListingViewer extends ListingAccess, HousemateQuizzes {
+  hasSignedLiveBooking: boolean;
 }
 
 export interface OwnListingRow extends ListingRow {
@@ -93,13 +99,28 @@ const LISTING_COLUMNS = `
   room_name, bedrooms, bathrooms, housemate_count, utilities_cents,
   listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from, available_to,
   spots_total, spots_filled, spots_reserved, let_remaining_dates, free_dates,
-  photo_ids, cover_placeholder, furnished,
-  utilities_included, pets_allowed, restricted_to_gender, provider_lives_here, amenities, house_rules, landlord_consent,
+  to_json(photo_ids) AS photo_ids, to_json(amenities) AS amenities, cover_placeholder, furnished,
+  utilities_included, pets_allowed, restricted_to_gender, provider_lives_here, house_rules, landlord_consent,
   built_before_1978, taken_down_at IS NOT NULL AS is_taken_down, listings.created_at,
   listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone`;
 
 const LISTING_TABLES = `
   listings JOIN cities ON cities.id = city_id JOIN users ON users.id = provider_id`;
+
+/** For the viewer `$1` and the listing `$2`. */
+export const JOIN_VIEWER_BOOKINGS = `
+  CROSS JOIN (
+    SELECT min(id::text) FILTER (WHERE is_live) AS live_booking_id,
+           count(*) FILTER (WHERE is_live AND state NOT IN ('requested', 'accepted')) > 0
+             AS has_signed_live_booking,
+           count(stay_ended_at) > 0 AS has_stayed
+    FROM bookings WHERE listing_id = $2 AND tenant_id = $1
+  ) AS viewer_bookings`;
+
+/** The columns of `ListingAccess` but `status`. They need `listings` and `JOIN_VIEWER_BOOKINGS`. */
+export const ACCESS_COLUMNS = `
+  listings.provider_id, live_booking_id, has_stayed,
+  EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = listings.provider_id) AS is_blocked`;
 
 export function findListing(
   database: Queryable,
@@ -118,19 +139,10 @@ export function findListingForViewer(
   viewerId: string,
 ): Promise<(ListingRow & ListingViewer) | undefined> {
   return database.queryOptionalRow(
-    `SELECT ${LISTING_COLUMNS}, live_booking_id, has_signed_live_booking, has_stayed,
-            user_summary(users, $1) AS provider,
-            ${buildQuizColumns('listings', 'users', 'viewer')},
-            EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = provider_id)
-              AS is_blocked
+    `SELECT ${LISTING_COLUMNS}, ${ACCESS_COLUMNS}, has_signed_live_booking,
+            user_summary(users, $1) AS provider, ${buildQuizColumns('listings', 'users', 'viewer')}
      FROM get_visible_listing((SELECT stored FROM listings stored WHERE id = $2), $1) AS ${LISTING_TABLES}
-     CROSS JOIN (
-       SELECT min(id::text) FILTER (WHERE is_live) AS live_booking_id,
-              count(*) FILTER (WHERE is_live AND state NOT IN ('requested', 'accepted')) > 0
-                AS has_signed_live_booking,
-              count(stay_ended_at) > 0 AS has_stayed
-       FROM bookings WHERE listing_id = $2 AND tenant_id = $1
-     ) AS viewer_bookings
+     ${JOIN_VIEWER_BOOKINGS}
      JOIN (SELECT id, quiz FROM users) viewer ON viewer.id = $1
      WHERE users.deleted_at IS NULL`,
     [viewerId, listingId],
@@ -143,9 +155,9 @@ export function listProviderListings(
   { statuses, before, limit }: { statuses: ListingStatus[]; before: TimeAndIdKey; limit: number },
 ): Promise<OwnListingRow[]> {
   return database.queryRows(
-    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider, request_count, live_booking_count,
-            ${LISTING_STATS} AS stats
-     FROM ${LISTING_TABLES}
+    `SELECT ${LISTING_COLUMNS}, request_count, live_booking_count, ${LISTING_STATS} AS stats,
+            (SELECT user_summary(users) FROM users WHERE id = $1) AS provider
+     FROM listings JOIN cities ON cities.id = city_id
      CROSS JOIN LATERAL (
        SELECT count(*) FILTER (WHERE state = 'requested' AND awaits_provider) AS request_count,
               count(*) AS live_booking_count
@@ -155,22 +167,6 @@ export function listProviderListings(
      ORDER BY listings.created_at DESC, listings.id DESC
      LIMIT $5`,
     [providerId, statuses, ...before, limit],
-  );
-}
-
-/** The provider's other active listings at the address of `listingId`, cheapest first. */
-export function listRoomsAtSameAddress(
-  database: Queryable,
-  listingId: string,
-): Promise<ListingRow[]> {
-  return database.queryRows(
-    `SELECT ${LISTING_COLUMNS}, user_summary(users) AS provider
-     FROM ${LISTING_TABLES}
-     WHERE listings.id <> $1 AND status = 'active'
-       AND (provider_id, city_id, to_address_key(address_line))
-        IN (SELECT provider_id, city_id, to_address_key(address_line) FROM listings WHERE id = $1)
-     ORDER BY price_cents, listings.id`,
-    [listingId],
   );
 }
 

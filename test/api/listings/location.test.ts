@@ -1,3 +1,4 @@
+import { listingPreviewSchema } from '@semestay/contract/listings';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createBooking } from '../../support/bookings';
 import { buildPath, findDeckCard, swipeListing, toIds } from '../../support/discovery';
@@ -140,6 +141,33 @@ describe('rooms at one address', () => {
     const { items } = await seeker.get(`/listings/${id}/other-rooms`);
     expect(toIds(items)).toEqual([room.id]);
     expect(JSON.stringify(items)).not.toMatch(/hill/i);
+  });
+
+  test('are each shown as their preview', async () => {
+    const { id } = await createListing(provider);
+    const room = await createListing(provider, { roomName: 'Attic', priceCents: 61_000 });
+    const preview = await seeker.get(`/listings/${room.id}/preview`);
+    expect(preview).toEqual(listingPreviewSchema.parse(room));
+    expect((await seeker.get(`/listings/${id}/other-rooms`)).items).toEqual([preview]);
+  });
+
+  test("are none beside a provider's only listing", async () => {
+    const { id } = await createListing(provider);
+    expect((await seeker.get(`/listings/${id}/other-rooms`)).items).toEqual([]);
+  });
+
+  test("are not found through another user's draft", async () => {
+    const { id } = await createListing(provider, { status: 'draft' });
+    await createListing(provider);
+    expect((await seeker.request('GET', `/listings/${id}/other-rooms`)).status).toBe(404);
+  });
+
+  test('are hidden from a tenant whom the provider blocked', async () => {
+    const listing = await createListing(provider);
+    await createListing(provider);
+    const { tenant } = await createBooking(server, { provider, listing, state: 'paid_escrow' });
+    await provider.post('/blocks', { userId: tenant.id });
+    expect((await tenant.get(`/listings/${listing.id}/other-rooms`)).items).toEqual([]);
   });
 
   test('are named in the agreement', async () => {

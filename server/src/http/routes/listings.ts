@@ -1,14 +1,11 @@
 import { listingEndpoints } from '@semestay/contract/listings';
 import { createListing } from '../../workflows/listings/create-listing';
 import { deleteListing } from '../../workflows/listings/delete-listing';
-import { listOtherRooms, openListing } from '../../workflows/listings/get-listing';
+import { openListing } from '../../workflows/listings/get-listing';
 import { getPriceGuide } from '../../workflows/listings/get-price-guide';
 import { countOwnListings, listOwnListings } from '../../workflows/listings/list-own-listings';
-import {
-  findSharedListing,
-  getListingPreview,
-  visitSharedListing,
-} from '../../workflows/listings/shared-listings';
+import { getListingPreview, listOtherRooms } from '../../workflows/listings/listing-previews';
+import { findSharedListing, visitSharedListing } from '../../workflows/listings/shared-listings';
 import { updateListing } from '../../workflows/listings/update-listing';
 import { getOwnPhotoUrl } from '../../workflows/media/own-photos';
 import { getPhotoPath } from '../../workflows/media/photo-files';

@@ -1,9 +1,7 @@
-import { coreRefusals, type Page } from '@semestay/contract/core';
+import { coreRefusals } from '@semestay/contract/core';
 import {
   isPublishedStatus,
-  listingPreviewSchema,
   type Listing,
-  type ListingPreview,
   type ListingQuery,
   type Position,
 } from '@semestay/contract/listings';
@@ -11,7 +9,7 @@ import type { Context } from '../../context';
 import type { Queryable } from '../../database/queryable';
 import {
   findListingForViewer,
-  listRoomsAtSameAddress,
+  type ListingAccess,
   type ListingRow,
   type ListingViewer,
 } from '../../queries/listings';
@@ -24,16 +22,23 @@ import { toListing } from './to-listing';
  * The provider and tenants with a live booking always see a listing. Unless there is a block,
  * so do past tenants, and anyone while it is published.
  */
+export function requireVisible<Row extends ListingAccess>(
+  optionalRow: Row | undefined,
+  userId: string,
+): Row {
+  const row = requireFound(optionalRow);
+  const isParty = row.providerId === userId || row.liveBookingId !== null;
+  const isVisible = isParty || (!row.isBlocked && (row.hasStayed || isPublishedStatus(row.status)));
+  if (!isVisible) throw new RefusalError(coreRefusals.notFound);
+  return row;
+}
+
 export async function getVisibleListingRow(
   database: Queryable,
   userId: string,
   listingId: string,
 ): Promise<ListingRow & ListingViewer> {
-  const row = requireFound(await findListingForViewer(database, listingId, userId));
-  const isParty = row.provider.id === userId || row.liveBookingId !== null;
-  const isVisible = isParty || (!row.isBlocked && (row.hasStayed || isPublishedStatus(row.status)));
-  if (!isVisible) throw new RefusalError(coreRefusals.notFound);
-  return row;
+  return requireVisible(await findListingForViewer(database, listingId, userId), userId);
 }
 
 export async function getListing(
@@ -68,18 +73,4 @@ export async function openListing(
   if (listing.providerId !== userId && purpose !== 'preview')
     context.visitBuffer.recordView({ listingId, userId });
   return listing;
-}
-
-export async function listOtherRooms(
-  context: Context,
-  userId: string,
-  listingId: string,
-): Promise<Page<ListingPreview>> {
-  const { isBlocked } = await getVisibleListingRow(context.database, userId, listingId);
-  const rows = isBlocked ? [] : await listRoomsAtSameAddress(context.database, listingId);
-  const items = rows
-    .map((row) => toListing(context, row, { maySeeAddress: false }))
-    .filter((room) => room.hasBookableDates)
-    .map((room) => listingPreviewSchema.parse(room));
-  return { items, nextCursor: null };
 }

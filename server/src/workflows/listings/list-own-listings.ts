@@ -38,13 +38,13 @@ export async function listOwnListings(
     rows,
     limit,
     (row) => [row.createdAt, row.id],
-    (row) => ({
-      ...toListing(context, row, { maySeeAddress: true }),
-      requestCount: row.requestCount,
-      liveBookingCount: row.liveBookingCount,
-      stats: row.stats,
-      isDeletable: !row.isTakenDown && isListingUnused(row.stats),
-    }),
+    (row) =>
+      Object.assign(toListing(context, row, { maySeeAddress: true }), {
+        requestCount: row.requestCount,
+        liveBookingCount: row.liveBookingCount,
+        stats: row.stats,
+        isDeletable: !row.isTakenDown && isListingUnused(row.stats),
+      }),
   );
 }
 

@@ -1,12 +1,6 @@
-import {
-  isPublishedStatus,
-  listingPreviewSchema,
-  type Listing,
-  type ListingPreview,
-} from '@semestay/contract/listings';
+import { isPublishedStatus, type Listing } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import { findListing } from '../../queries/listings';
-import { requireFound } from '../../refusal-error';
 import { toListing } from './to-listing';
 
 /** Chat apps fetch a link to draw its preview, whether or not anyone opens it. */
@@ -32,11 +26,4 @@ export async function visitSharedListing(
   if (listing && !LINK_PREVIEW_AGENT.test(userAgent))
     context.visitBuffer.recordLinkVisit(listingId);
   return listing;
-}
-
-export async function getListingPreview(
-  context: Context,
-  listingId: string,
-): Promise<ListingPreview> {
-  return listingPreviewSchema.parse(requireFound(await findSharedListing(context, listingId)));
 }
