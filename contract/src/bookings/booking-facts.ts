@@ -2,7 +2,7 @@ import type { CalendarDate } from '../core';
 import type { ClosureCause } from './booking-closure';
 import type { PayoutHoldReason } from './payments';
 import type { Proposal } from './proposals';
-import { listRentCharges, type RentCharge } from './rent-charges';
+import { findOldestRentCharge, type RentCharge } from './rent-charges';
 import type { RentPeriod } from './rent-periods';
 import type { BookingRole, BookingTiming } from './transitions';
 
@@ -89,7 +89,7 @@ export function hasSigned(booking: BookingFacts, role: BookingRole): boolean {
 /** The oldest unpaid rent of a stay that has begun. It may not be due yet. */
 export function findNextRent(booking: BookingFacts): RentCharge | undefined {
   const hasBegun = booking.state === 'released' || booking.stayEndedAt !== null;
-  return hasBegun ? listRentCharges(booking)[0] : undefined;
+  return hasBegun ? findOldestRentCharge(booking) : undefined;
 }
 
 export function getDueRent({ booking, today }: BookingView): RentCharge | null {

@@ -24,7 +24,11 @@ export type RentPlan = BookingTerms & Pick<RentRecord, 'rentPeriods' | 'joinedRe
  * A charge takes in the following periods until both it and the rest reach `minimumCents`.
  * `depositCents` counts toward the first charge.
  */
-function joinPeriods(periods: RentPeriod[], minimumCents: number, depositCents = 0): RentCharge[] {
+function joinPeriods(
+  periods: RentPeriod[],
+  minimumCents: number,
+  { depositCents = 0, maxCount = Infinity } = {},
+): RentCharge[] {
   const charges: RentCharge[] = [];
   let remainingCents = sumAmounts(periods);
   for (const period of periods.filter(({ amountCents }) => amountCents > 0)) {
@@ -34,6 +38,7 @@ function joinPeriods(periods: RentPeriod[], minimumCents: number, depositCents =
       charge.amountCents += period.amountCents;
       charge.periods.push(period);
     } else {
+      if (charges.length === maxCount) break;
       charges.push({ periods: [period], ...period });
     }
     remainingCents -= period.amountCents;
@@ -46,6 +51,10 @@ export function listRentCharges(booking: ChargedRentRecord): RentCharge[] {
   return joinPeriods(listUnpaidRent(booking), booking.minimumChargeCents);
 }
 
+export function findOldestRentCharge(booking: ChargedRentRecord): RentCharge | undefined {
+  return joinPeriods(listUnpaidRent(booking), booking.minimumChargeCents, { maxCount: 1 })[0];
+}
+
 export function listLaterRent(booking: ChargedRentRecord, today: CalendarDate): RentCharge[] {
   return listRentCharges(booking).filter(({ dueDate }) => dueDate > today);
 }
@@ -53,7 +62,10 @@ export function listLaterRent(booking: ChargedRentRecord, today: CalendarDate): 
 /** The rent of a stay on `terms` for which nothing has been paid. */
 export function planUnpaidRent(terms: BookingTerms, minimumChargeCents: number): RentPlan {
   const rentPeriods = planRentPeriods(terms);
-  const firstCharges = joinPeriods(rentPeriods, minimumChargeCents, terms.depositCents).slice(0, 1);
+  const firstCharges = joinPeriods(rentPeriods, minimumChargeCents, {
+    depositCents: terms.depositCents,
+    maxCount: 1,
+  });
   return { ...terms, rentPeriods, joinedRentCents: sumAmounts(firstCharges) - terms.rentCents };
 }
 

@@ -1,6 +1,6 @@
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
-import type { UserSummaryRow } from './user-summary-row';
+import { buildUserSummary, type UserSummaryRow } from './user-summary-row';
 
 export interface BlockedUserRow {
   blockedUser: UserSummaryRow;
@@ -53,7 +53,7 @@ export function selectBlockedUsers(
   rowLimit: number,
 ): Promise<BlockedUserRow[]> {
   return database.queryRows(
-    `SELECT user_summary(users, $1) AS blocked_user, blocks.created_at
+    `SELECT ${buildUserSummary('users', '$1')} AS blocked_user, blocks.created_at
      FROM blocks JOIN users ON users.id = blocked_id
      WHERE blocker_id = $1 AND (blocks.created_at, blocked_id) < ($2, $3)
      ORDER BY blocks.created_at DESC, blocked_id DESC

@@ -7,6 +7,7 @@ import type {
 import type { CalendarDate } from '@semestay/contract/core';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
+import { buildUserSummary } from './user-summary-row';
 
 type PayoutKey = [dueDate: CalendarDate, id: string];
 
@@ -15,7 +16,7 @@ const TODAY = '($2::timestamptz AT TIME ZONE booking.time_zone)::date';
 
 const STAY_COLUMNS = `
   (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
-  (SELECT user_summary(users, $1) ->> 'name' FROM users WHERE id = booking.tenant_id) AS tenant_name`;
+  (SELECT ${buildUserSummary('users', '$1')} ->> 'name' FROM users WHERE id = booking.tenant_id) AS tenant_name`;
 
 const FROM_PAYOUTS = `
   FROM payouts payout

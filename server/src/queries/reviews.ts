@@ -4,7 +4,7 @@ import type { Review, ReviewInput } from '@semestay/contract/reviews';
 import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
-import type { UserSummaryRow } from './user-summary-row';
+import { buildHasBlocked, buildUserSummary, type UserSummaryRow } from './user-summary-row';
 
 export interface ReviewRow extends Omit<Review, 'author'> {
   author: UserSummaryRow;
@@ -94,14 +94,15 @@ export function selectPublishedReviews(
        SELECT count(*) AS review_count, round(avg(rating), 1) AS average_rating
        FROM reviews WHERE subject_id = $1 AND published_at <= $3
      )
-     SELECT reviews.id, user_summary(author, $2) AS author, author_role, rating, body, published_at,
-            reviews.created_at, (SELECT review_count FROM totals), (SELECT average_rating FROM totals)
+     SELECT reviews.id, ${buildUserSummary('author', '$2')} AS author,
+            author_role, rating, body, published_at, reviews.created_at,
+            (SELECT review_count FROM totals), (SELECT average_rating FROM totals)
      FROM reviews
      JOIN users author ON author.id = author_id
      WHERE subject_id = $1 AND published_at <= $3 AND (published_at, reviews.id) < ($4, $5)
        AND EXISTS (SELECT FROM users WHERE id = $1 AND deleted_at IS NULL)
        AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $2 AND other_user_id = $1)
-       AND ($1 = $2 OR find_blocker_snapshot(author_id, $2) IS NULL)
+       AND ($1 = $2 OR NOT ${buildHasBlocked('author_id', '$2')})
      ORDER BY published_at DESC, reviews.id DESC
      LIMIT $6`,
     [filter.subjectId, filter.viewerId, filter.now, ...beforeKey, rowCount],

@@ -14,6 +14,13 @@ const SELECT_TEAMS_OF_MEMBER = `
   JOIN users teammate ON teammate.id = membership.teammate_id
   WHERE membership.user_id = $1`;
 
+const SELECT_TEAM_WITH_TEAMMATE = `${SELECT_TEAMS_OF_MEMBER} AND membership.teammate_id = $2`;
+
+const SELECT_MATCH = `
+  SELECT FROM matches
+  WHERE user_a = least($1::uuid, $2::uuid) AND user_b = greatest($1::uuid, $2::uuid)
+    AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = $2)`;
+
 export function findTeam(
   database: Queryable,
   teamId: string,
@@ -30,10 +37,7 @@ export function findTeamByTeammate(
   userId: string,
   teammateId: string,
 ): Promise<TeamRow | undefined> {
-  return database.queryOptionalRow(`${SELECT_TEAMS_OF_MEMBER} AND membership.teammate_id = $2`, [
-    userId,
-    teammateId,
-  ]);
+  return database.queryOptionalRow(SELECT_TEAM_WITH_TEAMMATE, [userId, teammateId]);
 }
 
 export function selectTeams(
@@ -105,11 +109,19 @@ export async function hasMatch(
   userId: string,
   otherUserId: string,
 ): Promise<boolean> {
-  const match = await database.queryOptionalRow(
-    `SELECT id FROM matches
-     WHERE user_a = least($1::uuid, $2::uuid) AND user_b = greatest($1::uuid, $2::uuid)
-       AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = $1 AND other_user_id = $2)`,
+  return (await database.execute(SELECT_MATCH, [userId, otherUserId])) > 0;
+}
+
+/** Undefined unless the two have a match, and null when they have a match but no team. */
+export async function findTeamOfMatch(
+  database: Queryable,
+  userId: string,
+  otherUserId: string,
+): Promise<TeamRow | null | undefined> {
+  const row = await database.queryOptionalRow<TeamRow | { id: null }>(
+    `SELECT id, status, created_at, teammate
+     FROM (${SELECT_MATCH}) match LEFT JOIN (${SELECT_TEAM_WITH_TEAMMATE}) team ON true`,
     [userId, otherUserId],
   );
-  return match !== undefined;
+  return row?.id === null ? null : row;
 }

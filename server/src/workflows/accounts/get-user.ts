@@ -14,9 +14,9 @@ export async function getUser(
   const row = requireFound(await findUser(database, userId));
   const { photoId, roommateCityId, quizChangeTimes, ...fields } = row;
   return {
+    authSubject: row.id,
     ...fields,
     ...toUserSummary(context, row),
     ...getQuizAllowance(row, context.clock.now()),
-    authSubject: row.id,
   };
 }

@@ -64,7 +64,6 @@ export async function getBooking(
   const row = requireFound(await findBookingDetail(context.database, userId, bookingId));
   const { rentPeriods } = row;
   return {
-    ...toBookingSummary(context, row),
     schedule: rentPeriods.map(toInstallment),
     rentPeriods,
     minimumChargeCents: row.minimumChargeCents,
@@ -89,5 +88,6 @@ export async function getBooking(
     dispute: toDispute(context, row),
     depositReturn: row.depositReturn,
     conditionPhotos: listConditionPhotos(context, row),
+    ...toBookingSummary(context, row),
   };
 }

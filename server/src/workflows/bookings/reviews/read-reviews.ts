@@ -53,13 +53,13 @@ export async function listUserReviews(
   const filter = { subjectId, viewerId, now: context.clock.now() };
   const rows = await selectPublishedReviews(context.database, filter, beforeKey, limit + 1);
   return {
+    reviewCount: rows[0]?.reviewCount ?? 0,
+    averageRating: rows[0]?.averageRating ?? null,
     ...buildPage(
       rows,
       limit,
       (row) => [row.publishedAt, row.id],
       (row) => toReview(context, row),
     ),
-    reviewCount: rows[0]?.reviewCount ?? 0,
-    averageRating: rows[0]?.averageRating ?? null,
   };
 }

@@ -7,13 +7,7 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../../database/paging';
-import {
-  findTeam,
-  findTeamByTeammate,
-  hasMatch,
-  selectTeams,
-  type TeamRow,
-} from '../../../queries/teams';
+import { findTeam, findTeamOfMatch, selectTeams, type TeamRow } from '../../../queries/teams';
 import { requireFound } from '../../../refusal-error';
 import { toUserSummary } from '../../accounts/to-user-summary';
 
@@ -30,10 +24,8 @@ export async function lookUpTeam(
   userId: string,
   otherUserId: string,
 ): Promise<TeamLookup> {
-  const isMatched = await hasMatch(context.database, userId, otherUserId);
-  if (!isMatched) return { isMatched, team: null };
-  const row = await findTeamByTeammate(context.database, userId, otherUserId);
-  return { isMatched, team: row ? toTeam(context, row) : null };
+  const row = await findTeamOfMatch(context.database, userId, otherUserId);
+  return { isMatched: row !== undefined, team: row ? toTeam(context, row) : null };
 }
 
 export async function listTeams(
