@@ -22,13 +22,16 @@ function encodeForm(nativeForm) {
   return form;
 }
 
-httpClient.defaults.adapter = (config) =>
-  sendOverHttp({
+httpClient.defaults.adapter = (config) => {
+  const form = config.data instanceof FormData ? encodeForm(config.data) : undefined;
+  return sendOverHttp({
     ...config,
     proxy: false,
-    headers: config.headers.toJSON(),
-    data: config.data instanceof FormData ? encodeForm(config.data) : config.data,
+    headers: config.headers.concat(form?.getHeaders()).toJSON(),
+    // Sent as a stream, a form leaves its request unfinished and its socket open.
+    data: form?.getBuffer() ?? config.data,
   });
+};
 
 // Otherwise each wait fast-forwards the app's timeouts while a real response is on its way.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
