@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { createTextSchema } from '../core';
 
 export const SIGNATURE_DISCLOSURE =
-  'I agree to sign electronically. My typed name is my signature and binds me as one on paper would. I can save a copy as a PDF, or cancel for free before paying.';
+  'I agree to sign electronically. My typed name is my signature and binds me as one on paper ' +
+  'would. I can save a copy as a PDF, or cancel for free before paying.';
 
 const agreementTermsSchema = z.object({
   listingTitle: z.string(),

@@ -106,7 +106,9 @@ function buildDeclineConfirmation(booking: BookingSummary): Confirmation {
 function buildAgreementConfirmation(booking: BookingSummary): Confirmation {
   return {
     title: 'Send the agreement?',
-    message: `${getCounterpartName(booking)} will see your full address with the dates, rent, deposit and house rules as they were at the request. Once sent, the text can’t be changed.`,
+    message:
+      `${getCounterpartName(booking)} will see your full address with the dates, rent, deposit ` +
+      'and house rules as they were at the request. Once sent, the text can’t be changed.',
     confirmLabel: 'Send and review',
     onConfirm: async () => {
       await sendBookingCommand(
@@ -126,7 +128,9 @@ function buildMoveInConfirmation(
   const amount = formatMoney(getFirstPaymentCents(booking));
   return {
     title: 'Have you moved in?',
-    message: `This releases your ${amount} from escrow to ${getCounterpartName(booking)} and can’t be undone. Confirm only once you have the keys and the place is as described.`,
+    message:
+      `This releases your ${amount} from escrow to ${getCounterpartName(booking)} and can’t be ` +
+      'undone. Confirm only once you have the keys and the place is as described.',
     confirmLabel: `Yes, release ${amount}`,
     cancelLabel: 'Not yet',
     onConfirm: async () => {
@@ -173,7 +177,9 @@ function buildCancelConfirmation(booking: BookingSummary): Confirmation {
 function buildDepositRetryConfirmation(booking: BookingSummary): Confirmation {
   return {
     title: 'Try the charge again?',
-    message: `You are charged what is still owed of the ${formatMoney(booking.depositCents)} deposit, and ${getCounterpartName(booking)} is refunded once it goes through.`,
+    message:
+      `You are charged what is still owed of the ${formatMoney(booking.depositCents)} deposit, ` +
+      `and ${getCounterpartName(booking)} is refunded once it goes through.`,
     confirmLabel: 'Charge me now',
     onConfirm: async () => {
       const { depositReturn } = await sendBookingCommand(

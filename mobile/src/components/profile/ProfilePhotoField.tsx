@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { PhotoUploadNotices } from '@/components/photos/PhotoUploadNotices';
 import { Avatar, Button, Icon, Spinner, SpringPressable } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import { mergeClasses } from '@/theme/merge-classes';
 
 export function ProfilePhotoField({ uploads }: { uploads: PhotoUploads }): ReactElement {
   const [photo] = uploads.photos;
@@ -18,7 +19,11 @@ export function ProfilePhotoField({ uploads }: { uploads: PhotoUploads }): React
           {/* An initial would be visible text that the accessible name lacks (WCAG 2.5.3). */}
           <Avatar name="" photoUrl={photo?.previewUri} size="extraLarge" />
           <View
-            className={`absolute -bottom-1 -right-1 h-11 w-11 items-center justify-center rounded-full border-4 border-page ${uploads.hasFailed ? 'bg-bad' : 'bg-accent'}`}
+            className={mergeClasses(
+              'absolute -bottom-1 -right-1 h-11 w-11 items-center justify-center',
+              'rounded-full border-4 border-page',
+              uploads.hasFailed ? 'bg-bad' : 'bg-accent',
+            )}
           >
             {uploads.isUploading ? (
               <Spinner color="on-accent" />

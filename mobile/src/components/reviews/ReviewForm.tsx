@@ -54,7 +54,11 @@ function ReviewFields({ booking }: { booking: Booking }): ReactElement {
       />
       <Notice
         icon="eye-off"
-        message={`Reviews stay hidden until you have both written one, or until ${REVIEW_WINDOW_DAYS} days after the stay. Yours then shows on their profile with your name, and can’t be edited.`}
+        message={
+          `Reviews stay hidden until you have both written one, or until ${REVIEW_WINDOW_DAYS} ` +
+          'days after the stay. ' +
+          'Yours then shows on their profile with your name, and can’t be edited.'
+        }
       />
       <DiscardGuard isDirty={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </ScrollBody>

@@ -82,7 +82,10 @@ export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement
         isOpen={openSheet === 'block'}
         onClose={closeSheet}
         title={`Block ${person.name}?`}
-        message="You won’t see each other’s places or profiles, and neither of you can send messages or requests. A booking you already share continues. We don’t notify them."
+        message={
+          'You won’t see each other’s places or profiles, and neither of you can send messages ' +
+          'or requests. A booking you already share continues. We don’t notify them.'
+        }
         confirmLabel="Block"
         isDestructive
         onConfirm={() => setBlocked(person.id, true)}

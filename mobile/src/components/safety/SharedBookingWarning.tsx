@@ -12,7 +12,10 @@ export function SharedBookingWarning({ personId }: { personId: string }): ReactE
     <Notice
       tone="caution"
       title="You have a booking together"
-      message={`${booking.listing.title}, ${dates}. A block does not cancel it or stop its payments, and you won’t be able to arrange keys or move-out in chat.`}
+      message={
+        `${booking.listing.title}, ${dates}. A block does not cancel it or stop its payments, ` +
+        'and you won’t be able to arrange keys or move-out in chat.'
+      }
     />
   );
 }

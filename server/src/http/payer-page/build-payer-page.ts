@@ -20,7 +20,10 @@ summary { padding: 12px 0; color: var(--accent); font-weight: 700; cursor: point
 
 const endedLinkPage = buildMessagePage({
   title: 'This link no longer works',
-  text: 'It was turned off, or the booking has nothing left to pay. Nothing more is charged through it. We mail a receipt for each payment, and any refund still goes back to the card that paid.',
+  text:
+    'It was turned off, or the booking has nothing left to pay. ' +
+    'Nothing more is charged through it. ' +
+    'We mail a receipt for each payment, and any refund still goes back to the card that paid.',
   status: 404,
 });
 

@@ -24,7 +24,9 @@ async function resolveCampusCity(
     namedCities.every((city) => city.countryCode !== nearestCity.countryCode);
   if (isInAnotherCountry) {
     throw new CampusFileError([
-      `Line ${record.lineNumber}: the position ${position.lat}, ${position.lng} is near ${nearestCity.label}, not ${record.city}. Check the signs and order of latitude and longitude.`,
+      `Line ${record.lineNumber}: ` +
+        `the position ${position.lat}, ${position.lng} is near ${nearestCity.label}, not ` +
+        `${record.city}. Check the signs and order of latitude and longitude.`,
     ]);
   }
   return nearestCity;

@@ -46,7 +46,8 @@ async function assertMayAsk(change: BookingChange, email: string): Promise<void>
 function buildMail(context: Context, providerName: string, token: string): Omit<Mail, 'to'> {
   const paragraphs = [
     `${providerName} gave this address as their landlord's, and asks for your consent to a sublease arranged on Semestay.`,
-    `See the tenant, the address and the dates, then approve or decline. You need no account, and it costs nothing:\n${context.settings.PUBLIC_URL}/landlord?token=${token}`,
+    'See the tenant, the address and the dates, then approve or decline. You need no account, ' +
+      `and it costs nothing:\n${context.settings.PUBLIC_URL}/landlord?token=${token}`,
     `The link works for ${LANDLORD_LINK_DAYS} days. Anyone who has it can answer, so don't forward it. If you are not their landlord, ignore this email.`,
   ];
   return {

@@ -30,7 +30,8 @@ function askAboutMoveIn(change: BookingChange): Promise<void> {
     change,
     `move-in-check:${startDate}`,
     `Still moving in on ${formatCalendarDate(startDate, 'MMM d')}?`,
-    `If the date holds, there is nothing to do. If you arrive later, propose a new date to ${COUNTERPART}, so that your money stays in escrow until you have seen the place.`,
+    'If the date holds, there is nothing to do. If you arrive later, propose a new date to ' +
+      `${COUNTERPART}, so that your money stays in escrow until you have seen the place.`,
   );
 }
 
