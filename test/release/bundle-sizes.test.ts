@@ -4,17 +4,24 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { rootDirectory } from '../../dev/start-production-server';
 
-/** Catches a deferred library that returns to the first script. The benchmark's target is lower. */
-const MAX_FIRST_SCRIPT_BYTES = 825_000;
+const MAX_FIRST_SCRIPT_BYTES = 750_000;
 
 const readProjectFile = (...segments) => readFileSync(path.join(rootDirectory, ...segments));
 
-test('the scripts that the web app starts with are within their budget, gzipped', () => {
+function readFirstScripts() {
   const html = readProjectFile('dist/web/index.html').toString();
-  const scripts = html
-    .match(/(?<=<script src="\/app)[^"]+/g)
-    .map((scriptPath) => gzipSync(readProjectFile('dist/web', scriptPath)));
-  expect(Buffer.concat(scripts).length).toBeLessThan(MAX_FIRST_SCRIPT_BYTES);
+  const scriptPaths = html.match(/(?<=<script src="\/app)[^"]+/g);
+  return scriptPaths.map((scriptPath) => readProjectFile('dist/web', scriptPath));
+}
+
+test('the scripts that the web app starts with are within their budget, gzipped', () => {
+  const gzippedScripts = readFirstScripts().map((script) => gzipSync(script));
+  expect(Buffer.concat(gzippedScripts).length).toBeLessThan(MAX_FIRST_SCRIPT_BYTES);
+});
+
+test('the scripts that the web app starts with do not hold zod', () => {
+  const hasZod = readFirstScripts().some((script) => script.includes('ZodError'));
+  expect(hasZod, 'the first screen must import from @semestay/contract/schemaless').toBe(false);
 });
 
 test.each(['ios', 'android'])('the %s bundle holds only the subset of Ionicons', (platform) => {

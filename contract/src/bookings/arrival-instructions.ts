@@ -32,8 +32,3 @@ export function isAcceptedAndLive(booking: {
   const { state, stayEndedAt } = booking;
   return state !== 'requested' && !isClosedState(state) && stayEndedAt === null;
 }
-
-/** The states in which the tenant's first payment stands. */
-export function isPaidState(state: BookingState): boolean {
-  return ['paid_escrow', 'moved_in', 'disputed', 'released'].includes(state);
-}

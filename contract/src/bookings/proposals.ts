@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, centsSchema, instantSchema } from '../core';
 import { agreementSchema, signatureInputSchema } from './agreement';
-import { rentInstallmentSchema } from './rent-schedule';
+import { rentInstallmentSchema } from './rent-periods';
 import { bookingRoles } from './transitions';
 
 const bookingTermsSchema = z.object({

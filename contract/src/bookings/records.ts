@@ -9,8 +9,7 @@ import { consentRecordSchema } from './landlord-consent';
 import { payerLinkSchema } from './payer-link';
 import { latestChargeSchema } from './payments';
 import { proposalSchema } from './proposals';
-import { rentPeriodSchema } from './rent-periods';
-import { rentInstallmentSchema } from './rent-schedule';
+import { rentInstallmentSchema, rentPeriodSchema } from './rent-periods';
 import { bookingRoles, bookingStates } from './transitions';
 
 const roleSchema = z.enum(bookingRoles);

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { addCalendarDays, type CalendarDate } from '../core';
 import {
   buildRentSchedule,
-  rentInstallmentSchema,
   sumAmounts,
   type RentInstallment,
   type StayTerms,
 } from './rent-schedule';
 import { isClosedState, type BookingState } from './transitions';
+
+export const rentInstallmentSchema = z.object({ dueDate: z.iso.date(), amountCents: z.int() });
 
 /** A month of the stay, or a part of one. `dueDate` is also its first day. */
 export const rentPeriodSchema = rentInstallmentSchema.extend({

@@ -1,13 +1,12 @@
-import { z } from 'zod';
 import {
   addCalendarDays,
   addCalendarMonths,
   countDaysBetween,
   formatCalendarDate,
   formatDateRange,
-  formatMoney,
   type CalendarDate,
-} from '../core';
+} from '../core/dates';
+import { formatMoney } from '../core/format-money';
 
 /** A failed automatic charge is tried again this many days after its due date. */
 export const RENT_RETRY_DAYS = [1, 3, 5];
@@ -16,8 +15,10 @@ export const PAYOUT_DELAY_DAYS = 2;
 const MIN_SUMMARIZED_RUN_LENGTH = 4;
 const MAX_MONTH_DAYS = 31;
 
-export const rentInstallmentSchema = z.object({ dueDate: z.iso.date(), amountCents: z.int() });
-export type RentInstallment = z.infer<typeof rentInstallmentSchema>;
+export interface RentInstallment {
+  dueDate: CalendarDate;
+  amountCents: number;
+}
 
 export interface StayTerms {
   startDate: CalendarDate;

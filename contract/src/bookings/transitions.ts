@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { addCalendarDays, getStartOfDateInZone, type CalendarDate } from '../core';
+import { addCalendarDays, getStartOfDateInZone, type CalendarDate } from '../core/dates';
 
 export const bookingStates = [
   'requested',
@@ -100,6 +100,11 @@ export function canTransition(from: BookingState, to: BookingState, actor: Booki
 /** A closed booking has no transition left. */
 export function isClosedState(state: BookingState): boolean {
   return !bookingTransitions.some((transition) => transition.from === state);
+}
+
+/** The states in which the tenant's first payment stands. */
+export function isPaidState(state: BookingState): boolean {
+  return ['paid_escrow', 'moved_in', 'disputed', 'released'].includes(state);
 }
 
 /** The booking is live, and its first payment is still to come. */

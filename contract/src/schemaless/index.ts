@@ -1,9 +1,8 @@
 // What a browser's first script needs of the contract. None of these files may import zod.
 export { codeRules } from '../accounts/code-rules';
 export { accountRefusals } from '../accounts/refusals';
-export { isPaidState } from '../bookings/arrival-instructions';
 export { meetsMinimumStay, sumRent } from '../bookings/rent-schedule';
-export { DISPUTE_WINDOW_HOURS } from '../bookings/transitions';
+export { DISPUTE_WINDOW_HOURS, isPaidState } from '../bookings/transitions';
 export { chatRefusals } from '../chat/refusals';
 export { SOCKET_PATH, SOCKET_PROTOCOL } from '../chat/socket-constants';
 export { buildMessageAlert } from '../chat/wording';
