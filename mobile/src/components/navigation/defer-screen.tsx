@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueryState, showToast, SkeletonPage, type SheetControlProps } from '@/components/ui';
 import { unreachableRefusal } from '@/lib/api/errors';
@@ -47,10 +47,14 @@ function SheetDownload({ onClose }: Pick<SheetControlProps, 'onClose'>): null {
   return null;
 }
 
-/** As `deferScreen`, for a sheet of the first screen. It renders nothing until it has downloaded. */
+/** As `deferScreen`, for a sheet of the first screen. It renders nothing until it first opens. */
 export function deferSheet<Name extends keyof Screens>(name: Name): Screens[Name] {
   function DeferredSheet(props: SheetControlProps): ReactElement | null {
     const { screens } = useScreens();
+    const [wasOpened, setWasOpened] = useState(props.isOpen);
+    if (props.isOpen && !wasOpened) setWasOpened(true);
+
+    if (!wasOpened) return null;
     if (!screens) return props.isOpen ? <SheetDownload onClose={props.onClose} /> : null;
     const LoadedSheet = screens[name] as ComponentType<SheetControlProps>;
     return <LoadedSheet {...props} />;
