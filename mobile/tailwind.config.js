@@ -28,6 +28,20 @@ module.exports = {
   darkMode: 'class',
   // AppText builds its colour class from a prop.
   safelist: Object.keys(palettes.light).map((name) => `text-${name}`),
+  // Even when unused, these set 50 variables on every element, which slows each style recalculation.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -22,10 +22,13 @@ export function CardStack<Card extends DeckItem>({
   exits,
   ...cardProps
 }: CardStackProps<Card>): ReactElement {
-  // The card behind mounts in a later, interruptible render, which keeps the swipe's frame short.
+  // The card behind mounts after the exit, in an interruptible render, so that it delays no frame.
   const nextCardId = nextCard?.id;
   const [readyCardId, setReadyCardId] = useState(nextCardId);
-  useEffect(() => startTransition(() => setReadyCardId(nextCardId)), [nextCardId]);
+  const isExiting = exits.length > 0;
+  useEffect(() => {
+    if (!isExiting) startTransition(() => setReadyCardId(nextCardId));
+  }, [isExiting, nextCardId]);
   const isNextCardReady = readyCardId === nextCardId;
 
   const layers = [

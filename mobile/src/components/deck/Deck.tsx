@@ -17,7 +17,7 @@ import { DeckControls } from './DeckControls';
 import { DeckSkeleton } from './DeckSkeleton';
 import { useDeckCards } from './useDeckCards';
 
-const PREFETCHED_PHOTO_COUNT = 8;
+const PREFETCHED_PHOTO_COUNT = 4;
 
 function usePhotoPrefetch(urls: (string | undefined)[]): void {
   const requestedUrls = useRef(new Set<string>());

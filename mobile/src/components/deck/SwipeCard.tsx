@@ -101,9 +101,10 @@ function SwipeCardView<Card extends DeckItem>({
           <FontScaleLimit>
             <CardFace card={card} photoIndex={photoIndex} />
           </FontScaleLimit>
-          <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
-          <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
         </Pressable>
+        {/* Inside the rounded clip, a fading stamp would cost an offscreen pass on every frame. */}
+        <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
+        <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
         {isTop && photoUrls.length > 1 && (
           <PhotoControls
             photoUrls={photoUrls}

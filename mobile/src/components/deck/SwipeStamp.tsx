@@ -7,7 +7,7 @@ import { compositorLayerStyle } from '@/lib/compositor-layer';
 import { SWIPE_THRESHOLD } from './useCardDrag';
 
 const styles = StyleSheet.create({
-  stamp: { position: 'absolute', top: 72, ...compositorLayerStyle },
+  stamp: { position: 'absolute', top: 72, pointerEvents: 'none', ...compositorLayerStyle },
   like: { left: 24, transform: [{ rotate: '-12deg' }] },
   pass: { right: 24, transform: [{ rotate: '12deg' }] },
 });
