@@ -7,6 +7,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { showAlertBanner } from '@/store/alert-banner';
 import { useDeckFiltersStore } from '@/store/deck-filters';
 import { queueSwipe } from '@/store/swipes';
+import { acceptSocket } from './fake-web-socket';
 import { imitateMislabelledParts, imitateUnparsedLocaleString } from './hermes';
 import { apiMock, renderApp } from './render-app';
 
@@ -48,6 +49,7 @@ beforeEach(async () => {
   const items = [buildCard('first', 'First room'), buildCard('second', 'Second room')];
   apiMock.onGet('/listings').reply(200, { items, nextCursor: null });
   await renderApp('/');
+  await acceptSocket();
   await screen.findByTestId('top-card');
 });
 

@@ -1,7 +1,12 @@
+import { act } from '@testing-library/react-native';
+
 type Listener = (event: object) => void;
 
 /** Every socket that the app has created in this test, oldest first. */
 export const sockets: FakeWebSocket[] = [];
+
+/** Opens the newest socket, if there is one. Until then, the app delays its reads. */
+export const acceptSocket = () => act(async () => sockets.at(-1)?.accept());
 
 /** Stays connecting until the test calls `accept`. */
 export class FakeWebSocket {

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { editorSteps } from '@/components/listing-editor/editor-steps';
 import { palettes, pixelsPerRem } from '@/theme/tokens';
+import { acceptSocket } from './fake-web-socket';
 import { apiMock, renderApp } from './render-app';
 import { buildSampleResponse, RECORD_ID } from './sample-response';
 
@@ -102,6 +103,7 @@ test.each([...routePaths, ...editorStepPaths])('%s renders its records', async (
     .reply(200, { ...listingResponse.body, ...listingChangesByPath[routePath] });
 
   await renderApp(path + (queriesByPath[path] ?? ''), { session: sessionsByPath[path] });
+  await acceptSocket();
   for (let round = 0; round < QUERY_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }

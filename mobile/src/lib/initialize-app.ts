@@ -10,7 +10,6 @@ import { useSwipesStore } from '@/store/swipes';
 import { httpClient } from './api/client';
 import { monitorConnectivity } from './connectivity';
 import { trackIncomingLinks } from './pending-link';
-import { deferRestoredQueries } from './realtime/restored-queries';
 
 /** The platform check keeps expo-file-system out of a browser's first script. */
 async function erasePhoneFiles(): Promise<void> {
@@ -24,7 +23,6 @@ async function erasePhoneFiles(): Promise<void> {
 export async function initializeApp(apiUrl: string): Promise<void> {
   httpClient.defaults.baseURL = apiUrl;
   monitorConnectivity(apiUrl);
-  deferRestoredQueries();
   useSessionStore.subscribe(switchOutboxAccount);
   addSignOutListener(erasePhoneFiles);
   await useSignInHintsStore.persist.rehydrate();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useAlertBannerTimer } from '@/components/alerts/useAlertBannerTimer';
 import { useScreenAlertReadMarks } from '@/components/alerts/useScreenAlertReadMarks';
 import { useUnreadChatPrefetch } from '@/components/chat/useUnreadChatPrefetch';
@@ -27,7 +27,8 @@ export function RealtimeHost(): ReactElement {
   useUnreadChatPrefetch();
   useTimeZoneReport();
 
-  useEffect(() => {
+  // A layout effect runs before the first screen's queries start.
+  useLayoutEffect(() => {
     if (token && userId) return startRealtime({ apiUrl, token, userId });
   }, [apiUrl, token, userId]);
   useEffect(() => pushService?.onReceive(handlePush), [pushService]);

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { callEndpoint } from './client';
-import { usePagedQuery, type PagedQuery } from './paged-query';
+import { usePagedQuery, type FetchPolicy, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 import { useScreenQuery } from './screen-query';
 
@@ -36,9 +36,9 @@ export function useUnreadCounts(): UnreadCounts {
   return data ?? { messageCount: 0, alertCount: 0, requestCount: 0 };
 }
 
-export function useActivity(isEnabled = true): PagedQuery<ActivityItem> {
+export function useActivity(fetchPolicy?: FetchPolicy): PagedQuery<ActivityItem> {
   return usePagedQuery({
-    enabled: isEnabled,
+    ...fetchPolicy,
     queryKey: alertKeys.activity,
     fetchPage: (cursor) => callEndpoint('GET /activity', { query: { cursor } }),
   });

@@ -14,6 +14,7 @@ import { endSession, useSessionStore } from '@/store/session';
 import { useSignInHintsStore } from '@/store/sign-in-hints';
 import { recheckConnectivity } from '../connectivity';
 import { ApiError, unreachableRefusal } from './errors';
+import { getReadPause } from './read-pause';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -77,6 +78,8 @@ interface RouteRequest<Route extends ApiRoute> {
   query?: EndpointQueryInput<EndpointsByRoute[Route]>;
   body?: RouteBody<Route>;
   signal?: AbortSignal;
+  /** For a read that is not repeated when the socket connects, and so need not wait for it. */
+  skipsReadPause?: boolean;
 }
 
 function buildPath(template: string, params: Record<string, string> = {}): string {
@@ -90,9 +93,10 @@ function buildPath(template: string, params: Record<string, string> = {}): strin
 /** The compiler checks `route` and its request against the contract, so a call loads no schema. */
 export async function callEndpoint<Route extends ApiRoute>(
   route: Route,
-  { params, query, body, signal }: RouteRequest<Route> = {},
+  { params, query, body, signal, skipsReadPause = false }: RouteRequest<Route> = {},
 ): Promise<RouteResponse<Route>> {
   const [method, pathTemplate = ''] = route.split(' ');
+  if (method === 'GET' && !skipsReadPause && getReadPause()) await getReadPause();
   const response = await httpClient.request<RouteResponse<Route>>({
     method,
     url: buildPath(pathTemplate, params),

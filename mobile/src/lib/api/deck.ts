@@ -25,7 +25,7 @@ export const deckKeys = {
 
 export function useListingDeck({ originLabel, ...filters }: DeckFilters): DeckQuery<ListingCard> {
   return useDeckQuery(deckKeys.cards, filters, (cursor) =>
-    callEndpoint('GET /listings', { query: { ...filters, cursor } }),
+    callEndpoint('GET /listings', { query: { ...filters, cursor }, skipsReadPause: true }),
   );
 }
 
@@ -36,7 +36,7 @@ export function useListingList(
 ): PagedQuery<ListingCard> {
   const swipedIds = useSwipesStore((state) => state.swipedIds);
   const { query } = useDeckQuery(deckKeys.list, { ...filters, sort }, (cursor) =>
-    callEndpoint('GET /listings', { query: { ...filters, sort, cursor } }),
+    callEndpoint('GET /listings', { query: { ...filters, sort, cursor }, skipsReadPause: true }),
   );
   if (!query.data) return query;
   return { ...query, data: query.data.filter(({ id }) => !swipedIds.includes(id)) };

@@ -24,6 +24,9 @@ export interface PagedQueryOptions<Item> extends Omit<
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>;
 }
 
+/** When one observer of a shared query fetches. */
+export type FetchPolicy = { enabled?: boolean; staleTime?: number };
+
 function flattenPages<Item>(data: PagedData<Item>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { router } from 'expo-router';
 import { showErrorToast } from '@/components/ui';
 import { callEndpoint } from './client';
-import { usePagedQuery, type PagedData, type PagedQuery } from './paged-query';
+import { usePagedQuery, type FetchPolicy, type PagedData, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 import { useScreenQuery } from './screen-query';
 
@@ -18,8 +18,9 @@ function fetchThread(threadId: string): Promise<Thread> {
   return callEndpoint('GET /threads/:id', { params: { id: threadId } });
 }
 
-export function useInbox(): PagedQuery<InboxThread> {
+export function useInbox(fetchPolicy?: FetchPolicy): PagedQuery<InboxThread> {
   return usePagedQuery({
+    ...fetchPolicy,
     queryKey: threadKeys.inbox,
     fetchPage: (cursor) => callEndpoint('GET /threads', { query: { cursor } }),
   });

@@ -7,6 +7,8 @@ import { listingKeys } from '../api/listings';
 import { meKey } from '../api/me';
 import { payoutKeys } from '../api/payouts';
 import { peopleKeys } from '../api/people';
+import { queryClient } from '../api/query-client';
+import { getReadPause } from '../api/read-pause';
 import { scheduleRefresh } from '../api/refresh-queries';
 import { blockKeys } from '../api/safety';
 import { savedKeys } from '../api/saved';
@@ -30,7 +32,7 @@ export function refreshResources(resources: Resource[]): void {
   scheduleRefresh(...resources.flatMap((resource) => queryKeysByResource[resource]));
 }
 
-export function listCatchUpKeys(): QueryKey[] {
+function listCatchUpKeys(): QueryKey[] {
   // Searches wait for the next focus: after a server restart, every device would send one at once.
   const { search, ...otherKeys } = queryKeysByResource;
   const keys = [serverInfoQuery.queryKey, ...Object.values(otherKeys).flat()];
@@ -40,5 +42,9 @@ export function listCatchUpKeys(): QueryKey[] {
 
 /** Refetches what an event could have changed while none was received. */
 export function catchUpQueries(): void {
-  scheduleRefresh(...listCatchUpKeys());
+  if (!getReadPause()) return scheduleRefresh(...listCatchUpKeys());
+  // A paused request has read nothing yet, so no second one needs to follow it.
+  for (const queryKey of listCatchUpKeys()) {
+    void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }
 }

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useOutboxStore } from '@/store/outbox';
 import { useSocketStore } from '@/store/socket';
 import { prefetchUnreadCounts } from '../api/alerts';
+import { pauseReads } from '../api/read-pause';
 import { AppSocket } from '../api/socket';
 import { applyFrame } from './apply-frame';
 import { MessageTransport } from './message-transport';
@@ -17,6 +18,8 @@ interface RealtimeSession {
 
 /** Keeps one session's socket open and its outbox flowing. Returns a function that stops both. */
 export function startRealtime({ apiUrl, token, userId }: RealtimeSession): () => void {
+  // A read that precedes the connection could miss a change, and would have to be repeated.
+  const resumeReads = pauseReads();
   const messageTransport = new MessageTransport();
   const workers = [
     new OutboxWorker(userId, messageTransport),
@@ -28,6 +31,7 @@ export function startRealtime({ apiUrl, token, userId }: RealtimeSession): () =>
     onOpen() {
       useSocketStore.setState({ openSocket: socket });
       catchUpQueries();
+      resumeReads();
       flushOutbox();
     },
     onFrame(frame) {
@@ -47,6 +51,7 @@ export function startRealtime({ apiUrl, token, userId }: RealtimeSession): () =>
 
   function markDisconnected(): void {
     useSocketStore.setState({ openSocket: null });
+    resumeReads();
     messageTransport.abortPendingSend();
   }
 
