@@ -41,7 +41,7 @@ export const DISPUTE_WINDOW_HOURS = 72;
 
 /** A new agreement starts a new period for signing it or paying on it. */
 function getLapseStart({ agreementSentAt, stateChangedAt }: BookingTiming): Date {
-  return max([stateChangedAt, agreementSentAt ?? stateChangedAt]);
+  return agreementSentAt ? max([stateChangedAt, agreementSentAt]) : new Date(stateChangedAt);
 }
 
 function getDisputeWindowStart(booking: BookingTiming): Date {
@@ -134,19 +134,25 @@ export interface BookingTiming {
   paymentRetryUntil: string | null;
 }
 
+/** `instant`, or the end of `startDate` in `timeZone` if that comes first. */
+function clampToStartDate(instant: Date, { startDate, timeZone }: BookingTiming): Date {
+  // In no zone does a date end before it begins in UTC, and a zone lookup is slow.
+  if (instant.getTime() < Date.parse(startDate)) return instant;
+  return min([instant, getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone)]);
+}
+
 /** The transition that the timer will make from the booking's state, if it has one. */
 export function getTimedTransition(
   booking: BookingTiming,
 ): { to: BookingState; dueAt: Date } | undefined {
-  const { state, startDate, timeZone } = booking;
+  const { state } = booking;
   const transition = bookingTransitions.find(({ from, deadline }) => from === state && deadline);
   const isBeingPaid = state === 'signed' && booking.pendingCharges.length > 0;
   if (!transition?.deadline || booking.pausedAt || isBeingPaid) return undefined;
 
   const { hours, getStart, notAfterStartDate } = transition.deadline;
-  const limits = [addHours(getStart(booking), hours)];
-  if (notAfterStartDate) limits.push(getStartOfDateInZone(addCalendarDays(startDate, 1), timeZone));
-  const dueAt = min(limits);
+  const periodEnd = addHours(getStart(booking), hours);
+  const dueAt = notAfterStartDate ? clampToStartDate(periodEnd, booking) : periodEnd;
   const retryUntil = state === 'signed' ? booking.paymentRetryUntil : null;
-  return { to: transition.to, dueAt: max([dueAt, retryUntil ?? dueAt]) };
+  return { to: transition.to, dueAt: retryUntil ? max([dueAt, retryUntil]) : dueAt };
 }
