@@ -1,27 +1,29 @@
 import type { Page } from '@playwright/test';
 import { listBodies } from '../support/chat';
-import { readReleasedFile, released } from '../upgrade/released-data';
+import { release1, release2, releases, type Release } from '../upgrade/released-data';
 import { getReleasedUser, startUpgradedServer } from '../upgrade/upgraded-server';
 import { getField } from './account-actions';
 import { isApiUrl } from './app-actions';
+import { getComposer } from './chat-actions';
 import { expect, test as journeyTest } from './fixtures';
 import { waitForStableLayout } from '../screens/variants';
 
 const CACHE_TIMESTAMP = /("(?:timestamp|dataUpdatedAt|dehydratedAt)":)\d+/g;
 
-const test = journeyTest.extend<{ releasedDevice: Page }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
-  server: async ({}, use) => {
-    const server = await startUpgradedServer({
+const test = journeyTest.extend<{ release: Release; releasedDevice: Page }>({
+  release: [release1, { option: true }],
+
+  server: async ({ release }, use) => {
+    const server = await startUpgradedServer(release, {
       WEB_DIR: String(process.env.WEB_BUILD_DIR),
     });
     await use(server);
     await server.stop();
   },
 
-  /** A page with the storage of release 1.0.0. Its cache is dated now, so that it has not expired. */
-  releasedDevice: async ({ server, openApp }, use) => {
-    const { storage } = readReleasedFile('device.json', server.url);
+  /** A page with the storage of `release`. Its cache is dated now, so that it has not expired. */
+  releasedDevice: async ({ release, server, openApp }, use) => {
+    const { storage } = release.readFile('device.json', server.url);
     const items = Object.entries<string>(storage).map(([key, value]) => [
       key,
       value.replace(CACHE_TIMESTAMP, (_match, prefix) => prefix + Date.now()),
@@ -39,26 +41,46 @@ const test = journeyTest.extend<{ releasedDevice: Page }>({
 
 test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
 
-test('a device keeps its outbox, filters and draft', async ({ server, releasedDevice: page }) => {
-  const seeker = getReleasedUser(server, released.users.seeker);
-  await page.goto('/app/');
+for (const release of releases) {
+  test.describe(`from ${release.version}`, () => {
+    test.use({ release });
 
-  await expect(page.getByRole('button', { name: /^University of Michigan/ })).toBeVisible();
-  await expect
-    .poll(() => listBodies(seeker, released.threadId))
-    .toContain('Queued before the update');
-  await expect.poll(async () => (await seeker.get('/me/saved-listings')).items).toHaveLength(2);
+    test('a device keeps its outbox, filters and draft', async ({
+      server,
+      releasedDevice: page,
+    }) => {
+      const seeker = getReleasedUser(server, release.users.seeker);
+      await page.goto('/app/');
 
-  await page.goto('/app/listing/new');
-  await expect(getField(page, 'Title')).toHaveValue('Half-written listing');
-});
+      await expect(page.getByRole('button', { name: /^University of Michigan/ })).toBeVisible();
+      await expect
+        .poll(() => listBodies(seeker, release.threadId))
+        .toContain('Queued before the update');
+      await expect.poll(async () => (await seeker.get('/me/saved-listings')).items).toHaveLength(2);
 
-test('a stored query cache crashes no screen', async ({ releasedDevice: page }) => {
-  await page.route(isApiUrl, () => undefined);
-  for (const route of readReleasedFile('device.json').routes) {
-    await page.goto(`/app${route}`);
-    await page.getByRole('main').waitFor();
-    await waitForStableLayout(page);
-    await expect(page.getByText('Something went wrong'), route).toHaveCount(0);
-  }
+      await page.goto('/app/listing/new');
+      await expect(getField(page, 'Title')).toHaveValue('Half-written listing');
+    });
+
+    test('a stored query cache crashes no screen', async ({ releasedDevice: page }) => {
+      await page.route(isApiUrl, () => undefined);
+      for (const route of release.readFile('device.json').routes) {
+        await page.goto(`/app${route}`);
+        await page.getByRole('main').waitFor();
+        await waitForStableLayout(page);
+        await expect(page.getByText('Something went wrong'), route).toHaveCount(0);
+      }
+    });
+  });
+}
+
+test.describe('from 2.0.0, a chat', () => {
+  test.use({ release: release2 });
+
+  test('keeps the text and the photo of its draft', async ({ releasedDevice: page }) => {
+    await page.goto(`/app/chat/${release2.threadId}`);
+    await expect(getComposer(page)).toHaveValue('Half a thought');
+    await page.goto(`/app/chat/${release2.viewingThreadId}`);
+    await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  });
 });

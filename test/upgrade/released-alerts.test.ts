@@ -1,11 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
-import { readReleasedFile, released, replaceDeletedNames } from './released-data';
+import { release1, replaceDeletedNames } from './released-data';
 import { getReleasedUser, startUpgradedServer } from './upgraded-server';
 
-const server = await startUpgradedServer();
+const server = await startUpgradedServer(release1);
 afterAll(() => server.stop());
 
-const tables = readReleasedFile('tables.json');
+const tables = release1.readFile('tables.json');
 
 test('each alert reads as it did, except that it does not name a deleted user', async () => {
   const alerts = await server.database.queryRows(
@@ -20,7 +20,7 @@ test('each alert reads as it did, except that it does not name a deleted user', 
 
 test('no stored alert holds a name or a listing title', async () => {
   const patterns = [
-    released.users.deleted.name,
+    release1.users.deleted.name,
     ...tables['public.users'].map(({ name }) => name),
     ...tables['public.listings'].map(({ title }) => title),
   ].map((text) => `%${text}%`);
@@ -29,8 +29,8 @@ test('no stored alert holds a name or a listing title', async () => {
 });
 
 test("a released block hides the blocker's next name", async () => {
-  const blocker = getReleasedUser(server, released.users.seeker);
-  const blocked = getReleasedUser(server, released.users.blocked);
+  const blocker = getReleasedUser(server, release1.users.seeker);
+  const blocked = getReleasedUser(server, release1.users.blocked);
   await blocked.post('/blocks', { userId: blocker.id });
   await blocker.patch('/me', { name: 'Samantha Hidden' });
   expect((await blocked.get('/blocks')).items).toMatchObject([{ name: blocker.name }]);

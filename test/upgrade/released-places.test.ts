@@ -1,7 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
+import { release1 } from './released-data';
 import { startUpgradedServer } from './upgraded-server';
 
-const server = await startUpgradedServer();
+const server = await startUpgradedServer(release1);
 afterAll(() => server.stop());
 
 async function searchLabels(q) {

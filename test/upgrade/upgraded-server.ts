@@ -7,13 +7,14 @@ import { withClient } from '../../dev/postgres';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
 import { migrationsDirectory } from '../../server/src/paths';
 import { createApiClient } from '../support/api-client';
+import { signAgreement } from '../support/bookings';
 import { createTestDatabase } from '../support/test-database';
 import { startTestServer, type TestServer } from '../support/test-server';
-import { readReleasedFile, released, releasedChecksums, releaseDirectory } from './released-data';
+import type { Release } from './released-data';
 
 /** One statement inserts every row, so that foreign keys are checked once all are present. */
-async function insertReleasedRows(client: pg.Client) {
-  const tables = Object.entries<object[]>(readReleasedFile('tables.json'));
+async function insertReleasedRows(client: pg.Client, release: Release) {
+  const tables = Object.entries<object[]>(release.readFile('tables.json'));
   const inserts = tables.map(([table, [firstRow]], index) => {
     const columns = Object.keys(firstRow).map((column) => `"${column}"`);
     return `insert_${index} AS (
@@ -43,7 +44,7 @@ async function advanceSequences(client: pg.Client) {
   }
 }
 
-async function writeReleasedContent(databaseUrl: string) {
+async function writeReleasedContent(databaseUrl: string, release: Release) {
   // This creates the stand-ins' schema, which holds some of the released rows.
   const standIns = await startStandIns(databaseUrl);
   await standIns.stop();
@@ -53,35 +54,37 @@ async function writeReleasedContent(databaseUrl: string) {
       dbClient: client,
       dir: migrationsDirectory,
       direction: 'up',
-      count: Object.keys(releasedChecksums).length,
+      count: Object.keys(release.checksums).length,
       migrationsTable: 'schema_migrations',
       log: () => undefined,
     });
-    await insertReleasedRows(client);
+    await insertReleasedRows(client, release);
     await advanceSequences(client);
   });
 }
 
-async function createReleasedDatabase() {
+async function createReleasedDatabase(release: Release) {
   const database = await createTestDatabase({
-    name: 'released',
-    writeContent: writeReleasedContent,
+    name: `v${release.version.replaceAll('.', '_')}`,
+    writeContent: (databaseUrl) => writeReleasedContent(databaseUrl, release),
   });
   const standIns = await startStandIns(database.url);
-  await standIns.clock.setTime(new Date(released.now));
+  await standIns.clock.setTime(new Date(release.now));
   await standIns.stop();
   return database;
 }
 
-/** Today's server, started on the database and the photo directory of release 1.0.0. */
-export async function startUpgradedServer(environment?: Record<string, string>) {
+export type UpgradedServer = Awaited<ReturnType<typeof startUpgradedServer>>;
+
+/** Today's server, started on the database and the photo directory of `release`. */
+export async function startUpgradedServer(release: Release, environment?: Record<string, string>) {
   const server = await startTestServer({
     environment,
-    createDatabase: createReleasedDatabase,
-    startTime: released.now,
+    createDatabase: () => createReleasedDatabase(release),
+    startTime: release.now,
   });
-  await cp(path.join(releaseDirectory, 'media'), server.mediaDirectory, { recursive: true });
-  return server;
+  await cp(path.join(release.directory, 'media'), server.mediaDirectory, { recursive: true });
+  return { ...server, release };
 }
 
 export function getReleasedUser(
@@ -91,12 +94,24 @@ export function getReleasedUser(
   return { ...user, ...createApiClient(server.url, user.token) };
 }
 
-export function getReleasedBooking(server: TestServer, name: string) {
-  const { id, tenant, provider } = released.bookings[name];
+export function getReleasedBooking(server: UpgradedServer, name: string) {
+  const { id, tenant, provider } = server.release.bookings[name];
   return {
     id,
     path: `/bookings/${id}`,
     tenant: getReleasedUser(server, tenant),
     provider: getReleasedUser(server, provider),
   };
+}
+
+/** Takes an unpaid booking through its remaining steps, up to the first payment. */
+export async function payReleasedBooking(server: UpgradedServer, name: string) {
+  const { id, path, tenant, provider } = getReleasedBooking(server, name);
+  const isAllowed = async (user, action) => (await user.get(path)).actions.includes(action);
+  if (await isAllowed(provider, 'accept')) await provider.post(`${path}/accept`);
+  if (await isAllowed(provider, 'send_agreement')) await provider.post(`${path}/agreement`);
+  for (const user of [provider, tenant]) {
+    if (await isAllowed(user, 'sign')) await signAgreement(user, id);
+  }
+  await tenant.post(`${path}/charge`);
 }
