@@ -1,7 +1,10 @@
 import { createBooking } from '../support/bookings';
+import { proposeTerms } from '../support/proposals';
 import { createUser } from '../support/users';
 import { getField, pressButton } from './account-actions';
+import { expectBookingStatus } from './booking-actions';
 import { expect, test } from './fixtures';
+import { submitSignature } from './signature-actions';
 
 test('a signature in another name is refused with the name to type', async ({
   server,
@@ -59,4 +62,37 @@ test('the browser prints the locked agreement with its text, signatures and hash
   ]) {
     expect(printedText).toContain(agreement[field]);
   }
+});
+
+test("a proposal's agreement is shared as a draft", async ({ server, openApp }) => {
+  const { id, path, tenant, provider } = await createBooking(server, { state: 'signed' });
+  await proposeTerms(provider, path, { rentCents: 900_00 });
+  const page = await openApp(tenant, `/booking/${id}/proposal`);
+
+  await pressButton(page, 'Share draft as PDF');
+
+  await expect(page.locator('#print-frame')).toHaveAttribute(
+    'srcdoc',
+    /<aside>draft<.*The rent is \$900\.00/s,
+  );
+});
+
+test('a signed proposal whose response is lost counts as sent', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
+  allowNetworkErrors();
+  const { id, tenant } = await createBooking(server, { state: 'signed' });
+  const page = await openApp(tenant, `/booking/${id}/change`);
+  await page.route('**/proposals', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await getField(page, 'Monthly rent, in USD').fill('900');
+  await pressButton(page, 'Review new agreement');
+  await submitSignature(page, tenant, 'Sign and send');
+
+  await expectBookingStatus(page, 'You proposed a change.');
 });

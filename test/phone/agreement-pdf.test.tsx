@@ -102,6 +102,12 @@ test('shows an error when printing fails', async () => {
   expect(await screen.findByText('Something went wrong. Try again.')).toBeTruthy();
 });
 
+test('marks every page and each signature of a cancelled agreement', async () => {
+  expect(await getPrintedHtml('cancelled')).toMatch(
+    /<aside>cancelled<.*tenant \(cancelled\).*provider \(cancelled\)/,
+  );
+});
+
 test('marks the PDF as a draft before both have signed', async () => {
   await openAgreement({ locked: false, providerSignedName: null, providerSignedAt: null });
   fireEvent.press(await screen.findByText('Share draft as PDF'));

@@ -133,8 +133,14 @@ export async function savePaymentResult(
 export function getPaymentStatus(
   database: Queryable,
   paymentId: string,
-): Promise<{ status: FinalPaymentResult['status'] | 'pending'; reference: string | null }> {
-  return database.queryRow('SELECT status, reference FROM payments WHERE id = $1', [paymentId]);
+): Promise<{
+  status: FinalPaymentResult['status'] | 'pending';
+  reference: string | null;
+  payerId: string | null;
+}> {
+  return database.queryRow('SELECT status, reference, payer_id FROM payments WHERE id = $1', [
+    paymentId,
+  ]);
 }
 
 /** The tenant's pending charge that fits `input`, or with `dueDate` also a succeeded one. */

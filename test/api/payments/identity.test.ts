@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { shareBookingServer } from '../../support/booking-server';
+import { listAlertTitles } from '../../support/money';
 import { createUser } from '../../support/users';
 import { submitVendorPage } from '../../support/vendor-pages';
 
@@ -40,6 +41,13 @@ test('cancelling keeps a check that has just passed', async () => {
   const { user, url } = await createAbandonedCheck();
   await submitVendorPage(url, 'verified');
   expect(await user.post('/identity/cancel')).toEqual({ status: 'verified' });
+});
+
+test("a check that expires in its user's absence alerts them", async () => {
+  const { user, url } = await createAbandonedCheck();
+  await submitVendorPage(url, 'expired');
+  await server.setClock('2027-04-02T15:00:00Z');
+  expect(await listAlertTitles(server, user)).toEqual(['Identity check expired']);
 });
 
 test('continuing an expired check starts a new one', async () => {

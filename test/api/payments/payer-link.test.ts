@@ -127,6 +127,18 @@ describe("a payer's first payment", () => {
     expect(await listMoneyMoves(server, stay)).toEqual(['charge 145000']);
   });
 
+  test("that comes after the tenant's says that their card was not charged", async () => {
+    const { tenant, path, payer } = await createStayWithPayer();
+    await tenant.post(`${path}/charge`);
+    expect((await payer.submitForm(firstPayment)).text).toContain('your card was not charged');
+  });
+
+  test('that is sent twice thanks them both times', async () => {
+    const { payer } = await createStayWithPayer();
+    await payer.submitForm(firstPayment);
+    expect((await payer.submitForm(firstPayment)).text).toContain('Thank you.');
+  });
+
   test('is refunded to their card, with a mail for each receipt', async () => {
     const stay = await createStayWithPayer();
     await stay.payer.submitForm(firstPayment);

@@ -25,6 +25,7 @@ import {
   getSignature,
 } from '@/lib/documents/agreement-document';
 import { AgreementText, KeyTerms } from './AgreementText';
+import { ShareDraftButton } from './ShareDraftButton';
 import { SignatureBlock } from './SignatureBlock';
 import { SignatureForm } from './SignatureForm';
 import { SigningSuccess } from './SigningSuccess';
@@ -115,11 +116,7 @@ function DocumentBody({ agreement, booking, onSign }: SigningProps): ReactElemen
       </KeyTerms>
       <AgreementText bodyText={agreement.bodyText} />
       {!agreement.locked && (
-        <SharePdfButton
-          label="Share draft as PDF"
-          documentName={`${AGREEMENT_TITLE} draft`}
-          buildHtml={() => buildAgreementHtml(agreement, booking)}
-        />
+        <ShareDraftButton buildHtml={() => buildAgreementHtml(agreement, booking)} />
       )}
       <Signatures agreement={agreement} booking={booking} onSign={onSign} />
       {agreement.version > 1 && (

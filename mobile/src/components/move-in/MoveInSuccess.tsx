@@ -38,7 +38,7 @@ function listNextSteps(booking: Booking): Fact[] {
     icon: 'calendar-outline',
     label: `Your last day is ${formatCalendarDate(endDate)}`,
     description:
-      depositCents > 0
+      depositCents > 0 && !booking.depositReturn
         ? `Your ${formatMoney(depositCents)} deposit is due back within ${DEPOSIT_RETURN_DAYS} days of that.`
         : undefined,
   });

@@ -8,11 +8,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { ConnectionNotice } from '@/components/booking/ConnectionNotice';
-import { Deadline } from '@/components/booking/Deadline';
 import { Button, EmptyState, ErrorNotice, ScrollBody } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { useChargePolling } from '@/lib/api/payments';
 import { useIsOnline } from '@/lib/connectivity';
+import { formatInstantInZone } from '@/lib/format-instant';
 import { openVendorPage } from '@/lib/vendor-page';
 import { useMutedAlerts } from '@/store/alert-banner';
 import { describeCharge, PaymentSuccess, type ChargeProps } from './PaymentSuccess';
@@ -80,9 +80,13 @@ function OpenCharge({ booking, charge }: ChargeProps): ReactElement {
 }
 
 function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
-  const { id, role, actions, state } = booking;
+  const { id, role, actions, state, deadline, timeZone } = booking;
   const viewBooking = { label: 'View booking', onPress: () => returnToBooking(id) };
   if (charge.failureReason) {
+    const deadlineNote =
+      state === 'signed' && deadline
+        ? ` Your spot is held until ${formatInstantInZone(deadline.at, timeZone)}.`
+        : '';
     const tryAgain = {
       label: 'Try again',
       onPress: () => router.replace(`/booking/${id}/checkout`),
@@ -92,10 +96,9 @@ function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
         <EmptyState
           illustration="wallet"
           title="The payment didn’t go through"
-          message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.`}
+          message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.${deadlineNote}`}
           action={actions.includes('pay') ? tryAgain : viewBooking}
         />
-        {state === 'signed' && <Deadline booking={booking} />}
       </ScrollBody>
     );
   }

@@ -11,7 +11,7 @@ import {
 } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { getCounterpartName } from '@/components/booking/party-names';
@@ -94,8 +94,16 @@ export function ChangeForm({ booking }: { booking: Booking }): ReactElement {
         { id },
         { ...body, expectedRevision: revision },
       ),
-    onSuccess: () => returnToBooking(id),
   });
+  // The booking also decides, so that a proposal whose response was lost is not sent a second time.
+  const isSent =
+    sending.isSuccess ||
+    (sending.isError &&
+      proposal?.proposedBy === booking.role &&
+      listChangedTerms(proposal, sending.variables).length === 0);
+  useEffect(() => {
+    if (isSent) returnToBooking(id);
+  }, [isSent, id]);
 
   const schema = createChangeFormSchema(booking);
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
@@ -139,7 +147,7 @@ export function ChangeForm({ booking }: { booking: Booking }): ReactElement {
           {terms && !isUnchanged && <ChangePreview booking={booking} terms={terms} />}
         </ScrollBody>
       )}
-      <DiscardGuard isDirty={form.formState.isDirty && !sending.isPending && !sending.isSuccess} />
+      <DiscardGuard isDirty={form.formState.isDirty && !sending.isPending && !isSent} />
     </>
   );
 }

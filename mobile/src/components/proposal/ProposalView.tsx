@@ -13,6 +13,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AgreementText } from '@/components/agreement/AgreementText';
+import { ShareDraftButton } from '@/components/agreement/ShareDraftButton';
 import { SignatureForm } from '@/components/agreement/SignatureForm';
 import {
   describeRemainingDatesChoice,
@@ -23,6 +24,7 @@ import { returnToBooking } from '@/components/booking/BookingScreen';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { AppText, Button, ErrorNotice, Notice, ScrollBody, Section } from '@/components/ui';
 import { acceptProposal, refreshBookingQueries, sendBookingCommand } from '@/lib/api/bookings';
+import { buildProposedAgreementHtml } from '@/lib/documents/agreement-document';
 import { EarlyEndNotice } from './EarlyEndNotice';
 import { ProposalCard } from './ProposalCard';
 import { RemainingRent } from './RemainingRent';
@@ -157,6 +159,7 @@ export function ProposalView({ booking, proposal, onSign }: ProposalViewProps): 
           description="The current one binds until you have both signed this."
         >
           <AgreementText bodyText={agreement.bodyText} />
+          <ShareDraftButton buildHtml={() => buildProposedAgreementHtml(agreement)} />
           {canAccept && (
             <SignatureForm agreement={agreement} submitLabel="Sign and accept" onSign={onSign} />
           )}

@@ -1,7 +1,9 @@
 import {
+  bookingRoles,
   isClosedState,
   parseAgreementText,
   type Agreement,
+  type AgreementDraft,
   type Booking,
   type BookingRole,
 } from '@semestay/contract/bookings';
@@ -52,34 +54,56 @@ export function describeReplacement(replacedAt: string, timeZone: string): strin
   return `A new agreement replaced this one on ${formatInstantInZone(replacedAt, timeZone)}.`;
 }
 
-const draftSection = {
-  heading: `${AGREEMENT_TITLE} (draft)`,
+/** Why an agreement is not in force. */
+interface Caveat {
+  label: string;
+  text: string;
+}
+
+const draftCaveat = {
+  label: 'draft',
   text: 'This is a draft. It binds nobody until both parties have signed it in Semestay.',
 };
 
-function buildTitleSection(
+function findCaveat(
   { replacedAt, locked }: Agreement,
   { state, status, timeZone }: Booking,
-): DocumentSection {
-  if (replacedAt)
-    return {
-      heading: `${AGREEMENT_TITLE} (replaced)`,
-      text: describeReplacement(replacedAt, timeZone),
-    };
-  if (!isClosedState(state)) return locked ? { heading: AGREEMENT_TITLE } : draftSection;
+): Caveat | undefined {
+  if (replacedAt) return { label: 'replaced', text: describeReplacement(replacedAt, timeZone) };
+  if (!isClosedState(state)) return locked ? undefined : draftCaveat;
   return {
-    heading: `${AGREEMENT_TITLE} (cancelled)`,
+    label: 'cancelled',
     text: `This agreement is cancelled and no longer in force. ${status.sentence}`,
   };
 }
 
+/** `caveat` marks every page. It is also in the headings, because iOS may print a watermark only once. */
+function buildMarkedHtml(
+  { terms, bodyText }: AgreementDraft,
+  caveat: Caveat | undefined,
+  signatures: DocumentSection[] = [],
+  attachments: DocumentSection[] = [],
+): string {
+  const markSection = (section: DocumentSection): DocumentSection =>
+    caveat ? { ...section, heading: `${section.heading} (${caveat.label})` } : section;
+  const sections = [
+    markSection({ heading: AGREEMENT_TITLE, text: caveat?.text }),
+    ...parseAgreementText(bodyText),
+    ...signatures.map(markSection),
+    ...attachments,
+  ];
+  return buildDocumentHtml(`Semestay agreement, ${terms.listingTitle}`, sections, caveat?.label);
+}
+
 export function buildAgreementHtml(agreement: Agreement, booking: Booking): string {
-  const { timeZone } = booking;
-  return buildDocumentHtml(`Semestay agreement, ${agreement.terms.listingTitle}`, [
-    buildTitleSection(agreement, booking),
-    ...parseAgreementText(agreement.bodyText),
-    buildSignatureSection(agreement, 'tenant', timeZone),
-    buildSignatureSection(agreement, 'provider', timeZone),
-    ...buildConsentSections(booking),
-  ]);
+  return buildMarkedHtml(
+    agreement,
+    findCaveat(agreement, booking),
+    bookingRoles.map((role) => buildSignatureSection(agreement, role, booking.timeZone)),
+    buildConsentSections(booking),
+  );
+}
+
+export function buildProposedAgreementHtml(draft: AgreementDraft): string {
+  return buildMarkedHtml(draft, draftCaveat);
 }

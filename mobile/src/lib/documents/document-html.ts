@@ -20,7 +20,12 @@ function buildSectionHtml({ heading, text, rows }: DocumentSection, index: numbe
 }
 
 /** A printable page with all text escaped. `title` becomes a browser's suggested file name. */
-export function buildDocumentHtml(title: string, sections: DocumentSection[]): string {
+export function buildDocumentHtml(
+  title: string,
+  sections: DocumentSection[],
+  watermark?: string,
+): string {
+  const watermarkHtml = watermark ? `<aside>${escapeHtml(watermark)}</aside>` : '';
   return `<!DOCTYPE html>
 <html lang="en">
 <head>
@@ -29,6 +34,6 @@ export function buildDocumentHtml(title: string, sections: DocumentSection[]): s
 <title>${escapeHtml(title)}</title>
 <style>${printStylesheet}</style>
 </head>
-<body><header>Semestay</header>${sections.map(buildSectionHtml).join('')}</body>
+<body>${watermarkHtml}<header>Semestay</header>${sections.map(buildSectionHtml).join('')}</body>
 </html>`;
 }

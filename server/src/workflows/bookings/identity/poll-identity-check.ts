@@ -20,6 +20,10 @@ const alertsByStatus = {
     title: 'Identity check did not pass',
     body: 'Payouts are held until a check passes. You can start it again.',
   },
+  expired: {
+    title: 'Identity check expired',
+    body: 'It was not finished in time. Payouts are held until a check passes, so start it again.',
+  },
 };
 
 /** One minute, and one more for each hour of the check's age. */
@@ -40,21 +44,17 @@ export async function applyCheckState(
     await postponeIdentityCheck(database, userId, getNextPollTime(context, check));
     return;
   }
-  if (status === 'expired') {
-    await saveIdentityResult(database, check, 'none');
-    await deleteIdentityCheck(database, check);
-    return;
-  }
 
   await database.runTransaction(async (transaction) => {
-    if (!(await saveIdentityResult(transaction, check, status))) return;
+    if (!(await saveIdentityResult(transaction, check, status === 'expired' ? 'none' : status)))
+      return;
     await notifyUser(context, transaction, {
       ...alertsByStatus[status],
       userId,
       key: `identity:${checkId}`,
       category: 'money',
       path: '/payouts',
-      hasDeadlineOrMoney: status === 'failed',
+      hasDeadlineOrMoney: status !== 'verified',
     });
   });
   // Every paid booking, because a transaction in progress may be about to hold a payout.

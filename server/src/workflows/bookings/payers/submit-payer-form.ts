@@ -95,9 +95,14 @@ async function payAmountDue(
     client: 'web',
     payerId: payer.id,
   }).catch(rethrowForPayer);
-  const { status } = await getPaymentStatus(context.database, paymentId);
+  const { status, payerId } = await getPaymentStatus(context.database, paymentId);
   if (form.coverCents && status !== 'failed')
     await coverRent(context, access, token, form.coverCents);
+  if (payerId !== payer.id) {
+    throw new RefusalError(bookingRefusals.wrongState, {
+      message: 'Someone else made that payment first, so your card was not charged for it.',
+    });
+  }
 }
 
 /** Returns the processor's page when the payer goes there next. */
