@@ -13,7 +13,8 @@ export interface HousemateQuizzes {
 
 /** The columns of HousemateQuizzes. Each parameter is the SQL name of a row. */
 export function buildQuizColumns(listing: string, provider: string, viewer: string): string {
-  const hasTenants = `${listing}.spots_needed > 0`;
+  // The tenants of a single spot follow one another, so they are not housemates.
+  const hasTenants = `${listing}.spots_needed > 0 AND ${listing}.spots_total > 1`;
   return `
     CASE WHEN ${listing}.provider_lives_here OR ${hasTenants} THEN to_json(${viewer}.quiz) END AS viewer_quiz,
     CASE WHEN ${listing}.provider_lives_here THEN to_json(${provider}.quiz) END AS provider_quiz,

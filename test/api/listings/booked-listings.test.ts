@@ -107,3 +107,19 @@ test("a listing carries the reader's fit with a provider who lives there", async
   const { id } = await createListing(provider, { providerLivesHere: true });
   expect((await seeker.get(`/listings/${id}`)).housemateFit).toBe(75);
 });
+
+test.each([
+  { spotsTotal: 1, expectedFit: null },
+  { spotsTotal: 2, expectedFit: 75 },
+])(
+  'a paid tenant of $spotsTotal spots gives a fit of $expectedFit',
+  async ({ spotsTotal, expectedFit }) => {
+    const { listing } = await createBooking(server, {
+      state: 'paid_escrow',
+      tenant: await createUser(server, { quiz: Array(8).fill(3) }),
+      listingOverrides: { spotsTotal, letRemainingDates: true },
+    });
+    const seeker = await createUser(server, { quiz: Array(8).fill(4) });
+    expect((await seeker.get(`/listings/${listing.id}`)).housemateFit).toBe(expectedFit);
+  },
+);
