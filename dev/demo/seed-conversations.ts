@@ -73,6 +73,7 @@ export async function seedConversations({ context, users, listings }: DemoState)
   );
   await inviteTeammate(shiftContext(context, -1.9), priyaId, anaId);
   await inviteTeammate(shiftContext(context, -1.9), anaId, priyaId);
+  await markInboxRead(context, anaId);
   await seedMatch(
     shiftContext(context, -0.1),
     [users.getId('Imani'), anaId],

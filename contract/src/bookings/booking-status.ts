@@ -42,7 +42,7 @@ function describeRequest({ booking }: BookingView): Wording {
     'Awaiting answer',
     'note',
     `Your request is with ${COUNTERPART}. You pay nothing yet.`,
-    'This request is waiting for your answer.',
+    `${COUNTERPART} is waiting for your answer.`,
   ];
 }
 
@@ -52,7 +52,7 @@ function describeSigning({ booking, role }: BookingView): Wording {
       'Spot reserved',
       'note',
       `Your spot is reserved. ${COUNTERPART} sends the agreement next.`,
-      'The spot is reserved. Send the agreement so you can both sign.',
+      `Send ${COUNTERPART} the agreement so you can both sign.`,
     ];
   }
   if (!hasSigned(booking, role))

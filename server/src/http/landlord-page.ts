@@ -38,8 +38,8 @@ function buildAnsweredPage(answer: LandlordAnswer, providerName: string): Page {
     title,
     content: html`<h1>${title}</h1>
       <p class="muted">
-        Thank you. We have told <bdi>${providerName}</bdi> and the subtenant. There is nothing more
-        to do.
+        Thank you. We have told <bdi>${providerName}</bdi> and <bdi>${answer.tenantName}</bdi>.
+        There is nothing more to do.
       </p>
       ${renderSublease(answer)}
       <p class="muted">

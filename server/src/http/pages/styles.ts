@@ -29,7 +29,7 @@ a { color: var(--accent); }
 .facts { padding: 4px 16px; border-radius: 24px; background: var(--raised); }
 .facts div { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 12px 0; }
 .facts div + div { border-top: 1px solid var(--hairline); }
-.facts dt { flex: none; max-width: 50%; color: var(--muted); }
+.facts dt { flex: none; max-width: 100%; color: var(--muted); }
 .facts dd { flex: 1 1 6em; font-weight: 700; text-align: right; }
 .button { display: block; width: 100%; padding: 16px; border: 1px solid var(--accent);
   border-radius: 18px; background: var(--accent); color: var(--on-accent); font: inherit;

@@ -51,8 +51,8 @@ export async function reserveSpot(
     text: joinSentences(
       agreedTerms,
       {
-        tenant: `${COUNTERPART} reserved your spot, and sends the agreement next.`,
-        provider: `You reserved a spot for ${COUNTERPART}. Send the agreement next.`,
+        tenant: `${COUNTERPART} reserved your spot.`,
+        provider: `You reserved a spot for ${COUNTERPART}.`,
       },
       describeDeadline(accepted.booking),
     ),

@@ -1,7 +1,6 @@
 import {
   bookingRefusals,
   describeProposal,
-  COUNTERPART,
   joinSentences,
   mergeTerms,
   signatureInputSchema,
@@ -109,13 +108,11 @@ async function adoptTerms(
       text: joinSentences(text, 'You both sign the new agreement next.'),
     });
   }
-  const nextStep = proposal.agreement
-    ? 'You have both signed the new agreement.'
-    : { tenant: `${COUNTERPART} sends the agreement next.`, provider: 'Send the agreement next.' };
+  const signing = proposal.agreement ? 'You have both signed the new agreement.' : '';
   const deadline = describeDeadline(await reloadBooking(change));
   await recordEvent(change, {
     title,
-    text: joinSentences(text, nextStep, deadline),
+    text: joinSentences(text, signing, deadline),
     topic: 'money',
   });
 }
