@@ -160,6 +160,7 @@ test('a refused message is marked and does not block the rest', async ({ server,
   await page.getByRole('button', { name: 'Back' }).click();
   await getThreadRow(page, 'Not sent: Hi Ben').click();
   await expect(getMessages(page, 'Hi Ben')).toContainText('You can no longer send messages');
+  await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(0);
 });
 
 test('a like that is undone offline makes no match', async ({ server, openApp }) => {

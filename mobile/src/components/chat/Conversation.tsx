@@ -1,7 +1,14 @@
 import type { Message, Thread } from '@semestay/contract/chat';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { ActionBar, EmptyState, FixedBody, Notice, QueryState } from '@/components/ui';
+import {
+  ActionBar,
+  EmptyState,
+  FixedBody,
+  FontScaleLimit,
+  Notice,
+  QueryState,
+} from '@/components/ui';
 import type { PagedQuery } from '@/lib/api/paged-query';
 import { useQueuedMessages } from '@/store/outbox';
 import { useUserId } from '@/store/session';
@@ -43,17 +50,19 @@ export function Conversation({ thread, history }: ConversationProps): ReactEleme
 
   return (
     <FixedBody>
-      <ThreadStrip thread={thread} />
-      {thread.bookingId && history.data && !isCardInView ? (
-        <PinnedBookingAction bookingId={thread.bookingId} />
-      ) : null}
+      <FontScaleLimit>
+        <ThreadStrip thread={thread} />
+        {thread.bookingId && history.data && !isCardInView ? (
+          <PinnedBookingAction bookingId={thread.bookingId} />
+        ) : null}
+      </FontScaleLimit>
       <QueryState
         query={{ ...history, data: hasRowsToShow ? rows : undefined }}
         skeleton={<ChatSkeleton />}
       >
         {() =>
           rows.length > 0 ? (
-            <MessageList rows={rows} history={history} isProvider={thread.isProvider} />
+            <MessageList rows={rows} history={history} thread={thread} />
           ) : (
             <EmptyConversation thread={thread} />
           )

@@ -1,4 +1,4 @@
-import type { Message } from '@semestay/contract/chat';
+import type { Message, Thread } from '@semestay/contract/chat';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { Button, Spinner } from '@/components/ui';
@@ -17,7 +17,7 @@ interface MessageListProps {
   /** Newest first. */
   rows: ChatRow[];
   history: PagedQuery<Message>;
-  isProvider: boolean;
+  thread: Thread;
 }
 
 function EarlierMessagesState({ history }: Pick<MessageListProps, 'history'>): ReactElement | null {
@@ -39,7 +39,7 @@ function EarlierMessagesState({ history }: Pick<MessageListProps, 'history'>): R
   );
 }
 
-export function MessageList({ rows, history, isProvider }: MessageListProps): ReactElement {
+export function MessageList({ rows, history, thread }: MessageListProps): ReactElement {
   const listRef = useRef<FlatList<ChatRow>>(null);
   const [options, setOptions] = useState<{ row: ChatRow; isOpen: boolean }>();
   const showOptions = useCallback((row: ChatRow) => setOptions({ row, isOpen: true }), []);
@@ -59,7 +59,12 @@ export function MessageList({ rows, history, isProvider }: MessageListProps): Re
         data={rows}
         keyExtractor={(row) => row.rowKey}
         renderItem={({ item }) => (
-          <MessageRow {...item} isProvider={isProvider} onShowOptions={showOptions} />
+          <MessageRow
+            {...item}
+            isProvider={thread.isProvider}
+            canSend={thread.canSend}
+            onShowOptions={showOptions}
+          />
         )}
         initialNumToRender={15}
         onEndReached={() => loadNextPage(history)}

@@ -20,12 +20,14 @@ function DaySeparator({ instant }: { instant: string }): ReactElement {
 
 interface MessageRowProps extends ChatRow {
   isProvider: boolean;
+  canSend: boolean;
   onShowOptions: (row: ChatRow) => void;
 }
 
 /** Takes the row's fields as props, so that a new message does not render the others again. */
 export const MessageRow = memo(function MessageRow({
   isProvider,
+  canSend,
   onShowOptions,
   ...row
 }: MessageRowProps): ReactElement {
@@ -46,7 +48,9 @@ export const MessageRow = memo(function MessageRow({
             isProvider={isProvider}
           />
         )}
-        {queuedMessage && status === 'refused' && <RefusedMessageActions item={queuedMessage} />}
+        {queuedMessage && status === 'refused' && (
+          <RefusedMessageActions item={queuedMessage} canResend={canSend} />
+        )}
       </View>
     </View>
   );

@@ -3,7 +3,15 @@ import { View } from 'react-native';
 import { AppText, Button, ConfirmSheet } from '@/components/ui';
 import { enqueueAction, removeOutboxItem, type QueuedMessage } from '@/store/outbox';
 
-export function RefusedMessageActions({ item }: { item: QueuedMessage }): ReactElement {
+interface RefusedMessageActionsProps {
+  item: QueuedMessage;
+  canResend: boolean;
+}
+
+export function RefusedMessageActions({
+  item,
+  canResend,
+}: RefusedMessageActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function resendMessage(): void {
@@ -24,7 +32,9 @@ export function RefusedMessageActions({ item }: { item: QueuedMessage }): ReactE
           size="small"
           onPress={() => setIsConfirming(true)}
         />
-        <Button label="Try again" variant="ghost" size="small" onPress={resendMessage} />
+        {canResend && (
+          <Button label="Try again" variant="ghost" size="small" onPress={resendMessage} />
+        )}
       </View>
       <ConfirmSheet
         isOpen={isConfirming}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { TeamUpButton } from '@/components/teams/TeamUpButton';
-import { FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
+import { Icon, SpringPressable } from '@/components/ui';
 import { ViewingStrip } from '@/components/viewings/ViewingStrip';
 
 /** What the chat is about: its listing, or for a roommate match the offer to team up. */
@@ -22,15 +22,13 @@ export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null
         className="flex-row items-center gap-2 border-b border-hairline px-4 py-2"
       >
         <View className="flex-1">
-          <FontScaleLimit>
-            <ListingRow
-              size="small"
-              title={listing.title}
-              photoUrl={listing.photoUrl}
-              pricing={listing.isPublished ? listing : undefined}
-              description={listing.isPublished ? undefined : 'No longer listed'}
-            />
-          </FontScaleLimit>
+          <ListingRow
+            size="small"
+            title={listing.title}
+            photoUrl={listing.photoUrl}
+            pricing={listing.isPublished ? listing : undefined}
+            description={listing.isPublished ? undefined : 'No longer listed'}
+          />
         </View>
         {canOpen && <Icon name="chevron-forward" size={18} color="outline" />}
       </SpringPressable>
