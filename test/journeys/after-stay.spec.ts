@@ -20,6 +20,7 @@ test('a contested deduction shows the ruling of support', async ({ server, openA
     [id],
   );
   await server.runDueWork();
+  await pressButton(page, 'Deposit $450.00 back to you');
   await expect(getGroup(page, 'Deposit breakdown')).toContainText(
     'Restored by support+$150.00Back to you$450.00',
   );
@@ -32,16 +33,17 @@ test('a review stays hidden until both have written, then shows on the profile',
   const { id, path, tenant, provider } = await createEndedStay(server);
   const page = await openApp(tenant, `/booking/${id}`);
 
-  await pressButton(page, 'Write a review');
+  await pressButton(page, /^Write a review/);
   await page.getByRole('radio', { name: '4 of 5 stars' }).click();
   await getField(page, 'What should others know? (optional)').fill('Maya answers within the hour.');
   await pressButton(page, 'Submit review');
   await expectScreenText(page, 'Your review stays hidden until Maya Chen writes one');
 
   await provider.post(`${path}/reviews`, { rating: 5, body: 'Left the room spotless.' });
+  await pressButton(page, /Maya Chen gave you 5 of 5 stars$/);
   await expectScreenText(page, 'Left the room spotless.');
 
-  await pressButton(page, /Your provider$/);
+  await pressButton(page, /^Maya Chen/);
   await expectScreenText(page, '4.0 out of 5, from 1 paid stay');
   await expectScreenText(page, 'Maya answers within the hour.');
 });

@@ -15,6 +15,16 @@ export function expectScreenText(page: Page, text: string | RegExp) {
   return expect(page.getByRole('main')).toContainText(text);
 }
 
+/** Starts one of the optional actions of the booking screen. */
+export async function chooseFromBookingMenu(page: Page, label: string) {
+  await pressButton(page, /or get help$/);
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+}
+
+export function openRentScreen(page: Page) {
+  return pressButton(page, /^Rent and payments/);
+}
+
 /** Presses a button, then `confirmLabel` in the sheet that it opens, and waits for it to close. */
 export async function confirmAction(
   page: Page,

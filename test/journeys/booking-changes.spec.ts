@@ -3,7 +3,12 @@ import { createListing } from '../support/listings';
 import { getBookingState } from '../support/money';
 import { createUser } from '../support/users';
 import { pressButton } from './account-actions';
-import { expectBookingStatus, expectScreenText, getGroup } from './booking-actions';
+import {
+  chooseFromBookingMenu,
+  expectBookingStatus,
+  expectScreenText,
+  getGroup,
+} from './booking-actions';
 import { expect, test } from './fixtures';
 
 const SUMMER = { availableFrom: '2027-05-15', availableTo: '2027-08-20' };
@@ -40,7 +45,7 @@ test('a cancel sheet asks again when the booking was paid under it', async ({
   allowNetworkErrors();
   const fixture = await createBooking(server, { state: 'signed' });
   const page = await openApp(fixture.provider, `/booking/${fixture.id}`);
-  await pressButton(page, 'Cancel booking');
+  await chooseFromBookingMenu(page, 'Cancel booking');
   await expect(page.getByRole('dialog')).toContainText('Nothing has been paid');
   await fixture.tenant.post(`${fixture.path}/charge`);
 
@@ -108,7 +113,7 @@ test('a block warns of the shared booking, which then offers unblocking', async 
   allowNetworkErrors();
   const { id, tenant } = await createBooking(server, { state: 'paid_escrow' });
   const page = await openApp(tenant, `/booking/${id}`);
-  await pressButton(page, /Your provider$/);
+  await pressButton(page, /^Maya Chen/);
   await pressButton(page, 'Report or block');
   await pressButton(page, /^Block Maya Chen/);
   await expect(page.getByText('You have a booking together')).toBeVisible();
@@ -116,7 +121,7 @@ test('a block warns of the shared booking, which then offers unblocking', async 
   await expect(page.getByText('You have a booking together')).toBeHidden();
   await page.goto(`/app/booking/${id}`);
 
-  await expect(getGroup(page, 'Chat closed')).toContainText('Cancel booking');
+  await expect(getGroup(page, 'Chat closed')).toContainText('contact support or cancel');
   await pressButton(page, 'Unblock Maya Chen');
   await expect(page.getByRole('button', { name: 'Message' })).toBeVisible();
 });

@@ -3,10 +3,12 @@ import { listMoneyMoves } from '../support/money';
 import { getField, pressButton } from './account-actions';
 import {
   addPhoto,
+  chooseFromBookingMenu,
   confirmAction,
   expectBookingStatus,
   expectScreenText,
   getGroup,
+  openRentScreen,
   payAtCheckout,
 } from './booking-actions';
 import { expect, test } from './fixtures';
@@ -22,10 +24,11 @@ test('a reported problem is answered, ruled on and refunded', async ({ server, o
   await expectBookingStatus(tenantPage, '$1,450.00 stays in escrow');
 
   const providerPage = await openApp(fixture.provider, `/booking/${fixture.id}`);
-  await expect(providerPage.getByRole('button', { name: 'Open photo 1 of 1' })).toBeVisible();
   await pressButton(providerPage, 'Reply to the report');
+  await expect(providerPage.getByRole('button', { name: 'Open photo 1 of 1' })).toBeVisible();
   await getField(providerPage, 'Your side').fill('It has a skylight.');
   await pressButton(providerPage, 'Send reply');
+  await pressButton(tenantPage, /^Problem report Maya Chen replied/);
   await expectScreenText(tenantPage, 'It has a skylight.');
 
   await server.database.execute(
@@ -33,8 +36,10 @@ test('a reported problem is answered, ruled on and refunded', async ({ server, o
     [fixture.id],
   );
   await server.runDueWork();
+  await pressButton(providerPage, /Read support’s decision$/);
   await expectScreenText(providerPage, 'The listing showed a window.');
   await expectScreenText(tenantPage, 'The listing showed a window.');
+  await openRentScreen(tenantPage);
   await expect(getGroup(tenantPage, 'Where the money is')).toContainText(
     'Refunded to you$1,450.00',
   );
@@ -63,6 +68,7 @@ test('with automatic charges switched off, rent falls due', async ({ server, ope
   const { id, path, tenant } = await createBooking(server, { state: 'released' });
   const page = await openApp(tenant, `/booking/${id}`);
 
+  await openRentScreen(page);
   await page.getByRole('switch', { name: 'Pay rent automatically' }).click();
   await expect.poll(() => tenant.get(path)).toMatchObject({ autoPay: false });
   await setClockToDate(server, '2027-05-01');
@@ -73,7 +79,7 @@ test('with automatic charges switched off, rent falls due', async ({ server, ope
 test('a stay ends early once both agree', async ({ server, openApp }) => {
   const { id, tenant, provider } = await createBooking(server, { state: 'released' });
   const tenantPage = await openApp(tenant, `/booking/${id}`);
-  await pressButton(tenantPage, 'End the stay early');
+  await chooseFromBookingMenu(tenantPage, 'End the stay early');
   await expectScreenText(tenantPage, 'The stay runs to the last day paid for, Apr 30, 2027.');
   await pressButton(tenantPage, 'Ask to end the stay');
   await expectBookingStatus(tenantPage, 'End proposed');

@@ -4,10 +4,12 @@ import { createUser } from '../support/users';
 import { pressButton } from './account-actions';
 import { getSheet } from './app-actions';
 import {
+  chooseFromBookingMenu,
   confirmAction,
   expectBookingStatus,
   expectScreenText,
   getGroup,
+  openRentScreen,
   payAtCheckout,
 } from './booking-actions';
 import { getAlertBanner } from './chat-actions';
@@ -136,10 +138,11 @@ test('cancelling states the refund before it asks to confirm', async ({ server, 
   const fixture = await createBooking(server, { state: 'paid_escrow' });
   const page = await openApp(fixture.tenant, `/booking/${fixture.id}`);
 
-  await pressButton(page, 'Cancel booking');
+  await chooseFromBookingMenu(page, 'Cancel booking');
   await expect(page.getByRole('dialog')).toContainText('You get a full refund of $1,450.00');
   await pressButton(page, 'Yes, cancel booking');
 
   await expectBookingStatus(page, 'Booking cancelled');
+  await openRentScreen(page);
   await expect(getGroup(page, 'Where the money is')).toContainText('Refunded to you$1,450.00');
 });

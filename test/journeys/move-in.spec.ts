@@ -37,6 +37,7 @@ test('a tenant reaches the arrival instructions from the first tab, offline', as
   await pressButton(providerPage, 'Write instructions');
   await providerPage.getByLabel('Door').fill('Side door, code 4821#');
   await pressButton(providerPage, 'Save instructions');
+  await pressButton(providerPage, 'Arrival instructions Saved');
   await expect(getGroup(providerPage, 'Arrival instructions')).toContainText('4821#');
 
   const page = await openApp(tenant);

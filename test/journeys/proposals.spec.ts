@@ -4,7 +4,14 @@ import { listRentPeriods } from '../support/money';
 import { createUser } from '../support/users';
 import { getField, pressButton } from './account-actions';
 import { pickDate } from './app-actions';
-import { confirmAction, expectBookingStatus, expectScreenText, getGroup } from './booking-actions';
+import {
+  chooseFromBookingMenu,
+  confirmAction,
+  expectBookingStatus,
+  expectScreenText,
+  getGroup,
+  openRentScreen,
+} from './booking-actions';
 import { expect, test } from './fixtures';
 import { submitSignature } from './signature-actions';
 
@@ -42,7 +49,7 @@ test('a stay is extended with a new agreement, and the old one stays on record',
   });
   await setClockToDate(server, '2027-08-16');
   const tenantPage = await openApp(tenant, `/booking/${id}`);
-  await pressButton(tenantPage, 'Propose a change');
+  await chooseFromBookingMenu(tenantPage, 'Propose a change');
   await pressButton(tenantPage, /^Last day/);
   await pickDate(tenantPage.getByRole('dialog'), '2027-09-03');
   await expect(getGroup(tenantPage, 'Left to pay')).toContainText('Aug 21, 2027$429.03');
@@ -69,8 +76,9 @@ test('rent in arrears stays owed after an early end, until it is waived', async 
   await expect(getGroup(page, 'Left to pay')).toContainText('Overdue since May 1, 2027$950.00');
   await confirmAction(page, 'Agree to end the stay', 'Yes, end the stay');
 
-  await pressButton(page, 'Waive rent');
+  await chooseFromBookingMenu(page, 'Waive rent');
   await confirmAction(page, /^Waive \$316.66/, 'Yes, waive $316.66');
+  await openRentScreen(page);
   await expect(getGroup(page, 'Waived')).toContainText('Jun 1, 2027$316.66');
 });
 

@@ -7,6 +7,7 @@ import {
   expectBookingStatus,
   expectScreenText,
   getGroup,
+  openRentScreen,
   payAtCheckout,
 } from './booking-actions';
 import { expect, test } from './fixtures';
@@ -87,6 +88,7 @@ test('a stay from May 15 to Aug 20 runs to the return of the deposit, with the s
     await pressButton(tenantPage, 'Review deductions');
     await confirmAction(tenantPage, 'Accept deductions', 'Yes, accept');
     await expectBookingStatus(tenantPage, 'Stay complete');
+    await openRentScreen(tenantPage);
     await expect(getGroup(tenantPage, 'Where the money is')).toContainText(
       'Refunded to you$454.50',
     );

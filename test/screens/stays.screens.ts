@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getField } from '../journeys/account-actions';
 import { pickDate } from '../journeys/app-actions';
-import { payAtCheckout } from '../journeys/booking-actions';
+import { chooseFromBookingMenu, payAtCheckout } from '../journeys/booking-actions';
 import { createBooking, createEndedStay } from '../support/bookings';
 import { createListing, uploadPhoto } from '../support/listings';
 import type { TestServer } from '../support/test-server';
@@ -123,8 +123,27 @@ defineScreens([
   {
     name: 'booking-cancel-sheet',
     setup: openAs('tenant', '/booking/:id', { state: 'paid_escrow' }),
-    steps: pressButton('Cancel booking'),
+    async steps(page) {
+      await chooseFromBookingMenu(page, 'Cancel booking');
+      await page.getByText('Yes, cancel booking').waitFor();
+    },
   },
+  {
+    name: 'booking-menu',
+    setup: openAs('tenant', '/booking/:id', { state: 'paid_escrow' }),
+    steps: pressButton(/or get help$/),
+  },
+  {
+    name: 'booking-timeline',
+    setup: openAs('tenant', '/booking/:id', { state: 'released' }),
+    steps: pressButton('Timeline'),
+  },
+  {
+    name: 'booking-dispute',
+    setup: openAs('provider', '/booking/:id', createDispute),
+    steps: pressButton(/^Problem report/),
+  },
+  { name: 'rent', setup: openAs('tenant', '/booking/:id/rent', { state: 'released' }) },
   {
     name: 'report-problem',
     setup: openAs('tenant', '/booking/:id/report', {

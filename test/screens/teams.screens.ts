@@ -33,8 +33,9 @@ defineScreens([
   {
     name: 'team-listing',
     setup: async (server) => {
-      const { id, inviter } = await createTeam(server);
+      const { id, inviter, invitee } = await createTeam(server);
       const listing = await createListing(await createUser(server), { spotsTotal: 2 });
+      await saveListingForAll([inviter, invitee], listing.id);
       return { user: inviter, path: `/listing/${listing.id}?teamId=${id}` };
     },
   },

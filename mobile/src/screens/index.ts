@@ -44,6 +44,7 @@ export { ProposalScreen } from './ProposalScreen';
 export { ProposeViewingScreen } from './ProposeViewingScreen';
 export { QuizScreen } from './QuizScreen';
 export { ReceiptsScreen } from './ReceiptsScreen';
+export { RentScreen } from './RentScreen';
 export { ReportProblemScreen } from './ReportProblemScreen';
 export { RequestToBookScreen } from './RequestToBookScreen';
 export { ResetScreen } from './ResetScreen';

@@ -65,14 +65,14 @@ export function ApplicantCard({
           label="Message"
           variant="ghost"
           size="small"
-          className="grow"
+          className="min-w-[45%] grow"
           onPress={() => router.push(`/chat/${booking.threadId}`)}
         />
         <Button
           label="View booking"
           variant="ghost"
           size="small"
-          className="grow"
+          className="min-w-[45%] grow"
           onPress={() => router.push(`/booking/${booking.id}`)}
         />
       </View>

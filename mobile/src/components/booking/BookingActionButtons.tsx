@@ -19,7 +19,7 @@ function getActionLabel(booking: BookingSummary, action: BookingAction): string 
 interface BookingActionButtonsProps {
   booking: BookingSummary;
   onAction: (action: BookingAction) => void;
-  /** `small` sits in a card, with the buttons side by side where they fit. */
+  /** `small` sits in a card. At both sizes the buttons stand side by side where they fit. */
   size?: 'regular' | 'small';
 }
 
@@ -28,7 +28,13 @@ export function BookingActionButtons({
   onAction,
   size = 'small',
 }: BookingActionButtonsProps): ReactElement | null {
-  const actions = listPlacedActions(booking.actions, 'button');
+  // A card has no room for the answers to both a proposal and the request that it changes.
+  const isProposalCard =
+    size === 'small' && booking.state === 'requested' && booking.mainAction === 'answer_proposal';
+  const actions = listPlacedActions(
+    isProposalCard ? ['answer_proposal'] : booking.actions,
+    'button',
+  );
   if (actions.length === 0) return null;
 
   return (
@@ -40,8 +46,8 @@ export function BookingActionButtons({
             key={action}
             label={getActionLabel(booking, action)}
             variant={isMain ? 'solid' : 'outline'}
-            size={isMain ? size : 'small'}
-            className={isMain && size === 'regular' ? 'w-full' : 'grow'}
+            size={actions.length === 1 ? size : 'small'}
+            className={size === 'regular' ? 'min-h-14 grow' : 'grow'}
             onPress={() => onAction(action)}
           />
         );

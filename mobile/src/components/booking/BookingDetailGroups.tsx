@@ -1,32 +1,47 @@
-import { bookingActionRules, isClosedState, type Booking } from '@semestay/contract/bookings';
+import { bookingActionRules, type Booking, type BookingAction } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DepositRow, hasDepositDecision } from '@/components/deposit/DepositSection';
+import { DisputeRow } from '@/components/dispute/DisputeSection';
 import { ArrivalSection, hasArrivalSection } from '@/components/move-in/ArrivalSection';
 import { ConsentSection, hasConsentSection } from '@/components/move-in/LandlordConsent';
-import { canSharePayerLink, PayerLinkRow } from '@/components/payments/PayerLinkRow';
-import { ListGroup, ListRow } from '@/components/ui';
-import { MoneySection } from './MoneySection';
-import { AutoPaySwitch, RentSection } from './RentSection';
-import { Timeline } from './Timeline';
+import { AppText, ListGroup, ListRow } from '@/components/ui';
+import { BookingMenu } from './BookingMenu';
+import { PersonRow } from './PersonRow';
+import { hasRentRow, RentRow } from './RentRow';
 
 interface GroupProps {
   booking: Booking;
 }
 
-export function StayGroup({ booking }: GroupProps): ReactElement | null {
+function CounterpartRow({ booking }: GroupProps): ReactElement {
+  const { counterpart, note, role, state } = booking;
+  const isNoteShown = role === 'provider' && state === 'requested' && Boolean(note);
+  return (
+    <View className="gap-2 py-2">
+      <PersonRow
+        person={counterpart}
+        size="small"
+        onPress={() => router.push(`/person/${counterpart.id}`)}
+      />
+      {isNoteShown && <AppText className="pb-2">“{note}”</AppText>}
+    </View>
+  );
+}
+
+export function StayGroup({ booking }: GroupProps): ReactElement {
   const photoActionLabels = booking.actions
     .filter((action) => action === 'add_move_in_photos' || action === 'add_move_out_photos')
     .map((action) => bookingActionRules[action].label);
-  const hasPhotoRow = photoActionLabels.length > 0 || booking.conditionPhotos.length > 0;
-  const hasArrivalRow = hasArrivalSection(booking);
-  const hasConsentRow = hasConsentSection(booking);
-  if (!hasArrivalRow && !hasConsentRow && !hasPhotoRow) return null;
 
   return (
-    <ListGroup title="The stay">
-      {hasArrivalRow && <ArrivalSection booking={booking} />}
-      {hasConsentRow && <ConsentSection booking={booking} />}
-      {hasPhotoRow && (
+    <ListGroup>
+      <CounterpartRow booking={booking} />
+      {booking.dispute && <DisputeRow booking={booking} dispute={booking.dispute} />}
+      {hasDepositDecision(booking) && <DepositRow booking={booking} />}
+      {hasArrivalSection(booking) && <ArrivalSection booking={booking} />}
+      {(photoActionLabels.length > 0 || booking.conditionPhotos.length > 0) && (
         <ListRow
           icon="camera"
           tone="neutral"
@@ -35,36 +50,19 @@ export function StayGroup({ booking }: GroupProps): ReactElement | null {
           onPress={() => router.push(`/booking/${booking.id}/photos`)}
         />
       )}
+      {hasConsentSection(booking) && <ConsentSection booking={booking} />}
     </ListGroup>
   );
 }
 
-export function MoneyGroup({ booking }: GroupProps): ReactElement {
-  const { state, stayEndedAt, actions, schedule } = booking;
+export function ManagementGroup({
+  booking,
+  onAction,
+}: GroupProps & { onAction: (action: BookingAction) => void }): ReactElement {
   return (
-    <ListGroup title="Money">
-      <MoneySection booking={booking} />
-      {(!isClosedState(state) || stayEndedAt !== null) && <RentSection booking={booking} />}
-      {actions.includes('set_auto_pay') && schedule.length > 1 && (
-        <AutoPaySwitch booking={booking} />
-      )}
-      {canSharePayerLink(booking) && <PayerLinkRow booking={booking} />}
-    </ListGroup>
-  );
-}
-
-export function HistoryGroup({ booking }: GroupProps): ReactElement {
-  return (
-    <ListGroup title="History">
-      <Timeline booking={booking} />
-      {booking.receipts.length > 0 && (
-        <ListRow
-          icon="receipt"
-          tone="neutral"
-          label="Receipts"
-          onPress={() => router.push(`/booking/${booking.id}/receipts`)}
-        />
-      )}
+    <ListGroup>
+      {hasRentRow(booking) && <RentRow booking={booking} />}
+      <BookingMenu booking={booking} onAction={onAction} />
     </ListGroup>
   );
 }

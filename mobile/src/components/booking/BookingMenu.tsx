@@ -1,6 +1,6 @@
 import { bookingActionRules, type Booking, type BookingAction } from '@semestay/contract/bookings';
-import type { ReactElement } from 'react';
-import { ListGroup, ListRow, type IconName } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { ListGroup, ListRow, Sheet, type IconName } from '@/components/ui';
 import { listPlacedActions } from './action-placement';
 import { SupportRow } from './SupportContact';
 
@@ -9,7 +9,6 @@ const iconsByAction: Partial<Record<BookingAction, IconName>> = {
   propose_change: 'swap-horizontal',
   withdraw_proposal: 'arrow-undo',
   propose_end: 'exit',
-  dismiss_end: 'home',
   cancel_payment: 'card',
   cancel: 'close-circle',
 };
@@ -19,20 +18,36 @@ interface BookingMenuProps {
   onAction: (action: BookingAction) => void;
 }
 
+/** A row that opens the booking's optional actions. Without any, it leads straight to support. */
 export function BookingMenu({ booking, onAction }: BookingMenuProps): ReactElement {
-  const { id, actions } = booking;
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = listPlacedActions(booking.actions, 'menu');
+  const title = actions.includes('cancel') ? 'Change, cancel or get help' : 'Change or get help';
+
   return (
-    <ListGroup title="Help and changes">
-      <SupportRow bookingId={id} />
-      {listPlacedActions(actions, 'menu').map((action) => (
-        <ListRow
-          key={action}
-          icon={iconsByAction[action] ?? 'create'}
-          tone={action === 'cancel' ? 'bad' : 'neutral'}
-          label={bookingActionRules[action].label}
-          onPress={() => onAction(action)}
-        />
-      ))}
-    </ListGroup>
+    <>
+      {actions.length > 0 ? (
+        <ListRow icon="options" tone="neutral" label={title} onPress={() => setIsOpen(true)} />
+      ) : (
+        <SupportRow bookingId={booking.id} />
+      )}
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
+        <ListGroup>
+          {actions.map((action) => (
+            <ListRow
+              key={action}
+              icon={iconsByAction[action] ?? 'create'}
+              tone={action === 'cancel' ? 'bad' : 'neutral'}
+              label={bookingActionRules[action].label}
+              onPress={() => {
+                setIsOpen(false);
+                onAction(action);
+              }}
+            />
+          ))}
+          <SupportRow bookingId={booking.id} />
+        </ListGroup>
+      </Sheet>
+    </>
   );
 }

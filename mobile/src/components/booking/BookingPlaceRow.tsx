@@ -6,13 +6,18 @@ import { AppText, SpringPressable } from '@/components/ui';
 
 interface BookingPlaceRowProps {
   booking: BookingSummary;
+  /** Replaces the city. */
+  address?: string | null;
   onPress?: () => void;
 }
 
-export function BookingPlaceRow({ booking, onPress }: BookingPlaceRowProps): ReactElement {
+export function BookingPlaceRow({ booking, address, onPress }: BookingPlaceRowProps): ReactElement {
   const { listing, startDate, endDate } = booking;
   const row = (
-    <ListingRow title={listing.title} photoUrl={listing.photoUrl} description={listing.city}>
+    <ListingRow title={listing.title} photoUrl={listing.photoUrl}>
+      <AppText selectable={Boolean(address)} variant="label" color="muted" className="font-regular">
+        {address || listing.city}
+      </AppText>
       <AppText variant="label">{formatDateRange(startDate, endDate)}</AppText>
     </ListingRow>
   );

@@ -34,6 +34,7 @@ interface BookingScreenProps {
   backHref?: string;
   /** `children` render only while the server allows this action. */
   requiredAction?: BookingAction;
+  renderHeaderRight?: (booking: Booking) => ReactNode;
   children: (booking: Booking) => ReactNode;
 }
 
@@ -42,13 +43,18 @@ export function BookingScreen({
   title,
   backHref,
   requiredAction,
+  renderHeaderRight,
   children,
 }: BookingScreenProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useBooking(id);
 
   return (
-    <Screen title={title} backHref={backHref ?? `/booking/${id}`}>
+    <Screen
+      title={title}
+      backHref={backHref ?? `/booking/${id}`}
+      headerRight={query.data && renderHeaderRight?.(query.data)}
+    >
       <QueryState query={query} skeleton={<SkeletonPage />}>
         {(booking) =>
           requiredAction && !booking.actions.includes(requiredAction) ? (

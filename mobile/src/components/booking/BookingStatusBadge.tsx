@@ -10,6 +10,12 @@ const iconsByTone: Record<BookingStatus['tone'], IconName> = {
   bad: 'alert-circle',
 };
 
-export function BookingStatusBadge({ status }: { status: BookingStatus }): ReactElement {
-  return <Badge label={status.label} tone={status.tone} icon={iconsByTone[status.tone]} />;
+interface BookingStatusBadgeProps {
+  status: BookingStatus;
+  className?: string;
+}
+
+export function BookingStatusBadge({ status, className }: BookingStatusBadgeProps): ReactElement {
+  const { label, tone } = status;
+  return <Badge label={label} tone={tone} icon={iconsByTone[tone]} className={className} />;
 }

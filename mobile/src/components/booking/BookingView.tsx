@@ -1,43 +1,46 @@
-import { getOtherRole, isClosedState, type Booking } from '@semestay/contract/bookings';
+import { isClosedState, type Booking } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DepositSection } from '@/components/deposit/DepositSection';
-import { DisputeSection } from '@/components/dispute/DisputeSection';
+import { FailedDepositInstrument } from '@/components/payments/BookingInstruments';
 import { ReversalNotice } from '@/components/payments/ReversalNotice';
 import { ProposalCard } from '@/components/proposal/ProposalCard';
 import { StayReviews } from '@/components/reviews/StayReviews';
 import { SplitStayNotice } from '@/components/split-stay/SplitStayNotice';
-import { AppText, Button, Card, Divider, Icon, ScrollBody } from '@/components/ui';
+import { AppText, Button, Card, ScrollBody } from '@/components/ui';
 import { refreshBookingQueries } from '@/lib/api/bookings';
 import { maxTitleFontScale } from '@/theme/tokens';
+import { tones } from '@/theme/tones';
 import { listPlacedActions } from './action-placement';
 import { BookingActionButtons } from './BookingActionButtons';
-import { HistoryGroup, MoneyGroup, StayGroup } from './BookingDetailGroups';
-import { BookingMenu } from './BookingMenu';
+import { ManagementGroup, StayGroup } from './BookingDetailGroups';
 import { BookingPlaceRow } from './BookingPlaceRow';
 import { BookingStatusBadge } from './BookingStatusBadge';
-import { ClosedChatCard } from './ClosedChatCard';
+import { ClosedChatNotice } from './ClosedChatNotice';
 import { Deadline } from './Deadline';
 import { EscrowProgress } from './EscrowProgress';
 import { PairNotice } from './PairNotice';
-import { isApplicant } from './party-names';
-import { PersonRow } from './PersonRow';
 import { SimilarPlacesButton } from './SimilarPlacesButton';
 import { useBookingActions } from './useBookingActions';
 
-function StatusSummary({ booking }: { booking: Booking }): ReactElement {
+function StatusCard({ booking }: { booking: Booking }): ReactElement {
+  const { status } = booking;
   return (
-    <View role="group" aria-label="Booking status" className="gap-4">
-      <View aria-live="polite" collapsable={false} className="gap-2">
-        <BookingStatusBadge status={booking.status} />
+    <Card
+      role="group"
+      aria-label="Booking status"
+      variant="raised"
+      className={tones[status.tone].washClass}
+    >
+      <View aria-live="polite" collapsable={false} className="gap-1.5">
+        <BookingStatusBadge status={status} className="px-0 py-0" />
         <AppText variant="title" maxFontSizeMultiplier={maxTitleFontScale}>
-          {booking.status.sentence}
+          {status.sentence}
         </AppText>
       </View>
       <EscrowProgress booking={booking} />
       <Deadline booking={booking} />
-    </View>
+    </Card>
   );
 }
 
@@ -68,33 +71,6 @@ function Shortcuts({ booking }: { booking: Booking }): ReactElement | null {
   );
 }
 
-function PlaceAndPerson({ booking }: { booking: Booking }): ReactElement {
-  const { counterpart, address, note } = booking;
-  return (
-    <Card>
-      <BookingPlaceRow
-        booking={booking}
-        onPress={() => router.push(`/listing/${booking.listingId}`)}
-      />
-      {address && (
-        <View className="flex-row gap-2">
-          <Icon name="location" size={18} color="accent" />
-          <AppText selectable variant="label" className="flex-1 font-medium">
-            {address}
-          </AppText>
-        </View>
-      )}
-      <Divider />
-      <PersonRow
-        person={counterpart}
-        description={isApplicant(booking) ? 'Applicant' : `Your ${getOtherRole(booking.role)}`}
-        onPress={() => router.push(`/person/${counterpart.id}`)}
-      />
-      {note ? <AppText color="muted">Note with the request: “{note}”</AppText> : null}
-    </Card>
-  );
-}
-
 export function BookingView({ booking }: { booking: Booking }): ReactElement {
   const { startAction, confirmSheet } = useBookingActions(booking);
   const isLive = !isClosedState(booking.state) && booking.stayEndedAt === null;
@@ -102,6 +78,7 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
   return (
     <>
       <ScrollBody
+        className="gap-3"
         onRefresh={refreshBookingQueries}
         footer={
           listPlacedActions(booking.actions, 'button').length > 0 && (
@@ -109,24 +86,23 @@ export function BookingView({ booking }: { booking: Booking }): ReactElement {
           )
         }
       >
-        <StatusSummary booking={booking} />
+        <BookingPlaceRow
+          booking={booking}
+          address={booking.address}
+          onPress={() => router.push(`/listing/${booking.listingId}`)}
+        />
+        <StatusCard booking={booking} />
+        <SimilarPlacesButton booking={booking} />
         <Shortcuts booking={booking} />
         <ProposalCard booking={booking} />
-        <SimilarPlacesButton booking={booking} />
-        {isLive && booking.chatStatus !== 'open' && (
-          <ClosedChatCard booking={booking} onAction={startAction} />
-        )}
+        {isLive && booking.chatStatus !== 'open' && <ClosedChatNotice booking={booking} />}
         <ReversalNotice booking={booking} />
         <PairNotice booking={booking} />
         <SplitStayNotice booking={booking} />
-        <DisputeSection booking={booking} />
-        <DepositSection booking={booking} />
+        <FailedDepositInstrument booking={booking} />
         {booking.stayEndedAt && <StayReviews booking={booking} />}
-        <PlaceAndPerson booking={booking} />
         <StayGroup booking={booking} />
-        <MoneyGroup booking={booking} />
-        <HistoryGroup booking={booking} />
-        <BookingMenu booking={booking} onAction={startAction} />
+        <ManagementGroup booking={booking} onAction={startAction} />
       </ScrollBody>
       {confirmSheet}
     </>

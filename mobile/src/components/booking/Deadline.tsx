@@ -8,8 +8,11 @@ import { formatInstantInZone } from '@/lib/format-instant';
 /** The booking's deadline in the listing's zone, and in the device's where that differs. */
 export function Deadline({
   booking,
+  label,
 }: {
   booking: Pick<BookingSummary, 'deadline' | 'timeZone'>;
+  /** Replaces the deadline's own label. */
+  label?: string;
 }): ReactElement | null {
   const { deadline, timeZone } = booking;
   if (!deadline) return null;
@@ -21,7 +24,7 @@ export function Deadline({
       <Icon name="time-outline" size={18} color="muted" />
       <View className="flex-1 gap-0.5">
         <AppText variant="label" color="muted" className="font-regular">
-          {deadline.label}
+          {label ?? deadline.label}
         </AppText>
         <AppText variant="label">{listingTime}</AppText>
         {deviceTime !== listingTime && (

@@ -1,12 +1,12 @@
 import {
   DEPOSIT_RETURN_DAYS,
-  getFirstPaymentCents,
+  describeFirstPaymentParts,
   type Booking,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, DisclosureRow, Divider, KeyValueRow } from '@/components/ui';
+import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
 import { tones, type Tone } from '@/theme/tones';
 import { getCounterpartName, nameParty } from './party-names';
 
@@ -34,8 +34,8 @@ function describeUnpaidBooking(booking: Booking): string {
   if (booking.pendingChargeCents > 0)
     return `A payment of ${formatMoney(booking.pendingChargeCents)} is in progress.`;
   if (!booking.actions.includes('cancel')) return 'Nothing was paid.';
-  const amount = formatMoney(getFirstPaymentCents(booking));
-  return `Nothing has been paid yet. Once you have both signed, the first month and the deposit, ${amount} in all, go into escrow.`;
+  const timing = booking.state === 'signed' ? 'Next' : 'Once you have both signed';
+  return `Nothing has been paid yet. ${timing}, ${describeFirstPaymentParts(booking)}, go into escrow.`;
 }
 
 function describeReleasedDeposit(booking: Booking): string | null {
@@ -73,17 +73,20 @@ function BalanceRows({
   booking: Booking;
   balances: Balance[];
 }): ReactElement {
+  const isSplit = balances.length > 1;
   const depositNote = describeReleasedDeposit(booking);
   return (
     <>
-      <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
-        {balances.map(({ label, cents, tone }) => (
-          <View key={label} className={tones[tone].solidClass} style={{ flexGrow: cents }} />
-        ))}
-      </View>
+      {isSplit && (
+        <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
+          {balances.map(({ label, cents, tone }) => (
+            <View key={label} className={tones[tone].solidClass} style={{ flexGrow: cents }} />
+          ))}
+        </View>
+      )}
       {balances.map(({ label, cents, tone }) => (
         <View key={label} className="flex-row items-center gap-2">
-          <View className={`h-2.5 w-2.5 rounded-full ${tones[tone].solidClass}`} />
+          {isSplit && <View className={`h-2.5 w-2.5 rounded-full ${tones[tone].solidClass}`} />}
           <View className="flex-1">
             <KeyValueRow label={label} value={formatMoney(cents)} />
           </View>
@@ -99,24 +102,19 @@ function BalanceRows({
   );
 }
 
-/** The booking's ledger balances. They start collapsed, unless money is going back to the tenant. */
+/** The booking's ledger balances. */
 export function MoneySection({ booking }: { booking: Booking }): ReactElement {
-  const { money, pendingChargeCents } = booking;
   const balances = listBalances(booking);
-  const emptySummary = pendingChargeCents > 0 ? 'On its way to escrow' : 'Nothing paid';
   return (
-    <DisclosureRow
-      icon={money.escrowCents > 0 ? 'shield-checkmark' : 'wallet'}
-      tone={money.escrowCents > 0 ? 'good' : 'neutral'}
-      label="Where the money is"
-      description={balances.map(({ label }) => label).join(' · ') || emptySummary}
-      isExpandedByDefault={money.owedToTenantCents + money.refundedCents > 0}
-    >
+    <Card role="group" aria-label="Where the money is" variant="raised">
+      <AppText role="heading" variant="title">
+        Where the money is
+      </AppText>
       {balances.length > 0 ? (
         <BalanceRows booking={booking} balances={balances} />
       ) : (
         <AppText color="muted">{describeUnpaidBooking(booking)}</AppText>
       )}
-    </DisclosureRow>
+    </Card>
   );
 }

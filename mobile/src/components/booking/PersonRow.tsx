@@ -6,7 +6,9 @@ import { AppText, Avatar, Icon, SpringPressable } from '@/components/ui';
 
 interface PersonRowProps {
   person: UserSummary;
-  description: string;
+  description?: string;
+  /** `small` lines up with the icon tiles of a ListGroup. */
+  size?: 'small' | 'regular';
   /** False where the caller lists the badges in full. */
   hasBadgeIcons?: boolean;
   onPress?: () => void;
@@ -15,21 +17,24 @@ interface PersonRowProps {
 export function PersonRow({
   person,
   description,
+  size = 'regular',
   hasBadgeIcons = true,
   onPress,
 }: PersonRowProps): ReactElement {
-  const rowClass = 'flex-row items-center gap-3';
+  const rowClass = 'min-h-11 flex-row items-center gap-3';
   const content = (
     <>
-      <Avatar name={person.name} photoUrl={person.photoUrl} />
+      <Avatar name={person.name} photoUrl={person.photoUrl} size={size} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <AppText className="shrink font-bold">{person.name || 'Semestay member'}</AppText>
           {hasBadgeIcons && <UserBadges badges={person.badges} variant="icons" />}
         </View>
-        <AppText variant="label" color="muted" className="font-regular">
-          {description}
-        </AppText>
+        {description ? (
+          <AppText variant="label" color="muted" className="font-regular">
+            {description}
+          </AppText>
+        ) : null}
       </View>
     </>
   );

@@ -1,17 +1,19 @@
-import {
-  bookingActionRules,
-  bookingEndpoints,
-  listUnpaidRent,
-  type Booking,
-} from '@semestay/contract/bookings';
+import { bookingActionRules, bookingEndpoints, type Booking } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { BookingInstruments } from '@/components/payments/BookingInstruments';
-import { DisclosureRow, KeyValueRow, showErrorToast, SwitchRow } from '@/components/ui';
+import { Card, KeyValueRow, Section, showErrorToast, SwitchRow } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
 import { RentPeriodGroups } from './RentPeriodGroups';
+
+export function describePrice({ rentCents, depositCents }: Booking): string {
+  const deposit = depositCents > 0 ? formatMoney(depositCents) : 'no';
+  return `${formatMoney(rentCents)} a month, ${deposit} deposit`;
+}
+
+export function canSetAutoPay({ actions, schedule }: Booking): boolean {
+  return actions.includes('set_auto_pay') && schedule.length > 1;
+}
 
 function describeAutoPay({ payerLink }: Booking, isOn: boolean): string {
   if (payerLink?.rentCover)
@@ -43,22 +45,12 @@ export function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
 }
 
 export function RentSection({ booking }: { booking: Booking }): ReactElement {
-  const { role, rentCents, depositCents, depositReturn, today } = booking;
-  const hasOwedRent = listUnpaidRent(booking).some(({ dueDate }) => dueDate <= today);
-  const deposit = depositCents > 0 ? formatMoney(depositCents) : 'no';
   return (
-    <DisclosureRow
-      icon="calendar"
-      tone="neutral"
-      label={role === 'tenant' ? 'Rent and payments' : 'Rent and payouts'}
-      description={`${formatMoney(rentCents)} a month, ${deposit} deposit`}
-      isExpandedByDefault={hasOwedRent || depositReturn?.hasChargeFailed}
-    >
-      <View role="group" aria-label="Rent schedule" className="gap-3">
+    <Section title="Rent schedule" description={describePrice(booking)}>
+      <Card role="group" aria-label="Rent schedule">
         <RentPeriodGroups booking={booking} />
         <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} isTotal />
-      </View>
-      <BookingInstruments booking={booking} />
-    </DisclosureRow>
+      </Card>
+    </Section>
   );
 }

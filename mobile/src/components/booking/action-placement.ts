@@ -6,6 +6,7 @@ type ActionPlacement = 'button' | 'section' | 'menu';
 const fixedPlacements: Partial<Record<BookingAction, ActionPlacement>> = {
   decline: 'button',
   dispute: 'button',
+  dismiss_end: 'button',
   set_auto_pay: 'section',
   add_move_in_photos: 'section',
   add_move_out_photos: 'section',

@@ -15,7 +15,7 @@ import {
 import { FormField } from '@/components/ui/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
-import { DepositSection } from './DepositSection';
+import { DepositDetails } from './DepositSection';
 import { RoomPhotosLink } from './RoomPhotosLink';
 
 function ContestSheet({
@@ -81,7 +81,7 @@ export function DeductionsReview({ booking }: { booking: Booking }): ReactElemen
   return (
     <ScrollBody footer={footer}>
       <AppText color="muted">{booking.status.sentence}</AppText>
-      <DepositSection booking={booking} />
+      <DepositDetails booking={booking} />
       <Deadline booking={booking} />
       <RoomPhotosLink bookingId={booking.id} />
       <ConfirmSheet

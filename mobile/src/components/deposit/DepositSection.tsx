@@ -1,17 +1,22 @@
 import type { Booking } from '@semestay/contract/bookings';
+import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { nameParty } from '@/components/booking/party-names';
-import { Notice, Section } from '@/components/ui';
+import { DisclosureRow, Notice } from '@/components/ui';
 import { DepositBreakdown } from './DepositBreakdown';
 
-/** The deposit's return, once the provider or the deadline has decided its amount. */
-export function DepositSection({ booking }: { booking: Booking }): ReactElement | null {
+/** Whether the provider or the deadline has decided the amount that goes back. */
+export function hasDepositDecision({ depositReturn, depositCents }: Booking): boolean {
+  return depositReturn !== null && depositReturn.status !== 'due' && depositCents > 0;
+}
+
+export function DepositDetails({ booking }: { booking: Booking }): ReactElement | null {
   const { depositReturn, depositCents } = booking;
-  if (!depositReturn || depositReturn.status === 'due' || depositCents === 0) return null;
+  if (!depositReturn) return null;
   const { deductions, returnCents, contestDetails, rulingNote } = depositReturn;
 
   return (
-    <Section title="Deposit">
+    <>
       <DepositBreakdown
         depositCents={depositCents}
         deductions={deductions}
@@ -27,6 +32,22 @@ export function DepositSection({ booking }: { booking: Booking }): ReactElement 
         />
       )}
       {rulingNote && <Notice icon="help-buoy" title="Support’s decision" message={rulingNote} />}
-    </Section>
+    </>
+  );
+}
+
+export function DepositRow({ booking }: { booking: Booking }): ReactElement {
+  const { depositReturn } = booking;
+  const amount = formatMoney(depositReturn?.returnCents ?? 0);
+  const prefix = depositReturn?.status === 'settled' ? '' : 'Proposed: ';
+  return (
+    <DisclosureRow
+      icon="cash"
+      tone="neutral"
+      label="Deposit"
+      description={`${prefix}${amount} back to ${nameParty(booking, 'tenant')}`}
+    >
+      <DepositDetails booking={booking} />
+    </DisclosureRow>
   );
 }

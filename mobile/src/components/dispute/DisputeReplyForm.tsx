@@ -10,7 +10,7 @@ import { FormField } from '@/components/ui/FormField';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { sendBookingCommand } from '@/lib/api/bookings';
-import { DisputeSection } from './DisputeSection';
+import { DisputeStatements } from './DisputeSection';
 import { StatementForm } from './StatementForm';
 
 export function DisputeReplyForm({ booking }: { booking: Booking }): ReactElement {
@@ -30,7 +30,7 @@ export function DisputeReplyForm({ booking }: { booking: Booking }): ReactElemen
 
   return (
     <StatementForm schemaForm={schemaForm} uploads={uploads} submitLabel="Send reply">
-      <DisputeSection booking={booking} />
+      <DisputeStatements booking={booking} />
       <FormField
         control={schemaForm.form.control}
         name="details"

@@ -8,15 +8,7 @@ import { addHours } from 'date-fns/addHours';
 import type { ReactElement } from 'react';
 import { getCounterpartName, nameParty } from '@/components/booking/party-names';
 import { PhotoThumbnails } from '@/components/room-photos/PhotoThumbnails';
-import {
-  AppText,
-  Card,
-  CardHeader,
-  IconTile,
-  Notice,
-  Section,
-  type IconName,
-} from '@/components/ui';
+import { AppText, Card, CardHeader, DisclosureRow, IconTile, type IconName } from '@/components/ui';
 import { useServerInfo, useServerNow } from '@/lib/api/server-info';
 import { formatInstantInZone } from '@/lib/format-instant';
 import type { Tone } from '@/theme/tones';
@@ -44,20 +36,8 @@ function Statement({ icon, tone, title, byline, text, photos = [] }: StatementPr
   );
 }
 
-function ExpectedAnswer(props: { openedAt: string; timeZone: string }): ReactElement | null {
-  const serverInfo = useServerInfo().data;
-  const now = useServerNow();
-  if (!serverInfo) return null;
-  const expectedAt = addHours(props.openedAt, serverInfo.supportResponseHours);
-  const message =
-    expectedAt > now
-      ? `Expect an answer from support by ${formatInstantInZone(expectedAt.toISOString(), props.timeZone)}.`
-      : `Support is taking longer than usual. You can write to ${serverInfo.supportEmail}.`;
-  return <Notice icon="help-buoy" message={message} />;
-}
-
 /** The ruling first, then the tenant's report and the provider's reply. */
-export function DisputeSection({ booking }: { booking: Booking }): ReactElement | null {
+export function DisputeStatements({ booking }: { booking: Booking }): ReactElement | null {
   const { dispute, role, timeZone } = booking;
   if (!dispute) return null;
   const { reply, ruling } = dispute;
@@ -68,8 +48,7 @@ export function DisputeSection({ booking }: { booking: Booking }): ReactElement 
     `${author} · ${formatInstantInZone(at, timeZone)}`;
 
   return (
-    <Section title="Problem report">
-      {!ruling && <ExpectedAnswer openedAt={dispute.openedAt} timeZone={timeZone} />}
+    <>
       {ruling && (
         <Statement
           icon="help-buoy"
@@ -84,7 +63,7 @@ export function DisputeSection({ booking }: { booking: Booking }): ReactElement 
         />
       )}
       <Statement
-        icon="flag"
+        icon="chatbox"
         tone="caution"
         title={disputeReasonLabels[dispute.reason]}
         byline={formatByline(tenantName, dispute.openedAt)}
@@ -101,6 +80,40 @@ export function DisputeSection({ booking }: { booking: Booking }): ReactElement 
           photos={reply.photos}
         />
       )}
-    </Section>
+    </>
+  );
+}
+
+function useExpectedAnswer(openedAt: string, timeZone: string): string {
+  const serverInfo = useServerInfo().data;
+  const now = useServerNow();
+  if (!serverInfo) return '';
+  const expectedAt = addHours(openedAt, serverInfo.supportResponseHours);
+  return expectedAt > now
+    ? `Expect an answer from support by ${formatInstantInZone(expectedAt.toISOString(), timeZone)}.`
+    : `Support is taking longer than usual. You can write to ${serverInfo.supportEmail}.`;
+}
+
+interface DisputeRowProps {
+  booking: Booking;
+  dispute: NonNullable<Booking['dispute']>;
+}
+
+export function DisputeRow({ booking, dispute }: DisputeRowProps): ReactElement {
+  const { reason, reply, ruling, openedAt } = dispute;
+  const expectedAnswer = useExpectedAnswer(openedAt, booking.timeZone);
+  const summary =
+    reply && booking.role === 'tenant'
+      ? `${getCounterpartName(booking)} replied`
+      : disputeReasonLabels[reason];
+  return (
+    <DisclosureRow
+      icon="flag"
+      tone={ruling ? 'neutral' : 'caution'}
+      label="Problem report"
+      description={ruling ? 'Read support’s decision' : `${summary}. ${expectedAnswer}`}
+    >
+      <DisputeStatements booking={booking} />
+    </DisclosureRow>
   );
 }

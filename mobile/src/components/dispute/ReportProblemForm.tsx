@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { Deadline } from '@/components/booking/Deadline';
+import { getCounterpartName } from '@/components/booking/party-names';
 import { Notice, RadioGroup } from '@/components/ui';
 import { FormField } from '@/components/ui/FormField';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
@@ -48,9 +49,9 @@ export function ReportProblemForm({ booking }: { booking: Booking }): ReactEleme
       <Notice
         tone="good"
         icon="shield-checkmark"
-        message={`Once you send this, your ${formatMoney(getFirstPaymentCents(booking))} stays in escrow until support decides.`}
+        message={`Once you send this, your ${formatMoney(getFirstPaymentCents(booking))} stays in escrow until support decides. ${getCounterpartName(booking)} can reply once.`}
       />
-      <Deadline booking={booking} />
+      <Deadline booking={booking} label="Send it before" />
       <RadioGroup
         label="What is wrong?"
         variant="chips"

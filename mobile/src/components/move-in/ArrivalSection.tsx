@@ -16,15 +16,12 @@ function InstructionRows({ instructions }: { instructions: ArrivalInstructions }
     .filter(({ name }) => instructions[name])
     .map(({ name, label, icon }) => (
       <View key={name} className="flex-row gap-3">
-        <View className="w-10 items-center">
-          <Icon name={icon} color="accent" />
+        <View accessible role="img" aria-label={label} className="w-10 items-center">
+          <Icon name={icon} size={18} color="accent" />
         </View>
-        <View className="flex-1">
-          <AppText variant="label" color="muted">
-            {label}
-          </AppText>
-          <AppText selectable>{instructions[name]}</AppText>
-        </View>
+        <AppText selectable variant="label" className="flex-1 font-medium">
+          {instructions[name]}
+        </AppText>
       </View>
     ));
 }
@@ -44,22 +41,26 @@ export function hasArrivalSection(booking: Booking): boolean {
 export function ArrivalSection({ booking }: { booking: Booking }): ReactElement {
   const { id, state, arrivalInstructions: instructions } = booking;
   const isProvider = booking.role === 'provider';
-  const tenantNote = instructions
-    ? 'Kept on this device, so you have them offline.'
+  const note = isProvider
+    ? describeArrivalAudience(booking)
     : `We remind ${getCounterpartName(booking)} before you move in, and tell you when they are here.`;
+  const needsAttention = isProvider ? instructions === null : instructions !== null;
+  const writtenSummary = isProvider ? 'Saved' : 'Available offline';
 
   return (
     <DisclosureRow
       icon="home"
       tone="neutral"
       label="Arrival instructions"
-      description={instructions ? undefined : 'Not written yet'}
-      isExpandedByDefault={state === 'paid_escrow' && (isProvider || instructions !== null)}
+      description={instructions ? writtenSummary : 'Not written yet'}
+      isExpandedByDefault={state === 'paid_escrow' && needsAttention && !booking.proposal}
     >
       {instructions && <InstructionRows instructions={instructions} />}
-      <AppText variant="label" color="muted" className="font-regular">
-        {isProvider ? describeArrivalAudience(booking) : tenantNote}
-      </AppText>
+      {(isProvider || !instructions) && (
+        <AppText variant="label" color="muted" className="font-regular">
+          {note}
+        </AppText>
+      )}
       {isProvider && (
         <Button
           label={instructions ? 'Edit instructions' : 'Write instructions'}

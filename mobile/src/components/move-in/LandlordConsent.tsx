@@ -51,7 +51,7 @@ export function hasConsentSection(booking: Booking): boolean {
 
 export function ConsentSection({ booking }: ConsentProps): ReactElement {
   const { openRequest, answers } = booking.landlordConsent;
-  const { tone, title, message } = describeConsent(booking);
+  const { tone, shortTitle, message } = describeConsent(booking);
   const askAction = getAskAction(booking);
   const isUrgent = isConsentMissing(booking.landlordConsent) && isUnpaidState(booking.state);
   const history = answers.map((answer) => describeAnswer(answer, booking));
@@ -65,8 +65,8 @@ export function ConsentSection({ booking }: ConsentProps): ReactElement {
       icon="ribbon"
       tone={tone}
       label="Landlord consent"
-      description={title}
-      isExpandedByDefault={isUrgent && askAction !== undefined}
+      description={shortTitle}
+      isExpandedByDefault={isUrgent && askAction !== undefined && !booking.proposal}
     >
       <AppText variant="label" color="muted" className="font-regular">
         {message}

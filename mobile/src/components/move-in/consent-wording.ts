@@ -7,6 +7,8 @@ import type { Tone } from '@/theme/tones';
 interface ConsentSummary {
   tone: Tone;
   title: string;
+  /** Stands under the label "Landlord consent". */
+  shortTitle: string;
   message: string;
 }
 
@@ -16,29 +18,43 @@ export function describeConsent(booking: Booking): ConsentSummary {
   const providerSays =
     booking.role === 'provider' ? 'You say' : `${getCounterpartName(booking)} says`;
   const summaries: Record<ConsentStatus, ConsentSummary> = {
-    missing: { tone: 'caution', title: 'No landlord consent yet', message: RISK },
+    missing: {
+      tone: 'caution',
+      title: 'No landlord consent yet',
+      shortTitle: 'Not given yet',
+      message: RISK,
+    },
     stated: {
       tone: 'caution',
       title: 'Landlord consent is not confirmed',
+      shortTitle: 'Not confirmed',
       message: `${providerSays} that the landlord agreed, but the landlord has not answered here.`,
     },
     not_needed: {
       tone: 'neutral',
       title: 'Consent is said not to be needed',
+      shortTitle: `${providerSays} none is needed`,
       message: `${providerSays} that this place needs no landlord’s consent.`,
     },
     approved: {
       tone: 'good',
-      title: 'Approved for these dates',
+      title: 'Landlord consent was given',
+      shortTitle: 'Approved for these dates',
       message:
         'The answer is attached to the agreement’s PDF. Semestay has not checked who gave it.',
     },
     outdated: {
       tone: 'caution',
       title: 'The new dates need landlord consent',
+      shortTitle: 'Needed for the new dates',
       message: 'The stay now includes days that the approval does not cover.',
     },
-    declined: { tone: 'bad', title: 'Landlord consent was declined', message: RISK },
+    declined: {
+      tone: 'bad',
+      title: 'Landlord consent was declined',
+      shortTitle: 'Declined',
+      message: RISK,
+    },
   };
   return summaries[booking.landlordConsent.status];
 }

@@ -2,6 +2,15 @@ import { isUnpaidState, listUnpaidRent, type Booking } from '@semestay/contract/
 import type { ReactElement } from 'react';
 import { InstrumentCard } from './InstrumentCard';
 
+function DepositInstrument(): ReactElement {
+  return <InstrumentCard type="paymentMethod" description="For returning the deposit" />;
+}
+
+/** The card whose deposit charge failed, so that its owner can replace it before trying again. */
+export function FailedDepositInstrument({ booking }: { booking: Booking }): ReactElement | null {
+  return booking.actions.includes('pay_deposit') ? <DepositInstrument /> : null;
+}
+
 /** The card or account that this booking's coming payments use. Checkout shows the first one's. */
 export function BookingInstruments({ booking }: { booking: Booking }): ReactElement | null {
   const { role, state, money, depositReturn } = booking;
@@ -9,7 +18,7 @@ export function BookingInstruments({ booking }: { booking: Booking }): ReactElem
   const hasUnpaidRent = listUnpaidRent(booking).length > 0;
   if (role === 'tenant') {
     return hasUnpaidRent ? (
-      <InstrumentCard isInline type="paymentMethod" description="For the rent that you pay" />
+      <InstrumentCard type="paymentMethod" description="For the rent that you pay" />
     ) : null;
   }
 
@@ -18,12 +27,8 @@ export function BookingInstruments({ booking }: { booking: Booking }): ReactElem
     depositReturn && (depositReturn.status !== 'settled' || depositReturn.hasChargeFailed);
   return (
     <>
-      {hasComingPayout && (
-        <InstrumentCard isInline type="payoutAccount" description="For your payouts" />
-      )}
-      {mayOweDeposit && (
-        <InstrumentCard isInline type="paymentMethod" description="For returning the deposit" />
-      )}
+      {hasComingPayout && <InstrumentCard type="payoutAccount" description="For your payouts" />}
+      {mayOweDeposit && <DepositInstrument />}
     </>
   );
 }

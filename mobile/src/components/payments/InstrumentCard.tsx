@@ -12,8 +12,6 @@ interface InstrumentCardProps {
   type: InstrumentType;
   /** What the instrument is used for on this screen. */
   description: string;
-  /** Omits the card's frame, for use inside another card. */
-  isInline?: boolean;
 }
 
 function InstrumentDetails({ type, description }: InstrumentCardProps): ReactElement {
@@ -66,7 +64,6 @@ function InstrumentDetails({ type, description }: InstrumentCardProps): ReactEle
 export function InstrumentCard(props: InstrumentCardProps): ReactElement | null {
   const { isEnabled } = useInstrument(props.type);
   if (!isEnabled) return null;
-  if (props.isInline) return <InstrumentDetails {...props} />;
   return (
     <Card className="py-2">
       <InstrumentDetails {...props} />

@@ -2,7 +2,7 @@ import type { Booking } from '@semestay/contract/bookings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getCounterpartName } from '@/components/booking/party-names';
-import { Button, ErrorNotice, Notice, Section } from '@/components/ui';
+import { DisclosureRow, ErrorNotice, ListGroup, ListRow } from '@/components/ui';
 import { useBookingReviews } from '@/lib/api/reviews';
 import { useServerNow } from '@/lib/api/server-info';
 import { formatInstantInZone } from '@/lib/format-instant';
@@ -18,31 +18,32 @@ export function StayReviews({ booking }: { booking: Booking }): ReactElement | n
   const name = getCounterpartName(booking);
   const closingTime = formatInstantInZone(windowClosesAt, booking.timeZone);
   const isHidden = writtenReview && !receivedReview && now < new Date(windowClosesAt);
+  const hiddenNote = `Your review stays hidden until ${name} writes one, or until ${closingTime}.`;
+  const receivedNote = receivedReview
+    ? `${name} gave you ${receivedReview.rating} of 5 stars`
+    : undefined;
 
   return (
-    <Section
-      title="Reviews"
-      description={
-        canWrite ? `How was it with ${name}? Reviews are open until ${closingTime}.` : undefined
-      }
-    >
+    <ListGroup>
       {canWrite && (
-        <Button
-          label="Write a review"
+        <ListRow
           icon="star"
-          variant="soft"
-          size="small"
+          label="Write a review"
+          description={`By ${closingTime}`}
           onPress={() => router.push(`/booking/${booking.id}/review`)}
         />
       )}
-      {receivedReview && <ReviewCard review={receivedReview} />}
-      {writtenReview && <ReviewCard review={writtenReview} />}
-      {isHidden && (
-        <Notice
-          icon="eye-off"
-          message={`Your review stays hidden until ${name} writes one, or until ${closingTime}.`}
-        />
+      {(writtenReview || receivedReview) && (
+        <DisclosureRow
+          icon="star"
+          tone="neutral"
+          label="Reviews"
+          description={isHidden ? hiddenNote : receivedNote}
+        >
+          {receivedReview && <ReviewCard review={receivedReview} />}
+          {writtenReview && <ReviewCard review={writtenReview} />}
+        </DisclosureRow>
       )}
-    </Section>
+    </ListGroup>
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Photo } from './Photo';
 
 const sizes = {
-  small: { sizeClass: 'h-9 w-9', textVariant: 'label', iconSize: 18 },
+  small: { sizeClass: 'h-10 w-10', textVariant: 'label', iconSize: 18 },
   regular: { sizeClass: 'h-12 w-12', textVariant: 'title', iconSize: 22 },
   large: { sizeClass: 'h-16 w-16', textVariant: 'heading', iconSize: 30 },
   extraLarge: { sizeClass: 'h-28 w-28', textVariant: 'display', iconSize: 48 },

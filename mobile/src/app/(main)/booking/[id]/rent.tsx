@@ -1,0 +1,3 @@
+import { deferScreen } from '@/components/navigation/defer-screen';
+
+export default deferScreen('RentScreen');
