@@ -20,7 +20,7 @@ export async function pickDate(scope: Page | Locator, date: string) {
 
   await scope.getByRole('button', { name: /^Year:/ }).click();
   await pressButton('yyyy');
-  await scope.getByTestId('btn-month').click();
+  await scope.getByRole('button', { name: /^Month:/ }).click();
   await pressButton('MMMM');
   await pressButton('d');
 }

@@ -26,7 +26,6 @@ export function SignInScreen(): ReactElement {
 
   return (
     <CredentialScreen
-      icon="log-in-outline"
       title="Sign in"
       description="Your places, people and stays are waiting."
       schemaForm={schemaForm}

@@ -18,7 +18,7 @@ import { navigateBack } from '@/lib/navigation';
 import { SentCodeNotice } from './SentCodeNotice';
 
 interface CredentialScreenProps<Input extends FieldValues, Output> {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   description: ReactNode;
   /** Without it the logo replaces the Back button. */
@@ -67,7 +67,7 @@ export function CredentialScreen<Input extends FieldValues, Output>({
     <Screen title={title} header={header} backHref={backHref}>
       <PendingListingBanner />
       <ScrollBody footer={footer}>
-        <IconTile icon={icon} size="large" />
+        {icon && <IconTile icon={icon} size="large" />}
         <View className="gap-2 pb-2">
           <AppText role="heading" variant="heading">
             {title}

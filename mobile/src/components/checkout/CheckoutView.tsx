@@ -100,10 +100,10 @@ export function CheckoutView({ booking, amountDue, onPay }: CheckoutViewProps): 
       {amountDue.hasFailed && <Notice tone="bad" message={describeFailure(booking)} />}
       <OverlappingStayNotice booking={booking} />
       <BookingPlaceRow booking={booking} />
-      {isFirstPayment && <ConsentWarning booking={booking} />}
       <AmountDueCard amountDue={amountDue} isFirstPayment={isFirstPayment} today={booking.today} />
       {isFirstPayment && (
         <>
+          <ConsentWarning booking={booking} />
           <Notice
             tone="good"
             icon="shield-checkmark"

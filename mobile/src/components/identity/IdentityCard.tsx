@@ -28,7 +28,7 @@ const contentByStatus: Record<IdentityStatus, StatusContent> = {
     icon: 'id-card',
     tone: 'caution',
     title: 'Identity not verified',
-    message: 'Every provider passes one identity check before any payout.',
+    message: 'You pass one identity check before your first payout.',
   },
   pending: {
     icon: 'hourglass',

@@ -46,8 +46,8 @@ export function IdentityConsentView({ name }: { name: string }): ReactElement {
   return (
     <ScrollBody footer={footer}>
       <AppText color="muted">
-        Tenants send their rent to someone they may never have met, so every provider is checked
-        once before any payout.
+        Tenants send their rent to someone they may never have met, so your identity is checked once
+        before any payout.
       </AppText>
       <ListGroup title="What is checked">
         <ListRow

@@ -8,6 +8,7 @@ import { formatRecentTime } from '@/lib/format-message-time';
 import { chatDrafts } from '@/store/chat-drafts';
 import { useQueuedMessages } from '@/store/outbox';
 import { useUserId } from '@/store/session';
+import { useIsLargeText } from '@/theme/useFontScale';
 import { buildThreadPreview } from './thread-preview';
 
 function describeSubject({ listingId, listingTitle }: InboxThread): string {
@@ -26,6 +27,7 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
     draft: chatDrafts.useDraft(thread.id),
     clockOffsetMs: now.getTime() - Date.now(),
   });
+  const isLargeText = useIsLargeText();
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? 'foreground' : 'muted';
 
@@ -36,8 +38,8 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
     >
       <Avatar name={counterpart.name} photoUrl={counterpart.photoUrl} size="large" />
       <View className="flex-1 gap-1 border-b border-hairline pb-3">
-        <View className="flex-row items-center gap-2">
-          <AppText numberOfLines={1} className="flex-1 font-bold">
+        <View className={isLargeText ? undefined : 'flex-row items-center justify-between gap-2'}>
+          <AppText numberOfLines={isLargeText ? undefined : 1} className="shrink font-bold">
             {getDisplayName(counterpart.name)}
           </AppText>
           <AppText variant="caption" color={isUnread ? 'accent' : 'muted'}>
@@ -58,7 +60,7 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
           <AppText
             variant="label"
             color={preview.isRefused ? 'bad' : previewColor}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             className={isUnread ? 'flex-1' : 'flex-1 font-regular'}
           >
             {preview.text}

@@ -2,7 +2,7 @@ import { isUsCity } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { AppText, Chip, ChipRow } from '@/components/ui';
+import { AppText, Chip, ChipRow, FieldRow } from '@/components/ui';
 import { FormField } from '@/components/ui/FormField';
 import { useNeighborhoods } from '@/lib/api/places';
 import type { ListingForm } from './listing-form';
@@ -29,29 +29,25 @@ export function AreaFields({ form }: { form: ListingForm }): ReactElement {
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
+      <FieldRow weights={[3, 2]}>
+        <FormField
+          control={control}
+          name="neighborhood"
+          label="Neighborhood"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        {isUsCity(city) && (
           <FormField
             control={control}
-            name="neighborhood"
-            label="Neighborhood"
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
+            name="zip"
+            label="ZIP code"
+            inputMode="numeric"
+            autoComplete="postal-code"
           />
-        </View>
-        {isUsCity(city) && (
-          <View className="flex-[2]">
-            <FormField
-              control={control}
-              name="zip"
-              label="ZIP code"
-              inputMode="numeric"
-              autoComplete="postal-code"
-            />
-          </View>
         )}
-      </View>
+      </FieldRow>
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map(({ name, lat }) => (

@@ -2,8 +2,7 @@ import { countCharacters } from '@semestay/contract/core';
 import { listingLimits } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { ListGroup } from '@/components/ui';
+import { FieldRow, ListGroup } from '@/components/ui';
 import { FormField } from '@/components/ui/FormField';
 import { AmenityChips } from './AmenityChips';
 import { FairHousingNotice } from './FairHousingNotice';
@@ -38,13 +37,11 @@ export function DetailsStep({ form }: { form: ListingForm }): ReactElement {
         hint="Fair-housing rules apply: describe the place, not the kind of person you want."
       />
       <FairHousingNotice form={form} fields={['title', 'description']} />
-      <View className="flex-row gap-3">
+      <FieldRow>
         {homeSizeFields.map((field) => (
-          <View key={field.name} className="flex-1">
-            <FormField control={control} placeholder="Optional" {...field} />
-          </View>
+          <FormField key={field.name} control={control} placeholder="Optional" {...field} />
         ))}
-      </View>
+      </FieldRow>
       <ListGroup>
         <FeatureSwitch form={form} name="furnished" />
         <FeatureSwitch form={form} name="providerLivesHere" />

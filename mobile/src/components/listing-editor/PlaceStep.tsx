@@ -6,10 +6,9 @@ import {
 } from '@semestay/contract/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { roomTypeIcons } from '@/components/listing/listing-options';
 import { CityField } from '@/components/places/CityField';
-import { RadioGroup } from '@/components/ui';
+import { FieldRow, RadioGroup } from '@/components/ui';
 import { FormField } from '@/components/ui/FormField';
 import { AreaFields } from './AreaFields';
 import { DevicePositionSwitch } from './DevicePositionSwitch';
@@ -51,20 +50,16 @@ export function PlaceStep({ form }: { form: ListingForm }): ReactElement {
         error={city.fieldState.error?.message}
       />
       <AreaFields form={form} />
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
-          <FormField
-            control={control}
-            name="addressLine"
-            label="Street address"
-            autoComplete="street-address"
-            autoCapitalize="words"
-          />
-        </View>
-        <View className="flex-[2]">
-          <FormField control={control} name="unit" label="Unit" placeholder="Optional" />
-        </View>
-      </View>
+      <FieldRow weights={[3, 2]}>
+        <FormField
+          control={control}
+          name="addressLine"
+          label="Street address"
+          autoComplete="street-address"
+          autoCapitalize="words"
+        />
+        <FormField control={control} name="unit" label="Unit" placeholder="Optional" />
+      </FieldRow>
       <RadioGroup
         label="Room type"
         variant="chips"

@@ -3,6 +3,7 @@ import { appendPerSpot, formatListingAmount, toCardPhotoUrl } from '@semestay/co
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Photo } from '@/components/ui';
+import { useFontScale } from '@/theme/useFontScale';
 
 interface ListingRowProps {
   title: string;
@@ -25,17 +26,18 @@ export function ListingRow({
   children,
 }: ListingRowProps): ReactElement {
   const isSmall = size === 'small';
+  const titleLineCount = Math.round((isSmall ? 1 : 2) * useFontScale());
   return (
     <View className="flex-row items-center gap-3">
       <Photo
         url={photoUrl && toCardPhotoUrl(photoUrl)}
         fallback={<Icon name="home-outline" size={isSmall ? 20 : 28} color="outline" />}
-        className={isSmall ? 'h-12 w-12 rounded-tile' : 'h-20 w-20 rounded-control'}
+        className={isSmall ? 'h-12 w-12 rounded-tile' : 'h-20 w-20 self-start rounded-control'}
       />
       <View className="flex-1 gap-0.5">
         <AppText
           variant={isSmall ? 'label' : 'body'}
-          numberOfLines={isSmall ? 1 : 2}
+          numberOfLines={titleLineCount}
           className="font-bold"
         >
           {title}

@@ -5,6 +5,10 @@ import { AppText, CountBadge, Icon, SpringPressable, type IconName } from '@/com
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/ui/bottom-inset';
 import { mergeClasses } from '@/theme/merge-classes';
 import { floatingShadow } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+/** A shadow cannot lift the bar off a dark page, so there it is lighter instead. */
+const surfaceClasses = { light: 'bg-page', dark: 'bg-raised' };
 
 const tabIcons: Record<string, { selected: IconName; unselected: IconName }> = {
   index: { selected: 'albums', unselected: 'albums-outline' },
@@ -32,6 +36,7 @@ function TabButton({
   zIndex,
   onPress,
 }: TabButtonProps): ReactElement {
+  const { scheme } = useTheme();
   const color = isSelected ? 'accent' : 'muted';
   const icon = tabIcons[routeName]?.[isSelected ? 'selected' : 'unselected'];
   return (
@@ -43,7 +48,7 @@ function TabButton({
       style={{ zIndex }}
       className={mergeClasses(
         'min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1.5',
-        isSelected ? 'bg-accent-wash' : 'bg-page',
+        isSelected ? 'bg-accent-wash' : surfaceClasses[scheme],
       )}
     >
       {icon && <Icon name={icon} size={22} color={color} />}
@@ -58,6 +63,7 @@ function TabButton({
 
 /** The floating capsule. A tab's badge is its `tabBarBadge` option. */
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const { scheme } = useTheme();
   const bottom = useTabBarOffset();
 
   function selectTab(route: { key: string; name: string }): void {
@@ -73,7 +79,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
     >
       <View
         role="tablist"
-        className="flex-row rounded-full border border-hairline bg-page p-1"
+        className={`flex-row rounded-full border border-hairline p-1 ${surfaceClasses[scheme]}`}
         style={{ height: TAB_BAR_HEIGHT, ...floatingShadow }}
       >
         {state.routes.map((route, index) => {

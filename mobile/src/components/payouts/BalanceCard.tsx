@@ -17,7 +17,17 @@ function describeNextPayout(summary: PayoutSummary): string {
   return conditions.length > 0 ? `${date}, if ${conditions.join(' and ')}` : date;
 }
 
-export function BalanceCard({ summary }: { summary: PayoutSummary }): ReactElement {
+/** The next payout and the balances above zero. It renders nothing without either. */
+export function BalanceCard({ summary }: { summary: PayoutSummary }): ReactElement | null {
+  const balances = [
+    { label: 'In escrow', cents: summary.escrowCents },
+    { label: 'Owed to you', cents: summary.owedCents },
+    { label: 'Rent overdue', cents: summary.overdueRentCents, valueColor: 'bad' as const },
+    { label: 'Paid out so far', cents: summary.paidOutCents },
+    { label: 'Deposits charged to you', cents: summary.depositChargedCents },
+  ].filter(({ cents }) => cents > 0);
+  if (!summary.nextPayout && balances.length === 0) return null;
+
   return (
     <Card variant="raised">
       <View accessible className="gap-1">
@@ -29,23 +39,10 @@ export function BalanceCard({ summary }: { summary: PayoutSummary }): ReactEleme
         </AppText>
         <AppText color="muted">{describeNextPayout(summary)}</AppText>
       </View>
-      <Divider />
-      <KeyValueRow label="In escrow" value={formatMoney(summary.escrowCents)} />
-      <KeyValueRow label="Owed to you" value={formatMoney(summary.owedCents)} />
-      {summary.overdueRentCents > 0 && (
-        <KeyValueRow
-          label="Rent overdue"
-          value={formatMoney(summary.overdueRentCents)}
-          valueColor="bad"
-        />
-      )}
-      <KeyValueRow label="Paid out so far" value={formatMoney(summary.paidOutCents)} />
-      {summary.depositChargedCents > 0 && (
-        <KeyValueRow
-          label="Deposits charged to you"
-          value={formatMoney(summary.depositChargedCents)}
-        />
-      )}
+      {balances.length > 0 && <Divider />}
+      {balances.map(({ cents, ...row }) => (
+        <KeyValueRow key={row.label} {...row} value={formatMoney(cents)} />
+      ))}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card } from '@/components/ui';
+import { AppText, Card, FontScaleLimit } from '@/components/ui';
 import { fillMissingMonths, type PayoutMonth } from './payout-months';
 
 const paidClass = 'bg-accent';
@@ -31,7 +31,7 @@ function MonthRow({ payoutMonth, maxCents }: MonthRowProps): ReactElement {
       aria-label={`${formatCalendarDate(firstDay, 'MMMM yyyy')}: ${formatMoney(paidCents)} paid out, ${formatMoney(upcomingCents)} to come`}
       className="flex-row items-center gap-2"
     >
-      <AppText variant="caption" color="muted" className="min-w-[10%]">
+      <AppText variant="caption" color="muted" className="min-w-[12%]">
         {formatCalendarDate(firstDay, 'MMM')}
       </AppText>
       <View className="flex-1 flex-row gap-0.5">
@@ -43,7 +43,7 @@ function MonthRow({ payoutMonth, maxCents }: MonthRowProps): ReactElement {
           />
         ))}
       </View>
-      <AppText variant="caption" isTabular className="min-w-[24%] text-right font-bold">
+      <AppText variant="caption" isTabular className="min-w-[30%] text-right font-bold">
         {formatMoney(getTotalCents(payoutMonth))}
       </AppText>
     </View>
@@ -78,9 +78,11 @@ export function PayoutChart({ months }: { months: PayoutMonth[] }): ReactElement
         </View>
       </View>
       <View className="gap-2">
-        {fillMissingMonths(months).map((payoutMonth) => (
-          <MonthRow key={payoutMonth.month} payoutMonth={payoutMonth} maxCents={maxCents} />
-        ))}
+        <FontScaleLimit>
+          {fillMissingMonths(months).map((payoutMonth) => (
+            <MonthRow key={payoutMonth.month} payoutMonth={payoutMonth} maxCents={maxCents} />
+          ))}
+        </FontScaleLimit>
       </View>
     </Card>
   );

@@ -5,6 +5,7 @@ import {
   type QuizAnswers,
   type User,
 } from '@semestay/contract/accounts';
+import { isQuizComplete } from '@semestay/contract/discovery';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -66,7 +67,11 @@ export function QuizForm({ user, submitLabel, onSaved }: QuizFormProps): ReactEl
             onChange={(answer) => setQuizAnswers({ ...quizAnswers, [topic.key]: answer })}
           />
         ))}
-        <QuizPrivacyCard isShown={isShown} onChange={setShowQuizAnswers} />
+        <QuizPrivacyCard
+          hasChangeRule={!isQuizComplete(user.quiz)}
+          isShown={isShown}
+          onChange={setShowQuizAnswers}
+        />
       </ScrollBody>
       <DiscardGuard isDirty={isChanged && !save.isPending} />
     </>

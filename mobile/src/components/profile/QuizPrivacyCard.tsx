@@ -4,11 +4,17 @@ import { AppText, Card, SwitchRow } from '@/components/ui';
 import { QUIZ_CHANGE_RULE } from './QuizChangeNotice';
 
 interface QuizPrivacyCardProps {
+  /** False where a QuizChangeNotice already states it. */
+  hasChangeRule: boolean;
   isShown: boolean;
   onChange: (isShown: boolean) => void;
 }
 
-export function QuizPrivacyCard({ isShown, onChange }: QuizPrivacyCardProps): ReactElement {
+export function QuizPrivacyCard({
+  hasChangeRule,
+  isShown,
+  onChange,
+}: QuizPrivacyCardProps): ReactElement {
   return (
     <Card className="gap-0 py-1">
       <SwitchRow
@@ -23,9 +29,11 @@ export function QuizPrivacyCard({ isShown, onChange }: QuizPrivacyCardProps): Re
           A score says how close two quizzes are overall, so it hints at your answers: 100 means
           they are the same. Someone who sees where you agree and differ can work your answers out.
         </AppText>
-        <AppText variant="label" color="muted" className="font-regular">
-          {QUIZ_CHANGE_RULE}
-        </AppText>
+        {hasChangeRule && (
+          <AppText variant="label" color="muted" className="font-regular">
+            {QUIZ_CHANGE_RULE}
+          </AppText>
+        )}
       </View>
     </Card>
   );

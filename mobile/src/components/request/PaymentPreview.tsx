@@ -21,7 +21,7 @@ export function PaymentPreview({ terms, depositCents }: PaymentPreviewProps): Re
   const schedule = plan.rentPeriods;
 
   return (
-    <Section title="Payment schedule" description="For one spot, in USD">
+    <Section title="Payment schedule" description="What you pay, in USD">
       <Card variant="raised" role="group" aria-label="Payment schedule">
         <RentScheduleRows schedule={schedule} />
         <Divider />

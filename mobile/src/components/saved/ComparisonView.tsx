@@ -1,9 +1,10 @@
 import type { SavedListing } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
+  Badge,
   EmptyState,
   Icon,
   Notice,
@@ -13,9 +14,12 @@ import {
 } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
 import { useListingFilters } from '@/store/deck-filters';
+import { useFontScale } from '@/theme/useFontScale';
 import { ChangeBadges } from './ChangeBadges';
-import { listComparisonRows } from './comparison-rows';
-import { ComparisonScroller } from './ComparisonScroller';
+import { listComparisonRows, NOT_STATED } from './comparison-rows';
+
+/** How many five-digit amounts fit across a narrow phone at the default text size. */
+const MAX_COLUMN_COUNT = 3.5;
 
 function ColumnHeader({ listing }: { listing: SavedListing }): ReactElement {
   return (
@@ -33,6 +37,75 @@ function ColumnHeader({ listing }: { listing: SavedListing }): ReactElement {
       </AppText>
       <ChangeBadges listing={listing} />
     </SpringPressable>
+  );
+}
+
+/** Stacked values have no column, so the listing's number tells them apart. */
+function NumberedLine({ index, children }: { index: number; children: ReactNode }): ReactElement {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      <Badge label={String(index + 1)} tone="accent" className="min-w-10 justify-center" />
+      <View className="flex-1 gap-1">{children}</View>
+    </View>
+  );
+}
+
+function StackedHeader({ listing, index }: { listing: SavedListing; index: number }): ReactElement {
+  return (
+    <SpringPressable onPress={() => router.push(`/listing/${listing.id}`)}>
+      <NumberedLine index={index}>
+        <AppText variant="label">{listing.title}</AppText>
+        <ChangeBadges listing={listing} />
+      </NumberedLine>
+    </SpringPressable>
+  );
+}
+
+interface ComparisonTableProps {
+  listings: SavedListing[];
+  rows: ReturnType<typeof listComparisonRows>;
+}
+
+function ComparisonTable({ listings, rows }: ComparisonTableProps): ReactElement {
+  const isStacked = listings.length * useFontScale() > MAX_COLUMN_COUNT;
+  const statedRows = rows.filter(({ formatValue }) =>
+    listings.some((listing) => formatValue(listing) !== NOT_STATED),
+  );
+  const cellsClass = isStacked ? 'gap-3' : 'flex-row gap-2.5';
+  const ListingHeader = isStacked ? StackedHeader : ColumnHeader;
+  return (
+    <>
+      <View className={cellsClass}>
+        {listings.map((listing, index) => (
+          <ListingHeader key={listing.id} listing={listing} index={index} />
+        ))}
+      </View>
+      {statedRows.map(({ label, formatValue }) => (
+        <View
+          key={label}
+          role="group"
+          aria-label={label}
+          className="gap-1 border-t border-hairline pt-3"
+        >
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+          <View className={cellsClass}>
+            {listings.map((listing, index) =>
+              isStacked ? (
+                <NumberedLine key={listing.id} index={index}>
+                  <AppText variant="label">{formatValue(listing)}</AppText>
+                </NumberedLine>
+              ) : (
+                <AppText key={listing.id} variant="label" className="min-w-0 flex-1">
+                  {formatValue(listing)}
+                </AppText>
+              ),
+            )}
+          </View>
+        </View>
+      ))}
+    </>
   );
 }
 
@@ -55,32 +128,7 @@ export function ComparisonView({ listings }: { listings: SavedListing[] }): Reac
 
   return (
     <ScrollBody>
-      <ComparisonScroller columnCount={listings.length}>
-        <View className="flex-row gap-2.5">
-          {listings.map((listing) => (
-            <ColumnHeader key={listing.id} listing={listing} />
-          ))}
-        </View>
-        {listComparisonRows(filters, today).map(({ label, formatValue }) => (
-          <View
-            key={label}
-            role="group"
-            aria-label={label}
-            className="gap-1 border-t border-hairline pt-3"
-          >
-            <AppText variant="caption" color="muted">
-              {label}
-            </AppText>
-            <View className="flex-row gap-2.5">
-              {listings.map((listing) => (
-                <AppText key={listing.id} variant="label" className="min-w-0 flex-1">
-                  {formatValue(listing)}
-                </AppText>
-              ))}
-            </View>
-          </View>
-        ))}
-      </ComparisonScroller>
+      <ComparisonTable listings={listings} rows={listComparisonRows(filters, today)} />
       {!filters.from && (
         <Notice message="Set your dates in the Swipe filters to compare the total rent too." />
       )}

@@ -8,6 +8,7 @@ import { formatAvailability } from '@/components/listing/listing-availability';
 import type { DeckFilters } from '@/store/deck-filters';
 
 export const MAX_COMPARED_LISTINGS = 3;
+export const NOT_STATED = '—';
 
 interface ComparisonRow {
   label: string;
@@ -32,7 +33,7 @@ function formatSpotAmount(cents: number, listing: SavedListing): string {
 function formatUtilities({ utilitiesIncluded, utilitiesCents, countryCode }: SavedListing): string {
   if (utilitiesIncluded) return 'Included';
   return utilitiesCents === null
-    ? '—'
+    ? NOT_STATED
     : `About ${formatListingAmount(utilitiesCents, countryCode)}`;
 }
 
@@ -54,16 +55,22 @@ export function listComparisonRows(filters: DeckFilters, today: CalendarDate): C
       formatValue: (listing) => formatSpotAmount(listing.depositCents, listing),
     },
     { label: 'Utilities a month', formatValue: formatUtilities },
-    { label: 'Housemate fit', formatValue: ({ housemateFit }) => String(housemateFit ?? '—') },
+    {
+      label: 'Housemate fit',
+      formatValue: ({ housemateFit }) => String(housemateFit ?? NOT_STATED),
+    },
     { label: 'Location', formatValue: (listing) => describeLocation(listing, filters) },
     { label: 'Available', formatValue: (listing) => formatAvailability(listing, today) },
     { label: 'Room type', formatValue: ({ roomType }) => roomTypeLabels[roomType] },
     {
       label: 'Bedrooms',
-      formatValue: ({ bedrooms }) => (bedrooms === 0 ? 'Studio' : String(bedrooms ?? '—')),
+      formatValue: ({ bedrooms }) => (bedrooms === 0 ? 'Studio' : String(bedrooms ?? NOT_STATED)),
     },
-    { label: 'Bathrooms', formatValue: ({ bathrooms }) => String(bathrooms ?? '—') },
-    { label: 'Housemates', formatValue: ({ housemateCount }) => String(housemateCount ?? '—') },
+    { label: 'Bathrooms', formatValue: ({ bathrooms }) => String(bathrooms ?? NOT_STATED) },
+    {
+      label: 'Housemates',
+      formatValue: ({ housemateCount }) => String(housemateCount ?? NOT_STATED),
+    },
     {
       label: 'Open spots',
       formatValue: ({ spotsOpen, spotsTotal }) => `${spotsOpen} of ${spotsTotal}`,

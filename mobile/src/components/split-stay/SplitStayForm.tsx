@@ -104,7 +104,7 @@ export function SplitStayForm({
       <FormField
         control={form.control}
         name="note"
-        label="Note to both providers (optional)"
+        label="Note with both requests (optional)"
         kind="multiline"
         placeholder="Say who you are and what brings you to town."
       />

@@ -11,16 +11,15 @@ import { TeamListingCard } from './TeamListingCard';
 
 export function TeamView({ team }: { team: Team }): ReactElement {
   const listingsQuery = useTeamListings(team.id);
-  const teamCard = (
-    <TeamCard team={team} onPress={() => router.navigate(`/person/${team.teammate.id}`)}>
-      <LeaveTeamButton team={team} onLeft={() => navigateBack('/teams')} />
-    </TeamCard>
-  );
+  const openTeammate = (): void => router.navigate(`/person/${team.teammate.id}`);
+  const leaveButton = <LeaveTeamButton team={team} onLeft={() => navigateBack('/teams')} />;
 
   if (team.status !== 'active') {
     return (
       <ScrollBody>
-        {teamCard}
+        <TeamCard team={team} onPress={openTeammate}>
+          {leaveButton}
+        </TeamCard>
         <EmptyState
           illustration="people"
           title="Almost a team"
@@ -35,19 +34,23 @@ export function TeamView({ team }: { team: Team }): ReactElement {
       query={listingsQuery}
       header={
         <>
-          {teamCard}
+          <TeamCard team={team} onPress={openTeammate} />
           <Section title="Places you both saved" />
         </>
       }
       getKey={(listing) => listing.id}
       renderItem={(listing) => <TeamListingCard listing={listing} teamId={team.id} />}
+      footer={leaveButton}
       empty={
-        <EmptyState
-          illustration="heart"
-          title="None in common yet"
-          message="Keep swiping. A place shows here as soon as you have both saved it."
-          action={{ label: 'Find places', onPress: () => router.dismissTo('/') }}
-        />
+        <>
+          <EmptyState
+            illustration="heart"
+            title="None in common yet"
+            message="Keep swiping. A place shows here as soon as you have both saved it."
+            action={{ label: 'Find places', onPress: () => router.dismissTo('/') }}
+          />
+          {leaveButton}
+        </>
       }
     />
   );

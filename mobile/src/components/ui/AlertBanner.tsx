@@ -8,6 +8,7 @@ import type { PushAlert } from '@/lib/services';
 import { dismissAlertBanner, useAlertBannerStore } from '@/store/alert-banner';
 import { floatingShadow, motion } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { useIsTopLayer } from './SheetLayer';
@@ -63,7 +64,9 @@ export function AlertBanner(): ReactElement {
     >
       {alert && (
         <Animated.View entering={FadeInUp.duration(motion.selectionDurationMs)}>
-          <AlertCard alert={alert} />
+          <FontScaleLimit>
+            <AlertCard alert={alert} />
+          </FontScaleLimit>
         </Animated.View>
       )}
     </View>

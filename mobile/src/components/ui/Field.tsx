@@ -1,14 +1,17 @@
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
+import { useFontScale } from '@/theme/useFontScale';
 import { AppText } from './AppText';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldLayout, getFieldBoxClass } from './FieldLayout';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
+const TEXT_AREA_MIN_HEIGHT = 112;
+
 const inputPropsByKind = {
   text: {},
-  multiline: { multiline: true, textAlignVertical: 'top', className: 'min-h-32 py-4' },
+  multiline: { multiline: true, textAlignVertical: 'top', className: 'py-4' },
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
   password: { autoComplete: 'current-password', autoCapitalize: 'none', autoCorrect: false },
   amount: { inputMode: 'decimal', placeholder: '0.00' },
@@ -38,6 +41,7 @@ export function Field({
   onBlur,
   ...inputProps
 }: FieldProps): ReactElement {
+  const fontScale = useFontScale();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -64,6 +68,7 @@ export function Field({
           aria-describedby={error || hint ? messageId : undefined}
           secureTextEntry={kind === 'password' && !isRevealed}
           className="self-stretch"
+          style={kind === 'multiline' && { minHeight: TEXT_AREA_MIN_HEIGHT * fontScale }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/theme/useFontScale';
 import { AppText } from './AppText';
 import { FontScaleLimit } from './FontScaleLimit';
 import { Card } from './Card';
@@ -8,7 +9,7 @@ import { RowContent, rowClass, type RowContentProps } from './RowContent';
 import { SpringPressable } from './SpringPressable';
 
 interface ListRowProps extends RowContentProps {
-  /** The current setting, shown before the chevron. */
+  /** The current setting, shown before the chevron, or under the label when the text is large. */
   value?: string;
   leading?: ReactNode;
   /** May be a control only when the row has no `onPress`. */
@@ -23,11 +24,12 @@ export function ListRow({
   onPress,
   ...content
 }: ListRowProps): ReactElement {
+  const isValueStacked = useIsLargeText() && !content.description;
   const body = (
     <>
       {leading}
-      <RowContent {...content} />
-      {value ? (
+      <RowContent {...content} description={isValueStacked ? value : content.description} />
+      {value && !isValueStacked ? (
         <AppText variant="label" color="muted" className="max-w-[40%] text-right font-medium">
           {value}
         </AppText>
@@ -49,11 +51,12 @@ export function ListRow({
   );
 }
 
-/** A card of rows with a hairline between them. */
+/** A card of rows with a hairline between them. It renders nothing without a row. */
 export function ListGroup({
   title,
   children,
-}: PropsWithChildren<{ title?: string }>): ReactElement {
+}: PropsWithChildren<{ title?: string }>): ReactElement | null {
+  if (Children.toArray(children).length === 0) return null;
   return (
     <View className="gap-2">
       {title ? (

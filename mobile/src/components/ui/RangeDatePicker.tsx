@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useLayoutEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import DateTimePicker, { type CalendarDay, type DateType } from 'react-native-ui-datepicker';
 import { useToday } from '@/lib/api/server-info';
-import { fontFamilies, radii, typeScale, type Palette } from '@/theme/tokens';
+import { fontFamilies, maxTitleFontScale, radii, typeScale, type Palette } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { CalendarDayCell, SelectedRangeContext } from './CalendarDayCell';
@@ -21,7 +21,34 @@ function toCalendarDate(date: DateType): CalendarDate {
   return format(Number(date), 'yyyy-MM-dd');
 }
 
+interface SelectorProps {
+  text: string;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+function SelectorButton({
+  label,
+  text,
+  isOpen,
+  onPress,
+}: SelectorProps & { label: string }): ReactElement {
+  return (
+    <SpringPressable
+      aria-label={`${label}: ${text}`}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      className="min-h-11 min-w-11 items-center justify-center"
+    >
+      <AppText maxFontSizeMultiplier={maxTitleFontScale} className="font-extrabold">
+        {text}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
 const calendarParts = {
+  MonthSelector: (props: SelectorProps) => <SelectorButton label="Month" {...props} />,
   Day: ({ date, text }: CalendarDay) => <CalendarDayCell date={toCalendarDate(date)} text={text} />,
   IconPrev: <Icon name="chevron-back" />,
   IconNext: <Icon name="chevron-forward" />,
@@ -33,7 +60,6 @@ function createCalendarStyles(colors: Palette): ComponentProps<typeof DateTimePi
     fontFamily: fontFamilies.medium,
     color: colors.foreground,
   };
-  const selectorLabel = { ...label, fontFamily: fontFamilies.extrabold };
   const selectedLabel = { fontFamily: fontFamilies.bold, color: colors['on-accent'] };
   const selected = { backgroundColor: colors.accent };
   const cell = { borderRadius: radii.tile };
@@ -48,8 +74,6 @@ function createCalendarStyles(colors: Palette): ComponentProps<typeof DateTimePi
   return {
     button_prev: navigationButton,
     button_next: navigationButton,
-    month_selector: target,
-    month_selector_label: selectorLabel,
     weekday_label: { ...label, fontSize: typeScale.caption.fontSize, color: colors.muted },
     day: cell,
     month: cell,
@@ -100,14 +124,12 @@ export function RangeDatePicker({
   }
 
   const renderYearButton = (shown: { year: string }): ReactElement => (
-    <SpringPressable
-      aria-label={`Year: ${shown.year}`}
-      aria-expanded={year === 'choosing'}
+    <SelectorButton
+      label="Year"
+      text={shown.year}
+      isOpen={year === 'choosing'}
       onPress={() => setYear((current) => (current === 'choosing' ? undefined : 'choosing'))}
-      className="min-h-11 min-w-11 items-center justify-center"
-    >
-      <AppText className="font-extrabold">{shown.year}</AppText>
-    </SpringPressable>
+    />
   );
 
   return (

@@ -7,6 +7,7 @@ import { navigateBack } from '@/lib/navigation';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
 import { HasTabBarContext } from './bottom-inset';
+import { FontScaleLimit } from './FontScaleLimit';
 import { HardwareBackHandler } from './HardwareBackHandler';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
@@ -60,10 +61,12 @@ type TabScreenProps = Pick<ScreenProps, 'title' | 'header' | 'headerRight' | 'ch
 export function TabScreen({ title, header, headerRight, children }: TabScreenProps): ReactElement {
   const largeTitle = (
     <View className="min-h-16 flex-row items-center gap-2 px-4 pb-1 pt-3">
-      <AppText role="heading" variant="heading" className="flex-1">
-        {title}
-      </AppText>
-      {headerRight}
+      <FontScaleLimit>
+        <AppText role="heading" variant="heading" className="flex-1">
+          {title}
+        </AppText>
+        {headerRight}
+      </FontScaleLimit>
     </View>
   );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
+import { useIsLargeText } from '@/theme/useFontScale';
 import { AppText } from './AppText';
 import { FontScaleLimit } from './FontScaleLimit';
 import { SpringPressable } from './SpringPressable';
@@ -17,6 +18,7 @@ export function SegmentedTabs<Value>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  const hasTwoRows = useIsLargeText() && tabs.length > 3;
   return (
     <FontScaleLimit>
       <View role="tablist" className="mx-4 mb-1 mt-3 flex-row flex-wrap rounded-deck bg-raised p-1">
@@ -32,6 +34,7 @@ export function SegmentedTabs<Value>({
               className={mergeClasses(
                 'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
                 isSelected ? 'bg-foreground' : 'bg-raised',
+                hasTwoRows && 'w-1/3',
               )}
             >
               <AppText variant="label" color={color}>

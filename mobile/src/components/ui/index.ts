@@ -23,6 +23,7 @@ export { EmptyState } from './EmptyState';
 export { FactRow, type Fact } from './FactRow';
 export { Field } from './Field';
 export { FieldError, FieldLayout } from './FieldLayout';
+export { FieldRow } from './FieldRow';
 export { FontScaleLimit } from './FontScaleLimit';
 export { HardwareBackHandler } from './HardwareBackHandler';
 export { Icon, type IconName } from './Icon';

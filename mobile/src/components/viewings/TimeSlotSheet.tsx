@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText, Chip, Sheet, SpringPressable, type SheetControlProps } from '@/components/ui';
 import { getDeviceTimeZone, useServerNow } from '@/lib/api/server-info';
+import { useIsLargeText } from '@/theme/useFontScale';
 import type { Counterpart } from './viewing-times';
 
 const DAY_COUNT = 28;
@@ -41,8 +42,9 @@ function SlotButton({ slot, timeZones, onPress }: SlotButtonProps): ReactElement
   const [ownTime, otherTime] = timeZones.map((timeZone) =>
     formatInZone(slot, timeZone, { hour: 'numeric', minute: '2-digit' }),
   );
+  const widthClass = useIsLargeText() ? 'w-1/2' : 'w-1/3';
   return (
-    <View className="w-1/3 p-1">
+    <View className={`p-1 ${widthClass}`}>
       <SpringPressable
         onPress={onPress}
         className="min-h-12 items-center justify-center rounded-tile bg-raised px-1 py-2"
