@@ -34,9 +34,9 @@ const SELECT_PAYOUTS = `
          payout.deposit_cents, payout.withheld_cents, payout.due_date, payout.state,
          payout.transfer_id, payout.paid_at, payout.payable_at IS NOT NULL AS is_funded,
          CASE payout.state WHEN 'held' THEN find_payout_hold_reason(booking.id, $1) END AS hold_reason,
-         EXISTS (SELECT FROM payments
-                 WHERE booking_id = booking.id AND purpose = 'payout' AND status = 'pending'
-                   AND period_index = payout.period_index) AS is_processing,
+         -- As an EXISTS, this lets the planner read every provider's pending payments.
+         (SELECT period_index = payout.period_index FROM payments
+          WHERE booking_id = booking.id AND purpose = 'payout' AND status = 'pending') IS TRUE AS is_processing,
          paid_date, rent_overdue_since, ${STAY_COLUMNS}
   ${FROM_PAYOUTS}`;
 
