@@ -2,7 +2,7 @@ import type { Server } from 'node:http';
 import { SOCKET_PROTOCOL, socketCloseCodes } from '@semestay/contract/chat';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from '../context';
-import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
+import { authenticateTokenHash } from '../workflows/accounts/sessions/session-tokens';
 import { Connection, type ConnectionOwner } from './connection';
 import { ConnectionRegistry } from './connection-registry';
 import { createFrameHandler } from './frame-handler';
@@ -41,7 +41,7 @@ export function attachSocketServer(context: Context, httpServer: Server): Socket
       registry.removeConnection(connection);
     });
     // A session that ended during the handshake was announced before this connection existed.
-    authenticateToken(context, owner.token).catch(() =>
+    authenticateTokenHash(context, owner.tokenHash).catch(() =>
       connection.close(socketCloseCodes.sessionEnded),
     );
   }

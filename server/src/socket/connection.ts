@@ -8,7 +8,6 @@ const MAX_UNSENT_BYTES = 1024 * 1024;
 
 export interface ConnectionOwner {
   userId: string;
-  token: string;
   tokenHash: string;
 }
 

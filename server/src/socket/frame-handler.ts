@@ -1,11 +1,16 @@
 import { isUtf8 } from 'node:buffer';
-import { chatRefusals, inboundEventSchemas, socketCloseCodes } from '@semestay/contract/chat';
+import {
+  chatRefusals,
+  inboundEventSchemas,
+  socketCloseCodes,
+  type Message,
+} from '@semestay/contract/chat';
 import { coreRefusals, limits } from '@semestay/contract/core';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { parseInput, RefusalError } from '../refusal-error';
-import { authenticateToken } from '../workflows/accounts/sessions/session-tokens';
+import { authenticateTokenHash } from '../workflows/accounts/sessions/session-tokens';
 import { markThreadRead } from '../workflows/chat/mark-thread-read';
 import { MessageBatcher } from '../workflows/chat/message-batcher';
 import { sendMessage } from '../workflows/chat/send-message';
@@ -33,22 +38,21 @@ export function createFrameHandler(context: Context): FrameHandler {
   });
 
   async function assertFrameAllowed({ owner }: Connection, bytes: Buffer): Promise<void> {
-    await authenticateToken(context, owner.token);
+    await authenticateTokenHash(context, owner.tokenHash);
     await frameLimiter.consume(owner.userId).catch(() => {
       throw new RefusalError(coreRefusals.rateLimited);
     });
     if (bytes.length > limits.socketFrameBytes) throw new RefusalError(chatRefusals.frameTooLarge);
   }
 
-  async function dispatchFrame(connection: Connection, json: unknown): Promise<void> {
+  /** Resolves with the earlier message when the frame repeats one. */
+  function dispatchFrame(connection: Connection, json: unknown): Promise<Message | void> | void {
     const { userId } = connection.owner;
     const frame = frameSchema.safeParse(json).data;
     switch (frame?.event) {
       case 'message:send': {
         const input = parseInput(inboundEventSchemas[frame.event], frame.data);
-        const duplicate = await sendMessage(context, batcher, userId, input);
-        if (duplicate) connection.sendFrame({ event: 'message:new', data: duplicate });
-        return;
+        return sendMessage(context, batcher, userId, input);
       }
       case 'message:read': {
         const input = parseInput(inboundEventSchemas[frame.event], frame.data);
@@ -79,7 +83,8 @@ export function createFrameHandler(context: Context): FrameHandler {
     const json = parseJson(bytes);
     try {
       await assertFrameAllowed(connection, bytes);
-      await dispatchFrame(connection, json);
+      const duplicate = await dispatchFrame(connection, json);
+      if (duplicate) connection.sendFrame({ event: 'message:new', data: duplicate });
     } catch (error) {
       handleFailure(connection, json, error);
     }

@@ -17,7 +17,7 @@ export async function authenticateUpgrade(
   if (protocol !== SOCKET_PROTOCOL || !token) throw new RefusalError(coreRefusals.unauthorized);
 
   const { userId, tokenHash } = await authenticateToken(context, token);
-  return { userId, token, tokenHash };
+  return { userId, tokenHash };
 }
 
 export function refuseUpgrade(context: Context, socket: Duplex, error: unknown): void {

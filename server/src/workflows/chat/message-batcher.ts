@@ -1,9 +1,10 @@
-import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/constraint-violation';
 import { storeMessageBatch, type DraftOutcome, type MessageDraft } from './store-message-batch';
 
-const MAX_BATCH_SIZE = 250;
+/** A larger batch holds more threads' locks for longer, so other batches defer more drafts. */
+const MAX_BATCH_SIZE = 125;
 /** With two, this process prepares one batch while PostgreSQL writes the other. */
 const MAX_CONCURRENT_BATCHES = 2;
 const FIRST_RETRY_DELAY_MS = 5;
@@ -11,6 +12,7 @@ const MAX_RETRY_DELAY_MS = 1_000;
 
 interface QueuedDraft {
   draft: MessageDraft;
+  retryDelayMs: number;
   resolve(outcome: DraftOutcome): void;
   reject(error: unknown): void;
 }
@@ -23,19 +25,20 @@ export class MessageBatcher {
   constructor(private readonly context: Context) {}
 
   /** Concurrent calls have no order. A caller that needs one awaits each call. */
-  async storeDraft(draft: MessageDraft): Promise<DraftOutcome> {
-    for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs *= 2) {
-      const outcome = await this.enqueueDraft(draft);
-      if (outcome.status !== 'deferred') return outcome;
-      await sleep(Math.min(delayMs, MAX_RETRY_DELAY_MS));
-    }
+  storeDraft(draft: MessageDraft): Promise<DraftOutcome> {
+    return new Promise((resolve, reject) => {
+      this.enqueueEntry({ draft, retryDelayMs: FIRST_RETRY_DELAY_MS, resolve, reject });
+    });
   }
 
-  private enqueueDraft(draft: MessageDraft): Promise<DraftOutcome> {
-    return new Promise((resolve, reject) => {
-      this.queue.push({ draft, resolve, reject });
-      if (this.workerCount < MAX_CONCURRENT_BATCHES) void this.runWorker();
-    });
+  private enqueueEntry(entry: QueuedDraft): void {
+    this.queue.push(entry);
+    if (this.workerCount < MAX_CONCURRENT_BATCHES) void this.runWorker();
+  }
+
+  private deferEntry(entry: QueuedDraft): void {
+    setTimeout(() => this.enqueueEntry(entry), entry.retryDelayMs);
+    entry.retryDelayMs = Math.min(2 * entry.retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
   private async runWorker(): Promise<void> {
@@ -49,12 +52,16 @@ export class MessageBatcher {
     try {
       const drafts = batch.map(({ draft }) => draft);
       const outcomes = await storeMessageBatch(this.context, drafts);
-      outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+      outcomes.forEach((outcome, index) => {
+        const entry = batch[index] as QueuedDraft;
+        if (outcome.status === 'deferred') this.deferEntry(entry);
+        else entry.resolve(outcome);
+      });
     } catch (error) {
       // One client id was sent to two threads at once. The retry finds it as a duplicate.
       const isDuplicate = isConstraintViolation(error, 'messages_sender_id_client_id_key');
       for (const entry of batch) {
-        if (isDuplicate) entry.resolve({ status: 'deferred' });
+        if (isDuplicate) this.deferEntry(entry);
         else entry.reject(error);
       }
     }

@@ -64,9 +64,11 @@ async function decideOutcomes(
   drafts: MessageDraft[],
 ): Promise<DraftOutcome[]> {
   const threadIds = drafts.map((draft) => draft.threadId);
-  const threads = await lockAvailableThreads(transaction, threadIds);
-  // Read after the locks are held, so that a copy stored by another process is visible.
-  const duplicates = await selectMessagesByClientId(transaction, drafts);
+  const [threads, duplicates] = await Promise.all([
+    lockAvailableThreads(transaction, threadIds),
+    // Runs after the locks are held, so that a copy stored by another process is visible.
+    selectMessagesByClientId(transaction, drafts),
+  ]);
 
   const threadsById = new Map(threads.map((thread) => [thread.id, thread]));
   const duplicatesByKey = new Map(duplicates.map((row) => [getDeduplicationKey(row), row]));

@@ -54,7 +54,10 @@ export async function authenticateToken(
   token: string | undefined,
 ): Promise<Session> {
   if (!token) throw new RefusalError(coreRefusals.unauthorized);
-  const tokenHash = hashToken(token);
+  return authenticateTokenHash(context, hashToken(token));
+}
+
+export async function authenticateTokenHash(context: Context, tokenHash: string): Promise<Session> {
   const now = context.clock.now();
 
   const cachedSession = context.sessionCache.get(tokenHash);
