@@ -63,8 +63,8 @@ export function selectInbox(
      FROM (
        SELECT thread_id, counterpart_id, listing_id, last_message_at, last_sequence, unread_count
        FROM thread_members
-       WHERE user_id = $1 AND (last_message_at, thread_id) < ($2, $3)
-       ORDER BY last_message_at DESC, thread_id DESC LIMIT $4
+       WHERE user_id = $1 AND last_message_hour <= $2 AND (last_message_at, thread_id) < ($2, $3)
+       ORDER BY last_message_hour DESC, last_message_at DESC, thread_id DESC LIMIT $4
      ) AS page
      JOIN users ON users.id = counterpart_id
      LEFT JOIN blocks ON blocker_id = counterpart_id AND blocked_id = $1

@@ -79,6 +79,23 @@ describe('the inbox', () => {
     expect((await sender.get('/threads')).items[0].unreadCount).toBe(0);
   });
 
+  test('pages newest first, within an hour and across hours', async () => {
+    const user = await createUser(server);
+    const expectedIds = [];
+    for (const time of ['11:00:00', '10:59:59.999', '10:30:00', '10:00:00', '09:59:59.999']) {
+      const { listingId } = await createListedPlace();
+      const { id } = await user.post('/threads', { listingId });
+      await server.database.execute('UPDATE threads SET last_message_at = $2 WHERE id = $1', [
+        id,
+        `2026-05-01 ${time}Z`,
+      ]);
+      expectedIds.push(id);
+    }
+    const firstPage = await user.get('/threads?limit=2');
+    const secondPage = await user.get(`/threads?cursor=${firstPage.nextCursor}`);
+    expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(expectedIds);
+  });
+
   test('pages through every thread once', async () => {
     const user = await createUser(server);
     const others = await Promise.all(Array.from({ length: 5 }, () => createUser(server)));
