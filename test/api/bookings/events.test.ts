@@ -94,3 +94,12 @@ test("a stay's end invites the review", async () => {
     'to review Maya Chen.',
   );
 });
+
+test.each(['tenant', 'provider'])(
+  'an acceptance tells the %s of the agreement once',
+  async (role) => {
+    const fixture = await createBooking(server, { state: 'accepted' });
+    const { timeline } = await fixture[role].get(fixture.path);
+    expect(timeline.at(-1).text.match(/agreement/gi)).toHaveLength(1);
+  },
+);

@@ -47,7 +47,7 @@ function SlotButton({ slot, timeZones, onPress }: SlotButtonProps): ReactElement
     <View className={`p-1 ${widthClass}`}>
       <SpringPressable
         onPress={onPress}
-        className="min-h-12 items-center justify-center rounded-tile bg-raised px-1 py-2"
+        className="min-h-12 grow items-center justify-center rounded-tile bg-raised px-1 py-2"
       >
         <AppText variant="label" className="text-center">
           {ownTime}
