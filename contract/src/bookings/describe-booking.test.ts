@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { requestFacts } from '../../../test/support/booking-facts';
 import type { BookingFacts } from './booking-facts';
 import { describeBooking } from './describe-booking';
 import { bookingRoles, bookingStates, type BookingRole } from './transitions';
@@ -6,47 +7,12 @@ import { bookingRoles, bookingStates, type BookingRole } from './transitions';
 const BEFORE_START = '2027-05-15T03:59:59Z';
 const AT_START = '2027-05-15T04:00:00Z';
 
-const request: BookingFacts = {
-  state: 'requested',
-  stateChangedAt: '2027-04-01T15:00:00.000Z',
-  startDate: '2027-05-15',
-  endDate: '2027-08-20',
-  timeZone: 'America/Detroit',
-  rentCents: 950_00,
-  joinedRentCents: 0,
-  depositCents: 500_00,
-  agreementSentAt: null,
-  disputeWindowRestartedAt: null,
-  moveInConfirmedAt: null,
-  closureCause: null,
-  requestObstacle: null,
-  refund: null,
-  hasAgreement: false,
-  hasTenantSigned: false,
-  hasProviderSigned: false,
-  pausedAt: null,
-  resumedAt: null,
-  rentPeriods: [],
-  hasChargeFailed: false,
-  autoPay: true,
-  hasDisputeReply: false,
-  pendingCharges: [],
-  paymentRetryUntil: null,
-  minimumChargeCents: 50,
-  heldPayoutReason: null,
-  proposal: null,
-  stayEndedAt: null,
-  depositStatus: null,
-  deductionsProposedAt: null,
-  hasDepositChargeFailed: false,
-};
-
 function describeWith(
   facts: Partial<BookingFacts>,
   role: BookingRole = 'tenant',
   now = BEFORE_START,
 ) {
-  return describeBooking({ ...request, ...facts }, role, new Date(now));
+  return describeBooking({ ...requestFacts, ...facts }, role, new Date(now));
 }
 
 test.each(bookingStates)('the wording of %s is not its raw name', (state) => {
