@@ -3,13 +3,7 @@ import { router } from 'expo-router';
 import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { FontScaleLimit } from '@/components/ui';
 import type { DeckItem } from '@/lib/api/deck-query';
 import { compositorLayerStyle } from '@/lib/compositor-layer';
@@ -17,7 +11,7 @@ import { motion, radii } from '@/theme/tokens';
 import type { DeckDefinition } from './deck-definition';
 import { PhotoControls } from './PhotoControls';
 import { SwipeStamp } from './SwipeStamp';
-import { EXIT_DURATION_MS, useCardDrag } from './useCardDrag';
+import { useCardDrag } from './useCardDrag';
 
 const TILT_DEGREES_PER_POINT = 0.04;
 const BEHIND_SCALE_REDUCTION = 0.06;
@@ -53,7 +47,7 @@ function SwipeCardView<Card extends DeckItem>({
   // A refetch can bring the card back with fewer photos.
   const photoIndex = chosenIndex < photoUrls.length ? chosenIndex : 0;
   const exitDistance = useWindowDimensions().width * 1.2;
-  const { gesture, offsetX, hasDragged } = useCardDrag(
+  const { gesture, offsetX, hasDragged, startExit, cancelExit } = useCardDrag(
     useCallback((direction) => onSwipe(card, direction), [card, onSwipe]),
     useCallback(() => onExitEnd(cardId), [cardId, onExitEnd]),
     exitDistance,
@@ -61,15 +55,15 @@ function SwipeCardView<Card extends DeckItem>({
 
   useEffect(() => {
     if (position !== 'like' && position !== 'pass') return;
-    const exitX = position === 'like' ? exitDistance : -exitDistance;
-    offsetX.set(
-      withTiming(exitX, { duration: EXIT_DURATION_MS }, () => scheduleOnRN(onExitEnd, cardId)),
-    );
+    startExit(position);
     // An undo during the exit brings the card back.
-    return () => offsetX.set(0);
-  }, [position, cardId, exitDistance, offsetX, onExitEnd]);
+    return cancelExit;
+  }, [position, startExit, cancelExit]);
 
-  const depth = useDerivedValue(() => withSpring(isBehind ? 1 : 0, motion.spring));
+  // A spring would still be settling while the next card mounts.
+  const depth = useDerivedValue(() =>
+    withTiming(isBehind ? 1 : 0, { duration: motion.selectionDurationMs }),
+  );
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: offsetX.get() },

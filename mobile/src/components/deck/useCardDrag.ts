@@ -1,5 +1,5 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,7 +8,7 @@ import { motion } from '@/theme/tokens';
 
 /** The horizontal distance, in points, past which a released card is swiped. */
 export const SWIPE_THRESHOLD = 110;
-export const EXIT_DURATION_MS = 260;
+const EXIT_DURATION_MS = 260;
 const ACTIVATION_DISTANCE = 8;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
@@ -18,6 +18,9 @@ interface CardDrag {
   offsetX: SharedValue<number>;
   /** Whether the current touch became a drag, and so is not a press. */
   hasDragged: SharedValue<boolean>;
+  /** Moves the card off the screen, unless it is already leaving. */
+  startExit: (direction: SwipeDirection) => void;
+  cancelExit: () => void;
 }
 
 export function useCardDrag(
@@ -27,6 +30,23 @@ export function useCardDrag(
 ): CardDrag {
   const offsetX = useSharedValue(0);
   const hasDragged = useSharedValue(false);
+  const isExiting = useSharedValue(false);
+
+  const startExit = useCallback(
+    (direction: SwipeDirection) => {
+      'worklet';
+      if (isExiting.get()) return;
+      isExiting.set(true);
+      const exitX = direction === 'like' ? exitDistance : -exitDistance;
+      offsetX.set(withTiming(exitX, { duration: EXIT_DURATION_MS }, () => scheduleOnRN(onExitEnd)));
+    },
+    [exitDistance, isExiting, offsetX, onExitEnd],
+  );
+
+  const cancelExit = useCallback(() => {
+    isExiting.set(false);
+    offsetX.set(0);
+  }, [isExiting, offsetX]);
 
   const gesture = useMemo(
     () =>
@@ -44,20 +64,16 @@ export function useCardDrag(
           const projectedX = translationX + velocityX * FLICK_PROJECTION_SECONDS;
           // A card that is flicked back towards the centre is not swiped to the other side.
           if (isReleased && projectedX * Math.sign(translationX) > SWIPE_THRESHOLD) {
-            scheduleOnRN(onSwipe, translationX > 0 ? 'like' : 'pass');
-            // The exit starts here, without waiting for React. SwipeCard's effect continues it.
-            const exitX = Math.sign(translationX) * exitDistance;
-            offsetX.set(
-              withTiming(exitX, { duration: EXIT_DURATION_MS }, (isFinished) => {
-                if (isFinished) scheduleOnRN(onExitEnd);
-              }),
-            );
+            const direction = translationX > 0 ? 'like' : 'pass';
+            scheduleOnRN(onSwipe, direction);
+            // The exit starts here, without waiting for React.
+            startExit(direction);
           } else {
             offsetX.set(withSpring(0, motion.spring));
           }
         }),
-    [exitDistance, hasDragged, offsetX, onExitEnd, onSwipe],
+    [hasDragged, offsetX, onSwipe, startExit],
   );
 
-  return { gesture, offsetX, hasDragged };
+  return { gesture, offsetX, hasDragged, startExit, cancelExit };
 }
