@@ -1,5 +1,4 @@
 import {
-  bookingEndpoints,
   getOtherRole,
   isClosedState,
   isUnpaidState,
@@ -168,7 +167,7 @@ export function AgreementView({
 
   function submitSignature(signature: SignatureInput): Promise<unknown> {
     setHasSubmitted(true);
-    return sendBookingCommand(bookingEndpoints.signAgreement, { id: booking.id }, signature);
+    return sendBookingCommand('POST /bookings/:id/agreement/sign', { id: booking.id }, signature);
   }
 
   return (

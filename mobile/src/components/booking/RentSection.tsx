@@ -1,4 +1,4 @@
-import { bookingActionRules, bookingEndpoints, type Booking } from '@semestay/contract/bookings';
+import { bookingActionRules, type Booking } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -26,7 +26,7 @@ function describeAutoPay({ payerLink }: Booking, isOn: boolean): string {
 export function AutoPaySwitch({ booking }: { booking: Booking }): ReactElement {
   const change = useMutation({
     mutationFn: (autoPay: boolean) =>
-      sendBookingCommand(bookingEndpoints.setAutoPay, { id: booking.id }, { autoPay }),
+      sendBookingCommand('PUT /bookings/:id/auto-pay', { id: booking.id }, { autoPay }),
     onError: showErrorToast,
     scope: { id: `auto-pay:${booking.id}` },
   });

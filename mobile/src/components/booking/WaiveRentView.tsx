@@ -1,5 +1,4 @@
 import {
-  bookingEndpoints,
   listUnpaidRent,
   toInstallment,
   type Booking,
@@ -27,7 +26,11 @@ function OwedRentCard({ booking, period }: { booking: Booking; period: RentPerio
   const dates = formatDateRange(period.dueDate, period.endDate);
 
   async function waiveRent(): Promise<void> {
-    await sendBookingCommand(bookingEndpoints.waiveRent, { id: booking.id }, toInstallment(period));
+    await sendBookingCommand(
+      'POST /bookings/:id/rent/waive',
+      { id: booking.id },
+      toInstallment(period),
+    );
     showToast(`You waived ${amount}.`);
     returnToBooking(booking.id);
   }

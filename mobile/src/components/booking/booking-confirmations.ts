@@ -1,5 +1,4 @@
 import {
-  bookingEndpoints,
   getFirstPaymentCents,
   type BookingSummary,
   type RemainingDatesOffer,
@@ -81,7 +80,7 @@ function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
         ...expectRevision(booking),
         letRemainingDates: isOptionOn || isRequired,
       };
-      await sendBookingCommand(bookingEndpoints.acceptBooking, { id: booking.id }, acceptance);
+      await sendBookingCommand('POST /bookings/:id/accept', { id: booking.id }, acceptance);
       showToast('Accepted. Send the agreement next.');
     },
   };
@@ -95,11 +94,7 @@ function buildDeclineConfirmation(booking: BookingSummary): Confirmation {
     confirmLabel: names.length === 1 ? 'Decline request' : 'Decline both',
     isDestructive: true,
     onConfirm: () =>
-      sendBookingCommand(
-        bookingEndpoints.declineBooking,
-        { id: booking.id },
-        expectRevision(booking),
-      ),
+      sendBookingCommand('POST /bookings/:id/decline', { id: booking.id }, expectRevision(booking)),
   };
 }
 
@@ -112,7 +107,7 @@ function buildAgreementConfirmation(booking: BookingSummary): Confirmation {
     confirmLabel: 'Send and review',
     onConfirm: async () => {
       await sendBookingCommand(
-        bookingEndpoints.sendAgreement,
+        'POST /bookings/:id/agreement',
         { id: booking.id },
         expectRevision(booking),
       );
@@ -166,11 +161,7 @@ function buildCancelConfirmation(booking: BookingSummary): Confirmation {
     cancelLabel: 'Keep booking',
     isDestructive: true,
     onConfirm: () =>
-      sendBookingCommand(
-        bookingEndpoints.cancelBooking,
-        { id: booking.id },
-        expectRevision(booking),
-      ),
+      sendBookingCommand('POST /bookings/:id/cancel', { id: booking.id }, expectRevision(booking)),
   };
 }
 
@@ -183,7 +174,7 @@ function buildDepositRetryConfirmation(booking: BookingSummary): Confirmation {
     confirmLabel: 'Charge me now',
     onConfirm: async () => {
       const { depositReturn } = await sendBookingCommand(
-        bookingEndpoints.payDeposit,
+        'POST /bookings/:id/deposit/pay',
         { id: booking.id },
         expectRevision(booking),
       );

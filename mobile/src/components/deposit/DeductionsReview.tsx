@@ -1,4 +1,4 @@
-import { bookingEndpoints, statementInputSchema, type Booking } from '@semestay/contract/bookings';
+import { statementInputSchema, type Booking } from '@semestay/contract/bookings';
 import { useState, type ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { Deadline } from '@/components/booking/Deadline';
@@ -26,7 +26,7 @@ function ContestSheet({
     schema: statementInputSchema,
     defaultValues: { details: '' },
     onSubmit: async (statement) => {
-      await sendBookingCommand(bookingEndpoints.contestDeductions, { id: bookingId }, statement);
+      await sendBookingCommand('POST /bookings/:id/deposit/contest', { id: bookingId }, statement);
       returnToBooking(bookingId);
     },
   });
@@ -62,7 +62,7 @@ export function DeductionsReview({ booking }: { booking: Booking }): ReactElemen
   const closeSheet = (): void => setOpenSheet(null);
 
   async function acceptDeductions(): Promise<void> {
-    await sendBookingCommand(bookingEndpoints.acceptDeductions, { id: booking.id });
+    await sendBookingCommand('POST /bookings/:id/deposit/accept', { id: booking.id });
     returnToBooking(booking.id);
   }
 

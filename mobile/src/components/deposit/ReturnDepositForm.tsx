@@ -1,5 +1,4 @@
 import {
-  bookingEndpoints,
   bookingLimits,
   sumAmounts,
   type Booking,
@@ -85,7 +84,7 @@ export function ReturnDepositForm({ booking }: { booking: Booking }): ReactEleme
   const returnCents = depositCents - sumAmounts(deductions);
 
   async function returnDeposit(): Promise<void> {
-    await sendBookingCommand(bookingEndpoints.returnDeposit, { id }, { deductions });
+    await sendBookingCommand('POST /bookings/:id/deposit/return', { id }, { deductions });
     returnToBooking(id);
   }
 

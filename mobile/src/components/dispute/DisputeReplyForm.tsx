@@ -1,9 +1,4 @@
-import {
-  bookingEndpoints,
-  bookingLimits,
-  statementInputSchema,
-  type Booking,
-} from '@semestay/contract/bookings';
+import { bookingLimits, statementInputSchema, type Booking } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { FormField } from '@/components/ui/FormField';
@@ -20,7 +15,7 @@ export function DisputeReplyForm({ booking }: { booking: Booking }): ReactElemen
     defaultValues: { details: '' },
     onSubmit: async ({ details }) => {
       await sendBookingCommand(
-        bookingEndpoints.replyToDispute,
+        'POST /bookings/:id/dispute/reply',
         { id: booking.id },
         { details, photos: uploads.urls },
       );

@@ -1,5 +1,4 @@
 import {
-  bookingEndpoints,
   bookingLimits,
   disputeInputSchema,
   disputeReasonLabels,
@@ -34,7 +33,7 @@ export function ReportProblemForm({ booking }: { booking: Booking }): ReactEleme
     defaultValues: { details: '' },
     onSubmit: async (report) => {
       await sendBookingCommand(
-        bookingEndpoints.openDispute,
+        'POST /bookings/:id/dispute',
         { id: booking.id },
         { ...report, photos: uploads.urls },
       );

@@ -1,8 +1,4 @@
-import {
-  arrivalInstructionsInputSchema,
-  moveInEndpoints,
-  type Booking,
-} from '@semestay/contract/bookings';
+import { arrivalInstructionsInputSchema, type Booking } from '@semestay/contract/bookings';
 import { useEffect, type ReactElement } from 'react';
 import { returnToBooking } from '@/components/booking/BookingScreen';
 import { DiscardGuard, Notice, ScrollBody, showToast, SubmitButton } from '@/components/ui';
@@ -20,7 +16,11 @@ export function ArrivalForm({ booking }: { booking: Booking }): ReactElement {
     schema: arrivalInstructionsInputSchema,
     defaultValues: savedInstructions,
     onSubmit: async (values) => {
-      await sendBookingCommand(moveInEndpoints.saveArrivalInstructions, { id: booking.id }, values);
+      await sendBookingCommand(
+        'PUT /bookings/:id/arrival-instructions',
+        { id: booking.id },
+        values,
+      );
       showToast('Instructions saved');
       returnToBooking(booking.id);
     },

@@ -1,7 +1,6 @@
 import {
   LANDLORD_LINK_DAYS,
   landlordRequestSchema,
-  moveInEndpoints,
   type Booking,
 } from '@semestay/contract/bookings';
 import { formatDateRange } from '@semestay/contract/core';
@@ -22,7 +21,7 @@ export function AskLandlordForm({ booking }: { booking: Booking }): ReactElement
     schema: landlordRequestSchema,
     defaultValues: { email: lastAsked?.email ?? '' },
     onSubmit: async (request) => {
-      await sendBookingCommand(moveInEndpoints.askLandlord, { id }, request);
+      await sendBookingCommand('POST /bookings/:id/landlord-consent', { id }, request);
       showToast('Request sent');
       navigateBack(`/booking/${id}`);
     },

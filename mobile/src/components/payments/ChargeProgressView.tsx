@@ -1,8 +1,4 @@
-import {
-  APPROVAL_TIMEOUT_HOURS,
-  explainPaymentFailure,
-  paymentEndpoints,
-} from '@semestay/contract/bookings';
+import { APPROVAL_TIMEOUT_HOURS, explainPaymentFailure } from '@semestay/contract/bookings';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -25,11 +21,11 @@ function OpenCharge({ booking, charge }: ChargeProps): ReactElement {
   const approval = useMutation({
     mutationFn: async (url: string) => {
       await openVendorPage(url);
-      await sendBookingCommand(paymentEndpoints.checkPayment, { id });
+      await sendBookingCommand('POST /bookings/:id/charge/check', { id });
     },
   });
   const cancellation = useMutation({
-    mutationFn: () => sendBookingCommand(paymentEndpoints.cancelPayment, { id }),
+    mutationFn: () => sendBookingCommand('POST /bookings/:id/charge/cancel', { id }),
   });
 
   const footer = (

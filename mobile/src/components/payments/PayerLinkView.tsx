@@ -1,4 +1,4 @@
-import { payerLinkEndpoints, type Booking } from '@semestay/contract/bookings';
+import type { Booking } from '@semestay/contract/bookings';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Deadline } from '@/components/booking/Deadline';
@@ -23,7 +23,7 @@ export function PayerLinkView({ booking }: { booking: Booking }): ReactElement {
   const rentCover = describeRentCover(booking);
   const share = useMutation({
     mutationFn: async () => {
-      const { url } = await sendBookingCommand(payerLinkEndpoints.createPayerLink, { id });
+      const { url } = await sendBookingCommand('POST /bookings/:id/payer-link', { id });
       const outcome = await shareLink('Here is the link to pay for my room on Semestay.', url);
       if (outcome === 'copied') showToast('Link copied.');
     },
@@ -83,7 +83,7 @@ export function PayerLinkView({ booking }: { booking: Booking }): ReactElement {
         message="It stops working for everyone who has it, and any later rent is yours to pay. What was paid stays paid."
         confirmLabel="Turn off"
         isDestructive
-        onConfirm={() => sendBookingCommand(payerLinkEndpoints.revokePayerLink, { id })}
+        onConfirm={() => sendBookingCommand('DELETE /bookings/:id/payer-link', { id })}
       />
     </>
   );

@@ -3,7 +3,6 @@ import {
   listChangedTerms,
   mergeTerms,
   needsNewSignatures,
-  proposalEndpoints,
   type AgreementDraft,
   type Booking,
   type BookingTerms,
@@ -90,7 +89,7 @@ export function ChangeForm({ booking }: { booking: Booking }): ReactElement {
   const sending = useMutation({
     mutationFn: (body: BookingTerms & Partial<SignatureInput>) =>
       sendBookingCommand(
-        proposalEndpoints.proposeChange,
+        'POST /bookings/:id/proposals',
         { id },
         { ...body, expectedRevision: revision },
       ),
@@ -111,7 +110,7 @@ export function ChangeForm({ booking }: { booking: Booking }): ReactElement {
     defaultValues: toFormInput(proposal ?? booking),
     onSubmit: async (terms) => {
       if (needsSignature)
-        setDraft(await sendBookingCommand(proposalEndpoints.previewProposal, { id }, terms));
+        setDraft(await sendBookingCommand('POST /bookings/:id/proposals/preview', { id }, terms));
       else await sending.mutateAsync(terms);
     },
   });

@@ -1,9 +1,4 @@
-import {
-  bookingEndpoints,
-  getEarlyEndDate,
-  mergeTerms,
-  type Booking,
-} from '@semestay/contract/bookings';
+import { getEarlyEndDate, mergeTerms, type Booking } from '@semestay/contract/bookings';
 import { formatCalendarDate } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -19,7 +14,7 @@ export function EndStayView({ booking }: { booking: Booking }): ReactElement {
   const { id, rentPeriods, today } = booking;
   const endDate = getEarlyEndDate(rentPeriods, today);
   const request = useMutation({
-    mutationFn: () => sendBookingCommand(bookingEndpoints.proposeEnd, { id }),
+    mutationFn: () => sendBookingCommand('POST /bookings/:id/end/propose', { id }),
     onSuccess: () => returnToBooking(id),
   });
 

@@ -1,7 +1,6 @@
 import {
   bookingActionRules,
   describeProposal,
-  proposalEndpoints,
   type Booking,
   type Proposal,
   type ProposalAcceptance,
@@ -76,7 +75,9 @@ function buildConfirmation({ booking, proposal }: ProposalProps): Confirmation {
 /** Declining or withdrawing, and proposing something else. */
 function OtherAnswers({ booking, proposal }: ProposalProps): ReactElement {
   const isOwn = proposal.proposedBy === booking.role;
-  const endpoint = isOwn ? proposalEndpoints.withdrawProposal : proposalEndpoints.declineProposal;
+  const endpoint = isOwn
+    ? 'POST /bookings/:id/proposals/:proposalId/withdraw'
+    : 'POST /bookings/:id/proposals/:proposalId/decline';
   const dismissal = useMutation({
     mutationFn: () => sendBookingCommand(endpoint, { id: booking.id, proposalId: proposal.id }),
     onSuccess: () => returnToBooking(booking.id),

@@ -1,4 +1,4 @@
-import { bookingEndpoints, bookingLimits, type ConditionPhase } from '@semestay/contract/bookings';
+import { bookingLimits, type ConditionPhase } from '@semestay/contract/bookings';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { PhotoUploadGrid } from '@/components/photos/PhotoUploadGrid';
@@ -17,7 +17,7 @@ export function RoomPhotoUploader({ bookingId, phase }: RoomPhotoUploaderProps):
   const save = useMutation({
     mutationFn: () =>
       sendBookingCommand(
-        bookingEndpoints.addConditionPhotos,
+        'POST /bookings/:id/condition-photos',
         { id: bookingId },
         { phase, photos: uploads.urls },
       ),

@@ -8,16 +8,10 @@ import type {
   Proposal,
   ProposalAcceptance,
 } from '@semestay/contract/bookings';
-import type {
-  Endpoint,
-  EndpointBodyInput,
-  EndpointParams,
-  EndpointResponse,
-} from '@semestay/contract/core';
 import type { ApiRoute } from '@semestay/contract/endpoints';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { muteAlerts } from '@/store/alert-banner';
-import { callEndpoint } from './client';
+import { callEndpoint, type RouteBody, type RouteParams, type RouteResponse } from './client';
 import { listingKeys } from './listings';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { payoutKeys } from './payouts';
@@ -92,23 +86,22 @@ export async function applyBookingChange<Result>(change: Promise<Result>): Promi
 }
 
 /** Calls a `/bookings/:id/…` route that changes the booking. */
-export function sendBookingCommand<E extends Endpoint>(
-  endpoint: E,
-  params: EndpointParams<E>,
-  body?: EndpointBodyInput<E>,
-): Promise<EndpointResponse<E>> {
-  const route = `${endpoint.method.toUpperCase()} ${endpoint.path}` as ApiRoute;
-  const change = callEndpoint(route, { params, body } as object);
-  return applyBookingChange(change as Promise<EndpointResponse<E>>);
+export function sendBookingCommand<Route extends ApiRoute>(
+  route: Route,
+  params: RouteParams<Route>,
+  body?: RouteBody<Route>,
+): Promise<RouteResponse<Route>> {
+  return applyBookingChange(callEndpoint(route, { params, body }));
 }
 
 export function acceptProposal(
   { id, bookingId }: Proposal,
   acceptance: ProposalAcceptance,
 ): Promise<unknown> {
-  const request = { params: { id: bookingId, proposalId: id }, body: acceptance };
-  return applyBookingChange(
-    callEndpoint('POST /bookings/:id/proposals/:proposalId/accept', request),
+  return sendBookingCommand(
+    'POST /bookings/:id/proposals/:proposalId/accept',
+    { id: bookingId, proposalId: id },
+    acceptance,
   );
 }
 
