@@ -39,6 +39,19 @@ const test = journeyTest.extend<{ release: Release; releasedDevice: Page }>({
   },
 });
 
+/** `page.route` would turn off the HTTP cache, and each load would compile the bundle again. */
+async function holdApiRequests(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  session.on('Fetch.requestPaused', ({ request, requestId }) => {
+    if (isApiUrl(new URL(request.url))) return;
+    // This rejects when a navigation has cancelled the request.
+    session.send('Fetch.continueRequest', { requestId }).catch(() => undefined);
+  });
+  await session.send('Fetch.enable', {
+    patterns: [{ resourceType: 'XHR' }, { resourceType: 'Fetch' }],
+  });
+}
+
 test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
 
 for (const release of releases) {
@@ -63,7 +76,7 @@ for (const release of releases) {
     });
 
     test('a stored query cache crashes no screen', async ({ releasedDevice: page }) => {
-      await page.route(isApiUrl, () => undefined);
+      await holdApiRequests(page);
       for (const route of release.readFile('device.json').routes) {
         await page.goto(`/app${route}`);
         await page.getByRole('main').waitFor();
