@@ -56,5 +56,6 @@ module.exports = {
   globalTeardown: '<rootDir>/test/phone/server/global-teardown.cjs',
   // On an empty cache, a second worker would transform the same files at the same time.
   maxWorkers: 1,
-  testTimeout: 180_000,
+  // On an empty cache, the first test also waits for Babel to transform the app's screens.
+  testTimeout: 120_000,
 };

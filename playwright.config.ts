@@ -18,8 +18,8 @@ export default defineConfig({
   retries: 0,
   // Each worker's server opens up to 15 of PostgreSQL's default 100 connections.
   workers: 3,
-  timeout: 300_000,
-  expect: { timeout: 45_000 },
+  timeout: 150_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     launchOptions: {
@@ -40,7 +40,7 @@ export default defineConfig({
     viewport: phoneViewport,
     timezoneId: 'America/Detroit',
     reducedMotion: 'reduce',
-    actionTimeout: 45_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   projects: [

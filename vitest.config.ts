@@ -12,8 +12,8 @@ export default defineConfig({
     isolate: false,
     // A fault test opens up to 40 of the 100 connections that PostgreSQL allows by default.
     maxWorkers: 2,
-    testTimeout: 180_000,
-    hookTimeout: 360_000,
-    expect: { requireAssertions: true, poll: { timeout: 45_000 } },
+    testTimeout: 90_000,
+    hookTimeout: 180_000,
+    expect: { requireAssertions: true, poll: { timeout: 30_000 } },
   },
 });
