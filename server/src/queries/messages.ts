@@ -89,9 +89,10 @@ export function selectMessagesByClientId(
   database: Queryable,
   keys: { senderId: string; clientId: string }[],
 ): Promise<ViewedMessageRow[]> {
+  // The subqueries let batches of every size share one plan, as in `lockAvailableThreads`.
   return database.queryRows(
     `SELECT ${MESSAGE_COLUMNS}, body, counterpart_id, read_sequence, counterpart_read_sequence
-     FROM unnest($1::uuid[], $2::uuid[]) AS key (sender_id, client_id), LATERAL (
+     FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[])) AS key (sender_id, client_id), LATERAL (
        SELECT ${VIEWED_MESSAGE_COLUMNS}
        FROM messages JOIN ${READ_POSITIONS} USING (thread_id)
        WHERE messages.sender_id = key.sender_id AND messages.client_id = key.client_id

@@ -60,6 +60,7 @@ export function lockAvailableThreads(
   transaction: Queryable,
   threadIds: string[],
 ): Promise<LockedThread[]> {
+  // Given the array itself, PostgreSQL plans each small batch anew, which takes longer than its run.
   return transaction.queryRows(
     `SELECT threads.id, user_a, user_b, member_a.name AS name_a, member_b.name AS name_b,
             num_nonnulls(member_a.deleted_at, member_a.suspended_at,
@@ -73,7 +74,7 @@ export function lockAvailableThreads(
      FROM threads
      JOIN users AS member_a ON member_a.id = user_a
      JOIN users AS member_b ON member_b.id = user_b
-     WHERE threads.id = ANY($1)`,
+     WHERE threads.id = ANY (ARRAY(SELECT unnest($1::uuid[])))`,
     [threadIds],
   );
 }
