@@ -96,6 +96,13 @@ test('a transaction that times out in the queue counts as an outage', async ({
 test.each([
   ['last', async () => undefined],
   ['before a query', (transaction) => transaction.execute('SELECT 1')],
+  [
+    'before two uses of an unprepared statement',
+    async (transaction) => {
+      await transaction.submitStatement("SELECT 'unprepared'");
+      await transaction.execute("SELECT 'unprepared'");
+    },
+  ],
 ])(
   'a submitted statement that fails %s rolls its transaction back with its own error',
   async (_name, finishWork) => {

@@ -1,8 +1,6 @@
 import pg from 'pg';
 import { createQueryable, type Queryable } from './queryable';
 
-const IN_FAILED_TRANSACTION = '25P02';
-
 export interface Transaction extends Queryable {
   /** Runs `callback` once the transaction has committed, and never after a rollback. */
   afterCommit(callback: () => void): void;
@@ -45,9 +43,8 @@ export async function attemptTransaction<Result>(
       () => client.release(),
       () => client.release(true),
     );
-    // The first failure is the cause. Later statements only report that the transaction is aborted.
-    const isAborted = error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION;
-    throw isAborted ? statementErrors[0] : error;
+    // The first failure is the cause. Later statements fail only because the transaction is aborted.
+    throw error instanceof pg.DatabaseError ? (statementErrors[0] ?? error) : error;
   }
   client.release();
   for (const callback of commitCallbacks) callback();
