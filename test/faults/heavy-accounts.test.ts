@@ -3,6 +3,7 @@ import { get } from 'node:http';
 import { limits } from '@semestay/contract/core';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { withClient } from '../../dev/postgres';
+import { exportAccountData } from '../../server/src/workflows/accounts/export-account-data';
 import { queueMail } from '../../server/src/workflows/alerts/delivery';
 import { createConversation } from '../support/chat';
 import { buildPhotoForm, generatePhoto, uploadPhoto } from '../support/listings';
@@ -43,6 +44,14 @@ describe('an export of 20 MB', async () => {
 
   test('is whole', async () => {
     expect((await sender.get('/me/export')).records.messages).toHaveLength(MESSAGE_COUNT);
+  });
+
+  test('holds under a tenth of itself in memory at a time', async () => {
+    const chunkLengths = [];
+    await exportAccountData(server.context, sender.id, async (chunks) => {
+      for await (const chunk of chunks) chunkLengths.push(chunk.length);
+    });
+    expect(Math.max(...chunkLengths)).toBeLessThan(2_000_000);
   });
 
   test('runs once at a time for an account', async () => {

@@ -48,6 +48,15 @@ test('of 25 simultaneous new listings, 20 are stored', async () => {
   );
 });
 
+test('an account has at most 50 active listings', async () => {
+  await server.database.execute('UPDATE users SET active_listing_quota = NULL WHERE id = $1', [
+    agent.id,
+  ]);
+  expect(await agent.request('POST', '/listings', listingInput)).toMatchObject(
+    buildRefusal('50 active listings'),
+  );
+});
+
 test('the daily quota opens again after 24 hours', async () => {
   const { provider } = await createProviderAtQuota();
   await advanceClock(server, 24 * 3600);
