@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { PaymentFailureReason } from '@semestay/contract/bookings';
 import { setInstrument } from '../../dev/stand-ins/processor/instrument-store';
 import { listOpenPayments } from '../../dev/stand-ins/processor/payment-store';
 import type { InstrumentType } from '../../server/src/ports/payment-processor';
@@ -17,10 +18,14 @@ export async function createOpenCharge(server: TestServer, outcome: 'approval' |
   return { ...fixture, response: await fixture.tenant.request('POST', `${fixture.path}/charge`) };
 }
 
-/** Lets the booking's open payments succeed at the processor, and applies its events. */
-export async function settleOpenPayments(server: TestServer, { id }: { id: string }) {
+/** Ends the booking's open payments at the processor, and applies its events. By default they succeed. */
+export async function settleOpenPayments(
+  server: TestServer,
+  { id }: { id: string },
+  failureReason?: PaymentFailureReason,
+) {
   for (const { bookingId, reference } of await listOpenPayments(server.database)) {
-    if (bookingId === id) await server.devServer.standIns.settlePayment(reference);
+    if (bookingId === id) await server.devServer.standIns.settlePayment(reference, failureReason);
   }
   await server.runDueWork();
 }

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { listOpenPayments } from '../../../dev/stand-ins/processor/payment-store';
+import { closePayment, listOpenPayments } from '../../../dev/stand-ins/processor/payment-store';
 import { shareBookingServer } from '../../support/booking-server';
 import { createBooking, setClockToDate } from '../../support/bookings';
 import { getBookingState, listAlertTitles } from '../../support/money';
-import { createOpenCharge, createPayer } from '../../support/payments';
+import { createOpenCharge, createPayer, settleOpenPayments } from '../../support/payments';
 
 const mails = [];
 const server = await shareBookingServer((services) => ({
@@ -11,12 +11,9 @@ const server = await shareBookingServer((services) => ({
   mailer: { ...services.mailer, sendMail: async (mail) => void mails.push(mail) },
 }));
 
-async function failOpenCharge({ id }, date: string) {
+async function failOpenCharge(stay, date: string) {
   await setClockToDate(server, date);
-  const payments = await listOpenPayments(server.database);
-  const { reference } = payments.find(({ bookingId }) => bookingId === id);
-  await server.devServer.standIns.settlePayment(reference, 'declined');
-  await server.runDueWork();
+  await settleOpenPayments(server, stay, 'declined');
 }
 
 /** The booking's own deadline is Apr 4. */
@@ -38,6 +35,16 @@ describe('a first payment that fails after its deadline', () => {
     const { tenant, path } = await createLateFailure();
     await server.setClock('2027-04-07T16:05:00Z');
     expect(await tenant.get(path)).toMatchObject({ state: 'cancelled', closureCause: 'not_paid' });
+  });
+
+  test('leaves the whole 24 hours when the server hears of it after downtime', async () => {
+    const { id, tenant, path } = await createOpenCharge(server, 'processing');
+    await setClockToDate(server, '2027-04-06');
+    const payments = await listOpenPayments(server.database);
+    const { reference } = payments.find(({ bookingId }) => bookingId === id);
+    await closePayment(server.database, reference, 'declined');
+    await setClockToDate(server, '2027-04-08');
+    expect((await tenant.get(path)).deadline.at).toMatch(/^2027-04-09T16/);
   });
 
   test.each(['tenant', 'provider'])('tells the %s the new deadline', async (role) => {

@@ -18,16 +18,18 @@ import { isTooSmallToCharge } from './money-records';
  * once, or a tenant could hold the spot for ever by starting payments. Returns the new deadline.
  */
 async function grantRetryTime(
-  { transaction, booking, at }: BookingChange,
+  { context, transaction, booking, at }: BookingChange,
   payment: PendingPayment,
 ): Promise<string | undefined> {
-  const retryUntil = addHours(at, PAYMENT_RETRY_HOURS);
   const lapse = getTimedTransition(booking);
-  if (payment.progress === null || booking.paymentRetryUntil || !lapse || lapse.dueAt >= retryUntil)
-    return undefined;
+  const isLate = lapse && lapse.dueAt < addHours(at, PAYMENT_RETRY_HOURS);
+  if (!isLate || payment.progress === null || booking.paymentRetryUntil) return undefined;
+  // After downtime, `at` is earlier than the failure, and than the tenant can hear of it.
+  const now = context.clock.now();
+  const retryUntil = addHours(now, PAYMENT_RETRY_HOURS);
   await extendPaymentDeadline(transaction, booking.id, retryUntil);
   // The failure's event takes the place of the reminder that a day is left.
-  await markReminded(transaction, booking.id, at);
+  await markReminded(transaction, booking.id, now);
   return retryUntil.toISOString();
 }
 
