@@ -1,10 +1,11 @@
-import { createBooking } from '../support/bookings';
+import { createBooking, setClockToDate } from '../support/bookings';
+import { createCheapBooking } from '../support/minimum-charge';
 import { listMoneyMoves } from '../support/money';
-import { removeInstrument } from '../support/payments';
+import { createOpenCharge, removeInstrument, settleOpenPayments } from '../support/payments';
 import { createUser } from '../support/users';
 import { addInstrument } from '../support/vendor-pages';
 import { pressButton } from './account-actions';
-import { confirmAction, expectScreenText } from './booking-actions';
+import { confirmAction, expectScreenText, getGroup } from './booking-actions';
 import { expect, test } from './fixtures';
 import { chooseOnVendorPage, completeIdentityCheck } from './payment-actions';
 
@@ -75,4 +76,42 @@ test('a parent pays through the link and covers later rent, until it is turned o
 
   await confirmAction(tenantPage, 'Turn off the link', 'Turn off');
   expect((await fetch(url)).status).toBe(404);
+});
+
+test('the rent schedule shows a joined last rent as the one charge that it is', async ({
+  server,
+  openApp,
+}) => {
+  const { id, tenant } = await createCheapBooking(server, 'released', '2027-06-01');
+  const page = await openApp(tenant, `/booking/${id}/rent`);
+
+  await expect(getGroup(page, 'Upcoming')).toHaveText(/UpcomingMay 1, 2027\$9\.30$/);
+});
+
+test('a first payment that includes all the rent leaves none to pay automatically', async ({
+  server,
+  openApp,
+}) => {
+  const { id, tenant } = await createCheapBooking(server, 'paid_escrow', '2027-05-01');
+  const page = await openApp(tenant, `/booking/${id}/rent`);
+
+  await expect(getGroup(page, 'Paid')).toContainText('Apr 1, 2027$9.29');
+  await expect(page.getByRole('switch')).toHaveCount(0);
+});
+
+test('a slow first payment that fails after its deadline is made again', async ({
+  server,
+  openApp,
+}) => {
+  const stay = await createOpenCharge(server, 'processing');
+  await setClockToDate(server, '2027-04-06');
+  const page = await openApp(stay.tenant, `/booking/${stay.id}/payment`);
+
+  await settleOpenPayments(server, stay, 'declined');
+  await expectScreenText(page, /Your spot is held until .*Apr 7/);
+  await pressButton(page, 'Try again');
+  await expect(page).toHaveURL(/checkout$/);
+  await confirmAction(page, 'Try again', 'Confirm payment');
+
+  expect(await listMoneyMoves(server, stay)).toEqual(['charge 145000']);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addCalendarDays } from '../core';
-import { listRentCharges, planUnpaidRent } from './rent-charges';
+import { listRentCharges, listScheduledRent, planUnpaidRent } from './rent-charges';
 import { getFirstPaymentCents, sumRent, type BookingTerms } from './rent-schedule';
 
 const minimumChargeCents = 50;
@@ -38,6 +38,17 @@ test('no charge is below the minimum unless the whole stay is', () => {
     expect(Math.min(...listChargeAmounts(terms))).toBeGreaterThanOrEqual(
       Math.min(minimumChargeCents, getTotalCents(terms)),
     );
+  });
+  fc.assert(property, { seed: 2027, numRuns: 500 });
+});
+
+test('the schedule shows the rent of each charge', () => {
+  const property = fc.property(termsArbitrary, (terms) => {
+    const plan = { ...planUnpaidRent(terms, minimumChargeCents), minimumChargeCents };
+    const amounts = listScheduledRent(plan).map(
+      ({ amountCents }, index) => amountCents + (index === 0 ? terms.depositCents : 0),
+    );
+    expect(amounts).toEqual(listChargeAmounts(terms));
   });
   fc.assert(property, { seed: 2027, numRuns: 500 });
 });

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../core';
+import { formatMoney, type CalendarDate } from '../core';
 import {
   listFirstPaymentPeriods,
   listUnpaidRent,
@@ -20,6 +20,12 @@ interface ChargedRentRecord extends RentRecord {
 
 export type RentPlan = BookingTerms & Pick<RentRecord, 'rentPeriods' | 'joinedRentCents'>;
 
+export type ScheduledPlan = Omit<ChargedRentRecord, 'state' | 'stayEndedAt'>;
+
+function toRentCharge(period: RentPeriod): RentCharge {
+  return { periods: [period], ...period };
+}
+
 /**
  * A charge takes in the following periods until both it and the rest reach `minimumCents`.
  * `depositCents` counts toward the first charge.
@@ -39,7 +45,7 @@ function joinPeriods(
       charge.periods.push(period);
     } else {
       if (charges.length === maxCount) break;
-      charges.push({ periods: [period], ...period });
+      charges.push(toRentCharge(period));
     }
     remainingCents -= period.amountCents;
   }
@@ -57,6 +63,32 @@ export function findOldestRentCharge(booking: ChargedRentRecord): RentCharge | u
 
 export function listLaterRent(booking: ChargedRentRecord, today: CalendarDate): RentCharge[] {
   return listRentCharges(booking).filter(({ dueDate }) => dueDate > today);
+}
+
+export function listOverdueRent(booking: ChargedRentRecord, today: CalendarDate): RentCharge[] {
+  return listRentCharges(booking).filter(({ dueDate }) => dueDate < today);
+}
+
+/**
+ * The whole stay's rent as people are shown it, in date order: the first payment's rent, each later
+ * period that is paid or waived, and each charge that is left.
+ */
+export function listScheduledRent(plan: ScheduledPlan): RentCharge[] {
+  const firstPeriods = listFirstPaymentPeriods(plan);
+  const laterPeriods = plan.rentPeriods.slice(firstPeriods.length);
+  const settledPeriods = laterPeriods.filter(({ status }) => status !== 'due');
+  const duePeriods = laterPeriods.filter(({ status }) => status === 'due');
+  return [
+    ...joinPeriods(firstPeriods, Infinity),
+    ...settledPeriods.map(toRentCharge),
+    ...joinPeriods(duePeriods, plan.minimumChargeCents),
+  ].sort((first, second) => first.periodIndex - second.periodIndex);
+}
+
+/** Why the schedule of `plan` has an amount that is not a period's own rent, if it has one. */
+export function explainJoinedRent(plan: ScheduledPlan): string | undefined {
+  if (listScheduledRent(plan).every(({ periods }) => periods.length === 1)) return undefined;
+  return `Rent below ${formatMoney(plan.minimumChargeCents)} is too small to charge alone, so it is part of the payment before it.`;
 }
 
 /** The rent of a stay on `terms` for which nothing has been paid. */

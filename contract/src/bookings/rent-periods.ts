@@ -54,10 +54,6 @@ export function listUnpaidRent(booking: RentRecord): RentPeriod[] {
     .filter(({ status, amountCents }) => status === 'due' && amountCents > 0);
 }
 
-export function listOverdueRent(booking: RentRecord, today: CalendarDate): RentPeriod[] {
-  return listUnpaidRent(booking).filter(({ dueDate }) => dueDate < today);
-}
-
 /** The last day of the latest paid period. An earlier period may still be owed. */
 export function getPaidThroughDate(rentPeriods: RentPeriod[]): CalendarDate | null {
   return rentPeriods.filter(({ status }) => status === 'paid').at(-1)?.endDate ?? null;

@@ -53,7 +53,6 @@ interface BookingSchedule {
   awaitsTenant: boolean;
   awaitsProvider: boolean;
   hasUnsentPayment: boolean;
-  minimumChargeCents: number;
 }
 
 export async function saveBookingSchedule(
@@ -64,7 +63,7 @@ export async function saveBookingSchedule(
   await transaction.submitStatement(
     `UPDATE bookings
      SET processed_at = $2, next_due_at = $3, is_active = $4, awaits_tenant = $5,
-         awaits_provider = $6, is_claimed = $7, minimum_charge_cents = $8
+         awaits_provider = $6, is_claimed = $7
      WHERE id = $1`,
     [
       bookingId,
@@ -74,7 +73,6 @@ export async function saveBookingSchedule(
       schedule.awaitsTenant,
       schedule.awaitsProvider,
       schedule.hasUnsentPayment,
-      schedule.minimumChargeCents,
     ],
   );
 }

@@ -12,6 +12,7 @@ export interface NewBooking {
   startDate: CalendarDate;
   endDate: CalendarDate;
   joinedRentCents: number;
+  minimumChargeCents: number;
 }
 
 /** Copies the provider, the time zone and every term from the listing. */
@@ -25,10 +26,10 @@ export async function insertBooking(
     `INSERT INTO bookings (
        id, listing_id, tenant_id, thread_id, partner_booking_id, note, start_date, end_date,
        provider_id, rent_cents, deposit_cents, time_zone, home_terms,
-       state, state_changed_at, created_at, processed_at, joined_rent_cents)
+       state, state_changed_at, created_at, processed_at, joined_rent_cents, minimum_charge_cents)
      SELECT $1, listing.id, $3, $4, $5, $6, $7, $8,
             listing.provider_id, listing.price_cents, listing.deposit_cents, city.time_zone,
-            get_home_terms(listing), 'requested', $9, $9, $9, $10
+            get_home_terms(listing), 'requested', $9, $9, $9, $10, $11
      FROM listings listing JOIN cities city ON city.id = listing.city_id
      WHERE listing.id = $2`,
     [
@@ -42,6 +43,7 @@ export async function insertBooking(
       endDate,
       now,
       booking.joinedRentCents,
+      booking.minimumChargeCents,
     ],
   );
 }
@@ -122,6 +124,17 @@ export async function updateBookingTerms(
      WHERE id = $1`,
     [bookingId, startDate, endDate, rentCents, depositCents, joinedRentCents],
   );
+}
+
+export async function updateMinimumCharge(
+  transaction: Queryable,
+  bookingId: string,
+  minimumChargeCents: number,
+): Promise<void> {
+  await transaction.submitStatement('UPDATE bookings SET minimum_charge_cents = $2 WHERE id = $1', [
+    bookingId,
+    minimumChargeCents,
+  ]);
 }
 
 export async function markPaused(

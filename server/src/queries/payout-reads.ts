@@ -98,7 +98,9 @@ export function getProviderPayoutSummary(
        FROM (
          SELECT date, amount_cents, false AS is_escrow FROM own_payouts WHERE state = 'scheduled' AND NOT is_overdue
          UNION ALL
-         SELECT greatest(start_date, ${TODAY}), rent_cents + joined_rent_cents + deposit_cents, true
+         -- A deposit below the minimum goes back to the tenant.
+         SELECT greatest(start_date, ${TODAY}), rent_cents + joined_rent_cents
+                  + CASE WHEN deposit_cents < minimum_charge_cents THEN 0 ELSE deposit_cents END, true
          FROM bookings booking WHERE provider_id = $1 AND state = 'paid_escrow' AND paused_at IS NULL
        ) upcoming
        GROUP BY date ORDER BY date LIMIT 1

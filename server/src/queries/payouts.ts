@@ -1,4 +1,4 @@
-import { PAYOUT_DELAY_DAYS, type PayoutState } from '@semestay/contract/bookings';
+import { PAYOUT_DELAY_DAYS, type PayoutState, type RentCharge } from '@semestay/contract/bookings';
 import type { CalendarDate } from '@semestay/contract/core';
 import type { Queryable } from '../database/queryable';
 
@@ -32,25 +32,29 @@ export async function insertFirstPayout(
   );
 }
 
-/** Leaves one unfunded payout for each unpaid rent period, and no other. */
+/** Leaves one unfunded payout for each of `charges`, and no other. */
 export async function syncScheduledPayouts(
   transaction: Queryable,
   bookingId: string,
+  charges: RentCharge[],
 ): Promise<void> {
   await transaction.submitStatement(
-    `WITH unpaid AS (
-       SELECT period_index, due_date, amount_cents FROM rent_periods
-       WHERE booking_id = $1 AND status = 'due' AND amount_cents > 0
-     ), deletion AS (
-       DELETE FROM payouts
-       WHERE booking_id = $1 AND payable_at IS NULL AND period_index NOT IN (SELECT period_index FROM unpaid)
+    `WITH deletion AS (
+       DELETE FROM payouts WHERE booking_id = $1 AND payable_at IS NULL AND period_index <> ALL ($2)
      )
      INSERT INTO payouts (booking_id, provider_id, period_index, rent_cents, deposit_cents, due_date)
      SELECT $1, (SELECT provider_id FROM bookings WHERE id = $1), period_index, amount_cents, 0,
-            due_date + $2::integer
-     FROM unpaid
-     ON CONFLICT (booking_id, period_index) DO UPDATE SET rent_cents = excluded.rent_cents`,
-    [bookingId, PAYOUT_DELAY_DAYS],
+            due_date + $5::integer
+     FROM unnest($2::integer[], $3::integer[], $4::date[]) AS charge (period_index, amount_cents, due_date)
+     ON CONFLICT (booking_id, period_index) DO UPDATE SET rent_cents = excluded.rent_cents
+       WHERE payouts.rent_cents <> excluded.rent_cents`,
+    [
+      bookingId,
+      charges.map(({ periodIndex }) => periodIndex),
+      charges.map(({ amountCents }) => amountCents),
+      charges.map(({ dueDate }) => dueDate),
+      PAYOUT_DELAY_DAYS,
+    ],
   );
 }
 

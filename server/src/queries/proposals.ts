@@ -10,6 +10,8 @@ export interface OpenProposal extends Omit<
   previousEndDate: CalendarDate;
   /** The number of rent periods on the proposed terms. */
   periodCount: number;
+  /** The later rent in the first payment on the proposed terms. */
+  joinedRentCents: number;
   signedName: string | null;
 }
 
@@ -23,7 +25,7 @@ export const PROPOSAL_COLUMN = `
   (SELECT json_build_object(
      'id', id, 'kind', kind, 'proposedBy', proposed_by, 'startDate', start_date, 'endDate', end_date,
      'rentCents', rent_cents, 'depositCents', deposit_cents, 'bookingState', booking_state,
-     'previousEndDate', previous_end_date, 'periodCount', period_count,
+     'previousEndDate', previous_end_date, 'periodCount', period_count, 'joinedRentCents', joined_rent_cents,
      'agreement', proposal.agreement, 'signedName', signed_name,
      'createdAt', format_instant(created_at), 'expiresAt', format_instant(expires_at))
    ${FROM_OPEN_PROPOSAL}) AS proposal`;
@@ -48,8 +50,9 @@ export async function insertProposal(
   await transaction.submitStatement(
     `INSERT INTO booking_proposals (
        booking_id, id, kind, proposed_by, start_date, end_date, rent_cents, deposit_cents,
-       booking_state, previous_end_date, period_count, agreement, signed_name, created_at, expires_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
+       booking_state, previous_end_date, period_count, agreement, signed_name, created_at, expires_at,
+       joined_rent_cents)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
     [
       bookingId,
       id,
@@ -66,6 +69,7 @@ export async function insertProposal(
       signedName,
       proposal.createdAt,
       proposal.expiresAt,
+      proposal.joinedRentCents,
     ],
   );
 }

@@ -1,4 +1,4 @@
-import type { Booking, RentPeriod } from '@semestay/contract/bookings';
+import { listScheduledRent, type Booking, type RentPeriod } from '@semestay/contract/bookings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, Divider } from '@/components/ui';
@@ -26,10 +26,9 @@ function getGroupName(
 }
 
 export function RentPeriodGroups({ booking }: { booking: Booking }): ReactNode {
+  const schedule = listScheduledRent(booking);
   return groups.map(({ name, ...badge }) => {
-    const periods = booking.rentPeriods.filter(
-      (period) => period.amountCents > 0 && getGroupName(booking, period) === name,
-    );
+    const periods = schedule.filter((period) => getGroupName(booking, period) === name);
     if (periods.length === 0) return null;
     return (
       <View key={name} role="group" aria-label={badge.label} className="gap-3">

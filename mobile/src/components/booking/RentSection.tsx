@@ -1,9 +1,10 @@
-import { bookingActionRules, type Booking } from '@semestay/contract/bookings';
+import { bookingActionRules, listUnpaidRent, type Booking } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Card, KeyValueRow, Section, showErrorToast, SwitchRow } from '@/components/ui';
 import { sendBookingCommand } from '@/lib/api/bookings';
+import { JoinedRentNote } from './JoinedRentNote';
 import { RentPeriodGroups } from './RentPeriodGroups';
 
 export function describePrice({ rentCents, depositCents }: Booking): string {
@@ -11,8 +12,8 @@ export function describePrice({ rentCents, depositCents }: Booking): string {
   return `${formatMoney(rentCents)} a month, ${deposit} deposit`;
 }
 
-export function canSetAutoPay({ actions, schedule }: Booking): boolean {
-  return actions.includes('set_auto_pay') && schedule.length > 1;
+export function canSetAutoPay(booking: Booking): boolean {
+  return booking.actions.includes('set_auto_pay') && listUnpaidRent(booking).length > 0;
 }
 
 function describeAutoPay({ payerLink }: Booking, isOn: boolean): string {
@@ -50,6 +51,7 @@ export function RentSection({ booking }: { booking: Booking }): ReactElement {
       <Card role="group" aria-label="Rent schedule">
         <RentPeriodGroups booking={booking} />
         <KeyValueRow label="Total rent" value={formatMoney(booking.totalRentCents)} isTotal />
+        <JoinedRentNote plan={booking} />
       </Card>
     </Section>
   );

@@ -6,7 +6,7 @@ const booking = {
   status: { label: 'Status label' },
   startDate: '2027-05-15',
   endDate: '2027-07-14',
-  rentPeriods: [{ dueDate: '2027-06-15', status: 'due' }],
+  rentPeriods: [{ dueDate: '2027-06-15', status: 'due', amountCents: 950_00 }],
   amountDue: null,
 };
 
@@ -20,6 +20,11 @@ test.each([
   [{ amountDue: { amountCents: 950_00 } }, '2027-06-16', 'Rent overdue since Jun 15'],
   [{ amountDue: null }, '2027-06-16', 'Status label'],
   [{ rentPeriods: [{ dueDate: '2027-06-15', status: 'paid' }] }, '2027-06-16', 'Last day Jul 14'],
+  [
+    { rentPeriods: [{ dueDate: '2027-07-14', status: 'due', amountCents: 0 }] },
+    '2027-06-16',
+    'Last day Jul 14',
+  ],
 ])('a stay with %j on %s reads "%s"', (overrides, today, text) => {
   expect(describeNextDate({ ...booking, ...overrides }, today)).toBe(text);
 });

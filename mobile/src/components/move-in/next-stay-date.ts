@@ -16,7 +16,9 @@ export function describeNextDate(booking: Booking, today: CalendarDate): string 
       ? `Move in ${formatUpcomingDate(startDate, today)}`
       : `Started ${formatCalendarDate(startDate, 'MMM d')}`;
   }
-  const dueDate = rentPeriods.find((period) => period.status === 'due')?.dueDate;
+  const dueDate = rentPeriods.find(
+    (period) => period.status === 'due' && period.amountCents > 0,
+  )?.dueDate;
   if (!dueDate) return `Last day ${formatUpcomingDate(endDate, today)}`;
   if (dueDate >= today) return `Rent due ${formatUpcomingDate(dueDate, today)}`;
   // `amountDue` is null while the booking is paused, and in a copy cached before `dueDate`.

@@ -1,11 +1,13 @@
 import {
   describeFirstPaymentParts,
+  listScheduledRent,
   planUnpaidRent,
   sumAmounts,
   type StayTerms,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
+import { JoinedRentNote } from '@/components/booking/JoinedRentNote';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { Card, Divider, KeyValueRow, Notice, Section } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
@@ -17,8 +19,11 @@ interface PaymentPreviewProps {
 
 export function PaymentPreview({ terms, depositCents }: PaymentPreviewProps): ReactElement {
   const minimumChargeCents = useServerInfo().data?.minimumChargeCents ?? 0;
-  const plan = planUnpaidRent({ ...terms, depositCents }, minimumChargeCents);
-  const schedule = plan.rentPeriods;
+  const plan = {
+    minimumChargeCents,
+    ...planUnpaidRent({ ...terms, depositCents }, minimumChargeCents),
+  };
+  const schedule = listScheduledRent(plan);
 
   return (
     <Section title="Payment schedule" description="What you pay, in USD">
@@ -27,6 +32,7 @@ export function PaymentPreview({ terms, depositCents }: PaymentPreviewProps): Re
         <Divider />
         <KeyValueRow label="Total rent" value={formatMoney(sumAmounts(schedule))} isTotal />
         <KeyValueRow label="Refundable deposit" value={formatMoney(depositCents)} />
+        <JoinedRentNote plan={plan} />
       </Card>
       <Notice
         tone="good"

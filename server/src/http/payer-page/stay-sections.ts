@@ -1,6 +1,8 @@
 import {
   DISPUTE_WINDOW_HOURS,
+  explainJoinedRent,
   isConsentMissing,
+  listScheduledRent,
   parseAgreementText,
   summarizeRentSchedule,
   type Booking,
@@ -48,9 +50,12 @@ export function renderEscrowPromise({ tenantName, booking }: PayerView): Html | 
   );
 }
 
-export function renderSchedule({ rentPeriods, depositCents, totalRentCents }: Booking): Html {
+export function renderSchedule(booking: Booking): Html {
+  const { depositCents, totalRentCents } = booking;
+  const schedule = listScheduledRent(booking);
+  const note = explainJoinedRent(booking);
   const rentRows = Object.entries(suffixesByStatus).flatMap(([status, suffix]) =>
-    summarizeRentSchedule(rentPeriods.filter((period) => period.status === status)).map(
+    summarizeRentSchedule(schedule.filter((rent) => rent.status === status)).map(
       ({ label, amountCents, paymentCount }) => [
         label,
         `${paymentCount > 1 ? `${paymentCount} × ` : ''}${formatMoney(amountCents)}${suffix}`,
@@ -62,7 +67,8 @@ export function renderSchedule({ rentPeriods, depositCents, totalRentCents }: Bo
       ...Object.fromEntries(rentRows),
       'Total rent': formatMoney(totalRentCents),
       'Refundable deposit': formatMoney(depositCents),
-    })}`;
+    })}
+    ${note && html`<p class="muted">${note}</p>`}`;
 }
 
 export function renderAgreement({ agreement, booking }: PayerView): Html {

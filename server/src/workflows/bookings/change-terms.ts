@@ -1,9 +1,9 @@
 import { mergeTerms, planRent, type BookingTerms } from '@semestay/contract/bookings';
 import { updateBookingTerms } from '../../queries/booking-writes';
-import { syncScheduledPayouts } from '../../queries/payouts';
 import { saveRentPeriods } from '../../queries/rent-periods';
 import { reallocateEscrow } from './payments/escrow';
 import { assertChargeUnaffected } from './payments/payment-conflicts';
+import { schedulePayouts } from './payments/schedule-payouts';
 import type { BookingChange } from './steps/booking-change';
 
 /** Stores new terms with their rent periods and payouts. Returns `change` on those terms. */
@@ -18,6 +18,6 @@ export async function changeTerms<Change extends BookingChange>(
   await updateBookingTerms(transaction, booking.id, plan);
   if (booking.state === 'paid_escrow') await reallocateEscrow(change, plan);
   else await saveRentPeriods(transaction, booking.id, plan.rentPeriods);
-  if (booking.state === 'released') await syncScheduledPayouts(transaction, booking.id);
+  if (booking.state === 'released') await schedulePayouts(transaction, booking);
   return { ...change, booking };
 }

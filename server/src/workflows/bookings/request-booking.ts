@@ -175,9 +175,10 @@ export async function storeRequest(
   );
   await consumeRequestQuotas(context, transaction, userId, request.listingId);
 
+  const minimumChargeCents = getMinimumChargeCents(context);
   const rentPlan = planUnpaidRent(
     { startDate: request.startDate, endDate: request.endDate, rentCents: priceCents, depositCents },
-    getMinimumChargeCents(context),
+    minimumChargeCents,
   );
   const teammateBookingId = randomUUID();
   const ownSpot = { id: bookingId, tenantId: userId, note: request.note };
@@ -192,7 +193,7 @@ export async function storeRequest(
     await requestSpot(
       context,
       transaction,
-      { ...request, ...rentPlan, ...spot, providerId, requesterId: userId },
+      { ...request, ...rentPlan, ...spot, minimumChargeCents, providerId, requesterId: userId },
       now,
     );
   }

@@ -12,6 +12,7 @@ import {
   getAgreementSource,
   insertAgreement,
 } from '../../../queries/agreements';
+import { changeTerms } from '../change-terms';
 import type { BookingChange } from '../steps/booking-change';
 import { describeDeadline, recordEvent } from '../steps/record-event';
 import { renderAgreement } from './render-agreement';
@@ -42,6 +43,9 @@ export async function issueAgreement(
   event: { title: string; text: PartyText },
 ): Promise<void> {
   const { transaction, booking, at } = change;
+  // The minimum charge may have changed since the terms were set.
+  if (planRent(booking, mergeTerms(booking)).joinedRentCents !== booking.joinedRentCents)
+    await changeTerms(change, {});
   if (booking.hasAgreement) await deleteUnlockedAgreement(transaction, booking.id);
   await insertAgreement(transaction, booking.id, await draftAgreement(change), at);
   const deadline = describeDeadline({

@@ -3,6 +3,7 @@ import {
   DEPOSIT_RETURN_DAYS,
   DISPUTE_WINDOW_HOURS,
   getFirstPaymentCents,
+  listScheduledRent,
   RENT_RETRY_DAYS,
   sumAmounts,
   summarizeRentSchedule,
@@ -12,6 +13,7 @@ import {
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import { roomTypeLabels, type LandlordConsent } from '@semestay/contract/listings';
 import type { AgreementSource } from '../../../queries/agreements';
+import { isTooSmallToCharge } from '../payments/money-records';
 
 type AgreementInput = AgreementTerms &
   AgreementSource &
@@ -46,8 +48,9 @@ function nameParty(name: string): string {
   return name || 'the account holder who signs below';
 }
 
-function renderSmallRent({ rentPeriods, minimumChargeCents }: AgreementInput): string[] {
-  if (!rentPeriods.some(({ amountCents }) => amountCents < minimumChargeCents)) return [];
+function renderSmallRent(input: AgreementInput): string[] {
+  const { rentPeriods, minimumChargeCents } = input;
+  if (!rentPeriods.some(({ amountCents }) => isTooSmallToCharge(input, amountCents))) return [];
   return [
     `Rent below ${formatMoney(minimumChargeCents)} is too small to charge alone, so it is ` +
       'charged together with the neighboring payment, on the earlier of their dates. If no other ' +
@@ -58,7 +61,7 @@ function renderSmallRent({ rentPeriods, minimumChargeCents }: AgreementInput): s
 }
 
 function renderRent(input: AgreementInput): Section {
-  const schedule = input.rentPeriods;
+  const schedule = listScheduledRent(input);
   return [
     'Rent',
     `The rent is ${formatMoney(input.rentCents)} a month for one spot. All amounts are in US ` +
@@ -72,9 +75,10 @@ function renderRent(input: AgreementInput): Section {
   ];
 }
 
-function renderDeposit({ depositCents, minimumChargeCents }: AgreementInput): Section {
+function renderDeposit(input: AgreementInput): Section {
+  const { depositCents } = input;
   if (depositCents === 0) return ['Deposit', 'There is no deposit.'];
-  if (depositCents < minimumChargeCents) {
+  if (isTooSmallToCharge(input, depositCents)) {
     return [
       'Deposit',
       `The deposit is ${formatMoney(depositCents)}. That is too small to charge to the ` +

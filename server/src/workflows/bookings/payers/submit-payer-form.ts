@@ -100,7 +100,7 @@ async function payAmountDue(
     await coverRent(context, access, token, form.coverCents);
   if (payerId !== payer.id) {
     throw new RefusalError(bookingRefusals.wrongState, {
-      message: 'Someone else made that payment first, so your card was not charged for it.',
+      message: 'Someone else started that payment first, so your card was not charged for it.',
     });
   }
 }

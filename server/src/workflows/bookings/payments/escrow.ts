@@ -9,7 +9,7 @@ import { formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import { saveFirstChargeResult } from '../../../queries/booking-writes';
 import type { ChargeOrigin, PendingPayment } from '../../../queries/payments';
-import { insertFirstPayout, syncScheduledPayouts } from '../../../queries/payouts';
+import { insertFirstPayout } from '../../../queries/payouts';
 import { saveRentPeriods, updateRentStatus } from '../../../queries/rent-periods';
 import { getPeriodChargeId } from '../../../queries/source-charges';
 import { changeState, type BookingChange } from '../steps/booking-change';
@@ -17,6 +17,7 @@ import { describeDeadline, recordEvent } from '../steps/record-event';
 import { openDisputeWindow } from './dispute-window';
 import { recordFirstChargeFailure } from './first-charge-failure';
 import { explainChargeFailure, postToLedger, reservePayment } from './money-records';
+import { schedulePayouts } from './schedule-payouts';
 
 export function reserveFirstCharge(change: BookingChange, origin: ChargeOrigin): Promise<string> {
   const { booking } = change;
@@ -86,14 +87,14 @@ export async function reallocateEscrow(change: BookingChange, plan: RentPlan): P
   await postToLedger(change, { from: 'escrow', to: 'owed_to_tenant', amountCents, paymentId });
 }
 
-/** Makes the escrow the provider's, and schedules a payout for every rent period. */
+/** Makes the escrow the provider's, and schedules the later payouts. */
 export async function releaseEscrow(change: BookingChange): Promise<void> {
   const { transaction, booking, at } = change;
   const amountCents = booking.money.escrowCents;
   await postToLedger(change, { from: 'escrow', to: 'owed_to_provider', amountCents });
   const dueDate = getDateInZone(at, booking.timeZone);
   await insertFirstPayout(transaction, booking.id, { payableAt: at, dueDate });
-  await syncScheduledPayouts(transaction, booking.id);
+  await schedulePayouts(transaction, booking);
 }
 
 /** Makes the escrow the tenant's again. The refund step then sends it. */

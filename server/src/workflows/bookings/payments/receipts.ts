@@ -1,5 +1,6 @@
 import { getOtherRole, isClosedState, type BookingRole } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatDateRange } from '@semestay/contract/core';
+import type { LockedBooking } from '../../../queries/booking-locks';
 import { takeUnrefundedDeposit } from '../../../queries/deposit-returns';
 import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
 import { insertReceipt, type NewReceipt } from '../../../queries/receipts';
@@ -41,6 +42,15 @@ function itemizeDepositCharge(
   return { purpose: 'Return of the deposit', lines: [{ label: 'Deposit return', amountCents }] };
 }
 
+/** The deposit is the last part of the escrow to go back, so that several refunds name it once. */
+function getRefundedEscrowDeposit(
+  { depositCents, money }: LockedBooking,
+  refundCents: number,
+): number {
+  const owedCents = money.owedToTenantCents;
+  return Math.min(depositCents, owedCents) - Math.min(depositCents, owedCents - refundCents);
+}
+
 async function itemizeRefund(
   { transaction, booking }: BookingChange,
   { amountCents, source }: PendingPayment,
@@ -49,7 +59,7 @@ async function itemizeRefund(
   // Only the first charge included the deposit.
   const maxDepositCents = source?.periodIndex === 0 ? amountCents : 0;
   const depositCents = isEscrowRefund
-    ? Math.min(booking.depositCents, maxDepositCents)
+    ? getRefundedEscrowDeposit(booking, amountCents)
     : await takeUnrefundedDeposit(transaction, booking.id, maxDepositCents);
   const rentCents = amountCents - depositCents;
   const subjects = [rentCents > 0 && 'rent', depositCents > 0 && 'the deposit'].filter(Boolean);

@@ -19,12 +19,8 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { FinalPaymentResult } from '../../../ports/payment-processor';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import type { ChargeOrigin, PendingPayment } from '../../../queries/payments';
-import {
-  markPayoutFunded,
-  syncScheduledPayouts,
-  type PayoutTiming,
-} from '../../../queries/payouts';
-import { markRentChargeFailed, updateRentStatus } from '../../../queries/rent-periods';
+import { markPayoutFunded, type PayoutTiming } from '../../../queries/payouts';
+import { markRentChargeFailed } from '../../../queries/rent-periods';
 import { findCoveringPayer, reduceRentCover } from '../payers/rent-cover';
 import type { BookingChange, BookingStep } from '../steps/booking-change';
 import { recordEvent } from '../steps/record-event';
@@ -36,6 +32,7 @@ import {
   reservePayment,
 } from './money-records';
 import { hasPendingPayment } from './payment-conflicts';
+import { settlePeriods } from './schedule-payouts';
 
 /** The charges that are already due, and the next one, once the stay has begun. */
 export function listCurrentRentCharges(booking: LockedBooking): RentCharge[] {
@@ -105,12 +102,10 @@ function getPayoutTiming(chargedAt: Date, timeZone: string): PayoutTiming {
   };
 }
 
-/** Periods that were joined in one charge share the payout of the first. */
 async function markRentPaid(change: BookingChange, charge: RentCharge): Promise<void> {
   const { transaction, booking, at } = change;
-  await updateRentStatus(transaction, booking.id, charge.periods, 'paid');
   await markPayoutFunded(transaction, booking.id, charge, getPayoutTiming(at, booking.timeZone));
-  if (charge.periods.length > 1) await syncScheduledPayouts(transaction, booking.id);
+  await settlePeriods(change, charge.periods, 'paid');
 }
 
 export async function applyRentChargeResult(
@@ -135,8 +130,7 @@ export async function applyRentChargeResult(
 
   // It had no unpaid neighbor to join, and no retry could succeed.
   if (isTooSmallToCharge(booking, payment.amountCents)) {
-    await updateRentStatus(transaction, booking.id, charge.periods, 'waived');
-    await syncScheduledPayouts(transaction, booking.id);
+    await settlePeriods(change, charge.periods, 'waived');
     const text = `The ${rent} is too small to charge, so it is no longer owed.`;
     await recordEvent(change, { title: 'Rent waived', text, topic: 'money' });
     return;

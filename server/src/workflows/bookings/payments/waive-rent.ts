@@ -7,29 +7,21 @@ import {
 } from '@semestay/contract/bookings';
 import { formatDateRange, formatMoney, getDateInZone } from '@semestay/contract/core';
 import type { Context } from '../../../context';
-import { syncScheduledPayouts } from '../../../queries/payouts';
-import { updateRentStatus } from '../../../queries/rent-periods';
 import { RefusalError } from '../../../refusal-error';
 import type { BookingChange } from '../steps/booking-change';
 import { performAction, type BookingKey } from '../steps/perform-action';
 import { recordEvent } from '../steps/record-event';
 import { assertChargeUnaffected } from './payment-conflicts';
+import { omitPeriods, settlePeriods } from './schedule-payouts';
 
 /** Completes a sentence that starts with whoever waived `period`. */
 export function describeWaiver({ amountCents, dueDate, endDate }: RentPeriod): string {
   return `waived the ${formatMoney(amountCents)} rent for ${formatDateRange(dueDate, endDate)}. It is no longer owed.`;
 }
 
-export async function waivePeriod(
-  { transaction, booking }: BookingChange,
-  period: RentPeriod,
-): Promise<void> {
-  const rentPeriods = booking.rentPeriods.filter(
-    ({ periodIndex }) => periodIndex !== period.periodIndex,
-  );
-  assertChargeUnaffected(booking, { ...booking, rentPeriods });
-  await updateRentStatus(transaction, booking.id, [period], 'waived');
-  await syncScheduledPayouts(transaction, booking.id);
+export async function waivePeriod(change: BookingChange, period: RentPeriod): Promise<void> {
+  assertChargeUnaffected(change.booking, omitPeriods(change.booking, [period]));
+  await settlePeriods(change, [period], 'waived');
 }
 
 export function waiveRent(context: Context, key: BookingKey, rent: RentInstallment): Promise<void> {

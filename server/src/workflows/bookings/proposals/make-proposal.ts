@@ -50,13 +50,15 @@ async function openProposal(change: PartyChange, content: ProposalContent): Prom
     noun: 'proposals for one booking',
     subjectIds: [getPartyId(booking, actor), booking.id],
   });
+  const { rentPeriods, joinedRentCents } = planRent(booking, content);
   const record: OpenProposal = {
     ...content,
     id: randomUUID(),
     proposedBy: actor,
     bookingState: booking.state,
     previousEndDate: booking.endDate,
-    periodCount: planRent(booking, content).rentPeriods.length,
+    periodCount: rentPeriods.length,
+    joinedRentCents,
     createdAt: at.toISOString(),
     expiresAt: getProposalExpiry(change, content).toISOString(),
   };

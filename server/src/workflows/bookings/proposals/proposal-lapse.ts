@@ -37,12 +37,19 @@ export function getProposalExpiry({ booking, at }: BookingChange, proposal: Prop
   return min([timeLimit, getTimedTransition(booking)?.dueAt ?? timeLimit, ...dayLimits]);
 }
 
-/** A payment has covered days that the proposal drops, or a part-month that it extends. */
-function isOvertakenByRent(booking: LockedBooking, proposal: OpenProposal): boolean {
+/**
+ * A payment has covered days that the proposal drops or a part-month that it extends, or a changed
+ * minimum charge gives another first payment than the proposal's agreement names.
+ */
+function isRentOutdated(booking: LockedBooking, proposal: OpenProposal): boolean {
   const { state, rentPeriods } = booking;
   const paidThroughDate = state === 'released' && getPaidThroughDate(rentPeriods);
   if (paidThroughDate && paidThroughDate > proposal.endDate) return true;
-  return planRent(booking, proposal).rentPeriods.length !== proposal.periodCount;
+  const plan = planRent(booking, proposal);
+  return (
+    plan.rentPeriods.length !== proposal.periodCount ||
+    (proposal.agreement !== null && plan.joinedRentCents !== proposal.joinedRentCents)
+  );
 }
 
 function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {
@@ -51,7 +58,7 @@ function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {
     booking.endDate === proposal.previousEndDate &&
     booking.pausedAt === null &&
     !booking.isProposalObsolete &&
-    !isOvertakenByRent(booking, proposal)
+    !isRentOutdated(booking, proposal)
   );
 }
 

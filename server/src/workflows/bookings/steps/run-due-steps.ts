@@ -10,6 +10,7 @@ import {
 import { saveBookingSchedule } from '../../../queries/booking-schedule';
 import type { PendingPayment } from '../../../queries/payments';
 import { getMinimumChargeCents } from '../../operations/minimum-charge';
+import { adoptMinimumCharge } from '../payments/schedule-payouts';
 import type { BookingChange } from './booking-change';
 import { hasUnsettledMoney, isActive } from './is-active';
 import { planNextStep } from './plan-next-step';
@@ -68,7 +69,11 @@ export async function runDueSteps(
   lockedBooking: LockedBooking,
   { now, until }: StepHorizon,
 ): Promise<LockedBooking> {
-  let booking = lockedBooking;
+  let booking = await adoptMinimumCharge(
+    transaction,
+    lockedBooking,
+    getMinimumChargeCents(context),
+  );
   while (!findUnsentPayment(booking)) {
     const step = planNextStep(booking, now);
     if (!step || step.dueAt > until) break;
@@ -85,7 +90,6 @@ export async function runDueSteps(
     awaitsTenant: describeBooking(booking, 'tenant', processedAt).mainAction !== null,
     awaitsProvider: describeBooking(booking, 'provider', processedAt).mainAction !== null,
     hasUnsentPayment: findUnsentPayment(booking) !== undefined,
-    minimumChargeCents: getMinimumChargeCents(context),
   });
   return booking;
 }
