@@ -8,6 +8,7 @@ import { createApiClient } from '../../support/api-client';
 import { getToday } from '../../support/bookings';
 import { createListing } from '../../support/listings';
 import { runLostWork } from '../../support/lost-work';
+import { setMinimumCharge } from '../../support/minimum-charge';
 import { settleOpenPayments } from '../../support/payments';
 import { callSupportFunction } from '../../support/runbook';
 import { createUser } from '../../support/users';
@@ -15,25 +16,30 @@ import { createUser } from '../../support/users';
 const USER_NAME = 'Sam Rivera';
 
 /** Two providers, one of them unverified, with three tenants competing for their spots. */
-export async function createMarket(server) {
+export async function createMarket(server, profile) {
   const providers = [await createUser(server, { idStatus: 'verified' }), await createUser(server)];
   const tenants = [await createUser(server), await createUser(server), await createUser(server)];
   const availability = { availableFrom: '2027-04-01', availableTo: '2040-01-01' };
   const listings = [
-    await createListing(providers[0], { ...availability, spotsTotal: 2, letRemainingDates: true }),
-    await createListing(providers[1], { ...availability, spotsTotal: 2, priceCents: 1024_10 }),
+    await createListing(providers[0], {
+      ...availability,
+      spotsTotal: 2,
+      letRemainingDates: true,
+      ...profile.listings[0],
+    }),
+    await createListing(providers[1], { ...availability, spotsTotal: 2, ...profile.listings[1] }),
   ];
-  return { server, providers, tenants, listings, bookings: [] };
+  return { server, profile, providers, tenants, listings, bookings: [] };
 }
 
 const pickItem = (items, choice) => items[choice % items.length];
 const signature = { typedName: USER_NAME, consent: true };
 
-function buildProposal({ state, startDate, endDate }, choice) {
+function buildProposal({ state, startDate, endDate }, choice, profile) {
   const changes = [
-    { endDate: addCalendarDays(endDate, pickItem([-9, -2, 5, 14, 40], choice)) },
+    { endDate: addCalendarDays(endDate, pickItem(profile.extensionDayCounts, choice)) },
     { startDate: addCalendarDays(startDate, 2), endDate: addCalendarDays(endDate, 4) },
-    { rentCents: 900_00 + (choice % 50) * 100, depositCents: 480_00 },
+    profile.buildOffer(choice),
   ];
   const changeCount = { released: 1, paid_escrow: 2 }[state] ?? changes.length;
   return ['proposals', { ...pickItem(changes.slice(0, changeCount), choice), ...signature }];
@@ -61,7 +67,10 @@ const requestsByAction = {
   agree_to_end: ['end/agree'],
   dismiss_end: ['end/dismiss'],
   set_auto_pay: ['auto-pay', { autoPay: false }, 'PUT'],
-  return_deposit: ['deposit/return', { deductions: [{ description: 'Lamp', amountCents: 80_00 }] }],
+  return_deposit: ({ depositCents }) => [
+    'deposit/return',
+    { deductions: [{ description: 'Lamp', amountCents: Math.ceil(depositCents / 5) }] },
+  ],
   pay_deposit: ['deposit/pay'],
   review_deductions: ['deposit/contest', { details: 'It was broken' }],
 };
@@ -74,7 +83,7 @@ async function sendRequest(user, method, path, body?) {
 }
 
 /** Takes one of the actions that `listActions` gives for either party's view of the booking. */
-async function takeAction({ path, parties }, choice, listActions) {
+async function takeAction({ path, parties, profile }, choice, listActions) {
   const candidates = [];
   for (const user of parties) {
     const booking = await sendRequest(user, 'GET', path);
@@ -88,7 +97,7 @@ async function takeAction({ path, parties }, choice, listActions) {
   const request = requestsByAction[action];
   const [route, body, method = 'POST'] = Array.isArray(request)
     ? request
-    : request(booking, choice);
+    : request(booking, choice, profile);
   return sendRequest(user, method, `${path}/${route}`, body);
 }
 
@@ -106,28 +115,49 @@ function defineActionStep(listActions) {
 
 const listMainAction = ({ mainAction }) => [mainAction];
 
-/** Requests a stay and takes it some way towards move-in, which is six actions away, or a dispute. */
-async function startBooking({ server, providers, tenants, listings, bookings }, choice) {
+async function requestBooking({ server, profile, providers, tenants, listings, bookings }, choice) {
   const startDate = addCalendarDays(getToday(server), pickItem([0, 0, 0, 3, 75], choice));
   const tenant = pickItem(tenants, choice);
   const created = await sendRequest(tenant, 'POST', '/bookings', {
     listingId: pickItem(listings, choice).id,
     startDate,
-    endDate: addCalendarDays(startDate, 31 + (choice % 41)),
+    endDate: addCalendarDays(startDate, pickItem(profile.dayCounts, choice)),
   });
-  if (!created) return;
+  if (!created) return undefined;
 
   const booking = {
+    id: created.id,
     path: `/bookings/${created.id}`,
     parties: [tenant, pickItem(providers, choice)],
+    profile,
   };
   bookings.push(booking);
+  return booking;
+}
+
+/** Requests a stay and takes it some way towards move-in, which is six actions away, or a dispute. */
+async function startBooking(market, choice) {
+  const booking = await requestBooking(market, choice);
+  if (!booking) return;
   const actionCount = pickItem([0, 2, 4, 5, 5, 6, 7], choice);
   for (let index = 0; index < actionCount; index++) {
     if (index === Math.floor(choice / 10) % 7) await negotiateChange(booking, choice);
     if (!(await takeAction(booking, choice, listMainAction))) return;
   }
   if (choice % 11 < 5) await takeAction(booking, choice, () => ['dispute']);
+}
+
+/** Signs a stay, and has its first payment fail after the deadline. Half are then paid again. */
+async function failPaymentLate(market, choice) {
+  const { server } = market;
+  const booking = await requestBooking(market, choice);
+  if (!booking) return;
+  for (let index = 0; index < 4; index++) await takeAction(booking, choice, listMainAction);
+  await server.planNext('charge', 'processing');
+  await takeAction(booking, choice, listMainAction);
+  await server.setClock(addHours(server.context.clock.now(), 80));
+  await settleOpenPayments(server, booking, 'declined');
+  if (choice % 4 < 2) await takeAction(booking, choice, listMainAction);
 }
 
 /** One party proposes a change or an early end, and the other answers it. */
@@ -216,17 +246,19 @@ const stepTypes = {
   planOutcome: { weight: 4, runStep: planOutcome },
   ruleAsSupport: { weight: 2, runStep: ruleAsSupport },
   toggleVerification: { weight: 1, runStep: toggleVerification },
+  failPaymentLate: { weight: 1, runStep: failPaymentLate },
+  changeMinimum: {
+    weight: 1,
+    runStep: ({ server }, choice) => setMinimumCharge(server, pickItem([0, 50, 50, 100], choice)),
+  },
 };
 
-export const stepArbitrary = fc.record({
-  type: fc.oneof(
-    ...Object.entries(stepTypes).map(([type, { weight }]) => ({
-      arbitrary: fc.constant(type),
-      weight,
-    })),
-  ),
-  choice: fc.noBias(fc.nat(100_000)),
-});
+export function buildStepArbitrary({ omittedSteps }) {
+  const types = Object.entries(stepTypes)
+    .filter(([type]) => !omittedSteps.includes(type))
+    .map(([type, { weight }]) => ({ arbitrary: fc.constant(type), weight }));
+  return fc.record({ type: fc.oneof(...types), choice: fc.noBias(fc.nat(100_000)) });
+}
 
 export function runStep(market, { type, choice }) {
   return stepTypes[type].runStep(market, choice);
