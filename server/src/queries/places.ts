@@ -7,6 +7,7 @@ export interface ZipCode extends Position {
   radiusMiles: number;
 }
 
+/** The parameters are in subqueries, because PostgreSQL would otherwise plan again for each value. */
 export function listZipCodesByPrefix(
   database: Queryable,
   prefix: string,
@@ -15,8 +16,8 @@ export function listZipCodesByPrefix(
   return database.queryRows(
     `SELECT 'zip' AS kind, town || ' ' || zip AS label,
             (SELECT label FROM cities WHERE id = city_id) AS city, lat, lng
-     FROM zip_codes WHERE zip >= $1 AND zip < $2
-     ORDER BY zip LIMIT $3`,
+     FROM zip_codes WHERE zip >= (SELECT $1::text) AND zip < (SELECT $2::text)
+     ORDER BY zip LIMIT (SELECT $3::integer)`,
     [prefix, prefix + LAST_CHARACTER, limit],
   );
 }
@@ -33,7 +34,7 @@ export function listCityNeighborhoods(
   cityId: number,
 ): Promise<Neighborhood[]> {
   return database.queryRows(
-    'SELECT name, lat, lng FROM neighborhoods WHERE city_ids @> ARRAY[$1::integer] ORDER BY name',
+    'SELECT name, lat, lng FROM neighborhoods WHERE city_ids @> ARRAY(SELECT $1::integer) ORDER BY name',
     [cityId],
   );
 }
