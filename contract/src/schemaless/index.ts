@@ -14,6 +14,7 @@ export {
 } from '../core/dates';
 export { formatMoney } from '../core/format-money';
 export { coreRefusals } from '../core/refusals';
+export { estimateMoveMiles } from '../discovery/estimate-move-miles';
 export { searchRadii, skipPastDays } from '../discovery/filter-rules';
 export { findCoveringDates, listShownDates } from '../listings/availability';
 export { toCardPhotoUrl } from '../listings/card-photo-url';

@@ -103,6 +103,16 @@ describe('an offer of two sublets', () => {
     expect((await getNearFits()).splitStays).toEqual([]);
   });
 
+  test.each([
+    ['a compact', 1, 'Ann Arbor, MI', '48104'],
+    ['a wide', 0, 'Davis, CA', '95616'],
+  ])('of places known only by %s ZIP code comes %i times', async (_case, count, city, zip) => {
+    const place = { city, zip, devicePosition: null };
+    await publishListing('05-01', '06-30', place);
+    await publishListing('07-01', '08-31', place);
+    expect((await getNearFits({ ...filters, city })).splitStays).toHaveLength(count);
+  });
+
   test('is not made of a place that is known only by its city', async () => {
     await publishListing('05-01', '06-30');
     await publishListing('07-01', '08-31', { devicePosition: null });

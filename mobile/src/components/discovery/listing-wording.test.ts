@@ -44,13 +44,18 @@ test('names the searched city as the origin, not the city of the listing', () =>
 });
 
 test.each([
-  [null, 'about 3 mi apart'],
-  [1.5, 'about 1 to 5 mi apart'],
-])('describes a move of 2.8 miles to an area of radius %s', (areaRadiusMiles, expected) => {
-  const offer = {
-    first: { listing: { areaRadiusMiles: null } },
-    second: { listing: { areaRadiusMiles } },
-    distanceMiles: 2.8,
-  };
-  expect(describeMove(offer)).toBe(expected);
-});
+  [2.8, null, null, 'about 3 mi apart'],
+  [0, null, 1, 'about 1 mi apart'],
+  [2.8, null, 1.5, 'about 3 mi apart, maybe up to 4'],
+  [0, 2.2, 2.2, 'about 2 mi apart, maybe up to 4'],
+])(
+  'describes %d miles between areas of radius %s and %s',
+  (distanceMiles, firstRadius, secondRadius, expected) => {
+    const offer = {
+      first: { listing: { areaRadiusMiles: firstRadius } },
+      second: { listing: { areaRadiusMiles: secondRadius } },
+      distanceMiles,
+    };
+    expect(describeMove(offer)).toBe(expected);
+  },
+);

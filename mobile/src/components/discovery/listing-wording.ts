@@ -1,4 +1,5 @@
 import type { ListingCard, SplitStayOffer } from '@semestay/contract/discovery';
+import { estimateMoveMiles } from '@semestay/contract/schemaless';
 import type { SearchPlace } from '@/store/deck-filters';
 
 const MAX_MILES_WITH_DECIMAL = 10;
@@ -59,10 +60,12 @@ export function describeLocation(
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "about 2 mi apart", or a range when either place is known only by its area. */
+/** "about 2 mi apart", and then ", maybe up to 5" when either place is known only by its area. */
 export function describeMove({ first, second, distanceMiles }: SplitStayOffer): string {
-  const radiusMiles = (first.listing.areaRadiusMiles ?? 0) + (second.listing.areaRadiusMiles ?? 0);
-  if (radiusMiles > 0) return `${formatMileRange(distanceMiles, radiusMiles)} apart`;
+  const estimatedMiles = estimateMoveMiles(distanceMiles, [first.listing, second.listing]);
   // Both positions are rounded, so a fraction would claim too much.
-  return `about ${Math.max(1, Math.round(distanceMiles))} mi apart`;
+  const likelyMiles = Math.max(1, Math.round(estimatedMiles));
+  const radiusMiles = (first.listing.areaRadiusMiles ?? 0) + (second.listing.areaRadiusMiles ?? 0);
+  const maxMiles = Math.round(distanceMiles + radiusMiles);
+  return `about ${likelyMiles} mi apart${maxMiles > likelyMiles ? `, maybe up to ${maxMiles}` : ''}`;
 }
