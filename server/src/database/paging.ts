@@ -2,8 +2,11 @@ import { coreRefusals, idSchema, instantSchema, type Page } from '@semestay/cont
 import { z } from 'zod';
 import { createFieldRefusal } from '../refusal-error';
 
+/** PostgreSQL cannot parse the year 0, or a very long fraction of a second. */
+const cursorInstantSchema = instantSchema.startsWith('2').max(32);
+
 /** The sort key of a list that is ordered by a timestamp and then by id. */
-export const timeAndIdKeySchema = z.tuple([instantSchema.startsWith('2'), idSchema]);
+export const timeAndIdKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 export type TimeAndIdKey = z.infer<typeof timeAndIdKeySchema>;
 
 /** Sorts after every real key, so the first page of a newest-first list needs no SQL of its own. */
