@@ -115,13 +115,9 @@ export const MATCHES_INDEXED_FILTERS = `
   listing.status = 'active' AND ${SPANS_DATES} AND ${FITS_FILTERS}
   AND ${HAS_VISIBLE_PROVIDER} AND ${HAS_BOOKABLE_DATES}`;
 
-/** A search's terms are its words and amenities. A `q` of only stop words filters nothing. */
+/** A search's terms are its words and amenities. */
 export function buildTermCondition(listing: string): string {
-  return `coalesce(
-    ${listing}.amenities @> search.amenities
-    AND (${listing}.words @@ searched_words OR numnode(searched_words) = 0),
-    true
-  )`;
+  return `coalesce(${listing}.amenities @> search.amenities AND ${listing}.words @@ searched_words, true)`;
 }
 
 /** Whether `listing` is a result of `search`. */

@@ -40,7 +40,7 @@ async function areTermsRare(database: Queryable, search: ListingSearch): Promise
 
   // The index of terms finds nothing for a `q` of only stop words.
   const { areRare } = await database.queryRow<{ areRare: boolean }>(
-    `SELECT numnode(searched_words) IS DISTINCT FROM 0 AND NOT EXISTS (
+    `SELECT (search.q IS NULL OR searched_words IS NOT NULL) AND NOT EXISTS (
        SELECT FROM ${SAMPLE} WHERE ${buildTermCondition('sample')} OFFSET ${MAX_RARE_TERM_MATCHES}
      ) AS are_rare
      FROM ${declareSearch('$1')}`,

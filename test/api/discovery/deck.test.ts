@@ -126,6 +126,31 @@ describe('q', async () => {
   });
 });
 
+test.each([
+  ['wi fi', 'WiFi'],
+  ['wi\u00A0fi', 'WiFi'],
+  ['wi–fi', 'WiFi'],
+  ['wifi', 'Wi\u2011Fi'],
+  ['wifi\u200E', 'WiFi'],
+  ['wi-fi air-conditioned', 'WiFi, air conditioned'],
+  ['A/C', 'Central AC'],
+  ['ac', 'Central A/C'],
+  ['nyu', 'Near N.Y.U.'],
+  ['washer', 'Washer/dryer in unit'],
+  ['washer/dryer', 'Washer and dryer'],
+  ['“o’hare”', "Near O'Hare"],
+  ['ohare', 'Near O’Hare'],
+  ['stadium', 'Near the stadium.Great view'],
+])('q=%s finds "%s"', async (q, description) => {
+  const { listing } = await publishListing({ description });
+  expect(await listDeckIds(seeker, { city, q })).toContain(listing.id);
+});
+
+test('a q of only stop words leaves a rare amenity to filter', async () => {
+  const { listing } = await publishListing({ amenities: ['gym'] });
+  expect(await listDeckIds(seeker, { city, q: 'the', amenities: 'gym' })).toEqual([listing.id]);
+});
+
 test('a rare word keeps to the area, and its pages are nearest first', async () => {
   const publishAt = async (place) => (await publishListing({ title: 'Yurt', ...place })).listing.id;
   const ids = [await publishAt({ zip: '48104' }), await publishAt({})];
@@ -257,6 +282,17 @@ describe('the query', () => {
       status: 400,
       body: { fields: { [field]: expect.any(String) } },
     });
+  });
+
+  test.each([
+    ['a rank beyond every price', 1e300, '2027-04-01T00:00:00.000Z'],
+    ['200 decimals of a second', 0, `2027-04-01T00:00:00.${'1'.repeat(200)}Z`],
+  ])('refuses a cursor with %s', async (_case, rank, publishedAt) => {
+    const cursor = Buffer.from(JSON.stringify([rank, publishedAt, seeker.id])).toString(
+      'base64url',
+    );
+    const response = await seeker.request('GET', `/listings?sort=price&cursor=${cursor}`);
+    expect(response.status).toBe(400);
   });
 });
 
