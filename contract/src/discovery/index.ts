@@ -1,6 +1,5 @@
 export * from './compatibility';
 export * from './endpoints';
-export * from './estimate-move-miles';
 export * from './filter-rules';
 export * from './filters';
 export * from './listing-cards';

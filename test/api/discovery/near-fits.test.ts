@@ -103,14 +103,11 @@ describe('an offer of two sublets', () => {
     expect((await getNearFits()).splitStays).toEqual([]);
   });
 
-  test.each([
-    ['a compact', 1, 'Ann Arbor, MI', '48104'],
-    ['a wide', 0, 'Davis, CA', '95616'],
-  ])('of places known only by %s ZIP code comes %i times', async (_case, count, city, zip) => {
-    const place = { city, zip, devicePosition: null };
+  test('is made in a town that has one wide ZIP code', async () => {
+    const place = { city: 'Davis, CA', zip: '95616', devicePosition: null };
     await publishListing('05-01', '06-30', place);
     await publishListing('07-01', '08-31', place);
-    expect((await getNearFits({ ...filters, city })).splitStays).toHaveLength(count);
+    expect((await getNearFits({ ...filters, city: place.city })).splitStays).toHaveLength(1);
   });
 
   test('is not made of a place that is known only by its city', async () => {

@@ -11,7 +11,6 @@ import {
   type DateRange,
 } from '@semestay/contract/core';
 import {
-  estimateMoveMiles,
   skipPastDays,
   type ListingFilters,
   type NearFit,
@@ -108,10 +107,6 @@ function measureMove({ row: first }: Candidate, { row: second }: Candidate): num
   );
 }
 
-function isShortMove(first: Candidate, second: Candidate): boolean {
-  return estimateMoveMiles(measureMove(first, second), [first.row, second.row]) <= MAX_MILES_APART;
-}
-
 function toOffer(
   staySearch: StaySearch,
   first: Candidate,
@@ -142,7 +137,9 @@ async function listSplitStays(staySearch: StaySearch): Promise<SplitStayOffer[]>
   const offers: SplitStayOffer[] = [];
   for (const first of firsts) {
     const dayAfterFirst = addCalendarDays(first.to, 1);
-    const second = seconds.find((next) => next.from <= dayAfterFirst && isShortMove(first, next));
+    const second = seconds.find(
+      (next) => next.from <= dayAfterFirst && measureMove(first, next) <= MAX_MILES_APART,
+    );
     if (!second) continue;
 
     // The moving day leaves a month at each place, and as long as possible at the cheaper one.
