@@ -4,20 +4,20 @@ import { Platform } from 'react-native';
 import { listPlacedActions } from '@/components/booking/action-placement';
 import { bookingKeys } from '@/lib/api/bookings';
 import { queryClient } from '@/lib/api/query-client';
-import { listBookingResults } from './booking-results';
+import { listBookingResults, rentPeriods } from './booking-results';
 import { apiMock, renderApp } from './render-app';
 import { buildSampleResponse } from './sample-response';
 
 const MENU_LABEL = /or get help$/;
 
 const sample = buildSampleResponse(bookingSchema);
-const [installment] = sample.schedule;
 const stay = {
   ...sample,
   proposal: null,
   payerLink: null,
   state: 'released',
-  schedule: [installment, installment],
+  rentPeriods,
+  joinedRentCents: 0,
 };
 
 /** `actions` with the main action that describeBooking would choose. */

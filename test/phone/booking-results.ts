@@ -9,6 +9,8 @@ import { requestFacts } from '../support/booking-facts';
 const START_TIME = '2027-05-15T16:00:00.000Z';
 const END_TIME = '2027-08-21T16:00:00.000Z';
 
+export const rentPeriods = planRentPeriods(requestFacts);
+
 const varyFact = (name, values) => values.map((value) => ({ [name]: value }));
 
 /** Every way to take one item of each list, merged. */
@@ -37,7 +39,7 @@ const varyState = (...states) => varyFact('state', states);
 const stayTimes = varyFact('now', [START_TIME, '2027-07-01T16:00Z', '2027-08-19T16:00Z']);
 const payoutHolds = varyFact('heldPayoutReason', [null, 'identity', 'account']);
 const rentBalances = ['paid', 'due'].map((status) => ({
-  rentPeriods: planRentPeriods(requestFacts).map((period, index) => ({
+  rentPeriods: rentPeriods.map((period, index) => ({
     ...period,
     status: index === 0 ? 'paid' : status,
   })),
@@ -94,7 +96,7 @@ export function listBookingResults() {
   const combinations = stages.flatMap((factLists) => combineFacts(viewers, ...factLists));
   const resultsByKey = new Map();
   for (const { role, now = requestFacts.stateChangedAt, ...changes } of combinations) {
-    const facts = { ...requestFacts, ...changes };
+    const facts = { ...requestFacts, rentPeriods, ...changes };
     const description = describeBooking(facts, role, new Date(now));
     const { mainAction, actions } = description;
     const key = [role, facts.state, facts.stayEndedAt, mainAction, actions].join();
