@@ -44,7 +44,10 @@ function describeReleasedDeposit(booking: Booking): string | null {
   const isReturned = depositReturn !== null && depositReturn.status !== 'due';
   if (!isReleased || isReturned || depositCents === 0) return null;
   const payer = role === 'provider' ? 'You pay' : `${getCounterpartName(booking)} pays`;
-  return `The ${formatMoney(depositCents)} deposit left escrow with the first month. ${payer} it back in the app within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`;
+  return (
+    `The ${formatMoney(depositCents)} deposit left escrow with the first month. ` +
+    `${payer} it back in the app within ${DEPOSIT_RETURN_DAYS} days of the stay’s end.`
+  );
 }
 
 /** Who paid the money in. Until the provider is charged for the deposit, only the tenant has. */

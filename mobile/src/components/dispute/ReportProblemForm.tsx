@@ -48,7 +48,10 @@ export function ReportProblemForm({ booking }: { booking: Booking }): ReactEleme
       <Notice
         tone="good"
         icon="shield-checkmark"
-        message={`Once you send this, your ${formatMoney(getFirstPaymentCents(booking))} stays in escrow until support decides. ${getCounterpartName(booking)} can reply once.`}
+        message={
+          `Once you send this, your ${formatMoney(getFirstPaymentCents(booking))} stays in ` +
+          `escrow until support decides. ${getCounterpartName(booking)} can reply once.`
+        }
       />
       <Deadline booking={booking} label="Send it before" />
       <RadioGroup

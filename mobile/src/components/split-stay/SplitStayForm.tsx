@@ -99,7 +99,11 @@ export function SplitStayForm({
       <Notice
         tone="good"
         icon="shield-checkmark"
-        message="You pay nothing now. Each place has its own agreement, and its first month and deposit go into escrow once that is signed. If either falls through, we tell you at once."
+        message={
+          'You pay nothing now. ' +
+          'Each place has its own agreement, and its first month and deposit go into escrow once ' +
+          'that is signed. If either falls through, we tell you at once.'
+        }
       />
       <FormField
         control={form.control}
