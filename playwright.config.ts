@@ -44,7 +44,6 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    // The screens of one file run in series, so they go first and the journeys fill the last workers.
     { name: 'accessibility', testDir: 'test/screens', testMatch: '*.screens.ts', grep: /@axe/ },
     { name: 'journeys', testDir: 'test/journeys', fullyParallel: true },
     { name: 'screenshots', testDir: 'test/screens', testMatch: '*.screens.ts', grep: /@capture/ },
