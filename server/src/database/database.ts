@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pLimit from 'p-limit';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -26,6 +27,15 @@ export interface Database extends Queryable {
   runTransaction<Result>(work: TransactionWork<Result>): Promise<Result>;
 }
 
+/** Unlike pg's `query_timeout`, this does not keep every result alive until a full garbage collection. */
+function createTimedSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => {
+    const error = new Error(`PostgreSQL sent nothing for ${timeoutMs} ms`);
+    socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  });
+}
+
 /**
  * PostgreSQL cancels a statement, and ends an idle transaction, after `timeoutMs`. The driver's own
  * timeouts cancel nothing, so they are longer and only detect a server that has gone silent.
@@ -36,7 +46,8 @@ function buildTimeouts(timeoutMs: number): pg.PoolConfig {
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
     connectionTimeoutMillis: 2 * timeoutMs,
-    query_timeout: 2 * timeoutMs,
+    idleTimeoutMillis: timeoutMs,
+    stream: () => createTimedSocket(2 * timeoutMs),
   };
 }
 

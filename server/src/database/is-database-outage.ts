@@ -9,8 +9,7 @@ const TIMEOUT_SQLSTATE = /^(57014|25P03)$/;
 const NETWORK_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /** pg gives its own connection errors no code. */
-const DRIVER_ERROR_MESSAGE =
-  /^Connection terminated|is not queryable$|^timeout exceeded|^Query read timeout/;
+const DRIVER_ERROR_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded/;
 
 /** Whether `error` means that PostgreSQL is unreachable or too busy, as opposed to a failed statement. */
 export function isDatabaseOutage(error: unknown): boolean {
