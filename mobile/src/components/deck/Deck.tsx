@@ -75,7 +75,10 @@ function DeckContent<Card extends DeckItem>({
   };
   // A dragged card leaves without React, so the stack can follow in an interruptible render.
   const deferredStack = useDeferredValue(currentStack);
-  const stack = currentStack.exits[0]?.wasDragged ? deferredStack : currentStack;
+  const [lastExit] = currentStack.exits;
+  // A stack that is more than one swipe behind would bring back a card that has left.
+  const canDefer = lastExit?.wasDragged && lastExit.card.id === deferredStack.topCard?.id;
+  const stack = canDefer ? deferredStack : currentStack;
 
   const { isLoading, isSuccess, hasNextPage, error, isPaused, refetch } = deckQuery.query;
   const isExhausted = isSuccess && !hasNextPage;
