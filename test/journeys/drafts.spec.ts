@@ -155,7 +155,7 @@ test('a profile cannot be saved while its photo has failed', async ({
   const buffer = await generatePhoto();
   await (await fileChooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
 
-  await page.getByText('Retry or remove the photo').waitFor();
+  await page.getByText('Remove the photo that didn’t upload').waitFor();
   await expect(getButton(page, 'Save')).toBeDisabled();
 });
 

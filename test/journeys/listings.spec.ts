@@ -110,7 +110,7 @@ test('an upload is retried three times, marked, and can be sent again', async ({
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
-test('a photo that the browser cannot decode is refused by its format', async ({
+test('a photo that the browser cannot decode is refused by its format, with no retry', async ({
   server,
   openApp,
   allowNetworkErrors,
@@ -119,6 +119,7 @@ test('a photo that the browser cannot decode is refused by its format', async ({
   const { page } = await openEditor(server, openApp, 'photos');
   await addPhotos(page, [heicHeader]);
   await expect(page.getByRole('alert')).toContainText('HEIC');
+  await expect(page.getByRole('button', { name: 'Retry photo 1' })).toHaveCount(0);
 });
 
 test('a listing is archived and published again', async ({ server, openApp }) => {

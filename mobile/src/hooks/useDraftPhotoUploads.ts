@@ -16,7 +16,7 @@ async function renewPreview(draftId: string, photo: PhotoUpload): Promise<void> 
   } catch (error) {
     if (!isUnavailableError(error)) return;
     const errorMessage = 'It waited too long in this draft. Remove the photo and add it again.';
-    storePhoto({ id, previewUri, status: 'failed', errorMessage });
+    storePhoto({ id, previewUri, status: 'failed', errorMessage, isPermanent: true });
   }
 }
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showToast } from '@/components/ui';
-import { getErrorMessage, isTransientError } from '@/lib/api/errors';
+import { getErrorMessage, isInvalidRequestError, isTransientError } from '@/lib/api/errors';
 import { uploadPhoto } from '@/lib/api/media';
 import { compressPhoto } from '@/lib/compress-photo';
 import { pickPhotoUris } from '@/lib/photo-library';
@@ -79,7 +79,8 @@ export function usePhotoList(
       const { url } = await upload.mutateAsync({ uri, signal, onProgress });
       setUploadState({ status: 'uploaded', url });
     } catch (error) {
-      setUploadState({ status: 'failed', errorMessage: getErrorMessage(error) });
+      const isPermanent = isInvalidRequestError(error);
+      setUploadState({ status: 'failed', errorMessage: getErrorMessage(error), isPermanent });
     }
   }
 

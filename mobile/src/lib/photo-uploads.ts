@@ -4,7 +4,8 @@ import { randomUUID } from 'expo-crypto';
 export type UploadState =
   | { status: 'uploading'; progress: number }
   | { status: 'uploaded'; url: string }
-  | { status: 'failed'; errorMessage: string };
+  /** `isPermanent` means that a retry of the same file would fail too. */
+  | { status: 'failed'; errorMessage: string; isPermanent?: boolean };
 
 export type PhotoUpload = { id: string; previewUri: string } & UploadState;
 
@@ -14,6 +15,17 @@ export function createUploadedPhoto(url: string): PhotoUpload {
 
 export function createPickedPhoto(uri: string): PhotoUpload {
   return { id: randomUUID(), previewUri: uri, status: 'uploading', progress: 0 };
+}
+
+export function canRetryUpload(photo: PhotoUpload): boolean {
+  return photo.status === 'failed' && !photo.isPermanent;
+}
+
+/** Says what to do about the failed uploads among `photos`. */
+export function describeFailedUploads(photos: PhotoUpload[]): string {
+  const action = photos.some(canRetryUpload) ? 'Retry or remove' : 'Remove';
+  const failureCount = photos.filter((photo) => photo.status === 'failed').length;
+  return `${action} the ${failureCount === 1 ? 'photo' : 'photos'} that didn’t upload.`;
 }
 
 /** Has no effect once the photo with that id has been removed. */

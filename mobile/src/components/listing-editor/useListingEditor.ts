@@ -9,6 +9,7 @@ import { useEffect, useRef, useState } from 'react';
 import { showToast } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { describeFailedUploads } from '@/lib/photo-uploads';
 import { editorSteps, getStepIndex, type EditorStep } from './editor-steps';
 import {
   listingFieldAliases,
@@ -72,7 +73,7 @@ export function useListingEditor(
   async function saveListing(status?: RequestedStatus): Promise<void> {
     if (uploads.isUploading || uploads.hasFailed) {
       const message = uploads.hasFailed
-        ? 'Retry or remove the photos that didn’t upload.'
+        ? describeFailedUploads(uploads.photos)
         : 'Your photos are still uploading.';
       showToast(message, 'caution');
       return openStep(getStepIndex('photos'));

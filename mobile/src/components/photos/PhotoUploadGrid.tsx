@@ -48,7 +48,6 @@ export function PhotoUploadGrid({ uploads, isOrdered }: PhotoUploadGridProps): R
   const { photos, maxCount } = uploads;
   return (
     <View className="gap-3">
-      <PhotoUploadNotices uploads={uploads} />
       <View className="-m-1 flex-row flex-wrap">
         {photos.map((photo, index) => (
           <View key={photo.id} className="w-1/2 p-1">
@@ -76,6 +75,7 @@ export function PhotoUploadGrid({ uploads, isOrdered }: PhotoUploadGridProps): R
           </View>
         )}
       </View>
+      <PhotoUploadNotices uploads={uploads} />
     </View>
   );
 }

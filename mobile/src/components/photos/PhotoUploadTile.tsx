@@ -2,8 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Photo, ProgressBar, SpringPressable } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
-import type { PhotoUpload } from '@/lib/photo-uploads';
+import { canRetryUpload, type PhotoUpload } from '@/lib/photo-uploads';
 import { PhotoButton } from './PhotoButton';
+
+const failureClassName =
+  'absolute inset-0 items-center justify-center gap-1 rounded-control border-[1.5px] border-bad bg-bad-wash pt-3';
 
 interface PhotoUploadTileProps {
   uploads: PhotoUploads;
@@ -36,11 +39,19 @@ export function PhotoUploadTile({
           </View>
         </View>
       )}
-      {photo.status === 'failed' && (
+      {photo.status === 'failed' && photo.isPermanent && (
+        <View className={failureClassName}>
+          <Icon name="alert-circle" size={24} color="bad" />
+          <AppText variant="label" color="bad" isFixedSize>
+            Can’t use
+          </AppText>
+        </View>
+      )}
+      {canRetryUpload(photo) && (
         <SpringPressable
           aria-label={`Retry photo ${photoNumber}`}
           onPress={() => uploads.retryPhoto(photo)}
-          className="absolute inset-0 items-center justify-center gap-1 rounded-control border-[1.5px] border-bad bg-bad-wash pt-3"
+          className={failureClassName}
         >
           <Icon name="alert-circle" size={24} color="bad" />
           <AppText variant="label" color="bad" isFixedSize>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { PhotoUploadNotices } from '@/components/photos/PhotoUploadNotices';
 import { Avatar, Button, Icon, Spinner, SpringPressable } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import { canRetryUpload } from '@/lib/photo-uploads';
 import { mergeClasses } from '@/theme/merge-classes';
 
 export function ProfilePhotoField({ uploads }: { uploads: PhotoUploads }): ReactElement {
@@ -34,7 +35,7 @@ export function ProfilePhotoField({ uploads }: { uploads: PhotoUploads }): React
         </SpringPressable>
         {photo && (
           <View className="-mb-3 max-w-full flex-row flex-wrap justify-center">
-            {uploads.hasFailed && (
+            {canRetryUpload(photo) && (
               <Button
                 label="Retry"
                 variant="ghost"

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { FieldError, SubmitButton } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import { describeFailedUploads } from '@/lib/photo-uploads';
 
 interface SendPhotosButtonProps extends ComponentProps<typeof SubmitButton> {
   uploads: PhotoUploads;
@@ -15,7 +16,7 @@ export function SendPhotosButton({
   const { isUploading, hasFailed } = uploads;
   return (
     <>
-      {hasFailed && <FieldError message="Retry or remove the photo that didn’t upload." />}
+      {hasFailed && <FieldError message={describeFailedUploads(uploads.photos)} />}
       <SubmitButton
         {...buttonProps}
         label={isUploading ? 'Uploading photos…' : label}

@@ -33,6 +33,11 @@ export function isTransientError(error: unknown): boolean {
   return error.status === null || error.status === 429 || error.status >= 500;
 }
 
+/** Whether the server refused the request's content, so that repeating it cannot succeed. */
+export function isInvalidRequestError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 400 || error.status === 413);
+}
+
 /** Whether the record is gone or closed to this account, so that a cached copy must not show. */
 export function isUnavailableError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 403 || error.status === 404);
