@@ -24,6 +24,16 @@ test('a message raises a badge, and a banner that opens its chat', async ({ serv
   await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
 });
 
+test('a banner does not cover Back', async ({ server, openApp }) => {
+  const { page, sender, threadId } = await openConnectedInbox(server, openApp);
+  await page.getByRole('button', { name: 'Activity' }).click();
+  const backBox = await page.getByRole('button', { name: 'Back' }).boundingBox();
+  await storeMessages(server, sender, threadId, ['Free on Saturday?']);
+
+  const bannerBox = await getAlertBanner(page).boundingBox();
+  expect(bannerBox.y).toBeGreaterThan(backBox.y + backBox.height);
+});
+
 test('a booking request opens from the activity list', async ({ server, openApp }) => {
   const { provider } = await createBooking(server, { state: 'requested' });
   const page = await openApp(provider, '/inbox');

@@ -4,6 +4,7 @@ import { useAlertBannerTimer } from '@/components/alerts/useAlertBannerTimer';
 import { useScreenAlertReadMarks } from '@/components/alerts/useScreenAlertReadMarks';
 import { useUnreadChatPrefetch } from '@/components/chat/useUnreadChatPrefetch';
 import { AlertBanner } from '@/components/ui/AlertBanner';
+import { HEADER_HEIGHT } from '@/components/ui/Header';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useTimeZoneReport } from '@/lib/api/viewings';
 import { startRealtime } from '@/lib/realtime/start-realtime';
@@ -33,5 +34,5 @@ export function RealtimeHost(): ReactElement {
   }, [apiUrl, token, userId]);
   useEffect(() => pushService?.onReceive(handlePush), [pushService]);
 
-  return <AlertBanner />;
+  return <AlertBanner topOffset={HEADER_HEIGHT} />;
 }

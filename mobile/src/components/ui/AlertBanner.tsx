@@ -50,11 +50,11 @@ function AlertCard({ alert }: { alert: PushAlert }): ReactElement {
 }
 
 /** The latest alert, over every screen except the one that it would open. Each layer has one. */
-export function AlertBanner(): ReactElement {
+export function AlertBanner({ topOffset = 0 }: { topOffset?: number }): ReactElement {
   const latestAlert = useAlertBannerStore((state) => state.alert);
   const isOnAlertScreen = usePathname() === latestAlert?.path;
   const alert = useIsTopLayer() && !isOnAlertScreen ? latestAlert : null;
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + topOffset;
 
   return (
     <View

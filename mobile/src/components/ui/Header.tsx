@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 
 const BUTTON_SIZE = 48;
 
+/** With a one-line title. */
+export const HEADER_HEIGHT = 64;
+
 export interface HeaderProps {
   title: string;
   /** Where Back leads when there is no history. The default is Swipe. */
