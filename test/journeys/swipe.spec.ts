@@ -1,9 +1,16 @@
+import { LONG_TITLE } from '../screens/screen-fixtures';
 import { createBooking } from '../support/bookings';
 import { listAllItems, listDeckIds, toIds } from '../support/discovery';
 import { createListing } from '../support/listings';
 import { createUser } from '../support/users';
 import { isApiUrl, waitForCachedText } from './app-actions';
-import { dragTopCard, getTopCard, holdTopCard, pressDeckButton } from './deck-actions';
+import {
+  dragTopCard,
+  getTopCard,
+  holdTopCard,
+  pressDeckButton,
+  reloadWithFilters,
+} from './deck-actions';
 import { expect, test } from './fixtures';
 
 test.use({ reducedMotion: 'no-preference' });
@@ -32,6 +39,17 @@ test('a card that is dragged right is saved, and one dragged left is not', async
 
   await page.getByRole('button', { name: 'Saved places' }).click();
   await expect(page.getByRole('group', { name: /^Room/ })).toHaveText([/Room 2\./]);
+});
+
+test('on a short phone, a card’s text stays in its lower half', async ({ server, openApp }) => {
+  await createListing(await createUser(server), { title: LONG_TITLE });
+  const page = await openApp(await createUser(server), '/', { hasOwnContext: true });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await reloadWithFilters(page, { from: '2027-05-15', to: '2027-08-20' });
+
+  const cardBox = await getTopCard(page).boundingBox();
+  const priceBox = await getTopCard(page).getByText('$950.00').boundingBox();
+  expect(priceBox.y).toBeGreaterThan(cardBox.y + cardBox.height / 2);
 });
 
 test('a drag that returns to its start does not open the card', async ({ server, openApp }) => {

@@ -6,8 +6,10 @@ import { UserBadges } from '@/components/profile/UserBadges';
 import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
 import type { ColorName } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { useIsCompactCard } from './useIsCompactCard';
 
-const FADE_HEIGHT = 96;
+const regularLayout = { fadeHeight: 96, textClassName: 'gap-1.5 px-5 pb-5' };
+const compactLayout = { fadeHeight: 40, textClassName: 'gap-0.5 px-4 pb-3.5' };
 
 const TextColorContext = createContext<ColorName>('on-photo');
 
@@ -28,6 +30,7 @@ export function CardLayout({
   children,
 }: CardLayoutProps): ReactElement {
   const { colors } = useTheme();
+  const { fadeHeight, textClassName } = useIsCompactCard() ? compactLayout : regularLayout;
   const isVerified = badges.idVerified || badges.confirmedSchool !== null;
   const illustration = <Illustration canShrink name={fallbackIllustration} />;
   const badgeRow = (
@@ -46,7 +49,7 @@ export function CardLayout({
         <View className="flex-1 items-center justify-center overflow-hidden py-1">
           {illustration}
         </View>
-        <View className="gap-1.5 px-5 pb-5">
+        <View className={textClassName}>
           <TextColorContext value="foreground">{children}</TextColorContext>
         </View>
       </View>
@@ -66,10 +69,10 @@ export function CardLayout({
       <View>
         <LinearGradient
           colors={[colors['scrim-clear'], colors.scrim]}
-          style={{ height: FADE_HEIGHT, marginTop: -FADE_HEIGHT }}
+          style={{ height: fadeHeight, marginTop: -fadeHeight }}
         />
         <LinearGradient colors={[colors.scrim, colors['scrim-solid']]}>
-          <View className="gap-1.5 px-5 pb-5">{children}</View>
+          <View className={textClassName}>{children}</View>
         </LinearGradient>
       </View>
     </View>
@@ -81,10 +84,11 @@ export function CardText(props: Omit<ComponentProps<typeof AppText>, 'color'>): 
 }
 
 export function CardFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const lineCount = useIsCompactCard() ? 1 : 2;
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color={use(TextColorContext)} />
-      <CardText variant="label" numberOfLines={2} className="shrink font-medium">
+      <CardText variant="label" numberOfLines={lineCount} className="shrink font-medium">
         {text}
       </CardText>
     </View>

@@ -10,6 +10,7 @@ import {
 import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFact, CardLayout, CardText } from '@/components/deck/CardLayout';
+import { useIsCompactCard } from '@/components/deck/useIsCompactCard';
 import { formatAvailability } from '@/components/listing/listing-availability';
 import { Badge, ChipRow } from '@/components/ui';
 import { useListingFilters } from '@/store/deck-filters';
@@ -29,6 +30,7 @@ export const ListingCardFace = memo(function ListingCardFace({
   const today = use(TodayContext);
   const filters = useListingFilters();
   const totalRentCents = computeTotalRent(card, filters);
+  const isCompact = useIsCompactCard();
 
   return (
     <CardLayout
@@ -38,7 +40,7 @@ export const ListingCardFace = memo(function ListingCardFace({
       badges={card.providerBadges}
     >
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <CardText variant="heading">
+        <CardText variant={isCompact ? 'price' : 'heading'}>
           {formatListingAmount(card.priceCents, card.countryCode)}
         </CardText>
         <CardText variant="label" className="font-medium">
@@ -50,7 +52,7 @@ export const ListingCardFace = memo(function ListingCardFace({
           </CardText>
         )}
       </View>
-      <CardText variant="title" numberOfLines={2} className="pb-1">
+      <CardText variant="title" numberOfLines={isCompact ? 1 : 2} className="pb-1">
         {card.title}
       </CardText>
       <CardFact icon="calendar-outline" text={formatAvailability(card, today, filters.from)} />
@@ -67,7 +69,7 @@ export const ListingCardFace = memo(function ListingCardFace({
             className="mt-1.5"
           />
         )}
-        {card.housemateFit !== null && (
+        {card.housemateFit !== null && !isCompact && (
           <Badge
             tone="good"
             icon="people"
