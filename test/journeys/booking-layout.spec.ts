@@ -95,3 +95,10 @@ for (const [state, createFixture] of Object.entries(fixturesByState)) {
     }
   });
 }
+
+test('receipts are in the first screenful of the rent screen', async ({ server, openApp }) => {
+  const { id, tenant } = await createStayInArrears(server);
+  const page = await openApp(tenant, `/booking/${id}/rent`);
+
+  await expect(page.getByRole('button', { name: 'Receipts' })).toBeInViewport({ ratio: 1 });
+});

@@ -76,6 +76,31 @@ test('with automatic charges switched off, rent falls due', async ({ server, ope
   await expect(getGroup(page, 'Due now')).toContainText('May 1, 2027$950.00');
 });
 
+test('rent that is due is paid from the rent screen', async ({ server, openApp }) => {
+  const { id, path, tenant } = await createBooking(server, { state: 'released' });
+  await tenant.put(`${path}/auto-pay`, { autoPay: false });
+  await setClockToDate(server, '2027-05-01');
+  const page = await openApp(tenant, `/booking/${id}/rent`);
+
+  await pressButton(page, 'Pay now');
+  await payAtCheckout(page);
+
+  await expectScreenText(page, 'The next rent is $950.00 on Jun 1, 2027.');
+});
+
+test('rent that awaits its payout does not read as the tenant’s debt', async ({
+  server,
+  openApp,
+}) => {
+  const { id, tenant } = await createBooking(server, { state: 'released' });
+  await setClockToDate(server, '2027-05-01');
+  const page = await openApp(tenant, `/booking/${id}/rent`);
+
+  await expect(getGroup(page, 'Where the money is')).toContainText(
+    'On its way to Maya Chen$950.00',
+  );
+});
+
 test('a stay ends early once both agree', async ({ server, openApp }) => {
   const { id, tenant, provider } = await createBooking(server, { state: 'released' });
   const tenantPage = await openApp(tenant, `/booking/${id}`);

@@ -17,12 +17,14 @@ interface Balance {
 }
 
 function listBalances(booking: Booking): Balance[] {
-  const { money } = booking;
+  const { money, role } = booking;
   const provider = nameParty(booking, 'provider');
   const tenant = nameParty(booking, 'tenant');
+  // A tenant would read "Owed to" as their own debt.
+  const payoutLabel = role === 'provider' ? 'Owed to you' : `On its way to ${provider}`;
   const balances: Balance[] = [
     { label: 'In escrow', cents: money.escrowCents, tone: 'good' },
-    { label: `Owed to ${provider}`, cents: money.owedToProviderCents, tone: 'caution' },
+    { label: payoutLabel, cents: money.owedToProviderCents, tone: 'caution' },
     { label: `Paid out to ${provider}`, cents: money.paidOutCents, tone: 'neutral' },
     { label: `On its way to ${tenant}`, cents: money.owedToTenantCents, tone: 'accent' },
     { label: `Refunded to ${tenant}`, cents: money.refundedCents, tone: 'note' },

@@ -23,7 +23,7 @@ function getActionPath(action: RoutedAction, bookingId: string): string {
   const paths: Record<RoutedAction, string> = {
     sign: `${bookingPath}/agreement`,
     pay: `${bookingPath}/checkout`,
-    set_auto_pay: bookingPath,
+    set_auto_pay: `${bookingPath}/rent`,
     waive_rent: `${bookingPath}/waive`,
     dispute: `${bookingPath}/report`,
     reply_to_dispute: `${bookingPath}/reply`,
