@@ -1,7 +1,9 @@
+import { LONG_NAME } from '../screens/screen-fixtures';
 import { createBooking } from '../support/bookings';
 import {
   buildNumberedBodies,
   createConversation,
+  createThread,
   listBodies,
   storeMessages,
 } from '../support/chat';
@@ -171,4 +173,12 @@ test('a message that arrives while scrolled up stays unread behind a button', as
   await button.click();
   await expect(getMessages(page, 'Hello?')).toBeInViewport();
   await expect.poll(countUnread).toBe(0);
+});
+
+test('a long name leaves a thread’s time on one line', async ({ server, openApp }) => {
+  const user = await createUser(server);
+  await createThread(server, user, await createUser(server, { name: LONG_NAME }));
+  const page = await openApp(user, '/inbox');
+
+  await expect(page.getByText(/^11:\d\d\sAM$/)).toHaveCSS('height', '16px');
 });

@@ -1,7 +1,6 @@
 import { peopleFiltersSchema } from '@semestay/contract/discovery';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Field, type SheetControlProps } from '@/components/ui';
+import { AppText, Field, FieldRow, type SheetControlProps } from '@/components/ui';
 import { setPeopleFilters, usePeopleFilters, type PeopleDeckFilters } from '@/store/deck-filters';
 import { FilterSheet } from './FilterSheet';
 import { PlaceFilterField, RadiusFilterField } from './PlaceFilterFields';
@@ -9,7 +8,7 @@ import { SameGenderSwitch } from './SameGenderSwitch';
 import { DatesFilterField, VerifiedOnlySwitch } from './SharedFilterFields';
 import { useAmountDraft, useFilterDraft } from './useFilterDraft';
 
-const budgetFieldProps = { kind: 'amount', placeholder: 'Any', className: 'flex-1' } as const;
+const budgetFieldProps = { kind: 'amount', placeholder: 'Any' } as const;
 
 export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
   const appliedFilters = usePeopleFilters();
@@ -40,7 +39,7 @@ export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): React
       <PlaceFilterField value={draft} onChange={updateDraft} />
       <RadiusFilterField value={draft} onChange={updateDraft} />
       <DatesFilterField value={draft} onChange={updateDraft} />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <Field label="Lowest budget" {...budgetFieldProps} {...minBudget.fieldProps} />
         <Field
           label="Highest budget"
@@ -48,7 +47,7 @@ export function PeopleFilterSheet({ isOpen, onClose }: SheetControlProps): React
           {...maxBudget.fieldProps}
           error={maxBudgetError}
         />
-      </View>
+      </FieldRow>
       <AppText variant="caption" color="muted" className="px-1">
         Budgets are per month. People who left their city, dates or budget empty still show.
       </AppText>

@@ -42,7 +42,7 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
           <AppText numberOfLines={isLargeText ? undefined : 1} className="shrink font-bold">
             {getDisplayName(counterpart.name)}
           </AppText>
-          <AppText variant="caption" color={isUnread ? 'accent' : 'muted'}>
+          <AppText variant="caption" color={isUnread ? 'accent' : 'muted'} className="shrink-0">
             {formatRecentTime(thread.lastMessageAt, now)}
           </AppText>
         </View>

@@ -56,7 +56,7 @@ function TabButton({
         {label}
       </AppText>
       {/* It follows the label, as it does in the accessible name. */}
-      <CountBadge count={badgeCount} className="absolute left-1/2 top-px ml-0.5" />
+      <CountBadge count={badgeCount} className="absolute left-1/2 top-px ml-3" />
     </SpringPressable>
   );
 }

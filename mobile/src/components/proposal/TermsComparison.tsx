@@ -8,10 +8,34 @@ import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, Icon, KeyValueRow } from '@/components/ui';
+import { useIsLargeText } from '@/theme/useFontScale';
 
 interface TermsComparisonProps {
   booking: BookingSummary;
   terms: BookingTerms & { rentDifferenceCents: number };
+}
+
+function ValueChange({
+  previousValue,
+  value,
+}: {
+  previousValue: string;
+  value: string;
+}): ReactElement {
+  const isStacked = useIsLargeText();
+  return (
+    <View className={isStacked ? undefined : 'flex-row flex-wrap'}>
+      <AppText color="muted" isTabular className="min-w-[47%]">
+        {previousValue}
+      </AppText>
+      <View className="grow flex-row items-center gap-2">
+        <Icon name="arrow-forward" size={16} color="accent" />
+        <AppText isTabular className={isStacked ? 'shrink font-bold' : 'ml-auto font-bold'}>
+          {value}
+        </AppText>
+      </View>
+    </View>
+  );
 }
 
 /** The booking's terms beside the proposed ones, and the difference in rent. */
@@ -38,15 +62,7 @@ export function TermsComparison({ booking, terms }: TermsComparisonProps): React
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <AppText color="muted" isTabular className="min-w-[42%]">
-              {previousValue}
-            </AppText>
-            <Icon name="arrow-forward" size={16} color="accent" />
-            <AppText isTabular className="min-w-[42%] text-right font-bold">
-              {value}
-            </AppText>
-          </View>
+          <ValueChange previousValue={previousValue} value={value} />
         </View>
       ))}
       <Divider />

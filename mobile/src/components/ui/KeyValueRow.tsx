@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { mergeClasses } from '@/theme/merge-classes';
 import type { ColorName } from '@/theme/tokens';
 import { AppText } from './AppText';
 
@@ -21,14 +22,14 @@ export function KeyValueRow({
 }: KeyValueRowProps): ReactElement {
   return (
     <View accessible className="gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <AppText color={isTotal ? 'foreground' : 'muted'} className={isTotal ? 'font-bold' : ''}>
           {label}
         </AppText>
         <AppText
           variant={isTotal ? 'price' : 'body'}
           color={valueColor}
-          className={isTotal ? '' : 'font-bold'}
+          className={mergeClasses('ml-auto text-right', !isTotal && 'font-bold')}
         >
           {value}
         </AppText>
