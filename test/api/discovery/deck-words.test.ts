@@ -71,4 +71,3 @@ test('a rare word keeps to the area, and its pages are nearest first', async () 
     await listDeckIds(seeker, { city: 'Austin, TX', q: 'yurt' }),
   ]).toEqual([ids, []]);
 });
-
