@@ -5,12 +5,16 @@ import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../database/queryable';
 import { buildTermCondition, declareSearch, type ListingSearch } from './listing-search';
 
+const SAMPLE_SIZE = 500;
+const RARE_SHARE = 0.005;
+const MAX_RARE_TERM_MATCHES = Math.floor(RARE_SHARE * SAMPLE_SIZE);
+
 /** Ids are random, so the first ones are a fair sample. */
 const SAMPLE = `(
-  SELECT words, amenities, price_cents, available_to FROM listings ORDER BY id LIMIT 500
+  SELECT words, amenities, price_cents, available_to FROM listings ORDER BY id LIMIT ${SAMPLE_SIZE}
 ) sample`;
-const MAX_RARE_TERM_MATCHES = 2;
 
+/** Only a rare listing is beyond one of these. */
 interface SampleBounds {
   minPriceCents: number;
   lastDate: CalendarDate;
@@ -27,7 +31,8 @@ async function findSampleBounds(database: Queryable): Promise<SampleBounds | und
   if (cachedBounds) return cachedBounds;
 
   const bounds = await database.queryOptionalRow<SampleBounds>(
-    `SELECT min(price_cents) AS min_price_cents, max(available_to) AS last_date
+    `SELECT percentile_disc(${RARE_SHARE}) WITHIN GROUP (ORDER BY price_cents) AS min_price_cents,
+            percentile_disc(${RARE_SHARE}) WITHIN GROUP (ORDER BY available_to DESC) AS last_date
      FROM ${SAMPLE} HAVING count(*) > 0`,
   );
   boundsByDatabase.set(database, bounds);
