@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from './api-client';
+import { createListing } from './listings';
+import { createUser } from './users';
 
 type Direction = 'like' | 'pass';
+
+export async function publishAsNewProvider(server, overrides = {}, providerOptions = {}) {
+  const provider = await createUser(server, providerOptions);
+  return { provider, listing: await createListing(provider, overrides) };
+}
 
 export function buildSwipe(
   targetType: 'listing' | 'user',

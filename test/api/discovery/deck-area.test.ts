@@ -1,8 +1,14 @@
 import { measureMiles } from '@semestay/contract/listings';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
-import { buildPath, findDeckCard, listAllItems, listDeckIds, toIds } from '../../support/discovery';
-import { createListing } from '../../support/listings';
+import {
+  buildPath,
+  findDeckCard,
+  listAllItems,
+  listDeckIds,
+  publishAsNewProvider,
+  toIds,
+} from '../../support/discovery';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -12,27 +18,29 @@ afterAll(server.stop);
 const city = 'Ann Arbor, MI';
 const seeker = await createUser(server);
 
-async function publishListing(overrides = {}) {
-  return { listing: await createListing(await createUser(server), overrides) };
-}
-
 describe('distance', () => {
   const origin = { lat: 42.28, lng: -83.74 };
 
   test('is measured from the given origin', async () => {
-    const { listing } = await publishListing({ devicePosition: { lat: 42.38, lng: -83.74 } });
+    const { listing } = await publishAsNewProvider(server, {
+      devicePosition: { lat: 42.38, lng: -83.74 },
+    });
     expect(await findDeckCard(seeker, listing, origin)).toMatchObject({ distanceMiles: 6.9 });
   });
 
   test('is the same for two homes in one coarse cell', async () => {
-    const south = await publishListing({ devicePosition: { lat: 42.296, lng: -83.74 } });
-    const north = await publishListing({ devicePosition: { lat: 42.304, lng: -83.74 } });
+    const south = await publishAsNewProvider(server, {
+      devicePosition: { lat: 42.296, lng: -83.74 },
+    });
+    const north = await publishAsNewProvider(server, {
+      devicePosition: { lat: 42.304, lng: -83.74 },
+    });
     expect(await findDeckCard(seeker, south.listing, origin)).toMatchObject({ distanceMiles: 1.4 });
     expect(await findDeckCard(seeker, north.listing, origin)).toMatchObject({ distanceMiles: 1.4 });
   });
 
   test('is null for a listing that is placed only by its city', async () => {
-    const { listing } = await publishListing();
+    const { listing } = await publishAsNewProvider(server);
     expect(await findDeckCard(seeker, listing, { city })).toMatchObject({ distanceMiles: null });
   });
 });
@@ -49,7 +57,11 @@ describe('the area', async () => {
     ['Cambridge, unplaced', 'Cambridge, MA'],
   ];
   for (const [title, city, lat] of places) {
-    await publishListing({ title, city, devicePosition: lat ? { lat, lng: -71.12 } : null });
+    await publishAsNewProvider(server, {
+      title,
+      city,
+      devicePosition: lat ? { lat, lng: -71.12 } : null,
+    });
   }
   const listTitles = async (filters) =>
     (await listAllItems(seeker, '/listings', { ...filters, limit: 2 })).map(({ title }) => title);
@@ -73,7 +85,7 @@ describe('the area', async () => {
   );
 
   test('ends at 100 miles for an origin without a city', async () => {
-    await publishListing();
+    await publishAsNewProvider(server);
     expect(await listTitles({ lat: harvard.lat, lng: harvard.lng })).toHaveLength(places.length);
   });
 
@@ -83,19 +95,22 @@ describe('the area', async () => {
 });
 
 test('a neighborhood given as the city is the origin', async () => {
-  const { listing } = await publishListing({ city: 'Brooklyn, NY', neighborhood: 'Bushwick' });
+  const { listing } = await publishAsNewProvider(server, {
+    city: 'Brooklyn, NY',
+    neighborhood: 'Bushwick',
+  });
   expect(await listDeckIds(seeker, { city: 'Bushwick', radiusMiles: 1 })).toEqual([listing.id]);
 });
 
 describe.each(['distance', 'price', 'newest'])('with sort=%s, the area', (sort) => {
   test('holds the searched city, however far the origin is', async () => {
-    const { listing } = await publishListing({ city: 'Seattle, WA', zip: '98105' });
+    const { listing } = await publishAsNewProvider(server, { city: 'Seattle, WA', zip: '98105' });
     const filters = { city: 'Seattle, WA', lat: 52.52, lng: 13.4, sort };
     expect(await listDeckIds(seeker, filters)).toContain(listing.id);
   });
 
   test('crosses the 180th meridian', async () => {
-    const { listing } = await publishListing({ city: 'Labasa, Fiji' });
+    const { listing } = await publishAsNewProvider(server, { city: 'Labasa, Fiji' });
     expect(await listDeckIds(seeker, { lat: -16.8, lng: -179.9, sort })).toContain(listing.id);
   });
 });
@@ -117,7 +132,7 @@ describe('among listings that are up to 100 miles apart', async () => {
     }));
   const listings = await Promise.all(
     fc.sample(placeArbitrary, { seed: SEED, numRuns: 40 }).map(async (place) => ({
-      id: (await publishListing(place)).listing.id,
+      id: (await publishAsNewProvider(server, place)).listing.id,
       ...place.devicePosition,
     })),
   );

@@ -1,6 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { listDeckIds } from '../../support/discovery';
-import { createListing } from '../../support/listings';
+import { listDeckIds, publishAsNewProvider } from '../../support/discovery';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -10,12 +9,8 @@ afterAll(server.stop);
 const city = 'Ann Arbor, MI';
 const seeker = await createUser(server);
 
-async function publishListing(overrides = {}) {
-  return { listing: await createListing(await createUser(server), overrides) };
-}
-
 describe('q', async () => {
-  const { listing } = await publishListing({
+  const { listing } = await publishAsNewProvider(server, {
     title: 'Attic near the Café',
     description: 'Two balconies in a great location. Wi-Fi, nonsmoking and air conditioned.',
     neighborhood: 'Kerrytown',
@@ -54,17 +49,18 @@ test.each([
   ['ohare', 'Near O’Hare'],
   ['stadium', 'Near the stadium.Great view'],
 ])('q=%s finds "%s"', async (q, description) => {
-  const { listing } = await publishListing({ description });
+  const { listing } = await publishAsNewProvider(server, { description });
   expect(await listDeckIds(seeker, { city, q })).toContain(listing.id);
 });
 
 test('a q of only stop words leaves a rare amenity to filter', async () => {
-  const { listing } = await publishListing({ amenities: ['gym'] });
+  const { listing } = await publishAsNewProvider(server, { amenities: ['gym'] });
   expect(await listDeckIds(seeker, { city, q: 'the', amenities: 'gym' })).toEqual([listing.id]);
 });
 
 test('a rare word keeps to the area, and its pages are nearest first', async () => {
-  const publishAt = async (place) => (await publishListing({ title: 'Yurt', ...place })).listing.id;
+  const publishAt = async (place) =>
+    (await publishAsNewProvider(server, { title: 'Yurt', ...place })).listing.id;
   const ids = [await publishAt({ zip: '48104' }), await publishAt({})];
   expect([
     await listDeckIds(seeker, { city, q: 'yurt', limit: 1 }),

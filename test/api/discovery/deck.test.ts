@@ -7,9 +7,10 @@ import {
   findDeckCard,
   listAllItems,
   listDeckIds,
+  publishAsNewProvider,
   swipeListing,
 } from '../../support/discovery';
-import { createListing, uploadPhoto } from '../../support/listings';
+import { uploadPhoto } from '../../support/listings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -19,27 +20,22 @@ afterAll(server.stop);
 const city = 'Ann Arbor, MI';
 const seeker = await createUser(server, { quiz: buildQuiz(3) });
 
-async function publishListing(overrides = {}, providerOptions = {}) {
-  const provider = await createUser(server, providerOptions);
-  return { provider, listing: await createListing(provider, overrides) };
-}
-
 describe('a card', () => {
   test('has exactly the fields of the contract, so no address or position', async () => {
-    const { listing } = await publishListing({ zip: '48104' });
+    const { listing } = await publishAsNewProvider(server, { zip: '48104' });
     const card = await findDeckCard(seeker, listing, { city });
     expect(listingCardSchema.parse(card)).toEqual(card);
   });
 
   test('shows an edit at once, with the text as typed', async () => {
-    const { provider, listing } = await publishListing();
+    const { provider, listing } = await publishAsNewProvider(server);
     const changes = { title: '"Zoë’s" {id} \\ <b>100%</b> 🏠}', priceCents: 1024_10 };
     await provider.patch(`/listings/${listing.id}`, changes);
     expect(await findDeckCard(seeker, listing)).toMatchObject(changes);
   });
 
   test('links its photos at card size', async () => {
-    const { provider, listing } = await publishListing();
+    const { provider, listing } = await publishAsNewProvider(server);
     const photos = [await uploadPhoto(provider), await uploadPhoto(provider)];
     const updated = await provider.patch(`/listings/${listing.id}`, { photos });
     expect(await findDeckCard(seeker, listing)).toMatchObject({
@@ -49,7 +45,7 @@ describe('a card', () => {
   });
 
   test('joins the verified-only deck when its provider passes the ID check', async () => {
-    const { provider, listing } = await publishListing();
+    const { provider, listing } = await publishAsNewProvider(server);
     await server.database.execute("UPDATE users SET id_status = 'verified' WHERE id = $1", [
       provider.id,
     ]);
@@ -60,7 +56,7 @@ describe('a card', () => {
 
 describe('the deck leaves out', () => {
   test("the caller's own listing", async () => {
-    const { provider, listing } = await publishListing();
+    const { provider, listing } = await publishAsNewProvider(server);
     expect(await listDeckIds(provider)).not.toContain(listing.id);
   });
 
@@ -90,14 +86,14 @@ describe('the deck leaves out', () => {
         server.database.execute('UPDATE users SET deleted_at = now() WHERE id = $1', [provider.id]),
     ],
   ])('%s', async (_case, hideListing) => {
-    const fixture = await publishListing();
+    const fixture = await publishAsNewProvider(server);
     expect(await listDeckIds(seeker, { city })).toContain(fixture.listing.id);
     await hideListing(fixture);
     expect(await listDeckIds(seeker, { city })).not.toContain(fixture.listing.id);
   });
 
   test('a draft', async () => {
-    const { listing } = await publishListing({ status: 'draft' });
+    const { listing } = await publishAsNewProvider(server, { status: 'draft' });
     expect(await listDeckIds(seeker)).not.toContain(listing.id);
   });
 });
@@ -106,19 +102,19 @@ test.each([
   [{ priceCents: 90_00 }, { maxPrice: 90_00 }],
   [{ availableTo: '2029-03-01' }, { from: '2027-06-01', to: '2029-03-01' }],
 ])('the only listing with %j is all that %j finds', async (overrides, filters) => {
-  const { listing } = await publishListing(overrides);
+  const { listing } = await publishAsNewProvider(server, overrides);
   expect(await listDeckIds(seeker, { city, ...filters })).toEqual([listing.id]);
 });
 
 test('a date range that has begun counts from today', async () => {
   const today = getDateInZone(server.context.clock.now(), 'America/Detroit');
-  const { listing } = await publishListing({ availableFrom: today });
+  const { listing } = await publishAsNewProvider(server, { availableFrom: today });
   const filters = { city, from: '2027-01-01', to: '2027-08-20' };
   expect(await listDeckIds(seeker, filters)).toContain(listing.id);
 });
 
 describe('a women-only listing', async () => {
-  const { provider, listing } = await publishListing({ restrictedToGender: 'woman' });
+  const { provider, listing } = await publishAsNewProvider(server, { restrictedToGender: 'woman' });
 
   async function createViewer(gender) {
     const viewer = await createUser(server);
@@ -159,17 +155,17 @@ describe('housemate fit', () => {
   const getFit = async ({ listing }) => (await findDeckCard(seeker, listing)).housemateFit;
 
   async function addTenant(state, tenant?) {
-    const house = await publishListing(sharedHouse, { quiz: buildQuiz(4) });
+    const house = await publishAsNewProvider(server, sharedHouse, { quiz: buildQuiz(4) });
     tenant ??= await createUser(server, { quiz: buildQuiz(1) });
     return createBooking(server, { ...house, tenant, state });
   }
 
   test('is null when nobody lives there', async () => {
-    expect(await getFit(await publishListing({}, { quiz: buildQuiz(4) }))).toBeNull();
+    expect(await getFit(await publishAsNewProvider(server, {}, { quiz: buildQuiz(4) }))).toBeNull();
   });
 
   test('is null when no housemate has completed the quiz', async () => {
-    expect(await getFit(await publishListing(sharedHouse))).toBeNull();
+    expect(await getFit(await publishAsNewProvider(server, sharedHouse))).toBeNull();
   });
 
   test('ignores a tenant who has not paid', async () => {
@@ -239,7 +235,10 @@ describe('the query', () => {
 });
 
 test('a listing leaves the deck when its own time zone has less than a month left', async () => {
-  const { listing } = await publishListing({ city: 'Tokyo, Japan', availableTo: '2027-06-30' });
+  const { listing } = await publishAsNewProvider(server, {
+    city: 'Tokyo, Japan',
+    availableTo: '2027-06-30',
+  });
   await server.setClock('2027-06-01T23:50:00+09:00');
   expect(await listDeckIds(seeker)).toContain(listing.id);
   await server.setClock('2027-06-02T00:00:00+09:00');
