@@ -14,6 +14,7 @@ const variants = {
   wide: { ...phoneVariant, viewport: { width: 1280, height: 800 } },
   'large-text': largeTextVariant,
   'large-text-full': largeTextVariant,
+  'small-dark-large-text': { ...smallVariant, colorScheme: 'dark', textSize: '200%' },
 } as const;
 
 export type VariantName = keyof typeof variants;
