@@ -11,6 +11,7 @@ import {
   Screen,
   ScrollBody,
   SubmitButton,
+  useIsExtraLargeText,
   type IconName,
 } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
@@ -38,6 +39,7 @@ export function CredentialScreen<Input extends FieldValues, Output>({
   submitLabel,
   children,
 }: CredentialScreenProps<Input, Output>): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   // The error is pinned with the button, above an open keyboard, until the next edit.
   const [dismissedError, setDismissedError] = useState<unknown>(null);
   useEffect(
@@ -67,7 +69,7 @@ export function CredentialScreen<Input extends FieldValues, Output>({
     <Screen title={title} header={header} backHref={backHref}>
       <PendingListingBanner />
       <ScrollBody footer={footer}>
-        {icon && <IconTile icon={icon} size="large" />}
+        {icon && !isExtraLargeText && <IconTile icon={icon} size="large" />}
         <View className="gap-2 pb-2">
           <AppText role="heading" variant="heading">
             {title}

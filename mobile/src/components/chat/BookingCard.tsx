@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { BookingMainAction } from '@/components/booking/BookingNextAction';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { ProposalCard } from '@/components/proposal/ProposalCard';
-import { AppText, Button, Card, IconTile } from '@/components/ui';
+import { AppText, Button, Card, IconTile, useIsExtraLargeText } from '@/components/ui';
 import { useBooking } from '@/lib/api/bookings';
 import { formatClockTime } from '@/lib/format-message-time';
 import type { ChatRow } from './chat-rows';
@@ -23,10 +23,13 @@ function EventCard({
   detail,
   children,
 }: EventCardProps): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   return (
     <Card className="my-1 w-full max-w-[400px] self-center">
       <View className="flex-row gap-3">
-        <IconTile icon="calendar" tone={isLatestCard ? 'accent' : 'neutral'} />
+        {!isExtraLargeText && (
+          <IconTile icon="calendar" tone={isLatestCard ? 'accent' : 'neutral'} />
+        )}
         <View className="flex-1 gap-0.5">
           <AppText className="font-bold">{title}</AppText>
           {detail !== '' && (

@@ -8,6 +8,7 @@ import { formatRecentTime } from '@/lib/format-message-time';
 import { chatDrafts } from '@/store/chat-drafts';
 import { useQueuedMessages } from '@/store/outbox';
 import { useUserId } from '@/store/session';
+import { maxTitleFontScale } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/useFontScale';
 import { buildThreadPreview } from './thread-preview';
 
@@ -36,10 +37,18 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
       onPress={() => router.navigate(`/chat/${thread.id}`)}
       className="flex-row gap-3"
     >
-      <Avatar name={counterpart.name} photoUrl={counterpart.photoUrl} size="large" />
+      <Avatar
+        name={counterpart.name}
+        photoUrl={counterpart.photoUrl}
+        size={isLargeText ? 'small' : 'large'}
+      />
       <View className="flex-1 gap-1 border-b border-hairline pb-3">
         <View className={isLargeText ? undefined : 'flex-row items-center justify-between gap-2'}>
-          <AppText numberOfLines={isLargeText ? undefined : 1} className="shrink font-bold">
+          <AppText
+            maxFontSizeMultiplier={maxTitleFontScale}
+            numberOfLines={isLargeText ? 2 : 1}
+            className="shrink font-bold"
+          >
             {getDisplayName(counterpart.name)}
           </AppText>
           <AppText variant="caption" color={isUnread ? 'accent' : 'muted'} className="shrink-0">

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Avatar, Button, Card, ErrorNotice, showToast } from '@/components/ui';
 import { setBlocked } from '@/lib/api/safety';
+import { maxTitleFontScale } from '@/theme/tokens';
 
 export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
   const unblock = useMutation({
@@ -15,7 +16,9 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
       <View className="flex-row flex-wrap items-center justify-end gap-3">
         <View className="max-w-full grow flex-row items-center gap-3">
           <Avatar name={user.name} photoUrl={user.photoUrl} />
-          <AppText className="min-w-0 shrink font-medium">{user.name}</AppText>
+          <AppText maxFontSizeMultiplier={maxTitleFontScale} className="min-w-0 shrink font-medium">
+            {user.name}
+          </AppText>
         </View>
         <Button
           label="Unblock"

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type LabeledAction } from './Button';
+import { useIsExtraLargeText } from './FontScaleLimit';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustration-shapes';
 
@@ -21,10 +22,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   return (
     <View className="w-full max-w-[360px] grow justify-center gap-6 self-center p-4">
       <View className="items-center gap-2">
-        <Illustration name={illustration} />
+        {!isExtraLargeText && <Illustration name={illustration} />}
         <AppText role="heading" variant="title" className="mt-3 text-center">
           {title}
         </AppText>

@@ -4,6 +4,7 @@ import { useFontScale } from '@/theme/useFontScale';
 import { AppText } from './AppText';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldLayout, getFieldBoxClass } from './FieldLayout';
+import { useIsExtraLargeText } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -42,6 +43,7 @@ export function Field({
   ...inputProps
 }: FieldProps): ReactElement {
   const fontScale = useFontScale();
+  const isExtraLargeText = useIsExtraLargeText();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -55,7 +57,7 @@ export function Field({
       className={className}
     >
       <View className={getFieldBoxClass(isFocused, error)}>
-        {icon && <Icon name={icon} color={isFocused ? 'accent' : 'muted'} />}
+        {icon && !isExtraLargeText && <Icon name={icon} color={isFocused ? 'accent' : 'muted'} />}
         {leading}
         {kind === 'amount' && (
           <AppText aria-hidden color="muted" className="font-bold">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
 import { FieldLayout, getFieldBoxClass } from './FieldLayout';
+import { useIsExtraLargeText } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
@@ -26,6 +27,7 @@ export function PickerField({
   error,
   isDisabled,
 }: PickerFieldProps): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   const shownText = value || placeholder;
   return (
     <FieldLayout label={label} hint={hint} error={error}>
@@ -35,7 +37,7 @@ export function PickerField({
         onPress={onPress}
         className={getFieldBoxClass(false, error)}
       >
-        {icon && <Icon name={icon} color="muted" />}
+        {icon && !isExtraLargeText && <Icon name={icon} color="muted" />}
         <AppText color={value && !isDisabled ? 'foreground' : 'muted'} className="flex-1 py-3">
           {shownText}
         </AppText>

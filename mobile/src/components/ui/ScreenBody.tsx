@@ -9,13 +9,18 @@ import { scrollRegionProps } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
 import { gutter } from '@/theme/tokens';
 import { useBottomInset } from './bottom-inset';
+import { FontScaleLimit } from './FontScaleLimit';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Keeps the error line under a focused field visible above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
 
 export function ActionBar(props: Pick<ViewProps, 'children' | 'style' | 'onLayout'>): ReactElement {
-  return <View className="gap-2 border-t border-hairline bg-page px-4 py-3" {...props} />;
+  return (
+    <FontScaleLimit>
+      <View className="gap-2 border-t border-hairline bg-page px-4 py-3" {...props} />
+    </FontScaleLimit>
+  );
 }
 
 interface BodyProps {

@@ -24,7 +24,7 @@ export { FactRow, type Fact } from './FactRow';
 export { Field } from './Field';
 export { FieldError, FieldLayout } from './FieldLayout';
 export { FieldRow } from './FieldRow';
-export { FontScaleLimit } from './FontScaleLimit';
+export { FontScaleLimit, useIsExtraLargeText } from './FontScaleLimit';
 export { HardwareBackHandler } from './HardwareBackHandler';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
