@@ -1,7 +1,7 @@
 import { limits } from '@semestay/contract/core';
 import { listingRefusals } from '@semestay/contract/listings';
 import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OutputInfo } from 'sharp';
 import { RefusalError } from '../../refusal-error';
 
 const MAX_EDGE_PIXELS = 1600;
@@ -12,6 +12,11 @@ sharp.cache(false);
 
 /** The path of a photo file, or its content. */
 export type PhotoSource = string | Buffer;
+
+export interface Pixels {
+  data: Buffer;
+  info: OutputInfo;
+}
 
 async function assertDecodableFormat(source: PhotoSource): Promise<void> {
   const fileType = await (typeof source === 'string'
@@ -25,23 +30,22 @@ async function assertDecodableFormat(source: PhotoSource): Promise<void> {
   }
 }
 
-async function decodePixels(source: PhotoSource): Promise<Sharp> {
+async function decodePixels(source: PhotoSource): Promise<Pixels> {
   await assertDecodableFormat(source);
   const { width, height } = await sharp(source, { limitInputPixels: false }).metadata();
   if (width * height > limits.photoPixels) throw new RefusalError(listingRefusals.photoTooLarge);
 
   // Some phone cameras write JPEGs that decode with a harmless warning.
-  const { data, info } = await sharp(source, { failOn: 'error' })
+  return sharp(source, { failOn: 'error' })
     .rotate()
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
 /** The photo's pixels: upright, scaled down and without metadata. */
-export async function decodePhoto(source: PhotoSource): Promise<Sharp> {
+export async function decodePhoto(source: PhotoSource): Promise<Pixels> {
   try {
     return await decodePixels(source);
   } catch (error) {

@@ -1,7 +1,8 @@
 import type { PhotoSize } from '@semestay/contract/listings';
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import computePhash from 'sharp-phash';
 import { rgbaToThumbHash } from 'thumbhash';
+import type { Pixels } from './decode-photo';
 
 const FULL_JPEG_QUALITY = 82;
 const CARD_WEBP_QUALITY = 68;
@@ -16,21 +17,29 @@ export interface EncodedPhoto {
   perceptualHash: string | null;
 }
 
-function scaleDown(image: Sharp, edgePixels: number): Sharp {
-  return image.clone().resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
+/** Unlike sharp's `clone`, this does not copy the megabytes of `data` on the main thread. */
+function createPipeline({ data, info: { width, height, channels } }: Pixels): Sharp {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+function scaleDown(pixels: Pixels, edgePixels: number): Sharp {
+  return createPipeline(pixels).resize(edgePixels, edgePixels, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
 }
 
 /** Shrinks the photo until it is under `CARD_MAX_BYTES`. */
-async function encodeCard(image: Sharp, edgePixels = CARD_EDGE_PIXELS): Promise<Buffer> {
-  const content = await scaleDown(image, edgePixels)
+async function encodeCard(pixels: Pixels, edgePixels = CARD_EDGE_PIXELS): Promise<Buffer> {
+  const content = await scaleDown(pixels, edgePixels)
     .webp({ quality: CARD_WEBP_QUALITY, effort: 2 })
     .toBuffer();
   if (content.length < CARD_MAX_BYTES) return content;
-  return encodeCard(image, Math.round(edgePixels * CARD_SHRINK_FACTOR));
+  return encodeCard(pixels, Math.round(edgePixels * CARD_SHRINK_FACTOR));
 }
 
-async function computePlaceholder(image: Sharp): Promise<string> {
-  const { data, info } = await scaleDown(image, THUMBNAIL_EDGE_PIXELS)
+async function computePlaceholder(pixels: Pixels): Promise<string> {
+  const { data, info } = await scaleDown(pixels, THUMBNAIL_EDGE_PIXELS)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -38,9 +47,8 @@ async function computePlaceholder(image: Sharp): Promise<string> {
 }
 
 /** Null for a blank photo, which would match every other blank photo. */
-async function computePerceptualHash(image: Sharp): Promise<string | null> {
-  const { data, info } = await image
-    .clone()
+async function computePerceptualHash(pixels: Pixels): Promise<string | null> {
+  const { data, info } = await createPipeline(pixels)
     .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, { fit: 'fill' })
     .greyscale()
     .raw()
@@ -49,13 +57,13 @@ async function computePerceptualHash(image: Sharp): Promise<string | null> {
   return isBlank ? null : computePhash(data, { raw: info });
 }
 
-export async function encodePhoto(image: Sharp): Promise<EncodedPhoto> {
+export async function encodePhoto(pixels: Pixels): Promise<EncodedPhoto> {
   return {
     files: {
-      full: await image.clone().jpeg({ quality: FULL_JPEG_QUALITY }).toBuffer(),
-      card: await encodeCard(image),
+      full: await createPipeline(pixels).jpeg({ quality: FULL_JPEG_QUALITY }).toBuffer(),
+      card: await encodeCard(pixels),
     },
-    placeholder: await computePlaceholder(image),
-    perceptualHash: await computePerceptualHash(image),
+    placeholder: await computePlaceholder(pixels),
+    perceptualHash: await computePerceptualHash(pixels),
   };
 }
