@@ -84,7 +84,8 @@ const statementsBySection = {
     SELECT target_type, target_id, reason, details, created_at FROM reports WHERE reporter_id = $1`,
 };
 
-const ROWS_PER_BATCH = 200;
+/** Other requests wait while a batch is serialized. This many of the longest messages are 100 kB. */
+const ROWS_PER_BATCH = 50;
 
 export type ExportSection = keyof typeof statementsBySection;
 export type ExportRow = Record<string, unknown>;
