@@ -8,7 +8,7 @@ export const SESSION_ENDED_CHANNEL = 'session_ended';
 /** Saves one query per request. It holds entries only while it can receive invalidations. */
 export class SessionCache {
   private readonly sessions = new LRUCache<string, Session>({ max: 20_000 });
-  private invalidationCount = 0;
+  private readonly lookups = new Map<string, Promise<Session | undefined>>();
 
   constructor(private readonly listener: NotificationListener) {
     listener.subscribe(SESSION_ENDED_CHANNEL, (tokenHash) => this.evict(tokenHash));
@@ -20,27 +20,33 @@ export class SessionCache {
     return this.sessions.get(tokenHash);
   }
 
-  /** Caches the result of `fetchSession`, unless an invalidation arrived while it ran. */
-  async load(fetchSession: () => Promise<Session | undefined>): Promise<Session | undefined> {
-    const initialInvalidationCount = this.invalidationCount;
-    const session = await fetchSession();
-    if (
-      session &&
-      this.listener.isConnected &&
-      initialInvalidationCount === this.invalidationCount
-    ) {
-      this.sessions.set(session.tokenHash, session);
+  /**
+   * Caches the result of `fetchSession`, unless `tokenHash` is evicted while it runs. Simultaneous
+   * calls share one lookup, so a burst of requests with one token takes one pool connection.
+   */
+  async load(
+    tokenHash: string,
+    fetchSession: () => Promise<Session | undefined>,
+  ): Promise<Session | undefined> {
+    if (this.lookups.has(tokenHash)) return this.lookups.get(tokenHash);
+    const lookup = fetchSession();
+    if (this.listener.isConnected) this.lookups.set(tokenHash, lookup);
+    try {
+      const session = await lookup;
+      if (session && this.lookups.get(tokenHash) === lookup) this.sessions.set(tokenHash, session);
+      return session;
+    } finally {
+      this.lookups.delete(tokenHash);
     }
-    return session;
   }
 
   evict(tokenHash: string): void {
-    this.invalidationCount += 1;
+    this.lookups.delete(tokenHash);
     this.sessions.delete(tokenHash);
   }
 
   private clear(): void {
-    this.invalidationCount += 1;
+    this.lookups.clear();
     this.sessions.clear();
   }
 }

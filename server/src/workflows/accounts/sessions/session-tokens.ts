@@ -65,7 +65,7 @@ export async function authenticateTokenHash(context: Context, tokenHash: string)
     return cachedSession;
   }
 
-  const session = await context.sessionCache.load(() =>
+  const session = await context.sessionCache.load(tokenHash, () =>
     touchSession(context.database, tokenHash, now, getIdleCutoff(now)),
   );
   if (session) return session;
