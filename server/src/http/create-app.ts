@@ -4,6 +4,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from '../context';
 import { RefusalError } from '../refusal-error';
 import { createAppLinksRouter } from './app-links';
+import { createBurstPacer } from './burst-pacer';
 import { handleError } from './handle-error';
 import { mapDatabaseOutage } from './map-database-outage';
 import { mountRoutes } from './mount-routes';
@@ -18,6 +19,7 @@ export function createApp(context: Context, recordRequest?: RequestHandler): Exp
   app.disable('etag');
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUSTED_PROXIES);
+  app.use(createBurstPacer());
   if (recordRequest) app.use(recordRequest);
   app.use(createRequestLogger(context.logger));
   app.use(createSecurityHeaders(context.settings.PUBLIC_URL));
