@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { get } from 'node:http';
+import { get, request as sendHttpRequest } from 'node:http';
 import { limits } from '@semestay/contract/core';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { withClient } from '../../dev/postgres';
@@ -159,6 +159,25 @@ describe('twenty large uploads of one account', async () => {
 
     expect(await countPhotos(user)).toBeLessThan(UPLOAD_COUNT / 2);
   });
+});
+
+test("a stalled upload is closed for the account's next one", async () => {
+  const user = await createUser(server);
+  const stalledUpload = sendHttpRequest(`${server.url}/media`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${user.token}`,
+      'Content-Type': 'multipart/form-data; boundary=part',
+    },
+  });
+  let errorCode;
+  stalledUpload.on('error', (error: NodeJS.ErrnoException) => (errorCode = error.code));
+  stalledUpload.write('--part\r\n');
+
+  // An upload that overtakes the stalled one does not wait for it.
+  while (!errorCode) await uploadPhoto(user);
+
+  expect(errorCode).toBe('ECONNRESET');
 });
 
 describe('an upload to a full photo directory', async () => {

@@ -18,17 +18,25 @@ const parseUpload = promisify(
   }).single('file'),
 );
 
-const STALLED_UPLOAD_TIMEOUT_MS = 30_000;
+const STALLED_UPLOAD_TIMEOUT_MS = 5000;
 
 // An account's other uploads stay unread, so it can neither fill the temporary directory nor
 // occupy every decoder.
 const uploadsByAccount = new KeyedQueue(1);
 
+/** While no other upload of `userId` waits, a client may pause until Node's `requestTimeout`. */
+function closeUploadOnStall(userId: string, request: Request, response: Response): void {
+  response.setTimeout(STALLED_UPLOAD_TIMEOUT_MS, () => {
+    if (!request.complete && uploadsByAccount.countTasks(userId) > 1) request.destroy();
+    else response.setTimeout(STALLED_UPLOAD_TIMEOUT_MS);
+  });
+}
+
 /** Returns the path of the temporary file. */
-async function readUpload(request: Request, response: Response): Promise<string> {
+async function readUpload(userId: string, request: Request, response: Response): Promise<string> {
   // multer would wait forever for a request that closed while it was queued.
   if (request.socket.destroyed) throw new RefusalError(listingRefusals.photoMissing);
-  request.setTimeout(STALLED_UPLOAD_TIMEOUT_MS);
+  closeUploadOnStall(userId, request, response);
   try {
     await parseUpload(request, response);
   } catch (error) {
@@ -43,7 +51,7 @@ async function readUpload(request: Request, response: Response): Promise<string>
     );
   }
   if (!request.file) throw new RefusalError(listingRefusals.photoMissing);
-  request.setTimeout(0);
+  response.setTimeout(0);
   return request.file.path;
 }
 
@@ -60,7 +68,7 @@ export function receivePhotoFile<Result>(
   const disconnection = new AbortController();
   response.once('close', () => disconnection.abort(new RefusalError(listingRefusals.photoMissing)));
   return uploadsByAccount.runTask(userId, async () => {
-    const filePath = await readUpload(request, response);
+    const filePath = await readUpload(userId, request, response);
     try {
       return await handleFile(filePath, disconnection.signal);
     } finally {
