@@ -1,6 +1,6 @@
 import { addCalendarDays, getDateInZone, type CalendarDate } from '@semestay/contract/core';
-import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '../../server/src/context';
+import type { Timeline } from './timeline';
 
 /** Every demo booking is in Ann Arbor. */
 const DEMO_TIME_ZONE = 'America/Detroit';
@@ -18,12 +18,7 @@ export interface DemoState {
   context: Context;
   users: IdIndex;
   listings: IdIndex;
-}
-
-/** A context whose clock runs `dayOffset` days from now, for writing history. */
-export function shiftContext(context: Context, dayOffset: number): Context {
-  const now = (): Date => new Date(context.clock.now().getTime() + dayOffset * millisecondsInDay);
-  return { ...context, clock: { now } };
+  timeline: Timeline;
 }
 
 export function getRelativeDate(context: Context, dayOffset: number): CalendarDate {

@@ -22,7 +22,7 @@ test('adds nothing on a second run', async () => {
   const counts = await server.database.queryRow(
     'SELECT (SELECT count(*) FROM users) AS users, (SELECT count(*) FROM listings) AS listings',
   );
-  expect(counts).toEqual({ users: 30, listings: 40 });
+  expect(counts).toEqual({ users: 33, listings: 42 });
 });
 
 test('gives the seeker an agreement to sign', async () => {
@@ -100,6 +100,30 @@ test('gives the phone account a payer who covers the rent', async () => {
 test("gives the provider a tenant's payment in progress", async () => {
   const { items } = await marcus.get('/bookings');
   expect(items.map(({ status }) => status.label)).toContain('Payment in progress');
+});
+
+test('tells the seeker why two of her requests ended', async () => {
+  const { items } = await ana.get('/bookings?group=past');
+  expect(items.map(({ status }) => status.label)).toEqual([
+    'Booking cancelled',
+    'No longer available',
+  ]);
+});
+
+test('shows the seeker a listing in the next town', async () => {
+  const { items } = await ana.get('/listings?city=Ann Arbor&q=Depot Town');
+  expect(items).toMatchObject([{ city: 'Ypsilanti, MI' }]);
+});
+
+test('tells the provider of a chargeback', async () => {
+  const { items } = await marcus.get('/activity');
+  expect(items.map(({ title }) => title)).toContain('Payment reversed');
+});
+
+test("lists the provider's alerts newest first", async () => {
+  const { items } = await marcus.get('/activity?limit=50');
+  const times = items.map(({ createdAt }) => createdAt);
+  expect(times).toEqual(times.toSorted().toReversed());
 });
 
 test('leaves the books balanced', async () => {

@@ -1,13 +1,19 @@
 import { addCalendarDays, addCalendarMonths } from '@semestay/contract/core';
-import { amenitySchema, type Amenity, type NewListing } from '@semestay/contract/listings';
+import {
+  amenitySchema,
+  type Amenity,
+  type LandlordConsent,
+  type NewListing,
+} from '@semestay/contract/listings';
 import type { Context } from '../../server/src/context';
 import { requireFound } from '../../server/src/refusal-error';
 import { createListing } from '../../server/src/workflows/listings/create-listing';
 import { storePhoto } from '../../server/src/workflows/media/store-photo';
-import { getRelativeDate, IdIndex, shiftContext } from './demo-state';
+import { getRelativeDate, IdIndex } from './demo-state';
 import { renderRoom, type RoomScene } from './illustrations/rooms';
 import { pickCyclically } from './pick-cyclically';
 import { readListingRows, readPersonRows, type ListingRow, type PersonRow } from './read-demo-csv';
+import { shiftContext } from './timeline';
 
 const sceneSets: RoomScene[][] = [
   ['bedroom', 'livingRoom', 'kitchen'],
@@ -19,7 +25,7 @@ const sceneSets: RoomScene[][] = [
 
 const houseRules = [
   'Quiet after 10 pm on weeknights. No smoking indoors.',
-  'Shoes off at the door. Tell the house before a guest stays over.',
+  'Shoes off at the door. Ask before a guest stays over.',
   'Do your dishes the same day. Trash goes out on Tuesday night.',
 ];
 
@@ -33,6 +39,11 @@ const commonAmenities: Amenity[][] = [
 function countBedrooms({ roomType, title, housemates }: ListingRow): number {
   if (roomType === 'entire') return /studio/i.test(title) ? 0 : 1;
   return Math.ceil((housemates + 1) / (roomType === 'shared' ? 2 : 1));
+}
+
+function getLandlordConsent({ features }: ListingRow): LandlordConsent {
+  if (features.includes('owner')) return 'owner';
+  return features.includes('consent_pending') ? 'pending' : 'granted';
 }
 
 /** Spreads listings on a spiral around the campus, up to about two miles out. */
@@ -82,7 +93,7 @@ function buildListing(
         pickCyclically(commonAmenities, index).includes(amenity) || row.features.includes(amenity),
     ),
     houseRules: pickCyclically(houseRules, index),
-    landlordConsent: row.features.includes('owner') ? 'owner' : 'granted',
+    landlordConsent: getLandlordConsent(row),
     builtBefore1978: index % 2 === 0,
   };
 }

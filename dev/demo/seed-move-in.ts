@@ -7,26 +7,15 @@ import {
   askLandlord,
   hashLandlordToken,
 } from '../../server/src/workflows/bookings/move-in/ask-landlord';
-import type { BookingKey } from '../../server/src/workflows/bookings/steps/perform-action';
 import {
   proposeViewing,
   setTimeZone,
 } from '../../server/src/workflows/chat/viewings/arrange-viewings';
+import { bookingPlans } from './booking-plans';
+import { scheduleBookingStep, type DemoBooking } from './booking-steps';
 import { getRelativeDate, type DemoState } from './demo-state';
 
-/** The tenant's first booking, or else first request, as its provider addresses it. */
-function getProviderKey(
-  { context, users }: DemoState,
-  tenantName: string,
-): Promise<BookingKey & { threadId: string }> {
-  return context.database.queryRow(
-    `SELECT id AS booking_id, provider_id AS user_id, thread_id FROM bookings
-     WHERE tenant_id = $1 ORDER BY state = 'requested', created_at LIMIT 1`,
-    [users.getId(tenantName)],
-  );
-}
-
-async function seedApproval(context: Context, provider: BookingKey): Promise<void> {
+async function seedApproval(context: Context, { provider }: DemoBooking): Promise<void> {
   await askLandlord(context, provider, { email: 'leasing@example.com' });
   // The mailed token cannot be read until the seed commits, so the request gets a known one.
   const token = provider.bookingId;
@@ -37,10 +26,8 @@ async function seedApproval(context: Context, provider: BookingKey): Promise<voi
   await answerLandlordRequest(context, token, { outcome: 'approved', typedName: 'Ruth Alvarez' });
 }
 
-async function seedViewing(state: DemoState): Promise<void> {
-  const { context, users } = state;
-  const [seekerId, timeZone] = [users.getId('Lucía'), 'Europe/Madrid'];
-  const { threadId } = await getProviderKey(state, 'Lucía');
+async function seedViewing(context: Context, { tenant, threadId }: DemoBooking): Promise<void> {
+  const [seekerId, timeZone] = [tenant.userId, 'Europe/Madrid'];
   const times = [2, 3, 5].map((dayOffset) =>
     addHours(getStartOfDateInZone(getRelativeDate(context, dayOffset), timeZone), 18).toISOString(),
   );
@@ -53,16 +40,19 @@ async function seedViewing(state: DemoState): Promise<void> {
 }
 
 /** Kenji is ready to move in, Ana's landlord has a link to answer, and Lucía asks for a viewing. */
-export async function seedMoveIn(state: DemoState): Promise<void> {
-  const { context } = state;
-  const readyStay = await getProviderKey(state, 'Kenji');
-  await seedApproval(context, readyStay);
-  await saveArrivalInstructions(context, readyStay, {
-    keys: 'In the lockbox on the porch railing, any time after 2 PM. The code is 4821.',
-    door: 'Use the green side door. Your room is upstairs, second on the left.',
-    wifi: 'FriendlyHouse, password maple-river-9',
-    contact: 'Call or text me on +1 734 555 0110.',
-  });
-  await askLandlord(context, await getProviderKey(state, 'Ana'), { email: 'landlord@example.com' });
-  await seedViewing(state);
+export function scheduleMoveIn(state: DemoState): void {
+  const { arriving, unsigned, requested } = bookingPlans;
+  scheduleBookingStep(state, arriving, -5, seedApproval);
+  scheduleBookingStep(state, arriving, -1, (context, { provider }) =>
+    saveArrivalInstructions(context, provider, {
+      keys: 'In the lockbox on the porch railing, any time after 2 PM. The code is 4821.',
+      door: 'Use the green side door. Your room is upstairs, second on the left.',
+      wifi: 'FriendlyHouse, password maple-river-9',
+      contact: 'Call or text me on +1 734 555 0110.',
+    }),
+  );
+  scheduleBookingStep(state, unsigned, -0.18, (context, { provider }) =>
+    askLandlord(context, provider, { email: 'landlord@example.com' }),
+  );
+  scheduleBookingStep(state, requested, 0, seedViewing);
 }

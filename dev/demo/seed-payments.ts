@@ -1,15 +1,25 @@
 import type { PayerForm } from '@semestay/contract/bookings';
 import type { Context } from '../../server/src/context';
+import { insertReversal } from '../../server/src/queries/payment-reversals';
 import { requireFound } from '../../server/src/refusal-error';
-import { listBookings } from '../../server/src/workflows/bookings/list-bookings';
+import { getBooking } from '../../server/src/workflows/bookings/get-booking';
 import { createPayerLink } from '../../server/src/workflows/bookings/payers/payer-link';
 import { submitPayerForm } from '../../server/src/workflows/bookings/payers/submit-payer-form';
 import { startCharge } from '../../server/src/workflows/bookings/payments/charge-booking';
 import { startUserSetup } from '../../server/src/workflows/bookings/processor/instruments';
+import { advanceBookingToNow } from '../../server/src/workflows/bookings/steps/advance-booking';
 import { planOutcome } from '../stand-ins/planned-outcomes';
 import { findSetup, setInstrument } from '../stand-ins/processor/instrument-store';
+import { markPaymentReversed } from '../stand-ins/processor/payment-store';
+import { bookingPlans } from './booking-plans';
+import {
+  scheduleBookingStep,
+  schedulePaidBooking,
+  scheduleSentAgreement,
+  signWithProfileName,
+  type DemoBooking,
+} from './booking-steps';
 import type { DemoState } from './demo-state';
-import { seedSentAgreement, signWithProfileName } from './seed-bookings';
 
 /** Does what the stand-in's page at `setupUrl` does, and returns the URL to which it leads. */
 async function completeSetup(
@@ -32,11 +42,9 @@ async function submitAsParent(
   return (await submitPayerForm(context, token, { ...details, ...form })) ?? pageUrl;
 }
 
-async function seedCoveredRent({ context, users }: DemoState): Promise<void> {
-  const userId = users.getId('Kenji');
-  const { items } = await listBookings(context, userId, { limit: 50 });
-  const stay = requireFound(items.find(({ state }) => state === 'paid_escrow'));
-  const { url } = await createPayerLink(context, { userId, bookingId: stay.id });
+async function seedCoveredRent(context: Context, { tenant }: DemoBooking): Promise<void> {
+  const stay = await getBooking(context, tenant);
+  const { url } = await createPayerLink(context, tenant);
   const payerUrl = await completeSetup(
     context,
     await submitAsParent(context, url, { intent: 'add_card' }),
@@ -49,24 +57,37 @@ async function seedCoveredRent({ context, users }: DemoState): Promise<void> {
 }
 
 /** The dev console can let it succeed or fail. */
-async function seedProcessingCharge(state: DemoState): Promise<void> {
-  const { context } = state;
-  const { tenant } = await seedSentAgreement(state, {
-    tenantName: 'Noor',
-    listingTitle: 'Garden studio',
-    requestDay: -1,
-    startDay: 110,
-    endDay: 230,
-  });
+async function seedProcessingCharge(context: Context, { tenant }: DemoBooking): Promise<void> {
   await signWithProfileName(context, tenant);
   await planOutcome(context.database, 'charge', 'processing');
   await startCharge(context, tenant, {}, { client: 'phone' });
 }
 
-export async function seedPayments(state: DemoState): Promise<void> {
-  const { context, users } = state;
-  await seedCoveredRent(state);
-  await seedProcessingCharge(state);
-  const setup = await startUserSetup(context, users.getId('Ana'), 'payment_method', {});
-  await completeSetup(context, setup.url, 'wallet');
+async function seedChargeback(context: Context, { tenant }: DemoBooking): Promise<void> {
+  const { database } = context;
+  const { id, reference, amountCents } = await database.queryRow<{
+    id: string;
+    reference: string;
+    amountCents: number;
+  }>('SELECT id, reference, amount_cents FROM payments WHERE booking_id = $1', [tenant.bookingId]);
+  await markPaymentReversed(database, reference);
+  await insertReversal(database, id, {
+    reference: `${reference}_reversal`,
+    amountCents,
+    reason: 'The cardholder does not recognize the charge',
+  });
+  await advanceBookingToNow(context, tenant.bookingId);
+}
+
+export function schedulePayments(state: DemoState): void {
+  const { arriving, reversed, processing } = bookingPlans;
+  scheduleBookingStep(state, arriving, -4, seedCoveredRent);
+  schedulePaidBooking(state, reversed);
+  scheduleBookingStep(state, reversed, -0.7, seedChargeback);
+  scheduleSentAgreement(state, processing);
+  scheduleBookingStep(state, processing, 0, seedProcessingCharge);
+  state.timeline.scheduleStep(0, async (context) => {
+    const setup = await startUserSetup(context, state.users.getId('Ana'), 'payment_method', {});
+    await completeSetup(context, setup.url, 'wallet');
+  });
 }

@@ -2,10 +2,21 @@ import type { Context } from '../../server/src/context';
 import { updateProfile } from '../../server/src/workflows/accounts/update-profile';
 import { storePhoto } from '../../server/src/workflows/media/store-photo';
 import { hashNewPassword } from '../../server/src/workflows/accounts/passwords/password-hashing';
-import { getRelativeDate, IdIndex, shiftContext } from './demo-state';
+import { bookingPlans, type BookingPlan } from './booking-plans';
+import { getRelativeDate, IdIndex } from './demo-state';
 import { renderPortrait } from './illustrations/portraits';
 import { readPersonRows, type PersonRow } from './read-demo-csv';
 import { DEMO_PASSWORD, DEMO_PHONE } from './test-logins';
+import { shiftContext } from './timeline';
+
+/** These people's cards show the dates of their own request, or their teammate's. */
+const plansByName: Record<string, BookingPlan> = {
+  'Ana Ribeiro': bookingPlans.unsigned,
+  'Priya Nair': bookingPlans.unsigned,
+  'Lucía Fernández': bookingPlans.requested,
+  'Dev Malhotra': bookingPlans.offered,
+  'Noor Haddad': bookingPlans.processing,
+};
 
 async function insertAccount(
   context: Context,
@@ -51,6 +62,7 @@ export async function seedPeople(context: Context): Promise<IdIndex> {
       userId,
       await renderPortrait(person.hairStyle, index),
     );
+    const [startDay, endDay] = plansByName[person.name]?.days ?? [14 + index, 140 + index * 3];
     await updateProfile(context, userId, {
       photoUrl: portrait.url,
       bio: person.bio,
@@ -60,8 +72,8 @@ export async function seedPeople(context: Context): Promise<IdIndex> {
       lookingForRoommates: person.budget !== null,
       roommateCity: person.town.city,
       roommateBudgetCents: person.budget,
-      roommateFrom: getRelativeDate(context, 14 + index),
-      roommateTo: getRelativeDate(context, 140 + index * 3),
+      roommateFrom: getRelativeDate(context, startDay),
+      roommateTo: getRelativeDate(context, endDay),
     });
     return [person.name, userId];
   });

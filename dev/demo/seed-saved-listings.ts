@@ -1,14 +1,16 @@
 import type { Context } from '../../server/src/context';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';
 import { saveSearch } from '../../server/src/workflows/search/saved-searches/saved-searches';
-import { getRelativeDate, shiftContext, type DemoState, type IdIndex } from './demo-state';
+import { bookingPlans } from './booking-plans';
+import { getRelativeDate, type DemoState, type IdIndex } from './demo-state';
 import { likeTarget } from './seed-conversations';
+import { shiftContext } from './timeline';
 import { towns } from './towns';
 
 const savedTitlesByName = {
   // Kenji's booking fills the first, which Saved then marks.
-  Ana: ['Room in a friendly', 'Two rooms', 'North Campus', 'Attic room', 'Water Hill'],
-  Priya: ['Two rooms', 'North Campus', 'Sunny Kerrytown'],
+  Ana: ['Room in a friendly', 'Burns Park', 'North Campus', 'Attic room', 'Water Hill'],
+  Priya: ['Burns Park', 'North Campus', 'Sunny Kerrytown'],
 };
 
 export async function seedSavedListings({ context, users, listings }: DemoState): Promise<void> {
@@ -28,11 +30,12 @@ export async function seedSavedListings({ context, users, listings }: DemoState)
   });
   // Opening this search puts the total rent and the distance from campus on each card.
   const { school, ...location } = towns.annArbor;
+  const [startDay, endDay] = bookingPlans.unsigned.days;
   await saveSearch(context, users.getId('Ana'), {
     ...location,
     originLabel: school,
-    from: getRelativeDate(context, 21),
-    to: getRelativeDate(context, 130),
+    from: getRelativeDate(context, startDay),
+    to: getRelativeDate(context, endDay),
     maxPrice: 1000_00,
   });
 }

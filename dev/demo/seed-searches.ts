@@ -1,10 +1,10 @@
 import type { Gender } from '@semestay/contract/accounts';
-import type { BookingRequest } from '@semestay/contract/bookings';
 import { updateProfile } from '../../server/src/workflows/accounts/update-profile';
 import { requestSplitStay } from '../../server/src/workflows/bookings/split-stays/request-split-stay';
 import { updateListing } from '../../server/src/workflows/listings/update-listing';
 import { saveSearch } from '../../server/src/workflows/search/saved-searches/saved-searches';
-import { getRelativeDate, shiftContext, type DemoState } from './demo-state';
+import { buildRequest } from './booking-steps';
+import { getRelativeDate, type DemoState } from './demo-state';
 import { towns } from './towns';
 
 const statedGenders: [Gender, string[]][] = [
@@ -24,24 +24,21 @@ export async function seedGenders({ context, users, listings }: DemoState): Prom
   });
 }
 
-export async function seedSplitStays({ context, users, listings }: DemoState): Promise<void> {
-  const anaId = users.getId('Ana');
+export function scheduleSplitStays(state: DemoState): void {
+  const anaId = state.users.getId('Ana');
   // No one place fits this search, so it opens on a near fit and two sublets back to back.
-  await saveSearch(context, anaId, {
-    city: towns.berkeley.city,
-    roomType: 'entire',
-    from: getRelativeDate(context, 18),
-    to: getRelativeDate(context, 200),
-  });
-
-  const buildRequest = (title: string, startDay: number, endDay: number): BookingRequest => ({
-    listingId: listings.getId(title),
-    startDate: getRelativeDate(context, startDay),
-    endDate: getRelativeDate(context, endDay),
-    note: '',
-  });
-  await requestSplitStay(shiftContext(context, -1), anaId, {
-    first: buildRequest('Lake-view room', 131, 175),
-    second: buildRequest('Willy Street', 176, 220),
-  });
+  state.timeline.scheduleStep(0, (context) =>
+    saveSearch(context, anaId, {
+      city: towns.berkeley.city,
+      roomType: 'entire',
+      from: getRelativeDate(context, 18),
+      to: getRelativeDate(context, 200),
+    }),
+  );
+  state.timeline.scheduleStep(-1, (context) =>
+    requestSplitStay(context, anaId, {
+      first: buildRequest(state, { listingTitle: 'Lake-view room', days: [131, 175] }),
+      second: buildRequest(state, { listingTitle: 'Willy Street', days: [176, 220] }),
+    }),
+  );
 }

@@ -4,12 +4,13 @@ export const DEMO_PHONE = '+12025550188';
 export const testLogins = [
   {
     contact: 'ana@semestay.example',
-    description: 'Ana looks for a room: saved places, matches, an agreement to sign',
+    description:
+      'Ana looks for a room: saved places, matches, an agreement to sign, a blocked scammer',
   },
   {
     contact: 'marcus@semestay.example',
     description:
-      'Marcus rents out rooms: applicants, proposals, overdue rent, an early end, payouts',
+      'Marcus rents out rooms: applicants, proposals, overdue rent, an early end, a chargeback, payouts',
   },
   {
     contact: DEMO_PHONE,

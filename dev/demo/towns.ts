@@ -1,5 +1,11 @@
 export const towns = {
   annArbor: { city: 'Ann Arbor, MI', school: 'University of Michigan', lat: 42.278, lng: -83.7382 },
+  ypsilanti: {
+    city: 'Ypsilanti, MI',
+    school: 'Eastern Michigan University',
+    lat: 42.2506,
+    lng: -83.6244,
+  },
   madison: {
     city: 'Madison, WI',
     school: 'University of Wisconsin-Madison',
