@@ -15,8 +15,7 @@ async function listCutWords(page: Page) {
     const walker = document.createTreeWalker(main, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const maxRight = Math.min(node.parentElement.getBoundingClientRect().right, innerWidth) + 1;
-      // An email address may be wider than any phone.
-      for (const { 0: word, index } of node.textContent.matchAll(/(?<!\S)[^\s@-]+(?!\S)/g)) {
+      for (const { 0: word, index } of node.textContent.matchAll(/[^\s\u200B-]+/g)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);

@@ -30,11 +30,31 @@ const pressButtons =
     for (const name of names) await pressButton(page, name);
   };
 
+const openProfileSetup = openAsNewUser('/profile-setup', { name: '' });
+
+async function submitName(page) {
+  await getField(page, 'Full name').fill('Ana Silva');
+  await pressButton(page, 'Continue');
+  await page.getByRole('button', { name: 'Next' }).waitFor();
+}
+
+async function openDevices(server) {
+  const { email, id, name } = await createUserWithPassword(server);
+  await signInDevice(server, email, 'Pixel 9 · Android');
+  const { token } = await signInDevice(server, email, 'iPhone 17 · iOS');
+  return { user: { id, name, token }, path: '/settings/devices' };
+}
+
 defineScreens([
   { name: 'onboarding-places', setup: setUpFreshInstall },
   { name: 'onboarding-people', setup: setUpFreshInstall, steps: pressButtons('Next') },
   { name: 'onboarding-agreement', setup: setUpFreshInstall, steps: pressButtons('Next', 'Next') },
   { name: 'onboarding-protected', setup: setUpFreshInstall, steps: pressButtons('Skip') },
+  {
+    name: 'sign-in-phone',
+    setup: setUpSignedOut('/sign-in'),
+    steps: (page) => page.getByRole('tab', { name: 'Phone' }).click(),
+  },
   {
     name: 'sign-in-refused',
     setup: setUpSignedOut('/sign-in'),
@@ -70,13 +90,13 @@ defineScreens([
     },
   },
   { name: 'reset-code', setup: setUpSignedOut(`/reset?${challengeQuery}`) },
-  { name: 'profile-setup', setup: openAsNewUser('/profile-setup', { name: '' }) },
+  { name: 'profile-setup', setup: openProfileSetup },
+  { name: 'profile-setup-quiz', setup: openProfileSetup, steps: submitName },
   {
     name: 'profile-setup-plans',
-    setup: openAsNewUser('/profile-setup', { name: '' }),
+    setup: openProfileSetup,
     async steps(page) {
-      await getField(page, 'Full name').fill('Ana Silva');
-      await pressButton(page, 'Continue');
+      await submitName(page);
       await pressButton(page, 'Next');
       await page.getByRole('button', { name: 'Skip for now' }).waitFor();
     },
@@ -91,6 +111,16 @@ defineScreens([
   },
   { name: 'profile-long-name', setup: openAsNewUser('/profile', verifiedUser) },
   { name: 'edit-profile', setup: openAsNewUser('/settings/profile', verifiedUser) },
+  {
+    name: 'edit-profile-discard',
+    setup: openAsNewUser('/profile'),
+    async steps(page) {
+      await pressButton(page, 'Edit profile');
+      await getField(page, 'Full name').fill('Ana Silva');
+      await pressButton(page, 'Back');
+    },
+  },
+  { name: 'sign-out', setup: openAsNewUser('/profile'), steps: pressButtons('Sign out') },
   { name: 'quiz', setup: openAsNewUser('/settings/quiz', { quiz: partialQuiz }) },
   {
     name: 'quiz-privacy',
@@ -142,21 +172,18 @@ defineScreens([
     steps: pressButtons('Remove email'),
   },
   { name: 'change-password', setup: openAsNewUser('/settings/password') },
+  { name: 'change-email', setup: openAsNewUser('/settings/contact/email') },
   { name: 'change-phone', setup: openAsNewUser('/settings/contact/phone') },
   {
     name: 'country-picker',
     setup: openAsNewUser('/settings/contact/phone'),
     steps: pressButtons(/^Country/),
   },
+  { name: 'devices', hasQueryStates: true, setup: openDevices },
   {
-    name: 'devices',
-    hasQueryStates: true,
-    setup: async (server) => {
-      const { email, id, name } = await createUserWithPassword(server);
-      await signInDevice(server, email, 'Pixel 9 · Android');
-      const { token } = await signInDevice(server, email, 'iPhone 17 · iOS');
-      return { user: { id, name, token }, path: '/settings/devices' };
-    },
+    name: 'devices-sign-out',
+    setup: openDevices,
+    steps: pressButtons('Sign out all other devices'),
   },
   { name: 'delete-account', setup: openAsNewUser('/settings/delete') },
   {

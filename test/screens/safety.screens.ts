@@ -1,3 +1,4 @@
+import { createBooking } from '../support/bookings';
 import { createListing } from '../support/listings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
@@ -9,6 +10,11 @@ async function setUpListing(server) {
 }
 
 const openSafetyMenu = (page) => page.getByRole('button', { name: 'Report or block' }).click();
+
+const chooseSafetyAction = (name) => async (page) => {
+  await openSafetyMenu(page);
+  await page.getByRole('button', { name }).click();
+};
 
 defineScreens([
   { name: 'blocked-empty', setup: openAsNewUser('/settings/blocked') },
@@ -27,9 +33,14 @@ defineScreens([
   {
     name: 'safety-report',
     setup: setUpListing,
-    steps: async (page) => {
-      await openSafetyMenu(page);
-      await page.getByRole('button', { name: 'Report this listing' }).click();
+    steps: chooseSafetyAction('Report this listing'),
+  },
+  {
+    name: 'safety-block-with-booking',
+    setup: async (server) => {
+      const { tenant, booking } = await createBooking(server, { state: 'paid_escrow' });
+      return { user: tenant, path: `/chat/${booking.threadId}` };
     },
+    steps: chooseSafetyAction(/^Block /),
   },
 ]);

@@ -12,6 +12,10 @@ function openAsProvider(buildPath, prepare?, overrides?) {
 }
 
 const openForm = openAsProvider((id) => `/viewing/${id}/propose`);
+const openConfirmedViewing = openAsProvider(
+  (id) => `/viewing/${id}`,
+  ({ confirmViewing }) => confirmViewing(),
+);
 const openChat = openAsProvider(
   (id) => `/chat/${id}`,
   ({ seeker, threadId }, server) =>
@@ -26,11 +30,18 @@ defineScreens([
     setup: openAsProvider((id) => `/viewing/${id}`, undefined, { kind: 'in_person', location: '' }),
   },
   {
-    name: 'viewing-confirmed',
-    setup: openAsProvider(
-      (id) => `/viewing/${id}`,
-      ({ confirmViewing }) => confirmViewing(),
-    ),
+    name: 'viewing-awaiting-answer',
+    hasQueryStates: true,
+    setup: async (server) => {
+      const { seeker, threadId } = await createViewing(server);
+      return { user: seeker, path: `/viewing/${threadId}` };
+    },
+  },
+  { name: 'viewing-confirmed', setup: openConfirmedViewing },
+  {
+    name: 'viewing-cancel-sheet',
+    setup: openConfirmedViewing,
+    steps: (page) => pressButton(page, 'Cancel viewing'),
   },
   { name: 'viewing-chat', setup: openChat },
   {

@@ -15,7 +15,11 @@ export const coreRefusals = {
   },
   unauthorized: { status: 401, reason: 'unauthorized', message: 'Please sign in again.' },
   wrongParty: { status: 403, reason: 'wrong_party', message: 'This is not yours to do.' },
-  notFound: { status: 404, reason: 'not_found', message: 'We could not find that.' },
+  notFound: {
+    status: 404,
+    reason: 'not_found',
+    message: 'We could not find that. It may have been removed, or the link may be old.',
+  },
   bodyTooLarge: {
     status: 413,
     reason: 'body_too_large',
@@ -30,7 +34,7 @@ export const coreRefusals = {
   internalError: {
     status: 500,
     reason: 'internal_error',
-    message: 'Something went wrong on our side. Try again.',
+    message: 'Something went wrong on our side. Please try again in a moment.',
   },
   paymentsNotSetUp: {
     status: 503,

@@ -5,14 +5,17 @@ import { PagedList } from '@/components/ui/PagedList';
 import { useBlockedUsers } from '@/lib/api/safety';
 
 export function BlockedUsersScreen(): ReactElement {
+  const query = useBlockedUsers();
   return (
     <Screen title="Blocked people" backHref="/profile">
       <PagedList
-        query={useBlockedUsers()}
+        query={query}
         header={
-          <AppText color="muted">
-            People you block can’t find you, message you or request your places.
-          </AppText>
+          query.data?.length ? (
+            <AppText color="muted">
+              People you block can’t find you, message you or request your places.
+            </AppText>
+          ) : undefined
         }
         getKey={(user) => user.id}
         renderItem={(user) => <BlockedUserCard user={user} />}

@@ -8,6 +8,7 @@ import { AppText, FieldLayout } from '@/components/ui';
 import { getFieldBoxClass } from '@/components/ui/FieldLayout';
 import { updateSentCode } from '@/store/sent-code';
 import { mergeClasses } from '@/theme/merge-classes';
+import { maxTitleFontScale } from '@/theme/tokens';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface ChallengeCodeFieldProps {
@@ -65,7 +66,7 @@ export function ChallengeCodeField({
                 'min-h-16 flex-1 justify-center px-0',
               )}
             >
-              <AppText variant="price" isFixedSize>
+              <AppText variant="price" maxFontSizeMultiplier={maxTitleFontScale}>
                 {symbol}
               </AppText>
             </View>

@@ -18,7 +18,7 @@ function CountrySearch({ onSelect }: CountrySearchProps): ReactElement {
       <Field
         label="Search"
         icon="search"
-        placeholder="Name or calling code"
+        placeholder="Name or code"
         autoCorrect={false}
         value={query}
         onChangeText={setQuery}

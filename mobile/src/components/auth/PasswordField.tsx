@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { FormField } from '@/components/ui/FormField';
 
-const NEW_PASSWORD_HINT = `At least ${passwordRules.minLength} characters. A few unrelated words work well.`;
+const NEW_PASSWORD_HINT = `At least ${passwordRules.minLength} characters. Try a few unrelated words.`;
 
 interface PasswordFieldProps {
   name?: string;

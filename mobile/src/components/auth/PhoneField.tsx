@@ -1,7 +1,7 @@
 import { contactLabels } from '@semestay/contract/accounts';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { AppText, Icon, SpringPressable } from '@/components/ui';
+import { AppText, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
 import { FormField } from '@/components/ui/FormField';
 import type { ContactFormValues } from './contact-form';
 import { getCountry } from './countries';
@@ -36,7 +36,7 @@ export function PhoneField({ onSubmitEditing }: { onSubmitEditing: () => void })
         label={contactLabels.phone}
         inputMode="tel"
         autoComplete="tel"
-        leading={countryButton}
+        leading={<FontScaleLimit>{countryButton}</FontScaleLimit>}
         onSubmitEditing={onSubmitEditing}
       />
       <CountryPickerSheet

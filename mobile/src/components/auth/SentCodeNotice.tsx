@@ -1,3 +1,4 @@
+import { formatContact } from '@semestay/contract/accounts';
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
@@ -14,7 +15,7 @@ export function SentCodeNotice(): ReactElement | null {
 
   return (
     <Notice
-      message={`You asked for a code for ${sentCode.contact}.`}
+      message={`You asked for a code for ${formatContact(sentCode.contact)}.`}
       action={{ label: 'Enter the code', onPress: () => pushCodeEntry(sentCode) }}
     />
   );

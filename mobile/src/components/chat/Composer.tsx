@@ -47,7 +47,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
             multiline
             value={text}
             onChangeText={(value) => chatDrafts.setDraft(threadId, value || undefined)}
-            className="max-h-36 rounded-card px-4 web:[field-sizing:content]"
+            className={`max-h-36 rounded-card pl-4 web:[field-sizing:content] ${text === '' ? 'pr-0' : 'pr-4'}`}
             {...getComposerKeyProps(sendDraft)}
           />
           {text === '' && <SharePlaceButton threadId={threadId} />}

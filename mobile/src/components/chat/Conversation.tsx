@@ -1,14 +1,7 @@
 import type { Message, Thread } from '@semestay/contract/chat';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import {
-  ActionBar,
-  EmptyState,
-  FixedBody,
-  FontScaleLimit,
-  Notice,
-  QueryState,
-} from '@/components/ui';
+import { ActionBar, EmptyState, FixedBody, Notice, QueryState } from '@/components/ui';
 import type { PagedQuery } from '@/lib/api/paged-query';
 import { useQueuedMessages } from '@/store/outbox';
 import { useUserId } from '@/store/session';
@@ -17,6 +10,7 @@ import { ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { PinnedBookingAction } from './PinnedBookingAction';
+import { PinnedStrips } from './PinnedStrips';
 import { ThreadStrip } from './ThreadStrip';
 
 /** A booking card among this many newest rows counts as in view. */
@@ -50,12 +44,12 @@ export function Conversation({ thread, history }: ConversationProps): ReactEleme
 
   return (
     <FixedBody>
-      <FontScaleLimit>
+      <PinnedStrips>
         <ThreadStrip thread={thread} />
         {thread.bookingId && history.data && !isCardInView ? (
           <PinnedBookingAction bookingId={thread.bookingId} />
         ) : null}
-      </FontScaleLimit>
+      </PinnedStrips>
       <QueryState
         query={{ ...history, data: hasRowsToShow ? rows : undefined }}
         skeleton={<ChatSkeleton />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLinkConfirmation } from '@/components/links/useLinkConfirmation';
-import { Badge } from '@/components/ui';
+import { Badge, useIsExtraLargeText } from '@/components/ui';
 import { splitAtLinks } from '@/lib/web-links';
 import { mergeClasses } from '@/theme/merge-classes';
 import type { ChatRow } from './chat-rows';
@@ -30,15 +30,17 @@ export function MessageBubble({ row, onShowOptions }: MessageBubbleProps): React
   const { surfaceClass, text, meta } = bubbleStyles[row.status ?? 'received'];
   const isOwn = row.status !== undefined;
   const { confirmLink, linkSheet } = useLinkConfirmation();
+  const isExtraLargeText = useIsExtraLargeText();
   const segments = splitAtLinks(body);
   if (kind === 'erased') return <Badge icon="trash-outline" label="Message deleted" />;
 
   return (
     <View
       className={mergeClasses(
-        'max-w-[85%] rounded-control',
+        'rounded-control',
+        isExtraLargeText ? 'max-w-[95%]' : 'max-w-[85%]',
         isOwn ? 'rounded-br-md' : 'rounded-bl-md',
-        kind !== 'text' && 'w-64',
+        kind !== 'text' && (isExtraLargeText ? 'w-96' : 'w-64'),
         surfaceClass,
       )}
     >

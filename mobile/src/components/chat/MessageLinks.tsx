@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { AppText, Icon, SpringPressable } from '@/components/ui';
+import { AppText, Icon, SpringPressable, WrappedAddresses } from '@/components/ui';
 import type { TextSegment, WebLink } from '@/lib/web-links';
 import type { ColorName } from '@/theme/tokens';
 
@@ -18,7 +18,7 @@ export function LinkedText({ segments, color, onOpenLink }: MessageLinksProps): 
       {segments.map(({ text, link }, index) =>
         link ? (
           <Text key={index} className="underline" onPress={() => onOpenLink(link)}>
-            {text}
+            <WrappedAddresses text={text} />
           </Text>
         ) : (
           text

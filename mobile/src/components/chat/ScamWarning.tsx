@@ -39,7 +39,7 @@ export function ScamWarning({ notice, messageId, isProvider }: ScamWarningProps)
         {...(isProvider ? providerWarnings : warnings)[notice]}
         tone="caution"
         action={{ label: 'Report message', onPress: () => setIsReporting(true) }}
-        className="max-w-[85%]"
+        className="w-full max-w-[400px]"
       />
       <ReportSheet
         targetType="message"

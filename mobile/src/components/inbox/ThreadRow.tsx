@@ -2,13 +2,19 @@ import { getDisplayName, type InboxThread } from '@semestay/contract/chat';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Avatar, CountBadge, Icon, SpringPressable } from '@/components/ui';
+import {
+  AppText,
+  Avatar,
+  CountBadge,
+  Icon,
+  SpringPressable,
+  useIsExtraLargeText,
+} from '@/components/ui';
 import { useServerNow } from '@/lib/api/server-info';
 import { formatRecentTime } from '@/lib/format-message-time';
 import { chatDrafts } from '@/store/chat-drafts';
 import { useQueuedMessages } from '@/store/outbox';
 import { useUserId } from '@/store/session';
-import { maxTitleFontScale } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/useFontScale';
 import { buildThreadPreview } from './thread-preview';
 
@@ -29,6 +35,7 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
     clockOffsetMs: now.getTime() - Date.now(),
   });
   const isLargeText = useIsLargeText();
+  const isExtraLargeText = useIsExtraLargeText();
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? 'foreground' : 'muted';
 
@@ -37,18 +44,12 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
       onPress={() => router.navigate(`/chat/${thread.id}`)}
       className="flex-row gap-3"
     >
-      <Avatar
-        name={counterpart.name}
-        photoUrl={counterpart.photoUrl}
-        size={isLargeText ? 'small' : 'large'}
-      />
+      {!isExtraLargeText && (
+        <Avatar name={counterpart.name} photoUrl={counterpart.photoUrl} size="large" />
+      )}
       <View className="flex-1 gap-1 border-b border-hairline pb-3">
         <View className={isLargeText ? undefined : 'flex-row items-center justify-between gap-2'}>
-          <AppText
-            maxFontSizeMultiplier={maxTitleFontScale}
-            numberOfLines={isLargeText ? 2 : 1}
-            className="shrink font-bold"
-          >
+          <AppText numberOfLines={isLargeText ? 2 : 1} className="shrink font-bold">
             {getDisplayName(counterpart.name)}
           </AppText>
           <AppText variant="caption" color={isUnread ? 'accent' : 'muted'} className="shrink-0">

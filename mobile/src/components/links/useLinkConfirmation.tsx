@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { AppText, Card, ConfirmSheet } from '@/components/ui';
 import type { WebLink } from '@/lib/web-links';
+import { maxTitleFontScale } from '@/theme/tokens';
 
 interface LinkConfirmation {
   confirmLink: (link: WebLink) => void;
@@ -24,7 +25,9 @@ export function useLinkConfirmation(): LinkConfirmation {
         onConfirm={() => Linking.openURL(state.link.url)}
       >
         <Card variant="raised" className="gap-1">
-          <AppText variant="title">{state.link.host}</AppText>
+          <AppText variant="title" maxFontSizeMultiplier={maxTitleFontScale}>
+            {state.link.host}
+          </AppText>
           <AppText variant="caption" color="muted" numberOfLines={2}>
             {state.link.url}
           </AppText>

@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { AppText } from '@/components/ui';
+import { AppText, useIsExtraLargeText } from '@/components/ui';
 import { onboardingCards } from './onboarding-cards';
 
 const DRAG_ACTIVATION_DISTANCE = 12;
@@ -20,6 +20,7 @@ interface OnboardingPagerProps {
 }
 
 export function OnboardingPager({ pageIndex, onChange }: OnboardingPagerProps): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   const pageWidth = useSharedValue(0);
   const dragDistance = useSharedValue(0);
   const animatedIndex = useDerivedValue(() => withTiming(pageIndex));
@@ -46,7 +47,9 @@ export function OnboardingPager({ pageIndex, onChange }: OnboardingPagerProps): 
         <Animated.View style={[{ flexDirection: 'row', flexGrow: 1 }, rowStyle]}>
           {onboardingCards.map(({ title, message, washClass, CardScene }, index) => (
             <View key={title} aria-hidden={index !== pageIndex} className="w-full gap-6 px-4">
-              <View className={`min-h-56 grow gap-2 rounded-deck p-4 ${washClass}`}>
+              <View
+                className={`min-h-56 gap-2 rounded-deck p-4 ${washClass} ${isExtraLargeText ? '' : 'grow'}`}
+              >
                 <CardScene />
               </View>
               <View className="min-h-40 gap-2.5 px-1">

@@ -9,7 +9,14 @@ import { isQuizComplete } from '@semestay/contract/discovery';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, DiscardGuard, ProgressBar, ScrollBody, SubmitButton } from '@/components/ui';
+import {
+  AppText,
+  DiscardGuard,
+  FontScaleLimit,
+  ProgressBar,
+  ScrollBody,
+  SubmitButton,
+} from '@/components/ui';
 import { updateProfile } from '@/lib/api/me';
 import { QuizChangeNotice } from './QuizChangeNotice';
 import { QuizPrivacyCard } from './QuizPrivacyCard';
@@ -49,13 +56,16 @@ export function QuizForm({ user, submitLabel, onSaved }: QuizFormProps): ReactEl
   return (
     <>
       <View className="gap-2 px-4 py-3">
-        <AppText variant="label">{progressLabel}</AppText>
+        <FontScaleLimit>
+          <AppText variant="label">{progressLabel}</AppText>
+        </FontScaleLimit>
         <ProgressBar label={progressLabel} value={answerCount} max={quizTopics.length} />
       </View>
       <ScrollBody footer={footer} className="gap-3 pt-1">
         <AppText color="muted" className="pb-1">
-          Answer all eight, now or later, to get compatibility scores. Others see one overall score.
-          Your matches also see where you agree and differ.
+          {!isQuizComplete(user.quiz) &&
+            'Answer all eight, now or later, to get compatibility scores. '}
+          Others see one overall score. Your matches also see where you agree and differ.
         </AppText>
         <QuizChangeNotice user={user} />
         {quizTopics.map((topic, index) => (

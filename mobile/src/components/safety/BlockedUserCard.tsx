@@ -2,11 +2,19 @@ import type { UserSummary } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Avatar, Button, Card, ErrorNotice, showToast } from '@/components/ui';
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  ErrorNotice,
+  showToast,
+  useIsExtraLargeText,
+} from '@/components/ui';
 import { setBlocked } from '@/lib/api/safety';
-import { maxTitleFontScale } from '@/theme/tokens';
 
 export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   const unblock = useMutation({
     mutationFn: () => setBlocked(user.id, false),
     onSuccess: () => showToast(`${user.name} is unblocked.`),
@@ -15,10 +23,8 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
     <Card>
       <View className="flex-row flex-wrap items-center justify-end gap-3">
         <View className="max-w-full grow flex-row items-center gap-3">
-          <Avatar name={user.name} photoUrl={user.photoUrl} />
-          <AppText maxFontSizeMultiplier={maxTitleFontScale} className="min-w-0 shrink font-medium">
-            {user.name}
-          </AppText>
+          {!isExtraLargeText && <Avatar name={user.name} photoUrl={user.photoUrl} />}
+          <AppText className="min-w-0 shrink font-medium">{user.name}</AppText>
         </View>
         <Button
           label="Unblock"

@@ -46,7 +46,7 @@ export function PasswordConfirmSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} footer={footer}>
-      <AppText color="muted">{message} Enter your password to confirm.</AppText>
+      <AppText color="muted">{`${message} Enter your password to confirm.`}</AppText>
       <FormProvider {...form}>
         <PasswordField onSubmitEditing={submit} />
       </FormProvider>

@@ -4,6 +4,13 @@ import { AppText, Button, ConfirmSheet, ScrollBody } from '@/components/ui';
 import { removeSchoolEmail } from '@/lib/api/account-settings';
 import { BadgeCard } from './BadgeCard';
 
+const identityLinks = {
+  none: { label: 'Verify identity', href: '/identity' },
+  pending: { label: 'See the check', href: '/payouts' },
+  failed: { label: 'Start again', href: '/identity' },
+  verified: undefined,
+};
+
 export function VerificationView({ user }: { user: User }): ReactElement {
   const { badges, schoolEmail, idStatus } = user;
   const [isRemoving, setIsRemoving] = useState(false);
@@ -56,9 +63,7 @@ export function VerificationView({ user }: { user: User }): ReactElement {
         title="Identity"
         status={idStatus}
         description="Needed before any payout. If you change your name, you’ll need to verify again."
-        link={
-          idStatus === 'verified' ? undefined : { label: 'Verify in Payouts', href: '/payouts' }
-        }
+        link={identityLinks[idStatus]}
       />
     </ScrollBody>
   );

@@ -4,6 +4,7 @@ import { getFontLimitStyle, isBrowser } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
 import { maxFontScale, maxTitleFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
 import { MaxFontScaleContext } from './FontScaleLimit';
+import { hasAddress, WrappedAddresses } from './WrappedAddresses';
 
 const variantClasses: Record<TextVariant, string> = {
   display: 'text-display font-black tracking-[-0.8px]',
@@ -33,6 +34,7 @@ export function AppText({
   maxFontSizeMultiplier,
   className,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const isLargeTitle = variant === 'display' || variant === 'heading';
@@ -41,6 +43,8 @@ export function AppText({
     use(MaxFontScaleContext),
   );
   const maxScale = isFixedSize ? 1 : (maxFontSizeMultiplier ?? defaultMaxScale);
+  const shouldWrapAddresses =
+    typeof children === 'string' && !textProps.selectable && hasAddress(children);
 
   return (
     <Text
@@ -54,6 +58,8 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {shouldWrapAddresses ? <WrappedAddresses text={children} /> : children}
+    </Text>
   );
 }

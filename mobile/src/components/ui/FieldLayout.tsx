@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { liveRegionProps, useAnnouncement } from '@/lib/announce';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
+import { useIsExtraLargeText } from './FontScaleLimit';
 import { Icon } from './Icon';
 
 export function getFieldBoxClass(isFocused: boolean, error: string | undefined): string {
@@ -19,11 +20,12 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, id }: FieldErrorProps): ReactElement | null {
+  const isExtraLargeText = useIsExtraLargeText();
   useAnnouncement(message);
   if (!message) return null;
   return (
     <View id={id} role="alert" {...liveRegionProps} className="flex-row gap-1.5 px-1">
-      <Icon name="alert-circle" size={16} color="bad" />
+      {!isExtraLargeText && <Icon name="alert-circle" size={16} color="bad" />}
       <AppText variant="label" color="bad" className="flex-1 font-medium">
         {message}
       </AppText>

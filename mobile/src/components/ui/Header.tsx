@@ -2,9 +2,7 @@ import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { navigateBack } from '@/lib/navigation';
-import { maxTitleFontScale } from '@/theme/tokens';
 import { AppText } from './AppText';
-import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 const BUTTON_SIZE = 48;
@@ -40,23 +38,15 @@ export function Header({
     >
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View className="flex-1">
-        <FontScaleLimit>
-          {headerCenter || (
-            <View className="flex-row justify-center">
-              {/* Balances a wide headerRight to centre the title, and collapses first when space is short. */}
-              <View style={{ width: rightWidth - BUTTON_SIZE, flexShrink: 1 }} />
-              <AppText
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={maxTitleFontScale}
-                numberOfLines={2}
-                className="text-center"
-              >
-                {title}
-              </AppText>
-            </View>
-          )}
-        </FontScaleLimit>
+        {headerCenter || (
+          <View className="flex-row justify-center">
+            {/* Balances a wide headerRight to centre the title, and collapses first when space is short. */}
+            <View style={{ width: rightWidth - BUTTON_SIZE, flexShrink: 1 }} />
+            <AppText role="heading" variant="title" numberOfLines={2} className="text-center">
+              {title}
+            </AppText>
+          </View>
+        )}
       </View>
       <View
         className="min-w-12 flex-row items-center justify-end gap-2"

@@ -48,7 +48,9 @@ export function Screen({
       {hasParent && <HardwareBackHandler onBack={onBack} />}
       {isFocused && <OfflineBanner />}
       <View className="w-full max-w-content flex-1 self-center">
-        {header === undefined ? <Header {...headerProps} /> : header}
+        <FontScaleLimit>
+          {header === undefined ? <Header {...headerProps} /> : header}
+        </FontScaleLimit>
         {children}
       </View>
     </View>
@@ -61,12 +63,10 @@ type TabScreenProps = Pick<ScreenProps, 'title' | 'header' | 'headerRight' | 'ch
 export function TabScreen({ title, header, headerRight, children }: TabScreenProps): ReactElement {
   const largeTitle = (
     <View className="min-h-16 flex-row items-center gap-2 px-4 pb-1 pt-3">
-      <FontScaleLimit>
-        <AppText role="heading" variant="heading" className="flex-1">
-          {title}
-        </AppText>
-        {headerRight}
-      </FontScaleLimit>
+      <AppText role="heading" variant="heading" className="flex-1">
+        {title}
+      </AppText>
+      {headerRight}
     </View>
   );
 

@@ -7,11 +7,12 @@ import {
 } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
-import { contentMaxWidth, maxTitleFontScale, radii } from '@/theme/tokens';
+import { contentMaxWidth, maxFontScale, maxTitleFontScale, radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { AlertBanner } from './AlertBanner';
 import { AppText } from './AppText';
 import { HasTabBarContext } from './bottom-inset';
+import { MaxFontScaleContext } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { ActionBar } from './ScreenBody';
 import { ToastHost } from './Toast';
@@ -85,7 +86,7 @@ export function SheetPanel({
               role="heading"
               variant="title"
               maxFontSizeMultiplier={maxTitleFontScale}
-              className="flex-1"
+              className="flex-1 py-1"
             >
               {title}
             </AppText>
@@ -97,7 +98,10 @@ export function SheetPanel({
             onScrollEndDrag={handleScrollEnd}
             onMomentumScrollEnd={handleScrollEnd}
           >
-            <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
+            {/* The sheet scrolls, even where its opener is in a FontScaleLimit. */}
+            <MaxFontScaleContext value={maxFontScale}>
+              <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
+            </MaxFontScaleContext>
           </ScrollView>
           {footer ? <ActionBar>{footer}</ActionBar> : null}
         </View>

@@ -55,3 +55,4 @@ export { SubmitButton } from './SubmitButton';
 export { SuccessState } from './SuccessState';
 export { SwitchRow } from './SwitchRow';
 export { showErrorToast, showToast } from './Toast';
+export { WrappedAddresses } from './WrappedAddresses';

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText, Chip, Sheet, SpringPressable, type SheetControlProps } from '@/components/ui';
 import { getDeviceTimeZone, useServerNow } from '@/lib/api/server-info';
+import { maxTitleFontScale } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/useFontScale';
 import type { Counterpart } from './viewing-times';
 
@@ -53,7 +54,12 @@ function SlotButton({ slot, timeZones, onPress }: SlotButtonProps): ReactElement
           {ownTime}
         </AppText>
         {otherTime !== ownTime && (
-          <AppText variant="caption" color="muted" className="text-center">
+          <AppText
+            maxFontSizeMultiplier={maxTitleFontScale}
+            variant="caption"
+            color="muted"
+            className="text-center"
+          >
             {otherTime} there
           </AppText>
         )}
