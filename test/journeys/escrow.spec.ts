@@ -1,3 +1,4 @@
+import { publishChange } from '../../server/src/workflows/alerts/events/publish-change';
 import { createBooking } from '../support/bookings';
 import { getBookingState, listMoneyMoves, listPayoutStates } from '../support/money';
 import { createUser } from '../support/users';
@@ -86,6 +87,28 @@ test('acceptance 11: two paid bookings fill a listing with two spots', async ({
   await expect(providerPage.getByRole('article')).toContainText('Filled');
   const seekerPage = await openApp(await createUser(server));
   await expectScreenText(seekerPage, 'No more places – widen filters');
+});
+
+test('a refresh during the charge does not hide its refusal', async ({ server, openApp }) => {
+  const { id, tenant } = await createBooking(server, { state: 'signed' });
+  await server.failNext('charge');
+  const page = await openApp(tenant, `/booking/${id}/checkout`);
+  const { paymentProcessor } = server.context;
+  server.context.paymentProcessor = {
+    ...paymentProcessor,
+    async charge(request) {
+      await server.database.runTransaction((transaction) =>
+        publishChange(server.context, transaction, [tenant.id], ['bookings']),
+      );
+      await page.getByText('Total in USD').waitFor({ state: 'detached' });
+      return paymentProcessor.charge(request);
+    },
+  };
+
+  await pressButton(page, 'Pay $1,450.00');
+  await pressButton(page, 'Confirm payment');
+
+  await expect(getSheet(page, 'Payment')).toContainText('Nothing was charged');
 });
 
 test('a refused charge leaves the booking signed, and Try again pays once', async ({

@@ -1,49 +1,64 @@
 import type { AmountDue, Booking } from '@semestay/contract/bookings';
+import { useIsMutating } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { UnavailableStep } from '@/components/booking/BookingScreen';
 import { SkeletonPage, useIsTopLayer } from '@/components/ui';
 import { CheckoutView } from './CheckoutView';
-import { PaymentSheet } from './PaymentSheet';
+import { chargeMutationKey, PaymentSheet } from './PaymentSheet';
+
+/** The booking's amounts when the sheet was opened. */
+interface SheetAmounts {
+  amountDue: AmountDue;
+  chargedCents: number;
+}
 
 /** The sheet stays mounted while the booking changes, and closes before the screen moves on. */
 export function Checkout({ booking }: { booking: Booking }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // A refresh after a lost answer must not move the open sheet on to the next rent.
-  const [sheetPayment, setSheetPayment] = useState<AmountDue>();
+  const [sheetAmounts, setSheetAmounts] = useState<SheetAmounts>();
   const [hasPaid, setHasPaid] = useState(false);
+  // A charge whose result the sheet did not get: a slow one, a payer's, or one with a lost answer.
+  const [hasUnreportedCharge, setHasUnreportedCharge] = useState(false);
+  const isAwaitingAnswer = useIsMutating({ mutationKey: chargeMutationKey }) > 0;
   const isSheetClosed = useIsTopLayer();
   const isChargePending = booking.pendingChargeCents > 0;
   const amountDue = booking.actions.includes('pay') && !isChargePending ? booking.amountDue : null;
-  if (isSheetOpen && !amountDue) setIsSheetOpen(false);
+
+  if (isSheetOpen && sheetAmounts && !isAwaitingAnswer) {
+    const hasNewCharge = isChargePending || booking.money.chargedCents > sheetAmounts.chargedCents;
+    if (hasNewCharge) setHasUnreportedCharge(true);
+    if (hasNewCharge || !amountDue) setIsSheetOpen(false);
+  }
 
   useEffect(() => {
     if (hasPaid && isSheetClosed) router.dismissTo(`/stays?paid=${booking.id}`);
   }, [hasPaid, isSheetClosed, booking.id]);
 
   function openSheet(payment: AmountDue): void {
-    setSheetPayment(payment);
+    setSheetAmounts({ amountDue: payment, chargedCents: booking.money.chargedCents });
     setIsSheetOpen(true);
   }
 
   function renderBody(): ReactElement {
     if (hasPaid) return <SkeletonPage />;
-    if (amountDue)
+    if (amountDue && !hasUnreportedCharge)
       return <CheckoutView booking={booking} amountDue={amountDue} onPay={openSheet} />;
     if (!isSheetClosed) return <SkeletonPage />;
-    if (isChargePending) return <Redirect href={`/booking/${booking.id}/payment`} />;
+    if (isChargePending || hasUnreportedCharge)
+      return <Redirect href={`/booking/${booking.id}/payment`} />;
     return <UnavailableStep booking={booking} title="Nothing to pay right now" />;
   }
 
   return (
     <>
       {renderBody()}
-      {sheetPayment && (
+      {sheetAmounts && (
         <PaymentSheet
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
           bookingId={booking.id}
-          payment={sheetPayment}
+          payment={sheetAmounts.amountDue}
           onPaid={() => setHasPaid(true)}
         />
       )}

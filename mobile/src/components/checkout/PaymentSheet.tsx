@@ -24,6 +24,8 @@ import { useIsOnline } from '@/lib/connectivity';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useServices } from '@/lib/services';
 
+export const chargeMutationKey = ['charge'];
+
 interface PaymentSheetProps extends SheetControlProps {
   bookingId: string;
   payment: RentInstallment;
@@ -44,6 +46,7 @@ export function PaymentSheet({
   const setup = useInstrumentSetup('paymentMethod');
   const failureReason = useBooking(bookingId).data?.latestCharge?.failureReason ?? 'declined';
   const charge = useMutation({
+    mutationKey: chargeMutationKey,
     mutationFn: async () => {
       const status = await applyBookingChange(
         paymentService.createCharge(bookingId, { dueDate, amountCents }),
