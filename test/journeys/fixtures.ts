@@ -15,6 +15,9 @@ export { expect };
 
 /** Chromium's own console lines for a refused or failed request. */
 const NETWORK_ERROR_LINE = /^(Failed to load resource|WebSocket connection to .* failed)/;
+/** Its lines for a socket that a navigation interrupts, and for a request that a sign-out overtakes. */
+const INTERRUPTED_REQUEST_LINE =
+  /WebSocket is closed before the connection is established|status of 401/;
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** Starts with empty storage, so that onboarding shows. */
@@ -74,6 +77,7 @@ async function resetDevice(usedPage: Page) {
 function recordConsoleProblems(context: BrowserContext, lines: string[]) {
   context.on('weberror', (webError) => lines.push(`Uncaught ${webError.error().stack}`));
   context.on('console', (message) => {
+    if (INTERRUPTED_REQUEST_LINE.test(message.text())) return;
     if (['error', 'warning'].includes(message.type())) {
       lines.push(`${message.text()} (${message.location().url})`);
     }

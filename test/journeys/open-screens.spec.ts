@@ -1,4 +1,4 @@
-import { createConversation } from '../support/chat';
+import { createConversation, sendAlert } from '../support/chat';
 import { swipeListing } from '../support/discovery';
 import { createListing } from '../support/listings';
 import { createTeam, saveListingForAll } from '../support/teams';
@@ -34,7 +34,9 @@ test('an empty deck follows a saved search alert', async ({ server, openApp }) =
   await seeker.post('/saved-searches', { city: 'Ann Arbor, MI' });
   const page = await openApp(seeker);
   await page.getByText('No more places').waitFor();
-  await page.waitForLoadState('networkidle');
+  // Only an open socket brings this badge, and a search is not repeated when the socket opens.
+  await sendAlert(server, seeker);
+  await page.getByRole('tab', { name: 'Inbox, 1 new' }).waitFor();
   const listing = await createListing(await createUser(server));
   await server.runDueWork();
   await expect(getTopCard(page)).toContainText(listing.title);

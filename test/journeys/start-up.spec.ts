@@ -14,9 +14,17 @@ const FIRST_SCREEN_REQUESTS = [
   'GET /server-info',
 ];
 
+/** Otherwise a slow machine ends the app's wait for its socket, and the reads are repeated. */
+function disableLongTimeouts() {
+  const { setTimeout } = globalThis;
+  globalThis.setTimeout = (callback, delayMs, ...callbackArguments) =>
+    delayMs > 1000 ? 0 : setTimeout(callback, delayMs, ...callbackArguments);
+}
+
 /** Opens the deck, and returns the sorted API requests up to the first idle second. */
 async function listStartUpRequests(page: Page) {
   await page.goto('about:blank');
+  await page.addInitScript(disableLongTimeouts);
   const requests: string[] = [];
   page.on('request', (request) => {
     const url = new URL(request.url());

@@ -22,16 +22,23 @@ function encodeForm(nativeForm) {
   return form;
 }
 
+const appResponses = [];
+
 httpClient.defaults.adapter = (config) => {
   const form = config.data instanceof FormData ? encodeForm(config.data) : undefined;
-  return sendOverHttp({
+  const response = sendOverHttp({
     ...config,
     proxy: false,
     headers: config.headers.concat(form?.getHeaders()).toJSON(),
     // Sent as a stream, a form leaves its request unfinished and its socket open.
     data: form?.getBuffer() ?? config.data,
   });
+  appResponses.push(response);
+  return response;
 };
+
+// A later response would run the app's code in the next test, or after Jest's teardown.
+afterEach(() => Promise.allSettled(appResponses.splice(0)));
 
 // Otherwise each wait fast-forwards the app's timeouts while a real response is on its way.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
