@@ -20,7 +20,6 @@ export default defineConfig({
   workers: 3,
   timeout: 150_000,
   expect: { timeout: 30_000 },
-  reporter: 'list',
   use: {
     launchOptions: {
       ...chromiumLaunchOptions,

@@ -7,6 +7,8 @@ export default defineConfig({
       'dev/**/*.test.ts',
       'test/{adapters,api,faults,upgrade}/**/*.test.ts',
     ],
+    // Prints only failures and totals, so that it does not push another suite's failure out of a log.
+    reporters: 'minimal',
     setupFiles: 'test/support/vitest-setup.ts',
     // A worker imports the server once, not once for each file.
     isolate: false,

@@ -39,7 +39,8 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 configure({ asyncUtilTimeout: 20_000 });
 
-const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
+// Nothing is printed, because afterEach reports each warning as a failure.
+const consoleSpies = ['warn', 'error'].map((level) => jest.spyOn(console, level).mockReturnValue());
 
 beforeEach(async () => {
   jest.clearAllMocks();
