@@ -69,6 +69,7 @@ module.exports = ({ projectRoot }) => {
       // Libraries declare these for features that the app does not use.
       blockedPermissions: [
         'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.CAMERA',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.USE_BIOMETRIC',
         'android.permission.USE_FINGERPRINT',
@@ -93,7 +94,9 @@ module.exports = ({ projectRoot }) => {
         {
           photosPermission:
             'Semestay uses the photos you choose for your profile, listings, chats and stays.',
-          cameraPermission: false,
+          // The App Store requires this text, because expo-image-picker links the camera API.
+          cameraPermission:
+            'Semestay’s photo picker can use the camera. Semestay never asks for it, and takes only photos that you choose.',
           microphonePermission: false,
         },
       ],

@@ -16,12 +16,13 @@ const config = JSON.parse(
 const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 
-test('Info.plist has our own purpose string for location, motion and photos', () => {
+test('Info.plist has our own purpose string for each protected API that a library links', () => {
   const purposeStrings = Object.entries(ios.infoPlist).filter(([key]) =>
     key.endsWith('UsageDescription'),
   );
   const ownText = expect.stringMatching(/^Semestay/);
   expect(Object.fromEntries(purposeStrings)).toEqual({
+    NSCameraUsageDescription: ownText,
     NSLocationWhenInUseUsageDescription: ownText,
     NSMotionUsageDescription: ownText,
     NSPhotoLibraryUsageDescription: ownText,
@@ -50,4 +51,10 @@ test('the manifest asks for no camera, microphone, motion or background location
     .map((permission) => permission.$['android:name']);
   expect(permissions).toContain('android.permission.ACCESS_FINE_LOCATION');
   expect(permissions.join()).not.toMatch(/CAMERA|RECORD_AUDIO|ACTIVITY_RECOGNITION|BACKGROUND/);
+});
+
+test("the manifest removes the camera permission that expo-image-picker's manifest adds", () => {
+  expect(manifest['uses-permission']).toContainEqual({
+    $: { 'android:name': 'android.permission.CAMERA', 'tools:node': 'remove' },
+  });
 });
