@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { createUserWithPassword, deleteUser, generateEmail } from '../support/accounts';
-import { createConversation } from '../support/chat';
+import { createConversation, createThread } from '../support/chat';
 import { createListing, generatePhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import {
@@ -19,6 +19,9 @@ import { expect, test } from './fixtures';
 import { addPhotos, fillListingFields } from './listing-actions';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+const waitForStoredText = (page: Page, text: string) =>
+  page.waitForFunction((text) => JSON.stringify(localStorage).includes(text), text);
 
 test.describe('with a second device', () => {
   test('saving a title keeps a price that changed meanwhile', async ({ server, openApp }) => {
@@ -65,6 +68,37 @@ test.describe('with a second device', () => {
     await page.context().setOffline(false);
     await page.getByText('This account was deleted.').waitFor();
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Unsent');
+  });
+});
+
+test.describe('with a second tab', () => {
+  test('a draft in one chat keeps the draft in another', async ({ server, openApp }) => {
+    const { sender, threadId } = await createConversation(server);
+    const otherThreadId = await createThread(server, sender, await createUser(server));
+    const page = await openApp(sender, `/chat/${threadId}`);
+    const otherTab = await page.context().newPage();
+    await otherTab.goto(`/app/chat/${otherThreadId}`);
+    await getComposer(otherTab).waitFor();
+
+    await getComposer(page).fill('First draft');
+    await waitForStoredText(otherTab, 'First draft');
+    await getComposer(otherTab).fill('Second draft');
+    await waitForStoredText(page, 'Second draft');
+
+    await page.reload();
+    await expect(getComposer(page)).toHaveValue('First draft');
+  });
+
+  test('signing in there signs in here', async ({ server, openApp }) => {
+    const { email } = await createUserWithPassword(server);
+    const page = await openApp(null);
+    await getField(page, 'Email').waitFor();
+    const otherTab = await page.context().newPage();
+    await otherTab.goto('/app/');
+
+    await submitSignIn(otherTab, email);
+
+    await expectSwipeTab(page);
   });
 });
 

@@ -10,6 +10,7 @@ import { useSwipesStore } from '@/store/swipes';
 import { httpClient } from './api/client';
 import { monitorConnectivity } from './connectivity';
 import { trackIncomingLinks } from './pending-link';
+import { reloadOnTokenChange } from './token-storage';
 
 /** The platform check keeps expo-file-system out of a browser's first script. */
 async function erasePhoneFiles(): Promise<void> {
@@ -23,6 +24,7 @@ async function erasePhoneFiles(): Promise<void> {
 export async function initializeApp(apiUrl: string): Promise<void> {
   httpClient.defaults.baseURL = apiUrl;
   monitorConnectivity(apiUrl);
+  reloadOnTokenChange();
   useSessionStore.subscribe(switchOutboxAccount);
   addSignOutListener(erasePhoneFiles);
   await useSignInHintsStore.persist.rehydrate();

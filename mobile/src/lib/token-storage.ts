@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
+import { addStorageListener } from './other-tabs';
 
 const TOKEN_KEY = 'semestay.token';
 
@@ -20,4 +21,9 @@ export async function writeToken(token: string): Promise<void> {
 export async function deleteToken(): Promise<void> {
   if (Platform.OS === 'web') localStorage.removeItem(TOKEN_KEY);
   else await SecureStore.deleteItemAsync(TOKEN_KEY);
+}
+
+/** A browser's tabs share one stored session. One that kept an earlier session would overwrite it. */
+export function reloadOnTokenChange(): void {
+  addStorageListener(TOKEN_KEY, () => window.location.reload());
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
+import { syncAcrossTabs } from '@/lib/other-tabs';
 import { createPersistOptions } from './persist-options';
 import { useSessionStore } from './session';
 
@@ -51,6 +52,7 @@ export function createDraftStore<Draft>({
   const useStore = create<DraftsByKey<Draft>>()(
     persist(() => ({}), createPersistOptions({ ...options, merge: restoreDrafts })),
   );
+  syncAcrossTabs(useStore);
 
   return {
     useDraft: (draftId) => useStore((drafts) => drafts[buildDraftKey(draftId)]),

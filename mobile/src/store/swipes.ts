@@ -2,6 +2,7 @@ import type { SwipeRequest } from '@semestay/contract/discovery';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { syncAcrossTabs } from '@/lib/other-tabs';
 import { enqueueAction, useOutboxStore, type OutboxItem } from './outbox';
 import { createPersistOptions } from './persist-options';
 import { addSignOutListener } from './session';
@@ -21,6 +22,7 @@ export const useSwipesStore = create<SwipesState>()(
   ),
 );
 
+syncAcrossTabs(useSwipesStore);
 addSignOutListener(() => useSwipesStore.setState({ swipedIds: [] }));
 
 // A queue outlives a sign-out, and its cards must stay hidden while it is sent.
