@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import 'expo-router/testing-library';
+import { addEventListener } from './links';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -27,7 +28,7 @@ globalThis.FormData = require('react-native/Libraries/Network/FormData').default
 
 Object.assign(jest.requireMock('expo-linking'), {
   createURL: (path) => `semestay://${path}`,
-  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  addEventListener,
   getInitialURL: jest.fn(async () => null),
   getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(async () => undefined),

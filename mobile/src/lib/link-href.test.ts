@@ -5,6 +5,8 @@ test.each([
   ['https://semestay.test/app/booking/1?tab=2', '/booking/1?tab=2'],
   ['https://semestay.test/app', '/'],
   ['https://semestay.test/l/1', '/listing/1'],
+  ['https://semestay.test/app//other.test', '/other.test'],
+  ['semestay:https://other.test', '/https://other.test'],
   ['semestay://listing/1', '/listing/1'],
   ['semestay:///listing/1', '/listing/1'],
   ['exp://192.168.1.20:8081/--/stays', '/stays'],

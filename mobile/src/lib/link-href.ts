@@ -13,7 +13,8 @@ export function getLinkHref(url: string): string {
     // In semestay://listing/1 the first path segment parses as the host.
     const hostSegment = protocol === 'semestay:' && host ? `/${host}` : '';
     const path = (hostSegment + pathname).replace(BASE_PATH, '').replace(SHARE_PATH, '/listing');
-    return (path || '/') + search;
+    // The router opens an href with a scheme or two leading slashes as an external URL.
+    return path.replace(/^\/*/, '/') + search;
   } catch {
     return '/';
   }

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { receiveLink } from '../links';
 import { storeListingDraft } from '../listing-draft';
-import { launchApp, runFixture } from '../server/connect-app';
+import { callApi, launchApp, runFixture } from '../server/connect-app';
 
 const pressHardwareBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
@@ -22,6 +23,32 @@ test('a cold link from a mail opens its booking', async () => {
   const { id, tenant } = await runFixture('createBooking');
   await launchByLink(tenant, `https://semestay.test/app/booking/${id}`);
   expect(await screen.findByText('Awaiting answer')).toBeOnTheScreen();
+});
+
+test('a link to the running app opens above the current screen', async () => {
+  const { listing } = await runFixture('createListing');
+  await launchApp(await runFixture('createUser'), '/settings/profile');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Half a name');
+
+  await receiveLink(listing.shareUrl);
+  await screen.findByText(listing.description);
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByDisplayValue('Half a name')).toBeOnTheScreen();
+});
+
+test('a link to another record of the open route opens above it', async () => {
+  const { listing: first } = await runFixture('createListing');
+  const { listing: second, provider } = await runFixture('createListing');
+  await callApi(provider, 'patch', `/listings/${second.id}`, { description: 'The second place.' });
+  await launchApp(await runFixture('createUser'), `/listing/${first.id}`);
+  await screen.findByText(first.description);
+
+  await receiveLink(second.shareUrl);
+  await screen.findByText('The second place.');
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText(first.description)).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {
