@@ -58,6 +58,17 @@ test('Escape closes a sheet and returns focus to its button', async ({ server, o
   await expect(signOutButton).toBeFocused();
 });
 
+test('a sheet keeps its button in view when the window shrinks', async ({ server, openApp }) => {
+  const page = await openApp(await createUser(server));
+  await page.getByRole('button', { name: 'Filters' }).click();
+  const submitButton = getSheet(page, 'Filters').getByRole('button').last();
+  await expect(submitButton).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await expect(submitButton).toBeInViewport({ ratio: 1 });
+});
+
 test('Space selects a radio button', async ({ server, openApp }) => {
   const page = await openApp(await createUser(server), '/settings/appearance');
 

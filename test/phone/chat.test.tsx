@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, FlatList, Platform } from 'react-native';
 import { useSessionStore } from '@/store/session';
 import { acceptSocket, sockets } from './fake-web-socket';
 import { apiMock, NOW, renderApp, setAppState, USER_ID } from './render-app';
@@ -32,6 +33,16 @@ const dropSocket = (code = 1006) => act(async () => sockets.at(-1).close(code));
 const receiveFrame = (event, data) => act(async () => sockets.at(-1).receiveFrame({ event, data }));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+async function openChat() {
+  await renderApp(`/chat/${THREAD_ID}`);
+  await acceptSocket();
+}
+
+async function sendText(text) {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+}
+
 function listSentMessages(socket) {
   return socket.sentFrames.filter(({ event }) => event === 'message:send').map(({ data }) => data);
 }
@@ -61,16 +72,26 @@ test("a listing's provider gets the scam notice about taking payment", async () 
   expect(await screen.findByText('Take payment only in Semestay')).toBeTruthy();
 });
 
-describe('the socket', () => {
+describe('a chat with a message', () => {
   beforeEach(async () => {
-    await renderApp(`/chat/${THREAD_ID}`);
-    await acceptSocket();
+    await openChat();
+    await sendText('Hi');
   });
 
-  async function sendText(text) {
-    fireEvent.changeText(await screen.findByLabelText('Message'), text);
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
-  }
+  test('closes the keyboard on a drag, in a mode that the platform supports', () => {
+    const expectedMode = Platform.select({ ios: 'interactive', android: 'on-drag' });
+    expect(screen.UNSAFE_getByType(FlatList).props.keyboardDismissMode).toBe(expectedMode);
+  });
+
+  test('tells a screen reader that the server refused it', async () => {
+    const [{ clientId }] = listSentMessages(sockets[0]);
+    await receiveFrame('message:refused', { clientId, reason: 'forbidden', message: 'Closed.' });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Not sent. Closed.');
+  });
+});
+
+describe('the socket', () => {
+  beforeEach(openChat);
 
   test('reconnects at once on return to the foreground', async () => {
     await setAppState('background');

@@ -123,6 +123,7 @@ describe('the filter sheet', () => {
       ['Europe/Berlin', imitateMislabelledParts],
       ['Asia/Kolkata', imitateMislabelledParts],
       ['America/Sao_Paulo', imitateMislabelledParts],
+      ['Australia/Sydney', imitateMislabelledParts],
       ['Pacific/Auckland', imitateUnparsedLocaleString],
     ])('selects the pressed days on Hermes in %s', async (timeZone, imitateHermes) => {
       env.TZ = timeZone;
@@ -139,6 +140,12 @@ describe('the filter sheet', () => {
         from: '2027-04-15',
         to: '2027-05-25',
       });
+    });
+
+    test('reports the selection in a native live region', async () => {
+      openCalendar();
+      const status = await screen.findByText('Choose the first day');
+      expect(status).toHaveProp('accessibilityLiveRegion', 'polite');
     });
 
     test('lists years from this one', async () => {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, ConfirmSheet } from '@/components/ui';
+import { useAnnouncement } from '@/lib/announce';
 import { enqueueAction, removeOutboxItem, type QueuedMessage } from '@/store/outbox';
 
 interface RefusedMessageActionsProps {
@@ -13,6 +14,7 @@ export function RefusedMessageActions({
   canResend,
 }: RefusedMessageActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  useAnnouncement(`Not sent. ${item.refusalMessage}`);
 
   function resendMessage(): void {
     enqueueAction({ kind: 'message', message: item.message });
