@@ -34,6 +34,7 @@ test('a card that is dragged right is saved, and one dragged left is not', async
 
   await dragTopCard(page, -160);
   await expect(getTopCard(page)).toContainText('Room 2.');
+  await expect(page.getByText('Room 3.'), 'the card behind').toBeInViewport();
   await dragTopCard(page, 160);
   await expect(getTopCard(page)).toContainText('Room 3.');
 
@@ -61,6 +62,21 @@ test('a drag that returns to its start does not open the card', async ({ server,
   await page.mouse.up();
   await page.getByRole('button', { name: 'Filters' }).click();
   await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('a drag whose card was swiped by a key swipes no other card', async ({ server, openApp }) => {
+  const { seeker, listings } = await setUpDeck(server, 3);
+  const page = await openApp(seeker);
+  const start = await holdTopCard(page, 60);
+  await page.keyboard.press('ArrowLeft');
+  await page.getByText('Room 3.').waitFor();
+
+  await page.mouse.move(start.x + 160, start.y, { steps: 8 });
+  await page.mouse.up();
+
+  await pressDeckButton(page, 'Pass');
+  await expect(getTopCard(page)).toContainText('Room 3.');
+  await expect.poll(() => listDeckIds(seeker)).toEqual(toIds(listings.slice(2)));
 });
 
 test('30 fast swipes are each stored for the card that was showing', async ({

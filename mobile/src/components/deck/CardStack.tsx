@@ -1,13 +1,13 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DeckItem } from '@/lib/api/deck-query';
+import { assignSlots } from './assign-slots';
 import { SwipeCard, type SwipeCardProps } from './SwipeCard';
 
 export interface CardExit<Card> {
   card: Card;
   position: SwipeDirection;
-  wasDragged: boolean;
 }
 
 interface CardStackProps<Card> extends Omit<SwipeCardProps<Card>, 'card' | 'position'> {
@@ -16,32 +16,31 @@ interface CardStackProps<Card> extends Omit<SwipeCardProps<Card>, 'card' | 'posi
   exits: CardExit<Card>[];
 }
 
+/** Recycles its views, as a list does: mounting a card costs several times as much as updating one. */
 export function CardStack<Card extends DeckItem>({
   topCard,
   nextCard,
   exits,
   ...cardProps
 }: CardStackProps<Card>): ReactElement {
-  // The card behind mounts after the exit, in an interruptible render, so that it delays no frame.
-  const nextCardId = nextCard?.id;
-  const [readyCardId, setReadyCardId] = useState(nextCardId);
-  const isExiting = exits.length > 0;
-  useEffect(() => {
-    if (!isExiting) startTransition(() => setReadyCardId(nextCardId));
-  }, [isExiting, nextCardId]);
-  const isNextCardReady = readyCardId === nextCardId;
-
   const layers = [
-    ...(nextCard && isNextCardReady ? [{ card: nextCard, position: 'behind' as const }] : []),
-    ...(topCard ? [{ card: topCard, position: 'top' as const }] : []),
     ...exits,
+    ...(topCard ? [{ card: topCard, position: 'top' as const }] : []),
+    // The card behind waits for the view of the card that is leaving.
+    ...(nextCard && exits.length === 0 ? [{ card: nextCard, position: 'behind' as const }] : []),
   ];
+  const cardIds = layers.map(({ card }) => card.id);
+  const [previousSlotIds, setPreviousSlotIds] = useState(cardIds);
+  const slotIds = assignSlots(previousSlotIds, cardIds);
+  if (slotIds !== previousSlotIds) setPreviousSlotIds(slotIds);
 
   return (
-    <View className="m-4 flex-1">
-      {layers.map(({ card, position }) => (
-        <SwipeCard key={card.id} card={card} position={position} {...cardProps} />
-      ))}
+    // A flattened view would let the cards' zIndex lift them above the rest of the screen.
+    <View collapsable={false} className="m-4 flex-1">
+      {slotIds.map((cardId, slotIndex) => {
+        const layer = layers.find(({ card }) => card.id === cardId);
+        return layer && <SwipeCard key={slotIndex} {...layer} {...cardProps} />;
+      })}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { Image } from 'expo-image';
 import {
+  startTransition,
   useCallback,
-  useDeferredValue,
   useEffect,
   useRef,
   useState,
@@ -50,35 +50,27 @@ function DeckContent<Card extends DeckItem>({
   );
 
   const handleSwipe = useCallback(
-    (card: Card, direction: SwipeDirection, wasDragged: boolean) => {
-      swipeCard(card, direction);
+    (card: Card, direction: SwipeDirection) => {
+      if (!swipeCard(card, direction)) return;
       setExits((others) => [
-        { card, position: direction, wasDragged },
+        { card, position: direction },
         ...others.filter((exit) => exit.card.id !== card.id),
       ]);
     },
     [swipeCard],
   );
+  // A dragged card leaves without React, so the stack can follow in an interruptible render.
   const handleDragSwipe = useCallback(
-    (card: Card, direction: SwipeDirection) => handleSwipe(card, direction, true),
+    (card: Card, direction: SwipeDirection) => startTransition(() => handleSwipe(card, direction)),
     [handleSwipe],
   );
   const handleExitEnd = useCallback((cardId: string) => {
-    setExits((current) => current.filter(({ card }) => card.id !== cardId));
+    startTransition(() => setExits((current) => current.filter(({ card }) => card.id !== cardId)));
   }, []);
 
   const [topCard, nextCard] = cards;
-  const currentStack = {
-    topCard,
-    nextCard,
-    exits: exits.filter(({ card }) => !cards.some(({ id }) => id === card.id)),
-  };
-  // A dragged card leaves without React, so the stack can follow in an interruptible render.
-  const deferredStack = useDeferredValue(currentStack);
-  const [lastExit] = currentStack.exits;
-  // A stack that is more than one swipe behind would bring back a card that has left.
-  const canDefer = lastExit?.wasDragged && lastExit.card.id === deferredStack.topCard?.id;
-  const stack = canDefer ? deferredStack : currentStack;
+  // An undo ends its card's exit.
+  const activeExits = exits.filter(({ card }) => !cards.some(({ id }) => id === card.id));
 
   const { isLoading, isSuccess, hasNextPage, error, isPaused, refetch } = deckQuery.query;
   const isExhausted = isSuccess && !hasNextPage;
@@ -86,9 +78,11 @@ function DeckContent<Card extends DeckItem>({
   return (
     <>
       <View className="flex-1">
-        {topCard || currentStack.exits.length > 0 ? (
+        {topCard || activeExits.length > 0 ? (
           <CardStack
-            {...stack}
+            topCard={topCard}
+            nextCard={nextCard}
+            exits={activeExits}
             definition={definition}
             onSwipe={handleDragSwipe}
             onExitEnd={handleExitEnd}
@@ -105,7 +99,7 @@ function DeckContent<Card extends DeckItem>({
       {(isLoading || topCard || undoLastSwipe) && (
         <DeckControls
           likeLabel={definition.likeLabel}
-          onSwipe={topCard && ((direction) => handleSwipe(topCard, direction, false))}
+          onSwipe={topCard && ((direction) => handleSwipe(topCard, direction))}
           onUndo={undoLastSwipe}
         />
       )}

@@ -1,13 +1,14 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { FontScaleLimit } from '@/components/ui';
 import type { DeckItem } from '@/lib/api/deck-query';
 import { compositorLayerStyle } from '@/lib/compositor-layer';
-import { motion, radii } from '@/theme/tokens';
+import { motion } from '@/theme/tokens';
+import { CardSurface } from './CardSurface';
 import type { DeckDefinition } from './deck-definition';
 import { PhotoControls } from './PhotoControls';
 import { SwipeStamp } from './SwipeStamp';
@@ -19,8 +20,9 @@ const BEHIND_RISE_PERCENT = 4.5;
 
 const styles = StyleSheet.create({
   card: { position: 'absolute', width: '100%', height: '100%', ...compositorLayerStyle },
-  inactive: { pointerEvents: 'none' },
-  surface: { flex: 1, overflow: 'hidden', borderRadius: radii.deck },
+  behind: { zIndex: 1, pointerEvents: 'none' },
+  top: { zIndex: 2 },
+  leaving: { zIndex: 3, pointerEvents: 'none' },
 });
 
 export interface SwipeCardProps<Card> {
@@ -43,26 +45,29 @@ function SwipeCardView<Card extends DeckItem>({
   const isBehind = position === 'behind';
   const cardId = card.id;
   const photoUrls = listPhotoUrls(card);
-  const [chosenIndex, setChosenIndex] = useState(0);
+  const [chosenPhoto, setChosenPhoto] = useState({ cardId, index: 0 });
   // A refetch can bring the card back with fewer photos.
-  const photoIndex = chosenIndex < photoUrls.length ? chosenIndex : 0;
+  const hasChosenPhoto = chosenPhoto.cardId === cardId && chosenPhoto.index < photoUrls.length;
+  const photoIndex = hasChosenPhoto ? chosenPhoto.index : 0;
   const exitDistance = useWindowDimensions().width * 1.2;
-  const { gesture, offsetX, hasDragged, startExit, cancelExit } = useCardDrag(
+  const { gesture, offsetX, hasDragged, startExit, resetDrag } = useCardDrag(
     useCallback((direction) => onSwipe(card, direction), [card, onSwipe]),
     useCallback(() => onExitEnd(cardId), [cardId, onExitEnd]),
     exitDistance,
   );
 
+  // The stack recycles this view for another card.
+  useEffect(() => resetDrag, [cardId, resetDrag]);
   useEffect(() => {
     if (position !== 'like' && position !== 'pass') return;
     startExit(position);
     // An undo during the exit brings the card back.
-    return cancelExit;
-  }, [position, startExit, cancelExit]);
+    return resetDrag;
+  }, [position, startExit, resetDrag]);
 
-  // A spring would still be settling while the next card mounts.
+  // A spring would still be settling while the next card renders.
   const depth = useDerivedValue(() =>
-    withTiming(isBehind ? 1 : 0, { duration: motion.selectionDurationMs }),
+    isBehind ? 1 : withTiming(0, { duration: motion.selectionDurationMs }),
   );
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
@@ -83,19 +88,13 @@ function SwipeCardView<Card extends DeckItem>({
     <GestureDetector gesture={gesture}>
       <Animated.View
         aria-hidden={!isTop}
-        style={[styles.card, !isTop && styles.inactive, transformStyle]}
+        style={[styles.card, isTop || isBehind ? styles[position] : styles.leaving, transformStyle]}
       >
-        <Pressable
-          role="button"
-          testID={isTop ? 'top-card' : undefined}
-          disabled={!isTop}
-          onPress={() => handlePress(() => router.push(getHref(card)))}
-          style={styles.surface}
-        >
+        <CardSurface isTop={isTop} onPress={() => handlePress(() => router.push(getHref(card)))}>
           <FontScaleLimit>
             <CardFace card={card} photoIndex={photoIndex} />
           </FontScaleLimit>
-        </Pressable>
+        </CardSurface>
         {/* Inside the rounded clip, a fading stamp would cost an offscreen pass on every frame. */}
         <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
         <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
@@ -103,7 +102,7 @@ function SwipeCardView<Card extends DeckItem>({
           <PhotoControls
             photoUrls={photoUrls}
             photoIndex={photoIndex}
-            onChange={(index) => handlePress(() => setChosenIndex(index))}
+            onChange={(index) => handlePress(() => setChosenPhoto({ cardId, index }))}
           />
         )}
       </Animated.View>

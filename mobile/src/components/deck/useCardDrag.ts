@@ -20,7 +20,8 @@ interface CardDrag {
   hasDragged: SharedValue<boolean>;
   /** Moves the card off the screen, unless it is already leaving. */
   startExit: (direction: SwipeDirection) => void;
-  cancelExit: () => void;
+  /** Centres the card, and ends its exit or drag. */
+  resetDrag: () => void;
 }
 
 export function useCardDrag(
@@ -30,6 +31,8 @@ export function useCardDrag(
 ): CardDrag {
   const offsetX = useSharedValue(0);
   const hasDragged = useSharedValue(false);
+  // False while the finger is still down, once its card has left by other means.
+  const isDragging = useSharedValue(false);
   const isExiting = useSharedValue(false);
 
   const startExit = useCallback(
@@ -37,30 +40,37 @@ export function useCardDrag(
       'worklet';
       if (isExiting.get()) return;
       isExiting.set(true);
+      isDragging.set(false);
       const exitX = direction === 'like' ? exitDistance : -exitDistance;
       offsetX.set(withTiming(exitX, { duration: EXIT_DURATION_MS }, () => scheduleOnRN(onExitEnd)));
     },
-    [exitDistance, isExiting, offsetX, onExitEnd],
+    [exitDistance, isDragging, isExiting, offsetX, onExitEnd],
   );
 
-  const cancelExit = useCallback(() => {
+  const resetDrag = useCallback(() => {
+    isDragging.set(false);
     isExiting.set(false);
     offsetX.set(0);
-  }, [isExiting, offsetX]);
+  }, [isDragging, isExiting, offsetX]);
 
   const gesture = useMemo(
     () =>
       Gesture.Pan()
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onBegin(() => hasDragged.set(false))
-        .onStart(() => hasDragged.set(true))
+        .onStart(() => {
+          hasDragged.set(true);
+          isDragging.set(!isExiting.get());
+        })
         .onUpdate(({ translationX }) => {
+          if (!isDragging.get()) return;
           const wasPastThreshold = Math.abs(offsetX.get()) > SWIPE_THRESHOLD;
           const isPastThreshold = Math.abs(translationX) > SWIPE_THRESHOLD;
           if (isPastThreshold && !wasPastThreshold) scheduleOnRN(playThresholdHaptic);
           offsetX.set(translationX);
         })
         .onEnd(({ translationX, velocityX }, isReleased) => {
+          if (!isDragging.get()) return;
           const projectedX = translationX + velocityX * FLICK_PROJECTION_SECONDS;
           // A card that is flicked back towards the centre is not swiped to the other side.
           if (isReleased && projectedX * Math.sign(translationX) > SWIPE_THRESHOLD) {
@@ -72,8 +82,8 @@ export function useCardDrag(
             offsetX.set(withSpring(0, motion.spring));
           }
         }),
-    [hasDragged, offsetX, onSwipe, startExit],
+    [hasDragged, isDragging, isExiting, offsetX, onSwipe, startExit],
   );
 
-  return { gesture, offsetX, hasDragged, startExit, cancelExit };
+  return { gesture, offsetX, hasDragged, startExit, resetDrag };
 }

@@ -12,16 +12,32 @@ const MIN_BUFFERED_CARDS = 12;
 interface DeckCards<Card> {
   /** The unswiped cards, top first. */
   cards: Card[];
-  swipeCard: (card: Card, direction: SwipeDirection) => void;
+  /** Returns false if the card was already swiped. */
+  swipeCard: (card: Card, direction: SwipeDirection) => boolean;
   /** Undefined when there is nothing to undo. */
   undoLastSwipe: (() => void) | undefined;
+}
+
+function getSwipedIds(): string[] {
+  return useSwipesStore.getState().swipedIds;
+}
+
+/** Unlike the store's own hook, which renders synchronously, this can update in a transition. */
+function useSwipedIds(): string[] {
+  const [swipedIds, setSwipedIds] = useState(getSwipedIds);
+  useEffect(() => {
+    const copySwipedIds = (): void => setSwipedIds(getSwipedIds());
+    copySwipedIds();
+    return useSwipesStore.subscribe(copySwipedIds);
+  }, []);
+  return swipedIds;
 }
 
 export function useDeckCards<Card extends DeckItem>(
   { query, loadMoreCards }: DeckQuery<Card>,
   targetType: SwipeTargetType,
 ): DeckCards<Card> {
-  const swipedIds = useSwipesStore((state) => state.swipedIds);
+  const swipedIds = useSwipedIds();
   const { lastSwipe, pushSwipe } = useUndoStack<Card>();
   // Undone cards are kept here, because a page fetched after their swipe does not hold them.
   const [restoredCards, setRestoredCards] = useState<Card[]>([]);
@@ -61,14 +77,17 @@ export function useDeckCards<Card extends DeckItem>(
 
   const swipeCard = useCallback(
     (card: Card, direction: SwipeDirection) => {
-      // A key or a button can swipe the card while it is still being dragged.
-      if (useSwipesStore.getState().swipedIds.includes(card.id)) return;
+      // A drag and a key or a button can both swipe the card before the deck has rendered.
+      if (getSwipedIds().includes(card.id)) return false;
       pushSwipe({ card, clientId: queueSwipe({ targetType, targetId: card.id, direction }) });
+      return true;
     },
     [targetType, pushSwipe],
   );
 
   function undoSwipe({ card, clientId }: UndoableSwipe<Card>): void {
+    // Until a drag's swipe has rendered, `card` is that of the swipe before it.
+    if (topCardId && getSwipedIds().includes(topCardId)) return;
     queueSwipeUndo(card.id, clientId);
     setRestoredCards([card, ...restoredCards]);
     setTopCardId(card.id);
