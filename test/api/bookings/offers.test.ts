@@ -111,6 +111,37 @@ describe('an offer', () => {
   });
 });
 
+describe.each(['requested', 'signed'])('a repeated proposal on a %s booking', (state) => {
+  async function repeatProposal() {
+    const fixture = await createBooking(server, { state });
+    const proposal = await proposeTerms(fixture.tenant, fixture.path, offer);
+    const repeatedProposal = await proposeTerms(fixture.tenant, fixture.path, offer);
+    return { ...fixture, proposal, repeatedProposal };
+  }
+
+  test('returns the open one, which can still be accepted', async () => {
+    const { provider, proposal, repeatedProposal } = await repeatProposal();
+    expect(repeatedProposal).toEqual(proposal);
+    expect((await answerProposal(provider, proposal)).body).toMatchObject(offer);
+  });
+
+  test('alerts the other party once', async () => {
+    const titles = await listAlertTitles(server, (await repeatProposal()).provider);
+    expect(titles.filter((title) => /^(Offer made|Change proposed)$/.test(title))).toHaveLength(1);
+  });
+
+  test('is a new one when the other party sends it', async () => {
+    const { path, provider, proposal } = await repeatProposal();
+    expect((await proposeTerms(provider, path, offer)).id).not.toBe(proposal.id);
+  });
+
+  test('is a new one when a term differs', async () => {
+    const { path, tenant, proposal } = await repeatProposal();
+    const { id } = await proposeTerms(tenant, path, { ...offer, depositCents: 400_00 });
+    expect(id).not.toBe(proposal.id);
+  });
+});
+
 describe('a pair', () => {
   const listRents = ({ provider, paths }) =>
     Promise.all(paths.map(async (path) => (await provider.get(path)).rentCents));

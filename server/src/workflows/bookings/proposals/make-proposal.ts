@@ -13,6 +13,7 @@ import {
   planRent,
   signatureInputSchema,
   type AgreementDraft,
+  type BookingRole,
   type BookingTerms,
   type Proposal,
   type ProposalInput,
@@ -43,6 +44,16 @@ type ProposalContent = BookingTerms & Pick<OpenProposal, 'kind' | 'agreement' | 
 
 const UNSIGNED = { agreement: null, signedName: null };
 
+function isRepeat(proposal: OpenProposal, actor: BookingRole, content: ProposalContent): boolean {
+  return (
+    proposal.proposedBy === actor &&
+    proposal.kind === content.kind &&
+    listChangedTerms(proposal, content).length === 0 &&
+    proposal.agreement?.bodySha256 === content.agreement?.bodySha256
+  );
+}
+
+/** A repeat of the open proposal, as after a lost response, counts toward the quota and returns it. */
 async function openProposal(change: PartyChange, content: ProposalContent): Promise<Proposal> {
   const { context, transaction, booking, actor, at } = change;
   await consumeQuota(context, transaction, {
@@ -50,6 +61,9 @@ async function openProposal(change: PartyChange, content: ProposalContent): Prom
     noun: 'proposals for one booking',
     subjectIds: [getPartyId(booking, actor), booking.id],
   });
+  if (booking.proposal && isRepeat(booking.proposal, actor, content))
+    return toProposal(booking, booking.proposal, at);
+
   const { rentPeriods, joinedRentCents } = planRent(booking, content);
   const record: OpenProposal = {
     ...content,
