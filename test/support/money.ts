@@ -88,3 +88,9 @@ export const paymentCases = [
     expectedBooking: { state: 'cancelled', money: { refundedCents: 1450_00 } },
   },
 ] as const;
+
+/** Each as its due date and cents, such as "2027-05-03 930". */
+export async function listScheduledPayouts(stay) {
+  const payouts = (await listPayouts(stay)).filter(({ state }) => state === 'scheduled');
+  return payouts.map(({ dueDate, amountCents }) => `${dueDate} ${amountCents}`);
+}

@@ -7,17 +7,12 @@ import {
   refuseSmallCharges,
   setMinimumCharge,
 } from '../../support/minimum-charge';
-import { listMoneyMoves, listPayouts } from '../../support/money';
+import { listMoneyMoves, listScheduledPayouts } from '../../support/money';
 import { settleOpenPayments } from '../../support/payments';
 import { agreeOnTerms, answerProposal, proposeTerms } from '../../support/proposals';
 
 const server = await shareBookingServer(refuseSmallCharges);
 beforeEach(() => setMinimumCharge(server, 50));
-
-async function listScheduledPayouts(stay) {
-  const payouts = (await listPayouts(stay)).filter(({ state }) => state === 'scheduled');
-  return payouts.map(({ dueDate, amountCents }) => `${dueDate} ${amountCents}`);
-}
 
 describe('a last 0.30 that joins 9.00 on May 1', () => {
   const createStay = (state) => createCheapBooking(server, state, '2027-06-01');
