@@ -1,4 +1,5 @@
 import type {
+  BookingFacts,
   DepositCharge,
   Payout,
   PayoutListQuery,
@@ -14,6 +15,9 @@ type PayoutKey = [dueDate: CalendarDate, id: string];
 // In every statement, $1 is the provider's id. Those that read payouts take the time as $2.
 const TODAY = '($2::timestamptz AT TIME ZONE booking.time_zone)::date';
 
+// The subquery hides the id from the planner, so that providers of every size share one plan.
+const PROVIDER_ID = '(SELECT $1::uuid)';
+
 const STAY_COLUMNS = `
   (SELECT title FROM listings WHERE id = booking.listing_id) AS listing_title,
   (SELECT ${buildUserSummary('users', '$1')} ->> 'name' FROM users WHERE id = booking.tenant_id) AS tenant_name`;
@@ -27,7 +31,7 @@ const FROM_PAYOUTS = `
             WHERE booking_id = booking.id AND period_index = payout.period_index
               AND due_date < ${TODAY} AND NOT is_being_charged) AS rent_overdue_since
   ) timing
-  WHERE payout.provider_id = $1`;
+  WHERE payout.provider_id = ${PROVIDER_ID}`;
 
 const SELECT_PAYOUTS = `
   SELECT payout.id, payout.booking_id, payout.provider_id, payout.amount_cents, payout.rent_cents,
@@ -83,27 +87,30 @@ export function listProviderDepositCharges(
   );
 }
 
+/** A first payment in escrow. `dueDate` is the first day on which it can be released. */
+export interface EscrowRow extends Pick<
+  BookingFacts,
+  'rentCents' | 'joinedRentCents' | 'depositCents' | 'minimumChargeCents'
+> {
+  dueDate: CalendarDate;
+}
+
+interface PayoutSummaryRow extends Omit<PayoutSummary, 'nextPayout' | 'nextPayoutEscrowCents'> {
+  /** The sum of the earliest scheduled payouts whose rent is not overdue. */
+  nextScheduledPayout: PayoutSummary['nextPayout'];
+  escrows: EscrowRow[];
+}
+
 export function getProviderPayoutSummary(
   database: Queryable,
   providerId: string,
   now: Date,
-): Promise<PayoutSummary> {
+): Promise<PayoutSummaryRow> {
   return database.queryRow(
     `WITH own_payouts AS (
        SELECT payout.state, payout.amount_cents, coalesce(paid_date, payout.due_date) AS date,
               rent_overdue_since IS NOT NULL AS is_overdue
        ${FROM_PAYOUTS}
-     ), next_payout AS (
-       SELECT date, sum(amount_cents) AS amount_cents, sum(amount_cents) FILTER (WHERE is_escrow) AS escrow_cents
-       FROM (
-         SELECT date, amount_cents, false AS is_escrow FROM own_payouts WHERE state = 'scheduled' AND NOT is_overdue
-         UNION ALL
-         -- A deposit below the minimum goes back to the tenant.
-         SELECT greatest(start_date, ${TODAY}), rent_cents + joined_rent_cents
-                  + CASE WHEN deposit_cents < minimum_charge_cents THEN 0 ELSE deposit_cents END, true
-         FROM bookings booking WHERE provider_id = $1 AND state = 'paid_escrow' AND paused_at IS NULL
-       ) upcoming
-       GROUP BY date ORDER BY date LIMIT 1
      )
      SELECT (SELECT id_status FROM users WHERE id = $1) AS id_status,
        coalesce(sum(ledger.escrow_cents), 0) AS escrow_cents,
@@ -114,8 +121,14 @@ export function getProviderPayoutSummary(
          AS deposit_charged_cents,
        (SELECT coalesce(sum(amount_cents), 0) FROM own_payouts WHERE state = 'held') AS held_cents,
        (SELECT coalesce(sum(amount_cents), 0) FROM own_payouts WHERE is_overdue) AS overdue_rent_cents,
-       (SELECT json_build_object('dueDate', date, 'amountCents', amount_cents) FROM next_payout) AS next_payout,
-       coalesce((SELECT escrow_cents FROM next_payout), 0) AS next_payout_escrow_cents,
+       (SELECT json_build_object('dueDate', date, 'amountCents', sum(amount_cents))
+        FROM own_payouts WHERE state = 'scheduled' AND NOT is_overdue
+        GROUP BY date ORDER BY date LIMIT 1) AS next_scheduled_payout,
+       coalesce(json_agg(json_build_object(
+           'dueDate', greatest(start_date, ${TODAY}), 'rentCents', rent_cents,
+           'joinedRentCents', joined_rent_cents, 'depositCents', deposit_cents,
+           'minimumChargeCents', minimum_charge_cents))
+         FILTER (WHERE state = 'paid_escrow' AND paused_at IS NULL), '[]') AS escrows,
        (SELECT coalesce(json_agg(months ORDER BY month), '[]') FROM (
           SELECT to_char(date, 'YYYY-MM') AS month,
                  coalesce(sum(amount_cents) FILTER (WHERE state = 'paid'), 0) AS "paidCents",
@@ -124,7 +137,7 @@ export function getProviderPayoutSummary(
           WHERE date >= this_month - interval '5 months' AND date < this_month + interval '7 months'
           GROUP BY 1) months) AS months
      FROM bookings booking, get_ledger_balances(booking.id) ledger
-     WHERE booking.provider_id = $1 AND booking.payment_intent_id IS NOT NULL`,
+     WHERE booking.provider_id = ${PROVIDER_ID} AND booking.payment_intent_id IS NOT NULL`,
     [providerId, now],
   );
 }

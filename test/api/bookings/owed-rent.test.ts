@@ -181,6 +181,22 @@ describe('Payouts', () => {
     });
   });
 
+  test.each([
+    { startDate: '2027-05-02', dueDate: '2027-05-02', amountCents: 1450_00, escrowCents: 1450_00 },
+    { startDate: '2027-05-03', dueDate: '2027-05-03', amountCents: 2400_00, escrowCents: 1450_00 },
+    { startDate: '2027-05-04', dueDate: '2027-05-03', amountCents: 950_00, escrowCents: 0 },
+  ])(
+    'expects $amountCents cents next with a payout on May 3 and a move-in on $startDate',
+    async ({ startDate, escrowCents, ...nextPayout }) => {
+      const { provider } = await createBooking(server, { state: 'released' });
+      await createBooking(server, { state: 'paid_escrow', provider, startDate });
+      expect(await provider.get('/payouts/summary')).toMatchObject({
+        nextPayout,
+        nextPayoutEscrowCents: escrowCents,
+      });
+    },
+  );
+
   test('shows a deposit that was charged to the provider', async () => {
     const { id, path, provider } = await createEndedStay(server);
     expect((await provider.post(`${path}/deposit/return`)).depositReturn.chargedCents).toBe(500_00);

@@ -75,11 +75,17 @@ async function returnDepositEarly(change: BookingChange): Promise<void> {
 }
 
 /** A deposit that is too small to charge joins a payout at once: none may be left after the stay. */
+export function isDepositReturnedEarly(
+  booking: Pick<LockedBooking, 'depositCents' | 'minimumChargeCents'>,
+): boolean {
+  return isTooSmallToCharge(booking, booking.depositCents);
+}
+
 export function findEarlyDepositReturn(booking: LockedBooking): ApplyChange | undefined {
   const { depositStatus, depositCents } = booking;
   const canJoinPayout =
     depositStatus === null &&
-    isTooSmallToCharge(booking, depositCents) &&
+    isDepositReturnedEarly(booking) &&
     sumAmounts(listWithholdablePayouts(booking, depositCents)) >= depositCents;
   return canJoinPayout ? returnDepositEarly : undefined;
 }

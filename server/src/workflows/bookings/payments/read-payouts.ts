@@ -1,8 +1,10 @@
-import type {
-  DepositCharge,
-  Payout,
-  PayoutListQuery,
-  PayoutSummary,
+import {
+  getFirstPaymentCents,
+  sumAmounts,
+  type DepositCharge,
+  type Payout,
+  type PayoutListQuery,
+  type PayoutSummary,
 } from '@semestay/contract/bookings';
 import { calendarDateSchema, idSchema, type Page, type PageQuery } from '@semestay/contract/core';
 import { z } from 'zod';
@@ -17,7 +19,9 @@ import {
   getProviderPayoutSummary,
   listProviderDepositCharges,
   listProviderPayouts,
+  type EscrowRow,
 } from '../../../queries/payout-reads';
+import { isDepositReturnedEarly } from '../deposits/collect-deposit';
 
 const payoutKeySchema = z.tuple([calendarDateSchema, idSchema]);
 
@@ -55,6 +59,24 @@ export async function listDepositCharges(
   );
 }
 
-export function getPayoutSummary(context: Context, userId: string): Promise<PayoutSummary> {
-  return getProviderPayoutSummary(context.database, userId, context.clock.now());
+function toExpectedPayout(escrow: EscrowRow): Pick<Payout, 'dueDate' | 'amountCents'> {
+  const returnedCents = isDepositReturnedEarly(escrow) ? escrow.depositCents : 0;
+  return { dueDate: escrow.dueDate, amountCents: getFirstPaymentCents(escrow) - returnedCents };
+}
+
+export async function getPayoutSummary(context: Context, userId: string): Promise<PayoutSummary> {
+  const { nextScheduledPayout, escrows, ...totals } = await getProviderPayoutSummary(
+    context.database,
+    userId,
+    context.clock.now(),
+  );
+  const escrowPayouts = escrows.map(toExpectedPayout);
+  const payouts = escrowPayouts.concat(nextScheduledPayout ?? []);
+  const [dueDate] = payouts.map((payout) => payout.dueDate).sort();
+  const isNext = (payout: Pick<Payout, 'dueDate'>): boolean => payout.dueDate === dueDate;
+  return {
+    nextPayout: dueDate ? { dueDate, amountCents: sumAmounts(payouts.filter(isNext)) } : null,
+    nextPayoutEscrowCents: sumAmounts(escrowPayouts.filter(isNext)),
+    ...totals,
+  };
 }
