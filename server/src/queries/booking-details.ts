@@ -13,7 +13,12 @@ import type { Queryable } from '../database/queryable';
 import { ARRIVAL_COLUMN } from './arrival-instructions';
 import { MONEY_COLUMN } from './booking-facts';
 import type { PhotoPurpose } from './booking-photos';
-import { SUMMARY_COLUMNS, SUMMARY_JOINS, type BookingSummaryRow } from './booking-reads';
+import {
+  IS_READER_BLOCKED,
+  SUMMARY_COLUMNS,
+  SUMMARY_JOINS,
+  type BookingSummaryRow,
+} from './booking-reads';
 import { CONSENT_COLUMNS, type ConsentColumns } from './landlord-requests';
 import { HAS_PAYER_LINK_COLUMN, RENT_COVER_COLUMN, type RentCover } from './payers';
 import { LATEST_CHARGE_COLUMN } from './payment-progress';
@@ -64,7 +69,7 @@ export function findBookingDetail(
        ${CONSENT_COLUMNS}, ${ARRIVAL_COLUMN},
        CASE
          WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = counterpart.id) THEN 'blocked'
-         WHEN block.blocker_id IS NOT NULL
+         WHEN ${IS_READER_BLOCKED}
            OR counterpart.deleted_at IS NOT NULL OR counterpart.suspended_at IS NOT NULL THEN 'closed'
          ELSE 'open'
        END AS chat_status,

@@ -10,7 +10,7 @@ import type { ListingStatus } from '@semestay/contract/listings';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 import { FACT_COLUMNS, FACT_JOINS, type BookingFactsRow } from './booking-facts';
-import type { UserSummaryRow } from './user-summary-row';
+import { buildHasBlocked, buildUserSummary, type UserSummaryRow } from './user-summary-row';
 
 export interface BookingSummaryRow extends BookingFactsRow {
   threadId: string;
@@ -29,6 +29,8 @@ export interface BookingSummaryRow extends BookingFactsRow {
   pair: { bookingId: string; partner: UserSummaryRow; hasDroppedOut: boolean } | null;
 }
 
+export const IS_READER_BLOCKED = buildHasBlocked('counterpart.id', '$1');
+
 /**
  * The columns of `BookingSummaryRow` for the user `$1`. They need `SUMMARY_JOINS`. A function that
  * takes the viewer runs a statement for each row, so only a blocked reader calls one.
@@ -36,13 +38,11 @@ export interface BookingSummaryRow extends BookingFactsRow {
 export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
   booking.thread_id, booking.note, booking.payment_intent_id, booking.created_at,
   CASE booking.tenant_id WHEN $1 THEN 'tenant' ELSE 'provider' END AS role,
-  CASE WHEN block.blocker_id IS NULL THEN user_summary(counterpart)
-    ELSE user_summary(counterpart, $1) END AS counterpart,
-  CASE WHEN block.blocker_id IS NULL
-    THEN build_listing_summary(listing, (SELECT label FROM cities WHERE id = listing.city_id))
-    ELSE listing_summary(listing, $1) END AS listing,
-  to_json(CASE WHEN block.blocker_id IS NULL THEN counterpart.quiz
-    ELSE array_fill(NULL::smallint, ARRAY[8]) END) AS counterpart_quiz,
+  ${buildUserSummary('counterpart', '$1')} AS counterpart,
+  CASE WHEN ${IS_READER_BLOCKED} THEN listing_summary(listing, $1)
+    ELSE build_listing_summary(listing, (SELECT label FROM cities WHERE id = listing.city_id)) END AS listing,
+  to_json(CASE WHEN ${IS_READER_BLOCKED} THEN array_fill(NULL::smallint, ARRAY[8])
+    ELSE counterpart.quiz END) AS counterpart_quiz,
   (SELECT to_json(quiz) FROM users WHERE id = $1) AS own_quiz,
   CASE WHEN booking.state = 'requested' AND booking.provider_id = $1
     THEN get_dates_with_room(listing, listing.spots_total - 1, true)
@@ -57,8 +57,7 @@ export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
 export const SUMMARY_JOINS = `${FACT_JOINS}
   JOIN listings listing ON listing.id = booking.listing_id
   JOIN users counterpart ON counterpart.id =
-    CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END
-  LEFT JOIN blocks block ON block.blocker_id = counterpart.id AND block.blocked_id = $1`;
+    CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END`;
 
 const FROM_PARTIES_IN_SCOPE = `
   FROM booking_parties
