@@ -59,10 +59,11 @@ export const SUMMARY_JOINS = `${FACT_JOINS}
   JOIN users counterpart ON counterpart.id =
     CASE booking.tenant_id WHEN $1 THEN booking.provider_id ELSE booking.tenant_id END`;
 
+// The subquery hides the role from the planner, so that both roles share one plan.
 const FROM_PARTIES_IN_SCOPE = `
   FROM booking_parties
   WHERE user_id = $1
-    AND ($2::booking_role IS NULL OR role = $2)
+    AND ($2::booking_role IS NULL OR role = (SELECT $2))
     AND ($3::uuid IS NULL OR listing_id = $3)`;
 
 const BOOKING_GROUP = `CASE WHEN state = 'requested' THEN 'requests' WHEN is_active THEN 'active' ELSE 'past' END`;

@@ -12,8 +12,13 @@ interface DueBookingFilter {
   rowCount: number;
 }
 
+// The subqueries hide the parameters' values from the planner, so that it reuses one plan.
 const SELECT_DUE = `
-  SELECT id, next_due_at FROM bookings WHERE next_due_at <= $1 AND (next_due_at, id) > ($2, $3)`;
+  SELECT id, next_due_at FROM bookings
+  WHERE next_due_at <= (SELECT $1::timestamptz)
+    AND (next_due_at, id) > ((SELECT $2::timestamptz), $3)`;
+
+const EARLIEST_FIRST = 'ORDER BY next_due_at, id LIMIT (SELECT $4::integer)';
 
 // A batch runs concurrently, so it holds only bookings that share one due time.
 const SELECT_BATCH =
@@ -26,8 +31,7 @@ export function claimDueBookings(
 ): Promise<DueBooking[]> {
   return database.queryRows(
     `WITH due AS (
-       ${SELECT_DUE} AND NOT is_claimed
-       ORDER BY next_due_at, id LIMIT $4 FOR NO KEY UPDATE SKIP LOCKED
+       ${SELECT_DUE} AND NOT is_claimed ${EARLIEST_FIRST} FOR NO KEY UPDATE SKIP LOCKED
      ), batch AS (${SELECT_BATCH}), claim AS (
        UPDATE bookings SET is_claimed = true WHERE id = ANY (ARRAY(SELECT id FROM batch))
      )
@@ -41,7 +45,7 @@ export function selectDueBookings(
   { now, afterKey, rowCount }: DueBookingFilter,
 ): Promise<DueBooking[]> {
   return database.queryRows(
-    `WITH due AS (${SELECT_DUE} ORDER BY next_due_at, id LIMIT $4) ${SELECT_BATCH} ORDER BY id`,
+    `WITH due AS (${SELECT_DUE} ${EARLIEST_FIRST}) ${SELECT_BATCH} ORDER BY id`,
     [now, ...afterKey, rowCount],
   );
 }
