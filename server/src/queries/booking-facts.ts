@@ -10,7 +10,7 @@ export interface BookingFactsRow extends BookingFacts {
   partnerClosureCause: ClosureCause | null;
 }
 
-/** The columns of `BookingFactsRow`. They need `bookings booking` and `FACT_JOINS`. */
+/** The columns of `BookingFactsRow` but `rentPeriods`. They need `bookings booking` and `FACT_JOINS`. */
 export const FACT_COLUMNS = `
   booking.id, booking.listing_id, booking.tenant_id, booking.provider_id, booking.state,
   booking.state_changed_at, booking.start_date, booking.end_date, booking.time_zone,
@@ -26,13 +26,6 @@ export const FACT_COLUMNS = `
   agreement.id IS NOT NULL AS has_agreement, agreement.sent_at AS agreement_sent_at,
   agreement.tenant_signed_at IS NOT NULL AS has_tenant_signed,
   agreement.provider_signed_at IS NOT NULL AS has_provider_signed,
-  to_json(ARRAY(
-    SELECT period FROM (
-      SELECT period_index AS "periodIndex", due_date AS "dueDate", end_date AS "endDate",
-             amount_cents AS "amountCents", status, format_instant(charge_failed_at) AS "chargeFailedAt"
-      FROM rent_periods WHERE booking_id = booking.id
-    ) period ORDER BY "periodIndex"
-  )) AS rent_periods,
   coalesce(next_rent.has_failed, booking.has_first_charge_failed) AS has_charge_failed,
   (SELECT reply FROM disputes WHERE booking_id = booking.id) IS NOT NULL AS has_dispute_reply,
   booking.minimum_charge_cents, booking.payment_retry_until,

@@ -7,6 +7,7 @@ import { OPEN_REVERSALS_COLUMN, type OpenReversal } from './payment-reversals';
 import { PENDING_PAYMENTS_COLUMN, type PendingPayment } from './payments';
 import type { UnpaidPayout } from './payouts';
 import { IS_PROPOSAL_OBSOLETE_COLUMN } from './proposals';
+import { RENT_PERIODS_COLUMN } from './rent-periods';
 import type { SupportRuling } from './support-rulings';
 
 /** Everything that decides a booking's next step. Valid while its row lock is held. */
@@ -50,7 +51,7 @@ export function selectLockedBooking(
   bookingId: string,
 ): Promise<LockedBooking> {
   return transaction.queryRow(
-    `SELECT ${FACT_COLUMNS}, ${MONEY_COLUMN}, ${IS_PROPOSAL_OBSOLETE_COLUMN},
+    `SELECT ${FACT_COLUMNS}, ${RENT_PERIODS_COLUMN}, ${MONEY_COLUMN}, ${IS_PROPOSAL_OBSOLETE_COLUMN},
        booking.partner_booking_id, booking.processed_at, booking.reminded_at,
        booking.auto_pay_enabled_on,
        booking.state = 'accepted' AND EXISTS (

@@ -10,11 +10,15 @@ import type { ListingStatus } from '@semestay/contract/listings';
 import type { TimeAndIdKey } from '../database/paging';
 import type { Queryable } from '../database/queryable';
 import { FACT_COLUMNS, FACT_JOINS, type BookingFactsRow } from './booking-facts';
+import { FROM_OPEN_PROPOSAL } from './proposals';
+import { buildRentPeriodsColumn } from './rent-periods';
 import { buildHasBlocked, buildUserSummary, type UserSummaryRow } from './user-summary-row';
 
 export interface BookingSummaryRow extends BookingFactsRow {
   threadId: string;
   note: string;
+  /** Set only when `rentPeriods` may end before the stay does. See `LONG_STAY_JOIN`. */
+  totalRentCents?: number | null;
   paymentIntentId: string | null;
   createdAt: string;
   role: BookingRole;
@@ -32,8 +36,8 @@ export interface BookingSummaryRow extends BookingFactsRow {
 export const IS_READER_BLOCKED = buildHasBlocked('counterpart.id', '$1');
 
 /**
- * The columns of `BookingSummaryRow` for the user `$1`. They need `SUMMARY_JOINS`. A function that
- * takes the viewer runs a statement for each row, so only a blocked reader calls one.
+ * The columns of `BookingSummaryRow` but its rent, for the user `$1`. They need `SUMMARY_JOINS`. A
+ * function that takes the viewer runs a statement for each row, so only a blocked reader calls one.
  */
 export const SUMMARY_COLUMNS = `${FACT_COLUMNS},
   booking.thread_id, booking.note, booking.payment_intent_id, booking.created_at,
@@ -73,29 +77,56 @@ export interface BookingFilter extends Omit<BookingListQuery, 'cursor' | 'limit'
   isAwaited?: boolean;
 }
 
+/**
+ * A list describes only the overdue rent and the next charge, so it needs a long stay's periods only
+ * up to a year after the last one that is settled or has fallen due. It needs all of them where a
+ * proposal replans the stay, or where rent is so small that one charge can join a year of it.
+ */
+const LONG_STAY_JOIN = `
+  LEFT JOIN LATERAL (
+    SELECT sum(amount_cents) AS total_rent_cents,
+           coalesce(max(period_index + 1) FILTER (WHERE status <> 'due' OR due_date <= $11), 0) + 12 AS period_limit
+    FROM rent_periods
+    WHERE booking_id = booking.id AND booking.end_date - booking.start_date > 366
+      AND booking.rent_cents >= booking.minimum_charge_cents AND NOT EXISTS (SELECT ${FROM_OPEN_PROPOSAL})
+    HAVING count(*) > 0
+  ) long_stay ON true`;
+
+const SELECT_BOOKINGS = `
+  SELECT ${SUMMARY_COLUMNS}, ${buildRentPeriodsColumn('long_stay.period_limit')}, long_stay.total_rent_cents
+  FROM (
+    SELECT booking_id ${FROM_PARTIES_IN_SCOPE}
+      AND ($4::uuid IS NULL OR thread_id = $4)
+      AND ($5::text IS NULL OR ${BOOKING_GROUP} = $5)
+      AND ($10::uuid IS NULL OR thread_id = ANY (ARRAY(
+        SELECT thread_id FROM thread_members WHERE user_id = $1 AND counterpart_id = $10)))
+      AND (is_awaited OR NOT $6)
+      AND (created_at, booking_id) < ($7, $8)
+    ORDER BY created_at DESC, booking_id DESC LIMIT $9
+  ) page
+  JOIN bookings booking ON booking.id = page.booking_id ${SUMMARY_JOINS} ${LONG_STAY_JOIN}
+  ORDER BY booking.created_at DESC, booking.id DESC`;
+
 export function selectBookings(
   database: Queryable,
   userId: string,
   { role, listingId, threadId, counterpartId, group, isAwaited = false }: BookingFilter,
   beforeKey: TimeAndIdKey,
   rowCount: number,
+  today: CalendarDate,
 ): Promise<BookingSummaryRow[]> {
-  return database.queryRows(
-    `SELECT ${SUMMARY_COLUMNS}
-     FROM (
-       SELECT booking_id ${FROM_PARTIES_IN_SCOPE}
-         AND ($4::uuid IS NULL OR thread_id = $4)
-         AND ($5::text IS NULL OR ${BOOKING_GROUP} = $5)
-         AND ($10::uuid IS NULL OR thread_id = ANY (ARRAY(
-           SELECT thread_id FROM thread_members WHERE user_id = $1 AND counterpart_id = $10)))
-         AND (is_awaited OR NOT $6)
-         AND (created_at, booking_id) < ($7, $8)
-       ORDER BY created_at DESC, booking_id DESC LIMIT $9
-     ) page
-     JOIN bookings booking ON booking.id = page.booking_id ${SUMMARY_JOINS}
-     ORDER BY booking.created_at DESC, booking.id DESC`,
-    [userId, role, listingId, threadId, group, isAwaited, ...beforeKey, rowCount, counterpartId],
-  );
+  return database.queryRows(SELECT_BOOKINGS, [
+    userId,
+    role,
+    listingId,
+    threadId,
+    group,
+    isAwaited,
+    ...beforeKey,
+    rowCount,
+    counterpartId,
+    today,
+  ]);
 }
 
 export function selectBookingCounts(

@@ -17,7 +17,7 @@ export interface OpenProposal extends Omit<
 
 export type ProposalOutcome = 'accepted' | 'declined' | 'withdrawn' | 'replaced' | 'lapsed';
 
-const FROM_OPEN_PROPOSAL = `
+export const FROM_OPEN_PROPOSAL = `
   FROM booking_proposals proposal WHERE proposal.booking_id = booking.id AND proposal.status = 'open'`;
 
 /** The `OpenProposal` of `booking`. */

@@ -1,6 +1,19 @@
 import type { RentPeriod } from '@semestay/contract/bookings';
 import type { Queryable } from '../database/queryable';
 
+/** The first periods of `booking`, as `RentPeriod[]`. A `limitExpression` that is NULL gives all. */
+export function buildRentPeriodsColumn(limitExpression: string): string {
+  return `to_json(ARRAY(
+    SELECT period FROM (
+      SELECT period_index AS "periodIndex", due_date AS "dueDate", end_date AS "endDate",
+             amount_cents AS "amountCents", status, format_instant(charge_failed_at) AS "chargeFailedAt"
+      FROM rent_periods WHERE booking_id = booking.id
+    ) period ORDER BY "periodIndex" LIMIT ${limitExpression}
+  )) AS rent_periods`;
+}
+
+export const RENT_PERIODS_COLUMN = buildRentPeriodsColumn('ALL');
+
 /** Stores the dates and amounts of `periods`, and deletes any later period. Statuses are kept. */
 export async function saveRentPeriods(
   transaction: Queryable,

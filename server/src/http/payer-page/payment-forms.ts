@@ -3,13 +3,16 @@ import {
   listLaterRent,
   sumAmounts,
   type AmountDue,
-  type Booking,
   type LatestCharge,
   type PayerForm,
 } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import type { RefusalError } from '../../refusal-error';
-import type { PayerState, PayerView } from '../../workflows/bookings/payers/payer-view';
+import type {
+  PayerBooking,
+  PayerState,
+  PayerView,
+} from '../../workflows/bookings/payers/payer-view';
 import { formatDeadline } from '../../workflows/bookings/steps/record-event';
 import { html, type Html } from '../pages/html';
 import { renderFacts, renderLinkButton } from '../pages/parts';
@@ -75,7 +78,7 @@ function renderChargeResult({
 }
 
 function renderAmountDue(
-  { state, deadline, timeZone }: Booking,
+  { state, deadline, timeZone }: PayerBooking,
   { dueDate, rentCents, joinedRentCents, depositCents, amountCents }: AmountDue,
 ): Html {
   const rentLabel = state === 'signed' ? 'First month' : `Rent due ${formatCalendarDate(dueDate)}`;
@@ -89,7 +92,7 @@ function renderAmountDue(
     ${state === 'signed' && deadline && html`<p>${formatDeadline(deadline, timeZone)}</p>`}`;
 }
 
-function describeNothingDue({ state, pendingChargeCents, amountDue }: Booking): string {
+function describeNothingDue({ state, pendingChargeCents, amountDue }: PayerBooking): string {
   if (pendingChargeCents > 0)
     return `A payment of ${formatMoney(pendingChargeCents)} is in progress, so nothing more is due now.`;
   if (amountDue) return 'Payments for this booking are paused.';
@@ -99,9 +102,9 @@ function describeNothingDue({ state, pendingChargeCents, amountDue }: Booking): 
 }
 
 /** The later rent that this visitor could agree to. It is zero when they already cover all of it. */
-function getCoverableCents({ booking, payer }: PayerView): number {
+function getCoverableCents({ booking, rentCover, payer }: PayerView): number {
   const laterCents = sumAmounts(listLaterRent(booking, booking.today));
-  const coveredCents = payer?.isCovering ? (booking.payerLink?.rentCover?.remainingCents ?? 0) : 0;
+  const coveredCents = payer?.isCovering ? (rentCover?.remainingCents ?? 0) : 0;
   return laterCents > coveredCents ? laterCents : 0;
 }
 
@@ -147,15 +150,14 @@ function renderDetailsForm(amountDue: AmountDue | null, refused?: RefusedForm): 
   </form>`;
 }
 
-export function renderPayerNotices({ booking, payer }: PayerView): Html {
-  const cover = booking.payerLink?.rentCover;
+export function renderPayerNotices({ booking, rentCover, payer }: PayerView): Html {
   const stopForm =
-    cover &&
+    rentCover &&
     html`<form method="post">
       <p>
         Later rent is charged to
-        ${payer?.isCovering ? 'your' : html`<bdi>${cover.payerName}</bdi>’s`} card on each due date,
-        up to ${formatMoney(cover.remainingCents)} more.
+        ${payer?.isCovering ? 'your' : html`<bdi>${rentCover.payer.name}</bdi>’s`} card on each due
+        date, up to ${formatMoney(rentCover.remainingCents)} more.
       </p>
       ${renderIntentButton('stop_cover', 'Stop covering rent', 'outline')}
     </form>`;

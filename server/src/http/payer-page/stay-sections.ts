@@ -5,11 +5,10 @@ import {
   listScheduledRent,
   parseAgreementText,
   summarizeRentSchedule,
-  type Booking,
 } from '@semestay/contract/bookings';
 import { getDisplayName } from '@semestay/contract/chat';
 import { formatDateRange, formatMoney } from '@semestay/contract/core';
-import type { PayerView } from '../../workflows/bookings/payers/payer-view';
+import type { PayerBooking, PayerView } from '../../workflows/bookings/payers/payer-view';
 import { html, type Html } from '../pages/html';
 import { renderFacts } from '../pages/parts';
 
@@ -50,7 +49,7 @@ export function renderEscrowPromise({ tenantName, booking }: PayerView): Html | 
   );
 }
 
-export function renderSchedule(booking: Booking): Html {
+export function renderSchedule(booking: PayerBooking): Html {
   const { depositCents, totalRentCents } = booking;
   const schedule = listScheduledRent(booking);
   const note = explainJoinedRent(booking);

@@ -1,5 +1,5 @@
 import type { BookingCounts, BookingScope, BookingSummary } from '@semestay/contract/bookings';
-import type { Page, PageQuery } from '@semestay/contract/core';
+import { getDateInZone, type Page, type PageQuery } from '@semestay/contract/core';
 import type { Context } from '../../context';
 import {
   buildPage,
@@ -20,7 +20,8 @@ export async function listBookings(
   { cursor, limit, ...filter }: PageQuery & BookingFilter,
 ): Promise<Page<BookingSummary>> {
   const beforeKey = decodeCursor(cursor, timeAndIdKeySchema) ?? MAX_TIME_AND_ID_KEY;
-  const rows = await selectBookings(context.database, userId, filter, beforeKey, limit + 1);
+  const today = getDateInZone(context.clock.now(), 'UTC');
+  const rows = await selectBookings(context.database, userId, filter, beforeKey, limit + 1, today);
   return buildPage(
     rows,
     limit,

@@ -41,7 +41,7 @@ export function toBookingSummary(context: Context, row: BookingSummaryRow): Book
     rentCents: row.rentCents,
     joinedRentCents: row.joinedRentCents,
     depositCents: row.depositCents,
-    totalRentCents: sumAmounts(row.rentPeriods),
+    totalRentCents: row.totalRentCents ?? sumAmounts(row.rentPeriods),
     state: row.state,
     closureCause: row.closureCause,
     revision: getBookingRevision(row),

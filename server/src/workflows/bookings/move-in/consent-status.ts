@@ -5,12 +5,12 @@ import {
   type ConsentRecord,
 } from '@semestay/contract/bookings';
 import type { Context } from '../../../context';
-import type { BookingDetailRow } from '../../../queries/booking-details';
+import type { BookingTermsRow } from '../../../queries/booking-details';
 import { getConsentColumns } from '../../../queries/landlord-requests';
 import type { BookingChange } from '../steps/booking-change';
 import { alertParty } from '../steps/record-event';
 
-export function toConsentRecord(context: Context, row: BookingDetailRow): ConsentRecord {
+export function toConsentRecord(context: Context, row: BookingTermsRow): ConsentRecord {
   const answers = row.landlordRequests.flatMap(({ answer }) => answer ?? []);
   const latest = row.landlordRequests.at(-1);
   const isOpen = latest && !latest.answer && new Date(latest.expiresAt) > context.clock.now();

@@ -1,12 +1,14 @@
-import type { Agreement, Booking, LatestCharge } from '@semestay/contract/bookings';
+import type { Agreement, Booking, BookingSummary, LatestCharge } from '@semestay/contract/bookings';
 import { getDisplayName } from '@semestay/contract/chat';
 import type { Context } from '../../../context';
 import { findAgreement } from '../../../queries/agreements';
-import { toHolder, type Payer } from '../../../queries/payers';
+import { getBookingTerms } from '../../../queries/booking-details';
+import { toHolder, type Payer, type RentCover } from '../../../queries/payers';
 import { findLatestPayerCharge } from '../../../queries/payment-progress';
-import { getBooking } from '../get-booking';
+import { toConsentRecord } from '../move-in/consent-status';
 import { fetchInstrument } from '../processor/instruments';
 import { checkPendingPayments } from '../steps/advance-booking';
+import { toBookingSummary } from '../to-booking-summary';
 import { resolvePayerToken } from './payer-tokens';
 
 export interface PayerState {
@@ -15,10 +17,14 @@ export interface PayerState {
   isCovering: boolean;
 }
 
+export type PayerBooking = BookingSummary &
+  Pick<Booking, 'rentPeriods' | 'minimumChargeCents' | 'landlordConsent'>;
+
 export interface PayerView {
   tenantName: string;
   /** As the tenant sees it. The page shows only its terms and its money. */
-  booking: Booking;
+  booking: PayerBooking;
+  rentCover: RentCover | null;
   agreement: Agreement | undefined;
   /** Null on the page that the tenant shares. */
   payer: PayerState | null;
@@ -47,9 +53,16 @@ export async function findPayerView(
   if (!access) return undefined;
   const { bookingId, tenantId } = access;
   const payer = access.payer && (await getPayerState(context, bookingId, access.payer));
+  const row = await getBookingTerms(context.database, tenantId, bookingId);
   return {
     tenantName: getDisplayName(access.tenantName),
-    booking: await getBooking(context, { bookingId, userId: tenantId }),
+    booking: {
+      rentPeriods: row.rentPeriods,
+      minimumChargeCents: row.minimumChargeCents,
+      landlordConsent: toConsentRecord(context, row),
+      ...toBookingSummary(context, row),
+    },
+    rentCover: row.rentCover,
     agreement: await findAgreement(context.database, tenantId, bookingId),
     payer,
   };
