@@ -167,11 +167,12 @@ export function selectActiveBookings(
   database: Queryable,
   userId: string,
 ): Promise<ActiveBooking[]> {
+  // The subquery hides `userId` from the planner, so that all users share one plan.
   return database.queryRows(
     `SELECT booking.id, listing_summary(listing, $1) ->> 'title' AS listing_title,
             booking.start_date, booking.end_date
      FROM bookings booking JOIN listings listing ON listing.id = booking.listing_id
-     WHERE (booking.tenant_id = $1 OR booking.provider_id = $1) AND booking.is_active
+     WHERE (SELECT $1::uuid) IN (booking.tenant_id, booking.provider_id) AND booking.is_active
      ORDER BY booking.start_date, booking.id`,
     [userId],
   );
