@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, FlatList, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSessionStore } from '@/store/session';
 import { acceptSocket, sockets } from './fake-web-socket';
 import { apiMock, NOW, renderApp, setAppState, USER_ID } from './render-app';
@@ -71,6 +72,29 @@ test("a listing's provider gets the scam notice about taking payment", async () 
   await renderApp(`/chat/${THREAD_ID}`);
   expect(await screen.findByText('Take payment only in Semestay')).toBeTruthy();
 });
+
+test.each([
+  { isKeyboardVisible: false, expectedCount: 1 },
+  { isKeyboardVisible: true, expectedCount: 0 },
+])(
+  'a chat pins $expectedCount listing rows when isKeyboardVisible is $isKeyboardVisible',
+  async ({ isKeyboardVisible, expectedCount }) => {
+    const counterpart = { id: 'counterpart', name: 'Priya Nair', photoUrl: null, badges: {} };
+    const listing = { id: 'listing', title: 'Attic room', isPublished: false };
+    apiMock
+      .onGet(`/threads/${THREAD_ID}`)
+      .reply(200, { id: THREAD_ID, counterpart, listingId: listing.id, listing });
+
+    await jest.mocked(useKeyboardState).withImplementation(
+      (selector) => selector({ isVisible: isKeyboardVisible }),
+      async () => {
+        await renderApp(`/chat/${THREAD_ID}`);
+        await screen.findByText('No messages yet');
+        expect(screen.queryAllByText(listing.title)).toHaveLength(expectedCount);
+      },
+    );
+  },
+);
 
 describe('a chat with a message', () => {
   beforeEach(async () => {

@@ -11,10 +11,10 @@ async function setUpListing(server) {
 
 const openSafetyMenu = (page) => page.getByRole('button', { name: 'Report or block' }).click();
 
-const chooseSafetyAction = (name) => async (page) => {
+async function chooseSafetyAction(page, name) {
   await openSafetyMenu(page);
   await page.getByRole('button', { name }).click();
-};
+}
 
 defineScreens([
   { name: 'blocked-empty', setup: openAsNewUser('/settings/blocked') },
@@ -33,7 +33,7 @@ defineScreens([
   {
     name: 'safety-report',
     setup: setUpListing,
-    steps: chooseSafetyAction('Report this listing'),
+    steps: (page) => chooseSafetyAction(page, 'Report this listing'),
   },
   {
     name: 'safety-block-with-booking',
@@ -41,6 +41,9 @@ defineScreens([
       const { tenant, booking } = await createBooking(server, { state: 'paid_escrow' });
       return { user: tenant, path: `/chat/${booking.threadId}` };
     },
-    steps: chooseSafetyAction(/^Block /),
+    async steps(page) {
+      await chooseSafetyAction(page, /^Block /);
+      await page.getByText('You have a booking together').waitFor();
+    },
   },
 ]);

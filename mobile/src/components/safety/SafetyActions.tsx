@@ -82,6 +82,7 @@ export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement
         isOpen={openSheet === 'block'}
         onClose={closeSheet}
         title={`Block ${person.name}?`}
+        warning={<SharedBookingWarning personId={person.id} />}
         message={
           'You won’t see each other’s places or profiles, and neither of you can send messages ' +
           'or requests. A booking you already share continues. We don’t notify them.'
@@ -89,9 +90,7 @@ export function SafetyActions({ person, listingId }: SafetyTarget): ReactElement
         confirmLabel="Block"
         isDestructive
         onConfirm={() => setBlocked(person.id, true)}
-      >
-        <SharedBookingWarning personId={person.id} />
-      </ConfirmSheet>
+      />
     </>
   );
 }

@@ -7,6 +7,8 @@ import { Sheet, type SheetControlProps } from './Sheet';
 
 interface ConfirmSheetProps extends SheetControlProps {
   title: string;
+  /** Shown first, so that a long `message` cannot push it out of view. */
+  warning?: ReactNode;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -20,6 +22,7 @@ export function ConfirmSheet({
   isOpen,
   onClose,
   title,
+  warning,
   message,
   confirmLabel,
   cancelLabel = 'Not now',
@@ -57,6 +60,7 @@ export function ConfirmSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={cancelConfirmation} title={title} footer={footer}>
+      {warning}
       <AppText color="muted">{message}</AppText>
       {children}
       <ErrorNotice error={confirmation.error} />
