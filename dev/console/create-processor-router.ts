@@ -1,7 +1,8 @@
+import { coreRefusals } from '@semestay/contract/core';
 import { Router } from 'express';
 import { z } from 'zod';
 import { findCredentialsByContact } from '../../server/src/queries/credentials';
-import { parseInput, requireFound } from '../../server/src/refusal-error';
+import { parseInput, RefusalError } from '../../server/src/refusal-error';
 import { callKinds, outcomesByCallKind, planOutcome } from '../stand-ins/planned-outcomes';
 import { setInstrument } from '../stand-ins/processor/instrument-store';
 import { listOpenPayments, listProcessorRecords } from '../stand-ins/processor/payment-store';
@@ -46,8 +47,12 @@ export function createProcessorRouter({ database, settlePayment }: StandIns): Ro
   });
   router.post('/remove', async (request, response) => {
     const { contact, type } = parseInput(removalSchema, request.body);
-    const { userId } = requireFound(await findCredentialsByContact(database, contact));
-    await setInstrument(database, userId, type, null);
+    const account = await findCredentialsByContact(database, contact);
+    if (!account) {
+      const message = `No account has the email or phone number "${contact}".`;
+      throw new RefusalError(coreRefusals.notFound, { message });
+    }
+    await setInstrument(database, account.userId, type, null);
     response.json({ contact, type });
   });
   return router;

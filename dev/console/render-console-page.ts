@@ -40,13 +40,19 @@ function renderLogin({ contact, password, description }: TestLogin): string {
   </li>`;
 }
 
+function renderMessageText(text: string): string {
+  return escapeHtml(text.trim())
+    .replace(/https?:\/\/\S+/g, '<a href="$&" target="_blank">$&</a>')
+    .replace(/(?<!\S)\d{6}\b/, '<mark>$&</mark>');
+}
+
 function renderMessage({ to, subject, text }: ReceivedMessage): string {
   return `<li>
     <div class="row">
       <strong>${escapeHtml(subject ?? 'Text message')}</strong>
       <span class="badge">${escapeHtml(to)}</span>
     </div>
-    <p class="message">${escapeHtml(text.trim()).replace(/(?<!\S)\d{6}\b/, '<mark>$&</mark>')}</p>
+    <p class="message">${renderMessageText(text)}</p>
   </li>`;
 }
 

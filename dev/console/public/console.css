@@ -112,6 +112,10 @@ header a {
   color: var(--on-accent);
 }
 
+.message a {
+  color: var(--accent);
+}
+
 .row,
 .buttons {
   display: flex;
