@@ -5,9 +5,9 @@ import type { Context } from '../../context';
 import { findOwnMedia, insertMedia } from '../../queries/media';
 import { RefusalError } from '../../refusal-error';
 import { consumeQuota, releaseQuota, type UserQuota } from '../operations/quotas';
-import { decodePhoto, type PhotoSource } from './decode-photo';
 import { encodePhoto, type EncodedPhoto } from './encode-photo';
 import { deletePhotoFiles, erasePhoto } from './erase-photos';
+import { normalizePhoto, type PhotoSource } from './normalize-photo';
 import { getPhotoFileKey } from './photo-files';
 import { buildSignedPhotoUrl } from './photo-urls';
 
@@ -50,7 +50,7 @@ export async function storePhoto(
   signal?.throwIfAborted();
   await consumeQuota(context, database, getPhotoQuota(userId));
   const { files, placeholder, perceptualHash } = await limitProcessing(async () =>
-    encodePhoto(await decodePhoto(source)),
+    encodePhoto(await normalizePhoto(source)),
   );
   signal?.throwIfAborted();
 

@@ -1,22 +1,18 @@
 import { limits } from '@semestay/contract/core';
 import { listingRefusals } from '@semestay/contract/listings';
 import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
-import sharp, { type OutputInfo } from 'sharp';
+import sharp from 'sharp';
 import { RefusalError } from '../../refusal-error';
 
 const MAX_EDGE_PIXELS = 1600;
+const JPEG_QUALITY = 82;
 const DECODABLE_FORMATS = new Set(['jpg', 'png', 'apng', 'webp', 'gif']);
 
-// Each photo is decoded once, so the cache of libvips would only hold on to memory.
+// No photo comes twice, so the cache of libvips would only hold on to memory.
 sharp.cache(false);
 
 /** The path of a photo file, or its content. */
 export type PhotoSource = string | Buffer;
-
-export interface Pixels {
-  data: Buffer;
-  info: OutputInfo;
-}
 
 async function assertDecodableFormat(source: PhotoSource): Promise<void> {
   const fileType = await (typeof source === 'string'
@@ -30,7 +26,7 @@ async function assertDecodableFormat(source: PhotoSource): Promise<void> {
   }
 }
 
-async function decodePixels(source: PhotoSource): Promise<Pixels> {
+async function convertToJpeg(source: PhotoSource): Promise<Buffer> {
   await assertDecodableFormat(source);
   const { width, height } = await sharp(source, { limitInputPixels: false }).metadata();
   if (width * height > limits.photoPixels) throw new RefusalError(listingRefusals.photoTooLarge);
@@ -40,14 +36,17 @@ async function decodePixels(source: PhotoSource): Promise<Pixels> {
     .rotate()
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
 }
 
-/** The photo's pixels: upright, scaled down and without metadata. */
-export async function decodePhoto(source: PhotoSource): Promise<Pixels> {
+/**
+ * The photo as a JPEG: upright, scaled down and without metadata. Its pixels stay inside libvips,
+ * because a Buffer of their size sets off a full garbage collection.
+ */
+export async function normalizePhoto(source: PhotoSource): Promise<Buffer> {
   try {
-    return await decodePixels(source);
+    return await convertToJpeg(source);
   } catch (error) {
     throw error instanceof RefusalError ? error : new RefusalError(listingRefusals.photoDamaged);
   }
