@@ -26,7 +26,9 @@ async function streamExport(context: Context, userId: string, response: Response
       for await (const chunk of chunks) await file.appendFile(chunk);
     });
     response.type('json').set('Cache-Control', 'no-store').setTimeout(STALLED_CLIENT_TIMEOUT_MS);
-    await pipeline(file.createReadStream({ start: 0 }), response).catch((error: Error) => {
+    // Buffers live outside V8's heap, where they pile up until they set off a full garbage collection.
+    const text = file.createReadStream({ start: 0, encoding: 'utf8' });
+    await pipeline(text, response).catch((error: Error) => {
       context.logger.info({ reason: error.message }, 'An export download did not complete');
     });
   } finally {
