@@ -90,14 +90,15 @@ export async function deleteAlertsByKey(
   ]);
 }
 
+/** `userId` is in subqueries, because PostgreSQL would otherwise plan again for each user. */
 export function selectUnreadCounts(database: Queryable, userId: string): Promise<UnreadCounts> {
   return database.queryRow(
     `SELECT
        (SELECT coalesce(sum(unread_count), 0) FROM thread_members
-        WHERE user_id = $1 AND unread_count > 0) AS message_count,
-       (SELECT count(*) FROM alerts WHERE user_id = $1 AND NOT is_read) AS alert_count,
+        WHERE user_id = (SELECT $1::uuid) AND unread_count > 0) AS message_count,
+       (SELECT count(*) FROM alerts WHERE user_id = (SELECT $1::uuid) AND NOT is_read) AS alert_count,
        (SELECT count(*) FROM bookings
-        WHERE provider_id = $1 AND state = 'requested' AND awaits_provider) AS request_count`,
+        WHERE provider_id = (SELECT $1::uuid) AND state = 'requested' AND awaits_provider) AS request_count`,
     [userId],
   );
 }
