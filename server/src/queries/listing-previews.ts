@@ -42,8 +42,10 @@ export function listRoomsAtSameAddress(
      JOIN users ON users.id = listings.provider_id AND users.deleted_at IS NULL
      JOIN cities ON cities.id = listings.city_id
      LEFT JOIN listings room ON room.id <> $2 AND room.status = 'active'
-       AND (room.provider_id, room.city_id, to_address_key(room.address_line))
-         = (listings.provider_id, listings.city_id, to_address_key(listings.address_line))
+       AND (room.provider_id, room.city_id) = (listings.provider_id, listings.city_id)
+       -- A subquery is computed once, where a bare call is computed for each room.
+       AND to_address_key(room.address_line)
+         = (SELECT to_address_key(address_line) FROM listings WHERE id = $2)
      WHERE listings.id = $2
      ORDER BY room.price_cents, room.id`,
     [viewerId, listingId],
