@@ -9,8 +9,13 @@ import {
   PROPOSAL_HOURS,
   REQUEST_TIMEOUT_DAYS,
 } from '@semestay/contract/bookings';
-import { contentPageTitles, type ContentPageName } from '@semestay/contract/operations';
-import { marked } from 'marked';
+import {
+  contentPageNames,
+  contentPageTitles,
+  type ContentPageName,
+} from '@semestay/contract/operations';
+import { LRUCache } from 'lru-cache';
+import { marked, type Token } from 'marked';
 import type { Context } from '../../context';
 import { Html } from './html';
 import type { Page } from './layout';
@@ -21,6 +26,12 @@ h2 { margin-top: 16px; }
 ol, ul { padding-left: 24px; }
 li + li { margin-top: 8px; }
 `;
+
+// The key is the text itself, so an edited file is parsed again.
+const tokensByMarkdown = new LRUCache<string, Token[]>({
+  max: contentPageNames.length,
+  memoMethod: (markdown) => marked.lexer(markdown),
+});
 
 /** Renders `CONTENT_DIR/<name>.md`. The operator writes that file, so its markup is trusted. */
 export async function buildContentPage(context: Context, name: ContentPageName): Promise<Page> {
@@ -39,6 +50,6 @@ export async function buildContentPage(context: Context, name: ContentPageName):
   const markdown = template.replace(/{{(\w+)}}/g, (placeholder, key: string) =>
     String(values[key] ?? placeholder),
   );
-  const content = new Html(await marked.parse(markdown));
+  const content = new Html(marked.parser(tokensByMarkdown.memo(markdown)));
   return { title: contentPageTitles[name], content, styles, isIndexable: true };
 }
