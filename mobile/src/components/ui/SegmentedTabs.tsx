@@ -18,7 +18,9 @@ export function SegmentedTabs<Value>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
-  const hasTwoRows = useIsLargeText() && tabs.length > 3;
+  const isLargeText = useIsLargeText();
+  // Large text needs two rows of tabs, or each count under its label.
+  const largeTextClass = tabs.length > 3 ? 'w-1/3' : 'flex-col gap-0 py-1';
   return (
     <FontScaleLimit>
       <View role="tablist" className="mx-4 mb-1 mt-3 flex-row flex-wrap rounded-deck bg-raised p-1">
@@ -34,7 +36,7 @@ export function SegmentedTabs<Value>({
               className={mergeClasses(
                 'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
                 isSelected ? 'bg-foreground' : 'bg-raised',
-                hasTwoRows && 'w-1/3',
+                isLargeText && largeTextClass,
               )}
             >
               <AppText variant="label" color={color}>

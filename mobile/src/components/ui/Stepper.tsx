@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { FieldError } from './FieldLayout';
+import { useIsExtraLargeText } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { RowContent, rowClass, type RowContentProps } from './RowContent';
 
@@ -22,10 +23,13 @@ export function Stepper({
   error,
   ...content
 }: StepperProps): ReactElement {
+  const isStacked = useIsExtraLargeText();
+  const rowContent = <RowContent {...content} />;
   return (
     <View>
+      {isStacked && <View className="flex-row pt-2.5">{rowContent}</View>}
       <View className={rowClass}>
-        <RowContent {...content} />
+        {!isStacked && rowContent}
         <IconButton
           icon="remove"
           label={`Decrease ${content.label}`}
