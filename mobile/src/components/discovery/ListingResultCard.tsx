@@ -21,6 +21,7 @@ import {
 } from '@/components/ui';
 import { useListingFilters } from '@/store/deck-filters';
 import { queueSwipe } from '@/store/swipes';
+import { DatesAndLocation } from './DatesAndLocation';
 import { describeLocation } from './listing-wording';
 import { computeTotalRent } from './true-cost';
 
@@ -39,20 +40,19 @@ export function ListingResultCard({ card, today }: ListingResultCardProps): Reac
   }
 
   return (
-    <Card role="group" aria-label={card.title} className="gap-1 pb-2">
+    <Card role="group" aria-label={card.title} className="gap-2 pb-3">
       <SpringPressable onPress={() => router.push(`/listing/${card.id}`)}>
-        <ListingRow
-          title={card.title}
-          photoUrl={card.photos[0]}
-          pricing={card}
-          description={`${describeLocation(card, filters)}\n${formatAvailability(card, today, filters.from)}`}
-        >
+        <ListingRow title={card.title} photoUrl={card.photos[0]} pricing={card}>
           {totalRentCents !== null && (
             <AppText variant="label" color="muted" className="font-regular">
               {formatListingAmount(totalRentCents, card.countryCode)} for your dates
             </AppText>
           )}
         </ListingRow>
+        <DatesAndLocation
+          dates={formatAvailability(card, today, filters.from)}
+          location={describeLocation(card, filters)}
+        />
       </SpringPressable>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">

@@ -2,8 +2,14 @@ import type { Listing } from '@semestay/contract/listings';
 import { appendPerSpot, formatListingAmount, toCardPhotoUrl } from '@semestay/contract/schemaless';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, Photo } from '@/components/ui';
+import { AppText, Icon, Photo, useIsExtraLargeText } from '@/components/ui';
 import { useFontScale } from '@/theme/useFontScale';
+
+const photoClasses = {
+  small: 'h-12 w-12 rounded-tile',
+  regular: 'h-20 w-20 self-start rounded-control',
+  stacked: 'h-24 rounded-control',
+};
 
 interface ListingRowProps {
   title: string;
@@ -26,15 +32,18 @@ export function ListingRow({
   children,
 }: ListingRowProps): ReactElement {
   const isSmall = size === 'small';
+  const isStacked = useIsExtraLargeText() && !isSmall;
   const titleLineCount = Math.round((isSmall ? 1 : 2) * useFontScale());
   return (
-    <View className="flex-row items-center gap-3">
-      <Photo
-        url={photoUrl && toCardPhotoUrl(photoUrl)}
-        fallback={<Icon name="home-outline" size={isSmall ? 20 : 28} color="outline" />}
-        className={isSmall ? 'h-12 w-12 rounded-tile' : 'h-20 w-20 self-start rounded-control'}
-      />
-      <View className="flex-1 gap-0.5">
+    <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
+      {isStacked && !photoUrl ? null : (
+        <Photo
+          url={photoUrl && toCardPhotoUrl(photoUrl)}
+          fallback={<Icon name="home-outline" size={isSmall ? 20 : 28} color="outline" />}
+          className={photoClasses[isStacked ? 'stacked' : size]}
+        />
+      )}
+      <View className={isStacked ? 'gap-1' : 'flex-1 gap-0.5'}>
         <AppText
           variant={isSmall ? 'label' : 'body'}
           numberOfLines={titleLineCount}

@@ -21,12 +21,8 @@ export function ChangeBadges({ listing }: { listing: SavedListing }): ReactEleme
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
       {unavailableLabel && <Badge tone="bad" icon="close-circle" label={unavailableLabel} />}
-      {changeCents < 0 && (
-        <Badge tone="good" icon="arrow-down" label={`Price down ${formatMoney(-changeCents)}`} />
-      )}
-      {changeCents > 0 && (
-        <Badge tone="caution" icon="arrow-up" label={`Price up ${formatMoney(changeCents)}`} />
-      )}
+      {changeCents < 0 && <Badge tone="good" label={`Price down ${formatMoney(-changeCents)}`} />}
+      {changeCents > 0 && <Badge tone="caution" label={`Price up ${formatMoney(changeCents)}`} />}
     </View>
   );
 }

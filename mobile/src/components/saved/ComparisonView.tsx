@@ -43,9 +43,9 @@ function ColumnHeader({ listing }: { listing: SavedListing }): ReactElement {
 /** Stacked values have no column, so the listing's number tells them apart. */
 function NumberedLine({ index, children }: { index: number; children: ReactNode }): ReactElement {
   return (
-    <View className="min-h-11 flex-row items-center gap-3">
+    <View className="min-h-11 flex-row gap-3">
       <Badge label={String(index + 1)} tone="accent" className="min-w-10 justify-center" />
-      <View className="flex-1 gap-1">{children}</View>
+      <View className="flex-1 gap-1 pt-0.5">{children}</View>
     </View>
   );
 }
@@ -94,10 +94,12 @@ function ComparisonTable({ listings, rows }: ComparisonTableProps): ReactElement
             {listings.map((listing, index) =>
               isStacked ? (
                 <NumberedLine key={listing.id} index={index}>
-                  <AppText variant="label">{formatValue(listing)}</AppText>
+                  <AppText variant="label" className="font-medium">
+                    {formatValue(listing)}
+                  </AppText>
                 </NumberedLine>
               ) : (
-                <AppText key={listing.id} variant="label" className="min-w-0 flex-1">
+                <AppText key={listing.id} variant="label" className="min-w-0 flex-1 font-medium">
                   {formatValue(listing)}
                 </AppText>
               ),

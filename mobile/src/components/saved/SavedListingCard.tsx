@@ -2,6 +2,7 @@ import type { SavedListing } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DatesAndLocation } from '@/components/discovery/DatesAndLocation';
 import { describeLocation } from '@/components/discovery/listing-wording';
 import { formatAvailability } from '@/components/listing/listing-availability';
 import { ListingRow } from '@/components/listing/ListingRow';
@@ -28,14 +29,13 @@ export function SavedListingCard({
   return (
     <Card role="group" aria-label={listing.title}>
       <SpringPressable onPress={() => router.push(`/listing/${listing.id}`)}>
-        <ListingRow
-          title={listing.title}
-          photoUrl={listing.photos[0]}
-          pricing={listing}
-          description={`${describeLocation(listing, filters)}\n${formatAvailability(listing, today)}`}
-        >
+        <ListingRow title={listing.title} photoUrl={listing.photos[0]} pricing={listing}>
           <ChangeBadges listing={listing} />
         </ListingRow>
+        <DatesAndLocation
+          dates={formatAvailability(listing, today)}
+          location={describeLocation(listing, filters)}
+        />
       </SpringPressable>
       <View className="flex-row items-center justify-between gap-2">
         <Chip label="Compare" icon="add" isSelected={isSelected} onPress={onToggleSelection} />

@@ -68,7 +68,7 @@ export function SavedListings(): ReactElement {
         isOpen={removalTarget !== undefined}
         onClose={() => setRemovalTarget(undefined)}
         title="Remove this place?"
-        message="It leaves Saved and goes back into your deck, if it is still open."
+        message="It leaves Saved. If it is still open, you’ll see it in Swipe again."
         confirmLabel="Remove"
         isDestructive
         onConfirm={() => removalTarget && removeSavedListing(removalTarget)}

@@ -1,8 +1,9 @@
 import { skipPastDays, type SavedSearch } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { describeRadius, summarizeFilters } from '@/components/filters/filter-wording';
-import { Badge, Button, Card, IconButton, ListRow } from '@/components/ui';
+import { View } from 'react-native';
+import { describeRadius, listFilterLabels } from '@/components/filters/filter-wording';
+import { AppText, Badge, Button, Card, ChipRow, IconButton } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
 import { setListingFilters } from '@/store/deck-filters';
 
@@ -17,6 +18,7 @@ export function SavedSearchCard({
 }: SavedSearchCardProps): ReactElement {
   const today = useToday();
   const placeName = filters.originLabel ?? filters.city;
+  const labels = [describeRadius(filters), ...listFilterLabels(skipPastDays(filters, today))];
 
   function openInDeck(): void {
     setListingFilters(filters);
@@ -24,23 +26,26 @@ export function SavedSearchCard({
   }
 
   return (
-    <Card role="group" aria-label={placeName} className="gap-1 pt-1.5">
-      <ListRow
-        icon="notifications"
-        label={placeName}
-        description={`${describeRadius(filters)} · ${summarizeFilters(skipPastDays(filters, today))}`}
-        trailing={
-          <IconButton icon="trash-outline" label="Delete search" size="small" onPress={onDelete} />
-        }
-      />
+    <Card role="group" aria-label={placeName}>
+      <AppText className="font-bold">{placeName}</AppText>
+      <ChipRow>
+        {labels.map((label) => (
+          <Badge key={label} label={label} />
+        ))}
+      </ChipRow>
       {filters.to && filters.to < today && (
-        <Badge
-          tone="caution"
-          label="These dates are over, so alerts have stopped"
-          className="mb-2"
-        />
+        <Badge tone="caution" label="These dates are over, so alerts have stopped" />
       )}
-      <Button label="Show places" variant="soft" size="small" onPress={openInDeck} />
+      <View className="flex-row items-center gap-2">
+        <Button
+          label="Show places"
+          variant="soft"
+          size="small"
+          className="flex-1"
+          onPress={openInDeck}
+        />
+        <IconButton icon="trash-outline" label="Delete search" onPress={onDelete} />
+      </View>
     </Card>
   );
 }

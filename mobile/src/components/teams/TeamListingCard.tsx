@@ -1,9 +1,10 @@
 import { TEAM_SIZE, type TeamListing } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DatesAndLocation } from '@/components/discovery/DatesAndLocation';
 import { formatAvailability } from '@/components/listing/listing-availability';
 import { ListingRow } from '@/components/listing/ListingRow';
-import { Badge, Button, Card, ChipRow, SpringPressable } from '@/components/ui';
+import { Badge, Button, Card, SpringPressable } from '@/components/ui';
 import { useToday } from '@/lib/api/server-info';
 
 export function TeamListingCard({
@@ -20,20 +21,20 @@ export function TeamListingCard({
   return (
     <Card role="group" aria-label={title}>
       <SpringPressable onPress={() => router.push(`/listing/${id}?teamId=${teamId}`)}>
-        <ListingRow title={title} photoUrl={photoUrl} description={city} pricing={listing} />
+        <ListingRow title={title} photoUrl={photoUrl} pricing={listing}>
+          {listing.myBookingId ? (
+            <Badge icon="key" tone="good" label="Your booking" className="mt-1" />
+          ) : (
+            <Badge
+              icon="people"
+              tone={hasEnoughSpots ? 'good' : 'caution'}
+              label={hasEnoughSpots ? `${spotsOpen} spots open` : 'No room for two'}
+              className="mt-1"
+            />
+          )}
+        </ListingRow>
+        <DatesAndLocation dates={formatAvailability(listing, today)} location={city} />
       </SpringPressable>
-      <ChipRow>
-        <Badge icon="calendar" label={formatAvailability(listing, today)} />
-        {listing.myBookingId ? (
-          <Badge icon="key" tone="good" label="Your booking" />
-        ) : (
-          <Badge
-            icon="people"
-            tone={hasEnoughSpots ? 'good' : 'caution'}
-            label={hasEnoughSpots ? `${spotsOpen} spots open` : 'No room for two'}
-          />
-        )}
-      </ChipRow>
       {listing.myBookingId ? (
         <Button
           label="View booking"
