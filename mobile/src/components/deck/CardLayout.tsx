@@ -84,11 +84,10 @@ export function CardText(props: Omit<ComponentProps<typeof AppText>, 'color'>): 
 }
 
 export function CardFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  const lineCount = useIsCompactCard() ? 1 : 2;
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color={use(TextColorContext)} />
-      <CardText variant="label" numberOfLines={lineCount} className="shrink font-medium">
+      <CardText variant="label" numberOfLines={2} className="shrink font-medium">
         {text}
       </CardText>
     </View>

@@ -56,7 +56,10 @@ export const ListingCardFace = memo(function ListingCardFace({
         {card.title}
       </CardText>
       <CardFact icon="calendar-outline" text={formatAvailability(card, today, filters.from)} />
-      <CardFact icon="location-outline" text={describeLocation(card, filters)} />
+      <CardFact
+        icon="location-outline"
+        text={describeLocation(card, filters, { hasOrigin: !isCompact })}
+      />
       <CardFact
         icon="bed-outline"
         text={`${formatOpenSpots(card)} · ${roomTypeLabels[card.roomType]}`}

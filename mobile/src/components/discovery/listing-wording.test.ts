@@ -43,6 +43,11 @@ test('names the searched city as the origin, not the city of the listing', () =>
   );
 });
 
+test('ends on the distance without hasOrigin', () => {
+  const nearListing = { ...listing, neighborhood: 'Kerrytown', distanceMiles: 1.2 };
+  expect(describeLocation(nearListing, campus, { hasOrigin: false })).toBe('Kerrytown, 1.2 mi');
+});
+
 test.each([
   [2.8, null, null, 'about 3 mi apart'],
   [0, null, 1, 'about 1 mi apart'],

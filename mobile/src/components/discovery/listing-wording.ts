@@ -39,6 +39,7 @@ function getCityName(cityLabel: string): string {
 export function describeLocation(
   listing: LocatedListing,
   { city, originLabel }: SearchPlace,
+  { hasOrigin = true } = {},
 ): string {
   const { neighborhood, distanceMiles, areaRadiusMiles } = listing;
   const cityName = getCityName(listing.city);
@@ -53,7 +54,7 @@ export function describeLocation(
     listing.positionSource === 'neighborhood' ? `${neighborhood} area` : neighborhood,
     listing.city !== city && cityName,
     listing.positionSource === 'zip' && `ZIP ${listing.zip} area`,
-    `${distance} from ${origin}`,
+    hasOrigin ? `${distance} from ${origin}` : distance,
   ]
     .filter(Boolean)
     .join(', ');

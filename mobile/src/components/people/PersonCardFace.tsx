@@ -2,6 +2,7 @@ import type { PersonCard } from '@semestay/contract/discovery';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFact, CardLayout, CardText } from '@/components/deck/CardLayout';
+import { useIsCompactCard } from '@/components/deck/useIsCompactCard';
 import { ScoreRing } from '@/components/discovery/ScoreRing';
 import { getSchoolLine } from '@/components/profile/school-line';
 import { getDisplayName, getPortraitUrl, listPersonFacts } from './person-facts';
@@ -14,11 +15,12 @@ export const PersonCardFace = memo(function PersonCardFace({
 }): ReactElement {
   const photoUrl = getPortraitUrl(card);
   const schoolLine = getSchoolLine(card);
+  const isCompact = useIsCompactCard();
   return (
     <CardLayout photoUrl={photoUrl} fallbackIllustration="people" badges={card.badges}>
-      <View className="flex-row items-center gap-3 pb-1">
-        <View className="flex-1">
-          <CardText variant="heading" numberOfLines={2}>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-1">
+          <CardText variant="heading" isFixedSize numberOfLines={2}>
             {getDisplayName(card)}
           </CardText>
           {schoolLine ? (
@@ -26,17 +28,22 @@ export const PersonCardFace = memo(function PersonCardFace({
               {schoolLine}
             </CardText>
           ) : null}
+          {listPersonFacts(card).map((fact) => (
+            <CardFact key={fact.icon} {...fact} />
+          ))}
         </View>
-        <ScoreRing
-          label="Compatibility"
-          score={card.compatibility}
-          variant={photoUrl ? 'onPhoto' : 'regular'}
-        />
+        <View className="items-center gap-0.5">
+          <ScoreRing
+            label="Compatibility"
+            score={card.compatibility}
+            variant={photoUrl ? 'onPhoto' : 'regular'}
+          />
+          <CardText aria-hidden variant="caption" isFixedSize>
+            Compatibility
+          </CardText>
+        </View>
       </View>
-      {listPersonFacts(card).map((fact) => (
-        <CardFact key={fact.icon} {...fact} />
-      ))}
-      {card.agreesOn.length + card.differsOn.length > 0 && (
+      {!isCompact && card.agreesOn.length + card.differsOn.length > 0 && (
         <View className="gap-1.5 pt-1.5">
           <TopicSummaryBadge kind="agree" topicKeys={card.agreesOn} />
           <TopicSummaryBadge kind="differ" topicKeys={card.differsOn} />
