@@ -8,12 +8,16 @@ export async function continueToStep(page: Page, title: string) {
   await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
 }
 
-export async function fillPlaceStep(page: Page) {
+export async function fillAddress(page: Page) {
   await pressButton(page, /^City:/);
   await getField(page, 'City name').fill('ann arb');
   await pressButton(page, 'Ann Arbor, MI');
   await expect(page.getByRole('dialog')).toBeHidden();
   await getField(page, 'Street address').fill('412 Hill Street');
+}
+
+export async function fillPlaceStep(page: Page) {
+  await fillAddress(page);
   await page.getByRole('radio', { name: 'Private room' }).click();
 }
 

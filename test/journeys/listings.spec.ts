@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { applyVariant } from '../screens/variants';
 import { createListing, generatePhoto, heicHeader, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import {
@@ -12,6 +13,7 @@ import { expect, test } from './fixtures';
 import {
   addPhotos,
   continueToStep,
+  fillAddress,
   fillListingFields,
   fillPlaceStep,
   fillStepsFromPrice,
@@ -71,6 +73,24 @@ test('saving opens the step with an invalid price and keeps it', async ({ server
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('three digits after the point');
   await expect(getField(page, PRICE_LABEL)).toHaveValue('1.250');
+});
+
+test('Continue names a missing room type, whose error may be out of view', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(server), '/listing/new');
+  await fillAddress(page);
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Check the room type.')).toBeVisible();
+});
+
+test('at 200% text, the tabs scroll to the open step', async ({ server, openApp }) => {
+  const { page } = await openEditor(server, openApp, 'preview');
+  const tab = page.getByRole('tab', { name: 'Preview' });
+  await tab.waitFor();
+  await applyVariant(page, 'large-text');
+  await expect(tab).toBeInViewport({ ratio: 0.9 });
 });
 
 test('photos are saved in the chosen order', async ({ server, openApp }) => {

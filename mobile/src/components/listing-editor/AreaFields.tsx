@@ -34,6 +34,7 @@ export function AreaFields({ form }: { form: ListingForm }): ReactElement {
           control={control}
           name="neighborhood"
           label="Neighborhood"
+          placeholder="Optional"
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
@@ -43,6 +44,7 @@ export function AreaFields({ form }: { form: ListingForm }): ReactElement {
             control={control}
             name="zip"
             label="ZIP code"
+            placeholder="Optional"
             inputMode="numeric"
             autoComplete="postal-code"
           />

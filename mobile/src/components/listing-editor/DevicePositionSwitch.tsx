@@ -40,7 +40,7 @@ export function DevicePositionSwitch({ form }: { form: ListingForm }): ReactElem
         <SwitchRow
           icon="navigate-outline"
           label="I’m at the place now"
-          description="Gives seekers true distances. They never see your location."
+          description="Gives renters true distances. They never see your location."
           value={field.value !== null || isPending}
           isDisabled={isPending}
           onChange={(isOn) => (isOn ? mutate() : field.onChange(null))}

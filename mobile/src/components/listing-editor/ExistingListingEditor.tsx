@@ -1,16 +1,14 @@
 import { listingLimits, type Listing } from '@semestay/contract/listings';
 import { useState, type ReactElement } from 'react';
-import { Button, DiscardGuard, SegmentedTabs } from '@/components/ui';
+import { Button, DiscardGuard } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { updateListing } from '@/lib/api/listings';
 import { ChangeTracker } from '@/lib/change-tracker';
 import { hasPhotoChanges } from '@/lib/photo-uploads';
-import { editorSteps } from './editor-steps';
 import { EditorBody } from './EditorBody';
 import { toFormValues } from './listing-form';
+import { StepTabs } from './StepTabs';
 import { useListingEditor } from './useListingEditor';
-
-const stepTabs = editorSteps.map((step, index) => ({ value: index, label: step.tabLabel }));
 
 interface ExistingListingEditorProps {
   listing: Listing;
@@ -39,7 +37,7 @@ export function ExistingListingEditor({
 
   return (
     <>
-      <SegmentedTabs tabs={stepTabs} value={editor.stepIndex} onChange={editor.openStep} />
+      <StepTabs stepIndex={editor.stepIndex} onChange={editor.openStep} />
       <EditorBody
         editor={editor}
         savedListing={listing}

@@ -2,7 +2,14 @@ import { listingLimits } from '@semestay/contract/listings';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, HardwareBackHandler, IconButton, ProgressBar } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  FontScaleLimit,
+  HardwareBackHandler,
+  IconButton,
+  ProgressBar,
+} from '@/components/ui';
 import { useDraftPhotoUploads } from '@/hooks/useDraftPhotoUploads';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { createListing } from '@/lib/api/listings';
@@ -43,7 +50,7 @@ function SaveActions({ editor }: { editor: ListingEditor }): ReactElement {
         isDisabled={!isReady}
         isLoading={editor.isSaving}
         onPress={() => editor.saveListing('active')}
-        className="grow"
+        className="grow px-3"
       />
     </>
   );
@@ -92,9 +99,11 @@ export function NewListingEditor(): ReactElement {
             max={editorSteps.length}
           />
         </View>
-        <AppText aria-hidden variant="caption" color="muted" isTabular>
-          {progressLabel}
-        </AppText>
+        <FontScaleLimit>
+          <AppText aria-hidden variant="caption" color="muted" isTabular>
+            {progressLabel}
+          </AppText>
+        </FontScaleLimit>
       </View>
       {editor.stepIndex > 0 && (
         <HardwareBackHandler onBack={() => editor.openStep(editor.stepIndex - 1)} />

@@ -73,8 +73,8 @@ export function PlaceStep({ form }: { form: ListingForm }): ReactElement {
           control={control}
           name="roomName"
           label="Room name"
-          placeholder="Optional, such as Upstairs front room"
-          hint="Tells the rooms of one home apart. The agreement names it."
+          placeholder="Optional"
+          hint="Such as “Upstairs front room”. The agreement names it."
         />
       )}
       <GenderRestrictionField form={form} />

@@ -20,7 +20,7 @@ export function PriceGuideNotice({ form }: { form: ListingForm }): ReactElement 
     <Notice
       icon="pricetags"
       title={`Similar places ask about ${median}`}
-      message={`Of ${prices.count} ${roomTypeLabel}s nearby, the middle half ask ${low === high ? low : `${low} to ${high}`} a month.`}
+      message={`Typically ${low === high ? low : `${low} to ${high}`} a month, based on ${prices.count} ${roomTypeLabel}s nearby.`}
     />
   );
 }

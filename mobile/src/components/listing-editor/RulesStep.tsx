@@ -41,7 +41,7 @@ export function RulesStep({ form }: { form: ListingForm }): ReactElement {
       <FairHousingNotice form={form} fields={['houseRules']} />
       <RadioGroup
         label="Landlord consent"
-        hint="Seekers see your answer, and the agreement records it."
+        hint="Renters see your answer, and the agreement records it."
         options={consentOptions}
         value={consent.value}
         onChange={consent.onChange}

@@ -14,7 +14,7 @@ export const editorSteps: [EditorStep, ...EditorStep[]] = [
     name: 'place',
     tabLabel: 'Place',
     title: 'Where is it?',
-    description: 'Seekers see only the area until you send them an agreement.',
+    description: 'Renters see only the area until you send them an agreement.',
     fields: [
       'city',
       'addressLine',
@@ -30,7 +30,7 @@ export const editorSteps: [EditorStep, ...EditorStep[]] = [
     name: 'price',
     tabLabel: 'Price',
     title: 'Price and dates',
-    description: 'Posting is free. Seekers see exactly the price you enter.',
+    description: 'Posting is free. Renters see exactly the price you enter.',
     fields: ['price', 'deposit', 'utilitiesCents', 'dates', 'spotsTotal', 'letRemainingDates'],
   },
   {
@@ -44,7 +44,7 @@ export const editorSteps: [EditorStep, ...EditorStep[]] = [
     name: 'rules',
     tabLabel: 'Rules',
     title: 'Rules and consent',
-    description: 'Seekers see these before they ask to book.',
+    description: 'Renters see these before they ask to book.',
     fields: ['houseRules'],
   },
   {
@@ -58,7 +58,7 @@ export const editorSteps: [EditorStep, ...EditorStep[]] = [
     name: 'preview',
     tabLabel: 'Preview',
     title: 'Preview',
-    description: 'This is what seekers will see.',
+    description: 'This is what renters will see.',
     fields: [],
   },
 ];

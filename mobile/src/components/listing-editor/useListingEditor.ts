@@ -20,6 +20,13 @@ import {
 
 type RequestedStatus = ListingChanges['status'];
 
+/** These fields take no focus, so nothing scrolls their error into view. */
+const unfocusableFieldLabels: Partial<Record<keyof ListingFormValues, string>> = {
+  city: 'city',
+  roomType: 'room type',
+  dates: 'available dates',
+};
+
 export interface ListingEditor {
   form: ListingForm;
   uploads: PhotoUploads;
@@ -66,8 +73,15 @@ export function useListingEditor(
     return unsubscribe;
   }, [form]);
 
+  function reportUnfocusableError({ fields }: EditorStep): void {
+    const invalidField = fields.find((field) => form.getFieldState(field).invalid);
+    const label = invalidField && unfocusableFieldLabels[invalidField];
+    if (label) showToast(`Check the ${label}.`, 'caution');
+  }
+
   async function openNextStep(): Promise<void> {
     if (await form.trigger(step.fields, { shouldFocus: true })) openStep(stepIndex + 1);
+    else reportUnfocusableError(step);
   }
 
   async function saveListing(status?: RequestedStatus): Promise<void> {
@@ -80,10 +94,12 @@ export function useListingEditor(
     }
     requestedStatus.current = status;
     await submit();
-    const invalidStepIndex = editorSteps.findIndex(({ fields }) =>
+    const invalidStep = editorSteps.find(({ fields }) =>
       fields.some((field) => form.getFieldState(field).invalid),
     );
-    if (invalidStepIndex >= 0) openStep(invalidStepIndex);
+    if (!invalidStep) return;
+    openStep(getStepIndex(invalidStep.name));
+    reportUnfocusableError(invalidStep);
   }
 
   return {

@@ -15,7 +15,7 @@ const emptyStates: Record<ListingGroup, ComponentProps<typeof EmptyState>> = {
   published: {
     illustration: 'home',
     title: 'Have a room to fill?',
-    message: 'Posting is free, and seekers see exactly the price you enter.',
+    message: 'Posting is free, and renters see exactly the price you enter.',
     action: { label: 'List your place', onPress: openNewListing },
   },
   draft: {
@@ -26,7 +26,7 @@ const emptyStates: Record<ListingGroup, ComponentProps<typeof EmptyState>> = {
   archived: {
     illustration: 'search',
     title: 'Nothing archived',
-    message: 'Archive a listing to hide it from seekers. You can publish it again later.',
+    message: 'Archive a listing to hide it from renters. You can publish it again later.',
   },
 };
 
@@ -63,7 +63,7 @@ export function OwnListingList({ group }: { group: ListingGroup }): ReactElement
         isOpen={listingIdToArchive !== null}
         onClose={() => setListingIdToArchive(null)}
         title="Archive this listing?"
-        message="Seekers will no longer see it, and unanswered requests are declined. Accepted bookings continue, and you can publish it again at any time."
+        message="Renters will no longer see it, and unanswered requests are declined. Accepted bookings continue, and you can publish it again at any time."
         confirmLabel="Archive listing"
         onConfirm={() =>
           listingIdToArchive && updateListing(listingIdToArchive, { status: 'archived' })

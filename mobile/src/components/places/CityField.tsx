@@ -17,7 +17,7 @@ interface CityFieldProps {
 export function CityField({
   onChange,
   label = 'City',
-  placeholder = 'Choose a city',
+  placeholder = 'Search cities',
   ...fieldProps
 }: CityFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
