@@ -2,7 +2,7 @@ import { swipePerson } from '../support/discovery';
 import { createListing, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { getField, pressButton } from './account-actions';
-import { fillDateRange, openTab } from './app-actions';
+import { fillDateRange } from './app-actions';
 import {
   applyFilters,
   getTopCard,
@@ -52,11 +52,12 @@ test('a woman who states her gender can filter to a women-only room', async ({ o
   await pressButton(providerPage, /^Save/);
   await expect(providerPage.getByText('Listing saved')).toBeVisible();
 
-  const page = await openApp(seeker, '/settings/profile');
+  const page = await openApp(seeker);
+  const sheet = await openFilters(page);
+  await pressButton(page, /^Only my gender/);
   await page.getByRole('radio', { name: 'Woman' }).click();
   await pressButton(page, /^Save/);
-  await openTab(page, 'Swipe');
-  await (await openFilters(page)).getByRole('switch', { name: 'Only my gender' }).click();
+  await sheet.getByRole('switch', { name: 'Only my gender' }).click();
   await applyFilters(page, 'Show 1 place');
   await expect(getTopCard(page)).toContainText(/Attic room.*Women only/);
 });

@@ -72,7 +72,7 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
       <Field
         label="Words in the listing"
         icon="search"
-        placeholder="Balcony, quiet, garden"
+        placeholder="Balcony, garden"
         autoCapitalize="none"
         maxLength={MAX_SEARCH_WORDS_LENGTH}
         value={draft.q ?? ''}
@@ -82,7 +82,7 @@ export function ListingFilterSheet({ isOpen, onClose }: SheetControlProps): Reac
       <Stepper
         icon="people"
         label="Open spots"
-        description="At least"
+        description="At least this many"
         min={1}
         max={listingLimits.spotCount}
         value={draft.minSpots ?? 1}

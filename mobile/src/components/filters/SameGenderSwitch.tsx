@@ -1,4 +1,5 @@
 import type { Gender } from '@semestay/contract/accounts';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow, SwitchRow } from '@/components/ui';
 import { useMe } from '@/lib/api/me';
@@ -22,10 +23,11 @@ export function SameGenderSwitch({
   const gender = useMe().data?.gender;
   const description = gender
     ? descriptionsByDeck[deck][gender]
-    : 'Add your gender in Edit profile to use this';
+    : 'Add your gender to your profile first';
   if (!description && !value) return null;
 
   const content = { icon: 'male-female', label: 'Only my gender', description } as const;
-  if (!gender && !value) return <ListRow {...content} />;
+  if (!gender && !value)
+    return <ListRow {...content} onPress={() => router.push('/settings/profile')} />;
   return <SwitchRow {...content} value={value} onChange={(isOn) => onChange(isOn || undefined)} />;
 }

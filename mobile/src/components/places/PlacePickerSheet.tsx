@@ -8,7 +8,7 @@ export type { PickedPlace };
 const wordingByMode = {
   city: { title: 'Choose a city', label: 'City name', placeholder: 'Ann Arbor, Berlin, São Paulo' },
   anywhere: {
-    title: 'Where do you want to live?',
+    title: 'Choose an area',
     label: 'City, campus or ZIP code',
     placeholder: 'Start typing a name',
   },
