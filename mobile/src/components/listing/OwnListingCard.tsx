@@ -40,7 +40,7 @@ export function OwnListingCard({
         <View className="flex-1">
           <ChipRow>
             <ListingStatusBadge listing={listing} />
-            {listing.status === 'active' && (
+            {listing.status === 'active' && listing.hasBookableDates && (
               <Badge label={formatOpenSpots(listing)} icon="people-outline" />
             )}
           </ChipRow>
