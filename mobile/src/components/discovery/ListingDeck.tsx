@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Deck } from '@/components/deck/Deck';
 import type { DeckDefinition } from '@/components/deck/deck-definition';
 import { EmptyDeckBody } from '@/components/deck/EmptyDeckBody';
-import { describeRadius } from '@/components/filters/filter-wording';
 import { deferScreen } from '@/components/navigation/defer-screen';
 import { refreshListingDeck, useListingDeck } from '@/lib/api/deck';
 import { useToday } from '@/lib/api/server-info';
@@ -27,9 +26,7 @@ export function ListingDeck({ onEditFilters }: { onEditFilters: () => void }): R
   const today = useToday();
   return (
     <TodayContext value={today}>
-      <ResultsBar
-        summary={`${filters.city ? 'Nearest' : 'Newest'} first · ${describeRadius(filters)}`}
-      />
+      <ResultsBar summary={filters.city ? 'Nearest first' : 'Newest first'} />
       <Deck
         key={JSON.stringify(filters)}
         definition={definition}

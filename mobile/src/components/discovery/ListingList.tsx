@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { describeRadius } from '@/components/filters/filter-wording';
 import { SegmentedTabs } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { refreshListingDeck, useDeckCount, useListingList } from '@/lib/api/deck';
@@ -28,11 +27,7 @@ export function ListingList({ onEditFilters }: { onEditFilters: () => void }): R
 
   return (
     <>
-      <ResultsBar
-        summary={[deckCount && formatPlaceCount(deckCount), describeRadius(filters)]
-          .filter(Boolean)
-          .join(' · ')}
-      />
+      <ResultsBar summary={deckCount && formatPlaceCount(deckCount)} />
       <SegmentedTabs
         tabs={tabs}
         value={sort}

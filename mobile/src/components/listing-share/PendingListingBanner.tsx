@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListingRow } from '@/components/listing/ListingRow';
+import { FontScaleLimit } from '@/components/ui';
 import { useListingPreview } from '@/lib/api/listings';
 import { usePendingListingId } from '@/lib/pending-link';
 
@@ -10,12 +11,14 @@ export function PendingListingBanner(): ReactElement | null {
   if (!listing) return null;
   return (
     <View accessible className="mx-4 my-1 rounded-control bg-raised p-2">
-      <ListingRow
-        size="small"
-        title={listing.title}
-        photoUrl={listing.photos[0]}
-        pricing={listing}
-      />
+      <FontScaleLimit>
+        <ListingRow
+          size="small"
+          title={listing.title}
+          photoUrl={listing.photos[0]}
+          pricing={listing}
+        />
+      </FontScaleLimit>
     </View>
   );
 }

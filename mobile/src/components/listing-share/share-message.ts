@@ -14,7 +14,8 @@ export function buildShareMessage(listing: Listing): string {
   return [
     listing.title,
     formatRoomSummary(listing),
-    `${price} ${appendPerSpot('a month', listing)}, ${formatDateRanges(listShownDates(listing))}`,
+    `${price} ${appendPerSpot('a month', listing)}`,
+    formatDateRanges(listShownDates(listing)),
     listFeatureLabels(listing).join(' · '),
     `Details and booking: ${listing.shareUrl}`,
   ]

@@ -2,8 +2,9 @@ import { describeUnavailability, type Listing } from '@semestay/contract/listing
 import { TEAM_SIZE } from '@semestay/contract/teams';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { useOpenThread } from '@/lib/api/threads';
+import { useIsLargeText } from '@/theme/useFontScale';
 
 export function ProviderActions({ listing }: { listing: Listing }): ReactElement {
   return (
@@ -23,6 +24,23 @@ export function ProviderActions({ listing }: { listing: Listing }): ReactElement
   );
 }
 
+/** With large text it is an icon, which keeps the pinned bar to one row. */
+function MessageButton({ listingId }: { listingId: string }): ReactElement {
+  const { isPending, mutate } = useOpenThread();
+  const isLargeText = useIsLargeText();
+  const buttonProps = {
+    label: 'Message',
+    variant: 'outline',
+    isLoading: isPending,
+    onPress: () => mutate(listingId),
+  } as const;
+  return isLargeText ? (
+    <IconButton {...buttonProps} icon="chatbubble-outline" className="h-14 w-14 rounded-control" />
+  ) : (
+    <Button {...buttonProps} className="grow" />
+  );
+}
+
 export function SeekerActions({
   listing,
   teamId,
@@ -30,18 +48,11 @@ export function SeekerActions({
   listing: Listing;
   teamId?: string;
 }): ReactElement {
-  const openThread = useOpenThread();
   const isForTeam = Boolean(teamId) && listing.spotsOpen >= TEAM_SIZE;
   const requestPath = `/listing/${listing.id}/request${isForTeam ? `?teamId=${teamId}` : ''}`;
   return (
     <>
-      <Button
-        label="Message"
-        variant="outline"
-        isLoading={openThread.isPending}
-        onPress={() => openThread.mutate(listing.id)}
-        className="grow"
-      />
+      <MessageButton listingId={listing.id} />
       {listing.myBookingId ? (
         <Button
           label="View your booking"

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Avatar, Button, Icon } from '@/components/ui';
+import { AppText, Avatar, Button, FontScaleLimit, Icon } from '@/components/ui';
 import { useMe } from '@/lib/api/me';
 import { muteAlerts } from '@/store/alert-banner';
 import { getDisplayName } from './person-facts';
@@ -42,7 +42,7 @@ export function MatchMoment({
         className="flex-1 bg-page"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <ScrollView contentContainerClassName="w-full max-w-content grow gap-2 self-center p-4">
+        <ScrollView contentContainerClassName="w-full max-w-content grow self-center px-4">
           <View className="grow items-center justify-center gap-3 px-4 py-8">
             <Animated.View entering={ZoomIn}>
               <View className="flex-row items-end pb-5">
@@ -69,9 +69,13 @@ export function MatchMoment({
               place together.
             </AppText>
           </View>
-          <Button label="Say hello" icon="chatbubble" onPress={openChat} />
-          <Button label="Keep swiping" variant="ghost" onPress={onClose} />
         </ScrollView>
+        <View className="w-full max-w-content gap-2 self-center p-4">
+          <FontScaleLimit>
+            <Button label="Say hello" icon="chatbubble" onPress={openChat} />
+            <Button label="Keep swiping" variant="ghost" onPress={onClose} />
+          </FontScaleLimit>
+        </View>
       </View>
     </Modal>
   );

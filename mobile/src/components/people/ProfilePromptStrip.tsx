@@ -1,7 +1,7 @@
 import { isQuizComplete } from '@semestay/contract/discovery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui';
+import { Button, FontScaleLimit } from '@/components/ui';
 import { useMe } from '@/lib/api/me';
 
 const hiddenPrompt = {
@@ -22,13 +22,15 @@ export function ProfilePromptStrip(): ReactElement | null {
 
   const { href, ...prompt } = user.lookingForRoommates ? quizPrompt : hiddenPrompt;
   return (
-    <Button
-      {...prompt}
-      variant="soft"
-      tone="note"
-      size="small"
-      className="mx-4 mt-2"
-      onPress={() => router.push(href)}
-    />
+    <FontScaleLimit>
+      <Button
+        {...prompt}
+        variant="soft"
+        tone="note"
+        size="small"
+        className="mx-4 mt-2"
+        onPress={() => router.push(href)}
+      />
+    </FontScaleLimit>
   );
 }

@@ -5,15 +5,7 @@ import { getSchoolLine } from '@/components/profile/school-line';
 import { UserBadges } from '@/components/profile/UserBadges';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { TeamUpButton } from '@/components/teams/TeamUpButton';
-import {
-  AppText,
-  Avatar,
-  ListGroup,
-  ListRow,
-  ScrollBody,
-  Section,
-  Skeleton,
-} from '@/components/ui';
+import { AppText, Avatar, FactRow, ScrollBody, Section, Skeleton } from '@/components/ui';
 import { CompatibilityCard } from './CompatibilityCard';
 import { getDisplayName, getPortraitUrl, listPersonFacts } from './person-facts';
 import { ProfileAction } from './ProfileAction';
@@ -67,11 +59,9 @@ export function PublicProfileView({
       ) : null}
       {facts.length > 0 && (
         <Section title="Looking for">
-          <ListGroup>
-            {facts.map(({ icon, text }) => (
-              <ListRow key={icon} icon={icon} label={text} />
-            ))}
-          </ListGroup>
+          {facts.map(({ icon, text }) => (
+            <FactRow key={icon} icon={icon} label={text} />
+          ))}
         </Section>
       )}
       <ReviewList userId={profile.id} />

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { Badge } from '@/components/ui';
+import { Badge, FontScaleLimit } from '@/components/ui';
 import { PhotoButton } from './PhotoButton';
 
 interface PhotoPagerProps {
@@ -67,11 +67,13 @@ export function PhotoPager({
         />
       )}
       {urls.length > 1 && (
-        <Badge
-          label={`${currentIndex + 1} / ${urls.length}`}
-          tone="onPhoto"
-          className="pointer-events-none absolute bottom-3 right-3"
-        />
+        <FontScaleLimit>
+          <Badge
+            label={`${currentIndex + 1} / ${urls.length}`}
+            tone="onPhoto"
+            className="pointer-events-none absolute bottom-3 right-3"
+          />
+        </FontScaleLimit>
       )}
     </View>
   );

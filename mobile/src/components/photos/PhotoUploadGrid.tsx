@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, Icon, SpringPressable } from '@/components/ui';
+import { AppText, Badge, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
 import type { PhotoUpload } from '@/lib/photo-uploads';
 import { PhotoButton } from './PhotoButton';
@@ -17,7 +17,9 @@ function OrderControls({ uploads, photo, index }: OrderControlsProps): ReactElem
   return (
     <>
       {index === 0 ? (
-        <Badge label="Cover" tone="onPhoto" className="absolute bottom-2.5 left-2" />
+        <FontScaleLimit>
+          <Badge label="Cover" tone="onPhoto" className="absolute bottom-2.5 left-2" />
+        </FontScaleLimit>
       ) : (
         <PhotoButton
           icon="arrow-back"
