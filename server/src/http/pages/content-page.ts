@@ -23,7 +23,7 @@ import type { Page } from './layout';
 const styles = `
 main { gap: 12px; line-height: 1.5; }
 h2 { margin-top: 16px; }
-ol, ul { padding-left: 24px; }
+ol, ul { padding-left: 1.5em; }
 li + li { margin-top: 8px; }
 `;
 

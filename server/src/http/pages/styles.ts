@@ -15,11 +15,11 @@ body { max-width: 600px; margin: 0 auto; background: var(--page); color: var(--f
   font: 1rem/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
 header { padding: 12px 16px; }
 header a { display: inline-flex; align-items: center; gap: 10px; min-height: 44px; color: inherit;
-  font-size: 1.375rem; font-weight: 900; text-decoration: none; }
+  font-size: 22px; font-weight: 900; text-decoration: none; }
 main, form { display: flex; flex-direction: column; gap: 16px; }
 main { padding: 4px 16px 16px; }
-h1 { font-size: 1.75rem; line-height: 1.2; font-weight: 900; }
-h2 { font-size: 1.25rem; font-weight: 900; }
+h1 { font-size: min(1.75rem, 42px); line-height: 1.2; font-weight: 900; }
+h2 { font-size: min(1.25rem, 36px); line-height: 1.25; font-weight: 900; }
 a { color: var(--accent); }
 .muted { color: var(--muted); }
 .text { white-space: pre-line; }
@@ -30,7 +30,7 @@ a { color: var(--accent); }
 .facts div { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 12px 0; }
 .facts div + div { border-top: 1px solid var(--hairline); }
 .facts dt { flex: none; max-width: 100%; color: var(--muted); }
-.facts dd { flex: 1 1 6em; font-weight: 700; text-align: right; }
+.facts dd { flex: 1 1 8em; font-weight: 700; text-align: right; }
 .button { display: block; width: 100%; padding: 16px; border: 1px solid var(--accent);
   border-radius: 18px; background: var(--accent); color: var(--on-accent); font: inherit;
   font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
