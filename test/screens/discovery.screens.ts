@@ -1,5 +1,6 @@
 import { renderPortrait } from '../../dev/demo/illustrations/portraits';
 import { renderRoom } from '../../dev/demo/illustrations/rooms';
+import { getField } from '../journeys/account-actions';
 import {
   holdTopCard,
   openFilters,
@@ -11,7 +12,7 @@ import { buildQuiz, swipeListing, swipePerson, toIds } from '../support/discover
 import { createListing, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-import { LONG_TITLE, openAsNewUser } from './screen-fixtures';
+import { LONG_TITLE, openAsNewUser, openSheetWith } from './screen-fixtures';
 
 const badges = { idStatus: 'verified', confirmedSchool: 'University of Michigan' } as const;
 const searchFilters = {
@@ -90,6 +91,17 @@ async function saveListings(server) {
   return user;
 }
 
+async function openSaved(server) {
+  return { user: await saveListings(server), path: '/saved' };
+}
+
+async function openSearches(server) {
+  const user = await createViewer(server);
+  await user.post('/saved-searches', { city: 'Berlin, Germany' });
+  await user.post('/saved-searches', { ...searchFilters, maxPrice: 1000_00, furnished: true });
+  return { user, path: '/searches' };
+}
+
 async function createPeople(server) {
   await createUser(server, {
     name: 'Αλεξάνδρα Παπαδοπούλου-Κωνσταντινίδη',
@@ -137,6 +149,16 @@ defineScreens([
       await openFilters(page);
     },
   },
+  { name: 'place-picker', setup: openAsViewer('/'), steps: openSheetWith(/^Anywhere/) },
+  {
+    name: 'place-picker-results',
+    setup: openAsViewer('/'),
+    async steps(page) {
+      await openSheetWith(/^Anywhere/)(page);
+      await getField(page, 'City, campus or ZIP code').fill('univ of mich');
+      await page.getByText('from GeoNames').waitFor();
+    },
+  },
   {
     name: 'swipe-list',
     hasQueryStates: true,
@@ -145,11 +167,17 @@ defineScreens([
   },
   { name: 'swipe-near-fits', setup: openNearFits, steps: searchWith(nearFitSearch) },
   { name: 'split-stay', hasQueryStates: true, setup: openNearFits, steps: openSplitStay },
+  { name: 'saved', hasQueryStates: true, setup: openSaved },
   {
-    name: 'saved',
-    hasQueryStates: true,
-    setup: async (server) => ({ user: await saveListings(server), path: '/saved' }),
+    name: 'saved-selection',
+    setup: openSaved,
+    async steps(page) {
+      await reloadWithFilters(page, searchFilters);
+      for (const index of [1, 0]) await page.getByRole('checkbox').nth(index).click();
+    },
   },
+  { name: 'saved-remove-sheet', setup: openSaved, steps: openSheetWith('Remove from Saved') },
+  { name: 'compare-empty', setup: openAsViewer('/saved/compare') },
   {
     name: 'compare',
     hasQueryStates: true,
@@ -159,16 +187,8 @@ defineScreens([
     }),
     steps: searchWith(searchFilters),
   },
-  {
-    name: 'searches',
-    hasQueryStates: true,
-    async setup(server) {
-      const user = await createViewer(server);
-      await user.post('/saved-searches', { city: 'Berlin, Germany' });
-      await user.post('/saved-searches', { ...searchFilters, maxPrice: 1000_00, furnished: true });
-      return { user, path: '/searches' };
-    },
-  },
+  { name: 'searches', hasQueryStates: true, setup: openSearches },
+  { name: 'searches-delete-sheet', setup: openSearches, steps: openSheetWith('Delete search') },
   {
     name: 'people',
     hasQueryStates: true,
@@ -196,5 +216,14 @@ defineScreens([
     name: 'public-profile',
     hasQueryStates: true,
     setup: async (server) => ({ user: await createViewer(server), path: `/person/${person.id}` }),
+  },
+  {
+    name: 'people-topics',
+    async setup(server) {
+      const user = await createViewer(server);
+      await user.patch('/me', { lookingForRoommates: false });
+      await person.patch('/me', { showQuizAnswers: true });
+      return { user, path: '/people' };
+    },
   },
 ]);

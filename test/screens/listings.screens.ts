@@ -5,7 +5,7 @@ import { createBooking } from '../support/bookings';
 import { createListing, heicHeader, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-import { LONG_TITLE } from './screen-fixtures';
+import { LONG_TITLE, openSheetWith } from './screen-fixtures';
 
 async function createFixtures(server) {
   const provider = await createUser(server, {
@@ -48,6 +48,7 @@ async function createFixtures(server) {
     landlordConsent: 'granted',
   });
   await createBooking(server, { provider, listing });
+  await createListing(provider, { title: 'Attic room', status: 'draft' });
   const takenDown = await createListing(provider, { title: 'Studio on Main Street' });
   await server.database.execute("SELECT support.take_down_listing($1, 'Copy')", [takenDown.id]);
   return { provider, seeker, listing, plainListing };
@@ -60,13 +61,27 @@ const openAs = (role: 'provider' | 'seeker', buildPath) => async (server) => {
   return { user: records[role], path: buildPath(records) };
 };
 const openDetail = openAs('seeker', ({ listing }) => `/listing/${listing.id}`);
+const openMyListings = openAs('provider', () => '/my-listings');
 const openNewListing = openAs('provider', () => '/listing/new');
 const openEditorStep = (stepName) =>
   openAs('provider', ({ listing }) => `/listing/${listing.id}/edit?step=${stepName}`);
 
 defineScreens([
   { name: 'my-listings-empty', setup: openAs('seeker', () => '/my-listings') },
-  { name: 'my-listings', hasQueryStates: true, setup: openAs('provider', () => '/my-listings') },
+  { name: 'my-listings', hasQueryStates: true, setup: openMyListings },
+  { name: 'my-listings-archive-sheet', setup: openMyListings, steps: openSheetWith('Archive') },
+  { name: 'my-listings-delete-sheet', setup: openMyListings, steps: openSheetWith('Delete') },
+  {
+    name: 'my-listings-replace-sheet',
+    setup: openMyListings,
+    async steps(page) {
+      await pressButton(page, 'New');
+      await getField(page, 'Street address').fill('412 Hill Street');
+      await pressButton(page, 'Back');
+      await openSheetWith('Add another room')(page);
+    },
+  },
+  { name: 'my-listings-drafts', setup: openAs('provider', () => '/my-listings?group=draft') },
   {
     name: 'my-listings-taken-down',
     setup: openAs('provider', () => '/my-listings?group=archived'),
@@ -86,6 +101,13 @@ defineScreens([
   },
   { name: 'listing', hasQueryStates: true, setup: openDetail },
   {
+    name: 'listing-filled',
+    async setup(server) {
+      const { listing } = await createBooking(server, { state: 'paid_escrow' });
+      return { user: await createUser(server), path: `/listing/${listing.id}` };
+    },
+  },
+  {
     name: 'listing-own-without-photos',
     setup: openAs('provider', ({ plainListing }) => `/listing/${plainListing.id}`),
   },
@@ -100,7 +122,19 @@ defineScreens([
   {
     name: 'listing-editor-place',
     setup: openNewListing,
-    steps: (page) => pressButton(page, 'Continue'),
+    async steps(page) {
+      await pressButton(page, 'Continue');
+      await page.getByText('Choose a city.').waitFor();
+      await page.getByText('Check the city.').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'listing-editor-discard-sheet',
+    setup: openNewListing,
+    async steps(page) {
+      await getField(page, 'Street address').fill('412 Hill Street');
+      await openSheetWith('Discard listing')(page);
+    },
   },
   {
     name: 'listing-editor-city-picker',

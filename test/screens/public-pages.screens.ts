@@ -27,6 +27,7 @@ defineScreens([
     name: 'page-flyer',
     setup: openPublicPage(async (server) => `${await createSharePath(server)}/flyer`),
   },
+  { name: 'page-share-unlisted', setup: openPublicPage(() => `/l/${randomUUID()}`) },
   { name: 'page-unsubscribe', setup: openPublicPage(() => `/unsubscribe?token=${randomUUID()}`) },
   {
     name: 'page-landlord',

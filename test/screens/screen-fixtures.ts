@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createBooking, type BookingFixture } from '../support/bookings';
 import type { TestServer } from '../support/test-server';
 import { createUser } from '../support/users';
@@ -9,6 +10,14 @@ export const LONG_NAME = 'Александра Константиновна Ро
 
 export function openAsNewUser(path: string, options?: Parameters<typeof createUser>[1]) {
   return async (server: TestServer) => ({ user: await createUser(server, options), path });
+}
+
+/** Steps that press the first button with this name, and wait for its sheet. */
+export function openSheetWith(name: string | RegExp) {
+  return async (page: Page) => {
+    await page.getByRole('button', { name, exact: true }).first().click();
+    await page.getByRole('dialog').waitFor();
+  };
 }
 
 type BookingOptions = Parameters<typeof createBooking>[1];

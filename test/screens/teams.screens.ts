@@ -1,8 +1,20 @@
 import { createListing, uploadPhoto } from '../support/listings';
-import { createTeam, saveListingForAll } from '../support/teams';
+import { createMatchedPair, createTeam, saveListingForAll } from '../support/teams';
 import { createUser } from '../support/users';
 import { defineScreens } from './define-screens';
-import { openAsNewUser } from './screen-fixtures';
+import { openAsNewUser, openSheetWith } from './screen-fixtures';
+
+const openTeam = (options?) => async (server) => {
+  const { id, inviter } = await createTeam(server, options);
+  return { user: inviter, path: `/team/${id}` };
+};
+
+async function openMatchedProfile(server) {
+  const { inviter, invitee } = await createMatchedPair(server);
+  await inviter.patch('/me', { quiz: [2, 2, 2, 2, 2, 2, 2, 2] });
+  await invitee.patch('/me', { quiz: [2, 2, 3, 5, 1, 4, 2, 2] });
+  return { user: inviter, path: `/person/${invitee.id}` };
+}
 
 defineScreens([
   { name: 'teams-empty', setup: openAsNewUser('/teams') },
@@ -30,6 +42,11 @@ defineScreens([
       return { user: inviter, path: `/team/${id}` };
     },
   },
+  { name: 'team-matched-profile', setup: openMatchedProfile },
+  { name: 'team-invite-sheet', setup: openMatchedProfile, steps: openSheetWith('Team up') },
+  { name: 'team-invited', setup: openTeam({ isAccepted: false }) },
+  { name: 'team-empty', setup: openTeam() },
+  { name: 'team-leave-sheet', setup: openTeam(), steps: openSheetWith('Leave team') },
   {
     name: 'team-listing',
     setup: async (server) => {
