@@ -38,7 +38,7 @@ const listingChangesByPath = {
 };
 
 /** A name, a title, a place, an amount, a date or an address from sample-response.ts. */
-const SAMPLE_VALUE = /Zoë|Sunny room|Ann Arbor|950|May 15|zoe@example/;
+const SAMPLE_VALUE = /Zoë|Sunny room|Ann Arbor|950|May 15|zoe\u200B?@example/;
 
 /** Blank forms, switches and photos show none of those. */
 const pathsWithoutRecords = [
