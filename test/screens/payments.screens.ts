@@ -1,10 +1,23 @@
 import { pressButton } from '../journeys/account-actions';
 import { createBooking } from '../support/bookings';
-import { createOpenCharge, createPayer, removeInstrument } from '../support/payments';
+import { createCheapBooking } from '../support/minimum-charge';
+import {
+  createOpenCharge,
+  createPayer,
+  removeInstrument,
+  settleOpenPayments,
+} from '../support/payments';
+import type { TestServer } from '../support/test-server';
 import { createUser } from '../support/users';
 import { addInstrument } from '../support/vendor-pages';
 import { defineScreens } from './define-screens';
-import { openAsNewUser } from './screen-fixtures';
+import { openAs, openAsNewUser } from './screen-fixtures';
+
+async function createFailedCharge(server: TestServer) {
+  const fixture = await createOpenCharge(server, 'processing');
+  await settleOpenPayments(server, fixture, 'insufficient_funds');
+  return fixture;
+}
 
 defineScreens([
   { name: 'identity-consent', setup: openAsNewUser('/identity') },
@@ -44,6 +57,23 @@ defineScreens([
       const { id, tenant } = await createOpenCharge(server, 'approval');
       return { user: tenant, path: `/booking/${id}/payment` };
     },
+  },
+  {
+    name: 'payment-processing',
+    setup: openAs('tenant', '/booking/:id/payment', (server) =>
+      createOpenCharge(server, 'processing'),
+    ),
+  },
+  { name: 'payment-failed', setup: openAs('tenant', '/booking/:id/payment', createFailedCharge) },
+  {
+    name: 'checkout-after-failure',
+    setup: openAs('tenant', '/booking/:id/checkout', createFailedCharge),
+  },
+  {
+    name: 'checkout-joined-rent',
+    setup: openAs('tenant', '/booking/:id/checkout', (server) =>
+      createCheapBooking(server, 'signed', '2027-05-01'),
+    ),
   },
   {
     name: 'payer-link',

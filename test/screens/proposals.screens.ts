@@ -1,4 +1,7 @@
+import type { Page } from '@playwright/test';
+import { pressButton } from '../journeys/account-actions';
 import { pickDate } from '../journeys/app-actions';
+import { payAtCheckout } from '../journeys/booking-actions';
 import { submitSignature } from '../journeys/signature-actions';
 import { createBooking, createEndedStay, createStayInArrears } from '../support/bookings';
 import { createListing } from '../support/listings';
@@ -33,6 +36,12 @@ async function createReturnedDeposit(server: TestServer) {
   return stay;
 }
 
+async function pickLateMoveIn(page: Page) {
+  await pressButton(page, /^Move-in/);
+  await pickDate(page.getByRole('dialog'), '2027-05-25');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 defineScreens([
   {
     name: 'request-offer',
@@ -55,6 +64,10 @@ defineScreens([
   },
   { name: 'proposal-booking', setup: openAs('provider', '/booking/:id', createLateArrival) },
   {
+    name: 'proposal-agreement',
+    setup: openAs('provider', '/booking/:id/proposal', createLateArrival),
+  },
+  {
     name: 'proposal-signed',
     setup: openAs('provider', '/booking/:id/proposal', createLateArrival),
     async steps(page) {
@@ -65,16 +78,31 @@ defineScreens([
   {
     name: 'proposal-form',
     setup: openAs('tenant', '/booking/:id/change', { state: 'paid_escrow' }),
+    steps: pickLateMoveIn,
+  },
+  {
+    name: 'proposal-date-sheet',
+    setup: openAs('tenant', '/booking/:id/change', { state: 'paid_escrow' }),
+    steps: (page) => pressButton(page, /^Move-in/),
+  },
+  {
+    name: 'proposal-draft',
+    setup: openAs('tenant', '/booking/:id/change', { state: 'paid_escrow' }),
     async steps(page) {
-      await page.getByRole('button', { name: /^Move-in/ }).click();
-      await pickDate(page.getByRole('dialog'), '2027-05-25');
-      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+      await pickLateMoveIn(page);
+      await pressButton(page, 'Review new agreement');
+      await page.getByText('Key terms').waitFor();
     },
   },
   { name: 'booking-paused', setup: openAs('tenant', '/booking/:id', createPausedBooking) },
   {
     name: 'overdue-checkout',
     setup: openAs('tenant', '/booking/:id/checkout', createStayInArrears),
+  },
+  {
+    name: 'stays-after-rent',
+    setup: openAs('tenant', '/booking/:id/checkout', createStayInArrears),
+    steps: payAtCheckout,
   },
   { name: 'overdue-waiver', setup: openAs('provider', '/booking/:id/waive', createStayInArrears) },
   {

@@ -105,6 +105,11 @@ defineScreens([
     setup: openAs('tenant', '/booking/:id/checkout', { state: 'signed' }),
     steps: payAtCheckout,
   },
+  {
+    name: 'move-in-sheet',
+    setup: openAs('tenant', '/booking/:id', { state: 'paid_escrow', startDate: '2027-04-01' }),
+    steps: pressButton('Confirm move-in'),
+  },
   { name: 'moved-in', setup: openAs('tenant', '/booking/:id/moved-in', { state: 'released' }) },
   {
     name: 'stays',
@@ -114,6 +119,11 @@ defineScreens([
       startDate: '2027-04-01',
       listingOverrides: { title: LONG_TITLE },
     }),
+  },
+  { name: 'booking-requested', setup: openAs('provider', '/booking/:id', { state: 'requested' }) },
+  {
+    name: 'booking-unavailable-step',
+    setup: openAs('tenant', '/booking/:id/checkout', { state: 'paid_escrow' }),
   },
   {
     name: 'booking-escrow',
@@ -153,6 +163,10 @@ defineScreens([
   },
   { name: 'dispute-reply', setup: openAs('provider', '/booking/:id/reply', createDispute) },
   { name: 'room-photos', setup: openAs('provider', '/booking/:id/photos', createDispute) },
+  {
+    name: 'room-photos-upload',
+    setup: openAs('tenant', '/booking/:id/photos', { state: 'released' }),
+  },
   { name: 'end-stay', setup: openAs('tenant', '/booking/:id/end', { state: 'released' }) },
   { name: 'receipts', setup: openAs('tenant', '/booking/:id/receipts', { state: 'released' }) },
   {
@@ -170,7 +184,17 @@ defineScreens([
     setup: openAs('provider', '/booking/:id/deposit', createEndedStay),
     steps: pressButton('Add a deduction'),
   },
+  {
+    name: 'deposit-return-sheet',
+    setup: openAs('provider', '/booking/:id/deposit', createEndedStay),
+    steps: pressButton('Return it in full'),
+  },
   { name: 'deposit-deductions', setup: openAs('tenant', '/booking/:id/deposit', createDeductions) },
+  {
+    name: 'deposit-contest-sheet',
+    setup: openAs('tenant', '/booking/:id/deposit', createDeductions),
+    steps: pressButton('Contest deductions'),
+  },
   { name: 'booking-ended', setup: openAs('provider', '/booking/:id', createDeductions) },
   {
     name: 'review',
