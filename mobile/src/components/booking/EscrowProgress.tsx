@@ -1,7 +1,8 @@
 import type { BookingState, BookingSummary } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, FontScaleLimit } from '@/components/ui';
+import { AppText } from '@/components/ui';
+import { useIsLargeText } from '@/theme/useFontScale';
 
 const stepLabels = ['Accepted', 'Signed', 'In escrow', 'Released'];
 
@@ -15,33 +16,42 @@ const reachedStepCounts: Partial<Record<BookingState, number>> = {
 
 /** The way from a request to the release of the first payment. Hidden after that release. */
 export function EscrowProgress({ booking }: { booking: BookingSummary }): ReactElement | null {
+  const isLargeText = useIsLargeText();
   const reachedStepCount = reachedStepCounts[booking.state];
   if (reachedStepCount === undefined) return null;
+  const summary = `${reachedStepCount} of ${stepLabels.length} steps reached`;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${reachedStepCount} of ${stepLabels.length} steps reached: ${stepLabels.join(', ')}`}
-      className="flex-row flex-wrap gap-x-1 gap-y-2"
+      aria-label={`${summary}: ${stepLabels.join(', ')}`}
+      className="gap-1.5"
     >
-      {stepLabels.map((label, index) => {
-        const isReached = index < reachedStepCount;
-        return (
-          <View key={label} className="min-w-[23%] grow gap-1.5">
-            <View className={`h-1.5 rounded-full ${isReached ? 'bg-good' : 'bg-hairline'}`} />
-            <FontScaleLimit>
-              <AppText
-                variant="caption"
-                color={isReached ? 'good' : 'muted'}
-                className={isReached ? 'pr-1 font-bold' : 'pr-1'}
-              >
-                {label}
-              </AppText>
-            </FontScaleLimit>
-          </View>
-        );
-      })}
+      <View className="flex-row gap-1">
+        {stepLabels.map((label, index) => {
+          const isReached = index < reachedStepCount;
+          return (
+            <View key={label} className="flex-1 gap-1.5">
+              <View className={`h-1.5 rounded-full ${isReached ? 'bg-good' : 'bg-hairline'}`} />
+              {!isLargeText && (
+                <AppText
+                  variant="caption"
+                  color={isReached ? 'good' : 'muted'}
+                  className={isReached ? 'font-bold' : undefined}
+                >
+                  {label}
+                </AppText>
+              )}
+            </View>
+          );
+        })}
+      </View>
+      {isLargeText && (
+        <AppText variant="caption" color="muted">
+          {summary}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import type { UserSummary } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UserBadges } from '@/components/profile/UserBadges';
-import { AppText, Avatar, Icon, SpringPressable } from '@/components/ui';
+import { AppText, Avatar, Icon, SpringPressable, useIsExtraLargeText } from '@/components/ui';
+import { maxTitleFontScale } from '@/theme/tokens';
 
 interface PersonRowProps {
   person: UserSummary;
@@ -21,17 +22,25 @@ export function PersonRow({
   hasBadgeIcons = true,
   onPress,
 }: PersonRowProps): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   const rowClass = 'min-h-11 flex-row items-center gap-3';
   const content = (
     <>
-      <Avatar name={person.name} photoUrl={person.photoUrl} size={size} />
+      {!isExtraLargeText && <Avatar name={person.name} photoUrl={person.photoUrl} size={size} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <AppText className="shrink font-bold">{person.name || 'Semestay member'}</AppText>
+          <AppText maxFontSizeMultiplier={maxTitleFontScale} className="shrink font-bold">
+            {person.name || 'Semestay member'}
+          </AppText>
           {hasBadgeIcons && <UserBadges badges={person.badges} variant="icons" />}
         </View>
         {description ? (
-          <AppText variant="label" color="muted" className="font-regular">
+          <AppText
+            variant="label"
+            color="muted"
+            maxFontSizeMultiplier={maxTitleFontScale}
+            className="font-regular"
+          >
             {description}
           </AppText>
         ) : null}

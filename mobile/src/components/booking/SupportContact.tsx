@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimit, ListRow } from '@/components/ui';
 import { useServerInfo } from '@/lib/api/server-info';
 import { composeSupportMail } from '@/lib/compose-support-mail';
+import { useIsLargeText } from '@/theme/useFontScale';
 
 /** `bookingId` goes into the mail's subject, so that support can find the booking. */
 export function SupportRow({ bookingId }: { bookingId?: string }): ReactElement | null {
   const address = useServerInfo().data?.supportEmail;
+  const isLargeText = useIsLargeText();
   if (!address) return null;
   const subject = bookingId ? `Booking ${bookingId}` : 'Help with Semestay';
   return (
@@ -15,7 +17,8 @@ export function SupportRow({ bookingId }: { bookingId?: string }): ReactElement 
       icon="help-buoy"
       tone="note"
       label="Contact support"
-      description={address}
+      // An address has no space to wrap at.
+      description={isLargeText ? undefined : address}
       onPress={() => composeSupportMail(address, subject)}
     />
   );

@@ -8,15 +8,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getCounterpartName } from '@/components/booking/party-names';
-import { AppText, Button, DisclosureRow, Icon } from '@/components/ui';
+import { AppText, Button, DisclosureRow, Icon, useIsExtraLargeText } from '@/components/ui';
 import { arrivalFields } from './arrival-fields';
 
 function InstructionRows({ instructions }: { instructions: ArrivalInstructions }): ReactElement[] {
+  // The column lines up with the row's icon tile, which extra-large text hides.
+  const iconClass = useIsExtraLargeText() ? 'pt-2' : 'w-10 items-center';
   return arrivalFields
     .filter(({ name }) => instructions[name])
     .map(({ name, label, icon }) => (
       <View key={name} className="flex-row gap-3">
-        <View accessible role="img" aria-label={label} className="w-10 items-center">
+        <View accessible role="img" aria-label={label} className={iconClass}>
           <Icon name={icon} size={18} color="accent" />
         </View>
         <AppText selectable variant="label" className="flex-1 font-medium">

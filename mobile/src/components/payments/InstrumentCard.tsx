@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { Button, Card, ErrorNotice, ListRow, Spinner, type IconName } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  ListRow,
+  Spinner,
+  type IconName,
+  useIsExtraLargeText,
+} from '@/components/ui';
 import { useInstrument, useInstrumentSetup, type InstrumentType } from '@/lib/api/payments';
 import { useIsOnline } from '@/lib/connectivity';
 
@@ -17,6 +25,7 @@ interface InstrumentCardProps {
 function InstrumentDetails({ type, description }: InstrumentCardProps): ReactElement {
   const { icon, noun } = wordingByType[type];
   const isOnline = useIsOnline();
+  const isStacked = useIsExtraLargeText();
   const { data, isFetching, refetch } = useInstrument(type);
   const setup = useInstrumentSetup(type);
 
@@ -35,6 +44,20 @@ function InstrumentDetails({ type, description }: InstrumentCardProps): ReactEle
   }
 
   const verb = data.label ? 'Change' : 'Add';
+  const buttonProps = {
+    label: verb,
+    'aria-label': `${verb} ${noun}`,
+    size: 'small',
+    isLoading: setup.isPending,
+    isDisabled: !isOnline,
+    onPress: setup.mutate,
+  } as const;
+  const inlineButton = data.label ? (
+    <Button {...buttonProps} variant="ghost" className="px-1" />
+  ) : (
+    <Button {...buttonProps} />
+  );
+
   return (
     <>
       <ListRow
@@ -42,19 +65,11 @@ function InstrumentDetails({ type, description }: InstrumentCardProps): ReactEle
         tone={data.label ? 'neutral' : 'caution'}
         label={data.label ?? `No ${noun} yet`}
         description={description}
-        trailing={
-          <Button
-            label={verb}
-            aria-label={`${verb} ${noun}`}
-            variant={data.label ? 'ghost' : 'solid'}
-            size="small"
-            className={data.label ? 'px-1' : undefined}
-            isLoading={setup.isPending}
-            isDisabled={!isOnline}
-            onPress={setup.mutate}
-          />
-        }
+        trailing={!isStacked && inlineButton}
       />
+      {isStacked && (
+        <Button {...buttonProps} variant={data.label ? 'soft' : 'solid'} className="-mt-2 mb-2" />
+      )}
       <ErrorNotice error={setup.error} />
     </>
   );

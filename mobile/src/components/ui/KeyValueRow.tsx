@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
 import type { ColorName } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { useIsExtraLargeText } from './FontScaleLimit';
 
 interface KeyValueRowProps {
   label: string;
@@ -20,16 +21,17 @@ export function KeyValueRow({
   valueColor,
   isTotal = false,
 }: KeyValueRowProps): ReactElement {
+  const isStacked = useIsExtraLargeText();
   return (
     <View accessible className="gap-0.5">
-      <View className="flex-row flex-wrap items-center gap-x-3">
+      <View className={isStacked ? undefined : 'flex-row flex-wrap items-center gap-x-3'}>
         <AppText color={isTotal ? 'foreground' : 'muted'} className={isTotal ? 'font-bold' : ''}>
           {label}
         </AppText>
         <AppText
           variant={isTotal ? 'price' : 'body'}
           color={valueColor}
-          className={mergeClasses('ml-auto text-right', !isTotal && 'font-bold')}
+          className={mergeClasses(!isStacked && 'ml-auto text-right', !isTotal && 'font-bold')}
         >
           {value}
         </AppText>
