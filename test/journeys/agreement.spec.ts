@@ -16,6 +16,8 @@ test('a signature in another name is refused with the name to type', async ({
   const { id } = await createBooking(server, { state: 'agreement_sent', tenant });
   const page = await openApp(tenant, `/booking/${id}/agreement`);
 
+  await pressButton(page, 'Go to signature');
+  await expect(getField(page, 'Your full name')).toBeInViewport();
   await getField(page, 'Your full name').fill('Zoe Park');
   await page.getByRole('checkbox', { name: 'I agree', checked: false }).click();
   await pressButton(page, 'Sign agreement');

@@ -1,14 +1,11 @@
 import { parseAgreementText, type AgreementTerms } from '@semestay/contract/bookings';
 import { formatDateRange, formatMoney } from '@semestay/contract/core';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
 import { AGREEMENT_TITLE } from '@/lib/documents/agreement-document';
 
-export function KeyTerms({
-  terms,
-  children,
-}: PropsWithChildren<{ terms: AgreementTerms }>): ReactElement {
+export function KeyTerms({ terms }: { terms: AgreementTerms }): ReactElement {
   return (
     <Card variant="raised">
       <View className="gap-1">
@@ -23,7 +20,6 @@ export function KeyTerms({
       <KeyValueRow label="Dates" value={formatDateRange(terms.startDate, terms.endDate)} />
       <KeyValueRow label="Monthly rent" value={`${formatMoney(terms.rentCents)} USD`} />
       <KeyValueRow label="Deposit" value={`${formatMoney(terms.depositCents)} USD`} />
-      {children}
     </Card>
   );
 }

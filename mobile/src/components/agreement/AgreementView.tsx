@@ -28,6 +28,7 @@ import { ShareDraftButton } from './ShareDraftButton';
 import { SignatureBlock } from './SignatureBlock';
 import { SignatureForm } from './SignatureForm';
 import { SigningSuccess } from './SigningSuccess';
+import { useSignatureShortcut } from './useSignatureShortcut';
 
 interface AgreementProps {
   agreement: Agreement;
@@ -102,17 +103,21 @@ function LockedAgreementActions({ agreement, booking }: AgreementProps): ReactEl
 }
 
 function DocumentBody({ agreement, booking, onSign }: SigningProps): ReactElement {
+  const { scrollRef, signatureAction } = useSignatureShortcut();
   return (
     <ScrollBody
+      ref={scrollRef}
       onRefresh={refreshBookingQueries}
       footer={
         agreement.locked && <LockedAgreementActions agreement={agreement} booking={booking} />
       }
     >
       <SigningStatus agreement={agreement} booking={booking} />
-      <KeyTerms terms={agreement.terms}>
-        <ConsentWarning booking={booking} />
-      </KeyTerms>
+      <KeyTerms terms={agreement.terms} />
+      <ConsentWarning booking={booking} />
+      {booking.actions.includes('sign') && (
+        <Button {...signatureAction} variant="soft" size="small" />
+      )}
       <AgreementText bodyText={agreement.bodyText} />
       {!agreement.locked && (
         <ShareDraftButton buildHtml={() => buildAgreementHtml(agreement, booking)} />

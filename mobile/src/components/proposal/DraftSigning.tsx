@@ -2,6 +2,7 @@ import type { AgreementDraft, Booking, SignatureInput } from '@semestay/contract
 import type { ReactElement } from 'react';
 import { AgreementText, KeyTerms } from '@/components/agreement/AgreementText';
 import { SignatureForm } from '@/components/agreement/SignatureForm';
+import { useSignatureShortcut } from '@/components/agreement/useSignatureShortcut';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { Button, Notice, ScrollBody } from '@/components/ui';
 
@@ -14,8 +15,10 @@ interface DraftSigningProps {
 
 /** The proposer's last step: reading and signing the agreement that would replace the current one. */
 export function DraftSigning({ booking, draft, onSign, onEdit }: DraftSigningProps): ReactElement {
+  const { scrollRef, signatureAction } = useSignatureShortcut();
   return (
     <ScrollBody
+      ref={scrollRef}
       footer={<Button label="Edit the proposal" variant="outline" size="small" onPress={onEdit} />}
     >
       <Notice
@@ -23,6 +26,7 @@ export function DraftSigning({ booking, draft, onSign, onEdit }: DraftSigningPro
         message={`Read it, then sign at the bottom. Your current agreement binds until ${getCounterpartName(booking)} has signed too.`}
       />
       <KeyTerms terms={draft.terms} />
+      <Button {...signatureAction} variant="soft" size="small" />
       <AgreementText bodyText={draft.bodyText} />
       <SignatureForm agreement={draft} submitLabel="Sign and send" onSign={onSign} />
     </ScrollBody>

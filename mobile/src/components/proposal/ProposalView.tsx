@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { AgreementText } from '@/components/agreement/AgreementText';
 import { ShareDraftButton } from '@/components/agreement/ShareDraftButton';
 import { SignatureForm } from '@/components/agreement/SignatureForm';
+import { useSignatureShortcut } from '@/components/agreement/useSignatureShortcut';
 import {
   describeRemainingDatesChoice,
   type Confirmation,
@@ -120,6 +121,7 @@ function describeNextStep({ booking, proposal }: ProposalProps): string {
 
 export function ProposalView({ booking, proposal, onSign }: ProposalViewProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const { scrollRef, signatureAction } = useSignatureShortcut();
   const { agreement, kind } = proposal;
   const canAccept = proposal.proposedBy !== booking.role;
   const teammate =
@@ -140,7 +142,7 @@ export function ProposalView({ booking, proposal, onSign }: ProposalViewProps): 
   );
 
   return (
-    <ScrollBody footer={footer} onRefresh={refreshBookingQueries}>
+    <ScrollBody ref={scrollRef} footer={footer} onRefresh={refreshBookingQueries}>
       <AppText role="heading" variant="heading">
         {kind === 'early_end' ? 'End the stay early?' : 'New terms'}
       </AppText>
@@ -153,6 +155,7 @@ export function ProposalView({ booking, proposal, onSign }: ProposalViewProps): 
       )}
       {kind === 'early_end' && <EarlyEndNotice booking={booking} endDate={proposal.endDate} />}
       <ProposalCard booking={booking} />
+      {canAccept && agreement && <Button {...signatureAction} variant="soft" size="small" />}
       <RemainingRent booking={booking} terms={proposal} />
       {agreement && (
         <Section

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type ScrollViewProps, type ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { scrollRegionProps } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -33,6 +34,7 @@ interface ScrollBodyProps extends BodyProps, Pick<ScrollViewProps, 'onScroll'> {
   footer?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content with gutters and a 16-point gap. It keeps the focused field in view. */
@@ -42,6 +44,7 @@ export function ScrollBody({
   footer,
   onRefresh,
   onScroll,
+  ref,
 }: ScrollBodyProps): ReactElement {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
@@ -51,6 +54,7 @@ export function ScrollBody({
     <View className="flex-1">
       <KeyboardAwareScrollView
         {...scrollRegionProps}
+        ref={ref}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

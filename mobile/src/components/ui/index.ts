@@ -3,7 +3,7 @@ export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { BareInput } from './BareInput';
-export { Button } from './Button';
+export { Button, type LabeledAction } from './Button';
 export { Card } from './Card';
 export { CardHeader } from './CardHeader';
 export { Checkbox } from './Checkbox';
