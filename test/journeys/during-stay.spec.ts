@@ -86,6 +86,9 @@ test('rent that is due is paid from the rent screen', async ({ server, openApp }
   await payAtCheckout(page);
 
   await expectScreenText(page, 'The next rent is $950.00 on Jun 1, 2027.');
+  const nextSteps = getGroup(page, 'What happens next');
+  await expect(nextSteps).toContainText('Rent is paid through May 31, 2027');
+  await expect(nextSteps).not.toContainText('The next rent');
 });
 
 test('rent that awaits its payout does not read as the tenant’s debt', async ({

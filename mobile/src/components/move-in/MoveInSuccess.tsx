@@ -1,7 +1,6 @@
 import {
   bookingActionRules,
   CONDITION_PHOTO_DAYS,
-  DEPOSIT_RETURN_DAYS,
   getFirstPaymentCents,
   listRentCharges,
   type Booking,
@@ -13,9 +12,10 @@ import { getCounterpartName } from '@/components/booking/party-names';
 import { describeRentCover } from '@/components/payments/PayerLinkRow';
 import { Button, ScrollBody, SuccessState, type Fact } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation';
+import { buildLastDayFact } from './last-day-fact';
 
 function listNextSteps(booking: Booking): Fact[] {
-  const { actions, startDate, endDate, autoPay, depositCents } = booking;
+  const { actions, startDate, autoPay } = booking;
   const [nextRent] = listRentCharges(booking);
   const steps: Fact[] = [];
   if (actions.includes('add_move_in_photos')) {
@@ -34,15 +34,7 @@ function listNextSteps(booking: Booking): Fact[] {
         (autoPay ? 'It is charged automatically.' : 'We’ll tell you when to pay it.'),
     });
   }
-  steps.push({
-    icon: 'calendar-outline',
-    label: `Your last day is ${formatCalendarDate(endDate)}`,
-    description:
-      depositCents > 0 && !booking.depositReturn
-        ? `Your ${formatMoney(depositCents)} deposit is due back within ${DEPOSIT_RETURN_DAYS} days of that.`
-        : undefined,
-  });
-  return steps;
+  return [...steps, buildLastDayFact(booking)];
 }
 
 export function MoveInSuccess({ booking }: { booking: Booking }): ReactElement {

@@ -1,6 +1,7 @@
 import { DISPUTE_WINDOW_HOURS, type Booking, type LatestCharge } from '@semestay/contract/bookings';
 import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
 import { useState, type ReactElement } from 'react';
+import { buildLastDayFact } from '@/components/move-in/last-day-fact';
 import { SuccessState, type Fact } from '@/components/ui';
 
 export interface ChargeProps {
@@ -29,20 +30,31 @@ function listEscrowSteps(booking: Booking): Fact[] {
   ];
 }
 
-export function PaymentSuccess({ booking, charge }: ChargeProps): ReactElement {
-  const { state, status } = booking;
-  const isInEscrow = state === 'paid_escrow';
-  const statusStep: Fact = {
-    icon: 'calendar-outline',
-    label: status.label,
-    description: status.sentence,
+/** The next rent is left to the stay's card, which follows in My Stays. */
+function listNextSteps(booking: Booking): Fact[] {
+  const { role, state, status, paidThroughDate, stayEndedAt } = booking;
+  if (state === 'paid_escrow') return listEscrowSteps(booking);
+
+  const isRentPayment = role === 'tenant' && (state === 'released' || stayEndedAt !== null);
+  if (!isRentPayment || !paidThroughDate) {
+    return [{ icon: 'calendar-outline', label: status.label, description: status.sentence }];
+  }
+  const paidRent: Fact = {
+    icon: 'wallet-outline',
+    label: `Rent is paid through ${formatCalendarDate(paidThroughDate)}`,
+    description: 'The receipt is in your booking.',
   };
+  return stayEndedAt ? [paidRent] : [paidRent, buildLastDayFact(booking)];
+}
+
+export function PaymentSuccess({ booking, charge }: ChargeProps): ReactElement {
+  const isInEscrow = booking.state === 'paid_escrow';
   return (
     <SuccessState
       icon={isInEscrow ? 'shield-checkmark' : 'checkmark'}
       title={isInEscrow ? 'Your spot is secured' : 'Payment complete'}
       message={`${describeCharge(charge)} went through.`}
-      nextSteps={isInEscrow ? listEscrowSteps(booking) : [statusStep]}
+      nextSteps={listNextSteps(booking)}
     />
   );
 }
