@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { addCalendarDays } from '../core';
 import {
   buildRentSchedule,
+  describeFirstPayment,
   meetsMinimumStay,
   sumAmounts,
   summarizeRentSchedule,
@@ -82,3 +83,14 @@ describe('summarizeRentSchedule', () => {
     ]);
   });
 });
+
+test.each([
+  [0, 0, '$9.00 goes into escrow: the first month'],
+  [0, 5_00, '$14.00 goes into escrow: the first month and the deposit'],
+  [29, 5_00, '$14.29 goes into escrow: the first month, $0.29 of later rent and the deposit'],
+])(
+  'describes a first payment with %i joined and %i deposit cents',
+  (joinedRentCents, depositCents, expected) => {
+    expect(describeFirstPayment({ rentCents: 9_00, joinedRentCents, depositCents })).toBe(expected);
+  },
+);

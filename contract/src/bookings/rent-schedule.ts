@@ -6,6 +6,7 @@ import {
   formatDateRange,
   type CalendarDate,
 } from '../core/dates';
+import { formatList } from '../core/format-list';
 import { formatMoney } from '../core/format-money';
 
 /** A failed automatic charge is tried again this many days after its due date. */
@@ -127,9 +128,11 @@ export function getFirstPaymentCents(parts: FirstPaymentParts): number {
   return parts.rentCents + parts.joinedRentCents + parts.depositCents;
 }
 
-/** "the first month and the deposit, $1,450.00 in all" */
-export function describeFirstPaymentParts(parts: FirstPaymentParts): string {
-  const { joinedRentCents } = parts;
-  const joinedRent = joinedRentCents > 0 ? `, ${formatMoney(joinedRentCents)} of later rent` : '';
-  return `the first month${joinedRent} and the deposit, ${formatMoney(getFirstPaymentCents(parts))} in all`;
+/** "$1,450.00 goes into escrow: the first month and the deposit" */
+export function describeFirstPayment(parts: FirstPaymentParts): string {
+  const { joinedRentCents, depositCents } = parts;
+  const partNames = ['the first month'];
+  if (joinedRentCents > 0) partNames.push(`${formatMoney(joinedRentCents)} of later rent`);
+  if (depositCents > 0) partNames.push('the deposit');
+  return `${formatMoney(getFirstPaymentCents(parts))} goes into escrow: ${formatList(partNames)}`;
 }

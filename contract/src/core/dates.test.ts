@@ -71,6 +71,10 @@ test.each([
   },
 );
 
+test('names a one-day range once', () => {
+  expect(formatDateRange('2027-05-01', '2027-05-01')).toBe('May 1, 2027');
+});
+
 test('names both years in a range that crosses New Year', () => {
   expect(formatDateRange('2027-09-01', '2028-01-31')).toBe('Sep 1, 2027 – Jan 31, 2028');
 });

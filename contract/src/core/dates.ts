@@ -104,6 +104,7 @@ export function formatCalendarDate(date: CalendarDate, pattern = 'MMM d, yyyy'):
 
 /** "May 15 – Aug 20, 2027" */
 export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
+  if (startDate === endDate) return formatCalendarDate(startDate);
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
   const start = isSameYear ? formatCalendarDate(startDate, 'MMM d') : formatCalendarDate(startDate);
   return `${start} – ${formatCalendarDate(endDate)}`;

@@ -1,5 +1,6 @@
 import type { DateRange } from '../core';
 import { formatDateRange } from '../core/dates';
+import { formatList } from '../core/format-list';
 import { formatMoney } from '../core/format-money';
 import { isPublishedStatus } from './availability';
 import type { Listing } from './listing';
@@ -17,7 +18,7 @@ export function appendPerSpot(text: string, { spotsTotal }: Pick<Listing, 'spots
 
 /** "May 1 – May 31, 2027 and Jul 1 – Aug 20, 2027" */
 export function formatDateRanges(dates: DateRange[]): string {
-  return dates.map(({ from, to }) => formatDateRange(from, to)).join(' and ');
+  return formatList(dates.map(({ from, to }) => formatDateRange(from, to)));
 }
 
 export function formatOpenSpots({

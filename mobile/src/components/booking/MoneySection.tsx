@@ -1,6 +1,6 @@
 import {
   DEPOSIT_RETURN_DAYS,
-  describeFirstPaymentParts,
+  describeFirstPayment,
   type Booking,
 } from '@semestay/contract/bookings';
 import { formatMoney } from '@semestay/contract/core';
@@ -37,7 +37,7 @@ function describeUnpaidBooking(booking: Booking): string {
     return `A payment of ${formatMoney(booking.pendingChargeCents)} is in progress.`;
   if (!booking.actions.includes('cancel')) return 'Nothing was paid.';
   const timing = booking.state === 'signed' ? 'Next' : 'Once you have both signed';
-  return `Nothing has been paid yet. ${timing}, ${describeFirstPaymentParts(booking)}, go into escrow.`;
+  return `Nothing has been paid yet. ${timing}, ${describeFirstPayment(booking)}.`;
 }
 
 function describeReleasedDeposit(booking: Booking): string | null {

@@ -1,5 +1,5 @@
 import {
-  describeFirstPaymentParts,
+  describeFirstPayment,
   listScheduledRent,
   planUnpaidRent,
   sumAmounts,
@@ -37,7 +37,7 @@ export function PaymentPreview({ terms, depositCents }: PaymentPreviewProps): Re
       <Notice
         tone="good"
         icon="shield-checkmark"
-        message={`You pay nothing now. Once you have both signed, ${describeFirstPaymentParts(plan)}, go into escrow.`}
+        message={`You pay nothing now. Once you have both signed, ${describeFirstPayment(plan)}.`}
       />
     </Section>
   );
