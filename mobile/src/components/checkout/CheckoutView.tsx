@@ -95,9 +95,16 @@ export function CheckoutView({ booking, amountDue, onPay }: CheckoutViewProps): 
     </>
   );
 
+  const instrumentCard = <InstrumentCard type="paymentMethod" description="Pays for this stay" />;
+
   return (
     <ScrollBody footer={footer}>
-      {amountDue.hasFailed && <Notice tone="bad" message={describeFailure(booking)} />}
+      {amountDue.hasFailed && (
+        <>
+          <Notice tone="bad" message={describeFailure(booking)} />
+          {instrumentCard}
+        </>
+      )}
       <OverlappingStayNotice booking={booking} />
       <BookingPlaceRow booking={booking} />
       <AmountDueCard amountDue={amountDue} isFirstPayment={isFirstPayment} today={booking.today} />
@@ -113,7 +120,7 @@ export function CheckoutView({ booking, amountDue, onPay }: CheckoutViewProps): 
           <Deadline booking={booking} />
         </>
       )}
-      <InstrumentCard type="paymentMethod" description="For this payment and later rent" />
+      {!amountDue.hasFailed && instrumentCard}
       <Card className="py-2">
         <PayerLinkRow booking={booking} />
       </Card>

@@ -88,12 +88,11 @@ function ClosedCharge({ booking, charge }: ChargeProps): ReactElement {
       onPress: () => router.replace(`/booking/${id}/checkout`),
     };
     return (
-      <ScrollBody>
+      <ScrollBody footer={<Button {...(actions.includes('pay') ? tryAgain : viewBooking)} />}>
         <EmptyState
-          illustration="wallet"
+          illustration="error"
           title="The payment didn’t go through"
           message={`${explainPaymentFailure(charge.failureReason)} Nothing was charged.${deadlineNote}`}
-          action={actions.includes('pay') ? tryAgain : viewBooking}
         />
       </ScrollBody>
     );
