@@ -73,7 +73,9 @@ test('rent in arrears stays owed after an early end, until it is waived', async 
   const stay = await createStayInArrears(server);
   await stay.tenant.post(`${stay.path}/end/propose`);
   const page = await openApp(stay.provider, `/booking/${stay.id}/proposal`);
-  await expect(getGroup(page, 'Left to pay')).toContainText('Overdue since May 1, 2027$950.00');
+  await expect(getGroup(page, "Left for Robin O'Test to pay")).toContainText(
+    'Overdue since May 1, 2027$950.00',
+  );
   await confirmAction(page, 'Agree to end the stay', 'Yes, end the stay');
 
   await chooseFromBookingMenu(page, 'Waive rent');

@@ -106,7 +106,7 @@ export function ReturnDepositForm({ booking }: { booking: Booking }): ReactEleme
             {formatMoney(depositCents)}
           </AppText>
         </View>
-        <Deadline booking={booking} />
+        <Deadline booking={booking} label="It all goes back automatically on" />
       </Card>
       <RoomPhotosLink bookingId={id} />
       <Section
@@ -139,12 +139,14 @@ export function ReturnDepositForm({ booking }: { booking: Booking }): ReactEleme
         confirmLabel={`Return ${formatMoney(returnCents)}`}
         onConfirm={returnDeposit}
       >
-        <DepositBreakdown
-          depositCents={depositCents}
-          deductions={deductions}
-          totalLabel={`Back to ${getCounterpartName(booking)}`}
-          returnCents={returnCents}
-        />
+        {deductions.length > 0 && (
+          <DepositBreakdown
+            depositCents={depositCents}
+            deductions={deductions}
+            totalLabel={`Back to ${getCounterpartName(booking)}`}
+            returnCents={returnCents}
+          />
+        )}
       </ConfirmSheet>
       <DiscardGuard isDirty={fields.length > 0 && !isConfirming} />
     </ScrollBody>

@@ -56,7 +56,6 @@ export function ReportProblemForm({ booking }: { booking: Booking }): ReactEleme
       <Deadline booking={booking} label="Send it before" />
       <RadioGroup
         label="What is wrong?"
-        variant="chips"
         options={reasonOptions}
         value={reason.field.value}
         onChange={reason.field.onChange}

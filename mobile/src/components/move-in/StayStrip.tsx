@@ -2,7 +2,7 @@ import { isPaidState } from '@semestay/contract/schemaless';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppText, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
-import { useBooking, useBookings } from '@/lib/api/bookings';
+import { useBooking, useBookings, useBookingTasks } from '@/lib/api/bookings';
 import { useToday } from '@/lib/api/server-info';
 import { describeNextDate } from './next-stay-date';
 
@@ -17,7 +17,8 @@ function Stay({
   const { data: booking } = useBooking(bookingId);
   // Offline, `booking.today` is the day on which it was cached.
   const today = useToday(booking?.timeZone);
-  if (!booking || !isFirst) return null;
+  const isInAttentionStrip = useBookingTasks().data?.[0]?.id === bookingId;
+  if (!booking || !isFirst || isInAttentionStrip) return null;
 
   return (
     <SpringPressable

@@ -34,9 +34,11 @@ export function BalanceCard({ summary }: { summary: PayoutSummary }): ReactEleme
         <AppText variant="label" color="muted">
           Next payout
         </AppText>
-        <AppText variant="display" isTabular>
-          {formatMoney(summary.nextPayout?.amountCents ?? 0)}
-        </AppText>
+        {summary.nextPayout && (
+          <AppText variant="display" isTabular>
+            {formatMoney(summary.nextPayout.amountCents)}
+          </AppText>
+        )}
         <AppText color="muted">{describeNextPayout(summary)}</AppText>
       </View>
       {balances.length > 0 && <Divider />}

@@ -23,6 +23,8 @@ export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactEleme
   const [group, setGroup] = useState<PayoutGroup>('upcoming');
   const query = usePayouts(group);
   const hasNoAccount = useInstrument('payoutAccount').data?.label === null;
+  // The first payout is listed only once its escrow is released.
+  const emptyScheduleTitle = summary.nextPayout ? 'No later payouts' : 'No payouts scheduled';
   const isVerified = summary.idStatus === 'verified';
 
   const header = (
@@ -57,7 +59,7 @@ export function PayoutsView({ summary }: { summary: PayoutSummary }): ReactEleme
       empty={
         <EmptyState
           illustration="wallet"
-          title={group === 'upcoming' ? 'No payouts scheduled' : 'No payouts yet'}
+          title={group === 'upcoming' ? emptyScheduleTitle : 'No payouts yet'}
           message={`Your first payout comes when a tenant moves in. After that, rent is paid out ${PAYOUT_DELAY_DAYS} days after each monthly charge.`}
           action={{ label: 'Go to My Listings', onPress: () => router.dismissTo('/my-listings') }}
         />

@@ -52,10 +52,7 @@ export function EndStayView({ booking }: { booking: Booking }): ReactElement {
       <AppText role="heading" variant="heading">
         Change of plans?
       </AppText>
-      <AppText color="muted">
-        A stay ends early only if you both agree. Nothing changes until{' '}
-        {getCounterpartName(booking)} says yes.
-      </AppText>
+      <AppText color="muted">Nothing changes unless {getCounterpartName(booking)} agrees.</AppText>
       <EarlyEndNotice booking={booking} endDate={endDate} />
       <ChangePreview booking={booking} terms={mergeTerms(booking, { endDate })} />
     </ScrollBody>

@@ -10,6 +10,7 @@ import {
 import { formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { OwedRentRow } from '@/components/booking/OwedRentRow';
+import { getCounterpartName } from '@/components/booking/party-names';
 import { RentScheduleRows } from '@/components/booking/RentScheduleRows';
 import { AppText, Card, KeyValueRow, Section } from '@/components/ui';
 
@@ -35,9 +36,12 @@ export function RemainingRent({
   const periods = listRentCharges({ ...booking, ...plan });
   const owedPeriods = periods.filter(({ dueDate }) => dueDate <= today);
 
+  const title =
+    booking.role === 'tenant' ? 'Left to pay' : `Left for ${getCounterpartName(booking)} to pay`;
+
   return (
-    <Section title="Left to pay" description={describePaidRent(booking, plan)}>
-      <Card role="group" aria-label="Left to pay">
+    <Section title={title} description={describePaidRent(booking, plan)}>
+      <Card role="group" aria-label={title}>
         {isUnpaidState(state) ? (
           <KeyValueRow
             label="First month and deposit"

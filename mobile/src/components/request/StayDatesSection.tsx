@@ -16,6 +16,7 @@ export function StayDatesSection({
   onChange,
 }: StayDatesSectionProps): ReactElement {
   const [firstStretch] = requestableDates;
+  const hasOneStretch = requestableDates.length === 1;
   const selectDates = ({ from, to }: DateRange): void => onChange({ startDate: from, endDate: to });
 
   function selectOneMonth(): void {
@@ -26,15 +27,20 @@ export function StayDatesSection({
   }
 
   return (
-    <Section title="Your dates" description={`Available ${formatDateRanges(requestableDates)}`}>
+    <Section
+      title="Your dates"
+      description={
+        hasOneStretch
+          ? `Available ${formatDateRanges(requestableDates)}`
+          : 'Choose days within one of these.'
+      }
+    >
       <ChipRow>
         {requestableDates.map((stretch) => (
           <Chip
             key={stretch.from}
             label={
-              requestableDates.length === 1
-                ? 'All available dates'
-                : formatDateRange(stretch.from, stretch.to)
+              hasOneStretch ? 'All available dates' : formatDateRange(stretch.from, stretch.to)
             }
             onPress={() => selectDates(stretch)}
           />

@@ -14,11 +14,11 @@ import { RoomPhotoUploader } from './RoomPhotoUploader';
 const contentByPhase = {
   move_in: {
     title: 'Move-in',
-    description: `Open for ${CONDITION_PHOTO_DAYS} days from move-in day.`,
+    description: `Photos can be added for ${CONDITION_PHOTO_DAYS} days from move-in day.`,
   },
   move_out: {
     title: 'Move-out',
-    description: `Open from ${CONDITION_PHOTO_DAYS} days before the last day until the deposit is settled.`,
+    description: `Photos can be added from ${CONDITION_PHOTO_DAYS} days before the last day until the deposit is settled.`,
   },
 };
 
