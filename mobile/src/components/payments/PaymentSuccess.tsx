@@ -32,7 +32,7 @@ function listEscrowSteps(booking: Booking): Fact[] {
 
 /** The next rent is left to the stay's card, which follows in My Stays. */
 function listNextSteps(booking: Booking): Fact[] {
-  const { role, state, status, paidThroughDate, stayEndedAt } = booking;
+  const { role, state, status, paidThroughDate, stayEndedAt, amountDue } = booking;
   if (state === 'paid_escrow') return listEscrowSteps(booking);
 
   const isRentPayment = role === 'tenant' && (state === 'released' || stayEndedAt !== null);
@@ -42,9 +42,11 @@ function listNextSteps(booking: Booking): Fact[] {
   const paidRent: Fact = {
     icon: 'wallet-outline',
     label: `Rent is paid through ${formatCalendarDate(paidThroughDate)}`,
-    description: 'The receipt is in your booking.',
+    description: amountDue
+      ? 'The rent after that is already due.'
+      : 'The receipt is in your booking.',
   };
-  return stayEndedAt ? [paidRent] : [paidRent, buildLastDayFact(booking)];
+  return stayEndedAt || amountDue ? [paidRent] : [paidRent, buildLastDayFact(booking)];
 }
 
 export function PaymentSuccess({ booking, charge }: ChargeProps): ReactElement {
