@@ -31,7 +31,7 @@ export function AgreementText({ bodyText }: { bodyText: string }): ReactElement 
         {AGREEMENT_TITLE}
       </AppText>
       {parseAgreementText(bodyText).map(({ heading, text }, index) => (
-        <View key={index} className="gap-1.5">
+        <View key={index} className="gap-2">
           <AppText
             role="heading"
 
@@ -39,7 +39,14 @@ export function AgreementText({ bodyText }: { bodyText: string }): ReactElement 
           >
             {heading}
           </AppText>
-          {text ? <AppText selectable>{text}</AppText> : null}
+          {text
+            .split('\n')
+            .filter(Boolean)
+            .map((paragraph, paragraphIndex) => (
+              <AppText key={paragraphIndex} selectable>
+                {paragraph}
+              </AppText>
+            ))}
         </View>
       ))}
     </Card>

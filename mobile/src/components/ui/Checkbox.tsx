@@ -29,7 +29,11 @@ export function Checkbox({
         aria-checked={value}
         isDisabled={isDisabled}
         onPress={() => onChange(!value)}
-        className={mergeClasses(rowClass, isDisabled && 'opacity-40')}
+        className={mergeClasses(
+          rowClass,
+          content.description && 'items-start',
+          isDisabled && 'opacity-40',
+        )}
       >
         <View
           className={mergeClasses(
