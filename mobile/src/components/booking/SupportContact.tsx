@@ -17,7 +17,7 @@ export function SupportRow({ bookingId }: { bookingId?: string }): ReactElement 
       icon="help-buoy"
       tone="note"
       label="Contact support"
-      // An address has no space to wrap at.
+      // At large text the address would take several lines.
       description={isLargeText ? undefined : address}
       onPress={() => composeSupportMail(address, subject)}
     />

@@ -87,7 +87,7 @@ export function RequestForm({
     <>
       <AppText aria-live="polite" variant="label" className="text-center">
         {describeDateSelection(selectedRange)}
-        {terms && ` · ${formatMoney(sumAmounts(buildRentSchedule(terms)))} rent`}
+        {terms && ` · ${formatMoney(sumAmounts(buildRentSchedule(terms)))}\u00a0rent`}
       </AppText>
       <FieldError message={dateError} />
       <PriceChangeNotice listing={listing} wasRefused={isPriceRefused} />

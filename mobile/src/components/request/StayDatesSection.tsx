@@ -32,7 +32,7 @@ export function StayDatesSection({
       description={
         hasOneStretch
           ? `Available ${formatDateRanges(requestableDates)}`
-          : 'Choose days within one of these.'
+          : `Available in ${requestableDates.length} separate periods`
       }
     >
       <ChipRow>
