@@ -8,7 +8,7 @@ export function RoomPhotosLink({ bookingId }: { bookingId: string }): ReactEleme
       <ListRow
         icon="camera"
         label="Room photos"
-        description="Compare move-in with move-out"
+        description="Compare before and after"
         onPress={() => router.push(`/booking/${bookingId}/photos`)}
       />
     </ListGroup>
