@@ -33,4 +33,9 @@ defineScreens([
     setup: openBooking('tenant', 'paid_escrow', () => '/'),
     steps: (page) => page.getByText(/Move in May 15/).waitFor(),
   },
+  {
+    name: 'booking-attention-strip',
+    setup: openBooking('tenant', 'signed', () => '/'),
+    steps: (page) => page.getByText(/A booking needs you/).waitFor(),
+  },
 ]);

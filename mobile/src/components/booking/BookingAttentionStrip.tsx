@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AppText, Icon, SpringPressable } from '@/components/ui';
+import { AppText, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
 import { useBookingTasks } from '@/lib/api/bookings';
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -19,12 +19,14 @@ export function BookingAttentionStrip({ className }: { className?: string }): Re
       )}
     >
       <Icon name="time" size={18} color="accent" />
-      <AppText variant="label" color="accent" numberOfLines={1} className="flex-1">
-        {bookings.length === 1 ? 'A booking needs you' : `${bookings.length} bookings need you`}
-        <AppText variant="label" color="accent" className="font-regular">
-          {` · ${booking.listing.title}`}
+      <FontScaleLimit>
+        <AppText variant="label" color="accent" numberOfLines={1} className="flex-1">
+          {bookings.length === 1 ? 'A booking needs you' : `${bookings.length} bookings need you`}
+          <AppText variant="label" color="accent" className="font-regular">
+            {` · ${booking.listing.title}`}
+          </AppText>
         </AppText>
-      </AppText>
+      </FontScaleLimit>
       <Icon name="chevron-forward" size={16} color="accent" />
     </SpringPressable>
   );
