@@ -24,20 +24,24 @@ async function countLockWaiters() {
 
 /** Sends SIGSTOP to `serverProcess` while its edit of `listing` holds the row lock. */
 async function stopDuringEdit(serverProcess, provider, listing) {
-  await server.database.client.query({
-    text: `CREATE FUNCTION delay_edit() RETURNS trigger LANGUAGE plpgsql
-           AS 'BEGIN PERFORM pg_sleep(1); RETURN NEW; END';
-           CREATE TRIGGER delay_edit BEFORE UPDATE ON listings
-           FOR EACH ROW WHEN (NEW.title = 'Delayed') EXECUTE FUNCTION delay_edit()`,
+  await withClient(server.databaseUrl, async (client) => {
+    // The edit waits in the trigger until `client` disconnects.
+    await client.query(
+      `SELECT pg_advisory_lock(1);
+       CREATE FUNCTION delay_edit() RETURNS trigger LANGUAGE plpgsql SET lock_timeout = 0
+       AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NEW; END';
+       CREATE TRIGGER delay_edit BEFORE UPDATE ON listings
+       FOR EACH ROW WHEN (NEW.title = 'Delayed') EXECUTE FUNCTION delay_edit()`,
+    );
+    serverProcess
+      .connectUser(provider)
+      .patch(`/listings/${listing.id}`, { title: 'Delayed' })
+      .catch(() => undefined);
+    const statement =
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
+    await expect.poll(() => server.database.execute(statement)).toBe(1);
+    serverProcess.suspend();
   });
-  serverProcess
-    .connectUser(provider)
-    .patch(`/listings/${listing.id}`, { title: 'Delayed' })
-    .catch(() => undefined);
-  const statement =
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'";
-  await expect.poll(() => server.database.execute(statement)).toBe(1);
-  serverProcess.suspend();
 }
 
 test('a process stopped during an edit delays that listing alone', async ({ onTestFinished }) => {
