@@ -7,15 +7,20 @@ import { proposeTerms } from '../../support/proposals';
 const server = await shareBookingServer();
 const endDate = '2042-04-10';
 
-async function expectListToMatchBooking({ tenant, path }) {
-  const { items } = await tenant.get('/bookings');
-  expect([await tenant.get(path)]).toMatchObject(items);
+async function expectListToMatchBooking({ tenant, provider, path }) {
+  for (const party of [tenant, provider]) {
+    const { items } = await party.get('/bookings');
+    expect([await party.get(path)]).toMatchObject(items);
+  }
 }
 
 describe('a list describes a stay of many years as the booking itself does', () => {
-  test.each(['requested', 'released'])('while it is %s', async (state) => {
-    await expectListToMatchBooking(await createBooking(server, { state, endDate }));
-  });
+  test.each(['requested', 'signed', 'paid_escrow', 'released', 'refunded'])(
+    'while it is %s',
+    async (state) => {
+      await expectListToMatchBooking(await createBooking(server, { state, endDate }));
+    },
+  );
 
   test('with an open proposal', async () => {
     const stay = await createBooking(server, { state: 'released', endDate });

@@ -140,6 +140,15 @@ describe.each(['requested', 'signed'])('a repeated proposal on a %s booking', (s
     const { id } = await proposeTerms(tenant, path, { ...offer, depositCents: 400_00 });
     expect(id).not.toBe(proposal.id);
   });
+
+  test('is a new one when the open one has expired ahead of the sweep', async () => {
+    const { path, tenant, proposal } = await repeatProposal();
+    await server.database.execute(
+      'UPDATE booking_proposals SET expires_at = created_at WHERE id = $1',
+      [proposal.id],
+    );
+    expect((await proposeTerms(tenant, path, offer)).id).not.toBe(proposal.id);
+  });
 });
 
 describe('a pair', () => {
@@ -152,6 +161,12 @@ describe('a pair', () => {
     expect(await pair.listStates()).toEqual(['accepted', 'accepted']);
     expect(await listRents(pair)).toEqual([900_00, 900_00]);
     expect(await listAlertTitles(server, pair.teammate)).toContain('Offer made');
+  });
+
+  test('keeps its offer when the other teammate repeats it', async () => {
+    const { tenant, teammate, paths } = await createPairRequest(server);
+    const { id } = await proposeTerms(tenant, paths[0], offer);
+    expect(await proposeTerms(teammate, paths[1], offer)).toMatchObject({ id });
   });
 
   test('changes one by one after acceptance', async () => {
