@@ -57,5 +57,5 @@ module.exports = {
   // On an empty cache, a second worker would transform the same files at the same time.
   maxWorkers: 1,
   // On an empty cache, the first test also waits for Babel to transform the app's screens.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
