@@ -1,9 +1,16 @@
 import { z } from 'zod';
 import { createTextSchema } from '../core';
+import { isUnpaidState, type BookingState } from './transitions';
 
-export const SIGNATURE_DISCLOSURE =
-  'I agree to sign electronically. My typed name is my signature and binds me as one on paper ' +
-  'would. I can save a copy as a PDF, or cancel for free before paying.';
+export function getSignatureDisclosure(state: BookingState): string {
+  const alternative = isUnpaidState(state)
+    ? 'cancel for free before paying'
+    : 'keep the current agreement by not signing';
+  return (
+    'I agree to sign electronically. My typed name is my signature and binds me as one on paper ' +
+    `would. I can save a copy as a PDF, or ${alternative}.`
+  );
+}
 
 const agreementTermsSchema = z.object({
   listingTitle: z.string(),

@@ -76,6 +76,7 @@ function Signatures({ agreement, booking, onSign }: SigningProps): ReactElement 
         <SignatureForm
           key={agreement.bodySha256}
           agreement={agreement}
+          bookingState={booking.state}
           submitLabel="Sign agreement"
           onSign={onSign}
         />

@@ -1,7 +1,8 @@
 import {
-  SIGNATURE_DISCLOSURE,
+  getSignatureDisclosure,
   signatureInputSchema,
   type AgreementDraft,
+  type BookingState,
   type SignatureInput,
 } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
@@ -16,12 +17,14 @@ import { playSuccessHaptic } from '@/lib/haptics';
 
 interface SignatureFormProps {
   agreement: AgreementDraft;
+  bookingState: BookingState;
   submitLabel: string;
   onSign: (signature: SignatureInput) => Promise<unknown>;
 }
 
 export function SignatureForm({
   agreement,
+  bookingState,
   submitLabel,
   onSign,
 }: SignatureFormProps): ReactElement {
@@ -51,7 +54,7 @@ export function SignatureForm({
       />
       <Checkbox
         label="I agree to these terms"
-        description={SIGNATURE_DISCLOSURE}
+        description={getSignatureDisclosure(bookingState)}
         value={consent.field.value}
         onChange={consent.field.onChange}
         error={consent.fieldState.error?.message}

@@ -28,7 +28,12 @@ export function DraftSigning({ booking, draft, onSign, onEdit }: DraftSigningPro
       <KeyTerms terms={draft.terms} />
       <Button {...signatureAction} variant="soft" size="small" />
       <AgreementText bodyText={draft.bodyText} />
-      <SignatureForm agreement={draft} submitLabel="Sign and send" onSign={onSign} />
+      <SignatureForm
+        agreement={draft}
+        bookingState={booking.state}
+        submitLabel="Sign and send"
+        onSign={onSign}
+      />
     </ScrollBody>
   );
 }

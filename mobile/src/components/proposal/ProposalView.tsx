@@ -165,7 +165,12 @@ export function ProposalView({ booking, proposal, onSign }: ProposalViewProps): 
           <AgreementText bodyText={agreement.bodyText} />
           <ShareDraftButton buildHtml={() => buildProposedAgreementHtml(agreement)} />
           {canAccept && (
-            <SignatureForm agreement={agreement} submitLabel="Sign and accept" onSign={onSign} />
+            <SignatureForm
+              agreement={agreement}
+              bookingState={booking.state}
+              submitLabel="Sign and accept"
+              onSign={onSign}
+            />
           )}
         </Section>
       )}
