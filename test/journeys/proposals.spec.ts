@@ -54,6 +54,7 @@ test('a stay is extended with a new agreement, and the old one stays on record',
   await pickDate(tenantPage.getByRole('dialog'), '2027-09-03');
   await expect(getGroup(tenantPage, 'Left to pay')).toContainText('Aug 21, 2027$429.03');
   await pressButton(tenantPage, 'Review new agreement');
+  await expectScreenText(tenantPage, 'or keep the current agreement by not signing.');
   await submitSignature(tenantPage, tenant, 'Sign and send');
   await expectBookingStatus(tenantPage, 'Change proposed');
 
@@ -99,4 +100,19 @@ test('a payment whose answer was lost is reported, and the next rent is not offe
     '2027-05-01 95000 paid',
     '2027-06-01 95000 due',
   ]);
+});
+
+test('a payment that is seen only after its sheet closed is reported', async ({
+  server,
+  openApp,
+}) => {
+  const stay = await createStayInArrears(server);
+  const page = await openApp(stay.tenant, `/booking/${stay.id}/checkout`);
+  await pressButton(page, 'Pay $950.00');
+  await pressButton(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await stay.tenant.post(`${stay.path}/charge`);
+
+  await expect(page.getByText('$950.00 from Visa ending 4242 went through')).toBeVisible();
 });

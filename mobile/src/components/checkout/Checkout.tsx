@@ -18,18 +18,15 @@ export function Checkout({ booking }: { booking: Booking }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [sheetAmounts, setSheetAmounts] = useState<SheetAmounts>();
   const [hasPaid, setHasPaid] = useState(false);
-  // A charge whose result the sheet did not get: a slow one, a payer's, or one with a lost answer.
-  const [hasUnreportedCharge, setHasUnreportedCharge] = useState(false);
-  const isAwaitingAnswer = useIsMutating({ mutationKey: chargeMutationKey }) > 0;
+  const isAwaitingResponse = useIsMutating({ mutationKey: chargeMutationKey }) > 0;
   const isSheetClosed = useIsTopLayer();
-  const isChargePending = booking.pendingChargeCents > 0;
-  const amountDue = booking.actions.includes('pay') && !isChargePending ? booking.amountDue : null;
-
-  if (isSheetOpen && sheetAmounts && !isAwaitingAnswer) {
-    const hasNewCharge = isChargePending || booking.money.chargedCents > sheetAmounts.chargedCents;
-    if (hasNewCharge) setHasUnreportedCharge(true);
-    if (hasNewCharge || !amountDue) setIsSheetOpen(false);
-  }
+  // A charge whose result the sheet did not get: a slow one, a payer's, or one with a lost response.
+  const hasUnreportedCharge =
+    booking.pendingChargeCents > 0 ||
+    (sheetAmounts !== undefined && booking.money.chargedCents > sheetAmounts.chargedCents);
+  const amountDue =
+    booking.actions.includes('pay') && !hasUnreportedCharge ? booking.amountDue : null;
+  if (isSheetOpen && !amountDue && !isAwaitingResponse) setIsSheetOpen(false);
 
   useEffect(() => {
     if (hasPaid && isSheetClosed) router.dismissTo(`/stays?paid=${booking.id}`);
@@ -42,11 +39,10 @@ export function Checkout({ booking }: { booking: Booking }): ReactElement {
 
   function renderBody(): ReactElement {
     if (hasPaid) return <SkeletonPage />;
-    if (amountDue && !hasUnreportedCharge)
+    if (amountDue)
       return <CheckoutView booking={booking} amountDue={amountDue} onPay={openSheet} />;
     if (!isSheetClosed) return <SkeletonPage />;
-    if (isChargePending || hasUnreportedCharge)
-      return <Redirect href={`/booking/${booking.id}/payment`} />;
+    if (hasUnreportedCharge) return <Redirect href={`/booking/${booking.id}/payment`} />;
     return <UnavailableStep booking={booking} title="Nothing to pay right now" />;
   }
 
