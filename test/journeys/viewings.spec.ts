@@ -1,3 +1,4 @@
+import { createBooking } from '../support/bookings';
 import { storeMessages } from '../support/chat';
 import { createListingThread } from '../support/viewings';
 import { pressButton } from './account-actions';
@@ -27,6 +28,17 @@ test('two people in different zones arrange a viewing, and one cancels', async (
   await expect(seekerPage.getByRole('button', { name: 'Add to calendar' })).toBeVisible();
   await confirmAction(seekerPage, 'Cancel viewing', 'Cancel viewing');
   await expectScreenText(providerPage, /Propose a viewing.*Priya Nair cancelled a viewing/);
+});
+
+test('a chat offers a viewing only until the stay is paid', async ({ server, openApp }) => {
+  const { tenant, booking, path } = await createBooking(server, { state: 'signed' });
+  const page = await openApp(tenant, `/chat/${booking.threadId}`);
+  const offer = page.getByRole('button', { name: 'Propose a viewing' });
+  await offer.waitFor();
+
+  await tenant.post(`${path}/charge`);
+
+  await expect(offer).toBeHidden();
 });
 
 test('a link in a chat opens after showing its host', async ({ server, openApp }) => {

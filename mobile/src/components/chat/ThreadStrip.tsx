@@ -32,7 +32,7 @@ export function ThreadStrip({ thread }: { thread: Thread }): ReactElement | null
         </View>
         {canOpen && <Icon name="chevron-forward" size={18} color="outline" />}
       </SpringPressable>
-      {canSend && <ViewingStrip threadId={thread.id} />}
+      {canSend && <ViewingStrip thread={thread} />}
     </>
   );
 }
