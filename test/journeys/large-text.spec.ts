@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { applyVariant } from '../screens/variants';
-import { createConversation } from '../support/chat';
+import { createConversation, storeMessages } from '../support/chat';
 import { createListing } from '../support/listings';
 import { saveListingForAll } from '../support/teams';
 import { createUser } from '../support/users';
@@ -15,7 +15,7 @@ async function listCutWords(page: Page) {
     const walker = document.createTreeWalker(main, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const maxRight = Math.min(node.parentElement.getBoundingClientRect().right, innerWidth) + 1;
-      for (const { 0: word, index } of node.textContent.matchAll(/[^\s\u200B-]+/g)) {
+      for (const { 0: word, index } of node.textContent.matchAll(/[^\s-]+/g)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
@@ -65,4 +65,17 @@ test('the Inbox shows a whole name at 200% text', async ({ server, openApp }) =>
   await expectScreenText(page, 'Priya Nair');
 
   expect(await listCutWords(page)).not.toContain('Nair');
+});
+
+test('a link that wraps at 200% text is copied unchanged', async ({ server, openApp }) => {
+  const url = 'https://timetable.airport.example.com';
+  const { sender, threadId } = await createConversation(server);
+  await storeMessages(server, sender, threadId, [url]);
+  const page = await openApp(sender, `/chat/${threadId}`);
+  const link = page.getByText(/^https:/);
+  await link.waitFor();
+
+  expect((await listCutWords(page)).filter((word) => url.includes(word))).toEqual([]);
+  await link.selectText();
+  expect(await page.evaluate(() => getSelection().toString())).toContain(url);
 });
