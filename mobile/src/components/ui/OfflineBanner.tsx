@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { liveRegionProps, useAnnouncement } from '@/lib/announce';
 import { useIsOnline } from '@/lib/connectivity';
-import { maxCompactFontScale } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon } from './Icon';
 
 export function OfflineBanner(): ReactElement {
@@ -15,9 +15,11 @@ export function OfflineBanner(): ReactElement {
       {!isOnline && (
         <View className="flex-row items-center justify-center gap-2 bg-caution-wash px-4 py-1.5">
           <Icon name="cloud-offline" size={16} color="caution" />
-          <AppText maxFontSizeMultiplier={maxCompactFontScale} variant="label" color="caution">
-            Offline
-          </AppText>
+          <FontScaleLimit>
+            <AppText variant="label" color="caution">
+              Offline
+            </AppText>
+          </FontScaleLimit>
         </View>
       )}
     </View>
