@@ -4,12 +4,14 @@ import { Modal, ScrollView } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { queryClient } from '@/lib/api/query-client';
+import { writeStoredItem } from '@/lib/outbox-storage';
 import { showAlertBanner } from '@/store/alert-banner';
 import { useDeckFiltersStore } from '@/store/deck-filters';
-import { queueSwipe } from '@/store/swipes';
+import { queueSwipe, useSwipesStore } from '@/store/swipes';
 import { acceptSocket } from './fake-web-socket';
 import { imitateMislabelledParts, imitateUnparsedLocaleString } from './hermes';
-import { apiMock, renderApp } from './render-app';
+import { apiMock, renderApp, USER_ID } from './render-app';
 
 function buildCard(id, title) {
   return {
@@ -69,6 +71,19 @@ test.each([
 ])('a drag that %s keeps the card', async (_case, translationX, options) => {
   await dragTopCard(translationX, options);
   expect(screen.getByTestId('top-card')).toHaveTextContent(/First room/);
+});
+
+test("a refetch keeps hiding a card whose swipe is in another tab's outbox", async () => {
+  const swipe = { targetType: 'listing', targetId: 'first', direction: 'pass', clientId: 'id' };
+  await writeStoredItem(USER_ID, { id: 'item', position: 1, kind: 'swipe', swipe });
+  await act(async () => useSwipesStore.setState({ swipedIds: ['first'] }));
+  const items = [buildCard('first', 'First room'), buildCard('second', 'Renamed room')];
+  apiMock.onGet('/listings').reply(200, { items, nextCursor: null });
+
+  void queryClient.invalidateQueries();
+
+  await screen.findByText('Renamed room');
+  expect(screen.queryByText('First room', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a match that arrives under an open sheet shows once the sheet has closed', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { syncAcrossTabs } from '@/lib/other-tabs';
+import { readStoredItems } from '@/lib/outbox-storage';
 import { enqueueAction, useOutboxStore, type OutboxItem } from './outbox';
 import { createPersistOptions } from './persist-options';
 import { addSignOutListener } from './session';
@@ -70,11 +71,13 @@ export function isLikeItem(item: OutboxItem): boolean {
 }
 
 /** The swiped ids that the server has already answered for. */
-export function listSettledSwipeIds(): string[] {
-  const { isLoaded, items } = useOutboxStore.getState();
-  if (!isLoaded) return [];
-  const queuedIds = items.map(getSwipeTargetId);
-  return useSwipesStore.getState().swipedIds.filter((id) => !queuedIds.includes(id));
+export async function listSettledSwipeIds(): Promise<string[]> {
+  const { swipedIds } = useSwipesStore.getState();
+  const { userId, items } = useOutboxStore.getState();
+  if (!userId) return [];
+  // Another browser tab's queued swipes are in `swipedIds` and in storage, but not in `items`.
+  const queuedIds = [...items, ...(await readStoredItems(userId))].map(getSwipeTargetId);
+  return swipedIds.filter((id) => !queuedIds.includes(id));
 }
 
 /** False while `isEnabled` is false, so that the caller does not render for every swipe. */

@@ -38,7 +38,7 @@ export function useDeckQuery<Card extends DeckItem>(
   const query = usePagedQuery({
     queryKey,
     async fetchPage(cursor) {
-      const settledIds = listSettledSwipeIds();
+      const settledIds = await listSettledSwipeIds();
       const page = await fetchPage(cursor);
       // The server returns a card whose swipe it has answered only if that swipe was taken back.
       removeSwipedIds(page.items.map(({ id }) => id).filter((id) => settledIds.includes(id)));
