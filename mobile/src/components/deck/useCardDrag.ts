@@ -48,10 +48,11 @@ export function useCardDrag(
   );
 
   const resetDrag = useCallback(() => {
+    hasDragged.set(false);
     isDragging.set(false);
     isExiting.set(false);
     offsetX.set(0);
-  }, [isDragging, isExiting, offsetX]);
+  }, [hasDragged, isDragging, isExiting, offsetX]);
 
   const gesture = useMemo(
     () =>
