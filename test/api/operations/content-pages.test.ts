@@ -26,6 +26,10 @@ test.each(Object.entries(contentPageTitles))(
   },
 );
 
+test('lets the support address wrap at its @ and dots', async () => {
+  expect(await server.api.get('/help')).toContain('support<wbr />@semestay<wbr />.example</a>');
+});
+
 test("serves the operator's own text", async () => {
   await writeFile(path.join(CONTENT_DIR, 'terms.md'), '# Our terms');
   expect(await server.api.get('/terms')).toContain('<h1>Our terms</h1>');

@@ -15,9 +15,9 @@ import {
   type ContentPageName,
 } from '@semestay/contract/operations';
 import { LRUCache } from 'lru-cache';
-import { marked, type Token } from 'marked';
+import { Marked, type Token, type Tokens } from 'marked';
 import type { Context } from '../../context';
-import { Html } from './html';
+import { html, Html } from './html';
 import type { Page } from './layout';
 
 const styles = `
@@ -26,6 +26,15 @@ h2 { margin-top: 16px; }
 ol, ul { padding-left: 1.5em; }
 li + li { margin-top: 8px; }
 `;
+
+/** Lets an email address wrap before its @ and dots. `false` selects marked's default renderer. */
+function renderEmailLink({ href, text }: Tokens.Link): string | false {
+  if (href !== `mailto:${text}`) return false;
+  const segments = text.split(/(?=[@.])/).map((segment) => html`<wbr />${segment}`);
+  return html`<a href="${href}">${segments}</a>`.markup;
+}
+
+const marked = new Marked({ renderer: { link: renderEmailLink } });
 
 // The key is the text itself, so an edited file is parsed again.
 const tokensByMarkdown = new LRUCache<string, Token[]>({
