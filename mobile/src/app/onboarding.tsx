@@ -29,21 +29,24 @@ export default function OnboardingScreen(): ReactElement {
     </View>
   );
   const footer = (
-    <View className="flex-row gap-2">
-      {pageIndex > 0 && (
+    <>
+      <PageDots pageIndex={pageIndex} pageCount={onboardingCards.length} />
+      <View className="flex-row gap-2">
+        {pageIndex > 0 && (
+          <Button
+            label="Back"
+            variant="soft"
+            tone="neutral"
+            onPress={() => setPageIndex(pageIndex - 1)}
+          />
+        )}
         <Button
-          label="Back"
-          variant="soft"
-          tone="neutral"
-          onPress={() => setPageIndex(pageIndex - 1)}
+          label={isLastPage ? 'Finish' : 'Next'}
+          className="flex-1"
+          onPress={isLastPage ? finishOnboarding : () => setPageIndex(pageIndex + 1)}
         />
-      )}
-      <Button
-        label={isLastPage ? 'Finish' : 'Next'}
-        className="flex-1"
-        onPress={isLastPage ? finishOnboarding : () => setPageIndex(pageIndex + 1)}
-      />
-    </View>
+      </View>
+    </>
   );
 
   return (
@@ -51,7 +54,6 @@ export default function OnboardingScreen(): ReactElement {
       <PendingListingBanner />
       <ScrollBody footer={footer} className="px-0 pt-1">
         <OnboardingPager pageIndex={pageIndex} onChange={setPageIndex} />
-        <PageDots pageIndex={pageIndex} pageCount={onboardingCards.length} />
       </ScrollBody>
     </Screen>
   );

@@ -12,7 +12,7 @@ export function PageDots({ pageIndex, pageCount }: PageDotsProps): ReactElement 
       accessible
       role="img"
       aria-label={`Card ${pageIndex + 1} of ${pageCount}`}
-      className="flex-row gap-2 px-5"
+      className="flex-row justify-center gap-2 pb-1"
     >
       {Array.from({ length: pageCount }, (_, index) => (
         <View
