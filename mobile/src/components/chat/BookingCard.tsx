@@ -17,6 +17,28 @@ interface EventCardProps {
   children?: ReactNode;
 }
 
+/** Gives the bulleted items of `detail`, such as a viewing's times, a hanging indent. */
+function EventDetail({ detail }: { detail: string }): ReactElement {
+  const [summary, ...items] = detail.split('\n• ');
+  return (
+    <>
+      <AppText variant="label" color="muted" className="font-regular">
+        {summary}
+      </AppText>
+      {items.map((item, index) => (
+        <View key={index} className="flex-row gap-1.5">
+          <AppText aria-hidden variant="label" color="muted">
+            •
+          </AppText>
+          <AppText variant="label" color="muted" className="flex-1 font-regular">
+            {item.replace(/^ +/gm, '')}
+          </AppText>
+        </View>
+      ))}
+    </>
+  );
+}
+
 function EventCard({
   row: { sentAt, isLatestCard },
   title,
@@ -32,11 +54,7 @@ function EventCard({
         )}
         <View className="flex-1 gap-0.5">
           <AppText className="font-bold">{title}</AppText>
-          {detail !== '' && (
-            <AppText variant="label" color="muted" className="font-regular">
-              {detail}
-            </AppText>
-          )}
+          {detail !== '' && <EventDetail detail={detail} />}
           <AppText variant="caption" color="muted">
             {sentAt && formatClockTime(sentAt)}
           </AppText>

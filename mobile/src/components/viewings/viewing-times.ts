@@ -7,8 +7,10 @@ export interface Counterpart {
   timeZone: string;
 }
 
+/** A no-break space keeps AM or PM on the line of its hour. */
 export function formatViewingTime(time: string): string {
-  return formatInZone(new Date(time), getDeviceTimeZone(), viewingTimeFormat);
+  const text = formatInZone(new Date(time), getDeviceTimeZone(), viewingTimeFormat);
+  return text.replace(/ (?=[AP]M)/, '\u00A0');
 }
 
 /** A row's text: `time` on this device, and under it the counterpart's local time. */
