@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { AppText, FontScaleLimit, Icon, SpringPressable } from '@/components/ui';
 import { useBookingTasks } from '@/lib/api/bookings';
 import { mergeClasses } from '@/theme/merge-classes';
+import { useIsLargeText } from '@/theme/useFontScale';
 
 /** One line that leads to the bookings awaiting this user. It renders nothing without any. */
 export function BookingAttentionStrip({ className }: { className?: string }): ReactElement | null {
   const { data: bookings = [] } = useBookingTasks();
+  const isLargeText = useIsLargeText();
   const [booking] = bookings;
   if (!booking) return null;
 
@@ -22,9 +24,11 @@ export function BookingAttentionStrip({ className }: { className?: string }): Re
       <FontScaleLimit>
         <AppText variant="label" color="accent" numberOfLines={1} className="flex-1">
           {bookings.length === 1 ? 'A booking needs you' : `${bookings.length} bookings need you`}
-          <AppText variant="label" color="accent" className="font-regular">
-            {` · ${booking.listing.title}`}
-          </AppText>
+          {!isLargeText && (
+            <AppText variant="label" color="accent" className="font-regular">
+              {` · ${booking.listing.title}`}
+            </AppText>
+          )}
         </AppText>
       </FontScaleLimit>
       <Icon name="chevron-forward" size={16} color="accent" />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { UserBadges } from '@/components/profile/UserBadges';
 import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
 import type { ColorName } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/useFontScale';
 import { useTheme } from '@/theme/useTheme';
 import { useIsCompactCard } from './useIsCompactCard';
 
@@ -30,13 +31,19 @@ export function CardLayout({
   children,
 }: CardLayoutProps): ReactElement {
   const { colors } = useTheme();
-  const { fadeHeight, textClassName } = useIsCompactCard() ? compactLayout : regularLayout;
+  const isCompact = useIsCompactCard();
+  const hasSingleBadge = useIsLargeText() && isCompact;
+  const { fadeHeight, textClassName } = isCompact ? compactLayout : regularLayout;
   const isVerified = badges.idVerified || badges.confirmedSchool !== null;
   const illustration = <Illustration canShrink name={fallbackIllustration} />;
   const badgeRow = (
     <UserBadges
-      // Every account has a confirmed contact, so that badge gives way to the rarer ones.
-      badges={{ ...badges, contactConfirmed: badges.contactConfirmed && !isVerified }}
+      badges={{
+        ...badges,
+        confirmedSchool: hasSingleBadge && badges.idVerified ? null : badges.confirmedSchool,
+        // Every account has a confirmed contact, so that badge gives way to the rarer ones.
+        contactConfirmed: badges.contactConfirmed && !isVerified,
+      }}
       variant={photoUrl ? 'onPhoto' : 'regular'}
       className="z-10 mx-4 mt-4 shrink overflow-hidden"
     />
