@@ -3,6 +3,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import type { ColorName } from '@/theme/tokens';
 import { tones, type Tone } from '@/theme/tones';
 import { AppText } from './AppText';
+import { useIsExtraLargeText } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { SpringPressable } from './SpringPressable';
@@ -58,6 +59,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { surfaceClass, contentColor } = getButtonColors(variant, tone);
   const isSmall = size === 'small';
+  const canShowIcon = !useIsExtraLargeText() && !isLoading;
 
   return (
     <SpringPressable
@@ -74,7 +76,7 @@ export function Button({
       )}
     >
       {isLoading && <Spinner color={contentColor} />}
-      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={contentColor} />}
+      {canShowIcon && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={contentColor} />}
       <AppText
         variant={isSmall ? 'label' : 'body'}
         color={contentColor}
