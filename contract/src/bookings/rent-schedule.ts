@@ -8,6 +8,7 @@ import {
 } from '../core/dates';
 import { formatList } from '../core/format-list';
 import { formatMoney } from '../core/format-money';
+import { memoizeByDate } from '../core/memoize-by-date';
 
 /** A failed automatic charge is tried again this many days after its due date. */
 export const RENT_RETRY_DAYS = [1, 3, 5];
@@ -34,9 +35,9 @@ export interface BookingTerms extends StayTerms {
 }
 
 /** The minimum stay is one whole rent period. */
-export function getEarliestEndDate(startDate: CalendarDate): CalendarDate {
-  return addCalendarDays(addCalendarMonths(startDate, 1), -1);
-}
+export const getEarliestEndDate = memoizeByDate((startDate) =>
+  addCalendarDays(addCalendarMonths(startDate, 1), -1),
+);
 
 export function meetsMinimumStay(startDate: CalendarDate, endDate: CalendarDate): boolean {
   return endDate >= getEarliestEndDate(startDate);

@@ -4,6 +4,7 @@ export * from './endpoint';
 export * from './format-money';
 export * from './identifiers';
 export * from './limits';
+export * from './memoize-by-date';
 export * from './money';
 export * from './page';
 export * from './refusal-schema';

@@ -1,3 +1,4 @@
+import { compileFunction } from 'node:vm';
 import type pg from 'pg';
 
 /**
@@ -44,17 +45,12 @@ function toCamelCase(columnName: string): string {
   return columnName.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
 }
 
+/** V8 builds an object literal about ten times faster than it assigns the same keys in a loop. */
 function createRowBuilder(fields: pg.FieldDef[]): RowBuilder {
-  const keys = fields.map(({ name }) => toCamelCase(name));
-  // V8 turns an object that gains many computed keys into a hash table. A copy keeps its layout.
-  const emptyRow: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
-  return (columns) => {
-    const row = { ...emptyRow };
-    keys.forEach((key, index) => {
-      row[key] = columns[index];
-    });
-    return row;
-  };
+  const properties = fields.map(
+    ({ name }, index) => `${JSON.stringify(toCamelCase(name))}: columns[${index}]`,
+  );
+  return compileFunction(`return { ${properties.join(', ')} };`, ['columns']) as RowBuilder;
 }
 
 export function createQueryable(client: QueryClient): Queryable {

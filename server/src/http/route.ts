@@ -8,6 +8,7 @@ import {
   type EndpointResponse,
 } from '@semestay/contract/core';
 import type { Request, Response } from 'express';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { parseInput, RefusalError } from '../refusal-error';
 
@@ -56,6 +57,7 @@ export function defineRoute<E extends Endpoint>(
     input: RouteInput<E>,
   ) => EndpointResponse<E> | Promise<EndpointResponse<E> | Response>,
 ): Route {
+  const querySchema = endpoint.query && z.compile(endpoint.query);
   return {
     endpoint,
     handleRequest(context, caller, request, response) {
@@ -63,7 +65,7 @@ export function defineRoute<E extends Endpoint>(
         userId: caller?.userId,
         sessionId: caller?.sessionId,
         params: parsePathIds(request.params),
-        query: endpoint.query && parseInput(endpoint.query, request.query),
+        query: querySchema && parseInput(querySchema, request.query),
         body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
         request,
         response,

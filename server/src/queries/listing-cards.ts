@@ -43,7 +43,7 @@ export const CARD_COLUMNS = `
   listing.free_dates, listing.spots_total, listing.spots_filled,
   listing.spots_total - listing.spots_filled - listing.spots_reserved AS spots_open,
   listing.furnished, listing.utilities_included, listing.pets_allowed, listing.restricted_to_gender,
-  to_json(listing.photo_ids) AS photo_ids, listing.cover_placeholder,
+  listing.photo_ids, listing.cover_placeholder,
   listing.zip, listing.neighborhood, listing.area_radius_miles,
   listing.position_source, listing.coarse_lat, listing.coarse_lng,
   city.label AS city, city.country_code, city.time_zone,

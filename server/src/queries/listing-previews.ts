@@ -13,7 +13,7 @@ export interface ListingPreviewRow extends Omit<ListingPreview, 'openDates' | 'p
 const PREVIEW_COLUMNS = `
   room.id, room.title, room.room_name, room.room_type, room.price_cents, room.spots_total,
   room.spots_total - room.spots_filled - room.spots_reserved AS spots_open,
-  room.available_from, room.available_to, room.free_dates, to_json(room.photo_ids) AS photo_ids,
+  room.available_from, room.available_to, room.free_dates, room.photo_ids,
   cities.label AS city, cities.country_code, cities.time_zone`;
 
 export function findListingPreview(

@@ -99,7 +99,7 @@ const LISTING_COLUMNS = `
   room_name, bedrooms, bathrooms, housemate_count, utilities_cents,
   listings.lat, listings.lng, room_type, price_cents, deposit_cents, available_from, available_to,
   spots_total, spots_filled, spots_reserved, let_remaining_dates, free_dates,
-  to_json(photo_ids) AS photo_ids, to_json(amenities) AS amenities, cover_placeholder, furnished,
+  photo_ids, to_json(amenities) AS amenities, cover_placeholder, furnished,
   utilities_included, pets_allowed, restricted_to_gender, provider_lives_here, house_rules, landlord_consent,
   built_before_1978, taken_down_at IS NOT NULL AS is_taken_down, listings.created_at,
   listings.updated_at, cities.label AS city, cities.country_code, cities.time_zone`;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { createDatabase, createPool } from '../../../server/src/database/database';
 import { createLogger } from '../../../server/src/logger';
@@ -25,4 +26,13 @@ test('a datemultirange reads as ranges that include their last day', async () =>
       { from: '2027-07-01', to: '2027-12-31' },
     ],
   });
+});
+
+test.each([0, 1, 3])('a uuid[] of length %i reads as strings', async (length) => {
+  const ids = Array.from({ length }, () => randomUUID());
+  expect(await database.queryRow('SELECT $1::uuid[] AS ids', [ids])).toEqual({ ids });
+});
+
+test('a column name that is no identifier becomes a key', async () => {
+  expect(await database.queryRow('SELECT 1 AS "a"" }", 2')).toEqual({ 'a" }': 1, '?column?': 2 });
 });
