@@ -1,3 +1,5 @@
+import { FITS_FILTERS } from './listing-search';
+
 /** Where to look: one index probe, with `condition`, for each row of `cells`. */
 export interface Scope {
   cells: string;
@@ -70,7 +72,7 @@ export function buildRareScope(rareCondition: string): Scope {
   return {
     cells: `
       SELECT id, 1 AS ring, (SELECT distance FROM ${CELLS} WHERE cell.id = cell_id)
-      FROM listings WHERE status = 'active' AND ${rareCondition}`,
+      FROM listings listing WHERE status = 'active' AND ${rareCondition} AND ${FITS_FILTERS}`,
     condition: 'listing.id = cell.id',
   };
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@semestay/contract/core';
+import { limits, type CalendarDate } from '@semestay/contract/core';
 import type { Amenity, RoomType } from '@semestay/contract/listings';
 
 export interface SearchArea {
@@ -19,12 +19,10 @@ export interface ListingSearch extends SearchArea {
   earliestEndDates: CalendarDate[];
   /** A PostgreSQL daterange that must be free throughout. */
   dates?: string;
-  /** The last day of `dates`. */
-  lastDate?: CalendarDate;
   /** For near fits: a daterange that must not be free throughout. */
   uncoveredDates?: string;
   maxPrice?: number;
-  roomType?: RoomType;
+  roomTypes: RoomType[];
   minSpots?: number;
   furnished?: boolean;
   utilitiesIncluded?: boolean;
@@ -45,10 +43,9 @@ const SEARCH_FIELD_TYPES: Record<keyof ListingSearch, string> = {
   lng: 'float8',
   radiusMiles: 'float8',
   dates: 'daterange',
-  lastDate: 'date',
   uncoveredDates: 'daterange',
   maxPrice: 'integer',
-  roomType: 'room_type',
+  roomTypes: 'room_type[]',
   minSpots: 'integer',
   furnished: 'boolean',
   utilitiesIncluded: 'boolean',
@@ -73,14 +70,20 @@ export function declareSearch(json: string): string {
     CROSS JOIN to_listing_query(search.q) AS searched_words`;
 }
 
+/** In the form that `listings_by_room` can test. */
+export const FITS_ROOM = `
+  listing.room_type = ANY (search."roomTypes")
+  AND listing.price_cents <= coalesce(search."maxPrice", ${limits.amountCents})
+  AND greatest(listing.spots_total - listing.spots_filled - listing.spots_reserved, 0)
+    >= coalesce(search."minSpots", 0)
+  AND listing.furnished >= coalesce(search.furnished, false)
+  AND listing.utilities_included >= coalesce(search."utilitiesIncluded", false)
+  AND listing.pets_allowed >= coalesce(search."petsAllowed", false)
+  AND (listing.restricted_to_gender IS NOT NULL) >= coalesce(search."sameGender", false)`;
+
 // A filter that is off is NULL, so its comparison is NULL and coalesce passes it.
-const FITS_FILTERS = `coalesce(
-  listing.price_cents <= search."maxPrice"
-  AND listing.room_type = search."roomType"
-  AND listing.spots_total - listing.spots_filled - listing.spots_reserved >= search."minSpots"
-  AND (listing.furnished OR NOT search.furnished)
-  AND (listing.utilities_included OR NOT search."utilitiesIncluded")
-  AND (listing.pets_allowed OR NOT search."petsAllowed")
+export const FITS_FILTERS = `coalesce(
+  ${FITS_ROOM}
   AND listing.restricted_to_gender = nullif(viewer.gender, 'nonbinary')
   AND ((listing.restricted_to_gender = viewer.gender) IS TRUE OR NOT search."sameGender")
   AND listing.free_dates @> search.dates

@@ -1,77 +1,90 @@
-// Estimates which filter almost no listing passes. A wrong or stale estimate only costs time.
-import type { CalendarDate } from '@semestay/contract/core';
+// Estimates whether almost no listing passes a search's filters. A wrong estimate only costs time.
 import { millisecondsInMinute } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../database/queryable';
-import { buildTermCondition, declareSearch, type ListingSearch } from './listing-search';
+import { declareSearch, FITS_ROOM, type ListingSearch } from './listing-search';
 
-const SAMPLE_SIZE = 500;
-const RARE_SHARE = 0.005;
-const MAX_RARE_TERM_MATCHES = Math.floor(RARE_SHARE * SAMPLE_SIZE);
+const SAMPLE_SIZE = 2000;
+/** With more matches in the sample, a scan in the deck's order soon fills a page. */
+const MAX_SPARSE_MATCHES = 2;
+/** With more matches of one condition, reading them all takes longer than that scan. */
+const MAX_RARE_MATCHES = 20;
 
 /** Ids are random, so the first ones are a fair sample. */
 const SAMPLE = `(
-  SELECT words, amenities, price_cents, available_to FROM listings ORDER BY id LIMIT ${SAMPLE_SIZE}
-) sample`;
+  SELECT room_type, price_cents, spots_total, spots_filled, spots_reserved, restricted_to_gender,
+    furnished, utilities_included, pets_allowed, available_from, available_to, words, amenities
+  FROM listings WHERE status = 'active' ORDER BY id LIMIT ${SAMPLE_SIZE}
+) listing`;
 
-/** Only a rare listing is beyond one of these. */
-interface SampleBounds {
-  minPriceCents: number;
-  lastDate: CalendarDate;
+// The planner expects few rows from a closed range, and a third of all from an open one.
+const IS_LISTED_FOR_DATES = `
+  listing.available_to BETWEEN upper(search.dates) - 1 AND 'infinity'
+  AND listing.available_from <= lower(search.dates)`;
+
+/** SQL conditions that every result of `search` meets. Each has an index of its own. */
+function listIndexedConditions({ dates, q, amenities }: ListingSearch): string[] {
+  const termConditions = [];
+  if (q) termConditions.push('listing.words @@ searched_words');
+  if (amenities?.length) termConditions.push('listing.amenities @> search.amenities');
+
+  const conditions = [FITS_ROOM];
+  if (dates) conditions.push(IS_LISTED_FOR_DATES);
+  if (termConditions.length > 0) conditions.push(termConditions.join(' AND '));
+  return conditions;
 }
 
-const boundsByDatabase = new LRUCache<Queryable, SampleBounds>({
-  max: 1,
-  ttl: millisecondsInMinute,
-});
-const commonTerms = new LRUCache<string, true>({ max: 1000, ttl: millisecondsInMinute });
-
-async function findSampleBounds(database: Queryable): Promise<SampleBounds | undefined> {
-  const cachedBounds = boundsByDatabase.get(database);
-  if (cachedBounds) return cachedBounds;
-
-  const bounds = await database.queryOptionalRow<SampleBounds>(
-    `SELECT percentile_disc(${RARE_SHARE}) WITHIN GROUP (ORDER BY price_cents) AS min_price_cents,
-            percentile_disc(${RARE_SHARE}) WITHIN GROUP (ORDER BY available_to DESC) AS last_date
-     FROM ${SAMPLE} HAVING count(*) > 0`,
-  );
-  boundsByDatabase.set(database, bounds);
-  return bounds;
-}
-
-async function areTermsRare(database: Queryable, search: ListingSearch): Promise<boolean> {
-  const terms = JSON.stringify([search.q, search.amenities]);
-  if (commonTerms.has(terms)) return false;
-
+async function sampleRareCondition(
+  database: Queryable,
+  search: ListingSearch,
+): Promise<string | undefined> {
+  const conditions = listIndexedConditions(search);
+  const countColumns = conditions.map((condition) => `count(*) FILTER (WHERE ${condition})`);
   // The index of terms finds nothing for a `q` of only stop words.
-  const { areRare } = await database.queryRow<{ areRare: boolean }>(
-    `SELECT (search.q IS NULL OR searched_words IS NOT NULL) AND NOT EXISTS (
-       SELECT FROM ${SAMPLE} WHERE ${buildTermCondition('sample')} OFFSET ${MAX_RARE_TERM_MATCHES}
-     ) AS are_rare
-     FROM ${declareSearch('$1')}`,
+  const sparseSample = await database.queryOptionalRow<{ matchCounts: number[] }>(
+    `SELECT (SELECT json_build_array(${countColumns.join(', ')}) FROM ${SAMPLE}) AS match_counts
+     FROM ${declareSearch('$1')}
+     WHERE (search.q IS NULL OR searched_words IS NOT NULL) AND NOT EXISTS (
+       SELECT FROM ${SAMPLE} WHERE ${conditions.join(' AND ')} OFFSET ${MAX_SPARSE_MATCHES}
+     )`,
     [search],
   );
-  if (!areRare) commonTerms.set(terms, true);
-  return areRare;
+  if (!sparseSample) return undefined;
+
+  const minCount = Math.min(...sparseSample.matchCounts);
+  if (minCount > MAX_RARE_MATCHES) return undefined;
+  return conditions[sparseSample.matchCounts.indexOf(minCount)];
 }
 
-/** The SQL condition, on `listings`, of a rare filter of `search`. */
+/** The fields that the conditions read. */
+const FILTER_FIELDS = [
+  'roomTypes',
+  'maxPrice',
+  'minSpots',
+  'sameGender',
+  'furnished',
+  'utilitiesIncluded',
+  'petsAllowed',
+  'dates',
+  'amenities',
+  'q',
+] as const;
+
+const estimatesByFilters = new LRUCache<string, { rareCondition?: string }>({
+  max: 5000,
+  ttl: 10 * millisecondsInMinute,
+});
+
+/** The rarest indexed condition of `search`, when it is the quicker way to the results. */
 export async function findRareCondition(
   database: Queryable,
   search: ListingSearch,
 ): Promise<string | undefined> {
-  const bounds = await findSampleBounds(database);
-  if (!bounds) return undefined;
-
-  const { maxPrice = Infinity, lastDate, q, amenities } = search;
-  // The planner expects few rows from a closed range, and a third of all from an open one.
-  if (maxPrice < bounds.minPriceCents) return 'price_cents BETWEEN 0 AND search."maxPrice"';
-  if (lastDate && lastDate > bounds.lastDate)
-    return `available_to BETWEEN search."lastDate" AND 'infinity'`;
-
-  const termConditions = [];
-  if (q) termConditions.push('words @@ searched_words');
-  if (amenities?.length) termConditions.push('amenities @> search.amenities');
-  const areRare = termConditions.length > 0 && (await areTermsRare(database, search));
-  return areRare ? termConditions.join(' AND ') : undefined;
+  const filters = JSON.stringify(FILTER_FIELDS.map((field) => search[field]));
+  let estimate = estimatesByFilters.get(filters);
+  if (!estimate) {
+    estimate = { rareCondition: await sampleRareCondition(database, search) };
+    estimatesByFilters.set(filters, estimate);
+  }
+  return estimate.rareCondition;
 }

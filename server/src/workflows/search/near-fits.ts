@@ -53,7 +53,6 @@ async function listCandidates(
   const partSearch = {
     ...search,
     dates: toSqlDateRange(needed),
-    lastDate: needed.to,
     uncoveredDates: toSqlDateRange(stay),
   };
   const rows = await listDeckRows(context.database, partSearch, { rowLimit });

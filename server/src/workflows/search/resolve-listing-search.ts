@@ -6,6 +6,7 @@ import {
   type DateRange,
 } from '@semestay/contract/core';
 import { skipPastDays, type ListingFilters } from '@semestay/contract/discovery';
+import { roomTypeSchema } from '@semestay/contract/listings';
 import type { Context } from '../../context';
 import type { City } from '../../queries/cities';
 import type { ListingSearch } from '../../queries/listing-search';
@@ -34,7 +35,7 @@ export function buildListingSearch(
     localDates,
     earliestEndDates: localDates.map(getEarliestEndDate),
     dates: firstDate && toSqlDateRange({ from: firstDate, to: to ?? firstDate }),
-    lastDate: to ?? from,
+    roomTypes: filters.roomType ? [filters.roomType] : roomTypeSchema.options,
     ...filters,
     ...buildSearchArea(filters, city),
   };
