@@ -11,6 +11,7 @@ export const limits = {
   openReadsPerAccount: 40,
   /** A whole campus can share one address. */
   openReadsPerAddress: 400,
+  pipelinedRequests: 100,
   activeListings: 50,
   newListingsPerDay: 20,
   bookingRequestsPerDay: 30,

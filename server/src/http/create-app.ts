@@ -6,6 +6,7 @@ import { RefusalError } from '../refusal-error';
 import { createAppLinksRouter } from './app-links';
 import { createBurstPacer } from './burst-pacer';
 import { handleError } from './handle-error';
+import { limitPipelining } from './limit-pipelining';
 import { mapDatabaseOutage } from './map-database-outage';
 import { mountRoutes } from './mount-routes';
 import { fontRouter } from './pages/fonts';
@@ -19,7 +20,7 @@ export function createApp(context: Context, recordRequest?: RequestHandler): Exp
   app.disable('etag');
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUSTED_PROXIES);
-  app.use(createBurstPacer());
+  app.use(limitPipelining, createBurstPacer());
   if (recordRequest) app.use(recordRequest);
   app.use(createRequestLogger(context.logger));
   app.use(createSecurityHeaders(context.settings.PUBLIC_URL));
