@@ -34,17 +34,26 @@ function listIndexedConditions({ dates, q, amenities }: ListingSearch): string[]
   return conditions;
 }
 
+async function hasOnlyStopWords(database: Queryable, q: string): Promise<boolean> {
+  const { isEmpty } = await database.queryRow<{ isEmpty: boolean }>(
+    'SELECT to_listing_query($1) IS NULL AS is_empty',
+    [q],
+  );
+  return isEmpty;
+}
+
 async function sampleRareCondition(
   database: Queryable,
   search: ListingSearch,
 ): Promise<string | undefined> {
-  const conditions = listIndexedConditions(search);
+  // A `q` of only stop words passes every listing, but the index of terms finds none for it.
+  const ignoresWords = search.q && (await hasOnlyStopWords(database, search.q));
+  const conditions = listIndexedConditions(ignoresWords ? { ...search, q: undefined } : search);
   const countColumns = conditions.map((condition) => `count(*) FILTER (WHERE ${condition})`);
-  // The index of terms finds nothing for a `q` of only stop words.
   const sparseSample = await database.queryOptionalRow<{ matchCounts: number[] }>(
     `SELECT (SELECT json_build_array(${countColumns.join(', ')}) FROM ${SAMPLE}) AS match_counts
      FROM ${declareSearch('$1')}
-     WHERE (search.q IS NULL OR searched_words IS NOT NULL) AND NOT EXISTS (
+     WHERE NOT EXISTS (
        SELECT FROM ${SAMPLE} WHERE ${conditions.join(' AND ')} OFFSET ${MAX_SPARSE_MATCHES}
      )`,
     [search],

@@ -35,6 +35,10 @@ test('filters that exclude every listing only together have no rare condition', 
   expect(await findCondition({ maxPrice: 811_00, q: 'cellar' })).toBeUndefined();
 });
 
+test('a q of only stop words keeps the rare condition of another filter', async () => {
+  expect(await findCondition({ to: '2031-01-01', q: 'the' })).toContain('available_to');
+});
+
 // The estimate is made before the matching listings exist, and stays cached after that.
 describe.each([
   ['room_type', { minSpots: 7, q: 'common' }, { spotsTotal: 7, title: 'Common hall' }],
