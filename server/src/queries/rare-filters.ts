@@ -7,6 +7,8 @@ import { declareSearch, FITS_ROOM, type ListingSearch } from './listing-search';
 const SAMPLE_SIZE = 2000;
 /** With more matches in the sample, a scan in the deck's order soon fills a page. */
 const MAX_SPARSE_MATCHES = 2;
+/** Higher, because that scan reads the table to test each listing's words and amenities. */
+const MAX_SPARSE_MATCHES_WITH_TERMS = 10;
 /** With more matches of one condition, reading them all takes longer than that scan. */
 const MAX_RARE_MATCHES = 20;
 
@@ -49,12 +51,14 @@ async function sampleRareCondition(
   // A `q` of only stop words passes every listing, but the index of terms finds none for it.
   const ignoresWords = search.q && (await hasOnlyStopWords(database, search.q));
   const conditions = listIndexedConditions(ignoresWords ? { ...search, q: undefined } : search);
+  const hasTerms = Boolean(search.q || search.amenities?.length);
+  const maxMatches = hasTerms ? MAX_SPARSE_MATCHES_WITH_TERMS : MAX_SPARSE_MATCHES;
   const countColumns = conditions.map((condition) => `count(*) FILTER (WHERE ${condition})`);
   const sparseSample = await database.queryOptionalRow<{ matchCounts: number[] }>(
     `SELECT (SELECT json_build_array(${countColumns.join(', ')}) FROM ${SAMPLE}) AS match_counts
      FROM ${declareSearch('$1')}
      WHERE NOT EXISTS (
-       SELECT FROM ${SAMPLE} WHERE ${conditions.join(' AND ')} OFFSET ${MAX_SPARSE_MATCHES}
+       SELECT FROM ${SAMPLE} WHERE ${conditions.join(' AND ')} OFFSET ${maxMatches}
      )`,
     [search],
   );

@@ -35,6 +35,11 @@ test('filters that exclude every listing only together have no rare condition', 
   expect(await findCondition({ maxPrice: 811_00, q: 'cellar' })).toBeUndefined();
 });
 
+test('a word that five listings hold is rare', async () => {
+  await Promise.all(Array.from({ length: 5 }, () => publishListing({ title: 'Garden yurt' })));
+  expect(await findCondition({ q: 'yurt' })).toContain('words');
+});
+
 test('a q of only stop words keeps the rare condition of another filter', async () => {
   expect(await findCondition({ to: '2031-01-01', q: 'the' })).toContain('available_to');
 });
