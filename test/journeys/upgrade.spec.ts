@@ -54,7 +54,8 @@ async function holdApiRequests(page: Page) {
 
 test.beforeEach(({ allowNetworkErrors }) => allowNetworkErrors());
 
-for (const release of releases) {
+// 2.1.0 stores these in the same form as 2.0.0.
+for (const release of [release1, release2]) {
   test.describe(`from ${release.version}`, () => {
     test.use({ release });
 
@@ -74,6 +75,12 @@ for (const release of releases) {
       await page.goto('/app/listing/new');
       await expect(getField(page, 'Title')).toHaveValue('Half-written listing');
     });
+  });
+}
+
+for (const release of releases) {
+  test.describe(`from ${release.version}`, () => {
+    test.use({ release });
 
     test('a stored query cache crashes no screen', async ({ releasedDevice: page }) => {
       await holdApiRequests(page);

@@ -26,7 +26,8 @@ function loadRelease(version: string) {
 
 export const release1 = loadRelease('1.0.0');
 export const release2 = loadRelease('2.0.0');
-export const releases = [release1, release2];
+export const release2_1 = loadRelease('2.1.0');
+export const releases = [release1, release2, release2_1];
 
 /** Release 1.0.0 went on naming a deleted user and their listing in other people's alerts. */
 export function replaceDeletedNames(records: unknown) {
