@@ -19,6 +19,8 @@ export const bookingPlans = {
   extending: { tenantName: 'Jamal', listingTitle: 'Burns Park', requestDay: -52, days: [-45, 100] },
   overdue: { tenantName: 'Theo', listingTitle: 'Garden studio', requestDay: -40, days: [-34, 10] },
   ending: { tenantName: 'Ben', listingTitle: 'Burns Park', requestDay: -26, days: [-20, 70] },
+  payoutHeld: { tenantName: 'Leyla', listingTitle: 'Co-op beds', requestDay: -14, days: [-8, 35] },
+  disputed: { tenantName: 'Oliver', listingTitle: 'Co-op beds', requestDay: -9, days: [-1, 139] },
   arriving: {
     tenantName: 'Kenji',
     listingTitle: 'Room in a friendly',
@@ -26,6 +28,7 @@ export const bookingPlans = {
     days: [-3, 97],
   },
   filled: { tenantName: 'Ana', listingTitle: 'Room in a friendly', requestDay: -8, days: anaDays },
+  paused: { tenantName: 'Oliver', listingTitle: 'Luxury', requestDay: -5, days: [140, 230] },
   reversed: {
     tenantName: 'Arjun',
     listingTitle: 'Garden studio',

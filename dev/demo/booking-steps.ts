@@ -94,7 +94,7 @@ export function scheduleRunningStay(state: DemoState, plan: BookingPlan): void {
     saveArrivalInstructions(context, provider, {
       keys: 'Ring at the front door, and I will hand them over.',
       door: '',
-      wifi: 'AlderRow, password porch-swing-3',
+      wifi: 'HomeNetwork, password porch-swing-3',
       contact: '',
     }),
   );

@@ -9,7 +9,7 @@ afterAll(server.stop);
 await seedDemoData(server.context.settings, server.context);
 await server.runDueWork();
 
-const [ana, marcus, kenji] = await Promise.all(
+const [ana, marcus, kenji, oliver, caleb] = await Promise.all(
   testLogins.map(async ({ contact, password }) => {
     const contactField = contact.includes('@') ? 'email' : 'phone';
     const { token } = await server.api.post('/auth/login', { [contactField]: contact, password });
@@ -118,6 +118,28 @@ test('shows the seeker a listing in the next town', async () => {
 test('tells the provider of a chargeback', async () => {
   const { items } = await marcus.get('/activity');
   expect(items.map(({ title }) => title)).toContain('Payment reversed');
+});
+
+test('gives the provider one month of waived rent', async () => {
+  const { items } = await marcus.get('/bookings');
+  const { id } = items.find(({ counterpart }) => counterpart.name === 'Jamal Wright');
+  const { rentPeriods } = await marcus.get(`/bookings/${id}`);
+  expect(rentPeriods.slice(0, 3).map(({ status }) => status)).toEqual(['paid', 'waived', 'due']);
+});
+
+test('gives a tenant a booking that a suspension has paused', async () => {
+  const { items } = await oliver.get('/bookings');
+  expect(items.map(({ status }) => status.label)).toContain('Booking paused');
+});
+
+test('gives the unverified provider a dispute to answer', async () => {
+  const { items } = await caleb.get('/bookings');
+  expect(items.flatMap(({ actions }) => actions)).toContain('reply_to_dispute');
+});
+
+test('gives the unverified provider a held payout', async () => {
+  const { items } = await caleb.get('/payouts');
+  expect(items.map(({ state }) => state)).toContain('held');
 });
 
 test("lists the provider's alerts newest first", async () => {

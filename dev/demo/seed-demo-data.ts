@@ -19,6 +19,7 @@ import { seedPeople } from './seed-people';
 import { scheduleSafetyCases } from './seed-safety';
 import { seedSavedListings, seedSavedSearch } from './seed-saved-listings';
 import { scheduleSplitStays, seedGenders } from './seed-searches';
+import { scheduleStayProblems } from './seed-stay-problems';
 import { Timeline } from './timeline';
 
 /** One connection holds the transaction, and the password attempt limiter takes its own. */
@@ -40,6 +41,7 @@ async function seedHistory(state: DemoState): Promise<void> {
   scheduleSplitStays(state);
   scheduleMoveIn(state);
   schedulePayments(state);
+  scheduleStayProblems(state);
   scheduleSafetyCases(state);
   await timeline.runSteps(state.context);
 }

@@ -15,6 +15,7 @@ import { bookingPlans } from './booking-plans';
 import {
   scheduleBookingStep,
   schedulePaidBooking,
+  scheduleRunningStay,
   scheduleSentAgreement,
   signWithProfileName,
   type DemoBooking,
@@ -80,7 +81,12 @@ async function seedChargeback(context: Context, { tenant }: DemoBooking): Promis
 }
 
 export function schedulePayments(state: DemoState): void {
-  const { arriving, reversed, processing } = bookingPlans;
+  const { arriving, reversed, processing, payoutHeld } = bookingPlans;
+  // Caleb has neither verified his identity nor added a payout account.
+  state.timeline.scheduleStep(payoutHeld.requestDay, ({ database }) =>
+    setInstrument(database, state.users.getId('Caleb'), 'payout_account', null),
+  );
+  scheduleRunningStay(state, payoutHeld);
   scheduleBookingStep(state, arriving, -4, seedCoveredRent);
   schedulePaidBooking(state, reversed);
   scheduleBookingStep(state, reversed, -0.7, seedChargeback);

@@ -1,8 +1,9 @@
 import { deleteAccount } from '../../server/src/workflows/accounts/delete-account';
 import { blockUser } from '../../server/src/workflows/people/safety/blocks';
 import { createReport } from '../../server/src/workflows/people/safety/create-report';
+import { sweepBookings } from '../run-due-work';
 import { bookingPlans } from './booking-plans';
-import { scheduleRequest } from './booking-steps';
+import { schedulePaidBooking, scheduleRequest } from './booking-steps';
 import type { DemoState } from './demo-state';
 import { scheduleInquiry } from './seed-conversations';
 import { DEMO_PASSWORD } from './test-logins';
@@ -36,6 +37,19 @@ function scheduleTakedown(state: DemoState): void {
   );
 }
 
+/** Oliver has paid the same scammer, whose suspension pauses that booking. */
+function scheduleSuspension(state: DemoState): void {
+  schedulePaidBooking(state, bookingPlans.paused);
+  state.timeline.scheduleStep(0, async (context) => {
+    // The takedown, and not the suspension, ends Ana's request.
+    await sweepBookings(context);
+    await context.database.execute('SELECT support.suspend_account($1, $2)', [
+      state.users.getId('Rex'),
+      'Asked two people to use Zelle.',
+    ]);
+  });
+}
+
 function scheduleDeletedAccount(state: DemoState): void {
   scheduleInquiry(state, { seekerName: 'Tess', listingTitle: 'Burns Park', day: -12 }, [
     { body: 'Is there somewhere to park?' },
@@ -48,6 +62,7 @@ function scheduleDeletedAccount(state: DemoState): void {
 
 export function scheduleSafetyCases(state: DemoState): void {
   scheduleTakedown(state);
+  scheduleSuspension(state);
   scheduleDeletedAccount(state);
   scheduleInquiry(state, { seekerName: 'Rex', listingTitle: 'Burns Park', day: -6 }, [
     { body: 'I will take a room. Can I send you the deposit by Zelle today?' },

@@ -17,4 +17,13 @@ export const testLogins = [
     description:
       'Kenji has paid into escrow and moves in on the day of seeding. His father covers the rent',
   },
+  {
+    contact: 'oliver@semestay.example',
+    description: 'Oliver has disputed his move-in, and a suspension has paused his next booking',
+  },
+  {
+    contact: 'caleb@semestay.example',
+    description:
+      'Caleb has that dispute to answer, and a payout that waits for his ID and bank account',
+  },
 ].map((login) => ({ ...login, password: DEMO_PASSWORD }));

@@ -71,7 +71,7 @@ export function IdentityCard({ summary }: { summary: PayoutSummary }): ReactElem
         <Notice
           tone="caution"
           icon="pause-circle"
-          message={`${formatMoney(heldCents)} is held for you. It is paid out as soon as your identity is verified.`}
+          message={`${formatMoney(heldCents)} is held for you. It can’t be paid out until your identity is verified.`}
         />
       )}
       {canStart && !hasIdentityChecks && (
