@@ -1,6 +1,7 @@
 export * from './date-schemas';
 export * from './dates';
 export * from './endpoint';
+export * from './format-list';
 export * from './format-money';
 export * from './identifiers';
 export * from './limits';

@@ -4,7 +4,12 @@ import {
   type RemainingDatesOffer,
 } from '@semestay/contract/bookings';
 import { getDisplayName } from '@semestay/contract/chat';
-import { formatCalendarDate, formatDateRange, formatMoney } from '@semestay/contract/core';
+import {
+  formatCalendarDate,
+  formatDateRange,
+  formatList,
+  formatMoney,
+} from '@semestay/contract/core';
 import { router } from 'expo-router';
 import { showToast } from '@/components/ui';
 import { applyBookingChange, sendBookingCommand } from '@/lib/api/bookings';
@@ -41,7 +46,7 @@ function describeOffer({ dates, rentCents }: RemainingDatesOffer): Confirmation[
     ({ from, to }) => `${formatCalendarDate(from, 'MMM d')} to ${formatCalendarDate(to, 'MMM d')}`,
   );
   return {
-    label: `Keep ${stretches.join(' and ')} on offer?`,
+    label: `Keep ${formatList(stretches)} on offer?`,
     description: `That is ${formatMoney(rentCents)} more.`,
   };
 }
@@ -71,7 +76,7 @@ function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
     ? ` at ${formatMoney(booking.rentCents)} a month, and sets the open offer aside`
     : '';
   return {
-    title: `Accept ${names.join(' and ')}?`,
+    title: `Accept ${formatList(names)}?`,
     message: `${condition}This reserves ${spots} for ${dates}${price}. You send the agreement next, and anyone can cancel for free until it is paid.`,
     confirmLabel: names.length === 1 ? 'Accept request' : 'Accept both',
     option,
@@ -89,7 +94,7 @@ function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
 function buildDeclineConfirmation(booking: BookingSummary): Confirmation {
   const names = listApplicantNames(booking);
   return {
-    title: `Decline ${names.join(' and ')}?`,
+    title: `Decline ${formatList(names)}?`,
     message: 'We’ll let them know so they can keep looking. This can’t be undone.',
     confirmLabel: names.length === 1 ? 'Decline request' : 'Decline both',
     isDestructive: true,

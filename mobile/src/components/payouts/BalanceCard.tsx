@@ -1,5 +1,5 @@
 import type { PayoutSummary } from '@semestay/contract/bookings';
-import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
+import { formatCalendarDate, formatList, formatMoney } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, KeyValueRow } from '@/components/ui';
@@ -13,8 +13,8 @@ function describeNextPayout(summary: PayoutSummary): string {
   const conditions = [
     nextPayoutEscrowCents > 0 && 'move-in is confirmed',
     idStatus !== 'verified' && 'your identity is verified',
-  ].filter(Boolean);
-  return conditions.length > 0 ? `${date}, if ${conditions.join(' and ')}` : date;
+  ].filter((condition) => condition !== false);
+  return conditions.length > 0 ? `${date}, if ${formatList(conditions)}` : date;
 }
 
 /** The next payout and the balances above zero. It renders nothing without either. */

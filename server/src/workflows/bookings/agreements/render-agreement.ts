@@ -10,7 +10,7 @@ import {
   type AgreementTerms,
   type RentPlan,
 } from '@semestay/contract/bookings';
-import { formatCalendarDate, formatMoney } from '@semestay/contract/core';
+import { formatCalendarDate, formatList, formatMoney } from '@semestay/contract/core';
 import { roomTypeLabels, type LandlordConsent } from '@semestay/contract/listings';
 import type { AgreementSource } from '../../../queries/agreements';
 import { isTooSmallToCharge } from '../payments/money-records';
@@ -104,7 +104,7 @@ function renderHouseRules(houseRules: string): Section {
 
 /** The text that both parties sign. It is stored, so a change here affects only new agreements. */
 export function renderAgreement(input: AgreementInput): string {
-  const retryDays = new Intl.ListFormat('en-GB').format(RENT_RETRY_DAYS.map(String));
+  const retryDays = formatList(RENT_RETRY_DAYS.map(String));
   const { roomType, roomName, utilitiesIncluded, houseRules, landlordConsent, builtBefore1978 } =
     input.homeTerms;
   const room = roomName ? ` in “${roomName}”` : '';

@@ -1,5 +1,5 @@
 import { getOtherRole, isClosedState, type BookingRole } from '@semestay/contract/bookings';
-import { formatCalendarDate, formatDateRange } from '@semestay/contract/core';
+import { formatCalendarDate, formatDateRange, formatList } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { takeUnrefundedDeposit } from '../../../queries/deposit-returns';
 import type { PaymentPurpose, PendingPayment } from '../../../queries/payments';
@@ -20,7 +20,7 @@ function itemizeRent({ booking }: BookingChange, payment: PendingPayment): Itemi
   const periods = listRentPeriodsOfPayment(booking, payment, rentCents);
   const dateRanges = periods.map(({ dueDate, endDate }) => formatDateRange(dueDate, endDate));
   return {
-    purpose: `Rent for ${dateRanges.join(' and ')}${depositCents > 0 ? ', and the deposit' : ''}`,
+    purpose: `Rent for ${formatList(dateRanges)}${depositCents > 0 ? ', and the deposit' : ''}`,
     lines: [
       ...periods.map(({ dueDate, amountCents }) => ({
         label: `Rent from ${formatCalendarDate(dueDate)}`,
@@ -62,9 +62,11 @@ async function itemizeRefund(
     ? getRefundedEscrowDeposit(booking, amountCents)
     : await takeUnrefundedDeposit(transaction, booking.id, maxDepositCents);
   const rentCents = amountCents - depositCents;
-  const subjects = [rentCents > 0 && 'rent', depositCents > 0 && 'the deposit'].filter(Boolean);
+  const subjects = [rentCents > 0 && 'rent', depositCents > 0 && 'the deposit'].filter(
+    (subject) => subject !== false,
+  );
   return {
-    purpose: `Refund of ${subjects.join(' and ')}`,
+    purpose: `Refund of ${formatList(subjects)}`,
     lines: [
       { label: 'Rent refunded', amountCents: rentCents },
       { label: 'Deposit refunded', amountCents: depositCents },
