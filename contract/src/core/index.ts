@@ -1,3 +1,4 @@
+export * from './address-breaks';
 export * from './date-schemas';
 export * from './dates';
 export * from './endpoint';

@@ -6,6 +6,7 @@ export { DISPUTE_WINDOW_HOURS, isPaidState } from '../bookings/transitions';
 export { chatRefusals } from '../chat/refusals';
 export { SOCKET_PATH, SOCKET_PROTOCOL } from '../chat/socket-constants';
 export { buildMessageAlert } from '../chat/wording';
+export { hasAddress, splitAtAddressBreaks } from '../core/address-breaks';
 export {
   countDaysBetween,
   formatCalendarDate,

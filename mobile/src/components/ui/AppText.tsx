@@ -1,10 +1,11 @@
+import { hasAddress } from '@semestay/contract/schemaless';
 import { use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { getFontLimitStyle, isBrowser } from '@/lib/browser';
 import { mergeClasses } from '@/theme/merge-classes';
 import { maxFontScale, maxTitleFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
 import { MaxFontScaleContext } from './FontScaleLimit';
-import { hasAddress, WrappedAddresses } from './WrappedAddresses';
+import { WrappedAddresses } from './WrappedAddresses';
 
 const variantClasses: Record<TextVariant, string> = {
   display: 'text-display font-black tracking-[-0.8px]',

@@ -9,6 +9,7 @@ import {
   PROPOSAL_HOURS,
   REQUEST_TIMEOUT_DAYS,
 } from '@semestay/contract/bookings';
+import { splitAtAddressBreaks } from '@semestay/contract/core';
 import {
   contentPageNames,
   contentPageTitles,
@@ -27,10 +28,10 @@ ol, ul { padding-left: 1.5em; }
 li + li { margin-top: 8px; }
 `;
 
-/** Lets an email address wrap before its @ and dots. `false` selects marked's default renderer. */
+/** Lets an email address wrap. `false` selects marked's default renderer. */
 function renderEmailLink({ href, text }: Tokens.Link): string | false {
   if (href !== `mailto:${text}`) return false;
-  const segments = text.split(/(?=[@.])/).map((segment) => html`<wbr />${segment}`);
+  const segments = splitAtAddressBreaks(text).map((segment) => html`<wbr />${segment}`);
   return html`<a href="${href}">${segments}</a>`.markup;
 }
 
