@@ -1,4 +1,5 @@
 export * from './alerts';
+export * from './card-body';
 export * from './endpoints';
 export * from './messages';
 export * from './refusals';

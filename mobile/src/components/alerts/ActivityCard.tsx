@@ -2,7 +2,7 @@ import type { ActivityItem } from '@semestay/contract/chat';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, IconTile, useIsExtraLargeText } from '@/components/ui';
+import { AppText, Card, Decoration, IconTile } from '@/components/ui';
 import { useServerNow } from '@/lib/api/server-info';
 import { formatRecentTime } from '@/lib/format-message-time';
 import { categoryStyles } from './alert-categories';
@@ -10,11 +10,12 @@ import { categoryStyles } from './alert-categories';
 export function ActivityCard({ item }: { item: ActivityItem }): ReactElement {
   const { icon, tone } = categoryStyles[item.category];
   const time = formatRecentTime(item.createdAt, useServerNow());
-  const isExtraLargeText = useIsExtraLargeText();
 
   return (
     <Card onPress={() => router.navigate(item.path)} className="flex-row">
-      {!isExtraLargeText && <IconTile icon={icon} tone={tone} />}
+      <Decoration>
+        <IconTile icon={icon} tone={tone} />
+      </Decoration>
       <View className="flex-1 gap-1">
         <AppText className="font-bold">{item.title}</AppText>
         <AppText variant="label" color="muted" numberOfLines={10} className="font-regular">

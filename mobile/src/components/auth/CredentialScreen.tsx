@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { PendingListingBanner } from '@/components/listing-share/PendingListingBanner';
 import {
   AppText,
+  Decoration,
   IconButton,
   IconTile,
   Logo,
   Screen,
   ScrollBody,
   SubmitButton,
-  useIsExtraLargeText,
   type IconName,
 } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
@@ -39,7 +39,6 @@ export function CredentialScreen<Input extends FieldValues, Output>({
   submitLabel,
   children,
 }: CredentialScreenProps<Input, Output>): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   // The error is pinned with the button, above an open keyboard, until the next edit.
   const [dismissedError, setDismissedError] = useState<unknown>(null);
   useEffect(
@@ -69,7 +68,11 @@ export function CredentialScreen<Input extends FieldValues, Output>({
     <Screen title={title} header={header} backHref={backHref}>
       <PendingListingBanner />
       <ScrollBody footer={footer}>
-        {icon && !isExtraLargeText && <IconTile icon={icon} size="large" />}
+        {icon && (
+          <Decoration>
+            <IconTile icon={icon} size="large" />
+          </Decoration>
+        )}
         <View className="gap-2 pb-2">
           <AppText role="heading" variant="heading">
             {title}

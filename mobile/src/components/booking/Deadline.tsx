@@ -1,7 +1,7 @@
 import type { BookingSummary } from '@semestay/contract/bookings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, useIsExtraLargeText } from '@/components/ui';
+import { AppText, Decoration, Icon } from '@/components/ui';
 import { getDeviceTimeZone } from '@/lib/api/server-info';
 import { formatInstantInZone } from '@/lib/format-instant';
 
@@ -14,7 +14,6 @@ export function Deadline({
   /** Replaces the deadline's own label. */
   label?: string;
 }): ReactElement | null {
-  const isExtraLargeText = useIsExtraLargeText();
   const { deadline, timeZone } = booking;
   if (!deadline) return null;
   const listingTime = formatInstantInZone(deadline.at, timeZone);
@@ -22,7 +21,9 @@ export function Deadline({
 
   return (
     <View accessible className="flex-row gap-2">
-      {!isExtraLargeText && <Icon name="time-outline" size={18} color="muted" />}
+      <Decoration>
+        <Icon name="time-outline" size={18} color="muted" />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <AppText variant="label" color="muted" className="font-regular">
           {label ?? deadline.label}

@@ -2,7 +2,7 @@ import type { UserSummary } from '@semestay/contract/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UserBadges } from '@/components/profile/UserBadges';
-import { AppText, Avatar, Icon, SpringPressable, useIsExtraLargeText } from '@/components/ui';
+import { AppText, Avatar, Decoration, Icon, SpringPressable } from '@/components/ui';
 import { maxTitleFontScale } from '@/theme/tokens';
 
 interface PersonRowProps {
@@ -22,11 +22,12 @@ export function PersonRow({
   hasBadgeIcons = true,
   onPress,
 }: PersonRowProps): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   const rowClass = 'min-h-11 flex-row items-center gap-3';
   const content = (
     <>
-      {!isExtraLargeText && <Avatar name={person.name} photoUrl={person.photoUrl} size={size} />}
+      <Decoration>
+        <Avatar name={person.name} photoUrl={person.photoUrl} size={size} />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <AppText maxFontSizeMultiplier={maxTitleFontScale} className="shrink font-bold">

@@ -1,60 +1,57 @@
 import { getProposalHeadline, type Booking } from '@semestay/contract/bookings';
+import { parseCardBody, type CardContent } from '@semestay/contract/chat';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { BookingMainAction } from '@/components/booking/BookingNextAction';
 import { getCounterpartName } from '@/components/booking/party-names';
 import { ProposalCard } from '@/components/proposal/ProposalCard';
-import { AppText, Button, Card, IconTile, useIsExtraLargeText } from '@/components/ui';
+import { AppText, Button, Card, Decoration, IconTile } from '@/components/ui';
 import { useBooking } from '@/lib/api/bookings';
 import { formatClockTime } from '@/lib/format-message-time';
 import type { ChatRow } from './chat-rows';
 
-interface EventCardProps {
+interface EventCardProps extends Required<CardContent> {
   row: ChatRow;
-  title: string;
-  detail: string;
   children?: ReactNode;
 }
 
-/** Gives the bulleted items of `detail`, such as a viewing's times, a hanging indent. */
-function EventDetail({ detail }: { detail: string }): ReactElement {
-  const [summary, ...items] = detail.split('\n• ');
+function BulletItem({ text }: { text: string }): ReactElement {
   return (
-    <>
-      <AppText variant="label" color="muted" className="font-regular">
-        {summary}
+    <View className="flex-row gap-1.5">
+      <AppText aria-hidden variant="label" color="muted">
+        •
       </AppText>
-      {items.map((item, index) => (
-        <View key={index} className="flex-row gap-1.5">
-          <AppText aria-hidden variant="label" color="muted">
-            •
-          </AppText>
-          <AppText variant="label" color="muted" className="flex-1 font-regular">
-            {item.replace(/^ +/gm, '')}
-          </AppText>
-        </View>
-      ))}
-    </>
+      <AppText variant="label" color="muted" className="flex-1 font-regular">
+        {text}
+      </AppText>
+    </View>
   );
 }
 
 function EventCard({
   row: { sentAt, isLatestCard },
   title,
-  detail,
+  text,
+  items,
   children,
 }: EventCardProps): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   return (
     <Card className="my-1 w-full max-w-[400px] self-center">
       <View className="flex-row gap-3">
-        {!isExtraLargeText && (
+        <Decoration>
           <IconTile icon="calendar" tone={isLatestCard ? 'accent' : 'neutral'} />
-        )}
+        </Decoration>
         <View className="flex-1 gap-0.5">
           <AppText className="font-bold">{title}</AppText>
-          {detail !== '' && <EventDetail detail={detail} />}
+          {text !== '' && (
+            <AppText variant="label" color="muted" className="font-regular">
+              {text}
+            </AppText>
+          )}
+          {items.map((item, index) => (
+            <BulletItem key={index} text={item} />
+          ))}
           <AppText variant="caption" color="muted">
             {sentAt && formatClockTime(sentAt)}
           </AppText>
@@ -80,7 +77,7 @@ function LatestEventCard({
 }: EventCardProps & { bookingId: string }): ReactElement {
   const { data: booking } = useBooking(bookingId);
   return (
-    <EventCard {...card} detail={describeProposer(booking, card.title) ?? card.detail}>
+    <EventCard {...card} text={describeProposer(booking, card.title) ?? card.text}>
       <View className="gap-2">
         {booking && <ProposalCard booking={booking} />}
         {booking && <BookingMainAction booking={booking} />}
@@ -98,8 +95,7 @@ function LatestEventCard({
 
 export function BookingCard({ row }: { row: ChatRow }): ReactElement {
   const { bookingId, body } = row.content;
-  const [title = '', ...detailLines] = body.split('\n');
-  const card = { row, title, detail: detailLines.join('\n') };
+  const card = { row, ...parseCardBody(body) };
   return row.isLatestCard && bookingId ? (
     <LatestEventCard {...card} bookingId={bookingId} />
   ) : (

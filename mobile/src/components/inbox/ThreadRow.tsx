@@ -2,14 +2,7 @@ import { getDisplayName, type InboxThread } from '@semestay/contract/chat';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  Avatar,
-  CountBadge,
-  Icon,
-  SpringPressable,
-  useIsExtraLargeText,
-} from '@/components/ui';
+import { AppText, Avatar, CountBadge, Decoration, Icon, SpringPressable } from '@/components/ui';
 import { useServerNow } from '@/lib/api/server-info';
 import { formatRecentTime } from '@/lib/format-message-time';
 import { chatDrafts } from '@/store/chat-drafts';
@@ -35,7 +28,6 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
     clockOffsetMs: now.getTime() - Date.now(),
   });
   const isLargeText = useIsLargeText();
-  const isExtraLargeText = useIsExtraLargeText();
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? 'foreground' : 'muted';
 
@@ -44,9 +36,9 @@ export function ThreadRow({ thread }: { thread: InboxThread }): ReactElement {
       onPress={() => router.navigate(`/chat/${thread.id}`)}
       className="flex-row gap-3"
     >
-      {!isExtraLargeText && (
+      <Decoration>
         <Avatar name={counterpart.name} photoUrl={counterpart.photoUrl} size="large" />
-      )}
+      </Decoration>
       <View className="flex-1 gap-1 border-b border-hairline pb-3">
         <View className={isLargeText ? undefined : 'flex-row items-center justify-between gap-2'}>
           <AppText numberOfLines={isLargeText ? 2 : 1} className="shrink font-bold">

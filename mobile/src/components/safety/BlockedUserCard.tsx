@@ -2,19 +2,10 @@ import type { UserSummary } from '@semestay/contract/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  Avatar,
-  Button,
-  Card,
-  ErrorNotice,
-  showToast,
-  useIsExtraLargeText,
-} from '@/components/ui';
+import { AppText, Avatar, Button, Card, Decoration, ErrorNotice, showToast } from '@/components/ui';
 import { setBlocked } from '@/lib/api/safety';
 
 export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   const unblock = useMutation({
     mutationFn: () => setBlocked(user.id, false),
     onSuccess: () => showToast(`${user.name} is unblocked.`),
@@ -23,7 +14,9 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
     <Card>
       <View className="flex-row flex-wrap items-center justify-end gap-3">
         <View className="max-w-full grow flex-row items-center gap-3">
-          {!isExtraLargeText && <Avatar name={user.name} photoUrl={user.photoUrl} />}
+          <Decoration>
+            <Avatar name={user.name} photoUrl={user.photoUrl} />
+          </Decoration>
           <AppText className="min-w-0 shrink font-medium">{user.name}</AppText>
         </View>
         <Button

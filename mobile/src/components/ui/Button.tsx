@@ -3,7 +3,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import type { ColorName } from '@/theme/tokens';
 import { tones, type Tone } from '@/theme/tones';
 import { AppText } from './AppText';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { SpringPressable } from './SpringPressable';
@@ -59,7 +59,6 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { surfaceClass, contentColor } = getButtonColors(variant, tone);
   const isSmall = size === 'small';
-  const canShowIcon = !useIsExtraLargeText() && !isLoading;
 
   return (
     <SpringPressable
@@ -76,7 +75,11 @@ export function Button({
       )}
     >
       {isLoading && <Spinner color={contentColor} />}
-      {canShowIcon && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={contentColor} />}
+      {icon && !isLoading && (
+        <Decoration>
+          <Icon name={icon} size={isSmall ? 18 : 20} color={contentColor} />
+        </Decoration>
+      )}
       <AppText
         variant={isSmall ? 'label' : 'body'}
         color={contentColor}

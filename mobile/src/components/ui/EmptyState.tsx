@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type LabeledAction } from './Button';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustration-shapes';
 
@@ -22,11 +22,12 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   return (
     <View className="w-full max-w-[360px] grow justify-center gap-6 self-center p-4">
       <View className="items-center gap-2">
-        {!isExtraLargeText && <Illustration name={illustration} />}
+        <Decoration>
+          <Illustration name={illustration} />
+        </Decoration>
         <AppText role="heading" variant="title" className="mt-3 text-center">
           {title}
         </AppText>

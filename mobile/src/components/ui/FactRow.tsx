@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '@/theme/tones';
 import { AppText } from './AppText';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 
 export interface Fact {
@@ -14,10 +14,11 @@ export interface Fact {
 
 /** A statement with an icon. Unlike a ListRow, it does not look like a control. */
 export function FactRow({ icon, label, description, tone = 'accent' }: Fact): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   return (
     <View accessible className="flex-row gap-3">
-      {!isExtraLargeText && <Icon name={icon} size={22} color={tones[tone].color} />}
+      <Decoration>
+        <Icon name={icon} size={22} color={tones[tone].color} />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <AppText className="font-bold">{label}</AppText>
         {description ? (

@@ -4,7 +4,7 @@ import { useFontScale } from '@/theme/useFontScale';
 import { AppText } from './AppText';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldLayout, getFieldBoxClass } from './FieldLayout';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -43,7 +43,6 @@ export function Field({
   ...inputProps
 }: FieldProps): ReactElement {
   const fontScale = useFontScale();
-  const isExtraLargeText = useIsExtraLargeText();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -57,7 +56,11 @@ export function Field({
       className={className}
     >
       <View className={getFieldBoxClass(isFocused, error)}>
-        {icon && !isExtraLargeText && <Icon name={icon} color={isFocused ? 'accent' : 'muted'} />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} color={isFocused ? 'accent' : 'muted'} />
+          </Decoration>
+        )}
         {leading}
         {kind === 'amount' && (
           <AppText aria-hidden color="muted" className="font-bold">

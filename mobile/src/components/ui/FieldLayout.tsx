@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { liveRegionProps, useAnnouncement } from '@/lib/announce';
 import { mergeClasses } from '@/theme/merge-classes';
 import { AppText } from './AppText';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 
 export function getFieldBoxClass(isFocused: boolean, error: string | undefined): string {
@@ -20,12 +20,13 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, id }: FieldErrorProps): ReactElement | null {
-  const isExtraLargeText = useIsExtraLargeText();
   useAnnouncement(message);
   if (!message) return null;
   return (
     <View id={id} role="alert" {...liveRegionProps} className="flex-row gap-1.5 px-1">
-      {!isExtraLargeText && <Icon name="alert-circle" size={16} color="bad" />}
+      <Decoration>
+        <Icon name="alert-circle" size={16} color="bad" />
+      </Decoration>
       <AppText variant="label" color="bad" className="flex-1 font-medium">
         {message}
       </AppText>

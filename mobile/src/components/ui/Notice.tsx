@@ -6,7 +6,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import { tones, type Tone } from '@/theme/tones';
 import { AppText } from './AppText';
 import { Button, type LabeledAction } from './Button';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 
 export const toneIcons: Record<Tone, IconName> = {
@@ -36,7 +36,6 @@ export function Notice({
   className,
 }: NoticeProps): ReactElement {
   const { color, washClass } = tones[tone];
-  const isExtraLargeText = useIsExtraLargeText();
   const isAlert = tone === 'bad';
   useAnnouncement(isAlert ? message : undefined);
 
@@ -46,7 +45,9 @@ export function Notice({
       className={mergeClasses('gap-3 rounded-control p-4', washClass, className)}
     >
       <View className="flex-row gap-2.5">
-        {!isExtraLargeText && <Icon name={icon} color={color} />}
+        <Decoration>
+          <Icon name={icon} color={color} />
+        </Decoration>
         <View className="shrink gap-1 pt-px">
           {title ? (
             <AppText variant="label" color={color}>

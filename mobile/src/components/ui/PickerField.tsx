@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
 import { FieldLayout, getFieldBoxClass } from './FieldLayout';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
@@ -27,7 +27,6 @@ export function PickerField({
   error,
   isDisabled,
 }: PickerFieldProps): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   const shownText = value || placeholder;
   return (
     <FieldLayout label={label} hint={hint} error={error}>
@@ -37,7 +36,11 @@ export function PickerField({
         onPress={onPress}
         className={getFieldBoxClass(false, error)}
       >
-        {icon && !isExtraLargeText && <Icon name={icon} color="muted" />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} color="muted" />
+          </Decoration>
+        )}
         <AppText color={value && !isDisabled ? 'foreground' : 'muted'} className="flex-1 py-3">
           {shownText}
         </AppText>

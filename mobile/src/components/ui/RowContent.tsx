@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/theme/tones';
 import { AppText } from './AppText';
-import { useIsExtraLargeText } from './FontScaleLimit';
+import { Decoration } from './Decoration';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -17,10 +17,13 @@ export interface RowContentProps {
 
 /** The icon tile and text that list, switch, checkbox and radio rows share. */
 export function RowContent({ label, description, icon, tone }: RowContentProps): ReactElement {
-  const isExtraLargeText = useIsExtraLargeText();
   return (
     <>
-      {icon && !isExtraLargeText && <IconTile icon={icon} tone={tone} />}
+      {icon && (
+        <Decoration>
+          <IconTile icon={icon} tone={tone} />
+        </Decoration>
+      )}
       <View className="flex-1 gap-0.5">
         <AppText color={tone === 'bad' ? 'bad' : 'foreground'} className="font-medium">
           {label}

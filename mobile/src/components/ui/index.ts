@@ -16,6 +16,7 @@ export { DateBar } from './DateBar';
 export { DateField } from './DateField';
 export { DateRangeCalendar } from './DateRangeCalendar';
 export { DateRangeField } from './DateRangeField';
+export { Decoration } from './Decoration';
 export { DiscardGuard } from './DiscardGuard';
 export { DisclosureRow } from './DisclosureRow';
 export { Divider } from './Divider';

@@ -11,7 +11,7 @@ export interface BookingCard {
   booking: { id: string; listingId: string; tenantId: string; providerId: string };
   /** The party who acted, or null when a deadline or support did. */
   actorId: string | null;
-  /** Each party's text, by user id. The first line is the card's title; later lines are its detail. */
+  /** Each party's text from `formatCardBody`, by user id. */
   cardBodies: Record<string, string>;
 }
 

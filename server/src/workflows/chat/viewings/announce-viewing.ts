@@ -1,3 +1,4 @@
+import { formatCardBody, formatCardDetail, type CardContent } from '@semestay/contract/chat';
 import { localTimeFormat, viewingKindLabels, viewingTimeFormat } from '@semestay/contract/viewings';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
@@ -33,15 +34,18 @@ function formatTime(time: string, timeZone: string, format: Intl.DateTimeFormatO
 /** In both members' zones, where they differ. A closed thread reveals nothing of the counterpart. */
 function describeTime(time: string, reader: ViewingThread): string {
   const { timeZone, counterpartTimeZone, counterpartId, isOpen } = reader;
-  const line = `• ${formatTime(time, timeZone, viewingTimeFormat)}`;
+  const line = formatTime(time, timeZone, viewingTimeFormat);
   const otherTime = formatTime(time, counterpartTimeZone, localTimeFormat);
   const isOtherShown = isOpen && otherTime !== formatTime(time, timeZone, localTimeFormat);
-  return isOtherShown ? `${line}\n   ${otherTime} for ${referToUser(counterpartId)}` : line;
+  return isOtherShown ? `${line}\n${otherTime} for ${referToUser(counterpartId)}` : line;
 }
 
-function describeViewing({ kind, times, startsAt }: ViewingRow, reader: ViewingThread): string {
-  const timeLines = (startsAt ? [startsAt] : times).map((time) => describeTime(time, reader));
-  return [viewingKindLabels[kind], ...timeLines].join('\n');
+function describeViewing(
+  { kind, times, startsAt }: ViewingRow,
+  reader: ViewingThread,
+): Omit<CardContent, 'title'> {
+  const items = (startsAt ? [startsAt] : times).map((time) => describeTime(time, reader));
+  return { text: viewingKindLabels[kind], items };
 }
 
 function alertReader(
@@ -56,7 +60,7 @@ function alertReader(
     key: `viewing:${viewing.id}:${eventName}`,
     category: 'message',
     title,
-    body: `${referToListing(reader.listingId)}: ${describeViewing(viewing, reader)}`,
+    body: `${referToListing(reader.listingId)}: ${formatCardDetail(describeViewing(viewing, reader))}`,
     path: `/chat/${viewing.threadId}`,
     hasDeadlineOrMoney: true,
     attachments: calendarFile && [calendarFile],
@@ -73,7 +77,7 @@ export async function announceStatus(change: ViewingChange, actorId: string | nu
     const isActor = reader.userId === actorId;
     const subject = isActor ? 'You' : referToUser(reader.counterpartId);
     const title = actorId ? `${subject} ${status} a viewing` : neutralTitle;
-    cardBodies[reader.userId] = `${title}\n${describeViewing(viewing, reader)}`;
+    cardBodies[reader.userId] = formatCardBody({ title, ...describeViewing(viewing, reader) });
     // The actor needs the calendar file too.
     if (!isActor || viewing.startsAt) await alertReader(change, reader, status, title);
   }
