@@ -1,3 +1,4 @@
+import { waitForStableLayout } from '../screens/variants';
 import { createListing } from '../support/listings';
 import { queryAsSupport } from '../support/runbook';
 import { createUser } from '../support/users';
@@ -24,6 +25,19 @@ test('a report of a listing reaches support', async ({ server, openApp }) => {
   expect(await queryAsSupport(server, 'SELECT * FROM support.open_reports')).toMatchObject([
     { target_id: listing.id, reason: 'not_genuine', details: 'These are photos of my own flat.' },
   ]);
+});
+
+test('a sheet over the menu dims the screen no further', async ({ server, openApp }) => {
+  const { page } = await openSafetyMenu(server, openApp);
+  async function captureCorner(sheetTitle: string) {
+    await expect(page.getByRole('heading', { name: sheetTitle })).toBeInViewport();
+    await waitForStableLayout(page);
+    return page.screenshot({ clip: { x: 0, y: 0, width: 4, height: 4 } });
+  }
+
+  const underMenu = await captureCorner('Report or block');
+  await page.getByRole('button', { name: 'Block Maya Chen' }).click();
+  expect(await captureCorner('Block Maya Chen?')).toEqual(underMenu);
 });
 
 test("a block hides a provider's place until it is removed", async ({

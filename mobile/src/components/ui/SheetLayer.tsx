@@ -13,6 +13,16 @@ export function useIsTopLayer(): boolean {
   return useLayerIds((layerIds) => layerIds.at(-1) === layerId);
 }
 
+/** Where the caller's sheet lies among the open ones. */
+export function useLayerPosition(): { isNested: boolean; isCovered: boolean } {
+  const layerId = use(LayerIdContext);
+  const layerIds = useLayerIds();
+  return {
+    isNested: layerIds.length > 0 && layerIds[0] !== layerId,
+    isCovered: layerIds.slice(0, -1).some((id) => id === layerId),
+  };
+}
+
 /** Covers the layers below it for as long as it is mounted. */
 export function SheetLayer({ children }: { children: ReactNode }): ReactElement {
   const layerId = useId();

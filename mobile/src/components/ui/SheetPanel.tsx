@@ -1,11 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
+  StyleSheet,
   useWindowDimensions,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { InertCoveredModals, isBrowser, scrollRegionProps } from '@/lib/browser';
 import { contentMaxWidth, maxFontScale, maxTitleFontScale, radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -15,6 +17,7 @@ import { HasTabBarContext } from './bottom-inset';
 import { MaxFontScaleContext } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { ActionBar } from './ScreenBody';
+import { useLayerPosition } from './SheetLayer';
 import { ToastHost } from './Toast';
 
 /** Leaves a strip of the screen visible above the tallest sheet. */
@@ -22,6 +25,11 @@ const MAX_HEIGHT_RATIO = 0.92;
 
 /** ActionSheet positions itself when its height changes, so its height must follow the window's. */
 const FREE_SPACE_RATIO = 0.02;
+
+const SCRIM_OPACITY = 0.6;
+const BORDER_WIDTH = 1;
+
+const topCorners = { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card };
 
 export interface SheetPanelProps {
   title: string;
@@ -34,6 +42,23 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
+/** Dims a sheet while another lies on it. */
+function PanelScrim(): ReactElement {
+  const backgroundColor = useTheme().colors['scrim-solid'];
+  const opacity = useLayerPosition().isCovered ? SCRIM_OPACITY : 0;
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(opacity) }));
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        topCorners,
+        { top: -BORDER_WIDTH, backgroundColor, pointerEvents: 'none' },
+        fadeStyle,
+      ]}
+    />
+  );
+}
+
 export function SheetPanel({
   title,
   onClose,
@@ -43,6 +68,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const { isNested } = useLayerPosition();
   const [isScrolled, setIsScrolled] = useState(false);
 
   function handleScrollEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -57,8 +83,9 @@ export function SheetPanel({
       headerAlwaysVisible
       disableElevation
       overdrawEnabled={false}
-      overlayColor={colors['scrim-solid']}
-      defaultOverlayOpacity={0.6}
+      // The sheet below already dims the screen.
+      overlayColor={isNested ? 'transparent' : colors['scrim-solid']}
+      defaultOverlayOpacity={SCRIM_OPACITY}
       backdropProps={{ accessible: false, tabIndex: -1 }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 8, backgroundColor: colors.outline }}
       containerStyle={{
@@ -66,9 +93,8 @@ export function SheetPanel({
         flexGrow: FREE_SPACE_RATIO,
         maxWidth: contentMaxWidth,
         backgroundColor: colors.page,
-        borderTopLeftRadius: radii.card,
-        borderTopRightRadius: radii.card,
-        borderTopWidth: 1,
+        ...topCorners,
+        borderTopWidth: BORDER_WIDTH,
         borderColor: colors.hairline,
       }}
       ExtraOverlayComponent={
@@ -106,6 +132,7 @@ export function SheetPanel({
           {footer ? <ActionBar>{footer}</ActionBar> : null}
         </View>
       </HasTabBarContext>
+      <PanelScrim />
     </ActionSheet>
   );
 }
