@@ -17,6 +17,7 @@ import { getSheet, openTab } from './app-actions';
 import { getComposer, getThreadRow } from './chat-actions';
 import { expect, test } from './fixtures';
 import { addPhotos, fillListingFields } from './listing-actions';
+import { expectToast } from './toasts';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
@@ -43,7 +44,7 @@ test.describe('with a second device', () => {
     await page.getByRole('radio', { name: 'Spotless' }).click();
     await user.patch('/me', { quizAnswers: { sleep: 1, noise: 2, guests: 3 } });
     await pressButton(page, 'Save');
-    await page.getByText('Answers saved').waitFor();
+    await expectToast(page, 'Answers saved');
     expect((await user.get('/me')).quiz).toEqual([1, 5, 2, 3, null, null, null, null]);
   });
 

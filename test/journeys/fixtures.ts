@@ -10,14 +10,15 @@ import { phoneViewport } from '../support/chromium';
 import { takeErrorLogs } from '../support/error-logs';
 import { TEST_START_TIME, type TestServer } from '../support/test-server';
 import { startWebServer, type WebServer } from '../support/web-server';
+import { recordToasts } from './toasts';
 
 export { expect };
 
 /** Chromium's own console lines for a refused or failed request. */
 const NETWORK_ERROR_LINE = /^(Failed to load resource|WebSocket connection to .* failed)/;
-/** Its lines for a socket that a navigation interrupts, and for a request that a sign-out overtakes. */
-const INTERRUPTED_REQUEST_LINE =
-  /WebSocket is closed before the connection is established|status of 401/;
+/** Its line for a socket that a navigation interrupts. */
+const INTERRUPTED_SOCKET_LINE = /WebSocket is closed before the connection is established/;
+const UNAUTHORIZED_LINE = /^Failed to load resource.* status of 401/;
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** Starts with empty storage, so that onboarding shows. */
@@ -64,7 +65,10 @@ async function resetDevice(usedPage: Page) {
   const context = usedPage.context();
   const page = usedPage.isClosed() ? await context.newPage() : usedPage;
   for (const otherPage of context.pages()) if (otherPage !== page) await otherPage.close();
-  context.removeAllListeners('console').removeAllListeners('weberror');
+  context
+    .removeAllListeners('console')
+    .removeAllListeners('weberror')
+    .removeAllListeners('request');
   await page.goto('about:blank');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.setViewportSize(phoneViewport);
@@ -75,9 +79,15 @@ async function resetDevice(usedPage: Page) {
 }
 
 function recordConsoleProblems(context: BrowserContext, lines: string[]) {
+  let hasSignedOut = false;
+  context.on('request', (request) => {
+    hasSignedOut ||= request.url().endsWith('/auth/logout');
+  });
   context.on('weberror', (webError) => lines.push(`Uncaught ${webError.error().stack}`));
   context.on('console', (message) => {
-    if (INTERRUPTED_REQUEST_LINE.test(message.text())) return;
+    if (INTERRUPTED_SOCKET_LINE.test(message.text())) return;
+    // A sign-out can overtake the requests that its device has already sent.
+    if (hasSignedOut && UNAUTHORIZED_LINE.test(message.text())) return;
     if (['error', 'warning'].includes(message.type())) {
       lines.push(`${message.text()} (${message.location().url})`);
     }
@@ -129,6 +139,7 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
       const isReusable = !hasOwnContext && Object.keys(options).length === 0;
       const idlePage = isReusable ? idlePages.pop() : undefined;
       const context = idlePage?.context() ?? (await browser.newContext(options));
+      if (!idlePage) await recordToasts(context);
       const page = idlePage ?? (await context.newPage());
       releaseCallbacks.unshift(async () =>
         isReusable ? idlePages.push(await resetDevice(page)) : context.close(),

@@ -18,6 +18,7 @@ import {
   fillPlaceStep,
   fillStepsFromPrice,
 } from './listing-actions';
+import { expectToast } from './toasts';
 
 const PRICE_LABEL = 'Monthly rent (USD)';
 
@@ -82,7 +83,7 @@ test('Continue names a missing room type, whose error may be out of view', async
   const page = await openApp(await createUser(server), '/listing/new');
   await fillAddress(page);
   await pressButton(page, 'Continue');
-  await expect(page.getByText('Check the room type.')).toBeVisible();
+  await expectToast(page, 'Check the room type.');
 });
 
 test('at 200% text, the tabs scroll to the open step', async ({ server, openApp }) => {
@@ -190,7 +191,7 @@ test('a shared link leads a friend through sign-up to the listing', async ({ ser
   const page = await openApp(provider, `/listing/${id}`, { permissions });
   await pressButton(page, 'Share');
   await pressButton(page, /^Copy link/);
-  await expect(page.getByText('Link copied')).toBeVisible();
+  await expectToast(page, 'Link copied');
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
   const friendPage = await openApp(null, '/', { isFreshInstall: true });

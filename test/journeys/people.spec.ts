@@ -3,6 +3,7 @@ import { createUser } from '../support/users';
 import { openTab } from './app-actions';
 import { applyFilters, getTopCard, openFilters, pressDeckButton } from './deck-actions';
 import { expect, test } from './fixtures';
+import { expectToast } from './toasts';
 
 function createSeeker(server, name, options = {}) {
   return createUser(server, { name, lookingForRoommates: true, ...options });
@@ -65,7 +66,7 @@ test('topics show on a card once its owner turns them on', async ({ server, open
   const ownerPage = await openApp(owner, '/settings/quiz');
   await ownerPage.getByRole('switch', { name: 'Show my answers on my card' }).click();
   await ownerPage.getByRole('button', { name: 'Save' }).click();
-  await ownerPage.getByText('Answers saved').waitFor();
+  await expectToast(ownerPage, 'Answers saved');
 
   await viewerPage.goto('/app/people');
   await expect(viewerPage.getByText('Agree on every topic')).toBeVisible();

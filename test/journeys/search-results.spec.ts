@@ -11,6 +11,7 @@ import {
   searchPlace,
 } from './deck-actions';
 import { expect, test } from './fixtures';
+import { expectToast } from './toasts';
 
 const summerSearch = { city: 'Ann Arbor, MI', from: '2027-05-15', to: '2027-08-20' };
 
@@ -50,7 +51,7 @@ test('a woman who states her gender can filter to a women-only room', async ({ o
   const providerPage = await openApp(provider, `/listing/${listing.id}/edit`);
   await providerPage.getByRole('radio', { name: 'Women only' }).click();
   await pressButton(providerPage, /^Save/);
-  await expect(providerPage.getByText('Listing saved')).toBeVisible();
+  await expectToast(providerPage, 'Listing saved');
 
   const page = await openApp(seeker);
   const sheet = await openFilters(page);

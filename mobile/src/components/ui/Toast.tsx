@@ -47,6 +47,7 @@ export function ToastHost(): ReactElement {
         <KeyboardStickyView>
           <View
             role="status"
+            testID="toast"
             className="max-w-full flex-row items-center gap-2.5 self-center rounded-control bg-foreground px-4 py-3"
             style={floatingShadow}
           >
