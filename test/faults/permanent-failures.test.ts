@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startSmtpReceiver } from '../../dev/stand-ins/smtp-receiver';
 import { createSmtpMailer } from '../../server/src/adapters/smtp-mailer';
 import { countJobsByState } from '../../server/src/queries/job-queue';
 import { queueMail, queueSms } from '../../server/src/workflows/alerts/delivery';
+import { generateEmail, TEST_PASSWORD } from '../support/accounts';
 import { createBooking } from '../support/bookings';
 import { startTestServer } from '../support/test-server';
 import { createUser } from '../support/users';
@@ -56,6 +57,47 @@ test('an SMS to an unreachable number is dropped', async () => {
   await queueSms(database, { to: '+15005550009', text: 'Hello' });
   await pollJobCounts().toEqual(noJobs);
   expect(await server.listMessages('+15005550009')).toEqual([]);
+});
+
+describe('the delivery status of a code', () => {
+  const requestCode = (contact: object, path = '/auth/signup') =>
+    server.api.post(path, { ...contact, password: TEST_PASSWORD });
+
+  async function getDelivery({ challengeId }) {
+    await server.runDueWork();
+    return server.api.request('GET', `/auth/delivery?challengeId=${challengeId}`);
+  }
+
+  test.each([
+    [undefined, 'sent'],
+    [451, 'pending'],
+    [550, 'refused'],
+  ])('after the SMTP error %s is %s', async (code, status) => {
+    responseCode = code;
+    const challenge = await requestCode({ email: generateEmail() });
+    expect((await getDelivery(challenge)).body).toEqual({ status });
+  });
+
+  test('is refused for an unreachable number', async () => {
+    const challenge = await requestCode({ phone: '+15005550009' });
+    expect((await getDelivery(challenge)).body).toEqual({ status: 'refused' });
+  });
+
+  test.each([
+    [undefined, 'sent'],
+    [550, 'refused'],
+  ])('after the SMTP error %s is also %s for a registered address', async (code, status) => {
+    responseCode = code;
+    const { email } = await createUser(server);
+    expect((await getDelivery(await requestCode({ email }))).body).toEqual({ status });
+  });
+
+  test.each([true, false])('is a 404 for a reset when hasAccount is %s', async (hasAccount) => {
+    responseCode = 550;
+    const email = hasAccount ? (await createUser(server)).email : generateEmail();
+    const challenge = await requestCode({ email }, '/auth/reset/request');
+    expect((await getDelivery(challenge)).status).toBe(404);
+  });
 });
 
 test('a dead pushId is deleted', async () => {

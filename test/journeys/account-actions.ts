@@ -27,6 +27,12 @@ export async function submitSignIn(page: Page, email: string, password = TEST_PA
   await pressButton(page, 'Sign in');
 }
 
+export async function fillPhoneAndPassword(page: Page, phone: string) {
+  await page.getByRole('tab', { name: 'Phone' }).click();
+  await getField(page, 'Phone number').fill(phone);
+  await getField(page, 'Password').fill(TEST_PASSWORD);
+}
+
 /** From Sign-in to the code entry screen. */
 export async function submitSignUp(page: Page, email: string, password = TEST_PASSWORD) {
   await pressButton(page, 'Create an account');

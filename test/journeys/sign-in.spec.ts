@@ -5,11 +5,11 @@ import {
   getWrongCode,
   NEW_PASSWORD,
   readCode,
-  TEST_PASSWORD,
 } from '../support/accounts';
 import {
   enterCode,
   expectSwipeTab,
+  fillPhoneAndPassword,
   getField,
   pressButton,
   signOutThroughScreens,
@@ -19,12 +19,6 @@ import {
 } from './account-actions';
 import { getSheet, isApiUrl } from './app-actions';
 import { expect, test } from './fixtures';
-
-async function fillPhoneAndPassword(page, phone) {
-  await page.getByRole('tab', { name: 'Phone' }).click();
-  await getField(page, 'Phone number').fill(phone);
-  await getField(page, 'Password').fill(TEST_PASSWORD);
-}
 
 test('acceptance 1: onboarding shows once', async ({ openApp }) => {
   const page = await openApp(null, '/', { isFreshInstall: true });
@@ -132,6 +126,16 @@ test('after a wrong code, a resent code completes the sign-up', async ({
   await expect(getField(page, 'Code')).toHaveValue('');
   await enterCode(page, server, email);
   await expect(getField(page, 'Full name')).toBeVisible();
+});
+
+test('a number that cannot get texts leads back to the form', async ({ openApp }) => {
+  const page = await openApp(null, '/sign-up');
+  await fillPhoneAndPassword(page, '+15005550009');
+  await pressButton(page, 'Send code');
+  await page.getByRole('heading', { name: 'We couldn’t text that number' }).waitFor();
+  await pressButton(page, 'Change the number');
+  await expect(getField(page, 'Phone number')).toHaveValue(/0009$/);
+  await expect(page.getByRole('button', { name: 'Enter the code' })).toHaveCount(0);
 });
 
 test('an unreachable server offers "Try again"', async ({

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getField, pressButton, submitSignIn, submitSignUp } from '../journeys/account-actions';
+import {
+  fillPhoneAndPassword,
+  getField,
+  pressButton,
+  submitSignIn,
+  submitSignUp,
+} from '../journeys/account-actions';
 import {
   createUserWithPassword,
   generateEmail,
@@ -77,6 +83,15 @@ defineScreens([
     name: 'verify',
     setup: setUpSignedOut(`/verify?${challengeQuery}`),
     steps: (page) => getField(page, 'Code').fill('482'),
+  },
+  {
+    name: 'verify-refused',
+    setup: setUpSignedOut('/sign-up'),
+    async steps(page) {
+      await fillPhoneAndPassword(page, '+15005550009');
+      await pressButton(page, 'Send code');
+      await page.getByRole('button', { name: 'Change the number' }).waitFor();
+    },
   },
   { name: 'reset', setup: setUpSignedOut('/reset'), steps: pressButtons('Send code') },
   {

@@ -4,6 +4,7 @@ import { existingPasswordSchema, newPasswordSchema } from './credentials';
 import {
   challengeSchema,
   codeAnswerSchema,
+  codeDeliverySchema,
   deviceDetailsSchema,
   knownDeviceSchema,
   signInResultSchema,
@@ -33,6 +34,14 @@ export const authEndpoints = {
     access: 'public',
     body: challengeSchema.extend(knownDeviceSchema.shape),
     response: challengeSchema,
+  }),
+  getCodeDelivery: defineEndpoint({
+    method: 'get',
+    path: '/auth/delivery',
+    summary: 'Whether the code of a challenge could be sent. Not for a password reset',
+    access: 'public',
+    query: challengeSchema,
+    response: codeDeliverySchema,
   }),
   signIn: defineEndpoint({
     method: 'post',

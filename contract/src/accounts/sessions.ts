@@ -32,6 +32,12 @@ export type SignInResult = z.infer<typeof signInResultSchema>;
 export const challengeSchema = z.object({ challengeId: idSchema });
 export type Challenge = z.infer<typeof challengeSchema>;
 
+export const codeDeliverySchema = z.object({
+  /** `refused` is final: the mail server or the SMS vendor will not deliver to this contact. */
+  status: z.enum(['pending', 'sent', 'refused']),
+});
+export type CodeDelivery = z.infer<typeof codeDeliverySchema>;
+
 export const codeAnswerSchema = challengeSchema.extend({ code: codeSchema });
 export type CodeAnswer = z.infer<typeof codeAnswerSchema>;
 

@@ -1,3 +1,4 @@
+import type { CodeDelivery } from '@semestay/contract/accounts';
 import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Queryable } from '../database/queryable';
 
@@ -55,6 +56,27 @@ export function findOpenChallenge(
     `SELECT ${CHALLENGE_COLUMNS} FROM challenges WHERE id = $1 AND is_open`,
     [challengeId],
   );
+}
+
+export function findChallengeDelivery(
+  database: Queryable,
+  challengeId: string,
+): Promise<(CodeDelivery & Pick<ChallengeRow, 'purpose'>) | undefined> {
+  return database.queryOptionalRow(
+    'SELECT delivery_status AS status, purpose FROM challenges WHERE id = $1',
+    [challengeId],
+  );
+}
+
+export async function updateDeliveryStatus(
+  database: Queryable,
+  challengeId: string,
+  status: CodeDelivery['status'],
+): Promise<void> {
+  await database.execute('UPDATE challenges SET delivery_status = $2 WHERE id = $1', [
+    challengeId,
+    status,
+  ]);
 }
 
 /** Counts one attempt atomically and returns the challenge with its new `attemptCount`. */

@@ -7,11 +7,13 @@ import {
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useIsCodeRefused } from '@/lib/api/code-delivery';
 import { clearSentCode } from '@/store/sent-code';
 import { ChallengeCodeField } from './ChallengeCodeField';
 import { ContactText } from './ContactText';
 import { CredentialScreen } from './CredentialScreen';
 import type { PendingChallenge } from './pending-challenge';
+import { RefusedCodeScreen } from './RefusedCodeScreen';
 
 const codeFormSchema = codeAnswerSchema.pick({ code: true });
 
@@ -33,6 +35,7 @@ export function CodeEntryScreen({
   onConfirm,
   children,
 }: CodeEntryScreenProps): ReactElement {
+  const isRefused = useIsCodeRefused(challengeId);
   const schemaForm = useSchemaForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
@@ -42,6 +45,7 @@ export function CodeEntryScreen({
     },
   });
 
+  if (isRefused) return <RefusedCodeScreen contact={contact} backHref={backHref} />;
   return (
     <CredentialScreen
       {...headingsByKind[getContactKind(contact)]}

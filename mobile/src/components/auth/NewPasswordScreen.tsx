@@ -6,6 +6,7 @@ import { confirmPasswordReset } from '@/lib/api/auth';
 import { ChallengeCodeField } from './ChallengeCodeField';
 import { ContactText } from './ContactText';
 import { CredentialScreen } from './CredentialScreen';
+import { LostContactNotice } from './LostContactNotice';
 import { PasswordField } from './PasswordField';
 import type { PendingChallenge } from './pending-challenge';
 
@@ -43,6 +44,7 @@ export function NewPasswordScreen({ challengeId, contact }: PendingChallenge): R
         onComplete={() => schemaForm.form.setFocus('password')}
       />
       <PasswordField label="New password" isNew onSubmitEditing={schemaForm.submit} />
+      <LostContactNotice />
     </CredentialScreen>
   );
 }

@@ -5,6 +5,7 @@ import {
   removeContact,
   requestContactChange,
 } from '../../workflows/accounts/change-contact';
+import { getCodeDelivery } from '../../workflows/accounts/codes/get-code-delivery';
 import { resendCode } from '../../workflows/accounts/codes/resend-code';
 import { deleteAccount, listActiveBookings } from '../../workflows/accounts/delete-account';
 import { getUser } from '../../workflows/accounts/get-user';
@@ -41,6 +42,9 @@ export const accountRoutes: Route[] = [
   defineRoute(endpoints.confirmSignUp, (context, { body }) => confirmSignUp(context, body)),
   defineRoute(endpoints.resendCode, (context, { body, request }) =>
     resendCode(context, body, getIpAddress(request)),
+  ),
+  defineRoute(endpoints.getCodeDelivery, (context, { query }) =>
+    getCodeDelivery(context, query.challengeId),
   ),
   defineRoute(endpoints.signIn, (context, { body, request }) =>
     signIn(context, body, getIpAddress(request)),

@@ -50,6 +50,10 @@ export const accountCases: RouteCases = {
     await advanceClock(server, 61);
     return { challengeId };
   }),
+  'GET /auth/delivery': defineCase(PUBLIC, async (server) => ({
+    caller: server.api,
+    query: await server.api.post('/auth/signup', buildSignUp()),
+  })),
   'POST /auth/login': defineAuthCase(async (server) => {
     const { email } = await createUserWithPassword(server);
     return { email, password: TEST_PASSWORD };

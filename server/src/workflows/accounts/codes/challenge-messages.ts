@@ -1,5 +1,4 @@
 import { codeRules } from '@semestay/contract/accounts';
-import { addMinutes } from 'date-fns/addMinutes';
 import type { ChallengePurpose } from '../../../queries/challenges';
 import type { ContactMessage } from '../../alerts/delivery';
 
@@ -10,18 +9,13 @@ const actionsByPurpose: Record<ChallengePurpose, string> = {
   school_email: 'confirm your school email',
 };
 
-export function buildCodeMessage(
-  purpose: ChallengePurpose,
-  code: string,
-  createdAt: Date,
-): ContactMessage {
+export function buildCodeMessage(purpose: ChallengePurpose, code: string): ContactMessage {
   const action = actionsByPurpose[purpose];
   return {
     subject: `Your Semestay code to ${action}`,
     text:
       `${code} is your Semestay code to ${action}. It lasts ${codeRules.lifetimeMinutes} minutes. ` +
       'Never share it. Not you? Ignore this message.',
-    expiresAt: addMinutes(createdAt, codeRules.lifetimeMinutes).toISOString(),
   };
 }
 

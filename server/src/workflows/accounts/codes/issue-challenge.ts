@@ -7,6 +7,7 @@ import {
   type KnownDevice,
 } from '@semestay/contract/accounts';
 import { coreRefusals } from '@semestay/contract/core';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../database/database';
@@ -94,8 +95,14 @@ async function createChallenge(
     createdAt,
   });
 
-  if (code) await queueContactMessage(transaction, contact, buildCodeMessage(purpose, code, now));
-  else if (owner) await queueContactMessage(transaction, contact, existingAccountMessage);
+  if (code || owner) {
+    // The notice is queued exactly as a code is, so that its delivery status tells nothing more.
+    await queueContactMessage(transaction, contact, {
+      challengeId: id,
+      expiresAt: addMinutes(now, codeRules.lifetimeMinutes).toISOString(),
+      ...(code ? buildCodeMessage(purpose, code) : existingAccountMessage),
+    });
+  }
   return { challengeId: id };
 }
 
