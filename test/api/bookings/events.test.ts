@@ -99,7 +99,19 @@ test.each(['tenant', 'provider'])(
   'an acceptance tells the %s of the agreement once',
   async (role) => {
     const fixture = await createBooking(server, { state: 'accepted' });
-    const { timeline } = await fixture[role].get(fixture.path);
-    expect(timeline.at(-1).text.match(/agreement/gi)).toHaveLength(1);
+    const [{ lastMessage }] = (await fixture[role].get('/threads')).items;
+    expect(lastMessage.body.match(/agreement/gi)).toHaveLength(1);
   },
 );
+
+test.each(['tenant', 'provider'])("the %s's timeline has no step that has passed", async (role) => {
+  const fixture = await createBooking(server, { state: 'released' });
+  const { timeline } = await fixture[role].get(fixture.path);
+  expect(timeline.map(({ text }) => text).join()).not.toMatch(/next|ready to|due by|sent by/);
+});
+
+test('the alert of a signature names the next step and its deadline', async () => {
+  const fixture = await createBooking(server, { state: 'signed' });
+  const { items } = await fixture.tenant.get('/activity');
+  expect(items[0].body).toContain('You sign next. Both signatures due by');
+});

@@ -49,7 +49,7 @@ describe('a first payment that fails after its deadline', () => {
 
   test.each(['tenant', 'provider'])('tells the %s the new deadline', async (role) => {
     const stay = await createLateFailure();
-    expect((await stay[role].get(stay.path)).timeline.at(-1).text).toMatch(
+    expect((await stay[role].get('/activity')).items[0].body).toMatch(
       /held for 24 more hours.*another card\. Payment due by Apr 7, 12:0\d\sPM EDT\.$/,
     );
   });

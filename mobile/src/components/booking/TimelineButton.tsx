@@ -22,9 +22,11 @@ export function TimelineButton({ booking }: { booking: Booking }): ReactElement 
               </View>
               <View className="flex-1 gap-0.5 pb-4">
                 <AppText className="font-bold">{title}</AppText>
-                <AppText variant="label" color="muted" className="font-regular">
-                  {text}
-                </AppText>
+                {text !== '' && (
+                  <AppText variant="label" color="muted" className="font-regular">
+                    {text}
+                  </AppText>
+                )}
                 <AppText variant="caption" color="muted">
                   {formatInstantInZone(at, booking.timeZone)}
                 </AppText>

@@ -48,14 +48,11 @@ export async function reserveSpot(
   const accepted = await changeState({ ...change, actor: 'provider' }, 'accepted');
   await recordEvent(change, {
     title: 'Request accepted',
-    text: joinSentences(
-      agreedTerms,
-      {
-        tenant: `${COUNTERPART} reserved your spot.`,
-        provider: `You reserved a spot for ${COUNTERPART}.`,
-      },
-      describeDeadline(accepted.booking),
-    ),
+    text: joinSentences(agreedTerms, {
+      tenant: `${COUNTERPART} reserved your spot.`,
+      provider: `You reserved a spot for ${COUNTERPART}.`,
+    }),
+    nextStep: describeDeadline(accepted.booking),
     topic: 'deadline',
   });
 }

@@ -49,9 +49,9 @@ async function resumeBooking(change: BookingChange): Promise<void> {
     findNextRent(booking)
       ? 'Rent is collected again, including any that fell due in the meantime.'
       : '',
-    describeDeadline({ ...booking, pausedAt: null, resumedAt: now.toISOString() }),
   );
-  await recordEvent(change, { title: 'Booking resumed', text, topic: 'money' });
+  const nextStep = describeDeadline({ ...booking, pausedAt: null, resumedAt: now.toISOString() });
+  await recordEvent(change, { title: 'Booking resumed', text, nextStep, topic: 'money' });
 }
 
 /** Ends or pauses a booking with a suspended party, and resumes one that no longer has any. */

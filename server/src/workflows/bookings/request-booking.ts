@@ -142,8 +142,8 @@ async function requestSpot(
     text: joinSentences(
       { tenant: `Your request to ${COUNTERPART}:`, provider: `${COUNTERPART} asks to book` },
       terms,
-      describeDeadline(booking),
     ),
+    nextStep: describeDeadline(booking),
     topic: 'deadline',
   });
   if (tenantId !== spot.requesterId) {

@@ -19,9 +19,10 @@ export async function sendAgreement(context: Context, key: BookingKey): Promise<
     issueAgreement(change, {
       title: 'Agreement sent',
       text: {
-        tenant: `${COUNTERPART} sent the agreement. It is ready to read and sign.`,
-        provider: `You sent ${COUNTERPART} the agreement. It is ready to read and sign.`,
+        tenant: `${COUNTERPART} sent the agreement.`,
+        provider: `You sent ${COUNTERPART} the agreement.`,
       },
+      nextStep: 'It is ready to read and sign.',
     }),
   );
   return getAgreement(context, key);

@@ -40,7 +40,7 @@ export async function draftAgreement(
 /** Freezes the agreement's text, which starts the time for signing, and records `event`. */
 export async function issueAgreement(
   change: BookingChange,
-  event: { title: string; text: PartyText },
+  event: { title: string; text: PartyText; nextStep: string },
 ): Promise<void> {
   const { transaction, booking, at } = change;
   // The minimum charge may have changed since the terms were set.
@@ -54,8 +54,8 @@ export async function issueAgreement(
     agreementSentAt: at.toISOString(),
   });
   await recordEvent(change, {
-    title: event.title,
-    text: joinSentences(event.text, deadline),
+    ...event,
+    nextStep: joinSentences(event.nextStep, deadline),
     topic: 'deadline',
   });
 }
@@ -63,6 +63,7 @@ export async function issueAgreement(
 export async function reissueAgreement(change: BookingChange): Promise<void> {
   await issueAgreement(change, {
     title: 'Agreement reissued',
-    text: 'A name in the agreement has changed, so you both sign the new text. Its terms are the same.',
+    text: 'A name in the agreement has changed. Its terms are the same.',
+    nextStep: 'You both sign the new text next.',
   });
 }

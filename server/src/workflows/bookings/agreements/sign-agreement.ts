@@ -48,7 +48,8 @@ async function addSignature(change: PartyChange, signature: SignatureInput): Pro
   if (!hasSigned(booking, otherRole)) {
     await recordEvent(change, {
       title: wordForRole(actor, 'Signed by you', `Signed by ${COUNTERPART}`),
-      text: joinSentences(
+      text: '',
+      nextStep: joinSentences(
         wordForRole(otherRole, 'You sign next.', `${COUNTERPART} signs next.`),
         describeDeadline(booking),
       ),
@@ -60,7 +61,8 @@ async function addSignature(change: PartyChange, signature: SignatureInput): Pro
   const amount = formatMoney(getFirstPaymentCents(booking));
   await recordEvent(change, {
     title: 'Signed by both',
-    text: joinSentences(
+    text: '',
+    nextStep: joinSentences(
       {
         tenant: `You pay ${amount} into escrow next.`,
         provider: `${COUNTERPART} pays ${amount} into escrow next.`,

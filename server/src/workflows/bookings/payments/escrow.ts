@@ -62,13 +62,11 @@ export async function applyFirstChargeResult(
   );
   await recordEvent(change, {
     title: 'Paid into escrow',
-    text: joinSentences(
-      {
-        tenant: `Your ${amount} is held until you confirm move-in.`,
-        provider: `${amount} is held until ${COUNTERPART} confirms move-in.`,
-      },
-      describeDeadline(paid.booking),
-    ),
+    text: joinSentences({
+      tenant: `Your ${amount} is held until you confirm move-in.`,
+      provider: `${amount} is held until ${COUNTERPART} confirms move-in.`,
+    }),
+    nextStep: describeDeadline(paid.booking),
     topic: 'money',
   });
 }

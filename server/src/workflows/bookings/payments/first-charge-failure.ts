@@ -55,8 +55,11 @@ export async function recordFirstChargeFailure(
       { tenant: explanation, provider: '' },
       retryUntil ? retryNotice : '',
       isTooSmall ? minimumNotice : '',
-      describeDeadline({ ...booking, paymentRetryUntil: retryUntil ?? booking.paymentRetryUntil }),
     ),
+    nextStep: describeDeadline({
+      ...booking,
+      paymentRetryUntil: retryUntil ?? booking.paymentRetryUntil,
+    }),
     topic: 'money',
     audience: retryUntil || isTooSmall ? undefined : 'tenant',
   });

@@ -105,14 +105,16 @@ async function adoptTerms(
   if (booking.state === 'accepted' && booking.hasAgreement) {
     return issueAgreement(change, {
       title,
-      text: joinSentences(text, 'You both sign the new agreement next.'),
+      text,
+      nextStep: 'You both sign the new agreement next.',
     });
   }
   const signing = proposal.agreement ? 'You have both signed the new agreement.' : '';
   const deadline = describeDeadline(await reloadBooking(change));
   await recordEvent(change, {
     title,
-    text: joinSentences(text, signing, deadline),
+    text: joinSentences(text, signing),
+    nextStep: deadline,
     topic: 'money',
   });
 }

@@ -86,8 +86,8 @@ async function openProposal(change: PartyChange, content: ProposalContent): Prom
   await applyToEachHalf(change, async (half, subject) => {
     await closeOpenProposal(transaction, half.booking.id, 'replaced');
     await insertProposal(transaction, half.booking.id, record);
-    const text = joinSentences(subject, predicate, describeProposal(proposal), deadline);
-    await recordEvent(half, { title, text, topic: 'deadline' });
+    const text = joinSentences(subject, predicate, describeProposal(proposal));
+    await recordEvent(half, { title, text, nextStep: deadline, topic: 'deadline' });
   });
   return proposal;
 }

@@ -4,11 +4,13 @@ import {
   getBookingDeadline,
   getOtherRole,
   getTextForRole,
+  joinSentences,
   replaceCounterpart,
   type BookingFacts,
   type BookingRole,
   type PartyText,
 } from '@semestay/contract/bookings';
+import { formatCardBody } from '@semestay/contract/chat';
 import { insertBookingEvent, type EventWording } from '../../../queries/booking-events';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { notifyUser } from '../../alerts/notify-user';
@@ -26,6 +28,8 @@ interface BookingAlert {
 }
 
 interface BookingEvent extends BookingAlert {
+  /** Follows `text` in the alert and the chat card. It would go out of date on the timeline. */
+  nextStep?: PartyText;
   /** The only party who sees the event. Unset when both do. */
   audience?: BookingRole;
 }
@@ -101,17 +105,21 @@ export async function recordEvent(change: BookingChange, event: BookingEvent): P
   const readers = event.audience ? [event.audience] : bookingRoles;
   const wordings = readers.map((role) => [role, addressAlert(booking, role, event)] as const);
   await insertBookingEvent(transaction, booking.id, Object.fromEntries(wordings), at);
+  const announcement = { ...event, text: joinSentences(event.text, event.nextStep ?? '') };
   if (!event.audience) {
     const isParty = actor === 'tenant' || actor === 'provider';
     await postBookingCard(context, transaction, {
       booking,
       actorId: isParty ? getPartyId(booking, actor) : null,
       cardBodies: Object.fromEntries(
-        wordings.map(([role, { title, text }]) => [getPartyId(booking, role), `${title}\n${text}`]),
+        readers.map((role) => [
+          getPartyId(booking, role),
+          formatCardBody(addressAlert(booking, role, announcement)),
+        ]),
       ),
     });
   }
   for (const role of readers) {
-    if (role !== actor) await alertParty(change, role, `event:${randomUUID()}`, event);
+    if (role !== actor) await alertParty(change, role, `event:${randomUUID()}`, announcement);
   }
 }
