@@ -18,8 +18,10 @@ CREATE INDEX listings_by_room ON listings (
   pets_allowed, utilities_included, furnished, price_cents
 ) WHERE status = 'active';
 
-DROP INDEX listings_by_last_date;
 CREATE INDEX listings_by_dates ON listings (available_to, available_from) WHERE status = 'active';
 
 -- For the sample from which such a search is recognized.
 CREATE INDEX active_listings ON listings (id) WHERE status = 'active';
+
+-- Last, because from here on the migration also blocks reads.
+DROP INDEX listings_by_last_date;

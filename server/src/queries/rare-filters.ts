@@ -7,8 +7,8 @@ import { declareSearch, FITS_ROOM, type ListingSearch } from './listing-search';
 const SAMPLE_SIZE = 2000;
 /** With more matches in the sample, a scan in the deck's order soon fills a page. */
 const MAX_SPARSE_MATCHES = 2;
-/** Higher, because that scan reads the table to test each listing's words and amenities. */
-const MAX_SPARSE_MATCHES_WITH_TERMS = 10;
+/** Higher, because that scan reads the table for each listing that only its terms exclude. */
+const MAX_SPARSE_TERM_MATCHES = 10;
 /** With more matches of one condition, reading them all takes longer than that scan. */
 const MAX_RARE_MATCHES = 20;
 
@@ -24,15 +24,22 @@ const IS_LISTED_FOR_DATES = `
   listing.available_to BETWEEN upper(search.dates) - 1 AND 'infinity'
   AND listing.available_from <= lower(search.dates)`;
 
-/** SQL conditions that every result of `search` meets. Each has an index of its own. */
-function listIndexedConditions({ dates, q, amenities }: ListingSearch): string[] {
-  const termConditions = [];
-  if (q) termConditions.push('listing.words @@ searched_words');
-  if (amenities?.length) termConditions.push('listing.amenities @> search.amenities');
+interface IndexedCondition {
+  sql: string;
+  /** The most sample matches of the whole search at which this condition's index is used. */
+  maxSearchMatches: number;
+}
 
-  const conditions = [FITS_ROOM];
-  if (dates) conditions.push(IS_LISTED_FOR_DATES);
-  if (termConditions.length > 0) conditions.push(termConditions.join(' AND '));
+/** Conditions that every result of `search` meets. Each has an index of its own. */
+function listIndexedConditions({ dates, q, amenities }: ListingSearch): IndexedCondition[] {
+  const terms = [];
+  if (q) terms.push('listing.words @@ searched_words');
+  if (amenities?.length) terms.push('listing.amenities @> search.amenities');
+
+  const conditions = [{ sql: FITS_ROOM, maxSearchMatches: MAX_SPARSE_MATCHES }];
+  if (dates) conditions.push({ sql: IS_LISTED_FOR_DATES, maxSearchMatches: MAX_SPARSE_MATCHES });
+  if (terms.length > 0)
+    conditions.push({ sql: terms.join(' AND '), maxSearchMatches: MAX_SPARSE_TERM_MATCHES });
   return conditions;
 }
 
@@ -51,22 +58,26 @@ async function sampleRareCondition(
   // A `q` of only stop words passes every listing, but the index of terms finds none for it.
   const ignoresWords = search.q && (await hasOnlyStopWords(database, search.q));
   const conditions = listIndexedConditions(ignoresWords ? { ...search, q: undefined } : search);
-  const hasTerms = Boolean(search.q || search.amenities?.length);
-  const maxMatches = hasTerms ? MAX_SPARSE_MATCHES_WITH_TERMS : MAX_SPARSE_MATCHES;
-  const countColumns = conditions.map((condition) => `count(*) FILTER (WHERE ${condition})`);
-  const sparseSample = await database.queryOptionalRow<{ matchCounts: number[] }>(
-    `SELECT (SELECT json_build_array(${countColumns.join(', ')}) FROM ${SAMPLE}) AS match_counts
+  const matchesSearch = conditions.map(({ sql }) => sql).join(' AND ');
+  const maxSearchMatches = Math.max(...conditions.map((condition) => condition.maxSearchMatches));
+  const countColumns = conditions.map(({ sql }) => `count(*) FILTER (WHERE ${sql})`);
+  // NOT EXISTS stops early, so an ordinary search reads little of the sample.
+  const sample = await database.queryOptionalRow<{ counts: [number, ...number[]] }>(
+    `SELECT (
+       SELECT json_build_array(count(*) FILTER (WHERE ${matchesSearch}), ${countColumns.join(', ')})
+       FROM ${SAMPLE}
+     ) AS counts
      FROM ${declareSearch('$1')}
-     WHERE NOT EXISTS (
-       SELECT FROM ${SAMPLE} WHERE ${conditions.join(' AND ')} OFFSET ${maxMatches}
-     )`,
+     WHERE NOT EXISTS (SELECT FROM ${SAMPLE} WHERE ${matchesSearch} OFFSET ${maxSearchMatches})`,
     [search],
   );
-  if (!sparseSample) return undefined;
+  if (!sample) return undefined;
 
-  const minCount = Math.min(...sparseSample.matchCounts);
-  if (minCount > MAX_RARE_MATCHES) return undefined;
-  return conditions[sparseSample.matchCounts.indexOf(minCount)];
+  const [searchCount, ...conditionCounts] = sample.counts;
+  const minCount = Math.min(...conditionCounts);
+  const rarest = conditions[conditionCounts.indexOf(minCount)];
+  const isRare = rarest && minCount <= MAX_RARE_MATCHES && searchCount <= rarest.maxSearchMatches;
+  return isRare ? rarest.sql : undefined;
 }
 
 /** The fields that the conditions read. */
