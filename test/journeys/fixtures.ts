@@ -81,7 +81,8 @@ async function resetDevice(usedPage: Page) {
 function recordConsoleProblems(context: BrowserContext, lines: string[]) {
   let hasSignedOut = false;
   context.on('request', (request) => {
-    hasSignedOut ||= request.url().endsWith('/auth/logout');
+    const route = `${request.method()} ${new URL(request.url()).pathname}`;
+    hasSignedOut ||= ['POST /auth/logout', 'DELETE /me'].includes(route);
   });
   context.on('weberror', (webError) => lines.push(`Uncaught ${webError.error().stack}`));
   context.on('console', (message) => {
