@@ -50,6 +50,7 @@ export function queueSwipe(swipe: Omit<SwipeRequest, 'clientId'>): string {
 }
 
 export function removeSwipedIds(targetIds: string[]): void {
+  if (targetIds.length === 0) return;
   useSwipesStore.setState(({ swipedIds }) => ({
     swipedIds: swipedIds.filter((id) => !targetIds.includes(id)),
   }));

@@ -20,13 +20,17 @@ const definition: DeckDefinition<ListingCard> = {
   getHref: (card) => `/listing/${card.id}`,
 };
 
-export function ListingDeck({ onEditFilters }: { onEditFilters: () => void }): ReactElement {
+interface ListingDeckProps {
+  onEditFilters: () => void;
+}
+
+/** Renders for each page that loads, which happens during a swipe. */
+function ListingCards({ onEditFilters }: ListingDeckProps): ReactElement {
   const filters = useListingFilters();
   const deckQuery = useListingDeck(filters);
   const today = useToday();
   return (
     <TodayContext value={today}>
-      <ResultsBar summary={filters.city ? 'Nearest first' : 'Newest first'} />
       <Deck
         key={JSON.stringify(filters)}
         definition={definition}
@@ -38,5 +42,15 @@ export function ListingDeck({ onEditFilters }: { onEditFilters: () => void }): R
         }
       />
     </TodayContext>
+  );
+}
+
+export function ListingDeck(props: ListingDeckProps): ReactElement {
+  const { city } = useListingFilters();
+  return (
+    <>
+      <ResultsBar summary={city ? 'Nearest first' : 'Newest first'} />
+      <ListingCards {...props} />
+    </>
   );
 }

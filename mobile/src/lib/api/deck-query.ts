@@ -37,6 +37,8 @@ export function useDeckQuery<Card extends DeckItem>(
   const queryKey = [...rootKey, filters];
   const query = usePagedQuery({
     queryKey,
+    // It compares cards by index, so it would copy every card that a compaction has moved.
+    structuralSharing: false,
     async fetchPage(cursor) {
       const settledIds = await listSettledSwipeIds();
       const page = await fetchPage(cursor);
