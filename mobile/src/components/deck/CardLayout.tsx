@@ -1,12 +1,18 @@
 import type { UserBadges as Badges } from '@semestay/contract/core';
-import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import { UserBadges } from '@/components/profile/UserBadges';
 import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
 import type { ColorName } from '@/theme/tokens';
-import { useIsLargeText } from '@/theme/useFontScale';
-import { useTheme } from '@/theme/useTheme';
+import { CardBadges } from './CardBadges';
+import { CardScrim } from './CardScrim';
+import { isPhotoPrefetched } from './photo-prefetch';
 import { useIsCompactCard } from './useIsCompactCard';
 
 const regularLayout = { fadeHeight: 96, textClassName: 'gap-1.5 px-5 pb-5' };
@@ -30,29 +36,13 @@ export function CardLayout({
   badges,
   children,
 }: CardLayoutProps): ReactElement {
-  const { colors } = useTheme();
-  const isCompact = useIsCompactCard();
-  const hasSingleBadge = useIsLargeText() && isCompact;
-  const { fadeHeight, textClassName } = isCompact ? compactLayout : regularLayout;
-  const isVerified = badges.idVerified || badges.confirmedSchool !== null;
+  const { fadeHeight, textClassName } = useIsCompactCard() ? compactLayout : regularLayout;
   const illustration = <Illustration canShrink name={fallbackIllustration} />;
-  const badgeRow = (
-    <UserBadges
-      badges={{
-        ...badges,
-        confirmedSchool: hasSingleBadge && badges.idVerified ? null : badges.confirmedSchool,
-        // Every account has a confirmed contact, so that badge gives way to the rarer ones.
-        contactConfirmed: badges.contactConfirmed && !isVerified,
-      }}
-      variant={photoUrl ? 'onPhoto' : 'regular'}
-      className="z-10 mx-4 mt-4 shrink overflow-hidden"
-    />
-  );
 
   if (!photoUrl) {
     return (
-      <View className="pointer-events-none flex-1 justify-end rounded-deck border border-hairline bg-raised">
-        {badgeRow}
+      <View className="flex-1 justify-end overflow-hidden rounded-deck border border-hairline bg-raised">
+        <CardBadges {...badges} variant="regular" />
         <View className="flex-1 items-center justify-center overflow-hidden py-1">
           {illustration}
         </View>
@@ -64,33 +54,38 @@ export function CardLayout({
   }
 
   return (
-    <View className="pointer-events-none flex-1 justify-between">
+    <View className="flex-1 justify-between overflow-hidden rounded-deck">
       <Photo
         url={photoUrl}
-        placeholder={thumbhash ? { thumbhash } : undefined}
+        // Decoding and drawing a thumbhash is wasted on a photo that replaces it at once.
+        placeholder={thumbhash && !isPhotoPrefetched(photoUrl) ? { thumbhash } : undefined}
+        loading="eager"
         priority="high"
         fallback={<View className="pb-40">{illustration}</View>}
         className="absolute inset-0"
       />
-      {badgeRow}
+      <CardBadges {...badges} variant="onPhoto" />
       <View>
-        <LinearGradient
-          colors={[colors['scrim-clear'], colors.scrim]}
-          style={{ height: fadeHeight, marginTop: -fadeHeight }}
-        />
-        <LinearGradient colors={[colors.scrim, colors['scrim-solid']]}>
-          <View className={textClassName}>{children}</View>
-        </LinearGradient>
+        <CardScrim fadeHeight={fadeHeight} />
+        <View className={textClassName}>{children}</View>
       </View>
     </View>
   );
 }
 
-export function CardText(props: Omit<ComponentProps<typeof AppText>, 'color'>): ReactElement {
+export const CardText = memo(function CardText(
+  props: Omit<ComponentProps<typeof AppText>, 'color'>,
+): ReactElement {
   return <AppText color={use(TextColorContext)} {...props} />;
-}
+});
 
-export function CardFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+export const CardFact = memo(function CardFact({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string;
+}): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color={use(TextColorContext)} />
@@ -99,4 +94,4 @@ export function CardFact({ icon, text }: { icon: IconName; text: string }): Reac
       </CardText>
     </View>
   );
-}
+});

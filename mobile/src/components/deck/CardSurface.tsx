@@ -1,32 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { isBrowser } from '@/lib/browser';
-import { radii } from '@/theme/tokens';
-
-const styles = StyleSheet.create({
-  surface: { flex: 1, overflow: 'hidden', borderRadius: radii.deck, cursor: 'pointer' },
-});
 
 interface CardSurfaceProps {
-  isTop: boolean;
-  onPress: () => void;
+  /** Undefined while the last card leaves. */
+  onPress: (() => void) | undefined;
   children: ReactNode;
 }
 
-export function CardSurface({ isTop, onPress, children }: CardSurfaceProps): ReactElement {
-  // A browser's Pressable renders again for each hover, focus and press, five times in a swipe.
+/** The button that holds the cards. Its accessible name is the text of the top one. */
+export function CardSurface({ onPress, children }: CardSurfaceProps): ReactElement {
+  // A browser's Pressable renders again for each hover, focus and press.
   const Surface = isBrowser ? View : Pressable;
   const pressProps = isBrowser
-    ? { onClick: onPress, 'aria-disabled': !isTop }
-    : { onPress, disabled: !isTop };
+    ? { onClick: onPress, 'aria-disabled': !onPress }
+    : { onPress, disabled: !onPress };
 
   return (
-    <Surface
-      role="button"
-      testID={isTop ? 'top-card' : undefined}
-      style={styles.surface}
-      {...pressProps}
-    >
+    <Surface role="button" className="flex-1 rounded-deck" {...pressProps}>
       {children}
     </Surface>
   );

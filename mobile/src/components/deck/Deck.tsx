@@ -1,13 +1,5 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
-import { Image } from 'expo-image';
-import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FixedBody, QueryState } from '@/components/ui';
 import type { DeckItem, DeckQuery } from '@/lib/api/deck-query';
@@ -15,20 +7,10 @@ import { CardStack, type CardExit } from './CardStack';
 import type { DeckDefinition } from './deck-definition';
 import { DeckControls } from './DeckControls';
 import { DeckSkeleton } from './DeckSkeleton';
+import { prefetchPhoto } from './photo-prefetch';
 import { useDeckCards } from './useDeckCards';
 
 const PREFETCHED_PHOTO_COUNT = 4;
-
-function usePhotoPrefetch(urls: (string | undefined)[]): void {
-  const requestedUrls = useRef(new Set<string>());
-  useEffect(() => {
-    for (const url of urls) {
-      if (!url || requestedUrls.current.has(url)) continue;
-      requestedUrls.current.add(url);
-      void Image.prefetch(url);
-    }
-  }, [urls]);
-}
 
 interface DeckProps<Card> {
   definition: DeckDefinition<Card>;
@@ -43,19 +25,22 @@ function DeckContent<Card extends DeckItem>({
   empty,
 }: DeckProps<Card>): ReactElement {
   const { cards, swipeCard, undoLastSwipe } = useDeckCards(deckQuery, definition.targetType);
+  const [topCard, nextCard] = cards;
   // A swipe is stored at once. Its card stays mounted only to animate away.
-  const [exits, setExits] = useState<CardExit<Card>[]>([]);
-  usePhotoPrefetch(
-    cards.slice(0, PREFETCHED_PHOTO_COUNT).map((card) => definition.listPhotoUrls(card)[0]),
-  );
+  const [exit, setExit] = useState<CardExit<Card>>();
+  // An undo ends its card's exit.
+  if (exit && cards.some(({ id }) => id === exit.card.id)) setExit(undefined);
+
+  useEffect(() => {
+    for (const card of cards.slice(0, PREFETCHED_PHOTO_COUNT)) {
+      const [coverUrl] = definition.listPhotoUrls(card);
+      if (coverUrl) void prefetchPhoto(coverUrl);
+    }
+  }, [cards, definition]);
 
   const handleSwipe = useCallback(
     (card: Card, direction: SwipeDirection) => {
-      if (!swipeCard(card, direction)) return;
-      setExits((others) => [
-        { card, position: direction },
-        ...others.filter((exit) => exit.card.id !== card.id),
-      ]);
+      if (swipeCard(card, direction)) setExit({ card, position: direction });
     },
     [swipeCard],
   );
@@ -65,12 +50,10 @@ function DeckContent<Card extends DeckItem>({
     [handleSwipe],
   );
   const handleExitEnd = useCallback((cardId: string) => {
-    startTransition(() => setExits((current) => current.filter(({ card }) => card.id !== cardId)));
+    startTransition(() =>
+      setExit((current) => (current?.card.id === cardId ? undefined : current)),
+    );
   }, []);
-
-  const [topCard, nextCard] = cards;
-  // An undo ends its card's exit.
-  const activeExits = exits.filter(({ card }) => !cards.some(({ id }) => id === card.id));
 
   const { isLoading, isSuccess, hasNextPage, error, isPaused, refetch } = deckQuery.query;
   const isExhausted = isSuccess && !hasNextPage;
@@ -78,11 +61,11 @@ function DeckContent<Card extends DeckItem>({
   return (
     <>
       <View className="flex-1">
-        {topCard || activeExits.length > 0 ? (
+        {topCard || exit ? (
           <CardStack
             topCard={topCard}
             nextCard={nextCard}
-            exits={activeExits}
+            exit={exit}
             definition={definition}
             onSwipe={handleDragSwipe}
             onExitEnd={handleExitEnd}

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { mergeClasses } from '@/theme/merge-classes';
+import { Pressable } from 'react-native';
 
 interface PhotoControlsProps {
   photoUrls: string[];
@@ -9,7 +8,7 @@ interface PhotoControlsProps {
   onChange: (photoIndex: number) => void;
 }
 
-/** Lies over a card: one bar for each photo, and a tap area at each side. */
+/** Lies over the top card: a tap area at each side. */
 export function PhotoControls({
   photoUrls,
   photoIndex,
@@ -26,22 +25,6 @@ export function PhotoControls({
 
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={`Photo ${photoIndex + 1} of ${photoUrls.length}`}
-        className="pointer-events-none absolute inset-x-6 top-1.5 flex-row gap-1"
-      >
-        {photoUrls.map((url, index) => (
-          <View
-            key={url}
-            className={mergeClasses(
-              'h-1 flex-1 rounded-full',
-              index === photoIndex ? 'bg-on-photo' : 'bg-scrim opacity-40',
-            )}
-          />
-        ))}
-      </View>
       <Pressable
         role="button"
         aria-label="Previous photo"

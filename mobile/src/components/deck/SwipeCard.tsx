@@ -1,69 +1,60 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
-import { router } from 'expo-router';
-import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { memo, useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { FontScaleLimit } from '@/components/ui';
 import type { DeckItem } from '@/lib/api/deck-query';
 import { compositorLayerStyle } from '@/lib/compositor-layer';
 import { motion } from '@/theme/tokens';
-import { CardSurface } from './CardSurface';
 import type { DeckDefinition } from './deck-definition';
-import { PhotoControls } from './PhotoControls';
+import { PhotoBars } from './PhotoBars';
 import { SwipeStamp } from './SwipeStamp';
-import { useCardDrag } from './useCardDrag';
+import type { CardMotion } from './useCardMotion';
 
 const TILT_DEGREES_PER_POINT = 0.04;
 const BEHIND_SCALE_REDUCTION = 0.06;
 const BEHIND_RISE_PERCENT = 4.5;
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', width: '100%', height: '100%', ...compositorLayerStyle },
-  behind: { zIndex: 1, pointerEvents: 'none' },
-  top: { zIndex: 2 },
-  leaving: { zIndex: 3, pointerEvents: 'none' },
+  card: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    pointerEvents: 'none',
+    ...compositorLayerStyle,
+  },
+  behind: { zIndex: -1 },
+  top: { zIndex: 0 },
+  leaving: { zIndex: 1 },
 });
 
-export interface SwipeCardProps<Card> {
+interface SwipeCardProps<Card> {
   definition: DeckDefinition<Card>;
   card: Card;
   /** A direction means that the card was swiped and is leaving that way. */
   position: 'top' | 'behind' | SwipeDirection;
-  onSwipe: (card: Card, direction: SwipeDirection) => void;
-  onExitEnd: (cardId: string) => void;
+  photoIndex: number;
+  cardMotion: CardMotion;
 }
 
 function SwipeCardView<Card extends DeckItem>({
-  definition: { CardFace, likeLabel, listPhotoUrls, getHref },
+  definition: { CardFace, likeLabel, listPhotoUrls },
   card,
   position,
-  onSwipe,
-  onExitEnd,
+  photoIndex,
+  cardMotion: { offsetX, startExit, resetMotion },
 }: SwipeCardProps<Card>): ReactElement {
   const isTop = position === 'top';
   const isBehind = position === 'behind';
-  const cardId = card.id;
-  const photoUrls = listPhotoUrls(card);
-  const [chosenPhoto, setChosenPhoto] = useState({ cardId, index: 0 });
-  // A refetch can bring the card back with fewer photos.
-  const hasChosenPhoto = chosenPhoto.cardId === cardId && chosenPhoto.index < photoUrls.length;
-  const photoIndex = hasChosenPhoto ? chosenPhoto.index : 0;
-  const exitDistance = useWindowDimensions().width * 1.2;
-  const { gesture, offsetX, hasDragged, startExit, resetDrag } = useCardDrag(
-    useCallback((direction) => onSwipe(card, direction), [card, onSwipe]),
-    useCallback(() => onExitEnd(cardId), [cardId, onExitEnd]),
-    exitDistance,
-  );
+  const photoCount = listPhotoUrls(card).length;
 
   // The stack recycles this view for another card.
-  useEffect(() => resetDrag, [cardId, resetDrag]);
+  useEffect(() => resetMotion, [card.id, resetMotion]);
   useEffect(() => {
-    if (position !== 'like' && position !== 'pass') return;
-    startExit(position);
-    // An undo during the exit brings the card back.
-    return resetDrag;
-  }, [position, startExit, resetDrag]);
+    if (position === 'like' || position === 'pass') startExit(position);
+    // An undo brings a leaving card back, and puts a dragged one behind.
+    else resetMotion();
+  }, [position, startExit, resetMotion]);
 
   // A spring would still be settling while the next card renders.
   const depth = useDerivedValue(() =>
@@ -78,35 +69,20 @@ function SwipeCardView<Card extends DeckItem>({
     ],
   }));
 
-  // A browser also reports a press at the end of a mouse drag.
-  function handlePress(action: () => void): void {
-    if (!hasDragged.get()) action();
-    hasDragged.set(false);
-  }
-
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
-        aria-hidden={!isTop}
-        style={[styles.card, isTop || isBehind ? styles[position] : styles.leaving, transformStyle]}
-      >
-        <CardSurface isTop={isTop} onPress={() => handlePress(() => router.push(getHref(card)))}>
-          <FontScaleLimit>
-            <CardFace card={card} photoIndex={photoIndex} />
-          </FontScaleLimit>
-        </CardSurface>
-        {/* Inside the rounded clip, a fading stamp would cost an offscreen pass on every frame. */}
-        <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
-        <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
-        {isTop && photoUrls.length > 1 && (
-          <PhotoControls
-            photoUrls={photoUrls}
-            photoIndex={photoIndex}
-            onChange={(index) => handlePress(() => setChosenPhoto({ cardId, index }))}
-          />
-        )}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      aria-hidden={!isTop}
+      testID={isTop ? 'top-card' : undefined}
+      style={[styles.card, isTop || isBehind ? styles[position] : styles.leaving, transformStyle]}
+    >
+      <FontScaleLimit>
+        <CardFace card={card} photoIndex={photoIndex} />
+      </FontScaleLimit>
+      {/* Inside the rounded clip, a fading stamp would cost an offscreen pass on every frame. */}
+      <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
+      <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
+      {!isBehind && photoCount > 1 && <PhotoBars photoCount={photoCount} photoIndex={photoIndex} />}
+    </Animated.View>
   );
 }
 

@@ -7,7 +7,7 @@ export interface DeckDefinition<Card> {
   targetType: SwipeTargetType;
   /** The stamp and the button name of a swipe to the right. */
   likeLabel: string;
-  /** Fills the card. Memoize it: the deck renders again on every swipe. */
+  /** Fills the card, with a `CardLayout`. Memoize it: the deck renders again on every swipe. */
   CardFace: ComponentType<{ card: Card; photoIndex: number }>;
   listPhotoUrls: (card: Card) => string[];
   getHref: (card: Card) => Href;

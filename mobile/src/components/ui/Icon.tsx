@@ -1,5 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconSet } from '@/theme/icon-set';
 import type { ColorName } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -14,7 +14,11 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'foreground',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 
 interface PhotoProps extends Pick<
   ImageProps,
-  'placeholder' | 'contentFit' | 'priority' | 'transition' | 'onLoad'
+  'placeholder' | 'contentFit' | 'priority' | 'loading' | 'transition' | 'onLoad'
 > {
   url: string | null | undefined;
   /** Alternative text. Omit it when the text beside the photo says the same. */
