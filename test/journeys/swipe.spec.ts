@@ -1,7 +1,8 @@
 import { LONG_TITLE } from '../screens/screen-fixtures';
+import { applyVariant } from '../screens/variants';
 import { createBooking } from '../support/bookings';
 import { listAllItems, listDeckIds, toIds } from '../support/discovery';
-import { createListing } from '../support/listings';
+import { createListing, uploadPhoto } from '../support/listings';
 import { createUser } from '../support/users';
 import { isApiUrl, waitForCachedText } from './app-actions';
 import {
@@ -53,6 +54,37 @@ test('on a short phone, a card’s text stays in its lower half', async ({ serve
   expect(priceBox.y).toBeGreaterThan(cardBox.y + cardBox.height / 2);
 });
 
+test('at 200% text, a card’s text stays in its lower half', async ({ server, openApp }) => {
+  await createListing(await createUser(server), { title: LONG_TITLE });
+  const page = await openApp(await createUser(server));
+  await reloadWithFilters(page, { from: '2027-05-15', to: '2027-08-20' });
+  await getTopCard(page).waitFor();
+  await applyVariant(page, 'large-text');
+
+  const cardBox = await getTopCard(page).boundingBox();
+  const priceBox = await getTopCard(page).getByText('$950.00').boundingBox();
+  expect(priceBox.y).toBeGreaterThan(cardBox.y + cardBox.height / 2);
+});
+
+test('the stack’s button is named after the top card alone', async ({ server, openApp }) => {
+  const { seeker } = await setUpDeck(server, 3);
+  const page = await openApp(seeker);
+  await pressDeckButton(page, 'Pass');
+  await page.getByText('Room 3.').waitFor();
+
+  await expect(page.getByRole('button', { name: 'Room 2.' })).not.toHaveAccessibleName(/Room [13]/);
+});
+
+test('a card shows a blurred cover while its photo loads', async ({ server, openApp }) => {
+  const provider = await createUser(server);
+  const page = await openApp(await createUser(server));
+  await page.route('**/media/**', () => undefined);
+  await createListing(provider, { photos: [await uploadPhoto(provider)] });
+
+  await page.reload();
+  await expect(getTopCard(page).locator('img[src^="data:"]')).toBeVisible();
+});
+
 test('a drag that returns to its start does not open the card', async ({ server, openApp }) => {
   const { seeker } = await setUpDeck(server, 1);
   const page = await openApp(seeker);
@@ -77,6 +109,23 @@ test('a drag whose card was swiped by a key swipes no other card', async ({ serv
   await pressDeckButton(page, 'Pass');
   await expect(getTopCard(page)).toContainText('Room 3.');
   await expect.poll(() => listDeckIds(seeker)).toEqual(toIds(listings.slice(2)));
+});
+
+test('a card that an undo puts behind during its drag is centred', async ({ server, openApp }) => {
+  const { seeker } = await setUpDeck(server, 3);
+  const page = await openApp(seeker);
+  const centredBox = await getTopCard(page).boundingBox();
+  await pressDeckButton(page, 'Pass');
+  await page.getByText('Room 3.').waitFor();
+
+  await holdTopCard(page, 60);
+  await page.keyboard.press('Backspace');
+  await expect(getTopCard(page)).toContainText('Room 1.');
+  await page.mouse.up();
+
+  await pressDeckButton(page, 'Pass');
+  await expect(getTopCard(page)).toContainText('Room 2.');
+  await expect.poll(() => getTopCard(page).boundingBox()).toEqual(centredBox);
 });
 
 test('30 fast swipes are each stored for the card that was showing', async ({
