@@ -128,6 +128,16 @@ test('a card that an undo puts behind during its drag is centred', async ({ serv
   await expect.poll(() => getTopCard(page).boundingBox()).toEqual(centredBox);
 });
 
+test('with reduced motion, a new card comes behind after a drag', async ({ server, openApp }) => {
+  const { seeker } = await setUpDeck(server, 3);
+  const page = await openApp(seeker);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+
+  await dragTopCard(page, 160);
+  await expect(page.getByText('Room 3.')).toBeInViewport();
+});
+
 test('30 fast swipes are each stored for the card that was showing', async ({
   server,
   openApp,

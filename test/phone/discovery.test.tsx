@@ -43,7 +43,7 @@ async function dragTopCard(translationX, { velocityX = 0, state = State.END } = 
       { state: State.ACTIVE, translationX },
       { state, translationX, velocityX },
     ]);
-    await jest.advanceTimersByTimeAsync(0);
+    await jest.advanceTimersByTimeAsync(1);
   });
 }
 
@@ -57,7 +57,7 @@ beforeEach(async () => {
 
 test('a short, fast flick saves the top card', async () => {
   await dragTopCard(40, { velocityX: 1200 });
-  await waitFor(() => expect(screen.getByTestId('top-card')).toHaveTextContent(/Second room/));
+  expect(screen.getByTestId('top-card')).toHaveTextContent(/Second room/);
   const swipes = apiMock.history.post.filter(({ url }) => url === '/swipes');
   expect(swipes.map(({ data }) => JSON.parse(data))).toMatchObject([
     { targetId: 'first', direction: 'like' },

@@ -12,6 +12,11 @@ import { useDeckCards } from './useDeckCards';
 
 const PREFETCHED_PHOTO_COUNT = 4;
 
+/** Runs `update` in a task of its own, outside a gesture's event, and renders it interruptibly. */
+function scheduleTransition(update: () => void): void {
+  setTimeout(() => startTransition(update));
+}
+
 interface DeckProps<Card> {
   definition: DeckDefinition<Card>;
   deckQuery: DeckQuery<Card>;
@@ -44,13 +49,15 @@ function DeckContent<Card extends DeckItem>({
     },
     [swipeCard],
   );
-  // A dragged card leaves without React, so the stack can follow in an interruptible render.
+  // A dragged card leaves without React, so the stack can follow later.
   const handleDragSwipe = useCallback(
-    (card: Card, direction: SwipeDirection) => startTransition(() => handleSwipe(card, direction)),
+    (card: Card, direction: SwipeDirection) =>
+      scheduleTransition(() => handleSwipe(card, direction)),
     [handleSwipe],
   );
+  // With reduced motion an exit ends at once, and must not overtake its swipe.
   const handleExitEnd = useCallback((cardId: string) => {
-    startTransition(() =>
+    scheduleTransition(() =>
       setExit((current) => (current?.card.id === cardId ? undefined : current)),
     );
   }, []);
