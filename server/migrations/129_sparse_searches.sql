@@ -11,6 +11,9 @@ BEGIN
   END LOOP;
 END $$;
 
+-- First, because it takes the strongest lock. Upgrading to that deadlocks with a running server's writes.
+DROP INDEX listings_by_last_date;
+
 -- These two serve searches that almost no listing matches. Their keys repeat, and a B-tree stores
 -- each key once, so even a scan of the whole index is short.
 CREATE INDEX listings_by_room ON listings (
@@ -22,6 +25,3 @@ CREATE INDEX listings_by_dates ON listings (available_to, available_from) WHERE 
 
 -- For the sample from which such a search is recognized.
 CREATE INDEX active_listings ON listings (id) WHERE status = 'active';
-
--- Last, because from here on the migration also blocks reads.
-DROP INDEX listings_by_last_date;
