@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { isDatabaseOutage } from '../database/is-database-outage';
+import { isLockConflict } from '../database/lock-retries';
 import { StartupError } from './startup-error';
 
 const INVALID_AUTHORIZATION_CLASS = '28';
@@ -10,6 +11,9 @@ function describeFix(error: Error, databaseUrl: string): string | undefined {
   const { host, port, user, database } = new pg.Client(databaseUrl);
   const { code = '', routine } = error instanceof pg.DatabaseError ? error : {};
 
+  if (isLockConflict(error)) {
+    return `A migration conflicted with another connection's locks (${error.message}): start the server again.`;
+  }
   if (isDatabaseOutage(error)) {
     return `PostgreSQL is not reachable at ${host}:${port}: start it, or set DATABASE_URL to a running server.`;
   }
