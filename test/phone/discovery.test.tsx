@@ -33,18 +33,36 @@ function buildCard(id, title) {
   };
 }
 
-async function dragTopCard(translationX, { velocityX = 0, state = State.END } = {}) {
-  const detector = screen
+function getDeckGesture() {
+  return screen
     .UNSAFE_getAllByType(GestureDetector)
-    .find((candidate) => candidate.findAllByProps({ testID: 'top-card' }).length > 0);
+    .find((candidate) => candidate.findAllByProps({ testID: 'top-card' }).length > 0).props.gesture;
+}
+
+/** Runs no timer, so a swipe is still to be stored when it returns. */
+async function releaseTopCard(translationX, { velocityX = 0, state = State.END } = {}) {
   await act(async () => {
-    fireGestureHandler(detector.props.gesture, [
+    fireGestureHandler(getDeckGesture(), [
       { state: State.BEGAN },
       { state: State.ACTIVE, translationX },
       { state, translationX, velocityX },
     ]);
-    await jest.advanceTimersByTimeAsync(1);
+    jest.runAllTicks();
   });
+}
+
+function runDueTimers() {
+  return act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+async function dragTopCard(translationX, options = {}) {
+  await releaseTopCard(translationX, options);
+  await runDueTimers();
+}
+
+function listSentSwipes() {
+  const requests = apiMock.history.post.filter(({ url }) => url === '/swipes');
+  return requests.map(({ data }) => JSON.parse(data));
 }
 
 beforeEach(async () => {
@@ -58,10 +76,34 @@ beforeEach(async () => {
 test('a short, fast flick saves the top card', async () => {
   await dragTopCard(40, { velocityX: 1200 });
   expect(screen.getByTestId('top-card')).toHaveTextContent(/Second room/);
-  const swipes = apiMock.history.post.filter(({ url }) => url === '/swipes');
-  expect(swipes.map(({ data }) => JSON.parse(data))).toMatchObject([
-    { targetId: 'first', direction: 'like' },
-  ]);
+  expect(listSentSwipes()).toMatchObject([{ targetId: 'first', direction: 'like' }]);
+});
+
+test('Pass right after a drag does not replace its direction', async () => {
+  await releaseTopCard(160);
+  fireEvent.press(screen.getByRole('button', { name: 'Pass' }));
+  await runDueTimers();
+  expect(listSentSwipes()[0]).toMatchObject({ targetId: 'first', direction: 'like' });
+});
+
+test('Undo right after a drag does not undo the swipe before it', async () => {
+  await dragTopCard(160);
+  await releaseTopCard(160);
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await runDueTimers();
+  expect(useSwipesStore.getState().swipedIds).toContain('first');
+});
+
+test('a drag that starts before the previous swipe has rendered swipes the next card', async () => {
+  await releaseTopCard(160);
+  getDeckGesture().handlers.onStart();
+  await runDueTimers();
+
+  const event = { translationX: -160, velocityX: 0 };
+  getDeckGesture().handlers.onUpdate(event);
+  getDeckGesture().handlers.onEnd(event, true);
+  await runDueTimers();
+  expect(useSwipesStore.getState().swipedIds).toEqual(['first', 'second']);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
-import { startTransition, useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FixedBody, QueryState } from '@/components/ui';
 import type { DeckItem, DeckQuery } from '@/lib/api/deck-query';
@@ -8,14 +8,10 @@ import type { DeckDefinition } from './deck-definition';
 import { DeckControls } from './DeckControls';
 import { DeckSkeleton } from './DeckSkeleton';
 import { prefetchPhoto } from './photo-prefetch';
+import { scheduleTransition } from './transition-queue';
 import { useDeckCards } from './useDeckCards';
 
 const PREFETCHED_PHOTO_COUNT = 4;
-
-/** Runs `update` in a task of its own, outside a gesture's event, and renders it interruptibly. */
-function scheduleTransition(update: () => void): void {
-  setTimeout(() => startTransition(update));
-}
 
 interface DeckProps<Card> {
   definition: DeckDefinition<Card>;

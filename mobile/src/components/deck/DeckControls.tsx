@@ -3,6 +3,7 @@ import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'r
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { useKeyboardShortcuts } from '@/lib/keyboard-shortcuts';
+import { flushTransitions } from './transition-queue';
 
 type DeckAction = SwipeDirection | 'undo';
 
@@ -62,6 +63,8 @@ export function DeckControls({ likeLabel, onSwipe, onUndo }: DeckControlsProps):
   });
 
   const runAction = useCallback((action: DeckAction) => {
+    // A press must not overtake a drag's swipe that is still to be stored.
+    flushTransitions();
     if (action === 'undo') handlers.current.onUndo?.();
     else handlers.current.onSwipe?.(action);
   }, []);

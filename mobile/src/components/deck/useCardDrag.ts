@@ -25,9 +25,12 @@ export function useCardDrag<Card extends DeckItem>(
   { offsetX, isDragging, isExiting, startExit }: CardMotion,
   onSwipe: (card: Card, direction: SwipeDirection) => void,
 ): CardDrag {
+  const cardId = card?.id;
+  // Set when a drag starts before the previous swipe has rendered.
+  const exitingCardId = useSharedValue<string | undefined>(undefined);
   const hasDragged = useSharedValue(false);
   // A screen reader presses the next card with no touch, which would clear the flag.
-  useEffect(() => hasDragged.set(false), [card?.id, hasDragged]);
+  useEffect(() => hasDragged.set(false), [cardId, hasDragged]);
 
   const gesture = useMemo(() => {
     const swipeCard = (direction: SwipeDirection): void => card && onSwipe(card, direction);
@@ -36,9 +39,17 @@ export function useCardDrag<Card extends DeckItem>(
       .enabled(card !== undefined)
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .onBegin(() => hasDragged.set(false))
-      .onStart(() => isDragging.set(!isExiting.get()))
+      .onStart(() => {
+        isDragging.set(!isExiting.get());
+        exitingCardId.set(isExiting.get() ? cardId : undefined);
+      })
       .onUpdate(({ translationX }) => {
-        if (!isDragging.get()) return;
+        if (!isDragging.get()) {
+          if (!exitingCardId.get() || exitingCardId.get() === cardId) return;
+          // The next card is now on top, and the drag moves it.
+          exitingCardId.set(undefined);
+          isDragging.set(true);
+        }
         const wasPastThreshold = Math.abs(offsetX.get()) > SWIPE_THRESHOLD;
         const isPastThreshold = Math.abs(translationX) > SWIPE_THRESHOLD;
         if (isPastThreshold && !wasPastThreshold) scheduleOnRN(playThresholdHaptic);
@@ -59,7 +70,7 @@ export function useCardDrag<Card extends DeckItem>(
           offsetX.set(withSpring(0, motion.spring));
         }
       });
-  }, [card, hasDragged, isDragging, isExiting, offsetX, onSwipe, startExit]);
+  }, [card, cardId, exitingCardId, hasDragged, isDragging, isExiting, offsetX, onSwipe, startExit]);
 
   function handlePress(action: () => void): void {
     if (!hasDragged.get()) action();
