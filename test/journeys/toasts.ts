@@ -5,6 +5,8 @@ declare const window: Window & { shownToasts: Set<string> };
 /** A toast lasts 4 seconds, which a slow machine can spend before a test looks for it. */
 export async function recordToasts(context: BrowserContext) {
   await context.addInitScript(() => {
+    // In the sandboxed print frame, Chromium logs an error for each call of the observer.
+    if (window !== window.top) return;
     window.shownToasts = new Set();
     new MutationObserver(() => {
       const toast = document.querySelector('[data-testid=toast]');
