@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { listBodies } from '../support/chat';
-import { release1, release2, releases, type Release } from '../upgrade/released-data';
+import { release1, release2, release2_1, type Release } from '../upgrade/released-data';
 import { getReleasedUser, startUpgradedServer } from '../upgrade/upgraded-server';
 import { getField } from './account-actions';
 import { isApiUrl } from './app-actions';
@@ -78,7 +78,8 @@ for (const release of [release1, release2]) {
   });
 }
 
-for (const release of releases) {
+// 2.2.0 stores its cache in the same form as 2.1.0.
+for (const release of [release1, release2, release2_1]) {
   test.describe(`from ${release.version}`, () => {
     test.use({ release });
 

@@ -14,7 +14,7 @@ function loadRelease(version: string) {
     return JSON.parse(text.replaceAll(RELEASED_URL, publicUrl));
   }
 
-  // index.json has the time of the snapshot, and the ids and tokens of its users and bookings.
+  // index.json has the time of the snapshot, its queued jobs, and the ids and tokens that tests use.
   return {
     version,
     directory,
@@ -27,7 +27,8 @@ function loadRelease(version: string) {
 export const release1 = loadRelease('1.0.0');
 export const release2 = loadRelease('2.0.0');
 export const release2_1 = loadRelease('2.1.0');
-export const releases = [release1, release2, release2_1];
+export const release2_2 = loadRelease('2.2.0');
+export const releases = [release1, release2, release2_1, release2_2];
 
 /** Release 1.0.0 went on naming a deleted user and their listing in other people's alerts. */
 export function replaceDeletedNames(records: unknown) {

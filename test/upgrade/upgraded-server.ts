@@ -44,6 +44,17 @@ async function advanceSequences(client: pg.Client) {
   }
 }
 
+/** Jobs are not in tables.json, because their tables are private to graphile-worker. */
+async function enqueueReleasedJobs(client: pg.Client, { jobs = [] }: Release) {
+  for (const { identifier, payload, priority } of jobs) {
+    await client.query('SELECT enqueue_job($1, $2, priority => $3)', [
+      identifier,
+      JSON.stringify(payload),
+      priority,
+    ]);
+  }
+}
+
 async function writeReleasedContent(databaseUrl: string, release: Release) {
   // This creates the stand-ins' schema, which holds some of the released rows.
   const standIns = await startStandIns(databaseUrl);
@@ -60,6 +71,7 @@ async function writeReleasedContent(databaseUrl: string, release: Release) {
     });
     await insertReleasedRows(client, release);
     await advanceSequences(client);
+    await enqueueReleasedJobs(client, release);
   });
 }
 
