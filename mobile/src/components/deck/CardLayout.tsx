@@ -8,11 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, Illustration, Photo, type IconName } from '@/components/ui';
+import { AppText, Icon, Illustration, type IconName } from '@/components/ui';
 import type { ColorName } from '@/theme/tokens';
 import { CardBadges } from './CardBadges';
+import { CardPhoto } from './CardPhoto';
 import { CardScrim } from './CardScrim';
-import { isPhotoPrefetched } from './photo-prefetch';
 import { useIsCompactCard } from './useIsCompactCard';
 
 const regularLayout = { fadeHeight: 96, textClassName: 'gap-1.5 px-5 pb-5' };
@@ -55,14 +55,10 @@ export function CardLayout({
 
   return (
     <View className="flex-1 justify-between overflow-hidden rounded-deck">
-      <Photo
+      <CardPhoto
         url={photoUrl}
-        // Decoding and drawing a thumbhash is wasted on a photo that replaces it at once.
-        placeholder={thumbhash && !isPhotoPrefetched(photoUrl) ? { thumbhash } : undefined}
-        loading="eager"
-        priority="high"
+        thumbhash={thumbhash}
         fallback={<View className="pb-40">{illustration}</View>}
-        className="absolute inset-0"
       />
       <CardBadges {...badges} variant="onPhoto" />
       <View>

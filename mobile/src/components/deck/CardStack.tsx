@@ -49,8 +49,8 @@ export function CardStack<Card extends DeckItem>({
     useCardMotion(slotIds[0], onExitEnd),
     useCardMotion(slotIds[1], onExitEnd),
   ] as const;
-  const topMotion = motions[slotIds[0] === topCard?.id ? 0 : 1];
-  const { gesture, handlePress } = useCardDrag(topCard, topMotion, onSwipe);
+  const [topMotion, nextMotion] = slotIds[0] === topCard?.id ? motions : [motions[1], motions[0]];
+  const { gesture, handlePress } = useCardDrag(topCard, topMotion, nextMotion.isBehind, onSwipe);
 
   const [chosenPhoto, setChosenPhoto] = useState<{ cardId: string; index: number }>();
   function getPhotoIndex(card: Card): number {

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { prefetchPhoto } from './photo-prefetch';
 
 interface PhotoControlsProps {
   photoUrls: string[];
@@ -20,7 +20,7 @@ export function PhotoControls({
 
   // Most cards are swiped on their cover, so prefetching starts with the first tap.
   useEffect(() => {
-    if (photoIndex > 0 && nextUrl) void Image.prefetch(nextUrl);
+    if (photoIndex > 0 && nextUrl) void prefetchPhoto(nextUrl);
   }, [photoIndex, nextUrl]);
 
   return (

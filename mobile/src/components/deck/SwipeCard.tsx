@@ -14,6 +14,8 @@ import type { CardMotion } from './useCardMotion';
 const TILT_DEGREES_PER_POINT = 0.04;
 const BEHIND_SCALE_REDUCTION = 0.06;
 const BEHIND_RISE_PERCENT = 4.5;
+/** The exit after a button or a key. It starts slowly, which shows the stamp. */
+const PRESS_TIMING = { duration: 260 };
 
 const styles = StyleSheet.create({
   card: {
@@ -25,7 +27,8 @@ const styles = StyleSheet.create({
   },
   behind: { zIndex: -1 },
   top: { zIndex: 0 },
-  leaving: { zIndex: 1 },
+  like: { zIndex: 1 },
+  pass: { zIndex: 1 },
 });
 
 interface SwipeCardProps<Card> {
@@ -42,23 +45,23 @@ function SwipeCardView<Card extends DeckItem>({
   card,
   position,
   photoIndex,
-  cardMotion: { offsetX, startExit, resetMotion },
+  cardMotion: { offsetX, isBehind, startExit, resetMotion },
 }: SwipeCardProps<Card>): ReactElement {
   const isTop = position === 'top';
-  const isBehind = position === 'behind';
   const photoCount = listPhotoUrls(card).length;
 
   // The stack recycles this view for another card.
   useEffect(() => resetMotion, [card.id, resetMotion]);
   useEffect(() => {
-    if (position === 'like' || position === 'pass') startExit(position);
+    isBehind.set(position === 'behind');
+    if (position === 'like' || position === 'pass') startExit(position, PRESS_TIMING);
     // An undo brings a leaving card back, and puts a dragged one behind.
     else resetMotion();
-  }, [position, startExit, resetMotion]);
+  }, [position, isBehind, startExit, resetMotion]);
 
   // A spring would still be settling while the next card renders.
   const depth = useDerivedValue(() =>
-    isBehind ? 1 : withTiming(0, { duration: motion.selectionDurationMs }),
+    isBehind.get() ? 1 : withTiming(0, { duration: motion.selectionDurationMs }),
   );
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
@@ -73,7 +76,7 @@ function SwipeCardView<Card extends DeckItem>({
     <Animated.View
       aria-hidden={!isTop}
       testID={isTop ? 'top-card' : undefined}
-      style={[styles.card, isTop || isBehind ? styles[position] : styles.leaving, transformStyle]}
+      style={[styles.card, styles[position], transformStyle]}
     >
       <FontScaleLimit>
         <CardFace card={card} photoIndex={photoIndex} />
@@ -81,7 +84,9 @@ function SwipeCardView<Card extends DeckItem>({
       {/* Inside the rounded clip, a fading stamp would cost an offscreen pass on every frame. */}
       <SwipeStamp direction="like" label={likeLabel} offsetX={offsetX} />
       <SwipeStamp direction="pass" label="Pass" offsetX={offsetX} />
-      {!isBehind && photoCount > 1 && <PhotoBars photoCount={photoCount} photoIndex={photoIndex} />}
+      {position !== 'behind' && photoCount > 1 && (
+        <PhotoBars photoCount={photoCount} photoIndex={photoIndex} />
+      )}
     </Animated.View>
   );
 }

@@ -1,7 +1,7 @@
 import type { SwipeDirection } from '@semestay/contract/discovery';
 import { useEffect, useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { Easing, useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { DeckItem } from '@/lib/api/deck-query';
 import { playThresholdHaptic } from '@/lib/haptics';
@@ -13,6 +13,8 @@ export const SWIPE_THRESHOLD = 110;
 const ACTIVATION_DISTANCE = 8;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
+/** A released card is already moving, so its exit starts fast. */
+const RELEASE_TIMING = { duration: motion.selectionDurationMs, easing: Easing.out(Easing.quad) };
 
 interface CardDrag {
   gesture: PanGesture;
@@ -23,6 +25,7 @@ interface CardDrag {
 export function useCardDrag<Card extends DeckItem>(
   card: Card | undefined,
   { offsetX, isDragging, isExiting, startExit }: CardMotion,
+  isNextBehind: SharedValue<boolean>,
   onSwipe: (card: Card, direction: SwipeDirection) => void,
 ): CardDrag {
   const cardId = card?.id;
@@ -64,13 +67,25 @@ export function useCardDrag<Card extends DeckItem>(
         if (isReleased && projectedX * Math.sign(translationX) > SWIPE_THRESHOLD) {
           const direction = translationX > 0 ? 'like' : 'pass';
           scheduleOnRN(swipeCard, direction);
-          // The exit starts here, without waiting for React.
-          startExit(direction);
+          // Both cards move from here, without waiting for React.
+          startExit(direction, RELEASE_TIMING);
+          isNextBehind.set(false);
         } else {
           offsetX.set(withSpring(0, motion.spring));
         }
       });
-  }, [card, cardId, exitingCardId, hasDragged, isDragging, isExiting, offsetX, onSwipe, startExit]);
+  }, [
+    card,
+    cardId,
+    exitingCardId,
+    hasDragged,
+    isDragging,
+    isExiting,
+    isNextBehind,
+    offsetX,
+    onSwipe,
+    startExit,
+  ]);
 
   function handlePress(action: () => void): void {
     if (!hasDragged.get()) action();
