@@ -1,4 +1,4 @@
-import { FITS_FILTERS } from './listing-search';
+import { buildTermCondition, FITS_FILTERS } from './listing-search';
 
 /** Where to look: one index probe, with `condition`, for each row of `cells`. */
 export interface Scope {
@@ -72,7 +72,8 @@ export function buildRareScope(rareCondition: string): Scope {
   return {
     cells: `
       SELECT id, 1 AS ring, (SELECT distance FROM ${CELLS} WHERE cell.id = cell_id)
-      FROM listings listing WHERE status = 'active' AND ${rareCondition} AND ${FITS_FILTERS}`,
+      FROM listings listing WHERE status = 'active' AND ${rareCondition} AND ${FITS_FILTERS}
+        AND ${buildTermCondition('listing')}`,
     condition: 'listing.id = cell.id',
   };
 }

@@ -97,6 +97,9 @@ const SPANS_DATES = `
   upper(listing.free_dates) >= coalesce(upper(search.dates), '-infinity')
   AND lower(listing.free_dates) <= coalesce(lower(search.dates), 'infinity')`;
 
+/** FITS_FILTERS implies it too, but this reads no listing, so it skips the whole scan. */
+const CAN_MATCH_GENDER = `(search."sameGender" IS NOT TRUE OR viewer.gender <> 'nonbinary')`;
+
 // Only a listing in its last bookable days needs its time zone looked up.
 const HAS_BOOKABLE_DATES = `(
   upper(listing.free_dates) > ALL (search."earliestEndDates") OR upper(listing.free_dates) > (
@@ -115,7 +118,7 @@ const HAS_VISIBLE_PROVIDER = `
 
 /** All of MATCHES_SEARCH that the deck's indexes cover. */
 export const MATCHES_INDEXED_FILTERS = `
-  listing.status = 'active' AND ${SPANS_DATES} AND ${FITS_FILTERS}
+  listing.status = 'active' AND ${SPANS_DATES} AND ${CAN_MATCH_GENDER} AND ${FITS_FILTERS}
   AND ${HAS_VISIBLE_PROVIDER} AND ${HAS_BOOKABLE_DATES}`;
 
 /** A search's terms are its words and amenities. */

@@ -139,6 +139,10 @@ describe('a women-only listing', async () => {
     expect(cards).toMatchObject([{ id: listing.id, restrictedToGender: 'woman' }]);
   });
 
+  test.each(['nonbinary', null])('is not found with sameGender by gender %s', async (gender) => {
+    expect(await listDeckIds(await createViewer(gender), { sameGender: true })).toEqual([]);
+  });
+
   test('cannot become an entire place', async () => {
     const response = await provider.request('PATCH', `/listings/${listing.id}`, {
       roomType: 'entire',
