@@ -4,6 +4,7 @@ import { createBooking, setClockToDate } from '../../support/bookings';
 import { listAlertTitles, listMoneyMoves, listRentPeriods } from '../../support/money';
 import { createOpenCharge, settleOpenPayments } from '../../support/payments';
 import { agreeOnTerms, answerProposal, proposeTerms, sendProposal } from '../../support/proposals';
+import { callSupportFunction } from '../../support/runbook';
 
 const server = await shareBookingServer();
 const offer = { rentCents: 900_00 };
@@ -193,5 +194,29 @@ describe('the tenant', () => {
     });
     await setClockToDate(server, '2027-08-06');
     expect(await listAlertTitles(server, tenant)).not.toContain(EXTENSION_TITLE);
+  });
+});
+
+describe("while support's cancellation waits for a payout, a proposal lapses", () => {
+  async function createProposalBehindRuling() {
+    await server.planNext('transfer', 'processing');
+    const stay = await createBooking(server, { state: 'released' });
+    await setClockToDate(server, '2027-04-30');
+    const proposal = await proposeTerms(stay.tenant, stay.path, { endDate: '2027-05-10' });
+    await callSupportFunction(server, 'cancel_booking', stay.id);
+    return { ...stay, proposal };
+  }
+
+  test('after 72 hours', async () => {
+    const { provider, proposal } = await createProposalBehindRuling();
+    await setClockToDate(server, '2027-05-04');
+    expect((await answerProposal(provider, proposal)).body.reason).toBe('proposal_closed');
+  });
+
+  test('when rent that it would reprice is paid', async () => {
+    const { path, tenant, provider, proposal } = await createProposalBehindRuling();
+    await setClockToDate(server, '2027-05-01');
+    await tenant.post(`${path}/charge`);
+    expect((await answerProposal(provider, proposal)).body.reason).toBe('proposal_closed');
   });
 });

@@ -35,8 +35,8 @@ interface PlannedStep extends BookingStep {
 }
 
 /** Steps that are due at the same time run in the order of this list. */
-function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined {
-  const steps = [
+function listTimedSteps(booking: LockedBooking): BookingStep[] {
+  return [
     ...listPayoutSteps(booking),
     ...listRentSteps(booking),
     ...listDeadlineSteps(booking),
@@ -45,7 +45,6 @@ function findEarliestTimedStep(booking: LockedBooking): BookingStep | undefined 
     ...listRefundSteps(booking),
     ...listReminderSteps(booking),
   ];
-  return steps.sort((first, second) => compareAsc(first.dueAt, second.dueAt))[0];
 }
 
 /** Work caused from outside the booking: by support, a listing's change, a new name or an ID check. */
@@ -75,13 +74,16 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
 /** The next thing that happens to `booking` if nobody acts. It never precedes the latest change. */
 export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | undefined {
   const processedAt = new Date(booking.processedAt);
-  // No step may move the money that a waiting ruling is about.
+  // No step may move the money that a waiting ruling is about. Proposals still lapse.
   const isRulingWaiting = hasPendingPayment(booking, ...listRulingConflicts(booking));
-  const timedStep = isRulingWaiting ? undefined : findEarliestTimedStep(booking);
+  const timedSteps = isRulingWaiting ? listProposalSteps(booking) : listTimedSteps(booking);
+  const [timedStep] = timedSteps.sort((first, second) => compareAsc(first.dueAt, second.dueAt));
   const applyChange =
     findReversalChange(booking) ??
     findChargeCancellation(booking) ??
-    (isRulingWaiting ? findSuspensionChange(booking) : findImmediateChange(booking));
+    (isRulingWaiting
+      ? (findSuspensionChange(booking) ?? findProposalLapse(booking))
+      : findImmediateChange(booking));
   if (applyChange) {
     // It goes ahead of overdue steps, which still take effect at their own due times.
     const effectiveAt = max([processedAt, min([now, timedStep?.dueAt ?? now])]);
