@@ -204,4 +204,15 @@ describe('a dispute', () => {
       dueDate: '2027-05-12',
     });
   });
+
+  test("that is released in the stay's last two weeks dates the missed rent by the ruling", async () => {
+    const { id, path, tenant } = await createBooking(server, {
+      state: 'disputed',
+      endDate: '2027-05-10',
+    });
+    await setClockToDate(server, '2027-05-05');
+    await server.database.execute("UPDATE bookings SET state = 'released' WHERE id = $1", [id]);
+    await server.runDueWork();
+    expect((await tenant.get(path)).receipts.at(-1).at).toMatch(/^2027-05-05/);
+  });
 });

@@ -142,6 +142,18 @@ test("a suspended tenant's refund waits until they are reinstated", async () => 
   expect(await listMoneyMoves(server, fixture)).toEqual(['charge 145000', 'refund 145000']);
 });
 
+test('a refund that waited for a reinstatement is dated by it', async () => {
+  const { path, tenant, provider } = await createBooking(server, { state: 'paid_escrow' });
+  await suspendAccount(tenant);
+  await provider.post(`${path}/cancel`);
+  await setClockToDate(server, '2027-04-20');
+  await reinstateAccount(tenant);
+  expect((await provider.get(path)).timeline.at(-1)).toMatchObject({
+    title: 'Refund sent',
+    at: expect.stringMatching(/^2027-04-20/),
+  });
+});
+
 describe('a takedown', () => {
   test('ends an unpaid booking', async () => {
     const { path, tenant, listing } = await createBooking(server, { state: 'accepted' });

@@ -38,10 +38,8 @@ async function pauseBooking(change: BookingChange): Promise<void> {
 }
 
 async function resumeBooking(change: BookingChange): Promise<void> {
-  const { context, transaction, booking } = change;
-  // Not `change.at`, which overdue work can put in the past.
-  const now = context.clock.now();
-  await markResumed(transaction, booking.id, now);
+  const { transaction, booking, at } = change;
+  await markResumed(transaction, booking.id, at);
   if (!isActive(booking)) return;
 
   const text = joinSentences(
@@ -50,7 +48,7 @@ async function resumeBooking(change: BookingChange): Promise<void> {
       ? 'Rent is collected again, including any that fell due in the meantime.'
       : '',
   );
-  const nextStep = describeDeadline({ ...booking, pausedAt: null, resumedAt: now.toISOString() });
+  const nextStep = describeDeadline({ ...booking, pausedAt: null, resumedAt: at.toISOString() });
   await recordEvent(change, { title: 'Booking resumed', text, nextStep, topic: 'money' });
 }
 

@@ -71,6 +71,11 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   return heldPayout && ((change) => reserveTransfer(change, heldPayout));
 }
 
+/** Whether support has ended a dispute or a suspension, and the server has yet to apply that. */
+function isResuming({ pendingRuling, pausedAt, suspendedRoles }: LockedBooking): boolean {
+  return pendingRuling?.kind === 'dispute' || (pausedAt !== null && suspendedRoles.length === 0);
+}
+
 /** The next thing that happens to `booking` if nobody acts. It never precedes the latest change. */
 export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | undefined {
   const processedAt = new Date(booking.processedAt);
@@ -86,8 +91,9 @@ export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | u
       : findImmediateChange(booking));
   if (applyChange) {
     // It goes ahead of overdue steps, which still take effect at their own due times.
-    const effectiveAt = max([processedAt, min([now, timedStep?.dueAt ?? now])]);
-    return { dueAt: processedAt, effectiveAt, applyChange };
+    // Steps that a dispute or a suspension delayed are not overdue: they take effect now.
+    const changedAt = timedStep && !isResuming(booking) ? min([now, timedStep.dueAt]) : now;
+    return { dueAt: processedAt, effectiveAt: max([processedAt, changedAt]), applyChange };
   }
   if (!timedStep) return undefined;
   const dueAt = max([processedAt, timedStep.dueAt]);
