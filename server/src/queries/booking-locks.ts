@@ -23,6 +23,7 @@ export interface LockedBooking extends BookingFactsRow {
   isProposalObsolete: boolean;
   suspendedRoles: BookingRole[];
   uncollectedDepositCents: number;
+  /** Since the last refund that succeeded. */
   failedRefundCount: number;
   refundFailedAt: string | null;
   money: BookingMoney;
@@ -79,8 +80,10 @@ export function selectLockedBooking(
         ORDER BY id LIMIT 1) AS pending_ruling
      FROM bookings booking ${FACT_JOINS}
      CROSS JOIN LATERAL (
-       SELECT count(*), max(created_at) FROM payments
-       WHERE booking_id = booking.id AND kind = 'refund' AND status = 'failed'
+       SELECT count(*), max(created_at) FROM payments failed
+       WHERE booking_id = booking.id AND kind = 'refund' AND status = 'failed' AND NOT EXISTS (
+         SELECT FROM payments
+         WHERE booking_id = booking.id AND kind = 'refund' AND status = 'succeeded' AND sequence > failed.sequence)
      ) failed_refunds
      WHERE booking.id = $1`,
     [bookingId],

@@ -14,6 +14,7 @@ import {
   listPayoutStates,
   listRentPeriods,
 } from '../../support/money';
+import { queryAsSupport } from '../../support/runbook';
 
 const server = await shareBookingServer();
 const deductions = [{ description: 'Broken lamp', amountCents: 80_00 }];
@@ -202,6 +203,22 @@ describe('the deposit', () => {
     expect(await listDepositMoves(stay)).toEqual([]);
     await stay.provider.post(`${stay.path}/deposit/pay`);
     expect(await listDepositMoves(stay)).toEqual(['charge 50000', 'refund 50000']);
+  });
+
+  test('retries its second refund after 5 minutes, though the first one failed once too', async () => {
+    const stay = await createEndedStay(server);
+    await server.failNext('refund');
+    await stay.provider.post(`${stay.path}/deposit/return`, { deductions });
+    await stay.tenant.post(`${stay.path}/deposit/contest`, { details: 'It was broken.' });
+    await setClockToDate(server, '2027-05-03');
+    await server.failNext('refund');
+    await queryAsSupport(
+      server,
+      `SELECT support.rule_on_deposit('${stay.id}', 50000, 'No damage.')`,
+    );
+    await server.runDueWork();
+    await server.setClock('2027-05-03T16:10:00Z');
+    expect((await listDepositMoves(stay)).at(-1)).toBe('refund 8000');
   });
 });
 
