@@ -111,6 +111,28 @@ describe('an offer', () => {
   });
 });
 
+describe('a counter-offer', () => {
+  test('lapses when its spot is reserved for someone else', async () => {
+    const { path, tenant, provider, listing } = await createBooking(server);
+    await proposeTerms(provider, path, offer);
+    await createBooking(server, { state: 'accepted', provider, listing });
+    await server.runDueWork();
+    expect(await tenant.get(path)).toMatchObject({ state: 'requested', proposal: null });
+  });
+
+  test.each([
+    ['2027-08-01', 'no free spot'],
+    ['2027-08-21', 'Let the remaining dates'],
+  ])('for a request from %s that has no spot is refused with "%s"', async (startDate, message) => {
+    const { provider, listing } = await createBooking(server, { state: 'accepted' });
+    const { path } = await createBooking(server, { provider, listing, startDate });
+    expect(await sendProposal(provider, path, offer)).toMatchObject({
+      status: 409,
+      body: { reason: 'listing_full', message: expect.stringContaining(message) },
+    });
+  });
+});
+
 describe.each(['requested', 'signed'])('a repeated proposal on a %s booking', (state) => {
   async function repeatProposal() {
     const fixture = await createBooking(server, { state });

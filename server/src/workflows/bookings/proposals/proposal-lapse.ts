@@ -4,6 +4,8 @@ import {
   isClosedState,
   planRent,
   PROPOSAL_HOURS,
+  type BookingRole,
+  type StayTerms,
 } from '@semestay/contract/bookings';
 import { addCalendarDays, getStartOfDateInZone, type CalendarDate } from '@semestay/contract/core';
 import { addHours } from 'date-fns/addHours';
@@ -52,21 +54,36 @@ function isRentOutdated(booking: LockedBooking, proposal: OpenProposal): boolean
   );
 }
 
+function hasOtherDates(booking: LockedBooking, { startDate, endDate }: StayTerms): boolean {
+  return startDate !== booking.startDate || endDate !== booking.endDate;
+}
+
+/** Why the tenant could not accept `terms` from the provider. Other dates have a check of their own. */
+export function findCounterOfferObstacle(
+  booking: LockedBooking,
+  proposedBy: BookingRole,
+  terms: StayTerms,
+): LockedBooking['requestObstacle'] {
+  return proposedBy === 'provider' && !hasOtherDates(booking, terms)
+    ? booking.requestObstacle
+    : null;
+}
+
 function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {
   return (
     booking.state === proposal.bookingState &&
     booking.endDate === proposal.previousEndDate &&
     booking.pausedAt === null &&
     !booking.isProposalObsolete &&
+    !findCounterOfferObstacle(booking, proposal.proposedBy, proposal) &&
     !isRentOutdated(booking, proposal)
   );
 }
 
 /** Whether the open proposal would move the booking to other dates, which still have a spot. */
 export function hasProposedDates(booking: LockedBooking): boolean {
-  const { proposal, startDate, endDate } = booking;
-  if (!proposal || !isStillTrue(booking, proposal)) return false;
-  return proposal.startDate !== startDate || proposal.endDate !== endDate;
+  const { proposal } = booking;
+  return proposal !== null && isStillTrue(booking, proposal) && hasOtherDates(booking, proposal);
 }
 
 async function lapseProposal(change: BookingChange, cause: string): Promise<void> {
