@@ -7,6 +7,7 @@ import {
   setClockToDate,
 } from '../../support/bookings';
 import { listAlertTitles, listMoneyMoves, listPayouts, listRentPeriods } from '../../support/money';
+import { callSupportFunction, queryAsSupport } from '../../support/runbook';
 
 const server = await shareBookingServer();
 const mayRent = { dueDate: '2027-05-01', amountCents: 950_00 };
@@ -206,4 +207,16 @@ describe('Payouts', () => {
     ]);
     expect(await listAlertTitles(server, provider)).toContain('Deposit charged');
   });
+});
+
+test('rent that falls due during a suspension can be waived before the reinstatement', async () => {
+  const stay = await createBooking(server, { state: 'released' });
+  await callSupportFunction(server, 'suspend_account', stay.provider.id);
+  await setClockToDate(server, '2027-05-20');
+  await queryAsSupport(
+    server,
+    `SELECT support.waive_rent('${stay.id}', '2027-05-01', 95000, 'Locked out.')`,
+  );
+  await callSupportFunction(server, 'reinstate_account', stay.provider.id);
+  expect(await listLaterCharges(stay)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import {
   COUNTERPART,
   findNextRent,
   joinSentences,
+  listLaterRent,
   listRentCharges,
   PAYOUT_DELAY_DAYS,
   RENT_RETRY_DAYS,
@@ -78,7 +79,17 @@ export function reserveRentCharge(
   });
 }
 
+/** The step only advances `processedAt`, by which support's views tell that rent is due. */
+function listPausedRentSteps(booking: LockedBooking): BookingStep[] {
+  const { processedAt, timeZone } = booking;
+  const [charge] = listLaterRent(booking, getDateInZone(new Date(processedAt), timeZone));
+  if (!charge) return [];
+  const dueAt = getStartOfDateInZone(charge.dueDate, timeZone);
+  return [{ dueAt, applyChange: () => Promise.resolve() }];
+}
+
 export function listRentSteps(booking: LockedBooking): BookingStep[] {
+  if (booking.pausedAt) return listPausedRentSteps(booking);
   if (hasPendingPayment(booking, 'rent_charge')) return [];
   return listCurrentRentCharges(booking).flatMap((charge) => {
     const chargeDate = findNextChargeDate(booking, charge);
