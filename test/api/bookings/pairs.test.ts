@@ -8,6 +8,7 @@ import {
 } from '../../support/bookings';
 import { createListing } from '../../support/listings';
 import { listAlertTitles } from '../../support/money';
+import { callSupportFunction } from '../../support/runbook';
 import { createUser } from '../../support/users';
 
 const server = await shareBookingServer();
@@ -104,6 +105,24 @@ test('when the provider cancels one half, the other reads who did it', async () 
     text: expect.stringContaining("Maya Chen cancelled Robin O'Test’s booking."),
   });
 });
+
+test.each(['dispute', 'confirm-move-in'])(
+  'when support cancels one half after /%s, the other is told',
+  async (action) => {
+    const { provider, tenant, teammate, paths } = await createPairRequest(server);
+    await provider.post(`${paths[0]}/accept`);
+    for (const [index, user] of [tenant, teammate].entries()) {
+      const { bookingId } = await provider.post(`${paths[index]}/agreement`);
+      await signAgreement(provider, bookingId);
+      await signAgreement(user, bookingId);
+      await user.post(`${paths[index]}/charge`);
+    }
+    await setClockToDate(server, '2027-05-15');
+    const { id } = await tenant.post(`${paths[0]}/${action}`, { details: 'No key.' });
+    await callSupportFunction(server, 'cancel_booking', id);
+    expect(await listAlertTitles(server, teammate)).toContain('Your teammate’s booking ended');
+  },
+);
 
 test("the note is on its author's booking only", async () => {
   const { tenant, provider, request } = await createPairRequest(server);

@@ -16,6 +16,7 @@ import { markRulingApplied, type SupportRuling } from '../../queries/support-rul
 import { closeBooking } from './close-booking';
 import { cancelStay, shortenStay } from './finish-stay';
 import { applyTakedown } from './moderation-steps';
+import { notifyPartnerOfClosure } from './pair-partner';
 import { releaseEscrow, returnEscrow } from './payments/escrow';
 import { findUnpaidPayout } from './payments/money-records';
 import { getEscalationTime, recordPayoutEvent } from './payments/payout-steps';
@@ -64,6 +65,7 @@ async function resolveDispute(change: BookingChange, ruling: SupportRuling): Pro
   } else {
     await returnEscrow(change);
     await announceRuling(change, ruling, nameRecipient(`${amount} is refunded`, 'tenant'));
+    await notifyPartnerOfClosure(change, 'support');
     await alertAboutOtherStay(change);
   }
 }

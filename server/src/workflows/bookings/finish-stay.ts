@@ -13,6 +13,7 @@ import type { LockedBooking } from '../../queries/booking-locks';
 import { markStayEnded } from '../../queries/booking-writes';
 import { insertDueDeposit } from '../../queries/deposit-returns';
 import { changeTerms } from './change-terms';
+import { notifyPartnerOfClosure } from './pair-partner';
 import { refundPayout } from './payments/refund-steps';
 import { changeState, type BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
@@ -71,6 +72,7 @@ export async function cancelStay(change: BookingChange, reason: PartyText): Prom
     reason,
   );
   await recordEvent(change, { title: 'Booking cancelled', text, topic: 'money' });
+  await notifyPartnerOfClosure(change, 'support');
 }
 
 /** Moves the last day as early as it can be. The stay runs until then. */

@@ -36,7 +36,8 @@ export async function notifyPartnerOfClosure(
   const partnerChange = await findPartnerChange(change);
   if (!partnerChange) return;
   const { booking, at } = partnerChange;
-  if (isClosedState(booking.state) || isClosingToo(partnerChange, cause)) return;
+  const isOver = isClosedState(booking.state) || booking.stayEndedAt !== null;
+  if (isOver || isClosingToo(partnerChange, cause)) return;
 
   const closure = describePartnerClosure(cause, {
     partnerName: referToUser(change.booking.tenantId),
