@@ -3,6 +3,7 @@ import { deleteUser } from '../../support/accounts';
 import { createBooking, setClockToDate, unscheduleBookings } from '../../support/bookings';
 import { getBookingState, listAlertTitles, listMoneyMoves } from '../../support/money';
 import { createPayer, submitPayerForm } from '../../support/payments';
+import { agreeOnTerms } from '../../support/proposals';
 import { startTestServer, TEST_START_TIME } from '../../support/test-server';
 import { createUser } from '../../support/users';
 import { submitVendorPage } from '../../support/vendor-pages';
@@ -263,6 +264,16 @@ describe('later rent that a payer covers', () => {
     const { provider, path } = await createCoveredStay();
     await setClockToDate(server, '2027-05-04');
     expect(JSON.stringify(await provider.get(path))).not.toMatch(/Inês|Mastercard/);
+  });
+
+  test('stays covered while it is due and the payer raises the total', async () => {
+    const stay = await createCoveredStay();
+    await server.failNext('charge');
+    await setClockToDate(server, '2027-05-01');
+    await agreeOnTerms(stay, { endDate: '2027-08-31' });
+    await stay.payer.submitForm({ intent: 'cover_rent', coverCents: 2850_00 });
+    await setClockToDate(server, '2027-08-01');
+    expect((await listReceiptCards(stay)).slice(1)).toEqual(Array(4).fill('charge 4444'));
   });
 });
 

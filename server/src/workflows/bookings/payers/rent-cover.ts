@@ -1,5 +1,5 @@
 import { listLaterRent, sumAmounts, type RentCharge } from '@semestay/contract/bookings';
-import { formatMoney, getDateInZone } from '@semestay/contract/core';
+import { formatMoney, getDateInZone, type CalendarDate } from '@semestay/contract/core';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { saveRentCover, type Payer, type RentCover } from '../../../queries/payers';
 import { requestChargeCancellation } from '../../../queries/payment-progress';
@@ -63,6 +63,21 @@ export async function endRentCover(change: BookingChange, cover: RentCover): Pro
   });
 }
 
+/** The part of `payer`'s cover for unpaid rent that is already due, if it pays all of that rent. */
+function findCoverOfDueRent(
+  booking: LockedBooking,
+  payer: Payer,
+  today: CalendarDate,
+): RentCover | undefined {
+  const cover = booking.rentCover;
+  if (cover?.payer.id !== payer.id) return undefined;
+  const dueRent = listLaterRent(booking, cover.startsAfter).filter(
+    ({ dueDate }) => dueDate <= today,
+  );
+  const dueCents = sumAmounts(dueRent);
+  return dueCents <= cover.remainingCents ? { ...cover, remainingCents: dueCents } : undefined;
+}
+
 /** `maxCents` is the later rent that the payer's page showed. */
 export async function startRentCover(
   change: BookingChange,
@@ -71,14 +86,16 @@ export async function startRentCover(
 ): Promise<void> {
   const { transaction, booking, at } = change;
   const today = getDateInZone(at, booking.timeZone);
-  const remainingCents = Math.min(maxCents, sumAmounts(listLaterRent(booking, today)));
+  const laterCents = Math.min(maxCents, sumAmounts(listLaterRent(booking, today)));
+  const keptCover = findCoverOfDueRent(booking, payer, today);
+  const remainingCents = laterCents + (keptCover?.remainingCents ?? 0);
   const earlierCover = booking.rentCover;
   const isSamePayer = earlierCover?.payer.id === payer.id;
-  if (remainingCents === 0 || (isSamePayer && earlierCover.remainingCents === remainingCents))
-    return;
+  if (laterCents === 0 || (isSamePayer && earlierCover.remainingCents === remainingCents)) return;
 
   if (earlierCover && !isSamePayer) await endRentCover(change, earlierCover);
-  await saveRentCover(transaction, { payer, startsAfter: today, remainingCents });
+  const startsAfter = keptCover?.startsAfter ?? today;
+  await saveRentCover(transaction, { payer, startsAfter, remainingCents });
   const limit = `up to ${formatMoney(remainingCents)} in all`;
   await mailPayer(change, payer, {
     subject: 'You now pay this rent',
