@@ -16,7 +16,7 @@ export interface ReviewedStayRow {
   role: BookingRole;
   counterpartId: string;
   hasStayEnded: boolean;
-  /** The last day stayed. A stay that support cancels is over before its booking's `endDate`. */
+  /** The day before the stay ended. Support's cancellation makes it earlier, and a long dispute later. */
   endDate: CalendarDate;
   timeZone: string;
   /** Unpublished ones included. */
@@ -41,7 +41,7 @@ export function findReviewedStay(
     `SELECT CASE WHEN tenant_id = $2 THEN 'tenant' ELSE 'provider' END AS role,
             CASE WHEN tenant_id = $2 THEN provider_id ELSE tenant_id END AS counterpart_id,
             stay_ended_at IS NOT NULL AS has_stay_ended, time_zone,
-            CASE WHEN closure_cause IS NULL THEN end_date
+            CASE WHEN closure_cause IS NULL THEN greatest(end_date, (stay_ended_at AT TIME ZONE time_zone)::date - 1)
                  ELSE least(end_date, (stay_ended_at AT TIME ZONE time_zone)::date - 1) END AS end_date,
             (SELECT coalesce(json_agg(json_build_object(
                       'id', reviews.id, 'author', user_summary(author, $2), 'authorRole', author_role,

@@ -1,6 +1,12 @@
+import { addCalendarDays } from '@semestay/contract/core';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { deleteUser } from '../../support/accounts';
-import { createBooking, createEndedStay, unscheduleBookings } from '../../support/bookings';
+import {
+  createBooking,
+  createEndedStay,
+  setClockToDate,
+  unscheduleBookings,
+} from '../../support/bookings';
 import { startTestServer } from '../../support/test-server';
 import { createUser } from '../../support/users';
 
@@ -30,6 +36,14 @@ describe('who may write', () => {
     await tenant.post(`${path}/end/propose`);
     await provider.post(`${path}/end/agree`);
     expect(await tenant.get(`${path}/reviews`)).toMatchObject({ canWrite: false });
+  });
+
+  test('accepts a review after a dispute that outlasted the stay by 20 days', async () => {
+    const { id, path, booking, tenant } = await createBooking(server, { state: 'disputed' });
+    await setClockToDate(server, addCalendarDays(booking.endDate, 20));
+    await server.database.execute("UPDATE bookings SET state = 'released' WHERE id = $1", [id]);
+    await server.runDueWork();
+    expect((await tenant.request('POST', `${path}/reviews`, review)).status).toBe(200);
   });
 
   test('refuses a second review by the same party', async () => {
