@@ -26,18 +26,32 @@ async function setUpDeck(server, listingCount) {
   return { provider, listings, seeker: await createUser(server) };
 }
 
+function waitForPrefetch(page, photoUrl) {
+  return page.waitForFunction(
+    (url) => performance.getEntriesByType('resource').some(({ name }) => name.startsWith(url)),
+    photoUrl,
+  );
+}
+
 test('a card that is dragged right is saved, and one dragged left is not', async ({
   server,
   openApp,
 }) => {
-  const { seeker } = await setUpDeck(server, 3);
+  const { seeker, provider, listings } = await setUpDeck(server, 3);
+  const { photos } = await provider.patch(`/listings/${listings[2].id}`, {
+    photos: [await uploadPhoto(provider)],
+  });
   const page = await openApp(seeker);
+  await waitForPrefetch(page, photos[0]);
+  const cardBox = await getTopCard(page).boundingBox();
 
   await dragTopCard(page, -160);
   await expect(getTopCard(page)).toContainText('Room 2.');
   await expect(page.getByText('Room 3.'), 'the card behind').toBeInViewport();
   await dragTopCard(page, 160);
   await expect(getTopCard(page)).toContainText('Room 3.');
+  const photo = getTopCard(page).locator(`img[src^="${photos[0]}"]`);
+  await expect.poll(() => photo.boundingBox(), 'the prefetched photo').toEqual(cardBox);
 
   await page.getByRole('button', { name: 'Saved places' }).click();
   await expect(page.getByRole('group', { name: /^Room/ })).toHaveText([/Room 2\./]);
@@ -94,6 +108,16 @@ test('a drag that returns to its start does not open the card', async ({ server,
   await page.mouse.up();
   await page.getByRole('button', { name: 'Filters' }).click();
   await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('a drag moves the focus from Pass to the card', async ({ server, openApp }) => {
+  const { seeker } = await setUpDeck(server, 1);
+  const page = await openApp(seeker);
+  await getTopCard(page).waitFor();
+  await page.getByRole('button', { name: 'Pass', exact: true }).focus();
+
+  await holdTopCard(page, 20);
+  await expect(page.getByRole('button', { name: 'Room 1.' })).toBeFocused();
 });
 
 test('a drag whose card was swiped by a key swipes no other card', async ({ server, openApp }) => {

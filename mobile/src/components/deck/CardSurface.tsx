@@ -10,7 +10,9 @@ interface CardSurfaceProps {
 
 /** A browser otherwise repeats each pointer event of a drag as a mouse event. */
 function suppressMouseEvents(event: PointerEvent): void {
-  event.preventDefault();
+  // Only `mousedown` moves the focus. If it stayed on Pass, Enter would swipe the next card.
+  const isFocused = Object.is(event.currentTarget, document.activeElement);
+  if (isFocused) event.preventDefault();
 }
 
 /** The button that holds the cards. Its accessible name is the text of the top one. */
