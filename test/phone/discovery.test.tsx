@@ -106,6 +106,23 @@ test('a drag that starts before the previous swipe has rendered swipes the next 
   expect(useSwipesStore.getState().swipedIds).toEqual(['first', 'second']);
 });
 
+test('a drag that starts in the handlers of a recycled view swipes the top card', async () => {
+  const items = ['first', 'second', 'third'].map((id) => buildCard(id, `${id} room`));
+  apiMock.onGet('/listings').reply(200, { items, nextCursor: null });
+  void queryClient.invalidateQueries();
+  await screen.findByText('first room');
+  const { onStart: startStaleDrag } = getDeckGesture().handlers;
+  await dragTopCard(160);
+  await screen.findByText('third room', { includeHiddenElements: true });
+
+  startStaleDrag();
+  const event = { translationX: -160, velocityX: 0 };
+  getDeckGesture().handlers.onUpdate(event);
+  getDeckGesture().handlers.onEnd(event, true);
+  await runDueTimers();
+  expect(useSwipesStore.getState().swipedIds).toEqual(['first', 'second']);
+});
+
 test.each([
   ['is short and slow', 60, {}],
   ['is flicked back', 150, { velocityX: -3000 }],

@@ -24,7 +24,7 @@ interface CardDrag {
 
 export function useCardDrag<Card extends DeckItem>(
   card: Card | undefined,
-  { offsetX, isDragging, isExiting, startExit }: CardMotion,
+  { offsetX, isDragging, isExiting, isBehind, startExit }: CardMotion,
   isNextBehind: SharedValue<boolean>,
   onSwipe: (card: Card, direction: SwipeDirection) => void,
 ): CardDrag {
@@ -43,8 +43,10 @@ export function useCardDrag<Card extends DeckItem>(
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .onBegin(() => hasDragged.set(false))
       .onStart(() => {
-        isDragging.set(!isExiting.get());
-        exitingCardId.set(isExiting.get() ? cardId : undefined);
+        // The handlers are replaced after a render, which may already have recycled this view.
+        const isTop = !isExiting.get() && !isBehind.get();
+        isDragging.set(isTop);
+        exitingCardId.set(isTop ? undefined : cardId);
       })
       .onUpdate(({ translationX }) => {
         if (!isDragging.get()) {
@@ -79,6 +81,7 @@ export function useCardDrag<Card extends DeckItem>(
     cardId,
     exitingCardId,
     hasDragged,
+    isBehind,
     isDragging,
     isExiting,
     isNextBehind,
