@@ -1,3 +1,4 @@
+import { applyVariant } from '../screens/variants';
 import {
   advanceClock,
   createUserWithPassword,
@@ -133,6 +134,8 @@ test('a number that cannot get texts leads back to the form', async ({ openApp }
   await fillPhoneAndPassword(page, '+15005550009');
   await pressButton(page, 'Send code');
   await page.getByRole('heading', { name: 'We couldn’t text that number' }).waitFor();
+  await applyVariant(page, 'small-dark-large-text');
+  await expect(page.getByRole('button', { name: 'Change the number' })).toBeInViewport();
   await pressButton(page, 'Change the number');
   await expect(getField(page, 'Phone number')).toHaveValue(/0009$/);
   await expect(page.getByRole('button', { name: 'Enter the code' })).toHaveCount(0);

@@ -1,8 +1,8 @@
 import { formatContact, getContactKind } from '@semestay/contract/accounts';
 import type { Href } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { SupportBar } from '@/components/booking/SupportContact';
-import { EmptyState, Screen, ScrollBody } from '@/components/ui';
+import { SupportRow } from '@/components/booking/SupportContact';
+import { Button, EmptyState, Screen, ScrollBody } from '@/components/ui';
 import { useAnnouncement } from '@/lib/announce';
 import { navigateBack } from '@/lib/navigation';
 import { clearSentCode } from '@/store/sent-code';
@@ -32,17 +32,18 @@ export function RefusedCodeScreen({ contact, backHref }: RefusedCodeScreenProps)
   // The form would otherwise offer to enter the code.
   useEffect(clearSentCode, []);
 
+  const footer = <Button label={actionLabel} onPress={() => navigateBack(backHref)} />;
+
   return (
     <Screen title="Code not sent" backHref={backHref}>
-      <ScrollBody>
+      <ScrollBody footer={footer}>
         <EmptyState
           illustration="error"
           title={title}
           message={`Your code didn’t reach ${formatContact(contact)}. ${advice}`}
-          action={{ label: actionLabel, onPress: () => navigateBack(backHref) }}
         />
+        <SupportRow />
       </ScrollBody>
-      <SupportBar />
     </Screen>
   );
 }
