@@ -1,3 +1,4 @@
+import { applyVariant } from '../screens/variants';
 import { createBooking } from '../support/bookings';
 import { createListing } from '../support/listings';
 import { getBookingState } from '../support/money';
@@ -51,6 +52,8 @@ test('a cancel sheet asks again when the booking was paid under it', async ({
 
   await pressButton(page, 'Yes, cancel booking');
   await expect(page.getByRole('dialog')).toContainText('gets a full refund of $1,450.00');
+  await applyVariant(page, 'small-dark-large-text');
+  await expect(page.getByRole('dialog').getByText(/nothing was done/)).toBeInViewport({ ratio: 1 });
   expect(await getBookingState(fixture)).toBe('paid_escrow');
 
   await pressButton(page, 'Yes, cancel booking');

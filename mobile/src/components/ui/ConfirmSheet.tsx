@@ -42,6 +42,7 @@ export function ConfirmSheet({
 
   const footer = (
     <>
+      <ErrorNotice error={confirmation.error} />
       <Button
         label={confirmLabel}
         tone={isDestructive ? 'bad' : 'accent'}
@@ -63,7 +64,6 @@ export function ConfirmSheet({
       {warning}
       <AppText color="muted">{message}</AppText>
       {children}
-      <ErrorNotice error={confirmation.error} />
     </Sheet>
   );
 }
