@@ -7,17 +7,8 @@ import {
   TEST_PASSWORD,
 } from '../support/accounts';
 import { enterCode, expectSwipeTab, getField, pressButton, submitSignUp } from './account-actions';
-import { getSheet } from './app-actions';
+import { dropNextResponse, getSheet } from './app-actions';
 import { expect, test } from './fixtures';
-
-/** The server handles the next request to `path`, and its response never arrives. */
-function dropNextResponse(page, path) {
-  const dropResponse = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  return page.route(`**${path}`, dropResponse, { times: 1 });
-}
 
 test('a sign-up whose response was lost goes on to Profile Setup', async ({
   server,

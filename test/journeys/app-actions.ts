@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import { formatCalendarDate } from '@semestay/contract/core';
 
 export function openTab(page: Page, name: string) {
@@ -45,6 +45,15 @@ export async function waitForCachedText(page: Page, text: string) {
 /** Matches API requests for `page.route`, leaving the app's files and the health check alone. */
 export function isApiUrl(url: URL) {
   return !/^\/(app|health)(\/|$)/.test(url.pathname);
+}
+
+/** The server handles the next request to `path`, and its response never arrives. */
+export function dropNextResponse(page: Page, path: string) {
+  const dropResponse = async (route: Route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  return page.route(`**${path}`, dropResponse, { times: 1 });
 }
 
 /** A browser downloads the screens other than the deck a moment later; wait before going offline. */

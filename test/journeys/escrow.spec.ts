@@ -3,7 +3,7 @@ import { createBooking } from '../support/bookings';
 import { getBookingState, listMoneyMoves, listPayoutStates } from '../support/money';
 import { createUser } from '../support/users';
 import { pressButton } from './account-actions';
-import { getSheet } from './app-actions';
+import { dropNextResponse, getSheet } from './app-actions';
 import {
   chooseFromBookingMenu,
   confirmAction,
@@ -43,10 +43,17 @@ test('acceptance 8: a payment in test mode is held in escrow, with no payout', a
   expect(await listPayoutStates(fixture)).toEqual([]);
 });
 
-test('acceptance 9: confirming move-in pays a verified provider', async ({ server, openApp }) => {
+test('acceptance 9: confirming move-in pays a verified provider, even if the response is lost', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
+  allowNetworkErrors();
   const fixture = await createBooking(server, { state: 'paid_escrow', ...oneMonthFromToday });
   const tenantPage = await openApp(fixture.tenant, '/stays');
+  await dropNextResponse(tenantPage, '/confirm-move-in');
   await confirmAction(tenantPage, 'Confirm move-in', 'Yes, release $1,450.00');
+  await expectScreenText(tenantPage, 'Welcome home');
 
   const providerPage = await openApp(fixture.provider, '/payouts');
   await providerPage.getByRole('tab', { name: 'History' }).click();

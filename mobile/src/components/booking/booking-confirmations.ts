@@ -1,5 +1,6 @@
 import {
   getFirstPaymentCents,
+  type Booking,
   type BookingSummary,
   type RemainingDatesOffer,
 } from '@semestay/contract/bookings';
@@ -27,6 +28,12 @@ export interface Confirmation {
   /** A switch that starts off. */
   option?: { label: string; description: string };
   onConfirm: (isOptionOn: boolean) => Promise<unknown>;
+}
+
+interface CommandConfirmation extends Confirmation {
+  /** Whether `current` shows the effect of a command whose response was lost. */
+  isApplied?: (current: Booking) => boolean;
+  onApplied?: () => void;
 }
 
 /** The server refuses the command if the booking is no longer what the confirmation described. */
@@ -67,7 +74,7 @@ export function describeRemainingDatesChoice({ remainingDatesOffer: offer }: Boo
   };
 }
 
-function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
+function buildAcceptConfirmation(booking: BookingSummary): CommandConfirmation {
   const names = listApplicantNames(booking);
   const spots = names.length === 1 ? 'a spot' : 'two spots';
   const dates = formatDateRange(booking.startDate, booking.endDate);
@@ -80,18 +87,20 @@ function buildAcceptConfirmation(booking: BookingSummary): Confirmation {
     message: `${condition}This reserves ${spots} for ${dates}${price}. You send the agreement next, and anyone can cancel for free until it is paid.`,
     confirmLabel: names.length === 1 ? 'Accept request' : 'Accept both',
     option,
-    onConfirm: async (isOptionOn) => {
+    onConfirm: (isOptionOn) => {
       const acceptance = {
         ...expectRevision(booking),
         letRemainingDates: isOptionOn || isRequired,
       };
-      await sendBookingCommand('POST /bookings/:id/accept', { id: booking.id }, acceptance);
-      showToast('Accepted. Send the agreement next.');
+      return sendBookingCommand('POST /bookings/:id/accept', { id: booking.id }, acceptance);
     },
+    // An accepted offer reaches the same state on other terms.
+    isApplied: ({ state }) => state === 'accepted' && !booking.proposal,
+    onApplied: () => showToast('Accepted. Send the agreement next.'),
   };
 }
 
-function buildDeclineConfirmation(booking: BookingSummary): Confirmation {
+function buildDeclineConfirmation(booking: BookingSummary): CommandConfirmation {
   const names = listApplicantNames(booking);
   return {
     title: `Decline ${formatList(names)}?`,
@@ -100,31 +109,32 @@ function buildDeclineConfirmation(booking: BookingSummary): Confirmation {
     isDestructive: true,
     onConfirm: () =>
       sendBookingCommand('POST /bookings/:id/decline', { id: booking.id }, expectRevision(booking)),
+    isApplied: ({ state }) => state === 'declined',
   };
 }
 
-function buildAgreementConfirmation(booking: BookingSummary): Confirmation {
+function buildAgreementConfirmation(booking: BookingSummary): CommandConfirmation {
   return {
     title: 'Send the agreement?',
     message:
       `${getCounterpartName(booking)} will see your full address with the dates, rent, deposit ` +
       'and house rules as they were at the request. Once sent, the text can’t be changed.',
     confirmLabel: 'Send and review',
-    onConfirm: async () => {
-      await sendBookingCommand(
+    onConfirm: () =>
+      sendBookingCommand(
         'POST /bookings/:id/agreement',
         { id: booking.id },
         expectRevision(booking),
-      );
-      router.navigate(`/booking/${booking.id}/agreement`);
-    },
+      ),
+    isApplied: ({ state, hasAgreement }) => state === 'accepted' && hasAgreement,
+    onApplied: () => router.navigate(`/booking/${booking.id}/agreement`),
   };
 }
 
 function buildMoveInConfirmation(
   booking: BookingSummary,
   paymentService: PaymentService,
-): Confirmation {
+): CommandConfirmation {
   const amount = formatMoney(getFirstPaymentCents(booking));
   return {
     title: 'Have you moved in?',
@@ -133,8 +143,9 @@ function buildMoveInConfirmation(
       'undone. Confirm only once you have the keys and the place is as described.',
     confirmLabel: `Yes, release ${amount}`,
     cancelLabel: 'Not yet',
-    onConfirm: async () => {
-      await applyBookingChange(paymentService.confirmRelease(booking.id));
+    onConfirm: () => applyBookingChange(paymentService.confirmRelease(booking.id)),
+    isApplied: ({ state }) => state === 'released',
+    onApplied: () => {
       playSuccessHaptic();
       router.push(`/booking/${booking.id}/moved-in`);
     },
@@ -158,7 +169,7 @@ function describePartnerEffect({ pair, role, state }: BookingSummary): string {
     : `${name} keeps the other spot, is told that you cancelled this one, and may cancel too. `;
 }
 
-function buildCancelConfirmation(booking: BookingSummary): Confirmation {
+function buildCancelConfirmation(booking: BookingSummary): CommandConfirmation {
   return {
     title: 'Cancel this booking?',
     message: `${describeCancellationRefund(booking)} ${describePartnerEffect(booking)}This can’t be undone.`,
@@ -167,10 +178,11 @@ function buildCancelConfirmation(booking: BookingSummary): Confirmation {
     isDestructive: true,
     onConfirm: () =>
       sendBookingCommand('POST /bookings/:id/cancel', { id: booking.id }, expectRevision(booking)),
+    isApplied: ({ state }) => state === 'cancelled',
   };
 }
 
-function buildDepositRetryConfirmation(booking: BookingSummary): Confirmation {
+function buildDepositRetryConfirmation(booking: BookingSummary): CommandConfirmation {
   return {
     title: 'Try the charge again?',
     message:

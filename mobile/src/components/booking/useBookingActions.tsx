@@ -60,16 +60,19 @@ export function useBookingActions(booking: BookingSummary): BookingActions {
 
   /** When the booking has changed under the sheet, the sheet asks again with the new facts. */
   function showConfirmation(action: ConfirmedAction, shownBooking: BookingSummary): void {
-    const { onConfirm, ...content } = confirmationBuilders[action](shownBooking, paymentService);
+    const command = confirmationBuilders[action](shownBooking, paymentService);
+    const { onConfirm, isApplied, onApplied, ...content } = command;
+
+    async function rethrowUnlessApplied(error: unknown): Promise<void> {
+      const currentBooking = await fetchBooking(shownBooking.id);
+      if (isApplied?.(currentBooking)) return;
+      if (isRefusal(error, bookingRefusals.termsChanged)) showConfirmation(action, currentBooking);
+      throw error;
+    }
+
     setConfirmation({
       ...content,
-      onConfirm: (isOptionOn) =>
-        onConfirm(isOptionOn).catch(async (error: unknown) => {
-          if (isRefusal(error, bookingRefusals.termsChanged)) {
-            showConfirmation(action, await fetchBooking(shownBooking.id));
-          }
-          throw error;
-        }),
+      onConfirm: (isOptionOn) => onConfirm(isOptionOn).catch(rethrowUnlessApplied).then(onApplied),
     });
   }
 
