@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type PointerEvent } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { isBrowser } from '@/lib/browser';
 
 interface CardSurfaceProps {
@@ -8,19 +8,12 @@ interface CardSurfaceProps {
   children: ReactNode;
 }
 
-/** A browser otherwise repeats each pointer event of a drag as a mouse event. */
-function suppressMouseEvents(event: PointerEvent): void {
-  // Only `mousedown` moves the focus. If it stayed on Pass, Enter would swipe the next card.
-  const isFocused = Object.is(event.currentTarget, document.activeElement);
-  if (isFocused) event.preventDefault();
-}
-
 /** The button that holds the cards. Its accessible name is the text of the top one. */
 export function CardSurface({ onPress, children }: CardSurfaceProps): ReactElement {
   // A browser's Pressable renders again for each hover, focus and press.
   const Surface = isBrowser ? View : Pressable;
   const pressProps = isBrowser
-    ? { onClick: onPress, onPointerDown: suppressMouseEvents, 'aria-disabled': !onPress }
+    ? { onClick: onPress, 'aria-disabled': !onPress }
     : { onPress, disabled: !onPress };
 
   return (
