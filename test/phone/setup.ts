@@ -23,6 +23,10 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 // that sheets use. The real module runs under Jest.
 jest.dontMock('react-native-reanimated');
 
+// NativeWind reads `Platform` for every element, and its getter calls Jest's slow `require`.
+const reactNative = require('react-native');
+Object.defineProperty(reactNative, 'Platform', { value: reactNative.Platform });
+
 // React Native installs its own at startup.
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 

@@ -1,8 +1,9 @@
 import { inboundEventSchemas } from '@semestay/contract/chat';
 import { refusalSchema } from '@semestay/contract/core';
 import fc from 'fast-check';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { unscheduleBookings } from '../../support/bookings';
 import { connectSocket } from '../../support/socket-client';
 import { startTestServer } from '../../support/test-server';
 import { awkwardPathIds, createMutationArbitrary } from './awkward-values';
@@ -59,6 +60,9 @@ describe.each(Object.entries(routeCases))('%s', (routeName, { prepareRequest }) 
   const endpoint = endpointsByName[routeName];
   const part = endpoint.body ? 'body' : 'query';
   let request;
+
+  // Otherwise a scenario that moves the clock bills the stays of every earlier route.
+  beforeAll(() => unscheduleBookings(server));
 
   // A request with a wrong id leaves the scenario usable for the next test.
   if (endpoint.path.includes(':')) {

@@ -11,8 +11,8 @@ import { httpClient } from '@/lib/api/client';
 import { meKey, updateProfile } from '@/lib/api/me';
 import { queryClient } from '@/lib/api/query-client';
 import { endSession, startSession } from '@/store/session';
-import { apiMock, renderApp, setAppState, TOKEN, USER_ID } from './render-app';
-import { getItemAsync, secureStoreItems } from './secure-store';
+import { apiMock, renderApp, setAppState, TOKEN, USER_ID } from '../render-app';
+import { getItemAsync, secureStoreItems } from '../secure-store';
 
 const signIn = (token = TOKEN) =>
   act(() => startSession({ token, user: { id: USER_ID, name: 'Sam' } }));

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { listPlacedActions } from '@/components/booking/action-placement';
 import { bookingKeys } from '@/lib/api/bookings';
 import { queryClient } from '@/lib/api/query-client';
-import { listBookingResults, rentPeriods } from './booking-results';
-import { apiMock, renderApp } from './render-app';
-import { buildSampleResponse } from './sample-response';
+import { listBookingResults, rentPeriods } from '../booking-results';
+import { apiMock, renderApp } from '../render-app';
+import { buildSampleResponse } from '../sample-response';
 
 const MENU_LABEL = /or get help$/;
 

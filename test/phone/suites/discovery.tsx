@@ -9,9 +9,9 @@ import { writeStoredItem } from '@/lib/outbox-storage';
 import { showAlertBanner } from '@/store/alert-banner';
 import { useDeckFiltersStore } from '@/store/deck-filters';
 import { queueSwipe, useSwipesStore } from '@/store/swipes';
-import { acceptSocket } from './fake-web-socket';
-import { imitateMislabelledParts, imitateUnparsedLocaleString } from './hermes';
-import { apiMock, renderApp, USER_ID } from './render-app';
+import { acceptSocket } from '../fake-web-socket';
+import { imitateMislabelledParts, imitateUnparsedLocaleString } from '../hermes';
+import { apiMock, renderApp, USER_ID } from '../render-app';
 
 function buildCard(id, title) {
   return {

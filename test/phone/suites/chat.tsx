@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, FlatList, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSessionStore } from '@/store/session';
-import { acceptSocket, sockets } from './fake-web-socket';
-import { apiMock, NOW, renderApp, setAppState, USER_ID } from './render-app';
+import { acceptSocket, sockets } from '../fake-web-socket';
+import { apiMock, NOW, renderApp, setAppState, USER_ID } from '../render-app';
 
 const THREAD_ID = '00000000-0000-4000-8000-0000000000aa';
 let alertCount = 0;
