@@ -154,6 +154,15 @@ test('a refund that waited for a reinstatement is dated by it', async () => {
   });
 });
 
+test('a paused stay that is cancelled ahead of the sweep ends on the day of the ruling', async () => {
+  const stay = await createBooking(server, { state: 'released' });
+  await suspendAccount(stay.provider);
+  await setClockToDate(server, '2027-04-30');
+  await server.devServer.standIns.clock.setTime(new Date('2027-05-10T16:00:00Z'));
+  await cancelBooking(stay);
+  expect((await stay.tenant.get(stay.path)).endDate).toBe('2027-05-10');
+});
+
 describe('a takedown', () => {
   test('ends an unpaid booking', async () => {
     const { path, tenant, listing } = await createBooking(server, { state: 'accepted' });

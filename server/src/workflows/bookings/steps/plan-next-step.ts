@@ -71,9 +71,9 @@ function findImmediateChange(booking: LockedBooking): ApplyChange | undefined {
   return heldPayout && ((change) => reserveTransfer(change, heldPayout));
 }
 
-/** Whether support has ended a dispute or a suspension, and the server has yet to apply that. */
-function isResuming({ pendingRuling, pausedAt, suspendedRoles }: LockedBooking): boolean {
-  return pendingRuling?.kind === 'dispute' || (pausedAt !== null && suspendedRoles.length === 0);
+/** Whether the booking is paused, or the server has yet to apply the ruling on its dispute. */
+function hasDelayedSteps({ pendingRuling, pausedAt }: LockedBooking): boolean {
+  return pendingRuling?.kind === 'dispute' || pausedAt !== null;
 }
 
 /** The next thing that happens to `booking` if nobody acts. It never precedes the latest change. */
@@ -92,7 +92,7 @@ export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | u
   if (applyChange) {
     // It goes ahead of overdue steps, which still take effect at their own due times.
     // Steps that a dispute or a suspension delayed are not overdue: they take effect now.
-    const changedAt = timedStep && !isResuming(booking) ? min([now, timedStep.dueAt]) : now;
+    const changedAt = timedStep && !hasDelayedSteps(booking) ? min([now, timedStep.dueAt]) : now;
     return { dueAt: processedAt, effectiveAt: max([processedAt, changedAt]), applyChange };
   }
   if (!timedStep) return undefined;
