@@ -148,6 +148,12 @@ export function acceptProposal(
     if (acceptance.letRemainingDates && actor === 'provider') {
       await enableRemainingDates(transaction, booking.listingId, at);
     }
+    if (actor === 'tenant' && booking.requestObstacle === 'remaining_dates_off') {
+      throw new RefusalError(bookingRefusals.listingFull, {
+        message:
+          'Your days are free, but the provider must first turn on “Let the remaining dates” for this listing. Ask them in the chat, then accept.',
+      });
+    }
     await signNewAgreement(change, proposal, acceptance);
     await applyToEachHalf(change, (half, subject) => adoptTerms(half, proposal, subject));
   }).catch(refuseOverfilling);

@@ -37,7 +37,7 @@ import { performAction, type BookingKey } from '../steps/perform-action';
 import { formatDeadline, recordEvent } from '../steps/record-event';
 import { completeChange } from '../steps/run-due-steps';
 import { applyToEachHalf } from './pair-halves';
-import { findCounterOfferObstacle, getProposalExpiry } from './proposal-lapse';
+import { getProposalExpiry, isCounterOfferUnavailable } from './proposal-lapse';
 import { toProposal } from './to-proposal';
 
 type ProposalContent = BookingTerms & Pick<OpenProposal, 'kind' | 'agreement' | 'signedName'>;
@@ -109,14 +109,10 @@ async function resolveTerms(
     const refusal = isAboutDates ? bookingRefusals.invalidDates : coreRefusals.invalidInput;
     throw createFieldRefusal(refusal, problem.field, problem.message);
   }
-  const obstacle = findCounterOfferObstacle(booking, actor, terms);
-  if (obstacle === 'remaining_dates_off') {
-    throw new RefusalError(bookingRefusals.listingFull, {
-      message:
-        'Your spots are taken, but not on these days. Turn on “Let the remaining dates” for this listing, then send your offer.',
-    });
-  }
-  if (obstacle || !(await canMoveBooking(transaction, booking.id, terms))) {
+  if (
+    isCounterOfferUnavailable(booking, actor, terms) ||
+    !(await canMoveBooking(transaction, booking.id, terms))
+  ) {
     throw new RefusalError(bookingRefusals.listingFull, {
       message: 'This place has no free spot on some of those days.',
     });

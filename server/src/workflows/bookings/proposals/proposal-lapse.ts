@@ -1,6 +1,7 @@
 import {
   getPaidThroughDate,
   getTimedTransition,
+  hasRoom,
   isClosedState,
   planRent,
   PROPOSAL_HOURS,
@@ -58,15 +59,13 @@ function hasOtherDates(booking: LockedBooking, { startDate, endDate }: StayTerms
   return startDate !== booking.startDate || endDate !== booking.endDate;
 }
 
-/** Why the tenant could not accept `terms` from the provider. Other dates have a check of their own. */
-export function findCounterOfferObstacle(
+/** Whether `terms` are a counter-offer on a request's own dates, which have no spot. */
+export function isCounterOfferUnavailable(
   booking: LockedBooking,
   proposedBy: BookingRole,
   terms: StayTerms,
-): LockedBooking['requestObstacle'] {
-  return proposedBy === 'provider' && !hasOtherDates(booking, terms)
-    ? booking.requestObstacle
-    : null;
+): boolean {
+  return proposedBy === 'provider' && !hasOtherDates(booking, terms) && !hasRoom(booking);
 }
 
 function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {
@@ -75,7 +74,7 @@ function isStillTrue(booking: LockedBooking, proposal: OpenProposal): boolean {
     booking.endDate === proposal.previousEndDate &&
     booking.pausedAt === null &&
     !booking.isProposalObsolete &&
-    !findCounterOfferObstacle(booking, proposal.proposedBy, proposal) &&
+    !isCounterOfferUnavailable(booking, proposal.proposedBy, proposal) &&
     !isRentOutdated(booking, proposal)
   );
 }
