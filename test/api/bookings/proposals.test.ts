@@ -198,25 +198,22 @@ describe('the tenant', () => {
 });
 
 describe("while support's cancellation waits for a payout, a proposal lapses", () => {
-  async function createProposalBehindRuling() {
+  async function createProposalBehindRuling(endDate: string) {
     await server.planNext('transfer', 'processing');
-    const stay = await createBooking(server, { state: 'released' });
-    await setClockToDate(server, '2027-04-30');
+    const stay = await createBooking(server, { state: 'released', endDate });
     const proposal = await proposeTerms(stay.tenant, stay.path, { endDate: '2027-05-10' });
     await callSupportFunction(server, 'cancel_booking', stay.id);
     return { ...stay, proposal };
   }
 
   test('after 72 hours', async () => {
-    const { provider, proposal } = await createProposalBehindRuling();
-    await setClockToDate(server, '2027-05-04');
+    const { provider, proposal } = await createProposalBehindRuling('2027-04-30');
+    await setClockToDate(server, '2027-04-05');
     expect((await answerProposal(provider, proposal)).body.reason).toBe('proposal_closed');
   });
 
-  test('when rent that it would reprice is paid', async () => {
-    const { path, tenant, provider, proposal } = await createProposalBehindRuling();
-    await setClockToDate(server, '2027-05-01');
-    await tenant.post(`${path}/charge`);
+  test('when the cancellation moves the last day', async () => {
+    const { provider, proposal } = await createProposalBehindRuling('2027-06-30');
     expect((await answerProposal(provider, proposal)).body.reason).toBe('proposal_closed');
   });
 });

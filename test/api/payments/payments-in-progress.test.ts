@@ -262,6 +262,17 @@ test('a transfer that is processing does not delay the next rent', async () => {
   ]);
 });
 
+test('a cancellation that waits for a transfer charges no rent for the wait', async () => {
+  await server.planNext('transfer', 'processing');
+  const stay = await createBooking(server, { state: 'released' });
+  await setClockToDate(server, '2027-04-28');
+  await callSupportFunction(server, 'cancel_booking', stay.id);
+  await setClockToDate(server, '2027-05-04');
+  await settleOpenPayments(server, stay);
+  expect(await getBookingState(stay)).toBe('cancelled');
+  expect(await listRentPeriods(stay)).toEqual(['2027-04-01 95000 paid']);
+});
+
 test('a deposit charge that needs approval is refunded once the provider approves', async () => {
   const stay = await createEndedStay(server);
   await server.planNext('charge', 'approval');

@@ -1,5 +1,6 @@
 import {
   COUNTERPART,
+  getEarlyEndDate,
   isStayRunning,
   isUnpaidState,
   joinSentences,
@@ -7,7 +8,8 @@ import {
   type BookingRole,
   type PartyText,
 } from '@semestay/contract/bookings';
-import { formatMoney } from '@semestay/contract/core';
+import { formatMoney, getDateInZone } from '@semestay/contract/core';
+import type { LockedBooking } from '../../queries/booking-locks';
 import { markResumed } from '../../queries/booking-writes';
 import { settleDeposit, updateDepositChargeFailed } from '../../queries/deposit-returns';
 import { saveDisputeRuling } from '../../queries/disputes';
@@ -19,11 +21,12 @@ import { applyTakedown } from './moderation-steps';
 import { notifyPartnerOfClosure } from './pair-partner';
 import { releaseEscrow, returnEscrow } from './payments/escrow';
 import { findUnpaidPayout } from './payments/money-records';
+import { hasPendingPayment } from './payments/payment-conflicts';
 import { getEscalationTime, recordPayoutEvent } from './payments/payout-steps';
 import { refundPayout } from './payments/refund-steps';
 import { describeWaiver, waivePeriod } from './payments/waive-rent';
 import { alertAboutOtherStay } from './split-stays/alert-about-other-stay';
-import type { BookingChange } from './steps/booking-change';
+import type { ApplyChange, BookingChange } from './steps/booking-change';
 import { recordEvent } from './steps/record-event';
 
 function explainRuling(decision: PartyText, { note }: SupportRuling): PartyText {
@@ -101,6 +104,20 @@ async function cancelLiveBooking(change: BookingChange, ruling: SupportRuling): 
   else if (isUnpaidState(booking.state) || booking.state === 'paid_escrow') {
     await closeBooking(change, 'support', reason);
   }
+}
+
+/** Moves the last day for a cancellation that waits for a payout, so that no more rent accrues. */
+export function findEarlyEndForCancellation(booking: LockedBooking): ApplyChange | undefined {
+  if (booking.pendingRuling?.kind !== 'cancel_booking' || !isStayRunning(booking)) return undefined;
+  // Rent cannot be repriced while it is being charged.
+  if (hasPendingPayment(booking, 'rent_charge')) return undefined;
+  const today = getDateInZone(new Date(booking.processedAt), booking.timeZone);
+  if (getEarlyEndDate(booking.rentPeriods, today) >= booking.endDate) return undefined;
+  return (change) =>
+    shortenStay(
+      { ...change, actor: 'support' },
+      'Semestay support cancels this stay as soon as a payout in progress has ended.',
+    );
 }
 
 /** A ruling that an earlier ruling or payment has made obsolete changes nothing. */

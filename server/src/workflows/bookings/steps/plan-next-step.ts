@@ -3,7 +3,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { LockedBooking } from '../../../queries/booking-locks';
 import { reissueAgreement } from '../agreements/issue-agreement';
-import { applyRuling } from '../apply-ruling';
+import { applyRuling, findEarlyEndForCancellation } from '../apply-ruling';
 import { closeBooking } from '../close-booking';
 import { findEarlyDepositReturn } from '../deposits/collect-deposit';
 import { listDepositSteps } from '../deposits/deposit-steps';
@@ -87,7 +87,9 @@ export function planNextStep(booking: LockedBooking, now: Date): PlannedStep | u
     findReversalChange(booking) ??
     findChargeCancellation(booking) ??
     (isRulingWaiting
-      ? (findSuspensionChange(booking) ?? findProposalLapse(booking))
+      ? (findSuspensionChange(booking) ??
+        findEarlyEndForCancellation(booking) ??
+        findProposalLapse(booking))
       : findImmediateChange(booking));
   if (applyChange) {
     // It goes ahead of overdue steps, which still take effect at their own due times.
