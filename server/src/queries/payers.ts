@@ -86,6 +86,26 @@ export function findPayerAccess(database: Queryable, id: string): Promise<PayerA
   );
 }
 
+/** The booking's last rent payment, if this payer made it after the stay and their link is not revoked. */
+export function findFinalPayerPayment(
+  database: Queryable,
+  payerId: string,
+): Promise<{ amountCents: number } | undefined> {
+  return database.queryOptionalRow(
+    `SELECT payment.amount_cents
+     FROM payers payer
+     JOIN payer_links link ON link.id = payer.link_id AND link.revoked_at IS NULL
+     JOIN bookings booking ON booking.id = payer.booking_id
+     JOIN LATERAL (
+       SELECT payer_id, amount_cents, created_at FROM payments
+       WHERE booking_id = booking.id AND purpose = 'rent_charge' AND status = 'succeeded'
+       ORDER BY sequence DESC LIMIT 1
+     ) payment ON payment.payer_id = payer.id AND payment.created_at >= booking.stay_ended_at
+     WHERE payer.id = $1`,
+    [payerId],
+  );
+}
+
 export function insertPayer(
   database: Queryable,
   { linkId, bookingId }: PayerAccess,

@@ -1,4 +1,5 @@
-import type { PayerView } from '../../workflows/bookings/payers/payer-view';
+import { formatMoney } from '@semestay/contract/core';
+import type { FinalPaymentView, PayerView } from '../../workflows/bookings/payers/payer-view';
 import { html } from '../pages/html';
 import type { Page } from '../pages/layout';
 import { buildMessagePage } from '../pages/parts';
@@ -27,8 +28,25 @@ const endedLinkPage = buildMessagePage({
   status: 404,
 });
 
-export function buildPayerPage(view: PayerView | undefined, refused?: RefusedForm): Page {
+function buildFinalPaymentPage(
+  { finalPaymentCents }: FinalPaymentView,
+  refused?: RefusedForm,
+): Page {
+  return buildMessagePage({
+    title: 'Thank you',
+    text:
+      `Your payment of ${formatMoney(finalPaymentCents)} went through, and we have mailed you the receipt. ` +
+      'This stay has nothing left to pay, so nothing more is charged to your card.',
+    status: refused?.error.status,
+  });
+}
+
+export function buildPayerPage(
+  view: PayerView | FinalPaymentView | undefined,
+  refused?: RefusedForm,
+): Page {
   if (!view) return endedLinkPage;
+  if ('finalPaymentCents' in view) return buildFinalPaymentPage(view, refused);
   const introduction = [renderStay(view), renderConsentWarning(view), renderEscrowPromise(view)];
   const forms = renderPaymentForms(view, refused);
   return {

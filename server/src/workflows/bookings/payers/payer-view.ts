@@ -3,13 +3,18 @@ import { getDisplayName } from '@semestay/contract/chat';
 import type { Context } from '../../../context';
 import { findAgreement } from '../../../queries/agreements';
 import { getBookingTerms } from '../../../queries/booking-details';
-import { toHolder, type Payer, type RentCover } from '../../../queries/payers';
+import {
+  findFinalPayerPayment,
+  toHolder,
+  type Payer,
+  type RentCover,
+} from '../../../queries/payers';
 import { findLatestPayerCharge } from '../../../queries/payment-progress';
 import { toConsentRecord } from '../move-in/consent-status';
 import { fetchInstrument } from '../processor/instruments';
 import { checkPendingPayments } from '../steps/advance-booking';
 import { toBookingSummary } from '../to-booking-summary';
-import { resolvePayerToken } from './payer-tokens';
+import { resolvePayerToken, verifyPayerToken } from './payer-tokens';
 
 export interface PayerState {
   methodLabel: string | null;
@@ -30,6 +35,21 @@ export interface PayerView {
   payer: PayerState | null;
 }
 
+/** All that a payer still sees once their own payment has ended the link. */
+export interface FinalPaymentView {
+  finalPaymentCents: number;
+}
+
+async function findFinalPaymentView(
+  context: Context,
+  token: string,
+): Promise<FinalPaymentView | undefined> {
+  const id = verifyPayerToken(context, token);
+  if (!id) return undefined;
+  const payment = await findFinalPayerPayment(context.database, id);
+  return payment && { finalPaymentCents: payment.amountCents };
+}
+
 async function getPayerState(
   context: Context,
   bookingId: string,
@@ -48,9 +68,9 @@ async function getPayerState(
 export async function findPayerView(
   context: Context,
   token: string,
-): Promise<PayerView | undefined> {
+): Promise<PayerView | FinalPaymentView | undefined> {
   const access = await resolvePayerToken(context, context.database, token);
-  if (!access) return undefined;
+  if (!access) return findFinalPaymentView(context, token);
   const { bookingId, tenantId } = access;
   const payer = access.payer && (await getPayerState(context, bookingId, access.payer));
   const row = await getBookingTerms(context.database, tenantId, bookingId);
