@@ -65,22 +65,34 @@ export const signatureInputSchema = z.object({
 });
 export type SignatureInput = z.infer<typeof signatureInputSchema>;
 
+/** Unifies characters that look alike and differ between keyboards. `text` must be in NFKD form. */
+function foldKeyboardVariants(text: string): string {
+  return text
+    .replace(/[\p{Pd}\u2212]/gu, '-') // Hyphens, dashes and the minus sign
+    .replace(/[\u2022\u2027\u30FB]/g, '\u00B7') // Middle dots
+    .replace(/[\u0649\u06CC]/g, '\u064A') // Dotless, Persian and Arabic yeh
+    .replace(/\u06A9/g, '\u0643') // Persian and Arabic kaf
+    .replace(/[\u06C1\u06D5]/g, '\u0647') // Urdu, Kurdish and Arabic heh
+    .replace(/\u06C3/g, '\u0629') // Urdu and Arabic teh marbuta
+    .replace(/\u0326/g, '\u0327'); // Romanian comma below and cedilla
+}
+
 function normalizeName(name: string): string {
+  const decomposedName = name.replace(/[‘’‛ʼʻ`´′\u05F3]/g, "'").normalize('NFKD');
   return (
-    name
-      .replace(/[‘’‛ʼʻ`´′]/g, "'")
-      .normalize('NFKD')
+    foldKeyboardVariants(decomposedName)
       // Both conversions together fold case fully: ß, ẞ and SS are equal, as are σ and ς.
       .toLowerCase()
       .toUpperCase()
       // The Turkish dotted capital İ is the upper case of i.
       .replace(/I\u0307/g, 'I')
-      .replace(/[\s\p{Cf}]/gu, '')
+      // U+0640, the Arabic tatweel, only stretches a word.
+      .replace(/[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u0640]/gu, '')
       .normalize('NFKC')
   );
 }
 
-/** Ignores case, spacing, apostrophe style and Unicode form. Accents are differences. */
+/** Ignores case, spacing, Unicode form and keyboard variants of a character. Accents are differences. */
 export function matchesProfileName(typedName: string, profileName: string): boolean {
   const expectedName = normalizeName(profileName);
   return expectedName !== '' && normalizeName(typedName) === expectedName;
