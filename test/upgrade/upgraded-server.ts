@@ -5,6 +5,7 @@ import { runner as runSqlMigrations } from 'node-pg-migrate';
 import type pg from 'pg';
 import { withClient } from '../../dev/postgres';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
+import { computePlaceDataVersion } from '../../server/src/database/place-data/source-files';
 import { migrationsDirectory } from '../../server/src/paths';
 import { createApiClient } from '../support/api-client';
 import { signAgreement } from '../support/bookings';
@@ -55,6 +56,12 @@ async function enqueueReleasedJobs(client: pg.Client, { jobs = [] }: Release) {
   }
 }
 
+/** A load of the place data takes seconds, so only 1.0.0, which stores no version, runs one. */
+async function markPlaceDataCurrent(client: pg.Client, release: Release) {
+  if (!('public.place_data_version' in release.readFile('tables.json'))) return;
+  await client.query('UPDATE place_data_version SET version = $1', [computePlaceDataVersion()]);
+}
+
 async function writeReleasedContent(databaseUrl: string, release: Release) {
   // This creates the stand-ins' schema, which holds some of the released rows.
   const standIns = await startStandIns(databaseUrl);
@@ -70,6 +77,7 @@ async function writeReleasedContent(databaseUrl: string, release: Release) {
       log: () => undefined,
     });
     await insertReleasedRows(client, release);
+    await markPlaceDataCurrent(client, release);
     await advanceSequences(client);
     await enqueueReleasedJobs(client, release);
   });

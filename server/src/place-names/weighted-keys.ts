@@ -1,7 +1,7 @@
 import { buildSearchKeys, splitIntoWords } from './search-keys';
 
 /** By an alternate name, a place ranks as if it were a tenth of its size. */
-const ALTERNATE_NAME_PENALTY = 1;
+export const ALTERNATE_NAME_PENALTY = 1;
 
 export interface WeightedKey {
   searchKey: string;

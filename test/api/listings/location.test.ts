@@ -31,9 +31,14 @@ describe('a neighborhood', () => {
     expect(listing).toMatchObject({ city: 'Boston, MA', neighborhood: 'Allston' });
   });
 
+  test('of the bundled table positions the listing', async () => {
+    const listing = await createListing(provider, { neighborhood: 'kerrytown', zip: '48104' });
+    expect(listing).toMatchObject({ neighborhood: 'Kerrytown', positionSource: 'neighborhood' });
+  });
+
   test('that the data lacks is only a label', async () => {
-    const listing = await createListing(provider, { neighborhood: 'Kerrytown', zip: '48104' });
-    expect(listing).toMatchObject({ neighborhood: 'Kerrytown', positionSource: 'zip' });
+    const listing = await createListing(provider, { neighborhood: 'Maple Glen', zip: '48104' });
+    expect(listing).toMatchObject({ neighborhood: 'Maple Glen', positionSource: 'zip' });
   });
 
   test('is dropped with its city', async () => {
@@ -45,6 +50,11 @@ describe('a neighborhood', () => {
   test('of a borough is suggested for the whole city', async () => {
     const { items } = await provider.get('/places/neighborhoods?city=NYC&q=harlem');
     expect(items.map(({ name }) => name)).toEqual(['Harlem', 'East Harlem']);
+  });
+
+  test('that the bundled table puts in a borough is suggested for the whole city', async () => {
+    const { items } = await provider.get('/places/neighborhoods?city=NYC&q=bedford-stuy');
+    expect(items.map(({ name }) => name)).toEqual(['Bedford-Stuyvesant']);
   });
 });
 

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { measureDistanceKm } from '@semestay/contract/listings';
 import { parse } from 'csv-parse/sync';
 import { afterAll, describe, expect, test } from 'vitest';
+import { z } from 'zod';
+import { readDataFile } from '../../../server/src/database/place-data/read-data-file';
 import { importCampuses } from '../../../server/src/workflows/places/import-campuses';
 import { parseCampusCsv } from '../../../server/src/workflows/places/parse-campus-csv';
 import { resolveCity } from '../../../server/src/workflows/places/resolve-city';
@@ -45,8 +47,18 @@ describe('a typed city', () => {
     ['Harlem', 'Manhattan, NY'],
     ['Allston, MA', 'Boston, MA'],
     ['Westwood, CA', 'Westwood, CA'],
+    ['Dinkytown', 'Minneapolis, MN'],
+    ['Oakland, Pittsburgh', 'Pittsburgh, PA'],
   ])('%j is %s', async (city, expectedLabel) => {
     expect((await createListing(user, { city })).city).toBe(expectedLabel);
+  });
+
+  test.each([
+    ['Oakland', 'Oakland, CA'],
+    ['Pilsen', 'Pilsen, Czechia'],
+    ['Hyde Park, NY', 'Hyde Park, NY'],
+  ])('%j is %s, not a bundled neighborhood of that name', async (city, label) => {
+    expect(await resolveCity(server.database, city)).toMatchObject({ label });
   });
 
   test('that several cities share is refused with the choices', async () => {
@@ -77,6 +89,7 @@ describe('place search', () => {
     ['st. lou', 'St. Louis, MO'],
     ['nyc', 'New York City, NY'],
     ['cambridge, mass', 'Cambridge, MA'],
+    ['provo, u', 'Provo, UT'],
     ['portland me', 'Portland, ME'],
     ['s', 'Shanghai, China'],
   ])('for %j ranks %s first', async (q, label) => {
@@ -89,6 +102,10 @@ describe('place search', () => {
     ['Harlem', 'Harlem, Manhattan, NY'],
     ['Cambridgeport', 'Cambridgeport, Cambridge, MA'],
     ['cincinatti', 'Cincinnati, OH'],
+    ['boston u', 'Boston University'],
+    ['bed stuy', 'Bedford-Stuyvesant, Brooklyn, NY'],
+    ['capitol hill seattle', 'Capitol Hill, Seattle, WA'],
+    ['le marais', 'Le Marais, Paris, France'],
   ])('for %j ranks %s first', async (q, label) => {
     expect((await searchPlaces(q))[0].label).toBe(label);
   });
@@ -151,6 +168,22 @@ describe('place search', () => {
   test.each(['', '%', '_', "'", '🏠'])('for %j finds nothing', async (q) => {
     expect(await searchPlaces(q)).toEqual([]);
   });
+});
+
+test('each bundled neighborhood is loaded once, within 20 km of its city', async () => {
+  const rows = readDataFile('neighborhoods.csv', z.object({ name: z.string(), city: z.string() }));
+  const loadedRows = await server.database.queryRows(
+    `SELECT place.name, cities.name AS city, place.lat, place.lng, to_json(cities) AS centre
+     FROM neighborhoods place JOIN cities ON cities.id = city_ids[1]
+     WHERE place.name = ANY ($1)`,
+    [rows.map(({ name }) => name)],
+  );
+  for (const { name, city } of rows) {
+    const matches = loadedRows.filter(
+      (row) => row.name === name && row.city === city && measureDistanceKm(row, row.centre) < 20,
+    );
+    expect(matches, `${name}, ${city}`).toHaveLength(1);
+  }
 });
 
 test('a position on the edge of a large city belongs to that city, not to a suburb', async () => {

@@ -1,7 +1,8 @@
 import { measureDistanceKm, type Position } from '@semestay/contract/listings';
 import { toSearchKey } from '../../place-names/search-keys';
-import type { PlaceNames } from '../../place-names/weighted-keys';
+import { ALTERNATE_NAME_PENALTY, type PlaceNames } from '../../place-names/weighted-keys';
 import { groupLargeTowns } from './large-towns';
+import { readBundledNeighborhoods } from './read-bundled-neighborhoods';
 import type { GeoName, Town } from './read-geonames';
 
 /** GeoNames has no boundaries, so a town counts as a disc with this many inhabitants per km². */
@@ -35,7 +36,7 @@ function listContainingTowns(district: GeoName, countryTowns: Town[]): Town[] {
   return [district.admin2, ''].flatMap((county) => towns.filter((town) => town.admin2 === county));
 }
 
-/** The `districts` that lie inside a large town, with one of each name in a town. */
+/** The `districts` inside a large town, then the bundled table, with one of each name in a town. */
 export function buildNeighborhoods(districts: GeoName[], towns: Town[]): NamedNeighborhood[] {
   const largeTowns = groupLargeTowns(towns);
   const neighborhoods = new Map<string, NamedNeighborhood>();
@@ -54,6 +55,24 @@ export function buildNeighborhoods(districts: GeoName[], towns: Town[]): NamedNe
       population: Math.max(district.population, town.population * MIN_SHARE_OF_TOWN),
       primaryNames: [name],
       alternateNames: [],
+    });
+  }
+  for (const { name, nicknames, town, lat, lng } of readBundledNeighborhoods(towns)) {
+    const key = `${town.id} ${toSearchKey(name)}`;
+    if (neighborhoods.has(key)) continue;
+    const countryTowns = largeTowns[town.countryCode] ?? [];
+    const containingTowns = listContainingTowns({ ...town, lat, lng }, countryTowns);
+    neighborhoods.set(key, {
+      id: neighborhoods.size + 1,
+      name,
+      lat,
+      lng,
+      cityIds: [...new Set([town, ...containingTowns])].map(({ id }) => id),
+      // As alternate names, these never displace a GeoNames place in `resolveCity`. The population
+      // cancels their penalty, so that search ranks them like any other neighborhood.
+      population: town.population * MIN_SHARE_OF_TOWN * 10 ** ALTERNATE_NAME_PENALTY,
+      primaryNames: [],
+      alternateNames: [name, ...nicknames],
     });
   }
   return [...neighborhoods.values()];

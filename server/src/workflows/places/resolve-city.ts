@@ -27,7 +27,9 @@ function choosePlace(matches: PlaceMatch[], typedKey: string): PlaceMatch | unde
   const labelMatch = labelMatches.find((place) => place.kind === 'city') ?? labelMatches[0];
   if (labelMatch) return labelMatch;
 
-  const [largest, ...others] = matches;
+  // A neighborhood's alternate name counts only when no other place matches.
+  const preferredMatches = matches.filter((place) => place.kind === 'city' || place.isPrimary);
+  const [largest, ...others] = preferredMatches.length > 0 ? preferredMatches : matches;
   if (!largest) return undefined;
   // An alternate name, which is often a historical one, never competes with a larger place's own.
   const runnerUp = others.find(

@@ -21,9 +21,18 @@ import { rankPlaces } from './rank-places';
 import { findOrigin } from './resolve-city';
 
 const ZIP_PREFIX = /^(\d{1,5})(?:-\d{0,4})?$/;
+/** In "boston u" the letter means "university". After a comma it starts a state or country. */
+const TRAILING_U = /[^,\s]\s+u$/i;
 /** Text that matches a place of 30,000 people or more is taken to have no typo. */
 const MIN_CONVINCING_WEIGHT = 4.5;
 const MAX_CONVINCING_COUNT = 10;
+
+function sortCampusesFirst(places: Place[]): Place[] {
+  return [
+    ...places.filter((place) => place.kind === 'campus'),
+    ...places.filter((place) => place.kind !== 'campus'),
+  ];
+}
 
 async function listNamedPlaces(
   database: Queryable,
@@ -56,10 +65,11 @@ async function listNamedPlaces(
     convincingCount === 0 ? matchMisspelledPlaces(database, words) : [],
     findOrigin(database, query),
   ]);
-  return rankPlaces(
+  const places = rankPlaces(
     { exact, prefix: byPrefix, words: byWords, typo: misspelled.filter(hasKind) },
     origin,
   );
+  return TRAILING_U.test(query.q) ? sortCampusesFirst(places) : places;
 }
 
 async function listMatches(database: Queryable, query: PlaceQuery): Promise<Place[]> {
