@@ -40,6 +40,17 @@ export function selectMatch(
   );
 }
 
+/** Unlike `selectMatch`, it also finds a match that a block or a suspension hides. */
+export function findStoredMatch(
+  database: Queryable,
+  memberIds: [string, string],
+): Promise<Pick<MatchRow, 'id' | 'threadId'> | undefined> {
+  return database.queryOptionalRow(
+    'SELECT id, thread_id FROM matches WHERE user_a = $1 AND user_b = $2',
+    memberIds.toSorted(),
+  );
+}
+
 /** Does nothing when the two already have a match. */
 export async function insertMatch(
   database: Queryable,

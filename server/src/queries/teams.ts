@@ -100,8 +100,16 @@ export async function markTeamAccepted(
   return rowCount > 0;
 }
 
-export async function deleteTeam(database: Queryable, teamId: string): Promise<void> {
-  await database.execute('DELETE FROM teams WHERE id = $1', [teamId]);
+/** Also deletes a team that a block or a suspension hides. */
+export function deleteTeam(
+  database: Queryable,
+  memberIds: [string, string],
+): Promise<{ id: string; wasActive: boolean } | undefined> {
+  return database.queryOptionalRow(
+    `DELETE FROM teams WHERE least(inviter_id, invitee_id) = $1 AND greatest(inviter_id, invitee_id) = $2
+     RETURNING id, accepted_at IS NOT NULL AS was_active`,
+    memberIds.toSorted(),
+  );
 }
 
 export async function hasMatch(

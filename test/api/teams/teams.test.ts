@@ -134,10 +134,41 @@ describe('ending a team', () => {
     expect(await listTitles(inviter, '/activity')).toContain('Lena Fischer left your team');
   });
 
+  test('tells an invitee who accepted during the withdrawal', async () => {
+    const { path, inviter, invitee } = await createTeam(server, { isAccepted: false });
+    const [acceptance] = await Promise.all([
+      invitee.request('POST', `${path}/accept`),
+      inviter.delete(path),
+    ]);
+    const titles = await listTitles(invitee, '/activity');
+    expect(titles.includes('Ada Okafor left your team')).toBe(acceptance.status === 200);
+  });
+
   test('hides the team from a blocked member', async () => {
     const { path, inviter, invitee } = await createTeam(server);
     await inviter.post('/blocks', { userId: invitee.id });
     expect((await invitee.request('GET', path)).status).toBe(404);
+  });
+});
+
+describe('a match that a block hides', () => {
+  async function createHiddenMatch() {
+    const { inviter: user, invitee: blocker } = await createTeam(server);
+    await blocker.post('/blocks', { userId: user.id });
+    return { user, blocker };
+  }
+
+  test('stays ended, with its team, once the block is lifted', async () => {
+    const { user, blocker } = await createHiddenMatch();
+    await user.delete(`/people/${blocker.id}/match`);
+    await blocker.delete(`/blocks/${user.id}`);
+    expect((await user.get('/matches')).items).toEqual([]);
+    expect((await user.get('/teams')).items).toEqual([]);
+  });
+
+  test('still refuses to undo its like', async () => {
+    const { user, blocker } = await createHiddenMatch();
+    expect((await user.request('DELETE', `/swipes/${blocker.id}`)).status).toBe(409);
   });
 });
 

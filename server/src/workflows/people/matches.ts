@@ -8,15 +8,16 @@ import {
   MAX_TIME_AND_ID_KEY,
   timeAndIdKeySchema,
 } from '../../database/paging';
+import { canContactUser } from '../../queries/blocks';
 import {
   deleteMatch,
+  findStoredMatch,
   insertMatch,
   selectMatch,
   selectMatches,
   type MatchRow,
 } from '../../queries/matches';
 import { changeSwipeToPass, lockSwipePair } from '../../queries/swipes';
-import { findTeamByTeammate } from '../../queries/teams';
 import { updateThreadUnmatched } from '../../queries/thread-writes';
 import { toUserSummary } from '../accounts/to-user-summary';
 import { publishChange, relationshipResources } from '../alerts/events/publish-change';
@@ -66,15 +67,18 @@ export async function createMatch(
 export function endMatch(context: Context, userId: string, counterpartId: string): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await lockSwipePair(transaction, userId, counterpartId);
-    const match = await selectMatch(transaction, userId, counterpartId);
+    const memberIds: [string, string] = [userId, counterpartId];
+    const match = await findStoredMatch(transaction, memberIds);
     if (!match) return;
 
-    const team = await findTeamByTeammate(transaction, userId, counterpartId);
-    if (team) await removeTeam(transaction, userId, team);
+    await removeTeam(transaction, memberIds);
     await deleteMatch(transaction, match.id);
     await updateThreadUnmatched(transaction, match.threadId, true);
     await changeSwipeToPass(transaction, userId, counterpartId);
-    await publishChange(context, transaction, [userId, counterpartId], relationshipResources);
+    // No change event crosses a block.
+    const canContact = await canContactUser(transaction, userId, counterpartId);
+    const userIds = canContact ? memberIds : [userId];
+    await publishChange(context, transaction, userIds, relationshipResources);
   });
 }
 

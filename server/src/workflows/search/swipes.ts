@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { canContactUser } from '../../queries/blocks';
 import { findVisibleListing } from '../../queries/listing-cards';
-import { selectMatch } from '../../queries/matches';
+import { findStoredMatch, selectMatch } from '../../queries/matches';
 import {
   findCurrentSwipe,
   hasLiked,
@@ -98,7 +98,7 @@ export function undoSwipe(
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await lockSwipePair(transaction, userId, targetId);
-    if (await selectMatch(transaction, userId, targetId)) {
+    if (await findStoredMatch(transaction, [userId, targetId])) {
       throw new RefusalError(discoveryRefusals.alreadyMatched);
     }
     const swipe = await findCurrentSwipe(transaction, userId, targetId);

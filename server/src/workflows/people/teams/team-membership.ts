@@ -11,7 +11,6 @@ import {
   hasMatch,
   markTeamAccepted,
   upsertTeamInvitation,
-  type TeamRow,
 } from '../../../queries/teams';
 import { RefusalError, requireFound } from '../../../refusal-error';
 import { publishChange } from '../../alerts/events/publish-change';
@@ -61,26 +60,24 @@ export function acceptTeamInvitation(
   });
 }
 
-/** Deletes `team`, as read by its member `userId`, and the alert that offered it. */
+/** Deletes the team of `memberIds` and the alert that offered it. Returns whether it was active. */
 export async function removeTeam(
   transaction: Transaction,
-  userId: string,
-  team: TeamRow,
-): Promise<void> {
-  await deleteTeam(transaction, team.id);
-  await deleteAlertsByKey(
-    transaction,
-    [userId, team.teammate.id],
-    buildInvitationAlertKey(team.id),
-  );
+  memberIds: [string, string],
+): Promise<boolean> {
+  const team = await deleteTeam(transaction, memberIds);
+  if (!team) return false;
+  await deleteAlertsByKey(transaction, memberIds, buildInvitationAlertKey(team.id));
+  return team.wasActive;
 }
 
 /** A declined or withdrawn invitation raises no alert. */
 export function leaveTeam(context: Context, userId: string, teamId: string): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const team = requireFound(await findTeam(transaction, teamId, userId));
-    await removeTeam(transaction, userId, team);
+    // `team.status` misses a simultaneous acceptance or departure.
+    const wasActive = await removeTeam(transaction, [userId, team.teammate.id]);
     await publishChange(context, transaction, [userId, team.teammate.id], ['teams', 'alerts']);
-    if (team.status === 'active') await notifyTeammate(context, transaction, userId, team, 'left');
+    if (wasActive) await notifyTeammate(context, transaction, userId, team, 'left');
   });
 }
