@@ -14,11 +14,26 @@ export interface SearchAlertBatch {
   afterSearchId?: string;
 }
 
-interface NearbySavedSearch {
+export interface SavedSearchRow {
   id: string;
   userId: string;
   filters: SavedSearchFilters;
   city: Pick<City, 'id' | 'lat' | 'lng' | 'timeZone'>;
+}
+
+const SAVED_SEARCH_COLUMNS = `
+  saved.id, saved.user_id, saved.filters,
+  (SELECT json_build_object('id', id, 'lat', lat, 'lng', lng, 'timeZone', time_zone)
+   FROM cities WHERE id = saved.city_id) AS city`;
+
+export function listUserSavedSearches(
+  database: Queryable,
+  userId: string,
+): Promise<SavedSearchRow[]> {
+  return database.queryRows(
+    `SELECT ${SAVED_SEARCH_COLUMNS} FROM saved_searches saved WHERE user_id = $1`,
+    [userId],
+  );
 }
 
 /** The saved searches whose area may hold the listing, in id order. */
@@ -26,11 +41,9 @@ export function listNearbySavedSearches(
   database: Queryable,
   { listingId, lastSavedAt, afterSearchId }: SearchAlertBatch,
   rowLimit: number,
-): Promise<NearbySavedSearch[]> {
+): Promise<SavedSearchRow[]> {
   return database.queryRows(
-    `SELECT saved.id, saved.user_id, saved.filters,
-       (SELECT json_build_object('id', id, 'lat', lat, 'lng', lng, 'timeZone', time_zone)
-        FROM cities WHERE id = saved.city_id) AS city
+    `SELECT ${SAVED_SEARCH_COLUMNS}
      FROM listings listing
      JOIN saved_searches saved ON saved.city_id = listing.city_id OR saved.bounds @> listing.earth_point
      WHERE listing.id = $1 AND coalesce(saved.created_at <= $2 AND saved.id > $3, true)

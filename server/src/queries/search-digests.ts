@@ -36,17 +36,20 @@ export function findAnnouncedListing(
   );
 }
 
-/** Those of `listingIds` that `search` finds, in the same order. */
+/** Those of `listingIds` that any of `searches` finds, in the same order. */
 export function listAnnouncedListings(
   database: Queryable,
-  search: ListingSearch,
+  searches: ListingSearch[],
   listingIds: string[],
 ): Promise<AnnouncedListing[]> {
   return database.queryRows(
-    `SELECT ${ANNOUNCED_COLUMNS} FROM ${declareSearch('$1')}, ${ANNOUNCED_TABLES}
-     WHERE listing.id = ANY ($2) AND ${MATCHES_SEARCH}
+    `SELECT ${ANNOUNCED_COLUMNS} FROM ${ANNOUNCED_TABLES}
+     WHERE listing.id = ANY ($2) AND EXISTS (
+       SELECT FROM json_array_elements($1) search_json, ${declareSearch('search_json')}
+       WHERE ${MATCHES_SEARCH}
+     )
      ORDER BY array_position($2, listing.id)`,
-    [search, listingIds],
+    [JSON.stringify(searches), listingIds],
   );
 }
 

@@ -203,9 +203,13 @@ describe('the email', () => {
     ]);
   });
 
-  test('is not sent for a match that was archived meanwhile', async () => {
+  test.each([
+    ['listing was archived', (listing) => editListing(listing, { status: 'archived' })],
+    ['price rose past the maximum', (listing) => editListing(listing, { priceCents: 1000_01 })],
+    ['search was deleted', () => seeker.delete(`/saved-searches/${savedSearch.id}`)],
+  ])('is not sent for a match whose %s meanwhile', async (_, applyChange) => {
     await publishListing();
-    await editListing(await publishListing(), { status: 'archived' });
+    await applyChange(await publishListing());
     await advanceClock(24);
     expect(await listMail()).toHaveLength(1);
   });

@@ -1,10 +1,12 @@
 import { formatDateRanges, formatListingAmount } from '@semestay/contract/listings';
 import type { Context } from '../../../context';
 import type { JobType } from '../../../database/job-queue';
+import type { ListingSearch } from '../../../queries/listing-search';
 import {
   listNearbySavedSearches,
   listNewlyMatchedUserIds,
   queueSearchAlerts,
+  type SavedSearchRow,
   type SearchAlertBatch,
 } from '../../../queries/search-alerts';
 import {
@@ -25,6 +27,15 @@ export function describeListing(listing: AnnouncedListing): string {
   ].join(' · ');
 }
 
+export function buildUnexpiredSearches(
+  savedSearches: SavedSearchRow[],
+  now: Date,
+): ListingSearch[] {
+  return savedSearches
+    .filter(({ filters, city }) => !filters.to || filters.to >= getSearchToday(now, city))
+    .map(({ userId, filters, city }) => buildListingSearch(userId, filters, city, now));
+}
+
 export const SEARCHES_PER_ALERT_BATCH = 100;
 
 /** A database trigger queues the first batch when a listing changes in a way that filters can tell. */
@@ -42,10 +53,9 @@ export function sendSearchAlerts(context: Context, batch: SearchAlertBatch): Pro
       SEARCHES_PER_ALERT_BATCH,
     );
     const now = context.clock.now();
-    const searches = savedSearches
-      .filter(({ filters, city }) => !filters.to || filters.to >= getSearchToday(now, city))
-      .filter(({ filters }) => !batch.isNewlyVerified || filters.verifiedOnly)
-      .map(({ userId, filters, city }) => buildListingSearch(userId, filters, city, now));
+    const searches = buildUnexpiredSearches(savedSearches, now).filter(
+      (search) => !batch.isNewlyVerified || search.verifiedOnly,
+    );
     const key = `search:${listing.id}`;
     const userIds = await listNewlyMatchedUserIds(transaction, searches, batch, key);
     for (const userId of userIds) {

@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../../context';
 import type { Mail } from '../../../ports/mailer';
+import { listUserSavedSearches } from '../../../queries/search-alerts';
 import {
   claimDueDigests,
   listAnnouncedListings,
@@ -8,8 +9,7 @@ import {
   type AnnouncedListing,
 } from '../../../queries/search-digests';
 import { queueMail } from '../../alerts/delivery';
-import { buildListingSearch } from '../resolve-listing-search';
-import { describeListing } from './send-search-alerts';
+import { buildUnexpiredSearches, describeListing } from './send-search-alerts';
 
 const DIGEST_INTERVAL_HOURS = 24;
 // A backlog is spread over several passes, so that it delays no other sweep.
@@ -45,10 +45,11 @@ export function sendSearchDigests(context: Context): Promise<void> {
   const sentBefore = subHours(now, DIGEST_INTERVAL_HOURS);
   return context.database.runTransaction(async (transaction) => {
     for (const digest of await claimDueDigests(transaction, sentBefore, DIGESTS_PER_PASS)) {
-      const unfilteredSearch = buildListingSearch(digest.userId, {}, undefined, now);
+      // Since a match was found, its listing may have been edited and its search deleted.
+      const savedSearches = await listUserSavedSearches(transaction, digest.userId);
       const listings = await listAnnouncedListings(
         transaction,
-        unfilteredSearch,
+        buildUnexpiredSearches(savedSearches, now),
         digest.listingIds,
       );
       if (!digest.email || listings.length === 0) continue;
