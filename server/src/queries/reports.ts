@@ -40,7 +40,13 @@ export function selectReportedContent(
   }
 }
 
-/** A repeated report of one target adds its details to the reporter's open report. */
+/** The SQL of the stored text of `column`, followed by the new text unless it holds that already. */
+function buildMergedText(column: 'details' | 'content'): string {
+  return `CASE WHEN strpos(reports.${column}, excluded.${column}) > 0 THEN reports.${column}
+    ELSE concat_ws(E'\\n', nullif(reports.${column}, ''), excluded.${column}) END`;
+}
+
+/** A repeated report of one target adds what is new to the reporter's open report. */
 export async function upsertReport(
   database: Queryable,
   report: ReportInput & ReportedContent & { reporterId: string; now: Date },
@@ -53,8 +59,8 @@ export async function upsertReport(
      ON CONFLICT (reporter_id, target_id) WHERE closed_at IS NULL
      DO UPDATE SET reason = excluded.reason,
                    photo_ids = ARRAY(SELECT DISTINCT unnest(reports.photo_ids || excluded.photo_ids)),
-                   details = concat_ws(E'\\n', nullif(nullif(reports.details, excluded.details), ''),
-                                       nullif(excluded.details, ''))`,
+                   details = ${buildMergedText('details')},
+                   content = ${buildMergedText('content')}`,
     [
       report.reporterId,
       report.authorId,

@@ -36,11 +36,20 @@ describe('a report', () => {
     ]);
   });
 
-  test('that is repeated keeps both explanations in one row', async () => {
+  test('that is repeated keeps each explanation once, in one row', async () => {
     const { listing } = await createProvider();
-    await reportListing(listing.id, 'First');
-    await reportListing(listing.id, 'Second');
+    for (const details of ['First', 'Second', 'Second']) await reportListing(listing.id, details);
     expect(await listReports(listing.id)).toMatchObject([{ details: 'First\nSecond' }]);
+  });
+
+  test('that is repeated after an edit keeps both texts', async () => {
+    const { provider, listing } = await createProvider();
+    await reportListing(listing.id, '');
+    await provider.patch(`/listings/${listing.id}`, { description: 'Wire the deposit.' });
+    await reportListing(listing.id, '');
+    expect(await listReports(listing.id)).toMatchObject([
+      { content: `${listing.title}: ${listing.description}\n${listing.title}: Wire the deposit.` },
+    ]);
   });
 
   test('leaves the view once it is closed', async () => {
