@@ -168,6 +168,14 @@ describe('attachments', () => {
     expect(messageSchema.parse(message)).toMatchObject({ kind: 'listing', listingId });
   });
 
+  test('a resent message is confirmed after its listing was deleted', async () => {
+    const { sender, threadId } = await createConversation(server);
+    const { id: listingId } = await createListing(sender);
+    const { id, clientId } = await sendMessage(sender, threadId, '', { listingId });
+    await sender.delete(`/listings/${listingId}`);
+    expect(await sendMessage(sender, threadId, '', { listingId, clientId })).toMatchObject({ id });
+  });
+
   test('a draft cannot be shared', async () => {
     const { sender, threadId } = await createConversation(server);
     const { listingId } = await createListedPlace({ status: 'draft' });

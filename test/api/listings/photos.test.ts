@@ -216,6 +216,15 @@ describe('erasing', () => {
     expect([await countFiles(oldUrl), await countFiles(newUrl)]).toEqual([0, 2]);
   });
 
+  test('removes the photo of a refused message', async () => {
+    const [photoUrl, blocker] = [await uploadPhoto(owner), await createUser(server)];
+    const threadId = await createThread(server, owner, blocker);
+    await blocker.post('/blocks', { userId: owner.id });
+    await sendMessage(owner, threadId, '', { photoUrl });
+    await advanceClock(31);
+    expect(await countFiles(photoUrl)).toBe(0);
+  });
+
   async function sendPhotoMessage(photoUrl) {
     const threadId = await createThread(server, owner, stranger);
     await sendMessage(owner, threadId, '', { photoUrl });

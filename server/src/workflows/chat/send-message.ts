@@ -1,5 +1,6 @@
 import { chatRefusals, type InboundEventData, type Message } from '@semestay/contract/chat';
 import type { Context } from '../../context';
+import { selectMessagesByClientId } from '../../queries/messages';
 import { selectListingContact } from '../../queries/threads';
 import { RefusalError } from '../../refusal-error';
 import { attachOwnPhotos } from '../media/own-photos';
@@ -22,7 +23,7 @@ export async function sendMessage(
         field: 'photoUrl',
       })
     : [];
-  if (listingId) await assertShareable(context, listingId);
+  if (listingId) await assertShareable(context, listingId, { senderId, clientId });
 
   const outcome = await batcher.storeDraft({
     senderId,
@@ -32,12 +33,24 @@ export async function sendMessage(
     photoId,
     listingId: listingId ?? undefined,
   });
-  if (outcome.status === 'refused') throw new RefusalError(outcome.refusal);
+  if (outcome.status === 'refused') {
+    // The sweep erases only a photo that is detached.
+    const replacedIds = photoId ? [photoId] : [];
+    await attachOwnPhotos(context, context.database, { ownerId: senderId, urls: [], replacedIds });
+    throw new RefusalError(outcome.refusal);
+  }
   return outcome.status === 'duplicate' ? outcome.message : undefined;
 }
 
 /** A message holds only the listing's id, so its recipient learns nothing that is not public. */
-async function assertShareable(context: Context, listingId: string): Promise<void> {
+async function assertShareable(
+  context: Context,
+  listingId: string,
+  messageKey: { senderId: string; clientId: string },
+): Promise<void> {
   const listing = await selectListingContact(context.database, listingId);
-  if (!listing?.wasPublished) throw new RefusalError(chatRefusals.listingNotShareable);
+  if (listing?.wasPublished) return;
+  // A resent message may have been stored before its listing was deleted.
+  const duplicates = await selectMessagesByClientId(context.database, [messageKey]);
+  if (duplicates.length === 0) throw new RefusalError(chatRefusals.listingNotShareable);
 }
