@@ -34,16 +34,17 @@ const timeSchema = z.iso
 
 const locationSchema = createTextSchema({ maxLength: 500 }).default('');
 
-/** Adds the scheme that people leave out. */
+/** Drops the direction marks of a pasted link, and adds the scheme that people leave out. */
 function completeUrl(typed: string): string {
-  return typed.includes('://') ? typed : `https://${typed}`;
+  const link = typed.replace(/\p{Cf}/gu, '').trim();
+  return link.includes('://') ? link : `https://${link}`;
 }
 
 function isVideoLink(typed: string): boolean {
   const urlSchema = z.url({ protocol: /^https?$/, hostname: z.regexes.domain });
   const url = completeUrl(typed);
   // An email address would pass as a username and a host.
-  return !/\s/.test(typed) && urlSchema.safeParse(url).success && !new URL(url).username;
+  return !/\s/.test(url) && urlSchema.safeParse(url).success && !new URL(url).username;
 }
 
 export const viewingProposalSchema = z

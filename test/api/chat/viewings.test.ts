@@ -44,6 +44,12 @@ describe('a proposal', () => {
     expect((await getViewing(seeker, threadId)).location).toBe('https://meet.example/a?b=1');
   });
 
+  test('drops the direction marks of a pasted link', async () => {
+    const location = '\u202Ahttps://meet.example/a\u202C';
+    const { seeker, threadId } = await createViewing(server, { location });
+    expect((await getViewing(seeker, threadId)).location).toBe('https://meet.example/a');
+  });
+
   test.each([
     { location: '' },
     { location: 'javascript:alert(1)' },

@@ -134,6 +134,13 @@ describe('the position', () => {
     const { id } = await createListing(user, { devicePosition });
     expect((await user.patch(`/listings/${id}`, { addressLine })).positionSource).toBe(source);
   });
+
+  test('comes from the city after a house number in another script is changed', async () => {
+    const user = await createUser(server);
+    const { id } = await createListing(user, { devicePosition, addressLine: '१२ Hill Street' });
+    const edited = await user.patch(`/listings/${id}`, { addressLine: '९८ Hill Street' });
+    expect(edited.positionSource).toBe('city');
+  });
 });
 
 describe('editing a listing', () => {

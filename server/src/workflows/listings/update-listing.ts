@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { coreRefusals } from '@semestay/contract/core';
+import { coreRefusals, normalizePastedText } from '@semestay/contract/core';
 import {
   isPublishedStatus,
   listingRefusals,
@@ -58,7 +58,11 @@ async function applyChanges(
     devicePosition === undefined &&
     stored.positionSource === 'device' &&
     isSameCity &&
-    (await isSpellingVariant(transaction, stored.addressLine, edited.addressLine));
+    (await isSpellingVariant(
+      transaction,
+      normalizePastedText(stored.addressLine),
+      normalizePastedText(edited.addressLine),
+    ));
   const position = await resolvePosition(transaction, city, {
     zip: edited.zip,
     neighborhood,
