@@ -45,7 +45,7 @@ export async function changeSwipeToPass(
   targetId: string,
 ): Promise<void> {
   await database.execute(
-    `UPDATE swipes SET direction = 'pass' WHERE user_id = $1 AND target_id = $2`,
+    `UPDATE swipes SET direction = 'pass' WHERE user_id = $1 AND target_id = $2 AND target_type = 'user'`,
     [userId, targetId],
   );
 }

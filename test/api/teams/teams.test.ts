@@ -166,10 +166,19 @@ describe('a match that a block hides', () => {
     expect((await user.get('/teams')).items).toEqual([]);
   });
 
-  test('still refuses to undo its like', async () => {
+  test('ends when its like is undone, with no refusal that would reveal the block', async () => {
     const { user, blocker } = await createHiddenMatch();
-    expect((await user.request('DELETE', `/swipes/${blocker.id}`)).status).toBe(409);
+    await user.delete(`/swipes/${blocker.id}`);
+    await blocker.delete(`/blocks/${user.id}`);
+    expect((await user.get('/matches')).items).toEqual([]);
   });
+});
+
+test('unmatching withdraws the like also after the other person unmatched', async () => {
+  const { inviter: user, invitee: counterpart } = await createMatchedPair(server);
+  await counterpart.delete(`/people/${user.id}/match`);
+  await user.delete(`/people/${counterpart.id}/match`);
+  expect(await user.get(`/swipes/${counterpart.id}`)).toEqual({ isLiked: false });
 });
 
 describe('unmatching', async () => {

@@ -63,21 +63,30 @@ export async function createMatch(
   await announceMatch(context, transaction, counterpartId, userId);
 }
 
+/** Deletes the match of `memberIds` with its team, and closes its thread. Returns whether it existed. */
+export async function removeMatch(
+  transaction: Transaction,
+  memberIds: [string, string],
+): Promise<boolean> {
+  const match = await findStoredMatch(transaction, memberIds);
+  if (!match) return false;
+  await removeTeam(transaction, memberIds);
+  await deleteMatch(transaction, match.id);
+  await updateThreadUnmatched(transaction, match.threadId, true);
+  return true;
+}
+
 /** Raises no alert. It succeeds also when there is no match to end. */
 export function endMatch(context: Context, userId: string, counterpartId: string): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await lockSwipePair(transaction, userId, counterpartId);
     const memberIds: [string, string] = [userId, counterpartId];
-    const match = await findStoredMatch(transaction, memberIds);
-    if (!match) return;
-
-    await removeTeam(transaction, memberIds);
-    await deleteMatch(transaction, match.id);
-    await updateThreadUnmatched(transaction, match.threadId, true);
+    const wasMatched = await removeMatch(transaction, memberIds);
+    // Also with no match, or the caller could tell a hidden match from an ended one.
     await changeSwipeToPass(transaction, userId, counterpartId);
     // No change event crosses a block.
     const canContact = await canContactUser(transaction, userId, counterpartId);
-    const userIds = canContact ? memberIds : [userId];
+    const userIds = wasMatched && canContact ? memberIds : [userId];
     await publishChange(context, transaction, userIds, relationshipResources);
   });
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { canContactUser } from '../../queries/blocks';
 import { findVisibleListing } from '../../queries/listing-cards';
-import { findStoredMatch, selectMatch } from '../../queries/matches';
+import { selectMatch } from '../../queries/matches';
 import {
   findCurrentSwipe,
   hasLiked,
@@ -16,7 +16,7 @@ import {
 } from '../../queries/swipes';
 import { RefusalError, requireFound } from '../../refusal-error';
 import { preventAccountDeletion } from '../accounts/lock-account';
-import { createMatch, toMatch } from '../people/matches';
+import { createMatch, removeMatch, toMatch } from '../people/matches';
 
 /** Throws a refusal unless the user may swipe the target. Returns its price if it is a listing. */
 async function checkTarget(
@@ -98,13 +98,15 @@ export function undoSwipe(
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await lockSwipePair(transaction, userId, targetId);
-    if (await findStoredMatch(transaction, [userId, targetId])) {
+    if (await selectMatch(transaction, userId, targetId)) {
       throw new RefusalError(discoveryRefusals.alreadyMatched);
     }
     const swipe = await findCurrentSwipe(transaction, userId, targetId);
     if (swipe && clientId && swipe.clientId !== clientId) {
       throw new RefusalError(discoveryRefusals.swipeReplaced);
     }
+    // A hidden match ends with its like, because a refusal would reveal the block.
+    if (swipe?.targetType === 'user') await removeMatch(transaction, [userId, targetId]);
     await retractSwipe(transaction, userId, targetId);
   });
 }
