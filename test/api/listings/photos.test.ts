@@ -225,6 +225,15 @@ describe('erasing', () => {
     expect(await countFiles(photoUrl)).toBe(0);
   });
 
+  test('removes the photo of a message that repeats a clientId', async () => {
+    const photoUrl = await uploadPhoto(owner);
+    const threadId = await createThread(server, owner, stranger);
+    const { clientId } = await sendMessage(owner, threadId, 'Hi');
+    await sendMessage(owner, threadId, '', { clientId, photoUrl });
+    await advanceClock(31);
+    expect(await countFiles(photoUrl)).toBe(0);
+  });
+
   async function sendPhotoMessage(photoUrl) {
     const threadId = await createThread(server, owner, stranger);
     await sendMessage(owner, threadId, '', { photoUrl });

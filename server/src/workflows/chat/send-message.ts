@@ -33,12 +33,12 @@ export async function sendMessage(
     photoId,
     listingId: listingId ?? undefined,
   });
-  if (outcome.status === 'refused') {
-    // The sweep erases only a photo that is detached.
-    const replacedIds = photoId ? [photoId] : [];
+  if (photoId && outcome.status !== 'stored') {
+    // The sweep erases only a detached photo, and keeps one that an earlier message holds.
+    const replacedIds = [photoId];
     await attachOwnPhotos(context, context.database, { ownerId: senderId, urls: [], replacedIds });
-    throw new RefusalError(outcome.refusal);
   }
+  if (outcome.status === 'refused') throw new RefusalError(outcome.refusal);
   return outcome.status === 'duplicate' ? outcome.message : undefined;
 }
 
