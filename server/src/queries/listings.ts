@@ -178,7 +178,8 @@ export async function isSpellingVariant(
 ): Promise<boolean> {
   const rowCount = await database.execute(
     `SELECT FROM to_address_key($1) AS first_key, to_address_key($2) AS second_key
-     WHERE regexp_replace(first_key, '[^0-9]', '', 'g') = regexp_replace(second_key, '[^0-9]', '', 'g')
+     WHERE ARRAY(SELECT regexp_matches(first_key, '[0-9]+', 'g'))
+         = ARRAY(SELECT regexp_matches(second_key, '[0-9]+', 'g'))
        AND least(levenshtein(first_key, second_key), levenshtein(left($1, 255), left($2, 255))) <= 2`,
     [firstAddress, secondAddress],
   );

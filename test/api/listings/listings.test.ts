@@ -129,6 +129,7 @@ describe('the position', () => {
     ['412 Hill Stret', 'device'],
     ['412 Oak Street', 'city'],
     ['4120 Hill Street', 'city'],
+    ['41/2 Hill Street', 'city'],
   ])('after the address is changed to %j comes from the %s', async (addressLine, source) => {
     const user = await createUser(server);
     const { id } = await createListing(user, { devicePosition });
@@ -151,6 +152,15 @@ describe('editing a listing', () => {
     expect((await user.get('/me/listings')).items).toMatchObject([
       { ...listing, title: 'New title', updatedAt: expect.any(String) },
     ]);
+  });
+
+  test.each([
+    ['Paris, France', null],
+    ['Ypsilanti, MI', '48104'],
+  ])('to move it to %s leaves the ZIP code %j', async (city, zip) => {
+    const user = await createUser(server);
+    const { id } = await createListing(user, { zip: '48104' });
+    expect(await user.patch(`/listings/${id}`, { city })).toMatchObject({ zip });
   });
 
   test('is idempotent', async () => {

@@ -147,6 +147,7 @@ describe('rooms at one address', () => {
     const room = await createListing(provider, { addressLine: '412 hill st.' });
     await createListing(provider, { status: 'draft' });
     await createListing(provider, { addressLine: '414 Hill Street' });
+    await createListing(provider, { addressLine: '41/2 Hill Street' });
     await createListing(seeker);
     const { items } = await seeker.get(`/listings/${id}/other-rooms`);
     expect(toIds(items)).toEqual([room.id]);

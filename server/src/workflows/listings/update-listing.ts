@@ -52,6 +52,8 @@ async function applyChanges(
 
   const isSameCity = edited.cityId === stored.cityId;
   const { neighborhood = city.neighborhood ?? (isSameCity ? stored.neighborhood : null) } = fields;
+  // `resolvePosition` checks a stored ZIP code against a new city only in the US.
+  const { zip = isSameCity || city.countryCode === 'US' ? stored.zip : null } = fields;
 
   // A stored device position belongs to the street address at which it was taken.
   const keepsDevicePosition =
@@ -64,11 +66,11 @@ async function applyChanges(
       normalizePastedText(edited.addressLine),
     ));
   const position = await resolvePosition(transaction, city, {
-    zip: edited.zip,
+    zip,
     neighborhood,
     devicePosition: keepsDevicePosition ? stored : devicePosition,
   });
-  return { ...edited, ...position };
+  return { ...edited, ...position, zip };
 }
 
 async function assertEditAllowed(
