@@ -3,7 +3,7 @@ import { createListing } from '../support/listings';
 import { listRentPeriods } from '../support/money';
 import { createUser } from '../support/users';
 import { getField, pressButton } from './account-actions';
-import { pickDate } from './app-actions';
+import { dropNextResponse, pickDate } from './app-actions';
 import {
   chooseFromBookingMenu,
   confirmAction,
@@ -14,6 +14,7 @@ import {
 } from './booking-actions';
 import { expect, test } from './fixtures';
 import { submitSignature } from './signature-actions';
+import { expectToast } from './toasts';
 
 test('an offer from the request form is countered and accepted', async ({ server, openApp }) => {
   const provider = await createUser(server, { name: 'Maya Chen' });
@@ -70,7 +71,9 @@ test('a stay is extended with a new agreement, and the old one stays on record',
 test('rent in arrears stays owed after an early end, until it is waived', async ({
   server,
   openApp,
+  allowNetworkErrors,
 }) => {
+  allowNetworkErrors();
   const stay = await createStayInArrears(server);
   await stay.tenant.post(`${stay.path}/end/propose`);
   const page = await openApp(stay.provider, `/booking/${stay.id}/proposal`);
@@ -80,7 +83,9 @@ test('rent in arrears stays owed after an early end, until it is waived', async 
   await confirmAction(page, 'Agree to end the stay', 'Yes, end the stay');
 
   await chooseFromBookingMenu(page, 'Waive rent');
+  await dropNextResponse(page, '/rent/waive');
   await confirmAction(page, /^Waive \$316.66/, 'Yes, waive $316.66');
+  await expectToast(page, 'You waived $316.66.');
   await openRentScreen(page);
   await expect(getGroup(page, 'Waived')).toContainText('Jun 1, 2027$316.66');
 });

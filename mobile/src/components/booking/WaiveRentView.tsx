@@ -5,7 +5,7 @@ import {
   type RentPeriod,
 } from '@semestay/contract/bookings';
 import { formatDateRange, formatMoney } from '@semestay/contract/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import {
   AppText,
   Button,
@@ -20,20 +20,21 @@ import { returnToBooking } from './BookingScreen';
 import { OwedRentRow } from './OwedRentRow';
 import { getCounterpartName } from './party-names';
 
-function OwedRentCard({ booking, period }: { booking: Booking; period: RentPeriod }): ReactElement {
+function finishWaiver(bookingId: string, { amountCents }: RentPeriod): void {
+  showToast(`You waived ${formatMoney(amountCents)}.`);
+  returnToBooking(bookingId);
+}
+
+interface OwedRentCardProps {
+  booking: Booking;
+  period: RentPeriod;
+  onWaive: () => Promise<void>;
+}
+
+function OwedRentCard({ booking, period, onWaive }: OwedRentCardProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const amount = formatMoney(period.amountCents);
   const dates = formatDateRange(period.dueDate, period.endDate);
-
-  async function waiveRent(): Promise<void> {
-    await sendBookingCommand(
-      'POST /bookings/:id/rent/waive',
-      { id: booking.id },
-      toInstallment(period),
-    );
-    showToast(`You waived ${amount}.`);
-    returnToBooking(booking.id);
-  }
 
   return (
     <Card>
@@ -52,7 +53,7 @@ function OwedRentCard({ booking, period }: { booking: Booking; period: RentPerio
         message={`${getCounterpartName(booking)} will no longer owe the rent for ${dates}, and you won’t be paid for those days. This can’t be undone.`}
         confirmLabel={`Yes, waive ${amount}`}
         isDestructive
-        onConfirm={waiveRent}
+        onConfirm={onWaive}
       />
     </Card>
   );
@@ -60,6 +61,28 @@ function OwedRentCard({ booking, period }: { booking: Booking; period: RentPerio
 
 export function WaiveRentView({ booking }: { booking: Booking }): ReactElement {
   const periods = listUnpaidRent(booking).filter(({ dueDate }) => dueDate <= booking.today);
+  const [failedPeriod, setFailedPeriod] = useState<RentPeriod>();
+
+  // After a lost response, the next period's button would replace this one and invite a retry.
+  const isWaived = booking.rentPeriods.some(
+    ({ dueDate, status }) => dueDate === failedPeriod?.dueDate && status === 'waived',
+  );
+  useEffect(() => {
+    if (failedPeriod && isWaived) finishWaiver(booking.id, failedPeriod);
+  }, [failedPeriod, isWaived, booking.id]);
+
+  async function waiveRent(period: RentPeriod): Promise<void> {
+    const { id } = booking;
+    setFailedPeriod(undefined);
+    try {
+      await sendBookingCommand('POST /bookings/:id/rent/waive', { id }, toInstallment(period));
+    } catch (error) {
+      setFailedPeriod(period);
+      throw error;
+    }
+    finishWaiver(id, period);
+  }
+
   return (
     <ScrollBody>
       <IconTile icon="gift" size="large" />
@@ -76,6 +99,7 @@ export function WaiveRentView({ booking }: { booking: Booking }): ReactElement {
           key={`${period.dueDate} ${period.amountCents}`}
           booking={booking}
           period={period}
+          onWaive={() => waiveRent(period)}
         />
       ))}
     </ScrollBody>
