@@ -32,7 +32,7 @@ export interface Confirmation {
 
 interface CommandConfirmation extends Confirmation {
   /** Whether `current` shows the effect of a command whose response was lost. */
-  isApplied?: (current: Booking) => boolean;
+  isApplied: (current: Booking) => boolean;
   onApplied?: () => void;
 }
 
@@ -197,6 +197,7 @@ function buildDepositRetryConfirmation(booking: BookingSummary): CommandConfirma
       );
       if (depositReturn?.hasChargeFailed) showToast('The charge was declined again.', 'bad');
     },
+    isApplied: ({ depositReturn }) => depositReturn?.hasChargeFailed === false,
   };
 }
 

@@ -64,8 +64,10 @@ export function useBookingActions(booking: BookingSummary): BookingActions {
     const { onConfirm, isApplied, onApplied, ...content } = command;
 
     async function rethrowUnlessApplied(error: unknown): Promise<void> {
-      const currentBooking = await fetchBooking(shownBooking.id);
-      if (isApplied?.(currentBooking)) return;
+      const currentBooking = await fetchBooking(shownBooking.id).catch(() => {
+        throw error;
+      });
+      if (isApplied(currentBooking)) return;
       if (isRefusal(error, bookingRefusals.termsChanged)) showConfirmation(action, currentBooking);
       throw error;
     }
