@@ -1,13 +1,15 @@
 import { createBooking } from '../support/bookings';
 import { pressButton } from './account-actions';
 import { expectScreenText, getGroup } from './booking-actions';
-import { waitForScreenDownload } from './app-actions';
+import { dropNextResponse, waitForScreenDownload } from './app-actions';
 import { expect, test } from './fixtures';
 
 test("Checkout warns until the landlord approves the provider's request", async ({
   server,
   openApp,
+  allowNetworkErrors,
 }) => {
+  allowNetworkErrors();
   const { id, tenant, provider } = await createBooking(server, { state: 'signed' });
   const checkout = await openApp(tenant, `/booking/${id}/checkout`);
   await expectScreenText(checkout, 'No landlord consent yet');
@@ -15,6 +17,7 @@ test("Checkout warns until the landlord approves the provider's request", async 
   const page = await openApp(provider, `/booking/${id}`);
   await pressButton(page, 'Ask your landlord');
   await page.getByLabel('Landlord’s email').fill('pat@example.com');
+  await dropNextResponse(page, '/landlord-consent');
   await pressButton(page, 'Send request');
   await expect(getGroup(page, 'Landlord consent')).toContainText('Awaiting an answer from pat@');
 
