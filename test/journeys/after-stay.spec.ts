@@ -1,5 +1,6 @@
 import { createEndedStay } from '../support/bookings';
 import { getField, pressButton } from './account-actions';
+import { dropNextResponse } from './app-actions';
 import { expectBookingStatus, expectScreenText, getGroup } from './booking-actions';
 import { expect, test } from './fixtures';
 
@@ -29,14 +30,19 @@ test('a contested deduction shows the ruling of support', async ({ server, openA
 test('a review stays hidden until both have written, then shows on the profile', async ({
   server,
   openApp,
+  allowNetworkErrors,
 }) => {
+  allowNetworkErrors();
   const { id, path, tenant, provider } = await createEndedStay(server);
   const page = await openApp(tenant, `/booking/${id}`);
 
   await pressButton(page, /^Write a review/);
   await page.getByRole('radio', { name: '4 of 5 stars' }).click();
   await getField(page, 'What should others know? (optional)').fill('Maya answers within the hour.');
+  await dropNextResponse(page, '/reviews');
   await pressButton(page, 'Submit review');
+  await expectScreenText(page, 'Thanks for your review');
+  await pressButton(page, 'View booking');
   await expectScreenText(page, 'Your review stays hidden until Maya Chen writes one');
 
   await provider.post(`${path}/reviews`, { rating: 5, body: 'Left the room spotless.' });

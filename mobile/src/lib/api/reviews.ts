@@ -5,7 +5,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { bookingKeys } from './bookings';
+import { bookingKeys, sendBookingCommand } from './bookings';
 import { callEndpoint } from './client';
 import { queryClient } from './query-client';
 import { useRefetchOnFocus, useScreenQuery } from './screen-query';
@@ -40,10 +40,6 @@ export function useBookingReviews(bookingId: string): UseQueryResult<BookingRevi
 }
 
 export async function writeReview(bookingId: string, review: ReviewInput): Promise<void> {
-  const reviews = await callEndpoint('POST /bookings/:id/reviews', {
-    params: { id: bookingId },
-    body: review,
-  });
-  queryClient.setQueryData(bookingKeys.reviews(bookingId), reviews);
+  await sendBookingCommand('POST /bookings/:id/reviews', { id: bookingId }, review);
   void queryClient.invalidateQueries({ queryKey: reviewKeys.all });
 }
