@@ -8,7 +8,7 @@ import {
 import { createBooking } from '../support/bookings';
 import { createUser } from '../support/users';
 import { enterCode, getField, pressButton, submitSignIn } from './account-actions';
-import { getSheet } from './app-actions';
+import { dropNextResponse, getSheet } from './app-actions';
 import { expect, test } from './fixtures';
 
 test('a confirmed school email puts the student badge on the profile', async ({
@@ -52,12 +52,21 @@ test('changes the password', async ({ server, openApp }) => {
   expect(signInResult.user.id).toBe(user.id);
 });
 
-test('signs out another device', async ({ server, openApp }) => {
+test('signs out another device, even if the response is lost', async ({
+  server,
+  openApp,
+  allowNetworkErrors,
+}) => {
+  allowNetworkErrors();
   const user = await createUserWithPassword(server);
   const otherDevice = await signInDevice(server, user.email, 'Pixel 9');
   const page = await openApp(user, '/settings/devices');
   await pressButton(page, 'Sign out Pixel 9');
-  await getSheet(page, 'Sign out that device?').getByRole('button', { name: 'Sign out' }).click();
+  const sheet = getSheet(page, 'Sign out that device?');
+  await dropNextResponse(page, '/me/sessions/*');
+  await sheet.getByRole('button', { name: 'Sign out' }).click();
+  await expect(sheet.getByRole('alert')).toContainText('can’t reach');
+  await sheet.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Pixel 9')).toBeHidden();
   expect((await otherDevice.request('GET', '/me')).status).toBe(401);
 });

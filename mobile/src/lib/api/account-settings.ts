@@ -14,6 +14,7 @@ import { eraseAccountData } from '@/store/erase-account-data';
 import { saveJsonFile } from '../save-json-file';
 import type { ContactAndPassword } from './auth';
 import { callEndpoint, type RouteBody } from './client';
+import { rethrowUnlessDeleted } from './errors';
 import { cacheChangedUser } from './me';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
@@ -70,7 +71,9 @@ export function useDeviceSessions(): PagedQuery<DeviceSession> {
 }
 
 export async function signOutDevice(sessionId: string): Promise<void> {
-  await callEndpoint('DELETE /me/sessions/:id', { params: { id: sessionId } });
+  await callEndpoint('DELETE /me/sessions/:id', { params: { id: sessionId } }).catch(
+    rethrowUnlessDeleted,
+  );
   await queryClient.invalidateQueries({ queryKey: deviceSessionsKey });
 }
 

@@ -43,6 +43,11 @@ export function isUnavailableError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }
 
+/** For a DELETE, whose retry after a lost response finds the record gone. */
+export function rethrowUnlessDeleted(error: unknown): void {
+  if (!isUnavailableError(error)) throw error;
+}
+
 /** A sentence fit to show for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return 'Something went wrong. Try again.';

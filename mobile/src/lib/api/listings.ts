@@ -13,7 +13,7 @@ import type {
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useListingFilters } from '@/store/deck-filters';
 import { callEndpoint } from './client';
-import { isUnavailableError } from './errors';
+import { rethrowUnlessDeleted } from './errors';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 import { useScreenQuery } from './screen-query';
@@ -107,12 +107,9 @@ export async function updateListing(listingId: string, body: ListingChanges): Pr
 }
 
 export async function deleteListing(listingId: string): Promise<void> {
-  try {
-    await callEndpoint('DELETE /listings/:id', { params: { id: listingId } });
-  } catch (error) {
-    // A retry after a lost answer finds the listing gone.
-    if (!isUnavailableError(error)) throw error;
-  }
+  await callEndpoint('DELETE /listings/:id', { params: { id: listingId } }).catch(
+    rethrowUnlessDeleted,
+  );
   queryClient.removeQueries({ queryKey: listingKeys.detail(listingId) });
   await queryClient.invalidateQueries({ queryKey: listingKeys.own });
 }

@@ -5,6 +5,7 @@ import type {
 } from '@semestay/contract/discovery';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { callEndpoint } from './client';
+import { rethrowUnlessDeleted } from './errors';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 import { useScreenQuery } from './screen-query';
@@ -25,7 +26,7 @@ export async function createSavedSearch(filters: SavedSearchFilters): Promise<vo
 }
 
 export async function deleteSavedSearch(id: string): Promise<void> {
-  await callEndpoint('DELETE /saved-searches/:id', { params: { id } });
+  await callEndpoint('DELETE /saved-searches/:id', { params: { id } }).catch(rethrowUnlessDeleted);
   await queryClient.invalidateQueries({ queryKey: savedSearchesKey });
 }
 
