@@ -133,7 +133,7 @@ describe('a counter-offer', () => {
   test('for the remaining dates tells the tenant that they are not let yet', async () => {
     const { path, tenant, provider } = await createSecondRequest('2027-08-21');
     const { body } = await answerProposal(tenant, await proposeTerms(provider, path, offer));
-    expect(body.message).toContain('Let the remaining dates');
+    expect(body.message).toContain(`${provider.name} must first turn on “Let the remaining dates”`);
   });
 
   test('for the remaining dates can be accepted once they are let', async () => {

@@ -17,7 +17,9 @@ import {
   type OpenProposal,
   type ProposalOutcome,
 } from '../../../queries/proposals';
+import { resolveReferences } from '../../../queries/text-references';
 import { parseInput, RefusalError, requireFound } from '../../../refusal-error';
+import { referToUser } from '../../alerts/text-references';
 import { issueAgreement } from '../agreements/issue-agreement';
 import { assertSignatureFits } from '../agreements/sign-agreement';
 import { refuseOverfilling, reserveSpot } from '../answer-request';
@@ -149,10 +151,13 @@ export function acceptProposal(
       await enableRemainingDates(transaction, booking.listingId, at);
     }
     if (actor === 'tenant' && booking.requestObstacle === 'remaining_dates_off') {
-      throw new RefusalError(bookingRefusals.listingFull, {
-        message:
-          'Your days are free, but the provider must first turn on “Let the remaining dates” for this listing. Ask them in the chat, then accept.',
-      });
+      const message = await resolveReferences(
+        transaction,
+        `Your days are free, but ${referToUser(booking.providerId)} must first turn on ` +
+          '“Let the remaining dates” for this listing. Ask them in the chat, then accept.',
+        booking.tenantId,
+      );
+      throw new RefusalError(bookingRefusals.listingFull, { message });
     }
     await signNewAgreement(change, proposal, acceptance);
     await applyToEachHalf(change, (half, subject) => adoptTerms(half, proposal, subject));
